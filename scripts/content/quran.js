@@ -1,0 +1,77 @@
+import Database from 'better-sqlite3';
+import { readVerified, sha256, SOURCES } from './sources.js';
+
+/** @typedef {{ surah: number, ayah: number, text: string, copyText: string }} Row */
+/** @typedef {{ number: number, name: string, revelationType: string, versesCount: number }} SourceSurah */
+
+const AYAH_TABLE = `CREATE TABLE ayah (
+  surah INTEGER NOT NULL,
+  ayah INTEGER NOT NULL,
+  text TEXT NOT NULL,
+  copy_text TEXT NOT NULL,
+  PRIMARY KEY (surah, ayah)
+)`;
+
+/** @param {{ file: string, sha256: string }} source */
+const readJson = (source) => JSON.parse(readVerified(source).toString('utf8'));
+
+/** The database of ayahs, and the small outline that screens use without opening it. */
+export async function buildQuran() {
+  /** @type {string[]} */
+  const displayTexts = readJson(SOURCES.displayText);
+  /** @type {{ surah: number, ayah: number, text: string }[]} */
+  const verses = readJson(SOURCES.copyText);
+  /** @type {SourceSurah[]} */
+  const surahs = readJson(SOURCES.surahs);
+  readVerified(SOURCES.divisions);
+  const { JuzList, PageList, SajdaList } = await import('quran-meta/hafs');
+
+  const rows = verses.map(({ surah, ayah, text }, index) => ({
+    surah,
+    ayah,
+    text: displayTexts[index],
+    copyText: text,
+  }));
+  const version = sha256(AYAH_TABLE + JSON.stringify(rows)).slice(0, 16);
+
+  /** @param {readonly number[]} ids Counted from 1 through the whole Qur'an. */
+  const toPairs = (ids) =>
+    // quran-meta pads its lists with 0 and with one past the last ayah.
+    ids
+      .filter((id) => id >= 1 && id <= rows.length)
+      .map((id) => [rows[id - 1].surah, rows[id - 1].ayah]);
+
+  return {
+    database: serialize(rows, version),
+    outline: {
+      version,
+      basmala: displayTexts[0],
+      surahs: surahs.map((surah) => ({
+        number: surah.number,
+        name: surah.name,
+        ayahCount: surah.versesCount,
+        meccan: surah.revelationType === 'Meccan',
+      })),
+      juzStarts: toPairs(JuzList),
+      pageStarts: toPairs(PageList),
+      sajdas: toPairs(SajdaList),
+    },
+  };
+}
+
+/**
+ * @param {Row[]} rows
+ * @param {string} version
+ */
+function serialize(rows, version) {
+  const db = new Database(':memory:');
+  db.exec(AYAH_TABLE);
+  const insert = db.prepare('INSERT INTO ayah VALUES (@surah, @ayah, @text, @copyText)');
+  db.transaction(() => rows.forEach((row) => insert.run(row)))();
+  // Written last, the version is the file's final bytes, so a copy cut anywhere lacks it.
+  db.exec('CREATE TABLE edition (version TEXT NOT NULL)');
+  db.prepare('INSERT INTO edition VALUES (?)').run(version);
+  const bytes = db.serialize();
+  db.close();
+  return bytes;
+}
