@@ -37,9 +37,7 @@ export async function buildQuran() {
   /** @param {readonly number[]} ids Counted from 1 through the whole Qur'an. */
   const toPairs = (ids) =>
     // quran-meta pads its lists with 0 and with one past the last ayah.
-    ids
-      .filter((id) => id >= 1 && id <= rows.length)
-      .map((id) => [rows[id - 1].surah, rows[id - 1].ayah]);
+    ids.filter((id) => id >= 1 && id <= rows.length).map((id) => [rows[id - 1].surah, rows[id - 1].ayah]);
 
   return {
     database: serialize(rows, version),

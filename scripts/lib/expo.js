@@ -5,8 +5,9 @@ import path from 'node:path';
  * Runs the Expo CLI with no account, network call or telemetry, and exits if it fails.
  * @param {string[]} args
  */
-export function runExpo(args) {
+export function runExpo(args, project = '.') {
   const { status } = spawnSync(process.execPath, [path.resolve('node_modules/expo/bin/cli'), ...args], {
+    cwd: project,
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_GIT_STATUS: '1' },
   });

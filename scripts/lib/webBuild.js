@@ -9,7 +9,7 @@ const LARGEST_CACHED_FILE = 16 * 1024 * 1024;
  * @param {string} project
  */
 export async function buildWeb(project) {
-  runExpo(['export', project, '--platform', 'web', '--output-dir', 'dist']);
+  runExpo(['export', '--platform', 'web'], project);
   const dist = path.join(project, 'dist');
   const { count, warnings } = await generateSW({
     globDirectory: dist,

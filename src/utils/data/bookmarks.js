@@ -1,0 +1,29 @@
+/** @typedef {import('./database.js').Database} Database */
+/** @typedef {import('../domain/quran.js').AyahRef & { id: string, note: string, createdAt: number }} Bookmark */
+
+/**
+ * @param {Database} db
+ * @returns {Promise<Bookmark[]>} Newest first.
+ */
+export const listBookmarks = (db) =>
+  db.getAllAsync('SELECT id, surah, ayah, note, created_at AS createdAt FROM bookmark ORDER BY created_at DESC', []);
+
+/**
+ * An ayah has one bookmark, so this replaces any that it had.
+ * @param {Database} db
+ * @param {Bookmark} bookmark
+ */
+export const putBookmark = (db, { id, surah, ayah, note, createdAt }) =>
+  db.runAsync('INSERT OR REPLACE INTO bookmark (id, surah, ayah, note, created_at) VALUES (?, ?, ?, ?, ?)', [
+    id,
+    surah,
+    ayah,
+    note,
+    createdAt,
+  ]);
+
+/**
+ * @param {Database} db
+ * @param {string} id
+ */
+export const deleteBookmark = (db, id) => db.runAsync('DELETE FROM bookmark WHERE id = ?', [id]);

@@ -1,0 +1,36 @@
+/** Entry N takes the user database from format N to N + 1. A released entry never changes. */
+export const MIGRATIONS = [
+  `CREATE TABLE bookmark (
+    id TEXT PRIMARY KEY NOT NULL,
+    surah INTEGER NOT NULL,
+    ayah INTEGER NOT NULL,
+    note TEXT NOT NULL CHECK (length(note) <= 200),
+    created_at INTEGER NOT NULL,
+    UNIQUE (surah, ayah)
+  )`,
+];
+
+export class NewerFormatError extends Error {}
+
+/**
+ * Each step and its version number commit together, so a kill leaves one format or the next.
+ * @param {import('./database.js').Database} db
+ * @param {string[]} [migrations]
+ */
+export async function migrate(db, migrations = MIGRATIONS) {
+  /** @type {{ user_version: number }[]} */
+  const [{ user_version: format }] = await db.getAllAsync('PRAGMA user_version', []);
+  if (format > migrations.length) {
+    throw new NewerFormatError(`User data is in format ${format}; this app reads ${migrations.length}`);
+  }
+  for (let step = format; step < migrations.length; step += 1) {
+    await db.execAsync('BEGIN');
+    try {
+      await db.execAsync(`${migrations[step]}; PRAGMA user_version = ${step + 1}; COMMIT`);
+    } catch (error) {
+      // SQLite has already rolled back after some errors, such as a full disk.
+      await db.execAsync('ROLLBACK').catch(() => {});
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,40 @@
+const ARABIC_INDIC_ZERO = 0x660;
+
+/** Vowels, Qur'anic marks, tatweel, spaces and the invisible marks that come with pasted text. */
+const IGNORED = /[\u0610-\u061c\u064b-\u065f\u0670\u06d6-\u06ed\u0640\u200b-\u200f\u202a-\u202e\u2066-\u2069\s]/g;
+const DIRECTION_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+/** @type {[RegExp, string][]} Letters that keyboards and habits use for one another. */
+const LETTER_FAMILIES = [
+  [/ٱ/g, 'ا'],
+  [/[ىیے]/g, 'ي'],
+  [/[ةہھۃە]/g, 'ه'],
+  [/ک/g, 'ك'],
+];
+
+/**
+ * A form of typed text for comparing. Never for display.
+ * @param {string} text
+ */
+export function fold(text) {
+  // Decomposing splits each hamza and madda from its seat, and undoes presentation forms.
+  const bare = text.normalize('NFKD').replace(IGNORED, '');
+  return LETTER_FAMILIES.reduce((folded, [family, letter]) => folded.replace(family, letter), bare);
+}
+
+/** @param {string | number} text */
+export const toArabicDigits = (text) =>
+  String(text).replace(/\d/g, (digit) => String.fromCharCode(ARABIC_INDIC_ZERO + Number(digit)));
+
+/**
+ * Reads 33, ٣٣ or ۳۳.
+ * @param {string} text
+ * @returns {number | null} null for anything but a whole number.
+ */
+export function parseWholeNumber(text) {
+  const digits = text
+    .replace(DIRECTION_MARKS, '')
+    .trim()
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+  return /^\d+$/.test(digits) ? Number(digits) : null;
+}

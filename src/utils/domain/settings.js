@@ -1,0 +1,26 @@
+import { isInRange } from './range.js';
+
+export const FONT_SIZES = { min: 18, max: 40, step: 2 };
+export const HIJRI_OFFSETS = { min: -2, max: 2, step: 1 };
+export const THEMES = /** @type {const} */ (['system', 'light', 'dark']);
+export const DIGITS = /** @type {const} */ (['arabic', 'western']);
+
+/**
+ * @typedef {object} Settings
+ * @property {number} fontSize
+ * @property {number} hijriOffset
+ * @property {(typeof THEMES)[number]} theme
+ * @property {(typeof DIGITS)[number]} digits
+ */
+
+/**
+ * Each damaged or missing setting takes its default; the others are kept.
+ * @param {any} stored
+ * @returns {Settings}
+ */
+export const restoreSettings = (stored) => ({
+  fontSize: isInRange(stored?.fontSize, FONT_SIZES) ? stored.fontSize : 26,
+  hijriOffset: isInRange(stored?.hijriOffset, HIJRI_OFFSETS) ? stored.hijriOffset : 0,
+  theme: THEMES.includes(stored?.theme) ? stored.theme : 'system',
+  digits: DIGITS.includes(stored?.digits) ? stored.digits : 'arabic',
+});

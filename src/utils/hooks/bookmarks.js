@@ -1,0 +1,23 @@
+import { useSyncExternalStore } from 'react';
+import { isSameAyah } from '../domain/quran';
+import { useServices, useStrings } from './services';
+
+/** @param {import('../domain/quran').AyahRef} ref */
+export function useBookmarkAt(ref) {
+  const { bookmarks } = useServices();
+  return useSyncExternalStore(bookmarks.subscribe, () => bookmarks.get().items.find((item) => isSameAyah(item, ref)));
+}
+
+/** Returns a function that removes a bookmark and offers to undo that. It rejects on failure. */
+export function useRemoveBookmark() {
+  const { bookmarks, notice, reportFailedSave } = useServices();
+  const t = useStrings();
+  /** @param {import('../data/bookmarks').Bookmark} bookmark */
+  return async (bookmark) => {
+    await bookmarks.remove(bookmark);
+    notice.set({
+      message: t.bookmarks.removed,
+      action: { label: t.undo, run: () => bookmarks.restore(bookmark).catch(reportFailedSave) },
+    });
+  };
+}

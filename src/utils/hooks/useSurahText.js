@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import { useServices } from './services';
+
+/** @param {number} surah */
+export function useSurahText(surah) {
+  const { quran } = useServices();
+  const [outcome, setOutcome] = useState(
+    /** @type {{ surah: number, ayahs?: import('../domain/quran').Ayah[] } | null} */ (null),
+  );
+  const settled = outcome?.surah === surah ? outcome : null;
+  const ayahs = settled?.ayahs ?? quran.peek(surah);
+  const isWanted = !ayahs && !settled;
+
+  useEffect(() => {
+    if (!isWanted) return undefined;
+    let isCurrent = true;
+    quran
+      .load(surah)
+      .catch(() => undefined)
+      .then((loaded) => isCurrent && setOutcome({ surah, ayahs: loaded }));
+    return () => {
+      isCurrent = false;
+    };
+  }, [quran, surah, isWanted]);
+
+  return { ayahs, failed: !ayahs && !isWanted, reload: () => setOutcome(null) };
+}

@@ -1,0 +1,163 @@
+import { toArabicDigits } from '../domain/arabic.js';
+import { MAX_NOTE_LENGTH } from '../domain/note.js';
+import { getSurah, juzOf, PAGE_STARTS, pageOf, SURAHS } from '../domain/quran.js';
+import { GREGORIAN_MONTHS, HIJRI_MONTHS, WEEKDAYS } from './calendar.js';
+import { plural } from './plural.js';
+
+/** @typedef {import('../domain/quran.js').AyahRef} AyahRef */
+/** @typedef {import('../domain/quran.js').Surah} Surah */
+/** @typedef {import('../domain/hijri.js').CalendarDate} CalendarDate */
+
+/** @param {(number: number | string) => string} n Writes a number in the chosen digits. */
+function createStrings(n) {
+  /** @param {number} count */
+  const ayahs = (count) =>
+    plural(count, {
+      zero: 'لا آيات',
+      one: 'آية واحدة',
+      two: 'آيتان',
+      few: `${n(count)} آيات`,
+      many: `${n(count)} آية`,
+      other: `${n(count)} آية`,
+    });
+  /** @param {number} number */
+  const surahTitle = (number) => `سورة ${getSurah(number).name}`;
+
+  // Parts are joined with commas: a middle dot beside Arabic digits reads as a zero.
+  return {
+    number: n,
+    appName: 'رفيق المسلم',
+    back: 'رجوع',
+    close: 'إغلاق',
+    cancel: 'إلغاء',
+    undo: 'تراجع',
+    retry: 'أعد المحاولة',
+    loading: 'جارٍ التحميل',
+    saveFailed: 'تعذّر الحفظ. تأكد من وجود مساحة فارغة في جهازك ثم أعد المحاولة.',
+    tabs: { home: 'الرئيسية', quran: 'القرآن', me: 'أنا' },
+
+    surahTitle,
+    surahFacts: (/** @type {Surah} */ surah) => `${surah.meccan ? 'مكية' : 'مدنية'}، ${ayahs(surah.ayahCount)}`,
+    ayah: (/** @type {number} */ number) => `الآية ${n(number)}`,
+    juz: (/** @type {number} */ number) => `الجزء ${n(number)}`,
+    page: (/** @type {number} */ number) => `صفحة ${n(number)}`,
+    reference: (/** @type {AyahRef} */ ref) => `${surahTitle(ref.surah)}، الآية ${n(ref.ayah)}`,
+    position: (/** @type {AyahRef} */ ref) => `الجزء ${n(juzOf(ref))}، صفحة ${n(pageOf(ref))}`,
+    quotation: (/** @type {import('../domain/quran.js').Ayah} */ ayah) =>
+      `﴿${ayah.copyText}﴾ [${getSurah(ayah.surah).name}: ${n(ayah.ayah)}]`,
+    noSuchSurah: `أرقام السور من ${n(1)} إلى ${n(SURAHS.length)}.`,
+    noSuchAyah: (/** @type {Surah} */ surah) => `آيات سورة ${surah.name} من ${n(1)} إلى ${n(surah.ayahCount)}.`,
+
+    launch: {
+      otherTab: 'التطبيق مفتوح في تبويب آخر',
+      otherTabHelp: 'تابع هناك، أو أغلق ذلك التبويب ليفتح التطبيق هنا تلقائيًا.',
+      failed: 'تعذّر تشغيل التطبيق',
+      failedHelp: 'لم نستطع فتح ملفاته. بياناتك لم تتغير.',
+    },
+    notFound: {
+      title: 'لم نجد هذه الصفحة',
+      help: 'قد يكون الرابط ناقصًا أو فيه خطأ.',
+      ayah: 'لم نجد هذه الآية',
+      openIndex: 'افتح الفهرس',
+    },
+    home: {
+      weekday: (/** @type {Date} */ date) => WEEKDAYS[date.getDay()],
+      hijri: (/** @type {CalendarDate | null} */ date) =>
+        date ? `${n(date.day)} ${HIJRI_MONTHS[date.month - 1]} ${n(date.year)} هـ` : 'تحقّق من تاريخ جهازك',
+      gregorian: (/** @type {CalendarDate} */ date) =>
+        `${n(date.day)} ${GREGORIAN_MONTHS[date.month - 1]} ${n(date.year)} م`,
+      continueReading: 'تابع القراءة',
+      startReading: 'ابدأ القراءة',
+      latestBookmarks: 'أحدث العلامات',
+      allBookmarks: 'عرض الكل',
+    },
+    index: {
+      title: 'القرآن الكريم',
+      surahs: 'السور',
+      juzs: 'الأجزاء',
+      filter: 'اسم السورة أو رقمها',
+      clearFilter: 'امسح البحث',
+      noMatch: 'لا توجد سورة بهذا الاسم أو الرقم',
+      noMatchHelp: `اكتب جزءًا من اسمها، أو رقمها من ${n(1)} إلى ${n(SURAHS.length)}.`,
+    },
+    goTo: {
+      title: 'انتقل إلى صفحة أو آية',
+      short: 'انتقل إلى…',
+      ayah: 'آية',
+      page: 'صفحة',
+      ayahNumber: 'رقم الآية',
+      pageNumber: 'رقم الصفحة',
+      noSuchPage: `صفحات المصحف من ${n(1)} إلى ${n(PAGE_STARTS.length)}.`,
+      unknownSurah: `اكتب اسم سورة، أو رقمها من ${n(1)} إلى ${n(SURAHS.length)}.`,
+      whichSurah: (/** @type {Surah[]} */ surahs) => `أكمل الاسم: ${surahs.map((surah) => surah.name).join(' أم ')}؟`,
+      submit: 'انتقل',
+    },
+    reader: {
+      sajda: 'موضع سجدة',
+      next: (/** @type {number} */ surah) => `السورة التالية: ${getSurah(surah).name}`,
+      previous: (/** @type {number} */ surah) => `السورة السابقة: ${getSurah(surah).name}`,
+      lastSurah: 'هذه آخر سور المصحف',
+      visiting: 'موضع قراءتك لم يتغير',
+      continueHere: 'تابع من هنا',
+      placeMoved: 'صار هذا موضع قراءتك',
+      failed: 'تعذّر فتح المصحف',
+      failedHelp: 'تأكد من وجود مساحة فارغة في جهازك. علاماتك لم تتغير.',
+      ayahHint: 'يفتح خيارات الآية',
+      copy: 'نسخ',
+      share: 'مشاركة',
+      copied: 'نُسخت الآية',
+      copiedToShare: 'نُسخت الآية، فالصقها حيث تريد مشاركتها',
+      copyFailed: 'لم يسمح الجهاز بذلك. راجع أذوناته ثم أعد المحاولة.',
+    },
+    bookmarks: {
+      title: 'العلامات',
+      empty: 'لا توجد علامات بعد',
+      emptyHelp: 'المس أي آية وأنت تقرأ لتضع عندها علامة.',
+      failed: 'تعذّر فتح العلامات',
+      failedHelp: 'لم يُحذف منها شيء. تأكد من وجود مساحة فارغة في جهازك.',
+      newerFormatHelp: 'حُفظت بإصدار أحدث من هذا. حدّث التطبيق لتفتحها.',
+      marked: 'عليها علامة',
+      add: 'ضع علامة',
+      edit: 'عدّل العلامة',
+      save: 'احفظ العلامة',
+      saved: 'حُفظت العلامة',
+      remove: 'احذف العلامة',
+      removeAt: (/** @type {string} */ reference) => `احذف علامة ${reference}`,
+      removed: 'حُذفت العلامة',
+      note: 'ملاحظة (اختيارية)',
+      noteCount: (/** @type {number} */ length) => `${n(length)} من ${n(MAX_NOTE_LENGTH)}`,
+      noteTooLong: (/** @type {number} */ length) =>
+        `الحد الأقصى ${n(MAX_NOTE_LENGTH)} حرف، وطول ملاحظتك ${n(length)}. اختصرها لتُحفظ.`,
+      discardQuestion: 'لم تُحفظ ملاحظتك. هل تتركها؟',
+      discard: 'اتركها',
+      keepWriting: 'تابع الكتابة',
+    },
+    me: {
+      fontSize: 'حجم الخط',
+      smaller: 'صغّر الخط',
+      larger: 'كبّر الخط',
+      theme: 'المظهر',
+      themes: { system: 'تلقائي', light: 'فاتح', dark: 'داكن' },
+      digits: 'الأرقام',
+      digitSamples: { arabic: '١٢٣', western: '123' },
+      hijriOffset: 'تعديل التاريخ الهجري',
+      earlier: 'أنقص يومًا',
+      later: 'زد يومًا',
+      offset: (/** @type {number} */ days) => `\u200e${['−', '', '+'][Math.sign(days) + 1]}${n(Math.abs(days))}`,
+      privacy: 'لا حساب ولا تتبّع: بياناتك في جهازك وحده.',
+      sources: 'المصادر والتراخيص',
+      libraries: 'الخطوط والبرمجيات المفتوحة',
+      clear: 'امسح كل بياناتي',
+      clearQuestion: 'مسح كل بياناتك؟',
+      clearWarning: 'ستُحذف علاماتك وملاحظاتك وموضع قراءتك وإعداداتك، ولا يمكن استرجاعها.',
+      clearConfirm: 'امسح نهائيًا',
+      cleared: 'مُسحت كل بياناتك',
+      clearFailed: 'لم يكتمل المسح. أعد المحاولة.',
+    },
+  };
+}
+
+const BY_DIGITS = { arabic: createStrings(toArabicDigits), western: createStrings(String) };
+
+/** @param {import('../domain/settings.js').Settings['digits']} digits */
+export const stringsFor = (digits) => BY_DIGITS[digits];

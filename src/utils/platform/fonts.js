@@ -1,0 +1,11 @@
+import { loadAsync } from 'expo-font';
+import { iconFonts } from './iconFonts';
+
+export const loadFonts = () =>
+  loadAsync({
+    Hafs: require('../../../content/hafs.ttf'),
+    Title: require('@expo-google-fonts/amiri/700Bold/Amiri_700Bold.ttf'),
+    Sans: require('@expo-google-fonts/ibm-plex-sans-arabic/400Regular/IBMPlexSansArabic_400Regular.ttf'),
+    SansBold: require('@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold/IBMPlexSansArabic_600SemiBold.ttf'),
+    ...iconFonts,
+  });

@@ -1,0 +1,3 @@
+export const iconFonts = {
+  MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+};

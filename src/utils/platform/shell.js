@@ -1,0 +1,24 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { StatusBar } from 'react-native';
+
+/** The native projects force right to left, and React Native then mirrors `left`. */
+export const rightToLeft = { viewProps: {}, textStart: /** @type {'left' | 'right'} */ ('left') };
+
+export function beforeLaunch() {
+  preventAutoHideAsync();
+}
+
+export function afterLaunch() {
+  hide();
+}
+
+/**
+ * Colours what lies outside the app's own views.
+ * @param {'light' | 'dark'} scheme
+ * @param {string} background
+ */
+export function paintShell(scheme, background) {
+  StatusBar.setBarStyle(scheme === 'dark' ? 'light-content' : 'dark-content');
+  setBackgroundColorAsync(background);
+}

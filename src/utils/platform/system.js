@@ -1,0 +1,15 @@
+import { AppState, Linking } from 'react-native';
+
+export { useColorScheme as useSystemScheme } from 'react-native';
+
+/** @param {string} url */
+export const openLink = (url) => Linking.openURL(url);
+
+/**
+ * @param {(isInFront: boolean) => void} listener
+ * @returns {() => void} Stops listening.
+ */
+export function watchForeground(listener) {
+  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+  return () => subscription.remove();
+}

@@ -1,0 +1,68 @@
+import { FIRST_AYAH } from '../domain/quran';
+import { restoreReadingPlace } from '../domain/readingPlace';
+import { restoreSettings } from '../domain/settings';
+import { stringsFor } from '../i18n/strings';
+import { createBookmarks } from './bookmarks';
+import { createQuranText } from './quranText';
+import { createStore } from './store';
+import { createStoredValue } from './storedValue';
+
+/**
+ * What the services need from the device. Tests pass their own.
+ * @typedef {object} Device
+ * @property {import('../platform/sqlite')['sqlite']} sqlite
+ * @property {import('../platform/storage')['storage']} storage
+ * @property {() => Promise<unknown>} loadFonts
+ * @property {(onBusy: () => void) => Promise<void>} claimStorage Resolves once no other copy of the app is using it.
+ * @property {() => Date} now
+ * @property {() => string} newId
+ */
+
+/** @typedef {{ message: string, action?: { label: string, run: () => void } }} Notice */
+/** @typedef {'starting' | 'otherTab' | 'failed' | 'ready'} LaunchStatus */
+/** @typedef {ReturnType<typeof createServices>} Services */
+
+/** @param {Device} device */
+export function createServices(device) {
+  const launch = createStore(/** @type {LaunchStatus} */ ('starting'));
+  const notice = createStore(/** @type {Notice | null} */ (null));
+  /** @type {() => void} */
+  const reportFailedSave = () => notice.set({ message: stringsFor(settings.get().digits).saveFailed });
+  const settings = createStoredValue(device.storage, 'settings', restoreSettings, reportFailedSave);
+  const place = createStoredValue(device.storage, 'readingPlace', restoreReadingPlace, reportFailedSave);
+  const quran = createQuranText(device.sqlite);
+  const bookmarks = createBookmarks(device);
+
+  async function openStorage() {
+    await device.claimStorage(() => settings.load().then(() => launch.set('otherTab')));
+    await Promise.all([settings.load(), place.load()]);
+    // The first screen waits for neither database. One that needs a surah asks again and shows any failure.
+    quran.load((place.get() ?? FIRST_AYAH).surah).catch(() => {});
+    bookmarks.load();
+  }
+
+  return {
+    launch,
+    notice,
+    settings,
+    place,
+    quran,
+    bookmarks,
+    now: device.now,
+    reportFailedSave,
+    start: () =>
+      Promise.all([openStorage(), device.loadFonts()]).then(
+        () => launch.set('ready'),
+        () => launch.set('failed'),
+      ),
+    /** @param {import('../domain/quran').AyahRef} ref */
+    savePlace: ({ surah, ayah }) => place.save({ surah, ayah, updatedAt: device.now().getTime() }),
+    /** @param {Partial<import('../domain/settings').Settings>} change */
+    changeSettings: (change) => settings.save({ ...settings.get(), ...change }),
+    async clearAllData() {
+      // A waiting "undo" would bring a bookmark back.
+      notice.set(null);
+      await Promise.all([bookmarks.clear(), place.clear(), settings.clear()]);
+    },
+  };
+}
