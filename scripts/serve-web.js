@@ -2,9 +2,7 @@ import { parseArgs } from 'node:util';
 import open from 'open';
 import { serveWeb } from './lib/webServer.js';
 
-const { values } = parseArgs({
-  options: { port: { type: 'string', default: process.env.PORT ?? '8080' } },
-});
+const { values } = parseArgs({ options: { port: { type: 'string', default: process.env.PORT ?? '8080' } } });
 
 try {
   const { url } = await serveWeb('dist', Number(values.port));

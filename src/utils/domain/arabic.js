@@ -1,4 +1,5 @@
 const ARABIC_INDIC_ZERO = 0x660;
+const EXCERPT_LENGTH = 58;
 
 /** Vowels, Qur'anic marks, tatweel, spaces and the invisible marks that come with pasted text. */
 const IGNORED = /[\u0610-\u061c\u064b-\u065f\u0670\u06d6-\u06ed\u0640\u200b-\u200f\u202a-\u202e\u2066-\u2069\s]/g;
@@ -37,4 +38,13 @@ export function parseWholeNumber(text) {
     .trim()
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
   return /^\d+$/.test(digits) ? Number(digits) : null;
+}
+
+/**
+ * About a line's worth. `numberOfLines` would cut inside a word, and so show another word.
+ * @param {string} text
+ */
+export function openingWords(text) {
+  const end = text.lastIndexOf(' ', EXCERPT_LENGTH);
+  return text.length <= EXCERPT_LENGTH || end === -1 ? text : `${text.slice(0, end)}\u00a0…`;
 }

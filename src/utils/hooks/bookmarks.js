@@ -15,9 +15,7 @@ export function useRemoveBookmark() {
   /** @param {import('../data/bookmarks').Bookmark} bookmark */
   return async (bookmark) => {
     await bookmarks.remove(bookmark);
-    notice.set({
-      message: t.bookmarks.removed,
-      action: { label: t.undo, run: () => bookmarks.restore(bookmark).catch(reportFailedSave) },
-    });
+    const run = () => bookmarks.restore(bookmark).then(() => notice.set(null), reportFailedSave);
+    notice.set({ message: t.bookmarks.removed, action: { label: t.undo, run } });
   };
 }

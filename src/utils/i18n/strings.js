@@ -1,12 +1,16 @@
 import { toArabicDigits } from '../domain/arabic.js';
 import { MAX_NOTE_LENGTH } from '../domain/note.js';
 import { getSurah, juzOf, PAGE_STARTS, pageOf, SURAHS } from '../domain/quran.js';
-import { GREGORIAN_MONTHS, HIJRI_MONTHS, WEEKDAYS } from './calendar.js';
 import { plural } from './plural.js';
 
 /** @typedef {import('../domain/quran.js').AyahRef} AyahRef */
 /** @typedef {import('../domain/quran.js').Surah} Surah */
 /** @typedef {import('../domain/hijri.js').CalendarDate} CalendarDate */
+
+const WEEKDAYS = 'الأحد،الاثنين،الثلاثاء،الأربعاء،الخميس،الجمعة،السبت'.split('،');
+const HIJRI_MONTHS =
+  'محرم،صفر،ربيع الأول،ربيع الآخر،جمادى الأولى،جمادى الآخرة،رجب،شعبان،رمضان،شوال،ذو القعدة،ذو الحجة'.split('،');
+const GREGORIAN_MONTHS = 'يناير،فبراير،مارس،أبريل،مايو،يونيو،يوليو،أغسطس،سبتمبر،أكتوبر،نوفمبر،ديسمبر'.split('،');
 
 /** @param {(number: number | string) => string} n Writes a number in the chosen digits. */
 function createStrings(n) {
@@ -95,8 +99,7 @@ function createStrings(n) {
     reader: {
       sajda: 'موضع سجدة',
       next: (/** @type {number} */ surah) => `السورة التالية: ${getSurah(surah).name}`,
-      previous: (/** @type {number} */ surah) => `السورة السابقة: ${getSurah(surah).name}`,
-      lastSurah: 'هذه آخر سور المصحف',
+      startAgain: 'عُد إلى أول المصحف',
       visiting: 'موضع قراءتك لم يتغير',
       continueHere: 'تابع من هنا',
       placeMoved: 'صار هذا موضع قراءتك',
@@ -105,8 +108,9 @@ function createStrings(n) {
       ayahHint: 'يفتح خيارات الآية',
       copy: 'نسخ',
       share: 'مشاركة',
-      copied: 'نُسخت الآية',
-      copiedToShare: 'نُسخت الآية، فالصقها حيث تريد مشاركتها',
+      // Not «نُسخت الآية», which also says that the ayah was abrogated.
+      copied: 'النص الآن في الحافظة',
+      copiedToShare: 'النص الآن في الحافظة، فالصقه حيث تريد مشاركته',
       copyFailed: 'لم يسمح الجهاز بذلك. راجع أذوناته ثم أعد المحاولة.',
     },
     bookmarks: {
@@ -143,10 +147,11 @@ function createStrings(n) {
       hijriOffset: 'تعديل التاريخ الهجري',
       earlier: 'أنقص يومًا',
       later: 'زد يومًا',
-      offset: (/** @type {number} */ days) => `\u200e${['−', '', '+'][Math.sign(days) + 1]}${n(Math.abs(days))}`,
-      privacy: 'لا حساب ولا تتبّع: بياناتك في جهازك وحده.',
+      offset: (/** @type {number} */ days) =>
+        days === 0 ? 'بلا تعديل' : `${days > 0 ? '+' : '−'}${n(Math.abs(days))}`,
+      privacy: 'بياناتك محفوظة في جهازك وحده',
       sources: 'المصادر والتراخيص',
-      libraries: 'الخطوط والبرمجيات المفتوحة',
+      libraries: 'تراخيص الخطوط والبرمجيات المفتوحة',
       clear: 'امسح كل بياناتي',
       clearQuestion: 'مسح كل بياناتك؟',
       clearWarning: 'ستُحذف علاماتك وملاحظاتك وموضع قراءتك وإعداداتك، ولا يمكن استرجاعها.',

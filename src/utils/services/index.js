@@ -11,7 +11,7 @@ import { createStoredValue } from './storedValue';
  * What the services need from the device. Tests pass their own.
  * @typedef {object} Device
  * @property {import('../platform/sqlite')['sqlite']} sqlite
- * @property {import('../platform/storage')['storage']} storage
+ * @property {Pick<import('@react-native-async-storage/async-storage').AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>} storage
  * @property {() => Promise<unknown>} loadFonts
  * @property {(onBusy: () => void) => Promise<void>} claimStorage Resolves once no other copy of the app is using it.
  * @property {() => Date} now

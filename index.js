@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { App } from './src/navigation/App';
+import { device } from './src/utils/platform/device';
+import { beforeLaunch } from './src/utils/platform/shell';
+import { createServices } from './src/utils/services';
+
+beforeLaunch();
+const services = createServices(device);
+services.start();
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { useStrings } from '../utils/hooks/services';
+import { useOpenReader } from '../utils/hooks/routes';
+import { AyahExcerpt } from './AyahExcerpt';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { row, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+/** @param {{ bookmark: import('../utils/data/bookmarks').Bookmark, trailing?: import('react').ReactNode, canOpen?: () => boolean }} props */
+export function BookmarkRow({ bookmark, trailing, canOpen = () => true }) {
+  const styles = useStyles();
+  const t = useStrings();
+  const openReader = useOpenReader();
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={() => canOpen() && openReader(bookmark, { visit: true })} style={styles.body}>
+        <View style={styles.heading}>
+          <Icon name="bookmark" size={18} color="ornament" />
+          <Text variant="strong" color="accent" style={styles.reference}>
+            {t.reference(bookmark)}
+          </Text>
+        </View>
+        <AyahExcerpt at={bookmark} />
+        {bookmark.note !== '' && <Text color="muted">{bookmark.note}</Text>}
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { ...row, backgroundColor: colors.paper, borderBottomWidth: 1, borderColor: colors.line },
+  body: { flex: 1, paddingVertical: space.md },
+  heading: { ...row, gap: space.xs },
+  reference: { flex: 1 },
+}));

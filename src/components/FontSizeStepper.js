@@ -1,0 +1,19 @@
+import { FONT_SIZES } from '../utils/domain/settings';
+import { useServices, useSetting, useStrings } from '../utils/hooks/services';
+import { Stepper } from './Stepper';
+
+export function FontSizeStepper() {
+  const { changeSettings } = useServices();
+  const t = useStrings();
+  const size = useSetting('fontSize');
+  return (
+    <Stepper
+      value={size}
+      shown={t.number(size)}
+      range={FONT_SIZES}
+      lessLabel={t.me.smaller}
+      moreLabel={t.me.larger}
+      onChange={(fontSize) => changeSettings({ fontSize })}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { useStrings } from '../utils/hooks/services';
+import { retry } from '../utils/platform/instance';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Star } from './Star';
+import { Text } from './Text';
+import { centered, space, useColors } from './theme';
+
+/**
+ * An empty or failed state: what happened, and what to do next.
+ * @param {{
+ *   icon: import('./Icon').IconName, title: string, help: string,
+ *   action?: { label: string, onPress: () => void }, inline?: boolean,
+ * }} props `inline` is for a parent that scrolls by itself.
+ */
+export function Message({ icon, title, help, action, inline }) {
+  const content = (
+    <View style={styles.message}>
+      <Star size={68}>
+        <Icon name={icon} size={26} />
+      </Star>
+      <View role="status">
+        <Text variant="strong" center>
+          {title}
+        </Text>
+        <Text color="muted" center>
+          {help}
+        </Text>
+      </View>
+      {action && <Button {...action} />}
+    </View>
+  );
+  return inline ? content : <ScrollView contentContainerStyle={styles.fill}>{content}</ScrollView>;
+}
+
+/** @param {{ title: string, help: string, onRetry: () => void, inline?: boolean }} props */
+export function Failure({ onRetry, ...props }) {
+  const action = { label: useStrings().retry, onPress: () => retry(onRetry) };
+  return <Message {...props} icon="alert-outline" action={action} />;
+}
+
+export function Loading() {
+  return (
+    <View style={styles.fill}>
+      <ActivityIndicator color={useColors().ornament} aria-label={useStrings().loading} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1, justifyContent: 'center' },
+  message: { ...centered, gap: space.lg, padding: space.xl },
+});

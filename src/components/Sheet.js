@@ -1,0 +1,59 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStrings } from '../utils/hooks/services';
+import { IconButton } from './Button';
+import { Heading } from './Text';
+import { column, row, space, themedStyles } from './theme';
+
+/**
+ * A short task at the bottom edge, open for as long as it is rendered.
+ * @param {{
+ *   title: string, onClose: () => void, children: import('react').ReactNode, undimmed?: boolean,
+ * }} props `undimmed` is for a sheet whose effect shows on the page behind it.
+ */
+export function Sheet({ title, onClose, children, undimmed }) {
+  const styles = useStyles();
+  const t = useStrings();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top + space.xl }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, !undimmed && styles.scrim]}
+        />
+        <View style={styles.sheet}>
+          <View style={styles.bar}>
+            <Heading style={styles.title}>{title}</Heading>
+            <IconButton icon="close" color="muted" label={t.close} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { backgroundColor: colors.scrim },
+  sheet: { ...column, flexShrink: 1, backgroundColor: colors.surface, borderTopWidth: 2, borderColor: colors.ornament },
+  bar: { ...row, paddingStart: space.lg, paddingEnd: space.xs, paddingVertical: space.sm },
+  title: { flex: 1 },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
+}));

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { RADIUS, row, themedStyles } from './theme';
+
+/**
+ * @param {{
+ *   value: number, shown: string, range: Required<import('../utils/domain/range').Range>,
+ *   lessLabel: string, moreLabel: string, onChange: (value: number) => void,
+ * }} props
+ */
+export function Stepper({ value, shown, range, lessLabel, moreLabel, onChange }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="minus"
+        label={lessLabel}
+        disabled={value <= range.min}
+        onPress={() => onChange(value - range.step)}
+      />
+      <Text variant="strong" center aria-live="polite" style={styles.value}>
+        {shown}
+      </Text>
+      <IconButton
+        icon="plus"
+        label={moreLabel}
+        disabled={value >= range.max}
+        onPress={() => onChange(value + range.step)}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stepper: { ...row, backgroundColor: colors.tint, borderRadius: RADIUS },
+  value: { flexGrow: 1, minWidth: 40 },
+}));

@@ -1,0 +1,24 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { TARGET } from './theme';
+
+/**
+ * Whatever can be tapped: large enough for a thumb, and visibly pressed.
+ * @param {Omit<import('react-native').PressableProps, 'style'> & {
+ *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
+ * }} props
+ */
+export function Touchable({ style, ...props }) {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.35 },
+});

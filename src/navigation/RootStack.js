@@ -1,0 +1,38 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { NotFound } from '../components/NotFound';
+import { useColors } from '../components/theme';
+import { BookmarksScreen } from '../screens/bookmarks/BookmarksScreen';
+import { SourcesScreen } from '../screens/me/SourcesScreen';
+import { ReaderScreen } from '../screens/reader/ReaderScreen';
+import { useStrings } from '../utils/hooks/services';
+import { linking } from './linking';
+import { Tabs } from './Tabs';
+
+/** @type {ReturnType<typeof createStackNavigator<import('../utils/hooks/routes').Routes>>} */
+const Stack = createStackNavigator();
+
+// Without `flex`, a browser scrolls the whole page instead of the list in it.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+export function RootStack() {
+  const colors = useColors();
+  const { appName } = useStrings();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } }),
+    [colors],
+  );
+  return (
+    <NavigationContainer direction="rtl" linking={linking} theme={theme} documentTitle={{ formatter: () => appName }}>
+      {/* With getComponent and inline requires, a screen's code first runs when it is opened. */}
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
+        <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
+        <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
+        <Stack.Screen name="NotFound">{() => <NotFound />}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

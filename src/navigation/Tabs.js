@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { TYPE, useColors } from '../components/theme';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MeScreen } from '../screens/me/MeScreen';
+import { IndexScreen } from '../screens/quran/IndexScreen';
+import { useStrings } from '../utils/hooks/services';
+
+/** @type {ReturnType<typeof createBottomTabNavigator<import('../utils/hooks/routes').TabRoutes>>} */
+const Tab = createBottomTabNavigator();
+
+const HEIGHT_WITHOUT_LABEL = 40;
+
+/**
+ * @param {string} title
+ * @param {'home' | 'book-open-page-variant' | 'account'} icon
+ * @returns {import('@react-navigation/bottom-tabs').BottomTabNavigationOptions}
+ */
+const tabOptions = (title, icon) => ({
+  title,
+  tabBarAccessibilityLabel: title,
+  tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} color={focused ? 'accent' : 'muted'} />,
+  tabBarLabel: ({ focused }) => (
+    <Text variant={focused ? 'label' : 'caption'} color={focused ? 'accent' : 'muted'} center>
+      {title}
+    </Text>
+  ),
+});
+
+export function Tabs() {
+  const colors = useColors();
+  const t = useStrings();
+  const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const height = HEIGHT_WITHOUT_LABEL + TYPE.label.lineHeight * fontScale + bottom;
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height, backgroundColor: colors.surface, borderColor: colors.line },
+      }}
+    >
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} options={tabOptions(t.tabs.home, 'home')} />
+      <Tab.Screen
+        name="Index"
+        getComponent={() => IndexScreen}
+        options={tabOptions(t.tabs.quran, 'book-open-page-variant')}
+      />
+      <Tab.Screen name="Me" getComponent={() => MeScreen} options={tabOptions(t.tabs.me, 'account')} />
+    </Tab.Navigator>
+  );
+}

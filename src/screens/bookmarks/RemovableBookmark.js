@@ -1,0 +1,70 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { Swipeable } from 'react-native-gesture-handler';
+import { BookmarkRow } from '../../components/BookmarkRow';
+import { IconButton } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { row, space, themedStyles } from '../../components/theme';
+import { useRemoveBookmark } from '../../utils/hooks/bookmarks';
+import { useServices, useStrings } from '../../utils/hooks/services';
+
+const SWIPE_TO_REMOVE = 110;
+
+/** @param {{ item: import('../../utils/data/bookmarks').Bookmark }} props */
+export function RemovableBookmark({ item: bookmark }) {
+  const styles = useStyles();
+  const t = useStrings();
+  const { reportFailedSave } = useServices();
+  const removeBookmark = useRemoveBookmark();
+  const swipeable = useRef(/** @type {Swipeable | null} */ (null));
+  // A browser ends a drag with a click, which must not open the ayah.
+  const isSwiping = useRef(false);
+
+  const remove = () =>
+    removeBookmark(bookmark).catch(() => {
+      swipeable.current?.close();
+      reportFailedSave();
+    });
+  const renderUnderlay = () => (
+    <View style={styles.underlay}>
+      <Icon name="trash-can-outline" color="paper" />
+      <Icon name="trash-can-outline" color="paper" />
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      renderLeftActions={renderUnderlay}
+      renderRightActions={renderUnderlay}
+      leftThreshold={SWIPE_TO_REMOVE}
+      rightThreshold={SWIPE_TO_REMOVE}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableWillOpen={remove}
+    >
+      <BookmarkRow
+        bookmark={bookmark}
+        canOpen={() => !isSwiping.current}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            color="muted"
+            label={t.bookmarks.removeAt(t.reference(bookmark))}
+            onPress={remove}
+          />
+        }
+      />
+    </Swipeable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  underlay: {
+    ...row,
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: space.xl,
+    backgroundColor: colors.danger,
+  },
+}));

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { AyahExcerpt } from '../../components/AyahExcerpt';
+import { Icon } from '../../components/Icon';
+import { NumberStar } from '../../components/Star';
+import { Text } from '../../components/Text';
+import { centered, RADIUS, row, space, TARGET, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { FIRST_AYAH } from '../../utils/domain/quran';
+import { useOpenReader } from '../../utils/hooks/routes';
+import { useServices, useStore, useStrings } from '../../utils/hooks/services';
+
+export function ContinueReading() {
+  const styles = useStyles();
+  const t = useStrings();
+  const openReader = useOpenReader();
+  const place = useStore(useServices().place);
+  const at = place ?? FIRST_AYAH;
+  return (
+    <Touchable testID="continue-reading" onPress={() => openReader(at)} style={styles.card}>
+      <View style={styles.heading}>
+        <NumberStar number={at.surah} />
+        <View style={styles.titles}>
+          <Text variant="title">{t.reference(at)}</Text>
+          <Text variant="caption">{t.position(at)}</Text>
+        </View>
+      </View>
+      <AyahExcerpt at={at} size={22} center />
+      <View style={styles.action}>
+        <Text variant="strong" color="onAccent">
+          {place ? t.home.continueReading : t.home.startReading}
+        </Text>
+        <Icon name="arrow-left" size={20} color="onAccent" />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    gap: space.md,
+    padding: space.lg,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS,
+  },
+  heading: { ...row, gap: space.md },
+  titles: { flex: 1 },
+  action: {
+    ...row,
+    ...centered,
+    gap: space.sm,
+    minHeight: TARGET,
+    backgroundColor: colors.accent,
+    borderRadius: RADIUS,
+  },
+}));

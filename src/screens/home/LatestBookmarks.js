@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { BookmarkRow } from '../../components/BookmarkRow';
+import { Button } from '../../components/Button';
+import { NoBookmarks } from '../../components/NoBookmarks';
+import { Heading } from '../../components/Text';
+import { row, space, TARGET } from '../../components/theme';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useServices, useStore, useStrings } from '../../utils/hooks/services';
+
+const SHOWN = 3;
+
+export function LatestBookmarks() {
+  const navigation = useAppNavigation();
+  const t = useStrings();
+  const { status, items } = useStore(useServices().bookmarks);
+  return (
+    <View>
+      <View style={styles.heading}>
+        <Heading style={styles.title}>{t.home.latestBookmarks}</Heading>
+        {items.length > 0 && (
+          <Button kind="plain" label={t.home.allBookmarks} onPress={() => navigation.navigate('Bookmarks')} />
+        )}
+      </View>
+      {items.length === 0 && <NoBookmarks status={status} inline />}
+      {items.slice(0, SHOWN).map((bookmark) => (
+        <BookmarkRow key={bookmark.id} bookmark={bookmark} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { ...row, minHeight: TARGET, marginTop: space.lg }, title: { flex: 1 } });

@@ -1,0 +1,15 @@
+import { Failure, Message } from '../../components/Message';
+import { Screen } from '../../components/Screen';
+import { useServices, useStrings } from '../../utils/hooks/services';
+
+/** @param {{ status: 'otherTab' | 'failed' }} props */
+export function LaunchProblem({ status }) {
+  const { start } = useServices();
+  const t = useStrings().launch;
+  return (
+    <Screen>
+      {status === 'otherTab' && <Message icon="tab" title={t.otherTab} help={t.otherTabHelp} />}
+      {status === 'failed' && <Failure title={t.failed} help={t.failedHelp} onRetry={start} />}
+    </Screen>
+  );
+}

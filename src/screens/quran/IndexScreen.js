@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { column, space } from '../../components/theme';
+import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
+import { useStrings } from '../../utils/hooks/services';
+import { FilterBox } from './FilterBox';
+import { GoToSheet } from './GoToSheet';
+import { JuzList, SurahList } from './lists';
+
+export function IndexScreen() {
+  const navigation = useAppNavigation();
+  const openReader = useOpenReader();
+  const t = useStrings();
+  const [list, setList] = useState(/** @type {'surahs' | 'juzs'} */ ('surahs'));
+  const [filter, setFilter] = useState('');
+  const [isGoToOpen, setGoToOpen] = useState(false);
+  return (
+    <Screen
+      title={t.index.title}
+      actions={
+        <>
+          <Button kind="plain" label={t.goTo.short} onPress={() => setGoToOpen(true)} />
+          <IconButton
+            icon="bookmark-multiple-outline"
+            label={t.bookmarks.title}
+            onPress={() => navigation.navigate('Bookmarks')}
+          />
+        </>
+      }
+    >
+      <View style={styles.controls}>
+        <Segments
+          label={t.index.title}
+          options={{ surahs: t.index.surahs, juzs: t.index.juzs }}
+          value={list}
+          onChange={setList}
+        />
+        {list === 'surahs' && <FilterBox value={filter} onChange={setFilter} />}
+      </View>
+      {list === 'surahs' ? <SurahList filter={filter} /> : <JuzList />}
+      {isGoToOpen && <GoToSheet onGo={openReader} onClose={() => setGoToOpen(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { ...column, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+import { List } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
+import { Message } from '../../components/Message';
+import { NumberStar } from '../../components/Star';
+import { Text } from '../../components/Text';
+import { JUZ_STARTS, pageOf } from '../../utils/domain/quran';
+import { filterSurahs } from '../../utils/domain/surahFilter';
+import { useOpenReader } from '../../utils/hooks/routes';
+import { useStrings } from '../../utils/hooks/services';
+
+/** @param {{ filter: string }} props */
+export function SurahList({ filter }) {
+  const t = useStrings();
+  const entries = useMemo(
+    () =>
+      filterSurahs(filter).map((surah) => ({
+        id: `surah-${surah.number}`,
+        number: surah.number,
+        title: surah.name,
+        detail: t.surahFacts(surah),
+        start: { surah: surah.number, ayah: 1 },
+      })),
+    [filter, t],
+  );
+  if (entries.length === 0) return <Message icon="magnify" title={t.index.noMatch} help={t.index.noMatchHelp} />;
+  // A new filter starts from the top, where its best match is.
+  return <List key={filter} items={entries} Row={IndexRow} rowHeight={79} />;
+}
+
+export function JuzList() {
+  const t = useStrings();
+  const entries = JUZ_STARTS.map((start, index) => {
+    const number = index + 1;
+    return { id: `juz-${number}`, number, title: t.juz(number), detail: t.reference(start), start };
+  });
+  return <List items={entries} Row={IndexRow} rowHeight={79} />;
+}
+
+/**
+ * @param {{
+ *   item: { id: string, number: number, title: string, detail: string, start: import('../../utils/domain/quran').AyahRef },
+ * }} props
+ */
+function IndexRow({ item: { id, number, start, ...texts } }) {
+  const t = useStrings();
+  const openReader = useOpenReader();
+  return (
+    <ListRow
+      {...texts}
+      testID={id}
+      variant="title"
+      leading={<NumberStar number={number} />}
+      trailing={<Text variant="caption">{t.page(pageOf(start))}</Text>}
+      onPress={() => openReader(start)}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AyahExcerpt } from '../../components/AyahExcerpt';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/Field';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { useBookmarkAt, useRemoveBookmark } from '../../utils/hooks/bookmarks';
+import { useServices, useStrings } from '../../utils/hooks/services';
+import { copyText, shareText } from '../../utils/platform/sharing';
+import { DiscardQuestion, NoteForm } from './NoteForm';
+
+/** @param {{ ayah: import('../../utils/domain/quran').Ayah, onClose: () => void }} props */
+export function AyahSheet({ ayah, onClose }) {
+  const { bookmarks, notice } = useServices();
+  const t = useStrings();
+  const bookmark = useBookmarkAt(ayah);
+  const removeBookmark = useRemoveBookmark();
+  const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard'} */ ('actions'));
+  const [draft, setDraft] = useState('');
+  const [error, setError] = useState('');
+  const savedNote = bookmark?.note ?? '';
+
+  /**
+   * The sheet stays open until the work is done: a failure keeps what was typed, and iOS cannot
+   * present its share sheet over one that is closing.
+   * @param {Promise<unknown>} work
+   * @param {string} failure
+   */
+  const closeAfter = (work, failure) => work.then(onClose, () => setError(failure));
+  /** @param {string} message */
+  const announce = (message) => () => notice.set({ message });
+
+  const copy = () => closeAfter(copyText(t.quotation(ayah)).then(announce(t.reader.copied)), t.reader.copyFailed);
+  const share = () =>
+    closeAfter(
+      shareText(t.quotation(ayah)).then((how) => how === 'copied' && notice.set({ message: t.reader.copiedToShare })),
+      t.reader.copyFailed,
+    );
+  const save = () => closeAfter(bookmarks.save(ayah, draft).then(announce(t.bookmarks.saved)), t.saveFailed);
+  function writeNote() {
+    setDraft(savedNote);
+    setError('');
+    setStep('note');
+  }
+
+  const hasUnsavedNote = step !== 'actions' && draft.trim() !== savedNote;
+  return (
+    <Sheet title={t.reference(ayah)} onClose={hasUnsavedNote ? () => setStep('discard') : onClose}>
+      {step === 'actions' && (
+        <>
+          <AyahExcerpt at={ayah} size={22} />
+          {savedNote !== '' && <Text color="muted">{savedNote}</Text>}
+          <Button icon="bookmark-outline" label={bookmark ? t.bookmarks.edit : t.bookmarks.add} onPress={writeNote} />
+          <View style={styles.pair}>
+            <Button grow kind="outlined" icon="content-copy" label={t.reader.copy} onPress={copy} />
+            <Button grow kind="outlined" icon="share-variant-outline" label={t.reader.share} onPress={share} />
+          </View>
+          {bookmark && (
+            <Button
+              kind="danger"
+              icon="trash-can-outline"
+              label={t.bookmarks.remove}
+              onPress={() => closeAfter(removeBookmark(bookmark), t.saveFailed)}
+            />
+          )}
+        </>
+      )}
+      {step === 'note' && <NoteForm note={draft} onChange={setDraft} onSave={save} />}
+      {step === 'discard' && <DiscardQuestion onKeep={() => setStep('note')} onDiscard={onClose} />}
+      {error !== '' && <ErrorText>{error}</ErrorText>}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md } });

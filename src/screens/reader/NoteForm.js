@@ -1,0 +1,40 @@
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Text } from '../../components/Text';
+import { MAX_NOTE_LENGTH, noteLength } from '../../utils/domain/note';
+import { useStrings } from '../../utils/hooks/services';
+
+/**
+ * A long paste is kept whole and refused: `maxLength` would cut it without a word.
+ * @param {{ note: string, onChange: (note: string) => void, onSave: () => void }} props
+ */
+export function NoteForm({ note, onChange, onSave }) {
+  const t = useStrings();
+  const length = noteLength(note);
+  const isTooLong = length > MAX_NOTE_LENGTH;
+  return (
+    <>
+      <Field
+        multiline
+        label={t.bookmarks.note}
+        value={note}
+        onChangeText={onChange}
+        hint={t.bookmarks.noteCount(length)}
+        error={isTooLong ? t.bookmarks.noteTooLong(length) : undefined}
+      />
+      <Button label={t.bookmarks.save} disabled={isTooLong} onPress={onSave} />
+    </>
+  );
+}
+
+/** @param {{ onKeep: () => void, onDiscard: () => void }} props */
+export function DiscardQuestion({ onKeep, onDiscard }) {
+  const t = useStrings();
+  return (
+    <>
+      <Text role="alert">{t.bookmarks.discardQuestion}</Text>
+      <Button label={t.bookmarks.keepWriting} onPress={onKeep} />
+      <Button kind="danger" label={t.bookmarks.discard} onPress={onDiscard} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { FontSizeStepper } from '../../components/FontSizeStepper';
+import { Failure, Loading } from '../../components/Message';
+import { NotFound } from '../../components/NotFound';
+import { Screen } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { parseAyahRef } from '../../utils/domain/quran';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useSetting, useStrings } from '../../utils/hooks/services';
+import { useSurahText } from '../../utils/hooks/useSurahText';
+import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { AyahList } from './AyahList';
+import { AyahSheet } from './AyahSheet';
+import { useReaderPosition } from './useReaderPosition';
+import { VisitBar } from './VisitBar';
+
+/** @param {{ route: { params: import('../../utils/hooks/routes').Routes['Reader'] } }} props */
+export function ReaderScreen({ route: { params } }) {
+  const t = useStrings();
+  const parsed = parseAyahRef(params.surah, params.ayah);
+  if (!parsed.problem) return <Reader address={parsed.ref} isVisit={Boolean(params.visit)} />;
+  const help = parsed.problem === 'ayah' ? t.noSuchAyah(parsed.surah) : t.noSuchSurah;
+  return <NotFound title={t.notFound.ayah} help={help} />;
+}
+
+/** @param {{ address: import('../../utils/domain/quran').AyahRef, isVisit: boolean }} props */
+function Reader({ address, isVisit }) {
+  const navigation = useAppNavigation();
+  const t = useStrings();
+  const size = useSetting('fontSize');
+  const { width, fontScale } = useWindowDimensions();
+  const { top, jumps, onJump, onScrollTo } = useReaderPosition(address, isVisit);
+  const { ayahs, failed, reload } = useSurahText(top.surah);
+  const [openAyah, setOpenAyah] = useState(/** @type {import('../../utils/domain/quran').Ayah | null} */ (null));
+  const [isSizing, setSizing] = useState(false);
+  useFocusEffect(keepScreenAwake);
+
+  // After a jump, or a change to every row's height, the list starts afresh at the ayah on top.
+  const listKey = [jumps, size, width, fontScale].join();
+  const sizeButton = <IconButton icon="format-size" label={t.me.fontSize} onPress={() => setSizing(true)} />;
+  return (
+    <Screen title={t.surahTitle(top.surah)} subtitle={t.position(top)} onBack={navigation.goBack} actions={sizeButton}>
+      {ayahs && (
+        <AyahList
+          key={listKey}
+          ayahs={ayahs}
+          size={size}
+          openAt={top.ayah}
+          onScrollTo={onScrollTo}
+          onJump={onJump}
+          onOpenAyah={setOpenAyah}
+        />
+      )}
+      {!ayahs && !failed && <Loading />}
+      {failed && <Failure title={t.reader.failed} help={t.reader.failedHelp} onRetry={reload} />}
+      {isVisit && <VisitBar />}
+      {isSizing && (
+        <Sheet title={t.me.fontSize} undimmed onClose={() => setSizing(false)}>
+          <FontSizeStepper />
+        </Sheet>
+      )}
+      {openAyah && <AyahSheet ayah={openAyah} onClose={() => setOpenAyah(null)} />}
+    </Screen>
+  );
+}

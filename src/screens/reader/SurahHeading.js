@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { QuranText } from '../../components/QuranText';
+import { Text } from '../../components/Text';
+import { centered, space, useColors } from '../../components/theme';
+import { starPath } from '../../components/theme/star';
+import { BASMALA, getSurah, hasBasmalaHeading } from '../../utils/domain/quran';
+import { useStrings } from '../../utils/hooks/services';
+
+const WIDTH = 360;
+const HEIGHT = 72;
+const BAND = 'M1 1H359V71H1Z';
+const RULE = 'M5 5H355V67H5Z';
+const CARTOUCHE =
+  'M100 11H260C272 11 276 17 277 23C286 24 288 32 296 36C288 40 286 48 277 49C276 55 272 61 260 61' +
+  'H100C88 61 84 55 83 49C74 48 72 40 64 36C72 32 74 24 83 23C84 17 88 11 100 11Z';
+/** @param {number} radius */
+const flankingStars = (radius) => starPath(35, 36, radius) + starPath(WIDTH - 35, 36, radius);
+const ROSETTES = flankingStars(23) + flankingStars(15);
+const JEWELS = flankingStars(7) + [66, WIDTH - 66].flatMap((x) => [starPath(x, 16, 4), starPath(x, 56, 4)]).join('');
+
+/** @param {{ surah: number, size: number }} props */
+export function SurahHeading({ surah, size }) {
+  const colors = useColors();
+  const t = useStrings();
+  return (
+    <View style={styles.heading}>
+      <View style={styles.band}>
+        <Svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} width="100%" height="100%" style={StyleSheet.absoluteFill}>
+          <Path d={BAND} fill={colors.binding} stroke={colors.ornament} strokeWidth={1.5} />
+          <Path d={RULE + ROSETTES} fill="none" stroke={colors.gilt} strokeWidth={0.8} />
+          <Path d={JEWELS} fill={colors.gilt} />
+          <Path d={CARTOUCHE} fill={colors.surface} stroke={colors.gilt} strokeWidth={1.5} />
+        </Svg>
+        <Text role="heading" variant="title" center maxFontSizeMultiplier={1.2}>
+          {t.surahTitle(surah)}
+        </Text>
+      </View>
+      <Text variant="caption" color="gold" center>
+        {t.surahFacts(getSurah(surah))}
+      </Text>
+      {hasBasmalaHeading(surah) && <QuranText testID="basmala" text={BASMALA} size={size} color="accent" center />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: space.sm, padding: space.sm, paddingTop: space.lg },
+  band: { ...centered, alignSelf: 'center', width: '100%', maxWidth: 440, aspectRatio: WIDTH / HEIGHT },
+});

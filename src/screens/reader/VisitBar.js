@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { column, row, space, themedStyles } from '../../components/theme';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useServices, useStrings } from '../../utils/hooks/services';
+
+/** Says that this is a visit, and offers to make it the reading place. */
+export function VisitBar() {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { notice } = useServices();
+  const t = useStrings();
+  const { bottom } = useSafeAreaInsets();
+
+  function continueHere() {
+    navigation.setParams({ visit: undefined });
+    notice.set({ message: t.reader.placeMoved });
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: bottom }]}>
+      <View style={styles.content}>
+        <Text variant="caption" style={styles.message}>
+          {t.reader.visiting}
+        </Text>
+        <Button kind="plain" label={t.reader.continueHere} onPress={continueHere} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
+  content: { ...column, ...row, paddingStart: space.lg, paddingEnd: space.sm },
+  message: { flex: 1 },
+}));

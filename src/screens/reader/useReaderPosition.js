@@ -1,0 +1,64 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { isSameAyah } from '../../utils/domain/quran';
+import { readerParams, useAppNavigation } from '../../utils/hooks/routes';
+import { useServices } from '../../utils/hooks/services';
+import { watchForeground } from '../../utils/platform/system';
+
+/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+
+const SETTLE_MS = 250;
+
+/**
+ * Follows the ayah on top. Once it settles it becomes the reading place, unless this is a visit,
+ * and the route's address, so that a reloaded page opens where it was.
+ * @param {AyahRef} address What the route names.
+ * @param {boolean} isVisit
+ */
+export function useReaderPosition(address, isVisit) {
+  const navigation = useAppNavigation();
+  const { savePlace, place } = useServices();
+  // `jumps` counts the moves that scrolling did not make.
+  const [{ top, jumps }, setPosition] = useState({ top: address, jumps: 0 });
+  const onJump = useCallback(
+    (/** @type {AyahRef} */ ref) => setPosition((last) => ({ top: ref, jumps: last.jumps + 1 })),
+    [],
+  );
+  const onScrollTo = useCallback(
+    (/** @type {AyahRef} */ ref) => setPosition((last) => (isSameAyah(last.top, ref) ? last : { ...last, top: ref })),
+    [],
+  );
+
+  // An address that this hook did not write is a link opened over the Reader.
+  const [knownAddress, setKnownAddress] = useState(address);
+  if (!isSameAyah(address, knownAddress)) {
+    setKnownAddress(address);
+    onJump(address);
+  }
+
+  const save = useEffectEvent(() => {
+    const saved = place.get();
+    if (!isVisit && !(saved && isSameAyah(saved, top))) savePlace(top);
+  });
+  const settle = useEffectEvent(() => {
+    save();
+    if (isSameAyah(top, address)) return;
+    setKnownAddress(top);
+    navigation.setParams(readerParams(top));
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(() => settle(), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [top]);
+
+  useEffect(() => {
+    save();
+    const stopWatching = watchForeground(() => save());
+    return () => {
+      stopWatching();
+      save();
+    };
+  }, [isVisit]);
+
+  return { top, jumps, onJump, onScrollTo };
+}
