@@ -8,6 +8,14 @@
     />
     <meta name="theme-color" content="#F8F2E4" />
     <title>رفيق المسلم</title>
+    <script>
+      // SQLite's files open in one tab only. The lock is asked for here, while the app's code loads.
+      window.storageLock = new Promise((granted) => {
+        navigator.locks.request('storage', () => new Promise(() => granted()));
+      });
+      // Wakes the browser's file system, which SQLite would otherwise wait for.
+      navigator.storage?.getDirectory();
+    </script>
     <style>
       html {
         background: #f8f2e4;

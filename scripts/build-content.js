@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { pickIcons } from './content/icons.js';
 import { collectLicences } from './content/licences.js';
 import { buildQuran } from './content/quran.js';
 import { readVerified, SOURCES } from './content/sources.js';
@@ -27,3 +28,4 @@ writeIfStale('quran.db', database);
 writeIfStale('outline.js', asModule(outline));
 writeIfStale('hafs.ttf', font);
 writeIfStale('licences.js', asModule(collectLicences()));
+writeIfStale('icons.js', asModule(pickIcons()));

@@ -1,3 +1,3 @@
 import { buildWeb } from './lib/webBuild.js';
 
-await buildWeb('.');
+await buildWeb('dist');

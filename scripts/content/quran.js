@@ -1,15 +1,15 @@
 import Database from 'better-sqlite3';
 import { readVerified, sha256, SOURCES } from './sources.js';
 
-/** @typedef {{ surah: number, ayah: number, text: string, copyText: string }} Row */
+/** @typedef {{ encoding: string, surah: number, ayah: number, text: string }} Row */
 /** @typedef {{ number: number, name: string, revelationType: string, versesCount: number }} SourceSurah */
 
 const AYAH_TABLE = `CREATE TABLE ayah (
+  encoding TEXT NOT NULL,
   surah INTEGER NOT NULL,
   ayah INTEGER NOT NULL,
   text TEXT NOT NULL,
-  copy_text TEXT NOT NULL,
-  PRIMARY KEY (surah, ayah)
+  PRIMARY KEY (encoding, surah, ayah)
 )`;
 
 /** @param {{ file: string, sha256: string }} source */
@@ -26,18 +26,16 @@ export async function buildQuran() {
   readVerified(SOURCES.divisions);
   const { JuzList, PageList, SajdaList } = await import('quran-meta/hafs');
 
-  const rows = verses.map(({ surah, ayah, text }, index) => ({
-    surah,
-    ayah,
-    text: displayTexts[index],
-    copyText: text,
-  }));
+  const rows = [
+    ...verses.map(({ surah, ayah }, index) => ({ encoding: 'kingFahd', surah, ayah, text: displayTexts[index] })),
+    ...verses.map(({ surah, ayah, text }) => ({ encoding: 'tanzil', surah, ayah, text })),
+  ];
   const version = sha256(AYAH_TABLE + JSON.stringify(rows)).slice(0, 16);
 
   /** @param {readonly number[]} ids Counted from 1 through the whole Qur'an. */
   const toPairs = (ids) =>
     // quran-meta pads its lists with 0 and with one past the last ayah.
-    ids.filter((id) => id >= 1 && id <= rows.length).map((id) => [rows[id - 1].surah, rows[id - 1].ayah]);
+    ids.filter((id) => id >= 1 && id <= verses.length).map((id) => [verses[id - 1].surah, verses[id - 1].ayah]);
 
   return {
     database: serialize(rows, version),
@@ -63,8 +61,10 @@ export async function buildQuran() {
  */
 function serialize(rows, version) {
   const db = new Database(':memory:');
+  // In a browser each page is a slow file read, and a surah is always read whole.
+  db.pragma('page_size = 32768');
   db.exec(AYAH_TABLE);
-  const insert = db.prepare('INSERT INTO ayah VALUES (@surah, @ayah, @text, @copyText)');
+  const insert = db.prepare('INSERT INTO ayah VALUES (@encoding, @surah, @ayah, @text)');
   db.transaction(() => rows.forEach((row) => insert.run(row)))();
   // Written last, the version is the file's final bytes, so a copy cut anywhere lacks it.
   db.exec('CREATE TABLE edition (version TEXT NOT NULL)');

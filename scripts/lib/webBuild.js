@@ -5,12 +5,12 @@ import { runExpo } from './expo.js';
 const LARGEST_CACHED_FILE = 16 * 1024 * 1024;
 
 /**
- * Exports a project for browsers, with a service worker that keeps every file for offline use.
- * @param {string} project
+ * Exports the app for browsers, with a service worker that keeps every file for offline use.
+ * @param {string} dist
+ * @param {Record<string, string>} [settings] Environment variables.
  */
-export async function buildWeb(project) {
-  runExpo(['export', '--platform', 'web'], project);
-  const dist = path.join(project, 'dist');
+export async function buildWeb(dist, settings) {
+  runExpo(['export', '--platform', 'web', '--output-dir', dist], settings);
   const { count, warnings } = await generateSW({
     globDirectory: dist,
     globPatterns: ['**/*'],
@@ -18,6 +18,8 @@ export async function buildWeb(project) {
     globIgnores: [],
     maximumFileSizeToCacheInBytes: LARGEST_CACHED_FILE,
     swDest: path.join(dist, 'sw.js'),
+    // Chromium keeps a script fully compiled only if it is cached under its own address.
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
     clientsClaim: true,
     inlineWorkboxRuntime: true,

@@ -3,13 +3,20 @@ import { createServer } from 'node:http';
 import sirv from 'sirv';
 
 /**
- * Serves a browser build on loopback. Paths without a file get the app, which routes them.
- * @param {string} folder
+ * @param {import('node:http').Server} server
  * @param {number} [port] 0 takes a free one.
  */
-export async function serveWeb(folder, port = 0) {
-  const server = createServer(sirv(folder, { single: true, etag: true, dev: true }));
+export async function listenOnLoopback(server, port = 0) {
   await once(server.listen(port, '127.0.0.1'), 'listening');
-  const address = /** @type {import('node:net').AddressInfo} */ (server.address());
-  return { url: `http://localhost:${address.port}`, close: () => server.close() };
+  return `http://localhost:${/** @type {import('node:net').AddressInfo} */ (server.address()).port}`;
+}
+
+/**
+ * Serves a browser build. Paths without a file get the app, which routes them.
+ * @param {string} folder
+ * @param {number} [port]
+ */
+export async function serveWeb(folder, port) {
+  const server = createServer(sirv(folder, { single: true, etag: true, dev: true }));
+  return { folder, url: await listenOnLoopback(server, port), close: () => server.close() };
 }

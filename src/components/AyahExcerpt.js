@@ -8,7 +8,7 @@ import { QURAN_LINE_HEIGHT, QuranText } from './QuranText';
  * @param {{ at: import('../utils/domain/quran').AyahRef, size?: number, center?: boolean }} props
  */
 export function AyahExcerpt({ at, size = 19, center }) {
-  const text = useSurahText(at.surah).ayahs?.[at.ayah - 1].text;
+  const text = useSurahText(at.surah).ayahs?.[at.ayah - 1];
   return (
     <View aria-hidden style={{ minHeight: size * QURAN_LINE_HEIGHT }}>
       {text ? <QuranText text={openingWords(text)} size={size} center={center} /> : null}

@@ -1,9 +1,12 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
+import glyphs from '../../content/icons';
 import { useColors } from './theme';
 
-/** @typedef {import('@react-native-vector-icons/material-design-icons/static').MaterialDesignIconsIconName} IconName */
+/** @typedef {keyof typeof glyphs} IconName To use another, name it in scripts/content/icons.js. */
+
+const Glyph = createIconSet(glyphs, { postScriptName: 'MaterialDesignIcons', fontFileName: 'MaterialDesignIcons.ttf' });
 
 /** @param {{ name: IconName, color?: import('./theme/tokens').Color, size?: number }} props */
 export function Icon({ name, color = 'accent', size = 24 }) {
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={useColors()[color]} />;
+  return <Glyph aria-hidden name={name} size={size} color={useColors()[color]} />;
 }

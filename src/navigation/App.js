@@ -1,24 +1,29 @@
-import { useEffect } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { NoticeBar } from '../components/NoticeBar';
 import { SchemeContext } from '../components/theme';
 import { PALETTES } from '../components/theme/tokens';
 import { LaunchProblem } from '../screens/launch/LaunchProblem';
-import { ServicesContext, useSetting, useStore } from '../utils/hooks/services';
-import { afterLaunch, paintShell, rightToLeft } from '../utils/platform/shell';
+import { ServicesContext, useSetting } from '../utils/hooks/services';
+import { afterLaunch, initialMetrics, paintShell, rightToLeft } from '../utils/platform/shell';
 import { useSystemScheme } from '../utils/platform/system';
 import { RootStack } from './RootStack';
 
 /** @param {{ services: import('../utils/services').Services }} props */
 export function App({ services }) {
-  const status = useStore(services.launch);
+  const [status, setStatus] = useState(services.launch.get);
+  useEffect(() => {
+    // As a transition, the first render pauses often, so the database's replies are not kept waiting.
+    const follow = () => startTransition(() => setStatus(services.launch.get()));
+    follow();
+    return services.launch.subscribe(follow);
+  }, [services]);
+  if (status === 'starting') return null;
   return (
     <ServicesContext value={services}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {status !== 'starting' && (
-          <Themed>{status === 'ready' ? <RootStack /> : <LaunchProblem status={status} />}</Themed>
-        )}
+      <SafeAreaProvider initialMetrics={initialMetrics}>
+        <Themed>{status === 'ready' ? <RootStack /> : <LaunchProblem status={status} />}</Themed>
       </SafeAreaProvider>
     </ServicesContext>
   );

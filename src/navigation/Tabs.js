@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
@@ -35,6 +37,12 @@ export function Tabs() {
   const t = useStrings();
   const { bottom } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
+  // Under a screen that a link opened, the tabs cost nothing until they are first shown.
+  const [wasShown, setWasShown] = useState(false);
+  const isShown = useIsFocused();
+  if (isShown && !wasShown) setWasShown(true);
+  if (!wasShown) return null;
+
   const height = HEIGHT_WITHOUT_LABEL + TYPE.label.lineHeight * fontScale + bottom;
   return (
     <Tab.Navigator

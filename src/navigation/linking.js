@@ -1,3 +1,6 @@
+import { parseAyahRef } from '../utils/domain/quran';
+import { getLaunchLink } from '../utils/platform/system';
+
 /** @type {import('@react-navigation/native').LinkingOptions<import('../utils/hooks/routes').Routes>} */
 export const linking = {
   prefixes: ['qurancompanion://'],
@@ -13,3 +16,9 @@ export const linking = {
     },
   },
 };
+
+/** Read ahead of the navigators, so that the surah loads while they start. */
+export async function linkedSurah() {
+  const surah = (await getLaunchLink())?.match(/\/quran\/(\d+)/)?.[1];
+  return surah ? parseAyahRef(surah).ref?.surah : undefined;
+}

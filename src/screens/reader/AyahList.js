@@ -1,6 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Loading } from '../../components/Message';
 import { column, space } from '../../components/theme';
 import { buildReaderRows, openingRowIndex } from '../../utils/domain/readerRows';
 import { AyahRow } from './AyahRow';
@@ -8,22 +9,27 @@ import { JuzMark, PageMark } from './marks';
 import { SurahEnd } from './SurahEnd';
 import { SurahHeading } from './SurahHeading';
 
-/** @typedef {import('../../utils/domain/quran').Ayah} Ayah */
-/** @typedef {(ref: import('../../utils/domain/quran').AyahRef) => void} Move */
+/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
 
 /**
  * @param {{
- *   ayahs: Ayah[], size: number, openAt: number, onScrollTo: Move, onJump: Move, onOpenAyah: (ayah: Ayah) => void,
+ *   openAt: AyahRef, ayahs?: string[], size: number,
+ *   onScrollTo: (ref: AyahRef) => void, onJump: (ref: AyahRef) => void, onOpenAyah: (ref: AyahRef) => void,
  * }} props `openAt` counts at the first render only.
  */
-export function AyahList({ ayahs, size, openAt, onScrollTo, onJump, onOpenAyah }) {
+export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }) {
   const list = useRef(/** @type {import('@legendapp/list/react-native').LegendListRef | null} */ (null));
   const isPlaced = useRef(false);
-  const [rows] = useState(() => buildReaderRows(ayahs));
-  const [openingIndex] = useState(() => openingRowIndex(rows, openAt));
+  const [{ surah, ayah: openingAyah }] = useState(openAt);
+  const [rows] = useState(() => buildReaderRows(surah));
 
   // The title bar follows every ayah that passes; the list must not render again with it.
   return useMemo(() => {
+    const openingIndex = openingRowIndex(rows, openingAyah);
+    // A surah's heading can show while its text loads. A place inside it cannot be found yet.
+    if (!ayahs && openingIndex > 0) return <Loading />;
+    const firstAyahIndex = rows.findIndex((row) => row.kind === 'ayah');
+
     async function place() {
       // The first scroll lands on estimated heights; this one, on measured ones.
       if (openingIndex > 0) await list.current?.scrollToIndex({ index: openingIndex, animated: false });
@@ -36,34 +42,36 @@ export function AyahList({ ayahs, size, openAt, onScrollTo, onJump, onOpenAyah }
       // An ayah is left behind once less than half of its last line shows.
       let index = Math.max(start ?? 0, 0);
       while (index + 1 < rows.length && positionAtIndex(index + 1) <= scroll + size) index += 1;
-      onScrollTo({ surah: ayahs[0].surah, ayah: rows[index].place });
+      onScrollTo({ surah, ayah: rows[index].place });
     }
 
     return (
       <LegendList
         ref={list}
-        testID="reader"
-        data={rows}
-        keyExtractor={(row) => row.key}
+        data={ayahs ? rows : rows.slice(0, firstAyahIndex)}
+        keyExtractor={({ kind, number }) => `${kind}-${number}`}
         getItemType={(row) => row.kind}
-        renderItem={({ item: row }) => (
+        renderItem={({ item: { kind, number } }) => (
           <View style={styles.row}>
-            {row.kind === 'heading' && <SurahHeading surah={row.surah} size={size} />}
-            {row.kind === 'juz' && <JuzMark number={row.number} />}
-            {row.kind === 'ayah' && <AyahRow ayah={row.ayah} size={size} onOpen={onOpenAyah} />}
-            {row.kind === 'page' && <PageMark number={row.number} />}
-            {row.kind === 'end' && <SurahEnd surah={row.surah} onJump={onJump} />}
+            {kind === 'heading' && <SurahHeading surah={surah} size={size} />}
+            {kind === 'juz' && <JuzMark number={number} />}
+            {kind === 'ayah' && ayahs && (
+              <AyahRow at={{ surah, ayah: number }} text={ayahs[number - 1]} size={size} onOpen={onOpenAyah} />
+            )}
+            {kind === 'page' && <PageMark number={number} />}
+            {kind === 'end' && <SurahEnd surah={surah} onJump={onJump} />}
           </View>
         )}
+        ListFooterComponent={ayahs ? null : Loading}
         recycleItems
-        estimatedItemSize={(size * size) / 4}
+        estimatedItemSize={size * 4}
         initialScrollIndex={openingIndex || undefined}
         onLoad={place}
         onScroll={reportTopAyah}
         style={styles.list}
       />
     );
-  }, [ayahs, rows, size, openingIndex, onScrollTo, onJump, onOpenAyah]);
+  }, [surah, rows, ayahs, size, openingAyah, onScrollTo, onJump, onOpenAyah]);
 }
 
 const styles = StyleSheet.create({ list: { flex: 1 }, row: { ...column, paddingHorizontal: space.sm } });

@@ -8,14 +8,14 @@ import { useBookmarkAt } from '../../utils/hooks/bookmarks';
 import { useStrings } from '../../utils/hooks/services';
 import { SajdaMark } from './marks';
 
-/** @typedef {import('../../utils/domain/quran').Ayah} Ayah */
+/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
 
-/** @param {{ ayah: Ayah, size: number, onOpen: (ayah: Ayah) => void }} props */
-export function AyahRow({ ayah, size, onOpen }) {
+/** @param {{ at: AyahRef, text: string, size: number, onOpen: (ref: AyahRef) => void }} props */
+export function AyahRow({ at, text, size, onOpen }) {
   const styles = useStyles();
   const t = useStrings();
-  const isMarked = useBookmarkAt(ayah) !== undefined;
-  const open = () => onOpen(ayah);
+  const isMarked = useBookmarkAt(at) !== undefined;
+  const open = () => onOpen(at);
   return (
     <Touchable
       onPress={open}
@@ -23,8 +23,8 @@ export function AyahRow({ ayah, size, onOpen }) {
       accessibilityHint={t.reader.ayahHint}
       style={[styles.ayah, isMarked && styles.marked]}
     >
-      <QuranText testID={`ayah-${ayah.surah}-${ayah.ayah}`} text={ayah.text} number={ayah.ayah} size={size} center />
-      {isSajda(ayah) && <SajdaMark />}
+      <QuranText testID={`ayah-${at.surah}-${at.ayah}`} text={text} number={at.ayah} size={size} center />
+      {isSajda(at) && <SajdaMark />}
       {isMarked && (
         <View role="img" aria-label={t.bookmarks.marked} style={styles.ribbon}>
           <Icon name="bookmark" size={18} color="gold" />

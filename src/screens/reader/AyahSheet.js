@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AyahExcerpt } from '../../components/AyahExcerpt';
 import { Button } from '../../components/Button';
@@ -11,9 +11,9 @@ import { useServices, useStrings } from '../../utils/hooks/services';
 import { copyText, shareText } from '../../utils/platform/sharing';
 import { DiscardQuestion, NoteForm } from './NoteForm';
 
-/** @param {{ ayah: import('../../utils/domain/quran').Ayah, onClose: () => void }} props */
+/** @param {{ ayah: import('../../utils/domain/quran').AyahRef, onClose: () => void }} props */
 export function AyahSheet({ ayah, onClose }) {
-  const { bookmarks, notice } = useServices();
+  const { bookmarks, notice, quran } = useServices();
   const t = useStrings();
   const bookmark = useBookmarkAt(ayah);
   const removeBookmark = useRemoveBookmark();
@@ -29,16 +29,18 @@ export function AyahSheet({ ayah, onClose }) {
    * @param {string} failure
    */
   const closeAfter = (work, failure) => work.then(onClose, () => setError(failure));
-  /** @param {string} message */
-  const announce = (message) => () => notice.set({ message });
+  /** @param {typeof shareText} send */
+  async function quote(send) {
+    const how = await send(t.quotation((await quran.load(ayah.surah, 'tanzil'))[ayah.ayah - 1], ayah));
+    if (how === 'copied') notice.set({ message: t.reader.copied });
+  }
+  // Safari lets a page copy or share only straight after the tap, so the text is read ahead.
+  useEffect(() => void quran.load(ayah.surah, 'tanzil').catch(() => {}), [quran, ayah.surah]);
 
-  const copy = () => closeAfter(copyText(t.quotation(ayah)).then(announce(t.reader.copied)), t.reader.copyFailed);
-  const share = () =>
-    closeAfter(
-      shareText(t.quotation(ayah)).then((how) => how === 'copied' && notice.set({ message: t.reader.copiedToShare })),
-      t.reader.copyFailed,
-    );
-  const save = () => closeAfter(bookmarks.save(ayah, draft).then(announce(t.bookmarks.saved)), t.saveFailed);
+  const copy = () => closeAfter(quote(copyText), t.reader.copyFailed);
+  const share = () => closeAfter(quote(shareText), t.reader.copyFailed);
+  const announceSaved = () => notice.set({ message: t.bookmarks.saved });
+  const save = () => closeAfter(bookmarks.save(ayah, draft).then(announceSaved), t.saveFailed);
   function writeNote() {
     setDraft(savedNote);
     setError('');

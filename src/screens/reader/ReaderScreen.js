@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FontSizeStepper } from '../../components/FontSizeStepper';
-import { Failure, Loading } from '../../components/Message';
+import { Failure } from '../../components/Message';
 import { NotFound } from '../../components/NotFound';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
@@ -34,7 +34,7 @@ function Reader({ address, isVisit }) {
   const { width, fontScale } = useWindowDimensions();
   const { top, jumps, onJump, onScrollTo } = useReaderPosition(address, isVisit);
   const { ayahs, failed, reload } = useSurahText(top.surah);
-  const [openAyah, setOpenAyah] = useState(/** @type {import('../../utils/domain/quran').Ayah | null} */ (null));
+  const [openAyah, setOpenAyah] = useState(/** @type {typeof address | null} */ (null));
   const [isSizing, setSizing] = useState(false);
   useFocusEffect(keepScreenAwake);
 
@@ -43,18 +43,17 @@ function Reader({ address, isVisit }) {
   const sizeButton = <IconButton icon="format-size" label={t.me.fontSize} onPress={() => setSizing(true)} />;
   return (
     <Screen title={t.surahTitle(top.surah)} subtitle={t.position(top)} onBack={navigation.goBack} actions={sizeButton}>
-      {ayahs && (
+      {!failed && (
         <AyahList
           key={listKey}
           ayahs={ayahs}
           size={size}
-          openAt={top.ayah}
+          openAt={top}
           onScrollTo={onScrollTo}
           onJump={onJump}
           onOpenAyah={setOpenAyah}
         />
       )}
-      {!ayahs && !failed && <Loading />}
       {failed && <Failure title={t.reader.failed} help={t.reader.failedHelp} onRetry={reload} />}
       {isVisit && <VisitBar />}
       {isSizing && (

@@ -3,7 +3,6 @@ import { parseWholeNumber } from './arabic.js';
 import { isInRange } from './range.js';
 
 /** @typedef {{ surah: number, ayah: number }} AyahRef */
-/** @typedef {AyahRef & { text: string, copyText: string }} Ayah */
 /** @typedef {{ number: number, name: string, ayahCount: number, meccan: boolean }} Surah */
 
 /** @param {number[]} pair */

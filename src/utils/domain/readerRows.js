@@ -1,51 +1,34 @@
-import { isSameAyah, JUZ_STARTS, PAGE_STARTS, pageOf, SURAHS } from './quran.js';
-
-/** @typedef {import('./quran.js').Ayah} Ayah */
+import { getSurah, isSameAyah, JUZ_STARTS, pageOf } from './quran.js';
 
 /**
- * A row of the Reader. `place` is the ayah that a reader is at while the row is on top.
- * @typedef {{ key: string, place: number } & (
- *   | { kind: 'heading' | 'end', surah: number }
- *   | { kind: 'juz' | 'page', number: number }
- *   | { kind: 'ayah', ayah: Ayah }
- * )} ReaderRow
+ * `place` is the ayah that a reader is at while the row is on top.
+ * @typedef {{ kind: 'juz' | 'heading' | 'ayah' | 'page' | 'end', number: number, place: number }} ReaderRow
  */
 
 /**
  * Lays out a surah as the mushaf does: a juz is marked where it begins, a page where it ends.
- * @param {Ayah[]} ayahs One whole surah.
+ * @param {number} surah
  */
-export function buildReaderRows(ayahs) {
-  const { surah } = ayahs[0];
+export function buildReaderRows(surah) {
+  const { ayahCount } = getSurah(surah);
   /** @type {ReaderRow[]} */
-  const rows = [{ kind: 'heading', key: 'heading', place: 1, surah }];
-  let page = pageOf(ayahs[0]);
+  const rows = [];
+  let page = pageOf({ surah, ayah: 1 });
+  for (let ayah = 1; ayah <= ayahCount; ayah += 1) {
+    const juz = JUZ_STARTS.findIndex((start) => isSameAyah(start, { surah, ayah })) + 1;
+    if (juz > 0) rows.push({ kind: 'juz', number: juz, place: ayah });
+    if (ayah === 1) rows.push({ kind: 'heading', number: surah, place: ayah });
+    rows.push({ kind: 'ayah', number: ayah, place: ayah });
 
-  for (const ayah of ayahs) {
-    const place = ayah.ayah;
-    const juz = JUZ_STARTS.findIndex((start) => isSameAyah(start, ayah)) + 1;
-    if (juz > 0) rows.splice(place === 1 ? 0 : rows.length, 0, mark('juz', juz, place));
-    rows.push({ kind: 'ayah', key: `ayah-${place}`, place, ayah });
-
-    const isLast = place === ayahs.length;
-    const next = isLast ? { surah: surah + 1, ayah: 1 } : { surah, ayah: place + 1 };
-    if (isSameAyah(next, PAGE_STARTS[page] ?? { surah: SURAHS.length + 1, ayah: 1 })) {
-      rows.push(mark('page', page, isLast ? place : place + 1));
+    const next = ayah < ayahCount ? { surah, ayah: ayah + 1 } : { surah: surah + 1, ayah: 1 };
+    if (!getSurah(next.surah) || pageOf(next) > page) {
+      rows.push({ kind: 'page', number: page, place: Math.min(ayah + 1, ayahCount) });
       page += 1;
     }
   }
-
-  rows.push({ kind: 'end', key: 'end', place: ayahs.length, surah });
+  rows.push({ kind: 'end', number: surah, place: ayahCount });
   return rows;
 }
-
-/**
- * @param {'juz' | 'page'} kind
- * @param {number} number
- * @param {number} place
- * @returns {ReaderRow}
- */
-const mark = (kind, number, place) => ({ kind, key: `${kind}-${number}`, place, number });
 
 /**
  * The row to put on top for an ayah: its heading or juz mark, if it has one, or else itself.

@@ -4,9 +4,7 @@ import { useServices } from './services';
 /** @param {number} surah */
 export function useSurahText(surah) {
   const { quran } = useServices();
-  const [outcome, setOutcome] = useState(
-    /** @type {{ surah: number, ayahs?: import('../domain/quran').Ayah[] } | null} */ (null),
-  );
+  const [outcome, setOutcome] = useState(/** @type {{ surah: number, ayahs?: string[] } | null} */ (null));
   const settled = outcome?.surah === surah ? outcome : null;
   const ayahs = settled?.ayahs ?? quran.peek(surah);
   const isWanted = !ayahs && !settled;

@@ -47,8 +47,8 @@ function createStrings(n) {
     page: (/** @type {number} */ number) => `صفحة ${n(number)}`,
     reference: (/** @type {AyahRef} */ ref) => `${surahTitle(ref.surah)}، الآية ${n(ref.ayah)}`,
     position: (/** @type {AyahRef} */ ref) => `الجزء ${n(juzOf(ref))}، صفحة ${n(pageOf(ref))}`,
-    quotation: (/** @type {import('../domain/quran.js').Ayah} */ ayah) =>
-      `﴿${ayah.copyText}﴾ [${getSurah(ayah.surah).name}: ${n(ayah.ayah)}]`,
+    quotation: (/** @type {string} */ text, /** @type {AyahRef} */ ref) =>
+      `﴿${text}﴾ [${getSurah(ref.surah).name}: ${n(ref.ayah)}]`,
     noSuchSurah: `أرقام السور من ${n(1)} إلى ${n(SURAHS.length)}.`,
     noSuchAyah: (/** @type {Surah} */ surah) => `آيات سورة ${surah.name} من ${n(1)} إلى ${n(surah.ayahCount)}.`,
 
@@ -109,8 +109,7 @@ function createStrings(n) {
       copy: 'نسخ',
       share: 'مشاركة',
       // Not «نُسخت الآية», which also says that the ayah was abrogated.
-      copied: 'النص الآن في الحافظة',
-      copiedToShare: 'النص الآن في الحافظة، فالصقه حيث تريد مشاركته',
+      copied: 'النص الآن في الحافظة، فالصقه حيث تريد',
       copyFailed: 'لم يسمح الجهاز بذلك. راجع أذوناته ثم أعد المحاولة.',
     },
     bookmarks: {

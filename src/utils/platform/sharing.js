@@ -1,16 +1,13 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Share } from 'react-native';
 
-/** @param {string} text */
+/** @typedef {(text: string) => Promise<'copied' | 'offered'>} Send */
+
+/** @type {Send} */
 export async function copyText(text) {
   Clipboard.setString(text);
+  return 'copied';
 }
 
-/**
- * @param {string} text
- * @returns {Promise<'offered' | 'copied'>}
- */
-export async function shareText(text) {
-  await Share.share({ message: text });
-  return 'offered';
-}
+/** @type {Send} */
+export const shareText = (text) => Share.share({ message: text }).then(() => 'offered');

@@ -1,15 +1,9 @@
-/** @type {typeof import('./sharing').copyText} */
-export const copyText = (text) => navigator.clipboard.writeText(text);
+/** @type {import('./sharing').Send} */
+export const copyText = (text) => navigator.clipboard.writeText(text).then(() => 'copied');
 
-/**
- * Many desktop browsers have no share sheet. There the text is copied instead.
- * @type {typeof import('./sharing').shareText}
- */
+/** @type {import('./sharing').Send} Many desktop browsers have no share sheet. There the text is copied instead. */
 export async function shareText(text) {
-  if (!navigator.share) {
-    await copyText(text);
-    return 'copied';
-  }
+  if (!navigator.share) return copyText(text);
   await navigator.share({ text }).catch((error) => {
     if (error.name !== 'AbortError') throw error;
   });

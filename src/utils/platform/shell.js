@@ -2,6 +2,8 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { StatusBar } from 'react-native';
 
+export { initialWindowMetrics as initialMetrics } from 'react-native-safe-area-context';
+
 /** The native projects force right to left, and React Native then mirrors `left`. */
 export const rightToLeft = { viewProps: {}, textStart: /** @type {'left' | 'right'} */ ('left') };
 

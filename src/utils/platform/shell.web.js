@@ -1,6 +1,12 @@
 /** @type {typeof import('./shell').rightToLeft} */
 export const rightToLeft = { viewProps: { dir: 'rtl' }, textStart: 'right' };
 
+/** Without a first guess at the safe area, nothing would render until it had been measured. */
+export const initialMetrics = {
+  frame: { x: 0, y: 0, width: innerWidth, height: innerHeight },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export function beforeLaunch() {}
 
 export function afterLaunch() {

@@ -2,6 +2,8 @@ import { AppState, Linking } from 'react-native';
 
 export { useColorScheme as useSystemScheme } from 'react-native';
 
+export const getLaunchLink = () => Linking.getInitialURL();
+
 /** @param {string} url */
 export const openLink = (url) => Linking.openURL(url);
 

@@ -48,11 +48,19 @@ export function createBookmarks({ sqlite, now, newId }) {
       show([bookmark, ...others].sort((a, b) => b.createdAt - a.createdAt));
     });
 
+  // A failure shows in the status.
+  const load = () => inTurn(ready).catch(() => {});
+  /** @type {Promise<unknown> | undefined} */
+  let firstLoad;
+
   return {
     get: store.get,
-    subscribe: store.subscribe,
-    /** A failure shows in the status. */
-    load: () => inTurn(ready).catch(() => {}),
+    /** @param {() => void} listener The first one starts the loading, so that launch never waits for it. */
+    subscribe(listener) {
+      firstLoad ??= load();
+      return store.subscribe(listener);
+    },
+    load,
     /**
      * Bookmarks an ayah, or changes its bookmark's note.
      * @param {AyahRef} ref

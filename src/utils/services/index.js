@@ -1,4 +1,3 @@
-import { FIRST_AYAH } from '../domain/quran';
 import { restoreReadingPlace } from '../domain/readingPlace';
 import { restoreSettings } from '../domain/settings';
 import { stringsFor } from '../i18n/strings';
@@ -33,12 +32,12 @@ export function createServices(device) {
   const quran = createQuranText(device.sqlite);
   const bookmarks = createBookmarks(device);
 
-  async function openStorage() {
+  /** @param {Promise<number | undefined>} [linkedSurah] */
+  async function openStorage(linkedSurah) {
     await device.claimStorage(() => settings.load().then(() => launch.set('otherTab')));
+    // A head start for the Reader, which asks again and shows any failure. Home waits for no database.
+    linkedSurah?.then((surah) => (surah ? quran.load(surah) : null)).catch(() => {});
     await Promise.all([settings.load(), place.load()]);
-    // The first screen waits for neither database. One that needs a surah asks again and shows any failure.
-    quran.load((place.get() ?? FIRST_AYAH).surah).catch(() => {});
-    bookmarks.load();
   }
 
   return {
@@ -50,8 +49,9 @@ export function createServices(device) {
     bookmarks,
     now: device.now,
     reportFailedSave,
-    start: () =>
-      Promise.all([openStorage(), device.loadFonts()]).then(
+    /** @param {Promise<number | undefined>} [linkedSurah] The surah that the app was launched to show. */
+    start: (linkedSurah) =>
+      Promise.all([openStorage(linkedSurah), device.loadFonts()]).then(
         () => launch.set('ready'),
         () => launch.set('failed'),
       ),

@@ -2,7 +2,7 @@ import { readSurah } from '../data/ayahs';
 import { createConnection } from './connection';
 import { createQueue } from './queue';
 
-/** @typedef {import('../domain/quran').Ayah} Ayah */
+/** @typedef {import('../data/ayahs').Encoding} Encoding */
 
 const FILE = 'quran.db';
 
@@ -13,31 +13,27 @@ const FILE = 'quran.db';
 export function createQuranText(sqlite) {
   const connection = createConnection(sqlite, FILE);
   const inTurn = createQueue();
-  /** @type {Map<number, Ayah[]>} */
-  const loaded = new Map();
+  /** @type {Record<Encoding, (string[] | undefined)[]>} */
+  const loaded = { kingFahd: [], tanzil: [] };
 
-  /** @param {number} surah */
-  async function read(surah) {
+  /** @type {(surah: number, encoding: Encoding) => Promise<string[]>} */
+  async function read(surah, encoding) {
     const db = await connection.get();
     try {
-      return await readSurah(db, surah);
+      return await readSurah(db, surah, encoding);
     } catch {
       // A first launch, a new edition and a half-copied file all end here, and have one cure.
       await connection.deleteFile();
       await sqlite.installQuran(FILE);
-      return readSurah(await connection.get(), surah);
+      return readSurah(await connection.get(), surah, encoding);
     }
   }
 
   return {
-    /** @param {number} surah */
-    peek: (surah) => loaded.get(surah),
-    /** @param {number} surah */
-    load: (surah) =>
-      inTurn(async () => {
-        const ayahs = loaded.get(surah) ?? (await read(surah));
-        loaded.set(surah, ayahs);
-        return ayahs;
-      }),
+    /** @type {(surah: number) => string[] | undefined} */
+    peek: (surah) => loaded.kingFahd[surah],
+    /** @type {(surah: number, encoding?: Encoding) => Promise<string[]>} */
+    load: (surah, encoding = 'kingFahd') =>
+      inTurn(async () => (loaded[encoding][surah] ??= await read(surah, encoding))),
   };
 }
