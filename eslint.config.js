@@ -58,6 +58,7 @@ export default [
   },
   {
     files: ['src/**'],
+    ignores: TESTS,
     rules: {
       // Hermes lacks these, though Node and Chromium, where the tests run, have them.
       'no-restricted-properties': ['error', { property: 'toSorted' }, { object: 'Intl' }],

@@ -9,12 +9,20 @@
     <meta name="theme-color" content="#F8F2E4" />
     <title>رفيق المسلم</title>
     <script>
-      // SQLite's files open in one tab only. The lock is asked for here, while the app's code loads.
-      window.storageLock = new Promise((granted) => {
-        navigator.locks.request('storage', () => new Promise(() => granted()));
+      // SQLite's files open in one tab only. The lock is taken here, while the app's code loads.
+      window.storageLock = new Promise((granted, failed) => {
+        const holdForever = () => new Promise(() => completeFilePool().then(granted, failed));
+        navigator.locks.request('storage', holdForever).catch(failed);
       });
-      // Wakes the browser's file system, which SQLite would otherwise wait for.
-      navigator.storage?.getDirectory();
+
+      // SQLite makes its six files once. A first visit cut short would leave it too few for good.
+      async function completeFilePool() {
+        const root = await navigator.storage.getDirectory();
+        const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+        let count = 0;
+        for await (const _name of pool.keys()) count += 1;
+        for (; count > 0 && count < 6; count += 1) await pool.getFileHandle(crypto.randomUUID(), { create: true });
+      }
     </script>
     <style>
       html {

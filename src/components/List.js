@@ -1,6 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { listProps } from '../utils/platform/shell';
 import { column, space } from './theme';
 
 /**
@@ -20,7 +21,7 @@ export function List({ items, Row, rowHeight }) {
       )}
       estimatedItemSize={rowHeight}
       recycleItems={false}
-      keyboardShouldPersistTaps="handled"
+      {...listProps}
       style={styles.list}
       contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom + space.lg }}
     />

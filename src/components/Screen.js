@@ -23,7 +23,11 @@ export function Screen({ title, subtitle, onBack, actions, scrolls, children }) 
           {onBack && <IconButton icon="arrow-right" label={t.back} onPress={onBack} />}
           <View style={styles.titles}>
             <Heading variant={onBack ? 'title' : 'display'}>{title}</Heading>
-            {subtitle && <Text variant="caption">{subtitle}</Text>}
+            {subtitle && (
+              <Text variant="caption" style={styles.subtitle}>
+                {subtitle}
+              </Text>
+            )}
           </View>
           {actions}
         </View>
@@ -39,5 +43,6 @@ const useStyles = themedStyles((colors) => ({
   ruled: { borderBottomWidth: 1, borderColor: colors.line },
   tabTitle: { paddingStart: space.lg, paddingVertical: space.sm },
   titles: { flex: 1 },
+  subtitle: { marginTop: -6, marginBottom: 6 },
   content: { ...column, paddingHorizontal: space.lg },
 }));

@@ -35,6 +35,8 @@ export function RemovableBookmark({ item: bookmark }) {
   return (
     <Swipeable
       ref={swipeable}
+      containerStyle={styles.unmirrored}
+      childrenContainerStyle={styles.mirrored}
       renderLeftActions={renderUnderlay}
       renderRightActions={renderUnderlay}
       leftThreshold={SWIPE_TO_REMOVE}
@@ -60,11 +62,14 @@ export function RemovableBookmark({ item: bookmark }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  // Swipeable allows for a phone's right to left, but not a browser's. A phone's views ignore these.
+  unmirrored: /** @type {{}} */ ({ writingDirection: 'ltr' }),
+  mirrored: /** @type {{}} */ ({ writingDirection: 'rtl' }),
   underlay: {
     ...row,
     flex: 1,
     justifyContent: 'space-between',
-    paddingHorizontal: space.xl,
+    padding: space.xl,
     backgroundColor: colors.danger,
   },
 }));

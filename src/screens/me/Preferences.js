@@ -74,9 +74,9 @@ function Preference({ label, detail, below, children }) {
 
 const useStyles = themedStyles((colors) => ({
   preference: { gap: space.md, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
-  // Large text wraps the control onto a line of its own.
+  // A narrow screen wraps the control onto a line of its own.
   line: { ...row, flexWrap: 'wrap', gap: space.sm },
-  label: { flexGrow: 1, minWidth: 150, maxWidth: '100%' },
+  label: { flexGrow: 1, flexBasis: 150 },
   control: { flexGrow: 1, flexBasis: 196 },
   sample: { padding: space.sm, backgroundColor: colors.surface, borderRadius: RADIUS },
 }));

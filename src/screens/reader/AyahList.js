@@ -1,7 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Loading } from '../../components/Message';
 import { column, space } from '../../components/theme';
 import { buildReaderRows, openingRowIndex } from '../../utils/domain/readerRows';
 import { AyahRow } from './AyahRow';
@@ -13,7 +12,7 @@ import { SurahHeading } from './SurahHeading';
 
 /**
  * @param {{
- *   openAt: AyahRef, ayahs?: string[], size: number,
+ *   openAt: AyahRef, ayahs: string[], size: number,
  *   onScrollTo: (ref: AyahRef) => void, onJump: (ref: AyahRef) => void, onOpenAyah: (ref: AyahRef) => void,
  * }} props `openAt` counts at the first render only.
  */
@@ -26,9 +25,6 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }
   // The title bar follows every ayah that passes; the list must not render again with it.
   return useMemo(() => {
     const openingIndex = openingRowIndex(rows, openingAyah);
-    // A surah's heading can show while its text loads. A place inside it cannot be found yet.
-    if (!ayahs && openingIndex > 0) return <Loading />;
-    const firstAyahIndex = rows.findIndex((row) => row.kind === 'ayah');
 
     async function place() {
       // The first scroll lands on estimated heights; this one, on measured ones.
@@ -48,21 +44,20 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }
     return (
       <LegendList
         ref={list}
-        data={ayahs ? rows : rows.slice(0, firstAyahIndex)}
+        data={rows}
         keyExtractor={({ kind, number }) => `${kind}-${number}`}
         getItemType={(row) => row.kind}
         renderItem={({ item: { kind, number } }) => (
           <View style={styles.row}>
             {kind === 'heading' && <SurahHeading surah={surah} size={size} />}
             {kind === 'juz' && <JuzMark number={number} />}
-            {kind === 'ayah' && ayahs && (
+            {kind === 'ayah' && (
               <AyahRow at={{ surah, ayah: number }} text={ayahs[number - 1]} size={size} onOpen={onOpenAyah} />
             )}
             {kind === 'page' && <PageMark number={number} />}
             {kind === 'end' && <SurahEnd surah={surah} onJump={onJump} />}
           </View>
         )}
-        ListFooterComponent={ayahs ? null : Loading}
         recycleItems
         estimatedItemSize={size * 4}
         initialScrollIndex={openingIndex || undefined}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { QuranText } from '../../components/QuranText';
@@ -15,11 +16,18 @@ export function AyahRow({ at, text, size, onOpen }) {
   const styles = useStyles();
   const t = useStrings();
   const isMarked = useBookmarkAt(at) !== undefined;
-  const open = () => onOpen(at);
+  const wasHeld = useRef(false);
+  function hold() {
+    wasHeld.current = true;
+    onOpen(at);
+  }
   return (
     <Touchable
-      onPress={open}
-      onLongPress={open}
+      onPress={() => onOpen(at)}
+      onLongPress={hold}
+      onTouchStart={() => (wasHeld.current = false)}
+      // A browser would follow the lifted finger with a click on the sheet that has just opened.
+      onTouchEnd={(event) => wasHeld.current && event.preventDefault()}
       accessibilityHint={t.reader.ayahHint}
       style={[styles.ayah, isMarked && styles.marked]}
     >

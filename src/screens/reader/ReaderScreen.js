@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FontSizeStepper } from '../../components/FontSizeStepper';
-import { Failure } from '../../components/Message';
+import { Failure, Loading } from '../../components/Message';
 import { NotFound } from '../../components/NotFound';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
@@ -43,7 +43,7 @@ function Reader({ address, isVisit }) {
   const sizeButton = <IconButton icon="format-size" label={t.me.fontSize} onPress={() => setSizing(true)} />;
   return (
     <Screen title={t.surahTitle(top.surah)} subtitle={t.position(top)} onBack={navigation.goBack} actions={sizeButton}>
-      {!failed && (
+      {ayahs && (
         <AyahList
           key={listKey}
           ayahs={ayahs}
@@ -54,6 +54,7 @@ function Reader({ address, isVisit }) {
           onOpenAyah={setOpenAyah}
         />
       )}
+      {!ayahs && !failed && <Loading />}
       {failed && <Failure title={t.reader.failed} help={t.reader.failedHelp} onRetry={reload} />}
       {isVisit && <VisitBar />}
       {isSizing && (

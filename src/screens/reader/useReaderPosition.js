@@ -41,7 +41,7 @@ export function useReaderPosition(address, isVisit) {
   });
   const settle = useEffectEvent(() => {
     save();
-    if (isSameAyah(top, address)) return;
+    if (isSameAyah(top, address) || !navigation.isFocused()) return;
     setKnownAddress(top);
     navigation.setParams(readerParams(top));
   });
@@ -53,12 +53,12 @@ export function useReaderPosition(address, isVisit) {
 
   useEffect(() => {
     save();
-    const stopWatching = watchForeground(() => save());
+    const stopWatching = watchForeground(() => navigation.isFocused() && save());
     return () => {
       stopWatching();
       save();
     };
-  }, [isVisit]);
+  }, [isVisit, navigation]);
 
   return { top, jumps, onJump, onScrollTo };
 }

@@ -45,6 +45,9 @@ export function parseWholeNumber(text) {
  * @param {string} text
  */
 export function openingWords(text) {
-  const end = text.lastIndexOf(' ', EXCERPT_LENGTH);
-  return text.length <= EXCERPT_LENGTH || end === -1 ? text : `${text.slice(0, end)}\u00a0…`;
+  const words = text.split(' ');
+  let count = text.length <= EXCERPT_LENGTH ? words.length : text.slice(0, EXCERPT_LENGTH + 1).split(' ').length - 1;
+  // A cut on either side of «إلا» would leave a denial without its exception.
+  while (words.slice(count - 1, count + 1).some((word) => fold(word) === 'الا')) count += 1;
+  return count >= words.length ? text : `${words.slice(0, count).join(' ')}\u00a0…`;
 }

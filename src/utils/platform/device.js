@@ -1,8 +1,16 @@
 import storage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { loadFonts } from './fonts';
-import { claimStorage } from './instance';
+import { claimStorage, protectStorage } from './instance';
 import { sqlite } from './sqlite';
 
 /** @type {import('../services').Device} */
-export const device = { sqlite, storage, loadFonts, claimStorage, now: () => new Date(), newId: () => randomUUID() };
+export const device = {
+  sqlite,
+  storage,
+  loadFonts,
+  claimStorage,
+  protectStorage,
+  now: () => new Date(),
+  newId: () => randomUUID(),
+};

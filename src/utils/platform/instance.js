@@ -9,3 +9,5 @@ export async function claimStorage(_onBusy) {}
  * @param {() => void} attempt
  */
 export const retry = (attempt) => attempt();
+
+export function protectStorage() {}

@@ -18,3 +18,6 @@ export async function claimStorage(onBusy) {
  * @type {typeof import('./instance').retry}
  */
 export const retry = () => location.reload();
+
+/** Asks the browser not to evict the user's data when it is short of space. */
+export const protectStorage = () => void navigator.storage.persist();

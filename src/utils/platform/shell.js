@@ -7,6 +7,8 @@ export { initialWindowMetrics as initialMetrics } from 'react-native-safe-area-c
 /** The native projects force right to left, and React Native then mirrors `left`. */
 export const rightToLeft = { viewProps: {}, textStart: /** @type {'left' | 'right'} */ ('left') };
 
+export const listProps = /** @type {const} */ ({ keyboardShouldPersistTaps: 'handled' });
+
 export function beforeLaunch() {
   preventAutoHideAsync();
 }

@@ -7,6 +7,8 @@ export const initialMetrics = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
+export const listProps = {};
+
 export function beforeLaunch() {}
 
 export function afterLaunch() {

@@ -14,7 +14,7 @@ import { createStore } from './store';
  * The bookmarks, newest first. The list changes only after the database has.
  * @param {import('./index').Device} device
  */
-export function createBookmarks({ sqlite, now, newId }) {
+export function createBookmarks({ sqlite, now, newId, protectStorage }) {
   const connection = createConnection(sqlite, 'user.db');
   const inTurn = createQueue();
   const store = createStore(/** @type {BookmarksState} */ ({ status: 'loading', items: [] }));
@@ -44,6 +44,7 @@ export function createBookmarks({ sqlite, now, newId }) {
       const db = await ready();
       const bookmark = make();
       await putBookmark(db, bookmark);
+      protectStorage();
       const others = store.get().items.filter((item) => !isSameAyah(item, bookmark));
       show([bookmark, ...others].sort((a, b) => b.createdAt - a.createdAt));
     });

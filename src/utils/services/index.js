@@ -13,6 +13,7 @@ import { createStoredValue } from './storedValue';
  * @property {Pick<import('@react-native-async-storage/async-storage').AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>} storage
  * @property {() => Promise<unknown>} loadFonts
  * @property {(onBusy: () => void) => Promise<void>} claimStorage Resolves once no other copy of the app is using it.
+ * @property {() => void} protectStorage
  * @property {() => Date} now
  * @property {() => string} newId
  */
