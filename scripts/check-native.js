@@ -1,0 +1,42 @@
+// Runs the steps of a phone build that need no SDK, and checks that every native library is in them.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+/** @param {string} folder */
+const readManifest = (folder) => JSON.parse(readFileSync(path.join(folder, 'package.json'), 'utf8'));
+/** @param {string[]} args */
+const node = (...args) => execFileSync(process.execPath, args, { encoding: 'utf8', maxBuffer: 2 ** 26 });
+/** @param {string[]} args */
+const autolink = (...args) => JSON.parse(node('node_modules/expo/bin/autolinking', ...args, '--json'));
+
+const libraries = Object.keys(readManifest('.').dependencies).filter((name) => name !== 'react-native');
+const specs = libraries.flatMap((name) => readManifest(`node_modules/${name}`).codegenConfig?.name ?? []);
+assert.notEqual(specs.length, 0, 'No library declares a codegen spec');
+
+for (const platform of ['android', 'ios']) {
+  /** @type {{ packageName: string }[]} */
+  const expoModules = autolink('resolve', '--platform', platform === 'ios' ? 'apple' : platform).modules;
+  const { dependencies } = autolink('react-native-config', '--platform', platform);
+  const linked = [...expoModules.map(({ packageName }) => packageName), ...Object.keys(dependencies)];
+  const native = libraries.filter((name) => existsSync(`node_modules/${name}/${platform}`));
+  assert.deepEqual(
+    native.filter((name) => !linked.includes(name)),
+    [],
+    `Not linked for ${platform}`,
+  );
+
+  const output = mkdtempSync(path.join(tmpdir(), 'codegen-'));
+  node('node_modules/react-native/scripts/generate-codegen-artifacts.js', '-p', '.', '-t', platform, '-o', output);
+  const generated = readdirSync(output, { recursive: true }).map((file) => path.basename(String(file)));
+  rmSync(output, { recursive: true });
+  assert.deepEqual(
+    specs.filter((spec) => !generated.includes(`${spec}.h`)),
+    [],
+    `No codegen for ${platform}`,
+  );
+
+  console.log(`${platform}: ${linked.length} modules linked, ${specs.length} specs generated`);
+}
