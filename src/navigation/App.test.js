@@ -1,0 +1,118 @@
+// The screens with the phone's adapters, which the browser tests never load.
+import Clipboard from '@react-native-clipboard/clipboard';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Linking, Share, View } from 'react-native';
+import { importDatabaseFromAssetAsync, openDatabaseAsync } from '../../test/expoSqlite';
+import { launch } from '../../test/phone';
+import { App } from './App';
+
+// Jest lays nothing out, and a list stays hidden until its rows have a size.
+View.prototype.measure.mockImplementation((report) => report(0, 0, 390, 100, 0, 0));
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2025, 2, 29, 23, 59) }));
+afterEach(() => jest.useRealTimers());
+
+const settle = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await settle();
+}
+
+async function layOutLists() {
+  const layout = { x: 0, y: 0, width: 390, height: 700 };
+  for (const list of screen.UNSAFE_queryAllByType('RCTScrollView'))
+    fireEvent(list, 'layout', { nativeEvent: { layout } });
+  await settle();
+}
+
+async function openApp(link = null) {
+  Linking.getInitialURL.mockResolvedValue(link && `qurancompanion://${link}`);
+  const services = await launch();
+  render(<App services={services} />);
+  await settle();
+  await layOutLists();
+  return services;
+}
+
+async function openSheetAt112() {
+  const services = await openApp('quran/112');
+  fireEvent(screen.getByTestId('ayah-112-1'), 'longPress');
+  await settle();
+  return services;
+}
+
+test('the date turns at local midnight', async () => {
+  await openApp();
+  expect(screen.getByTestId('hijri-date')).toHaveTextContent('٢٩ رمضان ١٤٤٦ هـ');
+  await settle(60_000);
+  expect(screen.getByTestId('hijri-date')).toHaveTextContent('١ شوال ١٤٤٦ هـ');
+});
+
+test('the screen stays awake in the Reader, and only there', async () => {
+  await openApp();
+  expect(activateKeepAwakeAsync).not.toHaveBeenCalled();
+  await press(/ابدأ القراءة/);
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  await press('رجوع');
+  await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledTimes(1));
+});
+
+test("copy and share send Tanzil's encoding with the reference", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  const { quran } = await openSheetAt112();
+  const [portable] = await quran.load(112, 'tanzil');
+  expect(portable).not.toBe(quran.peek(112)[0]);
+
+  await press('نسخ');
+  expect(Clipboard.setString).toHaveBeenCalledWith(`﴿${portable}﴾ [الإخلاص: ١]`);
+  fireEvent.press(screen.getByTestId('ayah-112-1'));
+  await press('مشاركة');
+  expect(share).toHaveBeenCalledWith({ message: `﴿${portable}﴾ [الإخلاص: ١]` });
+});
+
+test('a note that cannot be saved stays in its field, and saves on the next try', async () => {
+  const { bookmarks } = await openSheetAt112();
+  const db = await openDatabaseAsync('user.db');
+  await db.execAsync('PRAGMA query_only = on');
+  await press('ضع علامة');
+  fireEvent.changeText(screen.getByLabelText('ملاحظة (اختيارية)'), 'مراجعة');
+  await press('احفظ العلامة');
+  expect(screen.getByText(/تعذّر الحفظ/)).toBeOnTheScreen();
+
+  await db.execAsync('PRAGMA query_only = off');
+  await press('احفظ العلامة');
+  expect(bookmarks.get().items).toMatchObject([{ surah: 112, ayah: 1, note: 'مراجعة' }]);
+});
+
+test('text that cannot be installed gets a message and a retry', async () => {
+  importDatabaseFromAssetAsync.mockRejectedValueOnce(new Error('disk full'));
+  await openApp('quran/112');
+  expect(screen.getByText('تعذّر فتح المصحف')).toBeOnTheScreen();
+  await press('أعد المحاولة');
+  await layOutLists();
+  expect(screen.getByTestId('ayah-112-1')).toBeOnTheScreen();
+});
+
+test('a link opened over the Reader moves it', async () => {
+  const { place } = await openApp('quran/112');
+  const [, onLink] = Linking.addEventListener.mock.calls.findLast(([type]) => type === 'url');
+  act(() => onLink({ url: 'qurancompanion://quran/18/10' }));
+  await settle();
+  expect(screen.getByText('الجزء ١٥، صفحة ٢٩٤')).toBeOnTheScreen();
+  expect(place.get()).toMatchObject({ surah: 18, ayah: 10 });
+});
+
+test.each([
+  ['quran', 'القرآن الكريم'],
+  ['bookmarks', 'لا توجد علامات بعد'],
+  ['me', 'تعديل التاريخ الهجري'],
+  ['sources', 'tanzil.net'],
+  ['quran/2/999', 'آيات سورة البقرة من ١ إلى ٢٨٦.'],
+  ['nowhere', 'لم نجد هذه الصفحة'],
+])('the link %s shows %s', async (link, text) => {
+  await openApp(link);
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});

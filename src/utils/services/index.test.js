@@ -1,0 +1,70 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Database from 'better-sqlite3';
+import * as fc from 'fast-check';
+import { pathOf } from '../../../test/expoSqlite';
+import { launch } from '../../../test/phone';
+import { MIGRATIONS } from '../data/migrations';
+
+const DEFAULTS = { fontSize: 26, hijriOffset: 0, theme: 'system', digits: 'arabic' };
+
+test('every format has a fixture', () => {
+  expect(readdirSync('test/fixtures')).toEqual(MIGRATIONS.map((_, index) => `format-${index + 1}`));
+});
+
+test('what 0.1.0 stored opens whole', async () => {
+  new Database(pathOf('user.db')).exec(readFileSync('test/fixtures/format-1/user.sql', 'utf8')).close();
+  await AsyncStorage.multiSet(Object.entries(JSON.parse(readFileSync('test/fixtures/format-1/storage.json', 'utf8'))));
+  const { settings, place, bookmarks } = await launch();
+  await bookmarks.load();
+  expect(settings.get()).toEqual({ fontSize: 32, hijriOffset: -1, theme: 'dark', digits: 'western' });
+  expect(place.get()).toEqual({ surah: 18, ayah: 10, updatedAt: 1799114400000 });
+  expect(bookmarks.get().items).toEqual([
+    { id: '6f1c2b9e-83d4-4c77-b1e5-9a3d5e8f0c02', surah: 114, ayah: 6, note: '', createdAt: 1799110800000 },
+    { id: '0b0e6d0c-5f0e-4a53-9c0a-2f6f4c1d7a01', surah: 2, ayah: 255, note: 'مراجعة 🌙', createdAt: 1799107200000 },
+  ]);
+});
+
+test('whatever damaged text is stored, the app starts with its defaults', async () => {
+  const examples = [['{"fontSize":'], ['null'], ['{"surah":2,"ayah":999}'], ['{"surah":2.5,"ayah":1,"fontSize":19}']];
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(fc.string(), fc.json()), async (text) => {
+      await AsyncStorage.multiSet([
+        ['settings', text],
+        ['readingPlace', text],
+      ]);
+      const services = await launch();
+      expect([services.launch.get(), services.settings.get(), services.place.get()]).toEqual(['ready', DEFAULTS, null]);
+    }),
+    { examples },
+  );
+});
+
+test('one damaged setting costs none of the others', async () => {
+  await AsyncStorage.setItem('settings', '{"fontSize":400,"hijriOffset":"1","theme":"dark","digits":"western"}');
+  expect((await launch()).settings.get()).toEqual({ ...DEFAULTS, theme: 'dark', digits: 'western' });
+});
+
+test('a failed save is shown', async () => {
+  const services = await launch();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  await services.savePlace({ surah: 2, ayah: 5 });
+  expect(services.notice.get().message).toMatch('تعذّر الحفظ');
+});
+
+test('without its font the app says so, rather than draw the text in another', async () => {
+  const services = await launch({ loadFonts: () => Promise.reject(new Error('missing')) });
+  expect(services.launch.get()).toBe('failed');
+});
+
+test('clearing leaves no setting, place, bookmark or trace of a note', async () => {
+  const services = await launch();
+  await services.changeSettings({ theme: 'dark' });
+  await services.savePlace({ surah: 2, ayah: 5 });
+  await services.bookmarks.save({ surah: 2, ayah: 5 }, 'a private note');
+  await services.clearAllData();
+
+  expect([services.settings.get(), services.place.get(), services.bookmarks.get().items]).toEqual([DEFAULTS, null, []]);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(readFileSync(pathOf('user.db')).includes('a private note')).toBe(false);
+});

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { device } from '../src/utils/platform/device';
+import { createServices } from '../src/utils/services';
+import { closeAll, eraseAll } from './expoSqlite';
+
+afterEach(async () => {
+  eraseAll();
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+});
+
+/** Starts the services over whatever an earlier launch stored, as after a kill. */
+export async function launch(overrides) {
+  closeAll();
+  const services = createServices({ ...device, ...overrides });
+  await services.start();
+  return services;
+}

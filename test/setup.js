@@ -1,0 +1,17 @@
+import 'react-native-gesture-handler/jestSetup';
+import * as fc from 'fast-check';
+
+fc.configureGlobal({ seed: 1446, numRuns: 200 });
+
+// Only the device's edge is faked. SQL runs on real SQLite files.
+jest.mock('expo-sqlite', () => require('./expoSqlite'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clipboard/clipboard/jest/clipboard-mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
