@@ -1,0 +1,51 @@
+import { ayah, button, expect, expectOnTop, test } from './app.js';
+
+test.beforeEach(({ page }) => page.goto('/quran'));
+
+test('the filter finds surah 7 however it is typed', async ({ page }) => {
+  for (const typed of ['الاعراف', 'الأعراف', '7', '٧']) {
+    await page.getByRole('textbox').fill('لا شيء');
+    await expect(page.getByRole('status')).toContainText('لا توجد سورة');
+    await page.getByRole('textbox').fill(typed);
+    await expect(page.getByTestId(/^surah-/)).toHaveText([/٧الأعرافمكية، ٢٠٦ آيات/]);
+  }
+  await button(page, 'امسح البحث').click();
+  await expect(page.getByTestId('surah-1')).toBeVisible();
+});
+
+test('a juz opens at its first ayah', async ({ page }) => {
+  await page.getByRole('radio', { name: 'الأجزاء' }).click();
+  await page.getByTestId('juz-4').click();
+  await expect(page).toHaveURL('/quran/3/93');
+  await expect(ayah(page, '3:93')).toBeInViewport();
+});
+
+test('go to an ayah names each mistake, then goes', async ({ page }) => {
+  await button(page, 'انتقل إلى').click();
+  const sheet = page.getByRole('dialog');
+  for (const [surah, number, message] of [
+    ['115', '1', 'رقمها من ١ إلى ١١٤'],
+    ['الان', '1', 'رقمها من ١ إلى ١١٤'],
+    ['الأنف', '1', 'الأنفال أم الانفطار'],
+    ['البقره', '٢٨٧', 'آيات سورة البقرة من ١ إلى ٢٨٦'],
+  ]) {
+    await sheet.getByLabel('اسم السورة أو رقمها').fill(surah);
+    await sheet.getByLabel('رقم الآية').fill(number);
+    await button(sheet, 'انتقل').click();
+    await expect(sheet.getByRole('alert')).toContainText(message);
+  }
+  await sheet.getByLabel('رقم الآية').fill('۲۵۵');
+  await page.keyboard.press('Enter');
+  await expectOnTop(page, '2:255');
+});
+
+test('go to a page refuses 605, and opens 42', async ({ page }) => {
+  await button(page, 'انتقل إلى').click();
+  await page.getByRole('radio', { name: 'صفحة' }).click();
+  await page.getByLabel('رقم الصفحة').fill('605');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toContainText('من ١ إلى ٦٠٤');
+  await page.getByLabel('رقم الصفحة').fill('٤٢');
+  await page.keyboard.press('Enter');
+  await expect(ayah(page, '2:253')).toBeInViewport();
+});
