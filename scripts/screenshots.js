@@ -1,0 +1,24 @@
+import { chromium } from '@playwright/test';
+import { chromiumOptions, PHONE_VIEWPORT } from './lib/chromium.js';
+import { serveWeb } from './lib/webServer.js';
+
+// In this order, since Home shows where the Reader was last.
+const SHOTS = /** @type {const} */ ([
+  { name: 'reader-dark', link: '/quran/36', shown: 'ayah-36-1', colorScheme: 'dark' },
+  { name: 'reader', link: '/quran/18', shown: 'ayah-18-1', colorScheme: 'light' },
+  { name: 'index', link: '/quran', shown: 'surah-1', colorScheme: 'light' },
+  { name: 'home', link: '/', shown: 'hijri-date', colorScheme: 'light' },
+]);
+
+const server = await serveWeb('dist');
+const browser = await chromium.launch(chromiumOptions);
+const page = await browser.newPage({ viewport: PHONE_VIEWPORT, deviceScaleFactor: 1.5 });
+for (const { name, link, shown, colorScheme } of SHOTS) {
+  await page.emulateMedia({ colorScheme });
+  await page.goto(server.url + link);
+  await page.getByTestId(shown).waitFor();
+  await page.waitForTimeout(1000);
+  await page.screenshot({ path: `docs/screenshots/${name}.png` });
+}
+await browser.close();
+server.close();
