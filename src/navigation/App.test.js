@@ -1,9 +1,10 @@
 // The screens with the phone's adapters, which the browser tests never load.
 import Clipboard from '@react-native-clipboard/clipboard';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import Database from 'better-sqlite3';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking, Share, View } from 'react-native';
-import { importDatabaseFromAssetAsync, openDatabaseAsync } from '../../test/expoSqlite';
+import { importDatabaseFromAssetAsync, openDatabaseAsync, pathOf } from '../../test/expoSqlite';
 import { launch } from '../../test/phone';
 import { App } from './App';
 
@@ -85,6 +86,15 @@ test('a note that cannot be saved stays in its field, and saves on the next try'
   await db.execAsync('PRAGMA query_only = off');
   await press('احفظ العلامة');
   expect(bookmarks.get().items).toMatchObject([{ surah: 112, ayah: 1, note: 'مراجعة' }]);
+});
+
+test('a note that failed to load at first is shown before it can be replaced', async () => {
+  await (await launch()).bookmarks.save({ surah: 112, ayah: 1 }, 'قديمة');
+  const other = new Database(pathOf('user.db')).exec('PRAGMA user_version = 99');
+  await openSheetAt112();
+  other.exec('PRAGMA user_version = 1').close();
+  await press('ضع علامة');
+  expect(screen.getByLabelText('ملاحظة (اختيارية)')).toHaveDisplayValue('قديمة');
 });
 
 test('text that cannot be installed gets a message and a retry', async () => {

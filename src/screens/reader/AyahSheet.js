@@ -41,8 +41,10 @@ export function AyahSheet({ ayah, onClose }) {
   const share = () => closeAfter(quote(shareText), t.reader.copyFailed);
   const announceSaved = () => notice.set({ message: t.bookmarks.saved });
   const save = () => closeAfter(bookmarks.save(ayah, draft).then(announceSaved), t.saveFailed);
-  function writeNote() {
-    setDraft(savedNote);
+  async function writeNote() {
+    // Saving would replace a note that had not loaded yet, unseen.
+    await bookmarks.load();
+    setDraft(bookmarks.find(ayah)?.note ?? '');
     setError('');
     setStep('note');
   }

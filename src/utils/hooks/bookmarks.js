@@ -1,11 +1,10 @@
 import { useSyncExternalStore } from 'react';
-import { isSameAyah } from '../domain/quran';
 import { useServices, useStrings } from './services';
 
 /** @param {import('../domain/quran').AyahRef} ref */
 export function useBookmarkAt(ref) {
   const { bookmarks } = useServices();
-  return useSyncExternalStore(bookmarks.subscribe, () => bookmarks.get().items.find((item) => isSameAyah(item, ref)));
+  return useSyncExternalStore(bookmarks.subscribe, () => bookmarks.find(ref));
 }
 
 /** Returns a function that removes a bookmark and offers to undo that. It rejects on failure. */

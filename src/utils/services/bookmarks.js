@@ -56,6 +56,7 @@ export function createBookmarks({ sqlite, now, newId, protectStorage }) {
 
   return {
     get: store.get,
+    find,
     /** @param {() => void} listener The first one starts the loading, so that launch never waits for it. */
     subscribe(listener) {
       firstLoad ??= load();
