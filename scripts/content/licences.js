@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { readManifest } from '../lib/manifest.js';
 
 /** The licence notices of the libraries and fonts that the app depends on directly. */
 export function collectLicences() {
-  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
-  return Object.keys(dependencies).map((name) => {
+  return Object.keys(readManifest('.').dependencies).map((name) => {
     const folder = path.join('node_modules', name);
     const notices = readdirSync(folder)
       .filter((file) => /^licen[cs]e/i.test(file))

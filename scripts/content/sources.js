@@ -35,7 +35,7 @@ export function readVerified(source) {
   const found = sha256(bytes);
   if (found !== source.sha256) {
     throw new Error(
-      `${source.file} has sha256 ${found}, not ${source.sha256}. ` + 'Restore it with: npm ci --legacy-peer-deps',
+      `${source.file} has sha256 ${found}, not ${source.sha256}. Restore it with: npm ci --legacy-peer-deps`,
     );
   }
   return bytes;

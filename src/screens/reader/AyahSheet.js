@@ -6,6 +6,7 @@ import { ErrorText } from '../../components/Field';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
+import { cleanNote } from '../../utils/domain/note';
 import { useBookmarkAt, useRemoveBookmark } from '../../utils/hooks/bookmarks';
 import { useServices, useStrings } from '../../utils/hooks/services';
 import { copyText, shareText } from '../../utils/platform/sharing';
@@ -49,7 +50,7 @@ export function AyahSheet({ ayah, onClose }) {
     setStep('note');
   }
 
-  const hasUnsavedNote = step !== 'actions' && draft.trim() !== savedNote;
+  const hasUnsavedNote = step !== 'actions' && cleanNote(draft) !== savedNote;
   return (
     <Sheet title={t.reference(ayah)} onClose={hasUnsavedNote ? () => setStep('discard') : onClose}>
       {step === 'actions' && (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { QuranText } from '../../components/QuranText';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { centered, space, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
 import { BASMALA, getSurah, hasBasmalaHeading } from '../../utils/domain/quran';
@@ -32,9 +32,9 @@ export function SurahHeading({ surah, size }) {
           <Path d={JEWELS} fill={colors.gilt} />
           <Path d={CARTOUCHE} fill={colors.surface} stroke={colors.gilt} strokeWidth={1.5} />
         </Svg>
-        <Text role="heading" variant="title" center maxFontSizeMultiplier={1.2}>
+        <Heading center maxFontSizeMultiplier={1.2}>
           {t.surahTitle(surah)}
-        </Text>
+        </Heading>
       </View>
       <Text variant="caption" color="gold" center>
         {t.surahFacts(getSurah(surah))}

@@ -21,9 +21,6 @@ const SAJDAS = outline.sajdas.map(toRef);
 /** @param {number} number */
 export const getSurah = (number) => SURAHS[number - 1];
 
-/** @param {AyahRef} ref */
-export const ayahId = ({ surah, ayah }) => `${surah}:${ayah}`;
-
 /**
  * @param {AyahRef} a
  * @param {AyahRef} b

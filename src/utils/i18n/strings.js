@@ -42,7 +42,6 @@ function createStrings(n) {
 
     surahTitle,
     surahFacts: (/** @type {Surah} */ surah) => `${surah.meccan ? 'مكية' : 'مدنية'}، ${ayahs(surah.ayahCount)}`,
-    ayah: (/** @type {number} */ number) => `الآية ${n(number)}`,
     juz: (/** @type {number} */ number) => `الجزء ${n(number)}`,
     page: (/** @type {number} */ number) => `صفحة ${n(number)}`,
     reference: (/** @type {AyahRef} */ ref) => `${surahTitle(ref.surah)}، الآية ${n(ref.ayah)}`,
