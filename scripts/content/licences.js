@@ -9,7 +9,9 @@ export function collectLicences() {
     const notices = readdirSync(folder)
       .filter((file) => /^licen[cs]e/i.test(file))
       .sort()
-      .map((file) => readFileSync(path.join(folder, file), 'utf8').trim());
+      .map((file) => readFileSync(path.join(folder, file), 'utf8').trim())
+      // A narrow screen wraps the lines itself.
+      .map((notice) => notice.replace(/(?<=\S) *\r?\n *(?=\S)/g, ' '));
     return { name, notice: notices.join('\n\n') };
   });
 }

@@ -47,6 +47,12 @@ export function parseWholeNumber(text) {
 export function openingWords(text) {
   const words = text.split(' ');
   let count = text.length <= EXCERPT_LENGTH ? words.length : text.slice(0, EXCERPT_LENGTH + 1).split(' ').length - 1;
+  // The mushaf's own pause marks are the best places to stop.
+  const pause = words
+    .slice(0, count)
+    .map((word) => /[\u06d6-\u06d8\u06da]/.test(word))
+    .lastIndexOf(true);
+  if (count < words.length && pause !== -1) count = pause + 1;
   // A cut on either side of «إلا» would leave a denial without its exception.
   while (words.slice(count - 1, count + 1).some((word) => fold(word) === 'الا')) count += 1;
   return count >= words.length ? text : `${words.slice(0, count).join(' ')}\u00a0…`;

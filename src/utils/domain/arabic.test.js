@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { fold, openingWords, parseWholeNumber, toArabicDigits } from './arabic';
 
@@ -49,4 +50,9 @@ test('an excerpt never ends beside «إلا»', () => {
     const excerpt = openingWords(`${'ب'.repeat(length)} إِلَّا قليلا ${'ت'.repeat(30)}`.replace(/^ب{20}/, '$& '));
     expect(excerpt).toMatch(/(^ب{20}|إِلَّا قليلا)\u00a0…$/);
   }
+});
+
+test('the excerpt of 2:255 stops at its pause mark, not on the negation after it', () => {
+  const text = JSON.parse(readFileSync('node_modules/@ghoran/text/json/quran-text-hafs.json', 'utf8'))[7 + 255 - 1];
+  expect(openingWords(text)).toBe(`${text.slice(0, text.indexOf('\u06da') + 1)}\u00a0…`);
 });

@@ -146,7 +146,7 @@ function createStrings(n) {
       earlier: 'أنقص يومًا',
       later: 'زد يومًا',
       offset: (/** @type {number} */ days) =>
-        days === 0 ? 'بلا تعديل' : `${days > 0 ? '+' : '−'}${n(Math.abs(days))}`,
+        days === 0 ? 'بلا تعديل' : `\u200e${days > 0 ? '+' : '−'}${n(Math.abs(days))}`,
       privacy: 'بياناتك محفوظة في جهازك وحده',
       sources: 'المصادر والتراخيص',
       libraries: 'تراخيص الخطوط والبرمجيات المفتوحة',
