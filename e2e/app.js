@@ -3,6 +3,8 @@ import { serveWeb } from '../scripts/lib/webServer.js';
 
 export { expect };
 
+const LOOPBACK = /^(data:|(blob:)?http:\/\/(localhost|127\.0\.0\.1):)/;
+
 /** Each test has its own server for the build, and fails on any uncaught error or outside request. */
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -12,10 +14,10 @@ export const test = base.extend({
     server.close();
   },
   baseURL: ({ server }, provide) => provide(server.url),
-  async context({ context, baseURL }, provide) {
+  async context({ context }, provide) {
     const faults = [];
     context.on('weberror', (error) => faults.push(error.error().message));
-    context.on('request', (request) => request.url().includes(baseURL) || faults.push(request.url()));
+    context.on('request', (request) => LOOPBACK.test(request.url()) || faults.push(request.url()));
     await provide(context);
     expect(faults).toEqual([]);
   },

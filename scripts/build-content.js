@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { buildDatabase, buildFromParts } from './content/database.js';
 import { pickIcons } from './content/icons.js';
 import { collectLicences } from './content/licences.js';
 import { buildQuran } from './content/quran.js';
@@ -20,12 +21,19 @@ function writeIfStale(name, bytes) {
 /** @param {unknown} value */
 const asModule = (value) => Buffer.from(`export default ${JSON.stringify(value)};\n`);
 
-const { database, outline } = await buildQuran();
+const quran = await buildQuran();
+const databases = {
+  quran: buildDatabase(32768, quran.write),
+  catalog: await buildFromParts('catalog'),
+  library: await buildFromParts('library'),
+};
 const font = readVerified(SOURCES.font);
 
 mkdirSync('content', { recursive: true });
-writeIfStale('quran.db', database);
-writeIfStale('outline.js', asModule(outline));
+const built = Object.entries(databases);
+built.forEach(([name, { bytes }]) => writeIfStale(`${name}.db`, bytes));
+writeIfStale('editions.js', asModule(Object.fromEntries(built.map(([name, { version }]) => [name, version]))));
+writeIfStale('outline.js', asModule(quran.outline));
 writeIfStale('hafs.ttf', font);
 writeIfStale('licences.js', asModule(collectLicences()));
 writeIfStale('icons.js', asModule(pickIcons()));

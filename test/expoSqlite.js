@@ -44,5 +44,5 @@ export async function deleteDatabaseAsync(name) {
 }
 
 export const importDatabaseFromAssetAsync = jest.fn(async (name, { forceOverwrite }) => {
-  if (forceOverwrite || !existsSync(pathOf(name))) copyFileSync('content/quran.db', pathOf(name));
+  if (forceOverwrite || !existsSync(pathOf(name))) copyFileSync(path.join('content', name), pathOf(name));
 });

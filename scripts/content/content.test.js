@@ -7,8 +7,8 @@ test('a source with another hash stops the build and is named', () => {
 });
 
 test('the database is the same bytes each time it is built', () => {
-  const script =
-    "import('./scripts/content/quran.js').then(async (m) => process.stdout.write((await m.buildQuran()).database))";
+  const script = `Promise.all([import('./scripts/content/quran.js'), import('./scripts/content/database.js')]).then(
+    async ([quran, database]) => process.stdout.write(database.buildDatabase(32768, (await quran.buildQuran()).write).bytes))`;
   const rebuilt = execFileSync(process.execPath, ['-e', script], { maxBuffer: 2 ** 24 });
   expect(sha256(rebuilt)).toBe(sha256(readFileSync('content/quran.db')));
 });

@@ -1,20 +1,17 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 const GLYPH_MAP = 'node_modules/@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+const FOLDERS = ['src/components', 'src/screens', 'src/navigation'];
 
-/** The icons that the app may use. Loading all 7,000 names would slow every launch. */
-const NAMES = `
-  account account-outline alert-outline arrow-left arrow-right book-open-page-variant book-open-page-variant-outline
-  bookmark bookmark-multiple-outline bookmark-outline chevron-down chevron-left chevron-up close content-copy
-  format-size home home-outline link-variant-off magnify minus open-in-new plus share-variant-outline tab
-  text-box-check-outline trash-can-outline
-`
-  .trim()
-  .split(/\s+/);
-
+/** The icons whose names the interface's code quotes. Loading all 7,000 names would slow every launch. */
 export function pickIcons() {
-  const glyphs = JSON.parse(readFileSync(GLYPH_MAP, 'utf8'));
-  const unknown = NAMES.find((name) => !(name in glyphs));
-  if (unknown) throw new Error(`Material Design Icons has no "${unknown}"`);
-  return Object.fromEntries(NAMES.map((name) => [name, glyphs[name]]));
+  const code = FOLDERS.flatMap((folder) =>
+    readdirSync(folder, { recursive: true, encoding: 'utf8' })
+      .filter((file) => /(?<!\.test)\.js$/.test(file))
+      .map((file) => readFileSync(path.join(folder, file), 'utf8')),
+  );
+  const quoted = new Set(code.join().match(/(?<=['"])[a-z][a-z0-9-]*(?=['"])/g));
+  const glyphs = Object.entries(JSON.parse(readFileSync(GLYPH_MAP, 'utf8')));
+  return Object.fromEntries(glyphs.filter(([name]) => quoted.has(name)));
 }

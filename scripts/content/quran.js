@@ -1,7 +1,5 @@
-import Database from 'better-sqlite3';
-import { readVerified, sha256, SOURCES } from './sources.js';
+import { readVerified, SOURCES } from './sources.js';
 
-/** @typedef {{ encoding: string, surah: number, ayah: number, text: string }} Row */
 /** @typedef {{ number: number, name: string, revelationType: string, versesCount: number }} SourceSurah */
 
 const AYAH_TABLE = `CREATE TABLE ayah (
@@ -30,7 +28,6 @@ export async function buildQuran() {
     ...verses.map(({ surah, ayah }, index) => ({ encoding: 'kingFahd', surah, ayah, text: displayTexts[index] })),
     ...verses.map(({ surah, ayah, text }) => ({ encoding: 'tanzil', surah, ayah, text })),
   ];
-  const version = sha256(AYAH_TABLE + JSON.stringify(rows)).slice(0, 16);
 
   /** @param {readonly number[]} ids Counted from 1 through the whole Qur'an. */
   const toPairs = (ids) =>
@@ -38,9 +35,13 @@ export async function buildQuran() {
     ids.filter((id) => id >= 1 && id <= verses.length).map((id) => [verses[id - 1].surah, verses[id - 1].ayah]);
 
   return {
-    database: serialize(rows, version),
+    /** @param {import('better-sqlite3').Database} db */
+    write(db) {
+      db.exec(AYAH_TABLE);
+      const insert = db.prepare('INSERT INTO ayah VALUES (@encoding, @surah, @ayah, @text)');
+      rows.forEach((row) => insert.run(row));
+    },
     outline: {
-      version,
       basmala: displayTexts[0],
       surahs: surahs.map((surah) => ({
         number: surah.number,
@@ -53,23 +54,4 @@ export async function buildQuran() {
       sajdas: toPairs(SajdaList),
     },
   };
-}
-
-/**
- * @param {Row[]} rows
- * @param {string} version
- */
-function serialize(rows, version) {
-  const db = new Database(':memory:');
-  // In a browser each page is a slow file read, and a surah is always read whole.
-  db.pragma('page_size = 32768');
-  db.exec(AYAH_TABLE);
-  const insert = db.prepare('INSERT INTO ayah VALUES (@encoding, @surah, @ayah, @text)');
-  db.transaction(() => rows.forEach((row) => insert.run(row)))();
-  // Written last, the version is the file's final bytes, so a copy cut anywhere lacks it.
-  db.exec('CREATE TABLE edition (version TEXT NOT NULL)');
-  db.prepare('INSERT INTO edition VALUES (?)').run(version);
-  const bytes = db.serialize();
-  db.close();
-  return bytes;
 }

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { generateSW } from 'workbox-build';
 import { runExpo } from './expo.js';
 
-const LARGEST_CACHED_FILE = 16 * 1024 * 1024;
+const LARGEST_CACHED_FILE = 48 * 1024 * 1024;
 
 /**
  * Exports the app for browsers, with a service worker that keeps every file for offline use.

@@ -2,7 +2,7 @@ import { createIconSet } from '@react-native-vector-icons/common';
 import glyphs from '../../content/icons';
 import { useColors } from './theme';
 
-/** @typedef {keyof typeof glyphs} IconName To use another, name it in scripts/content/icons.js. */
+/** @typedef {keyof typeof glyphs} IconName The content build collects the names that src/ quotes. */
 
 const Glyph = createIconSet(glyphs, { postScriptName: 'MaterialDesignIcons', fontFileName: 'MaterialDesignIcons.ttf' });
 

@@ -6,6 +6,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking, Share, View } from 'react-native';
 import { importDatabaseFromAssetAsync, openDatabaseAsync, pathOf } from '../../test/expoSqlite';
 import { launch } from '../../test/phone';
+import { MIGRATIONS } from '../utils/data/migrations';
 import { App } from './App';
 
 // Jest lays nothing out, and a list stays hidden until its rows have a size.
@@ -92,7 +93,7 @@ test('a note that failed to load at first is shown before it can be replaced', a
   await (await launch()).bookmarks.save({ surah: 112, ayah: 1 }, 'قديمة');
   const other = new Database(pathOf('user.db')).exec('PRAGMA user_version = 99');
   await openSheetAt112();
-  other.exec('PRAGMA user_version = 1').close();
+  other.exec(`PRAGMA user_version = ${MIGRATIONS.length}`).close();
   await press('ضع علامة');
   expect(screen.getByLabelText('ملاحظة (اختيارية)')).toHaveDisplayValue('قديمة');
 });

@@ -3,11 +3,9 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { NotFound } from '../components/NotFound';
 import { useColors } from '../components/theme';
-import { BookmarksScreen } from '../screens/bookmarks/BookmarksScreen';
-import { SourcesScreen } from '../screens/me/SourcesScreen';
-import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { useStrings } from '../utils/hooks/services';
 import { linking } from './linking';
+import { ROUTES } from './routes';
 import { Tabs } from './Tabs';
 
 /** @type {ReturnType<typeof createStackNavigator<import('../utils/hooks/routes').Routes>>} */
@@ -28,9 +26,9 @@ export function RootStack() {
       {/* With getComponent and inline requires, a screen's code first runs when it is opened. */}
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
-        <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
-        <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
+        {Object.entries(ROUTES).map(([name, { screen }]) => (
+          <Stack.Screen key={name} name={/** @type {keyof typeof ROUTES} */ (name)} getComponent={screen} />
+        ))}
         <Stack.Screen name="NotFound">{() => <NotFound />}</Stack.Screen>
       </Stack.Navigator>
     </NavigationContainer>

@@ -11,6 +11,8 @@ import { MeScreen } from '../screens/me/MeScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
 import { useStrings } from '../utils/hooks/services';
 
+/** @typedef {import('../components/Icon').IconName} IconName */
+
 /** @type {ReturnType<typeof createBottomTabNavigator<import('../utils/hooks/routes').TabRoutes>>} */
 const Tab = createBottomTabNavigator();
 
@@ -18,13 +20,14 @@ const HEIGHT_WITHOUT_LABEL = 40;
 
 /**
  * @param {string} title
- * @param {'home' | 'book-open-page-variant' | 'account'} icon
+ * @param {IconName} icon
+ * @param {IconName} focusedIcon
  * @returns {import('@react-navigation/bottom-tabs').BottomTabNavigationOptions}
  */
-const tabOptions = (title, icon) => ({
+const tabOptions = (title, icon, focusedIcon) => ({
   title,
   tabBarAccessibilityLabel: title,
-  tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} color={focused ? 'accent' : 'muted'} />,
+  tabBarIcon: ({ focused }) => <Icon name={focused ? focusedIcon : icon} color={focused ? 'accent' : 'muted'} />,
   tabBarLabel: ({ focused }) => (
     <Text variant={focused ? 'label' : 'caption'} color={focused ? 'accent' : 'muted'} center>
       {title}
@@ -52,13 +55,21 @@ export function Tabs() {
         tabBarStyle: { height, backgroundColor: colors.surface, borderColor: colors.line },
       }}
     >
-      <Tab.Screen name="Home" getComponent={() => HomeScreen} options={tabOptions(t.tabs.home, 'home')} />
+      <Tab.Screen
+        name="Home"
+        getComponent={() => HomeScreen}
+        options={tabOptions(t.tabs.home, 'home-outline', 'home')}
+      />
       <Tab.Screen
         name="Index"
         getComponent={() => IndexScreen}
-        options={tabOptions(t.tabs.quran, 'book-open-page-variant')}
+        options={tabOptions(t.tabs.quran, 'book-open-page-variant-outline', 'book-open-page-variant')}
       />
-      <Tab.Screen name="Me" getComponent={() => MeScreen} options={tabOptions(t.tabs.me, 'account')} />
+      <Tab.Screen
+        name="Me"
+        getComponent={() => MeScreen}
+        options={tabOptions(t.tabs.me, 'account-outline', 'account')}
+      />
     </Tab.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { parseAyahRef } from '../utils/domain/quran';
 import { getLaunchLink } from '../utils/platform/system';
+import { ROUTES } from './routes';
 
 /** @type {import('@react-navigation/native').LinkingOptions<import('../utils/hooks/routes').Routes>} */
 export const linking = {
@@ -9,9 +10,7 @@ export const linking = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: { Home: '', Index: 'quran', Me: 'me' } },
-      Reader: 'quran/:surah/:ayah?',
-      Bookmarks: 'bookmarks',
-      Sources: 'sources',
+      ...Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
       NotFound: '*',
     },
   },

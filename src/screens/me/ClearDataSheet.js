@@ -1,32 +1,18 @@
-import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/Field';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useServices, useStrings } from '../../utils/hooks/services';
 
 /** @param {{ onClose: () => void }} props */
 export function ClearDataSheet({ onClose }) {
   const { clearAllData, notice } = useServices();
-  const t = useStrings();
-  const [failed, setFailed] = useState(false);
-
-  async function clear() {
-    try {
-      await clearAllData();
-      notice.set({ message: t.me.cleared });
-      onClose();
-    } catch {
-      setFailed(true);
-    }
-  }
-
+  const t = useStrings().me;
   return (
-    <Sheet title={t.me.clearQuestion} onClose={onClose}>
-      <Text>{t.me.clearWarning}</Text>
-      {failed && <ErrorText>{t.me.clearFailed}</ErrorText>}
-      <Button kind="danger" label={t.me.clearConfirm} onPress={clear} />
-      <Button label={t.cancel} onPress={onClose} />
-    </Sheet>
+    <ConfirmSheet
+      question={t.clearQuestion}
+      warning={t.clearWarning}
+      confirm={t.clearConfirm}
+      failure={t.clearFailed}
+      onConfirm={() => clearAllData().then(() => notice.set({ message: t.cleared }))}
+      onClose={onClose}
+    />
   );
 }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
+import { FilterBox } from '../../components/FilterBox';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { column, space } from '../../components/theme';
 import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
 import { useStrings } from '../../utils/hooks/services';
-import { FilterBox } from './FilterBox';
 import { GoToSheet } from './GoToSheet';
 import { JuzList, SurahList } from './lists';
 
@@ -38,7 +38,7 @@ export function IndexScreen() {
           value={list}
           onChange={setList}
         />
-        {list === 'surahs' && <FilterBox value={filter} onChange={setFilter} />}
+        {list === 'surahs' && <FilterBox label={t.index.filter} value={filter} onChange={setFilter} />}
       </View>
       {list === 'surahs' ? <SurahList filter={filter} /> : <JuzList />}
       {isGoToOpen && <GoToSheet onGo={openReader} onClose={() => setGoToOpen(false)} />}

@@ -1,3 +1,6 @@
+import { inTransaction } from './database.js';
+import { LIBRARY_TABLES } from './schema/library.js';
+
 /** Entry N takes the user database from format N to N + 1. A released entry never changes. */
 export const MIGRATIONS = [
   `CREATE TABLE bookmark (
@@ -8,6 +11,7 @@ export const MIGRATIONS = [
     created_at INTEGER NOT NULL,
     UNIQUE (surah, ayah)
   )`,
+  LIBRARY_TABLES,
 ];
 
 export class NewerFormatError extends Error {}
@@ -24,13 +28,6 @@ export async function migrate(db, migrations = MIGRATIONS) {
     throw new NewerFormatError(`User data is in format ${format}; this app reads ${migrations.length}`);
   }
   for (let step = format; step < migrations.length; step += 1) {
-    await db.execAsync('BEGIN');
-    try {
-      await db.execAsync(`${migrations[step]}; PRAGMA user_version = ${step + 1}; COMMIT`);
-    } catch (error) {
-      // SQLite has already rolled back after some errors, such as a full disk.
-      await db.execAsync('ROLLBACK').catch(() => {});
-      throw error;
-    }
+    await inTransaction(db, () => db.execAsync(`${migrations[step]}; PRAGMA user_version = ${step + 1}`));
   }
 }

@@ -13,6 +13,15 @@ export const localDate = (moment) => ({
 });
 
 /**
+ * @param {Date} moment
+ * @returns {string} The day on the device's own clock as 2027-01-05, which sorts in order.
+ */
+export const dayKey = (moment) =>
+  Object.values(localDate(moment))
+    .map((part) => String(part).padStart(2, '0'))
+    .join('-');
+
+/**
  * The Umm al-Qura date. The offset moves the day first, so months keep their published lengths.
  * @param {CalendarDate} gregorian
  * @param {number} offsetDays

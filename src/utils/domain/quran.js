@@ -13,7 +13,6 @@ export const SURAHS = outline.surahs;
 export const JUZ_STARTS = outline.juzStarts.map(toRef);
 export const PAGE_STARTS = outline.pageStarts.map(toRef);
 export const BASMALA = outline.basmala;
-export const TEXT_VERSION = outline.version;
 export const FIRST_AYAH = { surah: 1, ayah: 1 };
 
 const SAJDAS = outline.sajdas.map(toRef);

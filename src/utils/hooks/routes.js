@@ -4,12 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 
 /**
  * A link's parameters arrive as text that nothing has checked.
- * @typedef {object} Routes
- * @property {import('@react-navigation/native').NavigatorScreenParams<TabRoutes>} Tabs
- * @property {{ surah: string, ayah?: string, visit?: string }} Reader
- * @property {undefined} Bookmarks
- * @property {undefined} Sources
- * @property {undefined} NotFound
+ * @typedef {import('../../navigation/routes').StackRoutes & {
+ *   Tabs: import('@react-navigation/native').NavigatorScreenParams<TabRoutes>, NotFound: undefined,
+ * }} Routes
  */
 
 /** @returns {import('@react-navigation/stack').StackNavigationProp<Routes>} */

@@ -24,4 +24,18 @@ export function useSetting(name) {
   return useSyncExternalStore(settings.subscribe, () => settings.get()[name]);
 }
 
-export const useStrings = () => stringsFor(useSetting('digits'));
+/**
+ * A feature's strings, in the chosen digits.
+ * @template T
+ * @param {(digits: Settings['digits']) => T} strings
+ */
+export const useStringsOf = (strings) => strings(useSetting('digits'));
+
+/** The strings that the whole app shares. */
+export const useStrings = () => useStringsOf(stringsFor);
+
+/**
+ * @template T
+ * @param {(services: Services) => T} create
+ */
+export const useService = (create) => useServices().get(create);

@@ -1,6 +1,6 @@
-import { toArabicDigits } from '../domain/arabic.js';
 import { MAX_NOTE_LENGTH } from '../domain/note.js';
 import { getSurah, juzOf, PAGE_STARTS, pageOf, SURAHS } from '../domain/quran.js';
+import { defineStrings } from './defineStrings.js';
 import { plural } from './plural.js';
 
 /** @typedef {import('../domain/quran.js').AyahRef} AyahRef */
@@ -36,6 +36,14 @@ function createStrings(n) {
     cancel: 'إلغاء',
     undo: 'تراجع',
     retry: 'أعد المحاولة',
+    save: 'احفظ',
+    loadFailed: 'تعذّر فتح هذه الصفحة',
+    loadFailedHelp: 'لم يُحذف من بياناتك شيء. تأكد من وجود مساحة فارغة في جهازك.',
+    newerFormatHelp: 'حُفظت بياناتك بإصدار أحدث من هذا. حدّث التطبيق لتفتحها.',
+    clearFilter: 'امسح البحث',
+    outOfRange: (/** @type {import('../domain/range.js').Range} */ { min, max }) =>
+      `اكتب عددًا من ${n(min)} إلى ${n(max)}.`,
+    favourite: { add: 'أضف إلى المفضلة', remove: 'أزل من المفضلة' },
     loading: 'جارٍ التحميل',
     saveFailed: 'تعذّر الحفظ. تأكد من وجود مساحة فارغة في جهازك ثم أعد المحاولة.',
     tabs: { home: 'الرئيسية', quran: 'القرآن', me: 'أنا' },
@@ -79,7 +87,6 @@ function createStrings(n) {
       surahs: 'السور',
       juzs: 'الأجزاء',
       filter: 'اسم السورة أو رقمها',
-      clearFilter: 'امسح البحث',
       noMatch: 'لا توجد سورة بهذا الاسم أو الرقم',
       noMatchHelp: `اكتب جزءًا من اسمها، أو رقمها من ${n(1)} إلى ${n(SURAHS.length)}.`,
     },
@@ -160,7 +167,4 @@ function createStrings(n) {
   };
 }
 
-const BY_DIGITS = { arabic: createStrings(toArabicDigits), western: createStrings(String) };
-
-/** @param {import('../domain/settings.js').Settings['digits']} digits */
-export const stringsFor = (digits) => BY_DIGITS[digits];
+export const stringsFor = defineStrings(createStrings);

@@ -13,4 +13,5 @@ export const device = {
   protectStorage,
   now: () => new Date(),
   newId: () => randomUUID(),
+  random: Math.random,
 };

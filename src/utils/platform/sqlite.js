@@ -1,6 +1,12 @@
 import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 import { createQueue } from '../services/queue';
 
+const BUNDLED = {
+  quran: () => require('../../../content/quran.db'),
+  catalog: () => require('../../../content/catalog.db'),
+  library: () => require('../../../content/library.db'),
+};
+
 // In a browser, two calls that overlap SQLite's start-up both try to lock its files, and fail.
 const inTurn = createQueue();
 
@@ -9,7 +15,7 @@ export const sqlite = {
   open: (name) => inTurn(() => openDatabaseAsync(name)),
   /** @param {string} name */
   remove: (name) => inTurn(() => deleteDatabaseAsync(name)),
-  /** @param {string} name */
-  installQuran: (name) =>
-    importDatabaseFromAssetAsync(name, { assetId: require('../../../content/quran.db'), forceOverwrite: true }),
+  /** @param {keyof typeof BUNDLED} name */
+  install: (name) =>
+    inTurn(() => importDatabaseFromAssetAsync(`${name}.db`, { assetId: BUNDLED[name](), forceOverwrite: true })),
 };

@@ -1,4 +1,4 @@
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Vibration } from 'react-native';
 
 export { useColorScheme as useSystemScheme } from 'react-native';
 
@@ -15,3 +15,5 @@ export function watchForeground(listener) {
   const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
   return () => subscription.remove();
 }
+
+export const vibrate = () => Vibration.vibrate(120);

@@ -1,65 +1,48 @@
 import { deleteBookmark, listBookmarks, putBookmark } from '../data/bookmarks';
-import { migrate, NewerFormatError } from '../data/migrations';
 import { cleanNote } from '../domain/note';
 import { isSameAyah } from '../domain/quran';
-import { createConnection } from './connection';
-import { createQueue } from './queue';
+import { NewerFormatError } from '../data/migrations';
 import { createStore } from './store';
 
 /** @typedef {import('../data/bookmarks').Bookmark} Bookmark */
 /** @typedef {import('../domain/quran').AyahRef} AyahRef */
 /** @typedef {{ status: 'loading' | 'ready' | 'failed' | 'newerFormat', items: Bookmark[] }} BookmarksState */
 
+const TOPIC = 'bookmarks';
+
 /**
  * The bookmarks, newest first. The list changes only after the database has.
+ * @param {ReturnType<typeof import('./userData').createUserData>} user
  * @param {import('./index').Device} device
  */
-export function createBookmarks({ sqlite, now, newId, protectStorage }) {
-  const connection = createConnection(sqlite, 'user.db');
-  const inTurn = createQueue();
+export function createBookmarks(user, { now, newId }) {
   const store = createStore(/** @type {BookmarksState} */ ({ status: 'loading', items: [] }));
+  /** @type {Promise<void> | undefined} */
+  let latestLoad;
 
-  /** @param {Bookmark[]} items */
-  const show = (items) => store.set({ status: 'ready', items });
-  /** @param {AyahRef} ref */
-  const find = (ref) => store.get().items.find((item) => isSameAyah(item, ref));
-
-  async function ready() {
-    try {
-      const db = await connection.get();
-      if (store.get().status !== 'ready') {
-        await migrate(db);
-        show(await listBookmarks(db));
-      }
-      return db;
-    } catch (error) {
-      store.set({ status: error instanceof NewerFormatError ? 'newerFormat' : 'failed', items: [] });
-      throw error;
-    }
-  }
-
-  /** @param {() => Bookmark} make Called once the list is loaded. */
-  const put = (make) =>
-    inTurn(async () => {
-      const db = await ready();
-      const bookmark = make();
-      await putBookmark(db, bookmark);
-      protectStorage();
-      const others = store.get().items.filter((item) => !isSameAyah(item, bookmark));
-      show([bookmark, ...others].sort((a, b) => b.createdAt - a.createdAt));
-    });
+  /** @type {(items: Bookmark[], ref: AyahRef) => Bookmark | undefined} */
+  const findIn = (items, ref) => items.find((item) => isSameAyah(item, ref));
 
   // A failure shows in the status.
-  const load = () => inTurn(ready).catch(() => {});
-  /** @type {Promise<unknown> | undefined} */
-  let firstLoad;
+  const load = () =>
+    (latestLoad = user.read(listBookmarks).then(
+      (items) => store.set({ status: 'ready', items }),
+      (error) => store.set({ status: error instanceof NewerFormatError ? 'newerFormat' : 'failed', items: [] }),
+    ));
+  user.watch(TOPIC, load);
+
+  /** @param {(db: import('../data/database').Database) => Promise<unknown>} task */
+  const change = (task) => user.write(TOPIC, task).then(() => latestLoad);
+
+  /** @type {(ref: AyahRef, make: (stored?: Bookmark) => Bookmark) => Promise<void>} */
+  const put = (ref, make) => change(async (db) => putBookmark(db, make(findIn(await listBookmarks(db), ref))));
 
   return {
     get: store.get,
-    find,
+    find: (/** @type {AyahRef} */ ref) => findIn(store.get().items, ref),
     /** @param {() => void} listener The first one starts the loading, so that launch never waits for it. */
     subscribe(listener) {
-      firstLoad ??= load();
+      if (!latestLoad) load();
       return store.subscribe(listener);
     },
     load,
@@ -69,26 +52,16 @@ export function createBookmarks({ sqlite, now, newId, protectStorage }) {
      * @param {string} note
      */
     save: ({ surah, ayah }, note) =>
-      put(() => ({
-        ...(find({ surah, ayah }) ?? { id: newId(), surah, ayah, createdAt: now().getTime() }),
+      put({ surah, ayah }, (stored) => ({
+        ...(stored ?? { id: newId(), surah, ayah, createdAt: now().getTime() }),
         note: cleanNote(note),
       })),
     /**
      * Undoes a removal, unless the ayah has been bookmarked again since.
      * @param {Bookmark} bookmark
      */
-    restore: (bookmark) => put(() => find(bookmark) ?? bookmark),
+    restore: (bookmark) => put(bookmark, (stored) => stored ?? bookmark),
     /** @param {Bookmark} bookmark */
-    remove: ({ id }) =>
-      inTurn(async () => {
-        await deleteBookmark(await ready(), id);
-        show(store.get().items.filter((item) => item.id !== id));
-      }),
-    /** Deletes the file, so that no note lingers in a free page and a damaged file goes too. */
-    clear: () =>
-      inTurn(async () => {
-        store.set({ status: 'loading', items: [] });
-        await connection.deleteFile().finally(ready);
-      }),
+    remove: ({ id }) => change((db) => deleteBookmark(db, id)),
   };
 }

@@ -81,11 +81,13 @@ test.each([
 ])('a file that cannot be read shows as %s and is left alone, until the user clears it', async (status, damage) => {
   damage();
   const before = readFileSync(pathOf('user.db'));
-  const { bookmarks } = await launch();
+  const { bookmarks, user } = await launch();
   await expect(bookmarks.save(AT, '')).rejects.toBeDefined();
+  await bookmarks.load();
   expect(bookmarks.get().status).toBe(status);
   expect(readFileSync(pathOf('user.db')).equals(before)).toBe(true);
 
-  await bookmarks.clear();
+  await user.clear();
+  await bookmarks.load();
   expect(bookmarks.get()).toEqual({ status: 'ready', items: [] });
 });

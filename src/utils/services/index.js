@@ -2,9 +2,11 @@ import { restoreReadingPlace } from '../domain/readingPlace';
 import { restoreSettings } from '../domain/settings';
 import { stringsFor } from '../i18n/strings';
 import { createBookmarks } from './bookmarks';
+import { createContent } from './content';
 import { createQuranText } from './quranText';
 import { createStore } from './store';
 import { createStoredValue } from './storedValue';
+import { createUserData } from './userData';
 
 /**
  * What the services need from the device. Tests pass their own.
@@ -16,6 +18,7 @@ import { createStoredValue } from './storedValue';
  * @property {() => void} protectStorage
  * @property {() => Date} now
  * @property {() => string} newId
+ * @property {() => number} random
  */
 
 /** @typedef {{ message: string, action?: { label: string, run: () => void } }} Notice */
@@ -30,8 +33,12 @@ export function createServices(device) {
   const reportFailedSave = () => notice.set({ message: stringsFor(settings.get().digits).saveFailed });
   const settings = createStoredValue(device.storage, 'settings', restoreSettings, reportFailedSave);
   const place = createStoredValue(device.storage, 'readingPlace', restoreReadingPlace, reportFailedSave);
-  const quran = createQuranText(device.sqlite);
-  const bookmarks = createBookmarks(device);
+  const content = createContent(device.sqlite);
+  const user = createUserData(device);
+  const quran = createQuranText(content);
+  const bookmarks = createBookmarks(user, device);
+  /** @type {Map<unknown, any>} */
+  const features = new Map();
 
   /** @param {Promise<number | undefined>} [linkedSurah] */
   async function openStorage(linkedSurah) {
@@ -41,14 +48,18 @@ export function createServices(device) {
     await Promise.all([settings.load(), place.load()]);
   }
 
-  return {
+  const services = {
     launch,
     notice,
     settings,
     place,
+    content,
+    user,
     quran,
     bookmarks,
     now: device.now,
+    newId: device.newId,
+    random: device.random,
     reportFailedSave,
     /** @param {Promise<number | undefined>} [linkedSurah] The surah that the app was launched to show. */
     start: (linkedSurah) =>
@@ -63,7 +74,21 @@ export function createServices(device) {
     async clearAllData() {
       // A waiting "undo" would bring a bookmark back.
       notice.set(null);
-      await Promise.all([bookmarks.clear(), place.clear(), settings.clear()]);
+      await Promise.all([user.clear(), place.clear(), settings.clear()]);
+      await bookmarks.load();
     },
   };
+
+  /**
+   * A feature's one service, made at its first use so that launch pays for none.
+   * @template T
+   * @param {(services: any) => T} create
+   * @returns {T}
+   */
+  function get(create) {
+    if (!features.has(create)) features.set(create, create(all));
+    return features.get(create);
+  }
+  const all = { ...services, get };
+  return all;
 }

@@ -1,22 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { Input } from '../../components/Field';
-import { Icon } from '../../components/Icon';
-import { space, TARGET } from '../../components/theme';
-import { useStrings } from '../../utils/hooks/services';
+import { IconButton } from './Button';
+import { Input } from './Field';
+import { Icon } from './Icon';
+import { space, TARGET } from './theme';
+import { useStrings } from '../utils/hooks/services';
 
-/** @param {{ value: string, onChange: (text: string) => void }} props */
-export function FilterBox({ value, onChange }) {
+/** @param {Omit<import('react-native').TextInputProps, 'onChange'> & { label: string, onChange: (text: string) => void }} props */
+export function FilterBox({ label, value, onChange, ...props }) {
   const t = useStrings();
   return (
     <View style={styles.box}>
       <Input
-        aria-label={t.index.filter}
-        placeholder={t.index.filter}
+        aria-label={label}
+        placeholder={label}
         value={value}
         onChangeText={onChange}
         autoCorrect={false}
         returnKeyType="search"
+        {...props}
         style={styles.input}
       />
       <View style={styles.magnifier}>
@@ -24,7 +25,7 @@ export function FilterBox({ value, onChange }) {
       </View>
       {value !== '' && (
         <View style={styles.clear}>
-          <IconButton icon="close" color="muted" label={t.index.clearFilter} onPress={() => onChange('')} />
+          <IconButton icon="close" color="muted" label={t.clearFilter} onPress={() => onChange('')} />
         </View>
       )}
     </View>

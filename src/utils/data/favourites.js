@@ -1,0 +1,29 @@
+/** @typedef {import('./database.js').Database} Database */
+/** @typedef {'content' | 'track' | 'video'} FavouriteType */
+
+export const FAVOURITES = 'favourites';
+
+/**
+ * @param {Database} db
+ * @param {FavouriteType} type
+ * @returns {Promise<string[]>} Ids, newest first.
+ */
+export async function listFavourites(db, type) {
+  /** @type {{ id: string }[]} */
+  const rows = await db.getAllAsync('SELECT item_id AS id FROM favourite WHERE type = ? ORDER BY created_at DESC', [
+    type,
+  ]);
+  return rows.map((row) => row.id);
+}
+
+/** @type {(db: Database, type: FavouriteType, id: string) => Promise<boolean>} */
+export const isFavourite = async (db, type, id) =>
+  (await db.getAllAsync('SELECT 1 FROM favourite WHERE type = ? AND item_id = ?', [type, id])).length > 0;
+
+/** @type {(db: Database, type: FavouriteType, id: string, createdAt: number) => Promise<unknown>} */
+export const addFavourite = (db, type, id, createdAt) =>
+  db.runAsync('INSERT OR IGNORE INTO favourite (type, item_id, created_at) VALUES (?, ?, ?)', [type, id, createdAt]);
+
+/** @type {(db: Database, type: FavouriteType, id: string) => Promise<unknown>} */
+export const removeFavourite = (db, type, id) =>
+  db.runAsync('DELETE FROM favourite WHERE type = ? AND item_id = ?', [type, id]);

@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useServices } from './services';
+
+/** @typedef {import('../data/database').Database} Database */
+
+/**
+ * With neither a value nor an error, it is still loading.
+ * @template T
+ * @typedef {{ value: T | undefined, error: unknown, reload: () => void }} Query
+ */
+
+/**
+ * Loads again when the key changes, and keeps the old value on screen during a reload under the same key.
+ * @template T
+ * @param {string} key
+ * @param {() => Promise<T>} load Gives null, never undefined, for "nothing".
+ * @param {(reload: () => void) => () => void} [watch]
+ * @returns {Query<T>}
+ */
+export function useQuery(key, load, watch) {
+  const [outcome, setOutcome] = useState(/** @type {{ key: string, value?: T, error?: unknown } | null} */ (null));
+  const [reloads, setReloads] = useState(0);
+  const reload = () => setReloads((count) => count + 1);
+  const startLoading = useEffectEvent(load);
+  const startWatching = useEffectEvent(() => watch?.(reload));
+
+  useEffect(() => {
+    let isCurrent = true;
+    startLoading().then(
+      (value) => isCurrent && setOutcome({ key, value }),
+      (error) => isCurrent && setOutcome({ key, error }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [key, reloads]);
+  useEffect(() => startWatching(), [key]);
+
+  const settled = outcome?.key === key ? outcome : null;
+  return { value: settled?.value, error: settled?.error, reload };
+}
+
+/**
+ * Reads from a content database, again whenever the arguments change.
+ * @template T
+ * @template {unknown[]} Args
+ * @param {import('../services/content').ContentName} name
+ * @param {(db: Database, ...args: Args) => Promise<T>} read
+ * @param {Args} args
+ */
+export function useContent(name, read, ...args) {
+  const { content } = useServices();
+  return useQuery(JSON.stringify([name, args]), () => content.read(name, (db) => read(db, ...args)));
+}
+
+/**
+ * Reads from the user's database, again after each write to the topic and whenever the arguments change.
+ * @template T
+ * @template {unknown[]} Args
+ * @param {string} topic
+ * @param {(db: Database, ...args: Args) => Promise<T>} read
+ * @param {Args} args
+ */
+export function useUserData(topic, read, ...args) {
+  const { user } = useServices();
+  return useQuery(
+    JSON.stringify([topic, args]),
+    () => user.read((db) => read(db, ...args)),
+    (reload) => user.watch(topic, reload),
+  );
+}

@@ -1,0 +1,62 @@
+import { inTransaction } from '../data/database';
+import { migrate } from '../data/migrations';
+import { createConnection } from './connection';
+import { createQueue } from './queue';
+
+/** @typedef {import('../data/database').Database} Database */
+
+/** The topic of a write after which every reader must read again. */
+export const EVERYTHING = '*';
+
+/**
+ * The one way to the user's database. Tasks take turns, so a task must not wait for another.
+ * @param {import('./index').Device} device
+ */
+export function createUserData({ sqlite, protectStorage }) {
+  const connection = createConnection(sqlite, 'user.db');
+  const inTurn = createQueue();
+  /** @type {Set<{ topic: string, listener: () => void }>} */
+  const watchers = new Set();
+  let isMigrated = false;
+
+  async function open() {
+    const db = await connection.get();
+    if (!isMigrated) await migrate(db);
+    isMigrated = true;
+    return db;
+  }
+
+  /** @param {string} changed */
+  function announce(changed) {
+    watchers.forEach(({ topic, listener }) => (changed === EVERYTHING || changed === topic) && listener());
+  }
+
+  return {
+    /** @type {<T>(task: (db: Database) => Promise<T>) => Promise<T>} */
+    read: (task) => inTurn(async () => task(await open())),
+    /**
+     * Runs a task as one transaction, then tells the topic's watchers.
+     * @type {<T>(topic: string, task: (db: Database) => Promise<T>) => Promise<T>}
+     */
+    write: (topic, task) =>
+      inTurn(async () => {
+        const db = await open();
+        const result = await inTransaction(db, () => task(db));
+        protectStorage();
+        announce(topic);
+        return result;
+      }),
+    /** @type {(topic: string, listener: () => void) => () => void} */
+    watch(topic, listener) {
+      const watcher = { topic, listener };
+      watchers.add(watcher);
+      return () => void watchers.delete(watcher);
+    },
+    /** Deletes the file, so that nothing lingers in a free page and a damaged file goes too. */
+    clear: () =>
+      inTurn(() => {
+        isMigrated = false;
+        return connection.deleteFile().finally(() => announce(EVERYTHING));
+      }),
+  };
+}
