@@ -1,16 +1,12 @@
 import { MAX_NOTE_LENGTH } from '../domain/note.js';
 import { getSurah, juzOf, PAGE_STARTS, pageOf, SURAHS } from '../domain/quran.js';
+import { GREGORIAN_MONTHS, HIJRI_MONTHS, WEEKDAYS } from './dates.js';
 import { defineStrings } from './defineStrings.js';
 import { plural } from './plural.js';
 
 /** @typedef {import('../domain/quran.js').AyahRef} AyahRef */
 /** @typedef {import('../domain/quran.js').Surah} Surah */
 /** @typedef {import('../domain/hijri.js').CalendarDate} CalendarDate */
-
-const WEEKDAYS = 'الأحد،الاثنين،الثلاثاء،الأربعاء،الخميس،الجمعة،السبت'.split('،');
-const HIJRI_MONTHS =
-  'محرم،صفر،ربيع الأول،ربيع الآخر،جمادى الأولى،جمادى الآخرة،رجب،شعبان،رمضان،شوال،ذو القعدة،ذو الحجة'.split('،');
-const GREGORIAN_MONTHS = 'يناير،فبراير،مارس،أبريل،مايو،يونيو،يوليو،أغسطس،سبتمبر،أكتوبر،نوفمبر،ديسمبر'.split('،');
 
 /** @param {(number: number | string) => string} n Writes a number in the chosen digits. */
 function createStrings(n) {
@@ -112,6 +108,7 @@ function createStrings(n) {
       failed: 'تعذّر فتح المصحف',
       failedHelp: 'تأكد من وجود مساحة فارغة في جهازك. علاماتك لم تتغير.',
       ayahHint: 'يفتح خيارات الآية',
+      tafsir: 'التفسير',
       copy: 'نسخ',
       share: 'مشاركة',
       // Not «نُسخت الآية», which also says that the ayah was abrogated.
