@@ -1,0 +1,101 @@
+import { getSurah } from '../domain/quran.js';
+import { defineStrings } from './defineStrings.js';
+import { plural } from './plural.js';
+
+export const libraryStrings = defineStrings((n) => {
+  /** @type {(one: string, two: string, few: string, many: string, other: string) => (count: number) => string} */
+  const counted = (one, two, few, many, other) => (count) =>
+    plural(count, {
+      zero: `لا ${few}`,
+      one,
+      two,
+      few: `${n(count)} ${few}`,
+      many: `${n(count)} ${many}`,
+      other: `${n(count)} ${other}`,
+    });
+  const adhkar = counted('ذكر واحد', 'ذكران', 'أذكار', 'ذكرًا', 'ذكر');
+  const topics = counted('موضوع واحد', 'موضوعان', 'موضوعات', 'موضوعًا', 'موضوع');
+  /** @type {(part: number, whole: number) => string} */
+  const outOf = (part, whole) => `${n(part)} من ${n(whole)}`;
+
+  return {
+    sections: {
+      dhikr: 'الأذكار',
+      fortress: 'حصن المسلم',
+      bukhari: 'صحيح البخاري',
+      fiqh: 'الفقه',
+      fatwa: 'الفتاوى',
+      dream: 'تفسير الأحلام',
+      tafsir: 'التفسير الميسر',
+    },
+    itemCount: {
+      dhikr: adhkar,
+      fortress: adhkar,
+      bukhari: counted('حديث واحد', 'حديثان', 'أحاديث', 'حديثًا', 'حديث'),
+      fiqh: counted('باب واحد', 'بابان', 'أبواب', 'بابًا', 'باب'),
+      fatwa: counted('فتوى واحدة', 'فتويان', 'فتاوى', 'فتوى', 'فتوى'),
+      dream: topics,
+      tafsir: topics,
+    },
+    outOf,
+    notInstalled: 'هذا القسم غير مثبّت',
+    notInstalledHelp: 'لم تُضمَّن كتبه في هذه النسخة من التطبيق. بقية الأقسام تعمل كالمعتاد.',
+    missing: 'لم نجد هذا النص',
+    missingHelp: 'قد يكون في الرابط خطأ، أو لم يُضمَّن النص في هذه النسخة من التطبيق.',
+    filter: 'ابحث في العناوين',
+    noMatch: 'لا يوجد عنوان بهذه الكلمات',
+    noMatchHelp: 'جرّب كلمة أقصر، أو ابحث في النصوص كلها من الصفحة الرئيسية.',
+    lastOpened: 'آخر ما فتحت',
+    previous: 'السابق',
+    next: 'التالي',
+    question: 'السؤال',
+    answer: 'الجواب',
+    source: 'المصدر',
+    original: 'افتح الأصل في موقعه',
+    linkFailed: 'تعذّر فتح الرابط على هذا الجهاز.',
+    wholeChapter: 'افتح الباب كاملًا',
+    hadith: {
+      /** @type {(first: number, last?: number) => string} */
+      numbers: (first, last = first) => (first === last ? `الحديث ${n(first)}` : `الأحاديث ${n(first)}–${n(last)}`),
+      goTo: 'انتقل إلى حديث برقمه',
+      number: 'رقم الحديث',
+      several: 'ورد هذا الرقم في أكثر من موضع. اختر أحدها.',
+      absent: 'ليس في هذه النسخة حديث بهذا الرقم.',
+    },
+    session: {
+      count: 'عُدّ',
+      /** @type {(count: number, target: number) => string} */
+      counter: (count, target) => `${count < target ? 'عُدّ' : 'تمّ'}، ${outOf(count, target)}`,
+      undo: 'أنقص واحدة',
+      times: counted('مرة واحدة', 'مرتان', 'مرات', 'مرة', 'مرة'),
+      done: 'تمّ',
+      progress: 'ما أتممته اليوم',
+      /** @type {(done: number, total: number) => string} */
+      status: (done, total) => (done < total ? `أتممت ${outOf(done, total)}` : 'أتممتها اليوم، تقبّل الله منك'),
+      reset: 'ابدأ العدّ من جديد',
+      resetQuestion: 'تبدأ العدّ من جديد؟',
+      resetWarning: 'تعود عدّادات هذا الباب إلى الصفر. وهي تعود إليه وحدها كل يوم.',
+      resetConfirm: 'صفّر العدّادات',
+    },
+    tafsir: {
+      /** @param {import('../data/library.js').Span} span */
+      span({ surah, first, last }) {
+        const name = `من سورة ${getSurah(surah).name}`;
+        if (first === last) return `تفسير الآية ${n(first)} ${name}`;
+        return last === first + 1
+          ? `تفسير الآيتين ${n(first)} و${n(last)} ${name}`
+          : `تفسير الآيات ${n(first)}–${n(last)} ${name}`;
+      },
+      notInstalled: 'التفسير غير مثبّت في هذه النسخة من التطبيق.',
+      openAyah: 'افتح الآية في المصحف',
+    },
+    favourites: {
+      title: 'المفضلة',
+      empty: 'لا شيء في المفضلة بعد',
+      emptyHelp: 'المس القلب عند أي ذكر أو حديث أو فتوى لتجده هنا.',
+      removed: 'أُزيل من المفضلة',
+      remove: (/** @type {string} */ title) => `أزل من المفضلة: ${title}`,
+      gone: 'نص غير موجود في هذه النسخة',
+    },
+  };
+});
