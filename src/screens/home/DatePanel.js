@@ -44,11 +44,11 @@ export function DatePanel() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  binding: { marginVertical: space.lg, backgroundColor: colors.binding, borderRadius: RADIUS, overflow: 'hidden' },
+  binding: { backgroundColor: colors.binding, borderRadius: RADIUS, overflow: 'hidden' },
   frame: {
     margin: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: space.xl,
+    paddingVertical: space.sm,
     borderWidth: 1,
     borderColor: colors.ornament,
   },

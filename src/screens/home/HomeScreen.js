@@ -1,14 +1,33 @@
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
+import { space } from '../../components/theme';
+import { AdhkarNow } from './AdhkarNow';
 import { ContinueReading } from './ContinueReading';
 import { DatePanel } from './DatePanel';
 import { LatestBookmarks } from './LatestBookmarks';
+import { SearchBar } from './SearchBar';
+import { SectionGrid } from './SectionGrid';
 
 export function HomeScreen() {
+  // The top of the page is painted first.
+  const isSettled = useDeferredValue(true, false);
   return (
     <Screen scrolls>
-      <DatePanel />
-      <ContinueReading />
-      <LatestBookmarks />
+      <View style={styles.parts}>
+        <DatePanel />
+        <SearchBar />
+        <ContinueReading />
+        <AdhkarNow />
+        {isSettled && (
+          <>
+            <SectionGrid />
+            <LatestBookmarks />
+          </>
+        )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ parts: { gap: space.md, paddingTop: space.lg } });

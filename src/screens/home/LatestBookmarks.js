@@ -3,7 +3,7 @@ import { BookmarkRow } from '../../components/BookmarkRow';
 import { Button } from '../../components/Button';
 import { NoBookmarks } from '../../components/NoBookmarks';
 import { Heading } from '../../components/Text';
-import { row, space, TARGET } from '../../components/theme';
+import { row, TARGET } from '../../components/theme';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStore, useStrings } from '../../utils/hooks/services';
 
@@ -29,4 +29,4 @@ export function LatestBookmarks() {
   );
 }
 
-const styles = StyleSheet.create({ heading: { ...row, minHeight: TARGET, marginTop: space.lg }, title: { flex: 1 } });
+const styles = StyleSheet.create({ heading: { ...row, minHeight: TARGET }, title: { flex: 1 } });

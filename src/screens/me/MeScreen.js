@@ -11,7 +11,7 @@ export function MeScreen() {
   const navigation = useAppNavigation();
   const t = useStrings();
   const [isClearing, setClearing] = useState(false);
-  /** @param {'Bookmarks' | 'Sources'} route */
+  /** @param {'Bookmarks' | 'Favourites' | 'Sources'} route */
   const leadsTo = (route) => ({
     trailing: <Icon name="chevron-left" color="muted" />,
     onPress: () => navigation.navigate(route),
@@ -19,6 +19,7 @@ export function MeScreen() {
   return (
     <Screen title={t.tabs.me} scrolls>
       <Preferences />
+<ListRow title={t.favourite.title} leading={<Icon name="heart-outline" />} {...leadsTo('Favourites')} />
       <ListRow
         title={t.bookmarks.title}
         leading={<Icon name="bookmark-multiple-outline" />}

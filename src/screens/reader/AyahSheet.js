@@ -4,6 +4,7 @@ import { AyahExcerpt } from '../../components/AyahExcerpt';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/Field';
 import { Sheet } from '../../components/Sheet';
+import { Tafsir } from '../../components/Tafsir';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { cleanNote } from '../../utils/domain/note';
@@ -18,7 +19,7 @@ export function AyahSheet({ ayah, onClose }) {
   const t = useStrings();
   const bookmark = useBookmarkAt(ayah);
   const removeBookmark = useRemoveBookmark();
-  const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard'} */ ('actions'));
+  const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard' | 'tafsir'} */ ('actions'));
   const [draft, setDraft] = useState('');
   const [error, setError] = useState('');
   const savedNote = bookmark?.note ?? '';
@@ -50,7 +51,7 @@ export function AyahSheet({ ayah, onClose }) {
     setStep('note');
   }
 
-  const hasUnsavedNote = step !== 'actions' && cleanNote(draft) !== savedNote;
+  const hasUnsavedNote = (step === 'note' || step === 'discard') && cleanNote(draft) !== savedNote;
   return (
     <Sheet title={t.reference(ayah)} onClose={hasUnsavedNote ? () => setStep('discard') : onClose}>
       {step === 'actions' && (
@@ -59,6 +60,7 @@ export function AyahSheet({ ayah, onClose }) {
           {savedNote !== '' && <Text color="muted">{savedNote}</Text>}
           <Button icon="bookmark-outline" label={bookmark ? t.bookmarks.edit : t.bookmarks.add} onPress={writeNote} />
           <View style={styles.pair}>
+<Button grow kind="outlined" icon="book-open-outline" label={t.reader.tafsir} onPress={() => setStep('tafsir')} />
             <Button grow kind="outlined" icon="content-copy" label={t.reader.copy} onPress={copy} />
             <Button grow kind="outlined" icon="share-variant-outline" label={t.reader.share} onPress={share} />
           </View>
@@ -72,6 +74,7 @@ export function AyahSheet({ ayah, onClose }) {
           )}
         </>
       )}
+      {step === 'tafsir' && <Tafsir at={ayah} />}
       {step === 'note' && <NoteForm note={draft} onChange={setDraft} onSave={save} />}
       {step === 'discard' && <DiscardQuestion onKeep={() => setStep('note')} onDiscard={onClose} />}
       {error !== '' && <ErrorText>{error}</ErrorText>}
@@ -79,4 +82,4 @@ export function AyahSheet({ ayah, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md } });
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -4,18 +4,27 @@ import { useServices } from './services';
 
 const MINUTE_MS = 60_000;
 
-/** A moment in the current local day. Checked each minute, since the time zone can change too. */
-export function useToday() {
+/** @param {Date} moment */
+const dayOf = (moment) => moment.toDateString();
+
+/** A moment in the current local day. */
+export const useToday = () => useMomentIn(dayOf);
+
+/**
+ * A moment in the current period. Checked each minute, since the time zone can change too.
+ * @param {(moment: Date) => string} periodOf
+ */
+export function useMomentIn(periodOf) {
   const { now } = useServices();
-  const [today, setToday] = useState(now);
+  const [shown, setShown] = useState(now);
 
   useEffect(() => {
     /** @type {ReturnType<typeof setTimeout>} */
     let timer;
-    const shownDay = today.toDateString();
+    const shownPeriod = periodOf(shown);
     function check() {
       const moment = now();
-      if (moment.toDateString() !== shownDay) setToday(moment);
+      if (periodOf(moment) !== shownPeriod) setShown(moment);
       clearTimeout(timer);
       timer = setTimeout(check, MINUTE_MS - (moment.getTime() % MINUTE_MS));
     }
@@ -25,7 +34,7 @@ export function useToday() {
       stopWatching();
       clearTimeout(timer);
     };
-  }, [now, today]);
+  }, [now, shown, periodOf]);
 
-  return today;
+  return shown;
 }

@@ -39,10 +39,20 @@ function createStrings(n) {
     clearFilter: 'امسح البحث',
     outOfRange: (/** @type {import('../domain/range.js').Range} */ { min, max }) =>
       `اكتب عددًا من ${n(min)} إلى ${n(max)}.`,
-    favourite: { add: 'أضف إلى المفضلة', remove: 'أزل من المفضلة' },
+    favourite: { title: 'المفضلة', add: 'أضف إلى المفضلة', remove: 'أزل من المفضلة' },
     loading: 'جارٍ التحميل',
     saveFailed: 'تعذّر الحفظ. تأكد من وجود مساحة فارغة في جهازك ثم أعد المحاولة.',
     tabs: { home: 'الرئيسية', quran: 'القرآن', me: 'أنا' },
+
+    sections: {
+      dhikr: 'الأذكار',
+      fortress: 'حصن المسلم',
+      bukhari: 'صحيح البخاري',
+      fiqh: 'الفقه',
+      fatwa: 'الفتاوى',
+      dream: 'تفسير الأحلام',
+      tafsir: 'التفسير الميسر',
+    },
 
     surahTitle,
     surahFacts: (/** @type {Surah} */ surah) => `${surah.meccan ? 'مكية' : 'مدنية'}، ${ayahs(surah.ayahCount)}`,
@@ -73,6 +83,8 @@ function createStrings(n) {
         date ? `${n(date.day)} ${HIJRI_MONTHS[date.month - 1]} ${n(date.year)} هـ` : 'تحقّق من تاريخ جهازك',
       gregorian: (/** @type {CalendarDate} */ date) =>
         `${n(date.day)} ${GREGORIAN_MONTHS[date.month - 1]} ${n(date.year)} م`,
+      search: 'ابحث في القرآن والكتب',
+      adhkar: { morning: 'أذكار الصباح', evening: 'أذكار المساء' },
       continueReading: 'تابع القراءة',
       startReading: 'ابدأ القراءة',
       latestBookmarks: 'أحدث العلامات',
@@ -156,7 +168,7 @@ function createStrings(n) {
       libraries: 'تراخيص الخطوط والبرمجيات المفتوحة',
       clear: 'امسح كل بياناتي',
       clearQuestion: 'مسح كل بياناتك؟',
-      clearWarning: 'ستُحذف علاماتك وملاحظاتك وموضع قراءتك وإعداداتك، ولا يمكن استرجاعها.',
+      clearWarning: 'ستُحذف علاماتك وملاحظاتك ومفضلتك وعدّاداتك ومواضع قراءتك وإعداداتك، ولا يمكن استرجاعها.',
       clearConfirm: 'امسح نهائيًا',
       cleared: 'مُسحت كل بياناتك',
       clearFailed: 'لم يكتمل المسح. أعد المحاولة.',

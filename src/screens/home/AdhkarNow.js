@@ -1,0 +1,39 @@
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { adhkarTimeAt } from '../../utils/domain/adhkarTime';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useStrings } from '../../utils/hooks/services';
+import { useMomentIn } from '../../utils/hooks/useToday';
+
+/** The morning or the evening adhkar, by the hour. */
+export function AdhkarNow() {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const time = adhkarTimeAt(useMomentIn(adhkarTimeAt));
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Library', { section: 'dhikr', category: `dhikr:${time}` })}
+      style={styles.offer}
+    >
+      <Icon name={time === 'morning' ? 'weather-sunset-up' : 'weather-night'} color="gold" size={28} />
+      <Text variant="title" style={styles.title}>
+        {useStrings().home.adhkar[time]}
+      </Text>
+      <Icon name="arrow-left" size={20} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  offer: {
+    ...row,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: colors.tint,
+    borderRadius: RADIUS,
+  },
+  title: { flex: 1 },
+}));

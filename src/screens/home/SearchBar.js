@@ -1,0 +1,32 @@
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useStrings } from '../../utils/hooks/services';
+
+export function SearchBar() {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate('Search', {})} style={styles.bar}>
+      <Icon name="magnify" color="muted" />
+      <Text color="muted" style={styles.label}>
+        {useStrings().home.search}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    ...row,
+    gap: space.md,
+    paddingHorizontal: space.md,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS,
+  },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,48 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Star } from '../../components/Star';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useStrings } from '../../utils/hooks/services';
+
+const BOOKS = /** @type {const} */ ([
+  ['dhikr', 'weather-sunset'],
+  ['fortress', 'shield-moon-outline'],
+  ['bukhari', 'book-open-variant-outline'],
+  ['fiqh', 'scale-balance'],
+  ['fatwa', 'comment-question-outline'],
+  ['dream', 'moon-waning-crescent'],
+]);
+const LARGE_TEXT = 1.4;
+
+export function SectionGrid() {
+  const navigation = useAppNavigation();
+  const t = useStrings();
+  return (
+    <View style={styles.grid}>
+      {BOOKS.map(([section, icon]) => (
+        <Tile key={section} icon={icon} label={t.sections[section]} onPress={() => navigation.navigate('Library', { section })} />
+      ))}
+    </View>
+  );
+}
+
+/** @param {{ icon: import('../../components/Icon').IconName, label: string, onPress: () => void }} props */
+function Tile({ icon, label, onPress }) {
+  const width = useWindowDimensions().fontScale > LARGE_TEXT ? '50%' : '33.3%';
+  return (
+    <Touchable onPress={onPress} style={[styles.tile, { width }]}>
+      <Star size={60}>
+        <Icon name={icon} />
+      </Star>
+      <Text center>{label}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  tile: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+});
