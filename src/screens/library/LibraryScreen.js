@@ -1,3 +1,17 @@
 import { NotFound } from '../../components/NotFound';
+import { parseSection, SECTIONS } from '../../utils/domain/library';
+import { Contents } from './Contents';
+import { Session } from './Session';
 
-export const LibraryScreen = () => <NotFound />;
+/** @param {{ route: { params: import('../../utils/hooks/routes').Routes['Library'] } }} props */
+export function LibraryScreen({ route: { params } }) {
+  const section = parseSection(params.section);
+  const category = params.category ? String(params.category) : null;
+  if (!section) return <NotFound />;
+  const key = `${section} ${category}`;
+  return category && SECTIONS[section].isRecited ? (
+    <Session key={key} section={section} category={category} />
+  ) : (
+    <Contents key={key} section={section} category={category} />
+  );
+}

@@ -24,6 +24,12 @@ export const isFavourite = async (db, type, id) =>
 export const addFavourite = (db, type, id, createdAt) =>
   db.runAsync('INSERT OR IGNORE INTO favourite (type, item_id, created_at) VALUES (?, ?, ?)', [type, id, createdAt]);
 
-/** @type {(db: Database, type: FavouriteType, id: string) => Promise<unknown>} */
-export const removeFavourite = (db, type, id) =>
-  db.runAsync('DELETE FROM favourite WHERE type = ? AND item_id = ?', [type, id]);
+/** @type {(db: Database, type: FavouriteType, id: string) => Promise<number | undefined>} When it had been added. */
+export async function removeFavourite(db, type, id) {
+  /** @type {{ created_at: number }[]} */
+  const [removed] = await db.getAllAsync('DELETE FROM favourite WHERE type = ? AND item_id = ? RETURNING created_at', [
+    type,
+    id,
+  ]);
+  return removed?.created_at;
+}

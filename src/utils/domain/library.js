@@ -1,4 +1,4 @@
-import { fold, parseWholeNumber } from './arabic.js';
+import { fold, openingWords, parseWholeNumber } from './arabic.js';
 
 /**
  * @typedef {object} SectionRules
@@ -35,6 +35,9 @@ export const bookOf = ({ section, trail }) => (SECTIONS[section].hasWorks ? trai
 
 /** @param {string} text */
 export const paragraphsOf = (text) => text.split('\n').filter((paragraph) => paragraph.trim() !== '');
+
+/** @param {string} text */
+export const previewOf = (text) => openingWords(text.replace(/\s+/g, ' '));
 
 /**
  * Cuts a text around the Qur'an that it quotes in brackets.
@@ -88,4 +91,43 @@ export function sessionProgress(items, counts) {
     isBegun,
     resumeAt: isBegun && remaining.length > 0 ? items.indexOf(remaining[0]) : 0,
   };
+}
+
+/**
+ * The item that a row of contents opens, where a list of its own would be a needless tap.
+ * @type {(section: Section, entry: import('../data/library.js').Entry) => string | null}
+ */
+export function shortcutOf(section, { id, itemCount, firstItem }) {
+  const { isRecited, unlistedItems = 1 } = SECTIONS[section];
+  if (itemCount === null) return id;
+  return !isRecited && itemCount <= unlistedItems ? firstItem : null;
+}
+
+/**
+ * How far down a page a position lies. A position counts whole blocks, and a fraction of the next.
+ * @type {(heights: number[], position: number) => number} NaN until the blocks up to it are measured.
+ */
+export function offsetAt(heights, position) {
+  let offset = 0;
+  for (let index = 0; index < position; index += 1) offset += heights[index] * Math.min(position - index, 1);
+  return offset;
+}
+
+/** @type {(heights: number[], offset: number) => number} */
+export function positionAt(heights, offset) {
+  let index = 0;
+  let rest = Math.max(offset, 0);
+  for (; rest >= heights[index]; index += 1) rest -= heights[index];
+  return index + (rest / heights[index] || 0);
+}
+
+/**
+ * An item as it is copied or shared.
+ * @type {(item: import('../data/library.js').Item, origin: string) => string}
+ */
+export function quotationOf({ section, title, lead, body, remark, source, link }, origin) {
+  const heading = SECTIONS[section].isRecited ? null : title;
+  return [heading, lead, body, remark, [source ?? origin, link].filter(Boolean).join('\n')]
+    .filter(Boolean)
+    .join('\n\n');
 }

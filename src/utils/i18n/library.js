@@ -1,6 +1,17 @@
+import { SECTIONS } from '../domain/library.js';
 import { getSurah } from '../domain/quran.js';
 import { defineStrings } from './defineStrings.js';
 import { plural } from './plural.js';
+
+const SECTION_NAMES = {
+  dhikr: 'الأذكار',
+  fortress: 'حصن المسلم',
+  bukhari: 'صحيح البخاري',
+  fiqh: 'الفقه',
+  fatwa: 'الفتاوى',
+  dream: 'تفسير الأحلام',
+  tafsir: 'التفسير الميسر',
+};
 
 export const libraryStrings = defineStrings((n) => {
   /** @type {(one: string, two: string, few: string, many: string, other: string) => (count: number) => string} */
@@ -19,14 +30,11 @@ export const libraryStrings = defineStrings((n) => {
   const outOf = (part, whole) => `${n(part)} من ${n(whole)}`;
 
   return {
-    sections: {
-      dhikr: 'الأذكار',
-      fortress: 'حصن المسلم',
-      bukhari: 'صحيح البخاري',
-      fiqh: 'الفقه',
-      fatwa: 'الفتاوى',
-      dream: 'تفسير الأحلام',
-      tafsir: 'التفسير الميسر',
+    sections: SECTION_NAMES,
+    /** @param {import('../data/library.js').Summary} item */
+    origin({ section, trail, number }) {
+      const book = SECTIONS[section].hasWorks ? trail[0].name : SECTION_NAMES[section];
+      return section === 'bukhari' && number ? `${book}، الحديث ${n(number)}` : book;
     },
     itemCount: {
       dhikr: adhkar,
@@ -45,7 +53,6 @@ export const libraryStrings = defineStrings((n) => {
     filter: 'ابحث في العناوين',
     noMatch: 'لا يوجد عنوان بهذه الكلمات',
     noMatchHelp: 'جرّب كلمة أقصر، أو ابحث في النصوص كلها من الصفحة الرئيسية.',
-    lastOpened: 'آخر ما فتحت',
     previous: 'السابق',
     next: 'التالي',
     question: 'السؤال',
@@ -57,13 +64,14 @@ export const libraryStrings = defineStrings((n) => {
     hadith: {
       /** @type {(first: number, last?: number) => string} */
       numbers: (first, last = first) => (first === last ? `الحديث ${n(first)}` : `الأحاديث ${n(first)}–${n(last)}`),
+      /** @type {(rank: number, size: number) => string} */
+      inChapter: (rank, size) => `${outOf(rank, size)} في الباب`,
       goTo: 'انتقل إلى حديث برقمه',
       number: 'رقم الحديث',
       several: 'ورد هذا الرقم في أكثر من موضع. اختر أحدها.',
       absent: 'ليس في هذه النسخة حديث بهذا الرقم.',
     },
     session: {
-      count: 'عُدّ',
       /** @type {(count: number, target: number) => string} */
       counter: (count, target) => `${count < target ? 'عُدّ' : 'تمّ'}، ${outOf(count, target)}`,
       undo: 'أنقص واحدة',
@@ -95,7 +103,6 @@ export const libraryStrings = defineStrings((n) => {
       emptyHelp: 'المس القلب عند أي ذكر أو حديث أو فتوى لتجده هنا.',
       removed: 'أُزيل من المفضلة',
       remove: (/** @type {string} */ title) => `أزل من المفضلة: ${title}`,
-      gone: 'نص غير موجود في هذه النسخة',
     },
   };
 });

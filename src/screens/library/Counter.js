@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { countOne, DHIKR_COUNTS, readCounts, uncountOne } from '../../utils/data/dhikrCounts';
+import { dayKey } from '../../utils/domain/hijri';
+import { useUserData } from '../../utils/hooks/queries';
+import { useServices, useStringsOf } from '../../utils/hooks/services';
+import { useToday } from '../../utils/hooks/useToday';
+import { libraryStrings } from '../../utils/i18n/library';
+import { vibrate } from '../../utils/platform/system';
+
+export const useTodaysCounts = () => useUserData(DHIKR_COUNTS, readCounts, dayKey(useToday()));
+
+/**
+ * Each tap is its own write and adds to what is stored, so speed loses none, and what shows has been saved.
+ * @param {{ id: string, count: number, target: number }} props
+ */
+export function Counter({ id, count, target }) {
+  const styles = useStyles();
+  const { user, now, reportFailedSave } = useServices();
+  const t = useStringsOf(libraryStrings);
+  const shown = Math.min(count, target);
+  const isDone = shown === target;
+  const color = isDone ? 'onAccent' : 'accent';
+
+  const add = () =>
+    user
+      .write(DHIKR_COUNTS, (db) => countOne(db, dayKey(now()), id, target))
+      .then((hasReached) => hasReached && vibrate(), reportFailedSave);
+  const undo = () => user.write(DHIKR_COUNTS, (db) => uncountOne(db, id)).catch(reportFailedSave);
+
+  return (
+    <View style={styles.counter}>
+      <Touchable
+        testID={`count-${id}`}
+        aria-label={t.session.counter(shown, target)}
+        aria-live="polite"
+        onPress={add}
+        style={styles.button}
+      >
+        <View style={[styles.fill, { width: `${(100 * shown) / target}%` }, isDone && styles.done]} />
+        <Icon name={isDone ? 'check' : 'gesture-tap'} color={color} />
+        <Text color={color} style={styles.times}>
+          {isDone ? t.session.done : t.session.times(target)}
+        </Text>
+        <Text variant="strong" color={color} style={styles.number}>
+          {t.outOf(shown, target)}
+        </Text>
+      </Touchable>
+      <IconButton icon="undo" color="muted" label={t.session.undo} disabled={count === 0} onPress={undo} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  counter: { ...row, gap: space.xs, marginVertical: space.sm },
+  button: {
+    ...row,
+    flex: 1,
+    gap: space.sm,
+    minHeight: 64,
+    paddingHorizontal: space.lg,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.ornament,
+    borderRadius: RADIUS,
+  },
+  fill: { position: 'absolute', top: 0, bottom: 0, start: 0, backgroundColor: colors.tint },
+  done: { backgroundColor: colors.accent },
+  times: { flex: 1 },
+  number: { flexShrink: 1, fontSize: 20, lineHeight: 32 },
+}));

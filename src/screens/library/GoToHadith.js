@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { findHadith } from '../../utils/data/library';
+import { openingWords, parseWholeNumber } from '../../utils/domain/arabic';
+import { previewOf } from '../../utils/domain/library';
+import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { libraryStrings } from '../../utils/i18n/library';
+import { useOpenText } from './useOpenText';
+
+/** @typedef {{ error?: string, records?: import('../../utils/data/library').Summary[] }} Outcome */
+
+/** @param {{ onClose: () => void }} props */
+export function GoToHadith({ onClose }) {
+  const { content } = useServices();
+  const common = useStrings();
+  const t = useStringsOf(libraryStrings).hadith;
+  const { readItem } = useOpenText('bukhari');
+  const [typed, setTyped] = useState('');
+  const [{ error, records }, setOutcome] = useState(/** @type {Outcome} */ ({}));
+
+  /** @param {string} id */
+  function open(id) {
+    onClose();
+    readItem(id);
+  }
+
+  async function submit() {
+    const number = parseWholeNumber(typed) ?? 0;
+    const found = await content.read('library', (db) => findHadith(db, number)).catch(() => null);
+    if (!found) setOutcome({ error: common.loadFailed });
+    else if (found.records.length === 1) open(found.records[0].id);
+    else if (found.records.length > 1) setOutcome(found);
+    else if (number >= 1 && number <= found.highest) setOutcome({ error: t.absent });
+    else setOutcome({ error: common.outOfRange({ min: 1, max: found.highest }) });
+  }
+
+  return (
+    <Sheet title={t.goTo} onClose={onClose}>
+      <Field
+        autoFocus
+        label={t.number}
+        value={typed}
+        error={error}
+        hint={records && t.several}
+        inputMode="numeric"
+        returnKeyType="go"
+        onSubmitEditing={submit}
+        onChangeText={(text) => {
+          setTyped(text);
+          setOutcome({});
+        }}
+      />
+      {records ? (
+        records.map(({ id, title, opening }) => (
+          <ListRow
+            key={id}
+            testID={id}
+            title={openingWords(title)}
+            detail={previewOf(opening)}
+            onPress={() => open(id)}
+          />
+        ))
+      ) : (
+        <Button label={common.goTo.submit} onPress={submit} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { BOOK_PLACES, listBookPlaces } from '../../utils/data/bookPlaces';
+import { openingWords } from '../../utils/domain/arabic';
+import { sectionOf, SECTIONS } from '../../utils/domain/library';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useSummaries } from '../../utils/hooks/useSummaries';
+import { libraryStrings } from '../../utils/i18n/library';
+import { useOpenText } from './useOpenText';
+
+/**
+ * The way back to where the reader stopped: in one work, or else in the section's book that was read last.
+ * @param {{ section: import('../../utils/domain/library').Section, work?: string }} props
+ */
+export function ResumeReading({ section, work }) {
+  const styles = useStyles();
+  const { home } = useStrings();
+  const t = useStringsOf(libraryStrings);
+  const { openCategory, readItem } = useOpenText(section);
+  const item = useSummaries(BOOK_PLACES, async (db) =>
+    (await listBookPlaces(db))
+      .filter(({ book, id }) => (work ? book === work : sectionOf(id) === section))
+      .map(({ id }) => id),
+  ).value?.[0];
+  if (!item) return null;
+  const chapter = SECTIONS[section].isRecited ? item.trail.at(-1) : undefined;
+  return (
+    <Touchable
+      testID="resume-book"
+      onPress={() => (chapter ? openCategory(chapter.id) : readItem(item.id))}
+      style={styles.card}
+    >
+      <View style={styles.texts}>
+        <Text variant="label" color="gilt">
+          {`${home.continueReading}: ${t.origin(item)}`}
+        </Text>
+        <Text color="onBinding">{openingWords(chapter?.name ?? item.title)}</Text>
+      </View>
+      <Icon name="book-open-page-variant-outline" color="gilt" />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    ...row,
+    gap: space.md,
+    marginTop: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: colors.binding,
+    borderRadius: RADIUS,
+  },
+  texts: { flex: 1 },
+}));
