@@ -1,39 +1,107 @@
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 import { buildDatabase, buildFromParts } from './content/database.js';
+import { gather } from './content/gather.js';
 import { pickIcons } from './content/icons.js';
 import { collectLicences } from './content/licences.js';
 import { buildQuran } from './content/quran.js';
-import { readVerified, SOURCES } from './content/sources.js';
+import {
+  MANIFEST,
+  MANIFEST_FILE,
+  PACKAGE_FILES,
+  readVerified,
+  SourceError,
+  SOURCES,
+  sourcesOf,
+} from './content/sources.js';
+import { unlessFresh, withImports } from './content/stamp.js';
+import { textParts } from './content/texts/index.js';
+
+/** @typedef {import('./content/database.js').Part} Part */
+
+const USUAL_MIRROR = '../shared/data/sources';
 
 /**
  * Leaves an unchanged file alone, so that a running Metro has nothing to rebuild.
- * @param {string} name
+ * @param {string} file
  * @param {Buffer} bytes
  */
-function writeIfStale(name, bytes) {
-  const file = path.join('content', name);
-  if (existsSync(file) && readFileSync(file).equals(bytes)) return;
-  writeFileSync(file, bytes);
-  console.log(`Built ${file}`);
+function writeIfStale(file, bytes) {
+  if (!existsSync(file) || !readFileSync(file).equals(bytes)) {
+    writeFileSync(file, bytes);
+    console.log(`Built ${file}`);
+  }
+  return file;
 }
 
 /** @param {unknown} value */
 const asModule = (value) => Buffer.from(`export default ${JSON.stringify(value)};\n`);
 
-const quran = await buildQuran();
-const databases = {
-  quran: buildDatabase(32768, quran.write),
-  catalog: await buildFromParts('catalog'),
-  library: await buildFromParts('library'),
-};
-const font = readVerified(SOURCES.font);
+/** @param {{ offline?: boolean, release?: boolean, out?: string }} options */
+async function buildContent({ offline, release, out = 'content' }) {
+  const write = (/** @type {string} */ name, /** @type {Buffer} */ bytes) => writeIfStale(path.join(out, name), bytes);
+  const partFiles = readdirSync('scripts/content/parts').filter((file) => /^\w+\.js$/.test(file));
+  /** @type {string[]} */
+  const dropped = [];
+  /** @type {Part[]} Texts come first, since other parts may read them. */
+  const parts = [
+    ...textParts((line) => dropped.push(line)),
+    ...(await Promise.all(partFiles.map(async (file) => (await import(`./content/parts/${file}`)).part))),
+  ];
 
-mkdirSync('content', { recursive: true });
-const built = Object.entries(databases);
-built.forEach(([name, { bytes }]) => writeIfStale(`${name}.db`, bytes));
-writeIfStale('editions.js', asModule(Object.fromEntries(built.map(([name, { version }]) => [name, version]))));
-writeIfStale('outline.js', asModule(quran.outline));
-writeIfStale('hafs.ttf', font);
-writeIfStale('licences.js', asModule(collectLicences()));
-writeIfStale('icons.js', asModule(pickIcons()));
+  const used = sourcesOf(parts.flatMap((part) => part.sources));
+  const mirror = process.env.CONTENT_MIRROR ?? (existsSync(USUAL_MIRROR) ? USUAL_MIRROR : undefined);
+  const { files, missing } = await gather(used, {
+    mirror,
+    offline,
+    release,
+    cache: '.cache/sources',
+    log: console.log,
+  });
+  const hasSources = (/** @type {Part} */ part) => !sourcesOf(part.sources).some((source) => missing.includes(source));
+  const read = (/** @type {string} */ file) => {
+    const bytes = files.get(file);
+    if (!bytes) throw new Error(`A part reads ${file}, which is not among its sources.`);
+    return new TextDecoder().decode(bytes);
+  };
+
+  const code = withImports(['scripts/build-content.js', ...partFiles.map((file) => `scripts/content/parts/${file}`)]);
+  const inputs = [
+    ...[...code, MANIFEST_FILE, 'package-lock.json'].map((file) => readFileSync(file)),
+    ...PACKAGE_FILES.map(readVerified),
+    ...files.values(),
+  ];
+  mkdirSync(out, { recursive: true });
+  await unlessFresh(path.join(out, 'stamp.txt'), inputs, async () => {
+    const quran = await buildQuran();
+    const databases = Object.entries({
+      quran: buildDatabase(32768, quran.write),
+      catalog: buildFromParts('catalog', parts, hasSources, read),
+      library: buildFromParts('library', parts, hasSources, read),
+    });
+    return [
+      ...databases.map(([name, { bytes }]) => write(`${name}.db`, bytes)),
+      write('editions.js', asModule(Object.fromEntries(databases.map(([name, { version }]) => [name, version])))),
+      write('outline.js', asModule(quran.outline)),
+      write('hafs.ttf', readVerified(SOURCES.font)),
+      write('dropped.tsv', Buffer.from(['source\treason\trow', ...dropped, ''].join('\n'))),
+    ];
+  });
+
+  const credits = MANIFEST.filter((source) => source.packageFiles || used.includes(source)).map((source) => {
+    const { id, title, credit, terms, commercial, site = null } = source;
+    return { id, title, credit, terms, commercial, site, installed: !missing.includes(source) };
+  });
+  write('credits.js', asModule(credits));
+  write('licences.js', asModule(collectLicences()));
+  write('icons.js', asModule(pickIcons()));
+}
+
+const { values } = parseArgs({
+  options: { offline: { type: 'boolean' }, release: { type: 'boolean' }, out: { type: 'string' } },
+});
+await buildContent(values).catch((error) => {
+  console.error(error instanceof SourceError ? error.message : error);
+  process.exit(1);
+});

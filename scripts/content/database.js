@@ -1,14 +1,17 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import Database from 'better-sqlite3';
+import { indexItems } from './searchIndex.js';
 import { sha256 } from './sources.js';
+import { TEXT_TABLES } from './texts/tables.js';
 
 /**
  * What each module in parts/ exports as `part`.
  * @typedef {object} Part
  * @property {'catalog' | 'library'} database
  * @property {string[]} sources Paths in the mirror; one that ends in a slash means the whole folder.
- * @property {(db: Database.Database, read: (file: string) => string) => unknown} write
+ * @property {string} [tables] SQL that runs even when a source is missing, so that the app finds empty tables.
+ * @property {(db: Database.Database, read: Read) => unknown} write Skipped when a source is missing.
+ *
+ * @typedef {(file: string) => string} Read
  */
 
 /**
@@ -28,11 +31,19 @@ export function buildDatabase(pageSize, write) {
   return { bytes, version };
 }
 
-/** @param {Part['database']} name */
-export async function buildFromParts(name) {
-  const files = readdirSync('scripts/content/parts').filter((file) => /^\w+\.js$/.test(file));
-  /** @type {Part[]} */
-  const parts = await Promise.all(files.map(async (file) => (await import(`./parts/${file}`)).part));
-  const read = (/** @type {string} */ file) => readFileSync(path.join('../shared/data/sources', file), 'utf8');
-  return buildDatabase(8192, (db) => parts.forEach((part) => part.database === name && part.write(db, read)));
+/**
+ * @param {Part['database']} name
+ * @param {Part[]} parts
+ * @param {(part: Part) => boolean} hasSources
+ * @param {Read} read
+ */
+export function buildFromParts(name, parts, hasSources, read) {
+  return buildDatabase(8192, (db) => {
+    db.exec(TEXT_TABLES[name]);
+    for (const part of parts.filter(({ database }) => database === name)) {
+      if (part.tables) db.exec(part.tables);
+      if (hasSources(part)) part.write(db, read);
+    }
+    indexItems(db);
+  });
 }

@@ -1,0 +1,59 @@
+import { range, skeleton, tidy } from './text.js';
+
+/**
+ * @typedef {{ hadithNumber: number, inBookHadithNumber?: number, inBookReference: string, arabic: string }} Row
+ * @typedef {{ chapterNumber: number, chapterName: { arabic?: string }, hadiths: Row[] }} Chapter
+ * @typedef {{ bookNumber: number, bookName: { arabic: string }, chapters: Chapter[] }} Book
+ */
+
+const BOOK_COUNT = 97;
+const STRAY_CHARACTERS = /[v?\ufffc]/g;
+
+/** @param {string} reference Ends in "272, 273" or "5709-5712". */
+function numbersIn(reference) {
+  const numbers = (reference.match(/\d+/g) ?? []).map(Number);
+  return /\d-\d/.test(reference) ? range(numbers[0], numbers[1]) : numbers;
+}
+
+/** @type {import('./tables.js').Importer} */
+export function importBukhari(read, drop) {
+  /** @type {Book[]} */
+  const books = range(1, BOOK_COUNT).map((number) =>
+    JSON.parse(read(`bukhari/book-${String(number).padStart(2, '0')}.json`)),
+  );
+
+  // A row with no place in its book repeats a record, and may name the other numbers that the record covers.
+  const aliases = books.flatMap(({ chapters }) =>
+    chapters.flatMap(({ hadiths }) => hadiths.filter((row) => !row.inBookHadithNumber)),
+  );
+  aliases.forEach((row) => drop('repeats a record', row.hadithNumber));
+  const combined = aliases.map((row) => numbersIn(row.inBookReference)).filter((numbers) => numbers.length > 1);
+  const covered = new Map(combined.flatMap((numbers) => numbers.map((number) => [number, numbers])));
+
+  return books.map(({ bookNumber, bookName, chapters }) => {
+    const book = tidy(bookName.arabic);
+    const children = chapters
+      .sort((a, b) => a.chapterNumber - b.chapterNumber)
+      .flatMap(({ chapterNumber, chapterName, hadiths }) => {
+        const name = tidy(chapterName.arabic ?? '').replaceAll('\n', ' ') || book;
+        const items = hadiths
+          .filter((row) => row.inBookHadithNumber)
+          .sort(
+            (a, b) => a.hadithNumber - b.hadithNumber || Number(a.inBookHadithNumber) - Number(b.inBookHadithNumber),
+          )
+          .map((row) => ({
+            id: `bukhari:${bookNumber}:${row.inBookHadithNumber}`,
+            // Al-Bukhari left some chapters with no title but the word "chapter".
+            title: skeleton(name) === 'باب' ? book : name,
+            body: tidy(row.arabic.replace(STRAY_CHARACTERS, '')),
+            source: `صحيح البخاري، ${book}`,
+            number: row.hadithNumber,
+            hadithNumbers: covered.get(row.hadithNumber) ?? [row.hadithNumber],
+          }));
+        if (items.length > 0) return { id: `bukhari:${bookNumber}:chapter:${chapterNumber}`, name, items };
+        drop('chapter with no hadith', `${bookNumber}:${chapterNumber}`);
+        return [];
+      });
+    return { id: `bukhari:${bookNumber}`, name: book, children };
+  });
+}

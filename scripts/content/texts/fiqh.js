@@ -1,0 +1,88 @@
+import { openingWords } from '../../../src/utils/domain/arabic.js';
+import { readSections } from './openiti.js';
+import { keyOf, tidy } from './text.js';
+
+/** @typedef {{ name: string, chapters: { title: string, body: string }[] }} Book */
+
+export const UMDA = 'fiqh/0620IbnQudamaMaqdisi.CumdatFiqh.Shamela0011315-ara1';
+export const ABU_SHUJA = 'fiqh/0593IbnHusaynShihabDinIsbahani.GhayaWaTaqrib.Shamela0011370-ara1';
+
+/** The digitiser's own placeholders. */
+const FILLERS = ['...', 'No pages'];
+
+/** @param {string} text The footnotes are not in the file. Digits in square brackets number an ayah, and stay. */
+const withoutFootnotes = (text) => tidy(text.replace(/(\[[^\]]*\])|\d+/g, '$1'));
+
+/**
+ * @param {{ id: string, name: string, author: string, school: string }} work
+ * @param {Book[]} books
+ */
+const asCategory = ({ id, name, author, school }, books) => ({
+  id,
+  name,
+  note: `${school}، ${author}`,
+  children: books.map((book) => ({
+    id: `${id}:${keyOf(book.name)}`,
+    name: book.name,
+    note: school,
+    items: book.chapters.map(({ title, body }) => ({
+      id: `${id}:${keyOf(book.name, title)}`,
+      title,
+      body,
+      source: `${name} ${author} (${school})، ${book.name}`,
+    })),
+  })),
+});
+
+/** @type {import('./tables.js').Importer} */
+export function importUmda(read, drop) {
+  /** @type {Book[]} */
+  const books = [];
+  for (const { heading, paragraphs } of readSections(read(UMDA))) {
+    if (books.length === 0 || heading.startsWith('كتاب ')) books.push({ name: heading, chapters: [] });
+    const { name, chapters } = books[books.length - 1];
+    // The printed heading follows a "..." once more.
+    const repeatsHeading = paragraphs[0] === '...' && /^(كتاب|باب|فصل) /.test(paragraphs[1]);
+    if (repeatsHeading) drop('repeats a heading', paragraphs[1]);
+    const body = withoutFootnotes(
+      paragraphs
+        .slice(repeatsHeading ? 2 : 0)
+        .filter((line) => !FILLERS.includes(line))
+        .join('\n'),
+    );
+    const title = heading === 'مدخل' ? name : heading;
+
+    const previous = chapters.at(-1);
+    if (previous?.title === title && body.startsWith(previous.body)) {
+      drop('chapter given again, in full', title);
+      chapters.pop();
+    }
+    if (body) chapters.push({ title, body });
+    else if (heading !== name) drop('chapter with no text', heading);
+  }
+  return [
+    asCategory({ id: 'fiqh:umda', name: 'عمدة الفقه', author: 'لابن قدامة المقدسي', school: 'المذهب الحنبلي' }, books),
+  ];
+}
+
+/** @type {import('./tables.js').Importer} */
+export function importAbuShuja(read) {
+  const books = readSections(read(ABU_SHUJA)).map(({ heading, paragraphs }) => ({
+    name: heading,
+    // Its sections have no titles, so each goes by its first words.
+    chapters: paragraphs
+      .filter((line) => !FILLERS.includes(line))
+      .join('\n')
+      .split(/(?="فصل")/)
+      .map((text, index) => ({
+        title: index === 0 ? heading : openingWords(text.replace('"فصل"', 'فصل:').replace(/\s+/g, ' ').trim()),
+        body: tidy(text),
+      })),
+  }));
+  return [
+    asCategory(
+      { id: 'fiqh:abu-shuja', name: 'متن الغاية والتقريب', author: 'لأبي شجاع', school: 'المذهب الشافعي' },
+      books,
+    ),
+  ];
+}

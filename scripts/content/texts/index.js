@@ -1,0 +1,37 @@
+import { importBukhari } from './bukhari.js';
+import { DHIKR, importDailyDhikr, importFortressDhikr } from './dhikr.js';
+import { IBN_SIRIN, importIbnSirin, importNabulsi, NABULSI } from './dream.js';
+import { FATWAS, importFatwas } from './fatwa.js';
+import { ABU_SHUJA, importAbuShuja, importUmda, UMDA } from './fiqh.js';
+import { importFortress } from './fortress.js';
+import { writeCategories } from './tables.js';
+import { importTafsir } from './tafsir.js';
+
+/** @type {{ database: 'catalog' | 'library', source: string, run: import('./tables.js').Importer }[]} In reading order. */
+export const IMPORTERS = [
+  { database: 'catalog', source: DHIKR, run: importDailyDhikr },
+  { database: 'catalog', source: 'fortress/', run: importFortressDhikr },
+  { database: 'catalog', source: 'fortress/', run: importFortress },
+  { database: 'library', source: 'bukhari/', run: importBukhari },
+  { database: 'library', source: UMDA, run: importUmda },
+  { database: 'library', source: ABU_SHUJA, run: importAbuShuja },
+  { database: 'library', source: FATWAS, run: importFatwas },
+  { database: 'library', source: NABULSI, run: importNabulsi },
+  { database: 'library', source: IBN_SIRIN, run: importIbnSirin },
+  { database: 'library', source: 'tafsir/', run: importTafsir },
+];
+
+/**
+ * @param {(line: string) => void} report Takes a tab-separated line for each dropped row.
+ * @returns {import('../database.js').Part[]}
+ */
+export const textParts = (report) =>
+  IMPORTERS.map(({ database, source, run }) => ({
+    database,
+    sources: [source],
+    write: (db, read) =>
+      writeCategories(
+        db,
+        run(read, (reason, row) => report([source, reason, row].join('\t'))),
+      ),
+  }));
