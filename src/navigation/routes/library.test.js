@@ -1,0 +1,243 @@
+// The library's screens over a few made-up rows, so that they need none of the books.
+import Clipboard from '@react-native-clipboard/clipboard';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking, Share, Vibration, View } from 'react-native';
+import { openDatabaseAsync } from '../../../test/expoSqlite';
+import { launch } from '../../../test/phone';
+import { Tafsir } from '../../components/Tafsir';
+import { addFavourite, FAVOURITES, listFavourites } from '../../utils/data/favourites';
+import { ServicesContext } from '../../utils/hooks/services';
+import { App } from '../App';
+
+View.prototype.measure.mockImplementation((report) => report(0, 0, 390, 100, 0, 0));
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 5, 23, 50) }));
+afterEach(() => jest.useRealTimers());
+
+// id, parent, name, items
+const CATEGORIES = [
+  ['dhikr:morning', null, 'باب التجربة', 2],
+  ['bukhari:b', null, 'الكتاب الأول', 3],
+  ['bukhari:c1', 'bukhari:b', 'الباب الأول', 2],
+  ['bukhari:c2', 'bukhari:b', 'الباب الثاني', 1],
+  ['fiqh:w1', null, 'المتن الأول', 2],
+  ['fiqh:w2', null, 'المتن الثاني', 2],
+  ['tafsir:2', null, 'البقرة', 1],
+];
+// id, category, repeat, number
+const ITEMS = [
+  ['dhikr:a', 'dhikr:morning', 100],
+  ['dhikr:b', 'dhikr:morning', 3],
+  ['bukhari:1:1', 'bukhari:c1', null, 1],
+  ['bukhari:1:2', 'bukhari:c1', null, 3],
+  ['bukhari:1:3', 'bukhari:c2', null, 3],
+  ['fiqh:أ', 'fiqh:w1'],
+  ['fiqh:ب', 'fiqh:w1'],
+  ['fiqh:ج', 'fiqh:w2'],
+  ['fiqh:د', 'fiqh:w2'],
+  ['tafsir:2:3', 'tafsir:2'],
+];
+
+async function fill({ content }, items) {
+  const fillTables = async (db) => {
+    await db.execAsync('PRAGMA foreign_keys = off; DELETE FROM item; DELETE FROM category');
+    for (const [position, [id, ...rest]] of CATEGORIES.entries()) {
+      await db.runAsync(
+        'INSERT INTO category (id, section, position, parent_id, name, item_count) VALUES (?, ?, ?, ?, ?, ?)',
+        [id, id.split(':')[0], position, ...rest],
+      );
+    }
+    for (const [id, category, repeat = null, number = null] of items) {
+      await db.runAsync(
+        'INSERT INTO item (id, section, category_id, title, body, source, repeat, number) VALUES (?, ?, ?, ?, ?, ?, ?, ?)',
+        [id, id.split(':')[0], category, `عنوان ${id}`, `نص ${id}`, 'مرجع', repeat, number],
+      );
+    }
+  };
+  await content.read('catalog', fillTables);
+  await content.read('library', async (db) => {
+    await fillTables(db);
+    await db.execAsync(`DELETE FROM hadith_number; DELETE FROM tafsir_ayah;
+      INSERT INTO hadith_number (number, item_id)
+      VALUES (1, 'bukhari:1:1'), (2, 'bukhari:1:1'), (3, 'bukhari:1:2'), (3, 'bukhari:1:3');
+      INSERT INTO tafsir_ayah (surah, ayah, item_id) VALUES (2, 3, 'tafsir:2:3'), (2, 4, 'tafsir:2:3')`);
+  });
+}
+
+async function settle(ms = 1000) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  const layout = { x: 0, y: 0, width: 390, height: 700 };
+  for (const list of screen.UNSAFE_queryAllByType('RCTScrollView'))
+    fireEvent(list, 'layout', { nativeEvent: { layout } });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+/** A launch at a link, as after a kill. */
+async function open(link, items = ITEMS) {
+  if (!screen.isDetached) screen.unmount();
+  Linking.getInitialURL.mockResolvedValue(`qurancompanion://${link}`);
+  const services = await launch();
+  await fill(services, items);
+  render(<App services={services} />);
+  await settle();
+  return services;
+}
+
+const button = (name) => screen.getByRole('button', { name });
+const shown = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+const counter = (id) => screen.getByTestId(`count-${id}`);
+
+async function press(target, times = 1) {
+  const element = typeof target === 'string' ? button(target) : target;
+  for (let done = 0; done < times; done += 1) fireEvent.press(element);
+  await settle();
+}
+
+describe('a session', () => {
+  const MORNING = 'library/dhikr?category=dhikr:morning';
+
+  test('keeps 40 quick taps through a kill and a reordering, and is at 0 after midnight', async () => {
+    await open(MORNING);
+    await press(counter('dhikr:a'), 40);
+    await open(MORNING, [...ITEMS].reverse());
+    expect(counter('dhikr:a')).toHaveAccessibleName('عُدّ، ٤٠ من ١٠٠');
+    expect(counter('dhikr:b')).toHaveAccessibleName('عُدّ، ٠ من ٣');
+    await settle(11 * 60_000);
+    expect(counter('dhikr:a')).toHaveAccessibleName('عُدّ، ٠ من ١٠٠');
+    await press(counter('dhikr:a'));
+    expect(counter('dhikr:a')).toHaveAccessibleName('عُدّ، ١ من ١٠٠');
+  });
+
+  test('vibrates once at the target and stops there; undo and reset go back', async () => {
+    const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
+    await open(MORNING);
+    await press(counter('dhikr:b'), 2);
+    expect(vibrate).not.toHaveBeenCalled();
+    await press(counter('dhikr:b'), 4);
+    expect(vibrate).toHaveBeenCalledTimes(1);
+    shown('أتممت ١ من ٢');
+    await press(screen.getAllByRole('button', { name: 'أنقص واحدة' })[1]);
+    expect(counter('dhikr:b')).toHaveAccessibleName('عُدّ، ٢ من ٣');
+    await press('ابدأ العدّ من جديد');
+    await press('صفّر العدّادات');
+    expect(counter('dhikr:b')).toHaveAccessibleName('عُدّ، ٠ من ٣');
+  });
+
+  test('says when a tap was not saved, and does not show it as counted', async () => {
+    await open(MORNING);
+    await (await openDatabaseAsync('user.db')).execAsync('PRAGMA query_only = on');
+    await press(counter('dhikr:b'));
+    shown(/تعذّر الحفظ/);
+    expect(counter('dhikr:b')).toHaveAccessibleName('عُدّ، ٠ من ٣');
+  });
+
+  test("shares its counts with the item's own page, and loses them when all data is cleared", async () => {
+    const services = await open('library/dhikr/dhikr:b');
+    await press(counter('dhikr:b'));
+    await press('افتح الباب كاملًا');
+    expect(counter('dhikr:b')).toHaveAccessibleName('عُدّ، ١ من ٣');
+    await act(services.clearAllData);
+    await settle();
+    expect(counter('dhikr:b')).toHaveAccessibleName('عُدّ، ٠ من ٣');
+  });
+});
+
+test('a short chapter of Bukhari opens at once, and "next" crosses into the next chapter', async () => {
+  await open('library/bukhari');
+  await press(/الكتاب الأول/);
+  await press(/الباب الأول/);
+  shown('نص bukhari:1:1');
+  expect(button('السابق')).toBeDisabled();
+  await press('التالي');
+  await press('التالي');
+  shown('نص bukhari:1:3');
+  expect(button('التالي')).toBeDisabled();
+});
+
+test('go to number opens the covering record, offers a choice of several, and refuses the rest', async () => {
+  const goTo = async (typed) => {
+    fireEvent.changeText(screen.getByLabelText('رقم الحديث'), typed);
+    await press('انتقل');
+  };
+  await open('library/bukhari');
+  await press('انتقل إلى…');
+  for (const typed of ['', '0', '4', '1.5', '9'.repeat(400)]) {
+    await goTo(typed);
+    shown('اكتب عددًا من ١ إلى ٣.');
+  }
+  await goTo('3');
+  expect(screen.getAllByRole('button', { name: /عنوان bukhari/ })).toHaveLength(2);
+  await goTo(' ۲ ');
+  shown('نص bukhari:1:1');
+});
+
+test('each work keeps its own place, which a visit leaves alone', async () => {
+  await open('library/fiqh?category=fiqh:w1');
+  await press(/عنوان fiqh:أ/);
+  await press('التالي');
+  expect(button('التالي')).toBeDisabled();
+  await open('library/fiqh?category=fiqh:w2');
+  await press(/عنوان fiqh:ج/);
+  await open(`library/fiqh/${encodeURIComponent('fiqh:أ')}`);
+  shown('نص fiqh:أ');
+
+  await open('library/fiqh');
+  expect(screen.getByTestId('resume-book')).toHaveTextContent(/fiqh:ج/);
+  await press(screen.getByTestId('fiqh:w1'));
+  await press(/تابع القراءة/);
+  shown('نص fiqh:ب');
+});
+
+test('copy and share send the text with its source', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  const message = 'عنوان bukhari:1:1\n\nنص bukhari:1:1\n\nمرجع';
+  await open('library/bukhari/bukhari:1:1');
+  await press('نسخ');
+  await press('مشاركة');
+  expect(Clipboard.setString).toHaveBeenCalledWith(message);
+  expect(share).toHaveBeenCalledWith({ message });
+});
+
+test('favourites list the newest first, skip what is gone, and undo a removal in place', async () => {
+  const listed = () => screen.getAllByText(/^عنوان/).map((text) => text.props.children);
+  await open('library/dhikr/dhikr:b');
+  await press('أضف إلى المفضلة');
+  await open('library/bukhari/bukhari:1:2');
+  await press('أضف إلى المفضلة');
+  const { user } = await open('favourites', [...ITEMS].reverse());
+  for (const id of ['fatwa:gone', 'unknown'])
+    await act(() => user.write(FAVOURITES, (db) => addFavourite(db, 'content', id, 1)));
+  await settle();
+  expect(listed()).toEqual(['عنوان bukhari:1:2', 'عنوان dhikr:b']);
+  await press('أزل من المفضلة: عنوان dhikr:b');
+  expect(listed()).toEqual(['عنوان bukhari:1:2']);
+  await press('تراجع');
+  expect(listed()).toEqual(['عنوان bukhari:1:2', 'عنوان dhikr:b']);
+  expect(await user.read((db) => listFavourites(db, 'content'))).toContain('fatwa:gone');
+});
+
+test('the tafsir names the ayahs that it covers and its source, or says that it is missing', async () => {
+  const services = await launch();
+  await fill(services, ITEMS);
+  render(
+    <ServicesContext value={services}>
+      <Tafsir at={{ surah: 2, ayah: 4 }} />
+      <Tafsir at={{ surah: 2, ayah: 5 }} />
+    </ServicesContext>,
+  );
+  await settle();
+  ['تفسير الآيتين ٣ و٤ من سورة البقرة', 'نص tafsir:2:3', 'مرجع', /التفسير غير مثبّت/].forEach(shown);
+});
+
+test.each([
+  ['library/fatwa', 'هذا القسم غير مثبّت'],
+  ['library/nowhere', 'لم نجد هذه الصفحة'],
+  ['library/fiqh?category=bukhari:b', 'لم نجد هذا النص'],
+  ['library/dhikr?category=none', 'لم نجد هذا النص'],
+  ['library/fiqh/bukhari:1:1', 'لم نجد هذا النص'],
+  ['library/tafsir/tafsir:2:3', 'افتح الآية في المصحف'],
+  ['favourites', 'لا شيء في المفضلة بعد'],
+])('the link %s shows %s', async (link, text) => {
+  await open(link);
+  shown(text);
+});

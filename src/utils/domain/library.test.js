@@ -1,0 +1,86 @@
+import * as fc from 'fast-check';
+import {
+  createFilter,
+  offsetAt,
+  parseSection,
+  positionAt,
+  quotationOf,
+  sectionOf,
+  sessionProgress,
+  shortcutOf,
+  splitQuotations,
+} from './library';
+
+test('only a real section is a section', () => {
+  expect(sectionOf('bukhari:2:1')).toBe('bukhari');
+  expect(['', 'constructor', 'Fiqh', 'track:1'].map(parseSection)).toEqual([null, null, null, null]);
+});
+
+test('colouring quotations changes no character', () => {
+  expect(splitQuotations('أ ﴿ب﴾ ج {د} ﴿هـ')).toEqual(['أ ', '﴿ب﴾', ' ج ', '{د}', ' ﴿هـ']);
+  const text = fc.string({ unit: fc.constantFrom(...'﴿﴾{}ب \n') });
+  fc.assert(fc.property(text, (sample) => splitQuotations(sample).join('') === sample));
+});
+
+describe('the filter', () => {
+  const entries = [
+    { name: 'مَاءُ البَحْرِ', numbers: [1, 7] },
+    { name: 'الإناء', numbers: [8, 8] },
+    { name: 'بحر', numbers: [null, null] },
+  ];
+  test.each([
+    ['', ['مَاءُ البَحْرِ', 'الإناء', 'بحر']],
+    ['البحر', ['بحر', 'مَاءُ البَحْرِ']],
+    [' بحر  ماء ', ['مَاءُ البَحْرِ']],
+    ['اناء', ['الإناء']],
+    ['٥', ['مَاءُ البَحْرِ']],
+    ['8', ['الإناء']],
+    ['0', []],
+    ['.*', []],
+  ])('"%s" finds %j', (typed, names) => {
+    expect(createFilter(entries)(typed).map(({ name }) => name)).toEqual(names);
+  });
+});
+
+test('a session resumes at its first unfinished item, and at the top when new or complete', () => {
+  const items = [
+    { id: 'note', repeat: null },
+    { id: 'a', repeat: 1 },
+    { id: 'b', repeat: 3 },
+  ];
+  expect(sessionProgress(items, { other: 5 })).toEqual({ done: 0, total: 2, isBegun: false, resumeAt: 0 });
+  expect(sessionProgress(items, { a: 1, b: 2 })).toEqual({ done: 1, total: 2, isBegun: true, resumeAt: 2 });
+  expect(sessionProgress(items, { a: 9, b: 3 })).toEqual({ done: 2, total: 2, isBegun: true, resumeAt: 0 });
+});
+
+test.each([
+  ['bukhari', 3, 'first'],
+  ['bukhari', 4, null],
+  ['fatwa', 1, 'first'],
+  ['fatwa', 2, null],
+  ['fortress', 1, null],
+  ['dream', null, 'own'],
+])('a row of %s with %s items opens %s', (section, itemCount, opened) => {
+  expect(shortcutOf(section, { id: 'own', itemCount, firstItem: 'first' })).toBe(opened);
+});
+
+test('a position leads back to its offset, and to the same block at another size', () => {
+  const pages = fc.array(fc.integer({ min: 1, max: 3000 }), { minLength: 1 });
+  fc.assert(
+    fc.property(pages, fc.nat(), (heights, seed) => {
+      const offset = seed % heights.reduce((sum, height) => sum + height);
+      const position = positionAt(heights, offset);
+      const doubled = heights.map((height) => 2 * height);
+      expect(offsetAt(heights, position)).toBeCloseTo(offset);
+      expect(offsetAt(doubled, position)).toBeCloseTo(2 * offset);
+    }),
+  );
+  expect(positionAt([100], -30)).toBe(0);
+  expect(offsetAt([100], 1.5)).toBeNaN();
+});
+
+test('a quotation always names where it is from', () => {
+  const item = { section: 'fatwa', title: 'T', lead: 'Q', body: 'A', source: 'S', link: 'L' };
+  expect(quotationOf(item, 'O')).toBe('T\n\nQ\n\nA\n\nS\nL');
+  expect(quotationOf({ section: 'fortress', title: 'T', body: 'B', source: null }, 'O')).toBe('B\n\nO');
+});
