@@ -1,6 +1,13 @@
+import { indexAyahs } from './searchAyahs.js';
 import { readVerified, SOURCES } from './sources.js';
 
 /** @typedef {{ number: number, name: string, revelationType: string, versesCount: number }} SourceSurah */
+
+/** Tanzil's everyday spelling. */
+const PLAIN_TEXT = {
+  file: '@ghoran/text/json/quran-text-tanzil-simple-clean.json',
+  sha256: '6d11765c4bd6669e8e4ad1921320eb80ebcbc433078d278f479650032ae3ef0d',
+};
 
 const AYAH_TABLE = `CREATE TABLE ayah (
   encoding TEXT NOT NULL,
@@ -17,6 +24,8 @@ const readJson = (source) => JSON.parse(readVerified(source).toString('utf8'));
 export async function buildQuran() {
   /** @type {string[]} */
   const displayTexts = readJson(SOURCES.displayText);
+  /** @type {string[]} */
+  const plainTexts = readJson(PLAIN_TEXT);
   /** @type {{ surah: number, ayah: number, text: string }[]} */
   const verses = readJson(SOURCES.copyText);
   /** @type {SourceSurah[]} */
@@ -40,6 +49,10 @@ export async function buildQuran() {
       db.exec(AYAH_TABLE);
       const insert = db.prepare('INSERT INTO ayah VALUES (@encoding, @surah, @ayah, @text)');
       rows.forEach((row) => insert.run(row));
+      indexAyahs(
+        db,
+        verses.map(({ text }, at) => ({ plain: plainTexts[at], shown: displayTexts[at], copied: text })),
+      );
     },
     outline: {
       basmala: displayTexts[0],

@@ -1,21 +1,59 @@
-import { fold } from '../../src/utils/domain/arabic.js';
+import { packNumbers } from '../../src/utils/domain/search/varints.js';
+import { keyOf, splitWords } from '../../src/utils/domain/search/words.js';
+
+/** @typedef {{ doc: number, section: string, title: string, lead: string | null, body: string }} Item */
+
+/** @param {number[]} rising */
+const toGaps = (rising) => rising.map((number, at) => number - (rising[at - 1] ?? 0));
 
 /**
- * Adds the word index that search reads. Call it once every row of `item` is written.
+ * Writes the index that src/utils/domain/search/itemMatches.js describes. Call it once every item is written.
  * @param {import('better-sqlite3').Database} db
  */
 export function indexItems(db) {
-  const items = /** @type {{ doc: number, title: string, lead: string | null, body: string }[]} */ (
-    db.prepare('SELECT doc, title, lead, body FROM item ORDER BY doc').all()
-  );
+  const items = /** @type {Item[]} */ (db.prepare('SELECT doc, section, title, lead, body FROM item').all());
+  const size = items.reduce((highest, { doc }) => Math.max(highest, doc), 0) + 1;
+  const sections = [...new Set(items.map(({ section }) => section))];
+  const sectionOf = Buffer.alloc(size);
+  const titleLengths = Buffer.alloc(size);
+
   /** @type {Map<string, number[]>} */
-  const postings = new Map();
-  for (const { doc, title, lead, body } of items) {
-    for (const word of new Set([title, lead ?? '', body].join(' ').split(/\s+/).map(fold))) {
-      postings.get(word)?.push(doc) ?? postings.set(word, [doc]);
+  const lists = new Map();
+  /** @type {Map<string, number[]>} The same lists by written word, which saves folding each word again. */
+  const listsByWord = new Map();
+  /** @param {string} word */
+  function listOf(word) {
+    let list = listsByWord.get(word);
+    if (!list) {
+      const key = keyOf(word);
+      list = lists.get(key) ?? [];
+      lists.set(key, list);
+      listsByWord.set(word, list);
     }
+    return list;
   }
-  db.exec('CREATE TABLE search_word (word TEXT PRIMARY KEY, docs BLOB NOT NULL) WITHOUT ROWID');
-  const insert = db.prepare('INSERT INTO search_word VALUES (?, ?)');
-  postings.forEach((docs, word) => insert.run(word, Buffer.from(Uint16Array.from(docs).buffer)));
+
+  for (const { doc, section, title, lead, body } of items) {
+    const titleWords = splitWords(title);
+    sectionOf[doc] = sections.indexOf(section);
+    titleLengths[doc] = Math.min(titleWords.length, 255);
+    const inTitle = new Set(titleWords.map(listOf));
+    inTitle.forEach((list) => list.push(doc + size));
+    new Set(splitWords(`${lead ?? ''} ${body}`).map(listOf)).forEach((list) => inTitle.has(list) || list.push(doc));
+  }
+
+  const keys = [...lists.keys()].sort();
+  const postings = keys.map((key) => packNumbers(toGaps((lists.get(key) ?? []).sort((a, b) => a - b))));
+  db.exec(`CREATE TABLE item_index (
+    keys TEXT NOT NULL, lengths BLOB NOT NULL, postings BLOB NOT NULL,
+    sections TEXT NOT NULL, section_of BLOB NOT NULL, title_lengths BLOB NOT NULL
+  )`);
+  db.prepare('INSERT INTO item_index VALUES (?, ?, ?, ?, ?, ?)').run(
+    keys.join(' '),
+    Buffer.from(packNumbers([0, ...postings.map((list) => list.length)])),
+    Buffer.from(postings.flat()),
+    JSON.stringify(sections),
+    sectionOf,
+    titleLengths,
+  );
 }

@@ -1,0 +1,14 @@
+/**
+ * Loads at the first call and keeps the result. After a failure, the next call tries again.
+ * @template T
+ * @param {() => Promise<T>} load
+ */
+export function keep(load) {
+  /** @type {Promise<T> | undefined} */
+  let kept;
+  return () =>
+    (kept ??= load().catch((error) => {
+      kept = undefined;
+      throw error;
+    }));
+}

@@ -1,0 +1,72 @@
+import { createAyahSource } from './searchAyahs.js';
+import { createItemSource } from './searchItems.js';
+
+/** @typedef {import('./database.js').Database} Database */
+/** @typedef {import('../domain/search/excerpts.js').Run} Run */
+/** @typedef {<T>(name: 'quran' | 'catalog' | 'library', task: (db: Database) => Promise<T>) => Promise<T>} Read */
+/** @typedef {Extract<import('../domain/search/query.js').Query, { kind: 'words' | 'reference' }>} Searchable */
+/** @typedef {() => Promise<boolean>} Turn Lets other work run, and says whether the query is still wanted. */
+
+/** @typedef {{ type: string, id: string, title: string }} Hit */
+/** @typedef {Hit & { excerpt: Run[], ref?: import('../domain/quran.js').AyahRef, markedTitle?: Run[], source?: string }} Result */
+
+/**
+ * The ranked results of one type. No group is empty.
+ * @typedef {object} Group
+ * @property {string} type
+ * @property {number} total
+ * @property {boolean} isCorrected It matches only if the query has a typo.
+ * @property {() => Promise<Hit[]>} list
+ * @property {(start: number, end: number) => Promise<Result[]>} page
+ */
+
+/**
+ * Somewhere to search.
+ * @typedef {object} Source
+ * @property {string[]} types
+ * @property {() => Promise<unknown>} prepare
+ * @property {(query: Searchable, wanted: (type: string) => boolean, turn: Turn) => Promise<Group[]>} find
+ */
+
+/**
+ * Sources answer in this order, so the largest, which may still be installing, is last.
+ * @param {Read} read
+ */
+export const createSources = (read) => [
+  createAyahSource(read),
+  createItemSource(read, 'catalog', ['dhikr', 'fortress']),
+  createItemSource(read, 'library', ['bukhari', 'tafsir', 'fiqh', 'fatwa', 'dream']),
+];
+
+/**
+ * Asks each source in turn.
+ * @param {Source[]} sources
+ * @param {Searchable} query
+ * @param {{
+ *   type?: string, turn?: Turn, onProgress?: (groups: Group[]) => void, onFailure?: (error: unknown) => void,
+ * }} [options] With `onFailure`, a source that fails does not stop the others.
+ */
+export async function search(sources, query, { type, turn = async () => true, onProgress, onFailure } = {}) {
+  /** @param {string} other */
+  const wanted = (other) => type === undefined || other === type;
+  /** @type {Group[]} */
+  let groups = [];
+  for (const source of sources.filter(({ types }) => types.some(wanted))) {
+    if (!(await turn())) break;
+    try {
+      groups = [...groups, ...(await source.find(query, wanted, turn))];
+    } catch (error) {
+      if (!onFailure) throw error;
+      onFailure(error);
+    }
+    onProgress?.(groups.filter((group) => !isDoubtful(group, query)));
+  }
+  return [false, true].flatMap((last) => groups.filter((group) => isDoubtful(group, query) === last));
+}
+
+/**
+ * One letter away from a word or two lies some other word, so such a group waits, and comes last.
+ * @param {Group} group
+ * @param {Searchable} query
+ */
+const isDoubtful = (group, query) => group.isCorrected && query.kind === 'words' && query.words.length < 3;

@@ -1,0 +1,87 @@
+import { SURAHS } from '../domain/quran.js';
+import { matchAyahs } from '../domain/search/ayahMatches.js';
+import { excerptAyah } from '../domain/search/excerpts.js';
+import { COST } from '../domain/search/readings.js';
+import { stringsFor } from '../i18n/strings.js';
+import { firstAyahOf, readAllAyahs, readWordsOfAyahs } from './ayahs.js';
+import { keep } from './keep.js';
+
+/** @typedef {import('../domain/search/ayahMatches.js').AyahIndex} AyahIndex */
+/** @typedef {import('../domain/search/ayahMatches.js').AyahMatch} AyahMatch */
+
+/**
+ * @param {import('./database.js').Database} db
+ * @returns {Promise<AyahIndex>}
+ */
+async function readIndex(db) {
+  /** @type {{ keys: string, word_of_key: Uint8Array, shown_at: Uint8Array }[]} */
+  const [row] = await db.getAllAsync('SELECT keys, word_of_key, shown_at FROM ayah_index', []);
+  return {
+    ...(await readWordsOfAyahs(db)),
+    keys: row.keys.split(' '),
+    wordOfKey: new Uint16Array(new Uint8Array(row.word_of_key).buffer),
+    shownAt: row.shown_at,
+  };
+}
+
+/**
+ * The displayed words that a match covers. One everyday word, such as بعدما, may be two there.
+ * @param {AyahIndex} index
+ * @param {AyahMatch} match
+ */
+function shownWords({ shownAt, ayahStarts }, { ayah, places }) {
+  const covered = places.flatMap((place) => {
+    const isTwo = place + 1 < ayahStarts[ayah + 1] && shownAt[place + 1] === shownAt[place] + 2;
+    return isTwo ? [shownAt[place], shownAt[place] + 1] : [shownAt[place]];
+  });
+  return covered.sort((a, b) => a - b);
+}
+
+/**
+ * Once prepared it needs no database, so installing another one cannot hold it up.
+ * @param {import('./search.js').Read} read
+ * @returns {import('./search.js').Source}
+ */
+export function createAyahSource(read) {
+  const loadIndex = keep(() => read('quran', readIndex));
+  const loadTexts = keep(() => read('quran', readAllAyahs));
+  /** @type {import('../domain/quran.js').AyahRef[]} */
+  const refs = [];
+  for (const { number: surah, ayahCount } of SURAHS) {
+    for (let ayah = 1; ayah <= ayahCount; ayah += 1) refs.push({ surah, ayah });
+  }
+  /** @param {number} number Counted from 0 through the whole Qur'an. */
+  const describe = (number) => {
+    const ref = refs[number];
+    return { type: 'ayah', id: `${ref.surah}:${ref.ayah}`, title: stringsFor('arabic').reference(ref) };
+  };
+
+  return {
+    types: ['ayah'],
+    prepare: () => loadIndex().then(loadTexts),
+    async find(query) {
+      const index = await loadIndex();
+      const matches =
+        query.kind === 'reference'
+          ? [{ ayah: firstAyahOf(query.ref.surah) + query.ref.ayah - 1, cost: 0, places: [] }]
+          : matchAyahs(index, query.words);
+      if (matches.length === 0) return [];
+      return [
+        {
+          type: 'ayah',
+          total: matches.length,
+          isCorrected: matches[0].cost >= COST.typo,
+          list: async () => matches.map(({ ayah }) => describe(ayah)),
+          async page(start, end) {
+            const texts = await loadTexts();
+            return matches.slice(start, end).map((match) => ({
+              ...describe(match.ayah),
+              ref: refs[match.ayah],
+              excerpt: excerptAyah(texts[match.ayah], shownWords(index, match)),
+            }));
+          },
+        },
+      ];
+    },
+  };
+}

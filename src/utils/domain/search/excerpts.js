@@ -1,0 +1,117 @@
+import { keyOf, LETTERS, MARKS, splitWords } from './words.js';
+
+/** @typedef {{ text: string, isMatch: boolean }} Run */
+/** @typedef {ReturnType<typeof createMarker>} Marker */
+
+const WORDS_BEFORE = 5;
+const EXCERPT_WORDS = 18;
+const WHOLE_AYAH_WORDS = 24;
+const PAUSE = /[\u06d6-\u06d8\u06da]/;
+
+/** @type {Record<string, string>} What a key's letter may be in a text. */
+const WRITTEN_AS = { ا: '[اأإآٱ]', و: '[وؤ]', ي: '[يىئی]', ه: '[هة]', ك: '[كک]' };
+
+/** @param {string} key */
+const patternOf = (key) => [...key].map((letter) => WRITTEN_AS[letter] ?? letter).join(`[${MARKS}]*`);
+
+/**
+ * Joins words into as few runs as show which of them matched, with an ellipsis for what is left out.
+ * @param {string[]} words
+ * @param {number} start
+ * @param {number} end
+ * @param {(word: string, at: number) => boolean} matches
+ */
+function toRuns(words, start, end, matches) {
+  /** @type {Run[]} */
+  const runs = [];
+  /** @type {(text: string, isMatch: boolean) => void} */
+  const append = (text, isMatch) => {
+    const last = runs[runs.length - 1];
+    if (last?.isMatch === isMatch) last.text += text;
+    else runs.push({ text, isMatch });
+  };
+  if (start > 0) append('…\u00a0', false);
+  for (let at = start; at < end; at += 1) {
+    const isMatch = matches(words[at], at);
+    if (at > start) append(' ', isMatch && runs[runs.length - 1].isMatch);
+    append(words[at], isMatch);
+  }
+  if (end < words.length) append('\u00a0…', false);
+  return runs;
+}
+
+/**
+ * An ayah with its matches marked. A long one is cut, but only at the mushaf's own pause marks.
+ * @param {string} text
+ * @param {number[]} marked Places among its words, rising.
+ */
+export function excerptAyah(text, marked) {
+  const words = text.split(' ');
+  let [start, end] = [0, words.length];
+  if (words.length > WHOLE_AYAH_WORDS) {
+    start = marked[0] ?? 0;
+    end = (marked[marked.length - 1] ?? 0) + 1;
+    while (start > 0 && !PAUSE.test(words[start - 1])) start -= 1;
+    while (end < words.length && !PAUSE.test(words[end - 1])) end += 1;
+  }
+  return toRuns(words, start, end, (_, at) => marked.includes(at));
+}
+
+/**
+ * Finds in an item's own text, vowels and all, what a query's readings found in the index.
+ * @param {string[]} keys
+ * @param {import('./readings.js').Phrase} phrase
+ * @param {import('./readings.js').Reading[]} readings
+ */
+export function createMarker(keys, phrase, readings) {
+  const found = new Set(readings.map(({ entry }) => keys[entry]));
+  const stems = phrase.words.map(({ key, from, to }) => {
+    const own = readings.filter((reading) => reading.from === from && reading.to === to).map(({ stem }) => stem);
+    // A word that the index has only in two parts has a space somewhere in it.
+    const whole = patternOf(key).replaceAll(`[${MARKS}]*`, `[${MARKS} ]*`);
+    return `(?:${[whole, ...[...new Set(own)].filter((stem) => stem !== key).map(patternOf)].join('|')})`;
+  });
+  const inOrder = new RegExp(stems.join(`[^${LETTERS}]*(?:[وفبلكا][${MARKS}]*){0,4}`));
+  const rarest = new RegExp(
+    stems.reduce((longest, stem) => (stem.length > longest.length ? stem : longest), ''),
+    'g',
+  );
+
+  /** @param {string} word */
+  const isFound = (word) => splitWords(word).some((part) => found.has(keyOf(part)));
+
+  /**
+   * @param {string} text
+   * @returns {number} Where the best match starts, or -1.
+   */
+  function locate(text) {
+    const at = phrase.words.length > 1 ? text.search(inOrder) : -1;
+    if (at !== -1) return at;
+    for (const { index } of text.matchAll(rarest)) {
+      const end = text.indexOf(' ', index);
+      if (isFound(text.slice(text.lastIndexOf(' ', index) + 1, end === -1 ? undefined : end))) return index;
+    }
+    return -1;
+  }
+
+  return {
+    /** @param {string} text */
+    holdsPhrase: (text) => inOrder.test(text),
+    /** @param {string} text */
+    mark(text) {
+      const words = text.split(' ');
+      return toRuns(words, 0, words.length, isFound);
+    },
+    /**
+     * A few words around the best match.
+     * @param {string} paragraphs
+     */
+    excerpt(paragraphs) {
+      const text = paragraphs.replace(/\s+/g, ' ').trim();
+      const place = text.slice(0, Math.max(0, locate(text))).split(' ').length - 1;
+      const words = text.split(' ');
+      const start = place <= WORDS_BEFORE + 2 ? 0 : place - WORDS_BEFORE;
+      return toRuns(words, start, Math.min(words.length, start + EXCERPT_WORDS), isFound);
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import { COST, createReader, toPhrase } from './readings.js';
+import { unpackTotals } from './varints.js';
+
+/**
+ * Which items hold which words. It knows nothing of their order.
+ * @typedef {object} ItemIndex
+ * @property {string[]} keys Sorted and distinct.
+ * @property {Uint32Array} starts Where each key's list starts in `postings`, and then its end.
+ * @property {Uint8Array} postings Packed gaps between docs. A word in a title is listed as `doc + sectionOf.length`.
+ * @property {string[]} sections
+ * @property {Uint8Array} sectionOf For each doc, its place in `sections`.
+ * @property {Uint8Array} titleLengths For each doc, the number of words in its title.
+ */
+
+/** @typedef {{ doc: number, cost: number, inTitle: boolean }} ItemMatch */
+/** @typedef {import('./readings.js').Reading} Reading */
+/** @typedef {import('./readings.js').Phrase} Phrase */
+
+/** Names that are written both ways, so that the joined form is often a word of the index too. */
+const COMPOUND_START = /^[وفبل]?(عبد|ابو)(?=ال)/;
+
+/**
+ * The items that hold some reading of the whole phrase.
+ * @param {ItemIndex} index
+ * @param {Reading[]} readings
+ * @param {number} length The number of letters in the phrase.
+ * @returns {ItemMatch[]}
+ */
+function matchAll({ starts, postings, sectionOf }, readings, length) {
+  const size = sectionOf.length;
+  const docs = new Uint32Array(2 * size);
+  /** @type {(Uint16Array | undefined)[]} By letters read: each doc's cost plus one, and then each title's. 0 is no match. */
+  const reached = [new Uint16Array(2 * size).fill(1)];
+  for (const { from, to, entry, cost } of [...readings].sort((a, b) => a.from - b.from)) {
+    const before = reached[from];
+    if (!before) continue;
+    /** @param {number} slot */
+    const extend = (slot) => {
+      const total = before[slot] + cost;
+      if (total >= 2 * COST.typo) return;
+      const after = (reached[to] ??= new Uint16Array(2 * size));
+      if (after[slot] === 0 || total < after[slot]) after[slot] = total;
+    };
+    const count = unpackTotals(postings, starts[entry], starts[entry + 1], docs);
+    for (let at = 0; at < count; at += 1) {
+      const slot = docs[at];
+      if (before[slot] !== 0) extend(slot);
+      if (slot >= size && before[slot - size] !== 0) extend(slot - size);
+    }
+  }
+
+  const costs = reached[length];
+  const matches = [];
+  for (let doc = 0; costs && doc < size; doc += 1) {
+    if (costs[doc] === 0) continue;
+    const inTitle = costs[doc + size] !== 0;
+    matches.push({ doc, cost: costs[inTitle ? doc + size : doc] - 1, inTitle });
+  }
+  return matches;
+}
+
+/** @param {string} key */
+const isWorthCompleting = (key) => key.length >= 3 && key.replace(/^[وفب]?(ال|لل)/, '').length >= 2;
+
+/**
+ * The items that hold every word of a query, in no order, and the readings that found them.
+ * @param {ItemIndex} index
+ * @param {import('./query.js').TypedWord[]} typed
+ * @returns {{ matches: ItemMatch[], phrase: Phrase, readings: Reading[] }}
+ */
+export function matchItems(index, typed) {
+  // Every word is also sought behind و, so a و typed apart adds nothing.
+  const phrase = toPhrase(typed.filter(({ key }) => key !== 'و'));
+  const { words, letters } = phrase;
+  if (words.length === 0) return { matches: [], phrase, readings: [] };
+  const reader = createReader(index.keys, phrase, { anyPrefix: true });
+  const { readings } = reader;
+  const match = () => matchAll(index, readings, letters.length);
+
+  // With no word order to check, splitting every word would find عليهم wherever علي and هم both occur.
+  const edges = new Set([0, ...words.map(({ to }) => to)]);
+  const cuts = new Set(edges);
+  for (const { key, from } of words) cuts.add(from + (COMPOUND_START.exec(key)?.[0].length ?? 0));
+  reader.respace((from, to) => cuts.has(from) && cuts.has(to));
+  reader.dropPrefixes();
+  const last = words[words.length - 1].key;
+  if (isWorthCompleting(last)) reader.complete();
+  let matches = match();
+
+  if (matches.length === 0 && words.length > 1 && !isWorthCompleting(last)) {
+    // The first letters of a word that is still being typed must not empty the list.
+    const shorter = matchItems(index, words.slice(0, -1));
+    if (shorter.matches.length > 0) return shorter;
+  }
+  if (matches.length === 0) {
+    reader.respace((from, to) => to - from >= 2 && edges.has(from) !== edges.has(to));
+    reader.allowTypo();
+    matches = match();
+  }
+  return { matches, phrase, readings };
+}

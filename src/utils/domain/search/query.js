@@ -1,0 +1,62 @@
+import { fold } from '../arabic.js';
+import { parseAyahRef, SURAHS } from '../quran.js';
+import { keyOf, spell, splitWords } from './words.js';
+
+/** The longest ayah, pasted with all its marks, fits. */
+export const MAX_QUERY_LENGTH = 1500;
+
+/**
+ * @typedef {object} TypedWord
+ * @property {string} spelling Its letters, as typed.
+ * @property {string} key
+ * @property {string} shortKey The key without the small alefs of a pasted word.
+ */
+
+/**
+ * @typedef {{ kind: 'words', words: TypedWord[], surah?: number }
+ *   | { kind: 'reference', ref: import('../quran.js').AyahRef }
+ *   | { kind: 'noSuchAyah', surah: import('../quran.js').Surah }
+ *   | { kind: 'empty' | 'tooLong' | 'noWords' | 'noSuchSurah' }} Query
+ */
+
+const BY_NUMBERS = /^[([]?([\d٠-٩۰-۹]+)[:/.,،٫-]([\d٠-٩۰-۹]+)[)\]]?$/;
+const BY_NAME = /^[([]?([ء-ي]+?)[:،,]?(?:الايه|ايه)?([\d٠-٩۰-۹]+)[)\]]?$/;
+
+const SURAH_NUMBERS = new Map(SURAHS.map(({ name, number }) => [fold(name), number]));
+
+/** @param {string} folded */
+const surahNamed = (folded) => SURAH_NUMBERS.get(folded.replace(/^سوره/, ''));
+
+/**
+ * @param {string} folded
+ * @returns {Query | undefined}
+ */
+function parseReference(folded) {
+  const [, name, ayah] = BY_NUMBERS.exec(folded) ?? BY_NAME.exec(folded) ?? [];
+  const surah = name && (BY_NUMBERS.test(folded) ? name : surahNamed(name));
+  if (!surah) return undefined;
+  const parsed = parseAyahRef(surah, ayah);
+  if (parsed.ref) return { kind: 'reference', ref: parsed.ref };
+  return parsed.problem === 'ayah' ? { kind: 'noSuchAyah', surah: parsed.surah } : { kind: 'noSuchSurah' };
+}
+
+/**
+ * @param {string} text
+ * @returns {Query}
+ */
+export function parseQuery(text) {
+  if (text.length > MAX_QUERY_LENGTH) return { kind: 'tooLong' };
+  const folded = fold(text);
+  if (folded === '') return { kind: 'empty' };
+  const reference = parseReference(folded);
+  if (reference) return reference;
+
+  const words = splitWords(text).map((word) => {
+    const spelling = spell(word);
+    return { spelling, key: keyOf(spelling), shortKey: keyOf(word) };
+  });
+  if (words.length === 0) return { kind: 'noWords' };
+  // One ligature, such as ﷺ, can stand for a whole sentence.
+  if (words.reduce((length, { key }) => length + key.length, 0) > MAX_QUERY_LENGTH) return { kind: 'tooLong' };
+  return { kind: 'words', words, surah: surahNamed(folded) };
+}
