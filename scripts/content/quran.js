@@ -3,12 +3,6 @@ import { readVerified, SOURCES } from './sources.js';
 
 /** @typedef {{ number: number, name: string, revelationType: string, versesCount: number }} SourceSurah */
 
-/** Tanzil's everyday spelling. */
-const PLAIN_TEXT = {
-  file: '@ghoran/text/json/quran-text-tanzil-simple-clean.json',
-  sha256: '6d11765c4bd6669e8e4ad1921320eb80ebcbc433078d278f479650032ae3ef0d',
-};
-
 const AYAH_TABLE = `CREATE TABLE ayah (
   encoding TEXT NOT NULL,
   surah INTEGER NOT NULL,
@@ -25,7 +19,7 @@ export async function buildQuran() {
   /** @type {string[]} */
   const displayTexts = readJson(SOURCES.displayText);
   /** @type {string[]} */
-  const plainTexts = readJson(PLAIN_TEXT);
+  const plainTexts = readJson(SOURCES.everydayText);
   /** @type {{ surah: number, ayah: number, text: string }[]} */
   const verses = readJson(SOURCES.copyText);
   /** @type {SourceSurah[]} */

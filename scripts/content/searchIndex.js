@@ -1,3 +1,4 @@
+import { SIZE_UNIT } from '../../src/utils/domain/search/itemMatches.js';
 import { packNumbers } from '../../src/utils/domain/search/varints.js';
 import { keyOf, splitWords } from '../../src/utils/domain/search/words.js';
 
@@ -16,6 +17,7 @@ export function indexItems(db) {
   const sections = [...new Set(items.map(({ section }) => section))];
   const sectionOf = Buffer.alloc(size);
   const titleLengths = Buffer.alloc(size);
+  const sizes = Buffer.alloc(size);
 
   /** @type {Map<string, number[]>} */
   const lists = new Map();
@@ -34,26 +36,30 @@ export function indexItems(db) {
   }
 
   for (const { doc, section, title, lead, body } of items) {
-    const titleWords = splitWords(title);
+    // A passage of tafsir is titled with its surah's name, which says nothing of the passage.
+    const titleWords = section === 'tafsir' ? [] : splitWords(title);
+    const text = `${lead ?? ''} ${body}`;
+    sizes[doc] = Math.min(Math.ceil(text.length / SIZE_UNIT), 255);
     sectionOf[doc] = sections.indexOf(section);
     titleLengths[doc] = Math.min(titleWords.length, 255);
     const inTitle = new Set(titleWords.map(listOf));
     inTitle.forEach((list) => list.push(doc + size));
-    new Set(splitWords(`${lead ?? ''} ${body}`).map(listOf)).forEach((list) => inTitle.has(list) || list.push(doc));
+    new Set(splitWords(text).map(listOf)).forEach((list) => inTitle.has(list) || list.push(doc));
   }
 
   const keys = [...lists.keys()].sort();
   const postings = keys.map((key) => packNumbers(toGaps((lists.get(key) ?? []).sort((a, b) => a - b))));
   db.exec(`CREATE TABLE item_index (
     keys TEXT NOT NULL, lengths BLOB NOT NULL, postings BLOB NOT NULL,
-    sections TEXT NOT NULL, section_of BLOB NOT NULL, title_lengths BLOB NOT NULL
+    sections TEXT NOT NULL, section_of BLOB NOT NULL, title_lengths BLOB NOT NULL, sizes BLOB NOT NULL
   )`);
-  db.prepare('INSERT INTO item_index VALUES (?, ?, ?, ?, ?, ?)').run(
+  db.prepare('INSERT INTO item_index VALUES (?, ?, ?, ?, ?, ?, ?)').run(
     keys.join(' '),
     Buffer.from(packNumbers([0, ...postings.map((list) => list.length)])),
     Buffer.from(postings.flat()),
     JSON.stringify(sections),
     sectionOf,
     titleLengths,
+    sizes,
   );
 }

@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import { createSources, search } from '../../src/utils/data/search.js';
+import { createSources, doubtfulLast } from '../../src/utils/data/search.js';
 import { parseQuery } from '../../src/utils/domain/search/query.js';
 
 /** The app's search over the built databases, each opened at its first use. */
@@ -14,10 +14,16 @@ export function openSearch() {
   });
   return {
     types: sources.flatMap(({ types }) => types),
-    /** @type {(text: string, type?: string) => ReturnType<typeof search>} */
+    /** @type {(text: string, type?: string) => Promise<import('../../src/utils/data/search.js').Group[]>} */
     async find(text, type) {
       const query = parseQuery(text);
-      return query.kind === 'words' || query.kind === 'reference' ? search(sources, query, { type }) : [];
+      if (query.kind !== 'words' && query.kind !== 'reference') return [];
+      const wanted = (/** @type {string} */ other) => type === undefined || other === type;
+      const groups = [];
+      for (const source of sources.filter(({ types }) => types.some(wanted))) {
+        groups.push(...(await source.find(query, wanted, async () => true)));
+      }
+      return doubtfulLast(groups, query);
     },
   };
 }

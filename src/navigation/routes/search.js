@@ -1,4 +1,8 @@
-/** @typedef {{}} Params */
+import { SearchScreen } from '../../screens/search/SearchScreen';
+
+/** @typedef {{ Search: { q?: string } | undefined }} Params */
 
 /** @type {import('./index').RouteTable<Params>} */
-export const routes = {};
+export const routes = {
+  Search: { path: 'search', screen: () => SearchScreen },
+};

@@ -8,7 +8,9 @@ import { createItemSource } from './searchItems.js';
 /** @typedef {() => Promise<boolean>} Turn Lets other work run, and says whether the query is still wanted. */
 
 /** @typedef {{ type: string, id: string, title: string }} Hit */
-/** @typedef {Hit & { excerpt: Run[], ref?: import('../domain/quran.js').AyahRef, markedTitle?: Run[], source?: string }} Result */
+/** @typedef {{ id: string, excerpt: Run[], ref: import('../domain/quran.js').AyahRef }} AyahResult */
+/** @typedef {{ id: string, excerpt: Run[], title: Run[], item: import('./library.js').Summary }} ItemResult */
+/** @typedef {AyahResult | ItemResult} Result */
 
 /**
  * The ranked results of one type. No group is empty.
@@ -34,39 +36,21 @@ import { createItemSource } from './searchItems.js';
  */
 export const createSources = (read) => [
   createAyahSource(read),
-  createItemSource(read, 'catalog', ['dhikr', 'fortress']),
-  createItemSource(read, 'library', ['bukhari', 'tafsir', 'fiqh', 'fatwa', 'dream']),
+  createItemSource(read, 'catalog'),
+  createItemSource(read, 'library'),
 ];
-
-/**
- * Asks each source in turn.
- * @param {Source[]} sources
- * @param {Searchable} query
- * @param {{
- *   type?: string, turn?: Turn, onProgress?: (groups: Group[]) => void, onFailure?: (error: unknown) => void,
- * }} [options] With `onFailure`, a source that fails does not stop the others.
- */
-export async function search(sources, query, { type, turn = async () => true, onProgress, onFailure } = {}) {
-  /** @param {string} other */
-  const wanted = (other) => type === undefined || other === type;
-  /** @type {Group[]} */
-  let groups = [];
-  for (const source of sources.filter(({ types }) => types.some(wanted))) {
-    if (!(await turn())) break;
-    try {
-      groups = [...groups, ...(await source.find(query, wanted, turn))];
-    } catch (error) {
-      if (!onFailure) throw error;
-      onFailure(error);
-    }
-    onProgress?.(groups.filter((group) => !isDoubtful(group, query)));
-  }
-  return [false, true].flatMap((last) => groups.filter((group) => isDoubtful(group, query) === last));
-}
 
 /**
  * One letter away from a word or two lies some other word, so such a group waits, and comes last.
  * @param {Group} group
  * @param {Searchable} query
  */
-const isDoubtful = (group, query) => group.isCorrected && query.kind === 'words' && query.words.length < 3;
+export const isDoubtful = (group, query) => group.isCorrected && query.kind === 'words' && query.words.length < 3;
+
+/**
+ * @template {Group} G
+ * @param {G[]} groups
+ * @param {Searchable} query
+ */
+export const doubtfulLast = (groups, query) =>
+  [false, true].flatMap((last) => groups.filter((group) => isDoubtful(group, query) === last));

@@ -50,10 +50,10 @@ export function createAyahSource(read) {
   for (const { number: surah, ayahCount } of SURAHS) {
     for (let ayah = 1; ayah <= ayahCount; ayah += 1) refs.push({ surah, ayah });
   }
-  /** @param {number} number Counted from 0 through the whole Qur'an. */
-  const describe = (number) => {
-    const ref = refs[number];
-    return { type: 'ayah', id: `${ref.surah}:${ref.ayah}`, title: stringsFor('arabic').reference(ref) };
+  /** @param {AyahMatch} match */
+  const identify = (match) => {
+    const ref = refs[match.ayah];
+    return { id: `${ref.surah}:${ref.ayah}`, ref };
   };
 
   return {
@@ -71,12 +71,14 @@ export function createAyahSource(read) {
           type: 'ayah',
           total: matches.length,
           isCorrected: matches[0].cost >= COST.typo,
-          list: async () => matches.map(({ ayah }) => describe(ayah)),
+          list: async () =>
+            matches
+              .map(identify)
+              .map(({ id, ref }) => ({ type: 'ayah', id, title: stringsFor('arabic').reference(ref) })),
           async page(start, end) {
             const texts = await loadTexts();
             return matches.slice(start, end).map((match) => ({
-              ...describe(match.ayah),
-              ref: refs[match.ayah],
+              ...identify(match),
               excerpt: excerptAyah(texts[match.ayah], shownWords(index, match)),
             }));
           },

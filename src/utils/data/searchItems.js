@@ -1,32 +1,35 @@
+import { SECTIONS } from '../domain/library.js';
 import { createMarker } from '../domain/search/excerpts.js';
 import { matchItems } from '../domain/search/itemMatches.js';
 import { COST } from '../domain/search/readings.js';
 import { unpackTotals } from '../domain/search/varints.js';
 import { keep } from './keep.js';
+import { readSummaries } from './library.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/search/itemMatches.js').ItemIndex} ItemIndex */
 /** @typedef {import('../domain/search/itemMatches.js').ItemMatch} ItemMatch */
 /** @typedef {import('../domain/search/excerpts.js').Marker} Marker */
 
-/** Texts read at a time while looking for the phrase: few enough to check between two keystrokes. */
-const BATCH = 60;
-/** A section's texts are read until this many hold the phrase, or until the most that a query may read. */
+// Looking for a phrase means reading texts. These are in the index's units of size.
+/** Little enough to check between two keystrokes. */
+const BATCH_SIZE = 50;
+const MOST_PER_SECTION = 400;
+const TITLE_SIZE = 0.25;
 const ENOUGH_PHRASES = 20;
-const MOST_TEXTS = 600;
 
 /**
  * @param {Database} db
  * @returns {Promise<ItemIndex>}
  */
 async function readIndex(db) {
-  /** @type {(Record<'keys' | 'sections', string> & Record<'lengths' | 'postings' | 'section_of' | 'title_lengths', Uint8Array>)[]} */
+  /** @type {(Record<'keys' | 'sections', string> & Record<'lengths' | 'postings' | 'section_of' | 'title_lengths' | 'sizes', Uint8Array>)[]} */
   const [row] = await db.getAllAsync('SELECT * FROM item_index', []);
   const keys = row.keys.split(' ');
   const starts = new Uint32Array(keys.length + 1);
   unpackTotals(row.lengths, 0, row.lengths.length, starts);
-  const sections = JSON.parse(row.sections);
-  return { keys, starts, postings: row.postings, sections, sectionOf: row.section_of, titleLengths: row.title_lengths };
+  const { postings, sizes, section_of: sectionOf, title_lengths: titleLengths } = row;
+  return { keys, starts, postings, sections: JSON.parse(row.sections), sectionOf, titleLengths, sizes };
 }
 
 /**
@@ -47,31 +50,34 @@ const TEXT = "coalesce(lead || ' ', '') || body";
 /**
  * @param {import('./search.js').Read} read
  * @param {'catalog' | 'library'} database
- * @param {string[]} types The sections that it may hold.
  * @returns {import('./search.js').Source}
  */
-export function createItemSource(read, database, types) {
+export function createItemSource(read, database) {
+  const types = Object.entries(SECTIONS).flatMap(([section, rules]) => (rules.database === database ? [section] : []));
   const loadIndex = keep(() => read(database, readIndex));
   /** @type {<Row>(columns: string, matches: ItemMatch[]) => Promise<Row[]>} */
   const load = (columns, matches) => read(database, (db) => readItems(db, columns, matches));
 
   /**
-   * Moves up the matches that hold the words side by side: the index cannot tell, so their texts are read.
+   * Moves up the matches that hold the words side by side. The index cannot tell, so the best texts are read.
+   * @param {ItemIndex} index
    * @param {ItemMatch[]} matches Titles first.
    * @param {Marker} marker
    * @param {import('./search.js').Turn} turn
    */
-  async function phrasesFirst(matches, marker, turn) {
+  async function phrasesFirst({ sizes }, matches, marker, turn) {
     const phrases = new Set();
-    const limit = Math.min(matches.length, MOST_TEXTS);
-    for (let start = 0; start < limit && phrases.size < ENOUGH_PHRASES; start += BATCH) {
-      if (!(await turn())) break;
-      const batch = matches.slice(start, start + BATCH);
-      /** @type {{ title: string, text: string }[]} */
-      const rows = await load(`title, ${TEXT} AS text`, batch);
-      batch.forEach((match, at) => {
-        if (marker.holdsPhrase(match.inTitle ? rows[at].title : rows[at].text)) phrases.add(match);
-      });
+    let [next, spent] = [0, 0];
+    while (next < matches.length && spent < MOST_PER_SECTION && phrases.size < ENOUGH_PHRASES && (await turn())) {
+      const start = next;
+      const { inTitle } = matches[start];
+      for (const limit = spent + BATCH_SIZE; spent < limit && matches[next]?.inTitle === inTitle; next += 1) {
+        spent += inTitle ? TITLE_SIZE : sizes[matches[next].doc];
+      }
+      const batch = matches.slice(start, next);
+      /** @type {{ text: string }[]} */
+      const rows = await load(`${inTitle ? 'title' : TEXT} AS text`, batch);
+      batch.forEach((match, at) => marker.holdsPhrase(rows[at].text) && phrases.add(match));
     }
     /** @param {ItemMatch} match */
     const tier = (match) => (match.inTitle ? 0 : 2) + (phrases.has(match) ? 0 : 1);
@@ -89,14 +95,15 @@ export function createItemSource(read, database, types) {
       if (matches.length === 0) return [];
       const marker = createMarker(index.keys, phrase, readings);
       /** @param {ItemMatch} match */
-      const rank = ({ doc, cost, inTitle }) => (inTitle ? cost * 256 + index.titleLengths[doc] : 2 ** 24 + cost);
+      const rank = ({ doc, cost, inTitle }) =>
+        cost * 256 + (inTitle ? index.titleLengths[doc] : 2 ** 24 + index.sizes[doc]);
 
       const groups = [];
       for (const type of types.filter(wanted)) {
         const section = index.sections.indexOf(type);
         const own = matches.filter(({ doc }) => index.sectionOf[doc] === section).sort((a, b) => rank(a) - rank(b));
         if (own.length === 0) continue;
-        const ranked = phrase.words.length > 1 && own.length > 1 ? await phrasesFirst(own, marker, turn) : own;
+        const ranked = phrase.words.length > 1 && own.length > 1 ? await phrasesFirst(index, own, marker, turn) : own;
         groups.push({
           type,
           total: ranked.length,
@@ -104,14 +111,19 @@ export function createItemSource(read, database, types) {
           list: () => load('section AS type, item.id, title', ranked),
           /** @type {import('./search.js').Group['page']} */
           async page(start, end) {
-            /** @type {{ id: string, title: string, source: string, text: string }[]} */
-            const rows = await load(`item.id, title, source, ${TEXT} AS text`, ranked.slice(start, end));
-            return rows.map(({ text, ...row }) => ({
-              ...row,
-              type,
-              markedTitle: marker.mark(row.title),
-              excerpt: marker.excerpt(text),
-            }));
+            /** @type {{ id: string, text: string }[]} */
+            const rows = await load(`item.id, ${TEXT} AS text`, ranked.slice(start, end));
+            const summaries = await read(database, (db) =>
+              readSummaries(
+                db,
+                rows.map(({ id }) => id),
+              ),
+            );
+            return rows.flatMap(({ id, text }) =>
+              summaries
+                .filter((item) => item.id === id)
+                .map((item) => ({ id, item, title: marker.excerpt(item.title), excerpt: marker.excerpt(text) })),
+            );
           },
         });
       }

@@ -124,7 +124,7 @@ function matchAnywhere({ spellings, text, ayahStarts }, steps, { words }) {
     for (let place = ayahStarts[ayah]; place < ayahStarts[ayah + 1]; place += 1) {
       if (typedAs[text[place]]) places.push(place);
     }
-    matches.push({ ayah, cost: places[places.length - 1] - places[0], places });
+    matches.push({ ayah, cost: COST.scattered + places[places.length - 1] - places[0], places });
   }
   return matches;
 }
@@ -149,7 +149,13 @@ export function matchAyahs(index, words) {
 
   /** @type {(() => AyahMatch[])[]} Each is tried only if those before it found nothing. */
   const attempts = [
-    inOrder,
+    () => {
+      const matches = inOrder();
+      if (words.length !== 2 || !matches.length || matches.some(({ cost }) => cost < COST.prefixed)) return matches;
+      // موسى فرعون is not a quotation, though one ayah has موسى وفرعون.
+      const quoted = new Set(matches.map(({ ayah }) => ayah));
+      return [...matches, ...anywhere().filter(({ ayah }) => !quoted.has(ayah))];
+    },
     () => {
       if (!wantsLongerForms && phrase.letters.length > 1) reader.complete();
       reader.dropPrefixes();

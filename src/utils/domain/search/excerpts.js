@@ -64,7 +64,6 @@ export function excerptAyah(text, marked) {
  * @param {import('./readings.js').Reading[]} readings
  */
 export function createMarker(keys, phrase, readings) {
-  const found = new Set(readings.map(({ entry }) => keys[entry]));
   const stems = phrase.words.map(({ key, from, to }) => {
     const own = readings.filter((reading) => reading.from === from && reading.to === to).map(({ stem }) => stem);
     // A word that the index has only in two parts has a space somewhere in it.
@@ -72,46 +71,45 @@ export function createMarker(keys, phrase, readings) {
     return `(?:${[whole, ...[...new Set(own)].filter((stem) => stem !== key).map(patternOf)].join('|')})`;
   });
   const inOrder = new RegExp(stems.join(`[^${LETTERS}]*(?:[وفبلكا][${MARKS}]*){0,4}`));
-  const rarest = new RegExp(
-    stems.reduce((longest, stem) => (stem.length > longest.length ? stem : longest), ''),
+  const longest = new RegExp(
+    stems.reduce((best, stem) => (stem.length > best.length ? stem : best), ''),
     'g',
   );
 
+  const found = new Set(readings.map(({ entry }) => keys[entry]));
   /** @param {string} word */
   const isFound = (word) => splitWords(word).some((part) => found.has(keyOf(part)));
 
   /**
+   * Where the longest typed word first stands, or 0.
    * @param {string} text
-   * @returns {number} Where the best match starts, or -1.
    */
   function locate(text) {
-    const at = phrase.words.length > 1 ? text.search(inOrder) : -1;
-    if (at !== -1) return at;
-    for (const { index } of text.matchAll(rarest)) {
+    for (const { index } of text.matchAll(longest)) {
       const end = text.indexOf(' ', index);
       if (isFound(text.slice(text.lastIndexOf(' ', index) + 1, end === -1 ? undefined : end))) return index;
     }
-    return -1;
+    return 0;
   }
 
   return {
     /** @param {string} text */
     holdsPhrase: (text) => inOrder.test(text),
-    /** @param {string} text */
-    mark(text) {
-      const words = text.split(' ');
-      return toRuns(words, 0, words.length, isFound);
-    },
     /**
      * A few words around the best match.
      * @param {string} paragraphs
      */
     excerpt(paragraphs) {
       const text = paragraphs.replace(/\s+/g, ' ').trim();
-      const place = text.slice(0, Math.max(0, locate(text))).split(' ').length - 1;
+      /** @param {number} index */
+      const placeAt = (index) => text.slice(0, index).split(' ').length - 1;
+      const quoted = phrase.words.length > 1 ? inOrder.exec(text) : null;
+      const first = placeAt(quoted ? quoted.index : locate(text));
+      const last = quoted ? placeAt(quoted.index + quoted[0].length) : Infinity;
       const words = text.split(' ');
-      const start = place <= WORDS_BEFORE + 2 ? 0 : place - WORDS_BEFORE;
-      return toRuns(words, start, Math.min(words.length, start + EXCERPT_WORDS), isFound);
+      const start = first <= WORDS_BEFORE + 2 ? 0 : first - WORDS_BEFORE;
+      const end = Math.min(words.length, start + EXCERPT_WORDS);
+      return toRuns(words, start, end, (word, at) => (!quoted || (at >= first && at <= last)) && isFound(word));
     },
   };
 }

@@ -10,11 +10,14 @@ import { unpackTotals } from './varints.js';
  * @property {string[]} sections
  * @property {Uint8Array} sectionOf For each doc, its place in `sections`.
  * @property {Uint8Array} titleLengths For each doc, the number of words in its title.
+ * @property {Uint8Array} sizes For each doc, the length of its text in units of `SIZE_UNIT` characters.
  */
 
 /** @typedef {{ doc: number, cost: number, inTitle: boolean }} ItemMatch */
 /** @typedef {import('./readings.js').Reading} Reading */
 /** @typedef {import('./readings.js').Phrase} Phrase */
+
+export const SIZE_UNIT = 400;
 
 /** Names that are written both ways, so that the joined form is often a word of the index too. */
 const COMPOUND_START = /^[وفبل]?(عبد|ابو)(?=ال)/;
@@ -34,18 +37,15 @@ function matchAll({ starts, postings, sectionOf }, readings, length) {
   for (const { from, to, entry, cost } of [...readings].sort((a, b) => a.from - b.from)) {
     const before = reached[from];
     if (!before) continue;
-    /** @param {number} slot */
-    const extend = (slot) => {
-      const total = before[slot] + cost;
-      if (total >= 2 * COST.typo) return;
-      const after = (reached[to] ??= new Uint16Array(2 * size));
-      if (after[slot] === 0 || total < after[slot]) after[slot] = total;
-    };
     const count = unpackTotals(postings, starts[entry], starts[entry + 1], docs);
     for (let at = 0; at < count; at += 1) {
-      const slot = docs[at];
-      if (before[slot] !== 0) extend(slot);
-      if (slot >= size && before[slot - size] !== 0) extend(slot - size);
+      // A word in a title counts for the title, and for the item as a whole.
+      for (let slot = docs[at]; slot >= 0; slot -= size) {
+        const total = before[slot] + cost;
+        if (before[slot] === 0 || total >= 2 * COST.typo) continue;
+        const after = (reached[to] ??= new Uint16Array(2 * size));
+        if (after[slot] === 0 || total < after[slot]) after[slot] = total;
+      }
     }
   }
 

@@ -14,7 +14,7 @@
  * @property {string} stem The part of that word that answers the letters.
  */
 
-export const COST = { respaced: 2, prefixed: 6, respelt: 8, completed: 16, typo: 10000 };
+export const COST = { respaced: 2, prefixed: 6, respelt: 8, completed: 16, scattered: 100, typo: 10000 };
 
 const ALPHABET = [...'ءابتثجحخدذرزسشصضطظعغفقكلمنهوي'];
 const CONJUNCTIONS = ['و', 'ف'];
@@ -151,7 +151,9 @@ export function createReader(keys, { letters, words }, { anyPrefix }) {
     /** Reads the last word as one that is still being typed. */
     complete() {
       const { key, from, to } = words[words.length - 1];
-      for (const form of [key, ...(key.length < 3 ? [] : prefixedForms(key, anyPrefix || from === 0))]) {
+      // With a prefix and an ending both free, أسد would find فاسدا.
+      const prefixed = key.length < 3 ? [] : prefixedForms(key, key.length > 3 && (anyPrefix || from === 0));
+      for (const form of [key, ...prefixed]) {
         const cost = COST.completed + (form === key ? 0 : COST.prefixed);
         for (let entry = placeOf(keys, form); keys[entry]?.startsWith(form); entry += 1) {
           if (keys[entry] !== form) readings.push({ from, to, entry, cost, stem: key });

@@ -1,0 +1,64 @@
+import { ScrollView, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { centered, column, row, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { searchStrings } from '../../utils/i18n/search';
+import { listProps } from '../../utils/platform/shell';
+
+/**
+ * Each group with its total, to show one alone. It also announces the total of them all.
+ * @param {{
+ *   groups: import('../../utils/data/search').Group[], chosen: string | null, isFinal: boolean,
+ *   onChoose: (type: string | null) => void,
+ * }} props
+ */
+export function GroupFilter({ groups, chosen, isFinal, onChoose }) {
+  const styles = useStyles();
+  const { number } = useStrings();
+  const t = useStringsOf(searchStrings);
+  const sum = groups.reduce((count, { total }) => count + total, 0);
+  const options = groups.map(({ type, total }) => ({ type, name: t.groups[type], total }));
+  const all = groups.length === 1 && isFinal ? [] : [{ type: null, name: t.all, total: sum }];
+  return (
+    <View style={styles.bar}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} {...listProps}>
+        <View role="radiogroup" aria-label={t.filter} style={styles.options}>
+          {[...all, ...options].map(({ type, name, total }) => (
+            <Touchable
+              key={type ?? 'all'}
+              role="radio"
+              aria-checked={type === chosen}
+              aria-label={t.filterLabel(name, total)}
+              onPress={() => onChoose(type)}
+              style={[styles.option, type === chosen && styles.chosen]}
+            >
+              <Text variant={type === chosen ? 'strong' : 'body'} color={type === chosen ? 'accent' : 'ink'}>
+                {name}
+              </Text>
+              <Text variant="caption">{number(total)}</Text>
+            </Touchable>
+          ))}
+        </View>
+      </ScrollView>
+      <Text role="status" aria-live="polite" style={styles.spoken}>
+        {isFinal ? t.results(sum) : ''}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { ...column, borderBottomWidth: 1, borderColor: colors.line },
+  options: { ...row, paddingHorizontal: space.xs },
+  option: {
+    ...row,
+    ...centered,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: colors.accent },
+  spoken: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', color: 'transparent' },
+}));

@@ -1,0 +1,89 @@
+import { memo } from 'react';
+import { QURAN_LINE_HEIGHT, QuranText } from '../../components/QuranText';
+import { Text } from '../../components/Text';
+import { space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { libraryStrings } from '../../utils/i18n/library';
+
+const AYAH_SIZE = 21;
+
+export const ResultRow = memo(
+  /** @param {{ result: import('../../utils/data/search').Result }} props */
+  function ResultRow({ result }) {
+    return 'ref' in result ? <AyahRow result={result} /> : <ItemRow result={result} />;
+  },
+);
+
+/** @param {{ result: import('../../utils/data/search').AyahResult }} props */
+function AyahRow({ result: { id, ref, excerpt } }) {
+  const styles = useStyles();
+  const openReader = useOpenReader();
+  return (
+    <Touchable testID={`result-${id}`} onPress={() => openReader(ref, { visit: true })} style={styles.row}>
+      <Text variant="label" color="gold">
+        {useStrings().reference(ref)}
+      </Text>
+      <Text style={styles.ayah}>
+        {excerpt.map(({ text, isMatch }, at) => (
+          <QuranText key={at} text={text} size={AYAH_SIZE} {...(isMatch && matchProps(styles.match))} />
+        ))}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** @param {{ result: import('../../utils/data/search').ItemResult }} props */
+function ItemRow({ result: { id, item, title, excerpt } }) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { reference } = useStrings();
+  const t = useStringsOf(libraryStrings);
+  const { section } = item;
+  const [, surah, ayah] = id.split(':').map(Number);
+  const origin = section === 'tafsir' ? reference({ surah, ayah }) : t.origin(item);
+  return (
+    <Touchable
+      testID={`result-${id}`}
+      onPress={() => navigation.navigate('LibraryItem', { section, id })}
+      style={styles.row}
+    >
+      {origin !== t.sections[section] && (
+        <Text variant="label" color="gold">
+          {origin}
+        </Text>
+      )}
+      {section !== 'tafsir' && <Marked runs={title} variant="strong" />}
+      <Marked runs={excerpt} style={styles.excerpt} />
+    </Touchable>
+  );
+}
+
+/** @param {{ runs: import('../../utils/data/search').Run[], variant?: 'strong', style?: import('react-native').TextStyle }} props */
+function Marked({ runs, variant, style }) {
+  const styles = useStyles();
+  return (
+    <Text variant={variant} style={style}>
+      {runs.map(({ text, isMatch }, at) =>
+        isMatch ? (
+          <Text key={at} variant={variant} {...matchProps([style, styles.match])}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
+
+/** @param {import('react-native').StyleProp<import('react-native').TextStyle>} style */
+const matchProps = (style) => /** @type {const} */ ({ testID: 'match', color: 'accent', style });
+
+const useStyles = themedStyles((colors) => ({
+  row: { paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
+  ayah: { fontFamily: 'Hafs', fontSize: AYAH_SIZE, lineHeight: AYAH_SIZE * QURAN_LINE_HEIGHT },
+  excerpt: { fontFamily: 'Naskh', fontSize: 18, lineHeight: 35 },
+  match: { backgroundColor: colors.tint },
+}));

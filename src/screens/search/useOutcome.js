@@ -1,0 +1,32 @@
+import { startTransition, useEffect, useState } from 'react';
+import { useService } from '../../utils/hooks/services';
+import { createSearch } from '../../utils/services/search';
+
+/** @typedef {import('../../utils/data/search').Searchable} Searchable */
+/** @typedef {import('../../utils/services/search').Outcome & { query: Searchable, serial: number }} Answer */
+
+/**
+ * The latest results. Until a source has answered, its groups for the query before stay, so nothing blinks.
+ * @param {Searchable} query
+ */
+export function useOutcome(query) {
+  const search = useService(createSearch);
+  const [outcome, setOutcome] = useState(/** @type {Answer | null} */ (null));
+  const [tries, setTries] = useState(0);
+
+  useEffect(
+    () =>
+      search.start(query, (next) =>
+        startTransition(() =>
+          setOutcome((last) => ({
+            ...next,
+            groups: [...next.groups, ...(last?.groups.filter(({ type }) => next.pending.includes(type)) ?? [])],
+            query,
+            serial: (last?.serial ?? 0) + Number(last?.query !== query),
+          })),
+        ),
+      ),
+    [search, query, tries],
+  );
+  return { outcome, retry: () => setTries((count) => count + 1) };
+}
