@@ -24,8 +24,19 @@ export function createRandom(seed) {
 export const wordsOf = (text) => text.split(/\s+/).filter((word) => /[ء-ي]/.test(word));
 
 /** @param {string} text */
-export const withoutMarks = (text) =>
-  text.replace(/[^ء-غف-ي\s]/g, (other) => (/[\p{M}\p{Cf}ـ]/u.test(other) ? '' : ' '));
+const withoutMarks = (text) => text.replace(/[^ء-غف-ي\s]/g, (other) => (/[\p{M}\p{Cf}ـ]/u.test(other) ? '' : ' '));
+
+/**
+ * Consecutive words from anywhere in a text, as someone would type them: without vowels or punctuation.
+ * @param {string} text
+ * @param {number} count
+ * @param {ReturnType<typeof createRandom>} random
+ */
+export function typedWords(text, count, { below }) {
+  const words = wordsOf(withoutMarks(text));
+  const start = below(Math.max(1, words.length - count + 1));
+  return words.slice(start, start + count).join(' ');
+}
 
 /** For each letter, one of its presentation forms. */
 const PRESENTATION_FORMS = new Map(
@@ -39,9 +50,10 @@ const PRESENTATION_FORMS = new Map(
  * @param {Ayah[]} ayahs
  * @param {number} seed
  * @param {number} perKind
+ * @param {string[]} [skipped] Kinds to leave out.
  * @returns {Case[]}
  */
-export function generateCases(ayahs, seed, perKind) {
+export function generateCases(ayahs, seed, perKind, skipped = []) {
   const { below, pick } = createRandom(seed);
   const padded = ayahs.map(({ plain }) => ` ${wordsOf(plain).join(' ')} `);
   /** @param {string[]} phrases */
@@ -138,7 +150,7 @@ export function generateCases(ayahs, seed, perKind) {
 
   return Object.entries(makers).flatMap(([kind, make]) => {
     const cases = [];
-    while (cases.length < perKind) {
+    while (cases.length < perKind && !skipped.includes(kind)) {
       const made = make();
       if (made) cases.push({ kind, query: made.query, expect: holding(...made.phrases) });
     }

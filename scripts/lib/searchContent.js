@@ -2,16 +2,26 @@ import Database from 'better-sqlite3';
 import { createSources, doubtfulLast } from '../../src/utils/data/search.js';
 import { parseQuery } from '../../src/utils/domain/search/query.js';
 
+/** @typedef {import('../../src/utils/data/database.js').Database} ContentDatabase */
+
+/**
+ * A built database, with as much of the app's interface as reading needs.
+ * @param {string} name
+ */
+export function openContent(name) {
+  const db = new Database(`content/${name}.db`, { readonly: true });
+  /** @type {Record<string, Database.Statement>} */
+  const statements = {};
+  /** @type {(sql: string, params: unknown[]) => Promise<unknown[]>} */
+  const getAllAsync = async (sql, params) => (statements[sql] ??= db.prepare(sql)).all(params);
+  return /** @type {ContentDatabase} */ ({ getAllAsync });
+}
+
 /** The app's search over the built databases, each opened at its first use. */
 export function openSearch() {
-  /** @type {Record<string, Database.Database>} */
+  /** @type {Record<string, ContentDatabase>} */
   const opened = {};
-  const sources = createSources((name, task) => {
-    const db = (opened[name] ??= new Database(`content/${name}.db`, { readonly: true }));
-    /** @type {(sql: string, params: unknown[]) => Promise<unknown[]>} */
-    const getAllAsync = async (sql, params) => db.prepare(sql).all(params);
-    return task(/** @type {import('../../src/utils/data/database.js').Database} */ ({ getAllAsync }));
-  });
+  const sources = createSources((name, task) => task((opened[name] ??= openContent(name))));
   return {
     types: sources.flatMap(({ types }) => types),
     /** @type {(text: string, type?: string) => Promise<import('../../src/utils/data/search.js').Group[]>} */

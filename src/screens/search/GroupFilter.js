@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../components/Text';
-import { centered, column, row, space, themedStyles } from '../../components/theme';
+import { centered, column, row, space, TARGET, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { searchStrings } from '../../utils/i18n/search';
@@ -19,7 +19,7 @@ export function GroupFilter({ groups, chosen, isFinal, onChoose }) {
   const t = useStringsOf(searchStrings);
   const sum = groups.reduce((count, { total }) => count + total, 0);
   const options = groups.map(({ type, total }) => ({ type, name: t.groups[type], total }));
-  const all = groups.length === 1 && isFinal ? [] : [{ type: null, name: t.all, total: sum }];
+  const all = groups.length === 0 || (groups.length === 1 && isFinal) ? [] : [{ type: null, name: t.all, total: sum }];
   return (
     <View style={styles.bar}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} {...listProps}>
@@ -50,7 +50,7 @@ export function GroupFilter({ groups, chosen, isFinal, onChoose }) {
 
 const useStyles = themedStyles((colors) => ({
   bar: { ...column, borderBottomWidth: 1, borderColor: colors.line },
-  options: { ...row, paddingHorizontal: space.xs },
+  options: { ...row, minHeight: TARGET, paddingHorizontal: space.xs },
   option: {
     ...row,
     ...centered,

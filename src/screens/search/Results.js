@@ -1,15 +1,17 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Failure, Loading } from '../../components/Message';
 import { Heading, Text } from '../../components/Text';
-import { row, space } from '../../components/theme';
+import { column, row, space } from '../../components/theme';
 import { useOpenReader } from '../../utils/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { searchStrings } from '../../utils/i18n/search';
+import { listProps } from '../../utils/platform/shell';
 import { PREVIEW_SIZE } from '../../utils/services/search';
 import { Advice } from './Advice';
 import { GroupFilter } from './GroupFilter';
@@ -18,15 +20,12 @@ import { useOutcome } from './useOutcome';
 import { usePages } from './usePages';
 
 /** @typedef {import('../../utils/services/search').ShownGroup} ShownGroup */
-/** @typedef {{ id: string, content: import('react').ReactElement }} Line */
+/** @typedef {{ id: string, content: import('react').ReactNode }} Line */
 
 const ROW_HEIGHT = 130;
 
 /** @param {{ item: Line }} props */
 const Row = ({ item }) => item.content;
-
-/** @type {(result: import('../../utils/data/search').Result) => Line} */
-const resultLine = (result) => ({ id: result.id, content: <ResultRow result={result} /> });
 
 /** @param {{ query: import('../../utils/data/search').Searchable }} props */
 export function Results({ query }) {
@@ -35,62 +34,91 @@ export function Results({ query }) {
   const [chosenType, choose] = useState(/** @type {string | null} */ (null));
   if (!outcome) return <Loading />;
 
-  const { groups, pending, failed, serial } = outcome;
+  const { groups, pending, failed } = outcome;
   const surah = outcome.query.kind === 'words' ? outcome.query.surah : undefined;
   if (groups.length === 0 && pending.length === 0 && failed.length === 0 && !surah) {
     return <Advice title={t.nothing} help={t.nothingHelp} />;
   }
 
-  /** @type {Line[]} */
-  const notes = [];
-  if (failed.length > 0) {
-    const content = <Failure inline title={t.failed} help={t.failedHelp(failed)} onRetry={retry} />;
-    notes.push({ id: 'failed', content });
-  } else if (pending.length > 0) {
-    notes.push({ id: 'pending', content: <Searching /> });
-  }
-  const lead = surah ? [{ id: 'surah', content: <SurahShortcut surah={surah} /> }] : [];
-
-  const isAlone = groups.length === 1 && pending.length === 0;
-  const chosen = isAlone ? groups[0] : groups.find(({ type }) => type === chosenType);
-  const overview = groups.flatMap((group) => [
-    { id: group.type, content: <GroupHeading group={group} onShowAll={() => choose(group.type)} /> },
-    ...group.preview.map(resultLine),
-  ]);
+  const lead = surah ? <SurahShortcut surah={surah} /> : null;
+  const failure = failed.length > 0 && <Failure inline title={t.failed} help={t.failedHelp(failed)} onRetry={retry} />;
+  const isFinal = pending.length === 0;
+  const chosen = groups.length === 1 && isFinal ? groups[0] : groups.find(({ type }) => type === chosenType);
   return (
     <>
-      <GroupFilter groups={groups} chosen={chosen?.type ?? null} isFinal={pending.length === 0} onChoose={choose} />
+      <GroupFilter groups={groups} chosen={chosen?.type ?? null} isFinal={isFinal} onChoose={choose} />
       {chosen ? (
-        <WholeGroup
-          key={`${serial} ${chosen.type} ${pending.includes(chosen.type)}`}
-          group={chosen}
-          lead={lead}
-          notes={notes}
-        />
+        <WholeGroup key={chosen.serial} group={chosen} lead={lead} failure={failure} />
       ) : (
-        <List key={serial} items={[...lead, ...overview, ...notes]} Row={Row} rowHeight={ROW_HEIGHT} />
+        <Overview query={outcome.query}>
+          {lead}
+          {groups.map((group) => (
+            <Preview key={group.type} group={group} onChoose={choose} />
+          ))}
+          {failure || (!isFinal && <Searching />)}
+        </Overview>
       )}
     </>
   );
 }
 
-/** @param {{ group: ShownGroup, lead: Line[], notes: Line[] }} props */
-function WholeGroup({ group, lead, notes }) {
+/**
+ * Its few rows change a group at a time. A list would measure them all again for every query.
+ * @param {import('react').PropsWithChildren<{ query: unknown }>} props
+ */
+function Overview({ query, children }) {
+  const view = useRef(/** @type {ScrollView | null} */ (null));
+  const isScrolled = useRef(false);
+  useEffect(() => {
+    if (isScrolled.current) view.current?.scrollTo({ y: 0, animated: false });
+  }, [query]);
+  return (
+    <ScrollView
+      ref={view}
+      {...listProps}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+      scrollEventThrottle={100}
+      contentContainerStyle={[styles.overview, { paddingBottom: useSafeAreaInsets().bottom + space.lg }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const Preview = memo(
+  /** @param {{ group: ShownGroup, onChoose: (type: string) => void }} props */
+  function Preview({ group, onChoose }) {
+    return (
+      <>
+        <GroupHeading group={group} onShowAll={() => onChoose(group.type)} />
+        {group.preview.map((result) => (
+          <ResultRow key={result.id} result={result} />
+        ))}
+      </>
+    );
+  },
+);
+
+/** @param {{ group: ShownGroup, lead: import('react').ReactNode, failure: import('react').ReactNode }} props */
+function WholeGroup({ group, lead, failure }) {
   const shared = useStrings();
   const t = useStringsOf(searchStrings);
   const { results, isLoading, error, loadMore } = usePages(group);
-  const lines = [...lead, { id: group.type, content: <GroupHeading group={group} /> }, ...results.map(resultLine)];
-  if (results.length < group.total) {
-    const content = error ? (
-      <Failure inline title={t.failed} help={shared.loadFailedHelp} onRetry={loadMore} />
-    ) : (
-      <View style={styles.note}>
-        <Button kind="outlined" label={t.more(results.length, group.total)} disabled={isLoading} onPress={loadMore} />
-      </View>
-    );
-    lines.push({ id: 'more', content });
-  }
-  return <List items={[...lines, ...notes]} Row={Row} rowHeight={ROW_HEIGHT} />;
+  const more = error ? (
+    <Failure inline title={t.failed} help={shared.loadFailedHelp} onRetry={loadMore} />
+  ) : (
+    <View style={styles.note}>
+      <Button kind="outlined" label={t.more(results.length, group.total)} disabled={isLoading} onPress={loadMore} />
+    </View>
+  );
+  const lines = [
+    { id: 'lead', content: lead },
+    { id: 'heading', content: <GroupHeading group={group} /> },
+    ...results.map((result) => ({ id: result.id, content: <ResultRow result={result} /> })),
+    { id: 'more', content: results.length < group.total && more },
+    { id: 'failure', content: failure },
+  ];
+  return <List items={lines.filter(({ content }) => content)} Row={Row} rowHeight={ROW_HEIGHT} />;
 }
 
 /** @param {{ group: ShownGroup, onShowAll?: () => void }} props */
@@ -134,6 +162,7 @@ function Searching() {
 }
 
 const styles = StyleSheet.create({
+  overview: { ...column, paddingHorizontal: space.lg },
   heading: { ...row, minHeight: 60, paddingTop: space.md },
   titles: { ...row, flex: 1, flexWrap: 'wrap', columnGap: space.md },
   note: { gap: space.sm, paddingVertical: space.xl },

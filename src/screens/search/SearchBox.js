@@ -1,10 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { FilterBox } from '../../components/FilterBox';
-import { useStringsOf } from '../../utils/hooks/services';
+import { useService, useStringsOf } from '../../utils/hooks/services';
 import { searchStrings } from '../../utils/i18n/search';
-
-/** Fast typing asks nothing until it slackens. */
-const PAUSE_MS = 90;
+import { createSearch, TYPING_PAUSE_MS } from '../../utils/services/search';
 
 /**
  * Keeps the typed text to itself, so that a keystroke draws nothing else.
@@ -12,6 +10,7 @@ const PAUSE_MS = 90;
  */
 export function SearchBox({ linked, onAsk, onSubmit }) {
   const t = useStringsOf(searchStrings);
+  const search = useService(createSearch);
   const [text, setText] = useState(linked);
   const [asked, setAsked] = useState(linked);
   const [lastLinked, setLastLinked] = useState(linked);
@@ -27,7 +26,7 @@ export function SearchBox({ linked, onAsk, onSubmit }) {
     onAsk(text);
   });
   useEffect(() => {
-    const timer = setTimeout(ask, PAUSE_MS);
+    const timer = setTimeout(ask, TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text]);
 
@@ -35,7 +34,10 @@ export function SearchBox({ linked, onAsk, onSubmit }) {
     <FilterBox
       label={t.box}
       value={text}
-      onChange={setText}
+      onChange={(typed) => {
+        search.noteKeystroke();
+        setText(typed);
+      }}
       onSubmitEditing={() => onSubmit(text)}
       autoFocus={linked === ''}
       autoCapitalize="none"

@@ -3,7 +3,7 @@ import { useService } from '../../utils/hooks/services';
 import { createSearch } from '../../utils/services/search';
 
 /** @typedef {import('../../utils/data/search').Searchable} Searchable */
-/** @typedef {import('../../utils/services/search').Outcome & { query: Searchable, serial: number }} Answer */
+/** @typedef {import('../../utils/services/search').Outcome & { query: Searchable }} Answer */
 
 /**
  * The latest results. Until a source has answered, its groups for the query before stay, so nothing blinks.
@@ -22,7 +22,6 @@ export function useOutcome(query) {
             ...next,
             groups: [...next.groups, ...(last?.groups.filter(({ type }) => next.pending.includes(type)) ?? [])],
             query,
-            serial: (last?.serial ?? 0) + Number(last?.query !== query),
           })),
         ),
       ),

@@ -2,11 +2,7 @@ import { getSurah, SURAHS } from '../domain/quran.js';
 
 /** @typedef {import('./database.js').Database} Database */
 
-/**
- * Tanzil's is for copying: other fonts draw King Fahd's tanween wrongly. `plain` is the everyday
- * spelling, with no vowels or pause marks, for screen readers.
- * @typedef {'kingFahd' | 'tanzil' | 'plain'} Encoding
- */
+/** @typedef {'kingFahd' | 'tanzil'} Encoding Tanzil's is for copying: other fonts draw King Fahd's tanween wrongly. */
 
 /**
  * How many ayahs come before a surah.
@@ -42,7 +38,7 @@ async function readPlainSurah(db, surah) {
  * Reads one surah's ayahs, and throws unless they are all there.
  * @param {Database} db
  * @param {number} surah
- * @param {Encoding} encoding
+ * @param {Encoding | 'plain'} encoding `plain` is the everyday spelling without vowels or pause marks, for screen readers.
  */
 export async function readSurah(db, surah, encoding) {
   if (encoding === 'plain') return readPlainSurah(db, surah);

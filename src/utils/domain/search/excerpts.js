@@ -5,6 +5,8 @@ import { keyOf, LETTERS, MARKS, splitWords } from './words.js';
 
 const WORDS_BEFORE = 5;
 const EXCERPT_WORDS = 18;
+/** More than an excerpt's worth of characters. Some chapters have 70,000. */
+const REACH = 600;
 const WHOLE_AYAH_WORDS = 24;
 const PAUSE = /[\u06d6-\u06d8\u06da]/;
 
@@ -48,9 +50,9 @@ function toRuns(words, start, end, matches) {
 export function excerptAyah(text, marked) {
   const words = text.split(' ');
   let [start, end] = [0, words.length];
-  if (words.length > WHOLE_AYAH_WORDS) {
-    start = marked[0] ?? 0;
-    end = (marked[marked.length - 1] ?? 0) + 1;
+  if (words.length > WHOLE_AYAH_WORDS && marked.length > 0) {
+    start = marked[0];
+    end = marked[marked.length - 1] + 1;
     while (start > 0 && !PAUSE.test(words[start - 1])) start -= 1;
     while (end < words.length && !PAUSE.test(words[end - 1])) end += 1;
   }
@@ -97,16 +99,16 @@ export function createMarker(keys, phrase, readings) {
     holdsPhrase: (text) => inOrder.test(text),
     /**
      * A few words around the best match.
-     * @param {string} paragraphs
+     * @param {string} text
      */
-    excerpt(paragraphs) {
-      const text = paragraphs.replace(/\s+/g, ' ').trim();
-      /** @param {number} index */
-      const placeAt = (index) => text.slice(0, index).split(' ').length - 1;
+    excerpt(text) {
       const quoted = phrase.words.length > 1 ? inOrder.exec(text) : null;
-      const first = placeAt(quoted ? quoted.index : locate(text));
-      const last = quoted ? placeAt(quoted.index + quoted[0].length) : Infinity;
-      const words = text.split(' ');
+      const index = quoted ? quoted.index : locate(text);
+      /** @param {number} end */
+      const wordsUpTo = (end) => text.slice(Math.max(0, index - REACH), end).split(/\s+/);
+      const first = wordsUpTo(index).length - 1;
+      const last = quoted ? wordsUpTo(index + quoted[0].length).length - 1 : Infinity;
+      const words = wordsUpTo(index + REACH);
       const start = first <= WORDS_BEFORE + 2 ? 0 : first - WORDS_BEFORE;
       const end = Math.min(words.length, start + EXCERPT_WORDS);
       return toRuns(words, start, end, (word, at) => (!quoted || (at >= first && at <= last)) && isFound(word));

@@ -1,0 +1,88 @@
+import { ayah, button, expect, expectOnTop, shownText, test } from './app.js';
+
+const box = (page) => page.getByRole('textbox', { name: 'ابحث في القرآن والكتب' });
+const result = (page, id) => page.getByTestId(`result-${id}`);
+const filter = (page, name) => page.getByRole('radio', { name });
+const linkTo = (text) => `/search?q=${encodeURIComponent(text)}`;
+
+test('check 10: offline, a search finds ayahs', async ({ page, context }) => {
+  await page.goto('/');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await context.setOffline(true);
+  await page.goto('/search');
+  await box(page).pressSequentially('الرحمن');
+  await expect(result(page, '1:1').getByTestId('match')).toHaveText('ٱلرَّحۡمَٰنِ');
+  await expect(page).toHaveURL(linkTo('الرحمن'));
+});
+
+test('a group has its true total, and pages', async ({ page }) => {
+  await page.goto(linkTo('يا ايها الذين امنوا'));
+  await filter(page, 'القرآن الكريم، ٨٩ نتيجة').click();
+  await expect(page.getByTestId(/^result-/).first()).toHaveAttribute('data-testid', 'result-2:104');
+  const scrollTo = (locator) =>
+    expect(async () => {
+      await page.mouse.move(195, 500);
+      await page.mouse.wheel(0, 1500);
+      await expect(locator).toBeInViewport({ timeout: 300 });
+    }).toPass();
+  await scrollTo(button(page, 'اعرض المزيد (٢٠ من ٨٩)'));
+  await button(page, 'اعرض المزيد').click();
+  await scrollTo(button(page, 'اعرض المزيد (٤٠ من ٨٩)'));
+});
+
+test('opening an ayah is a visit, and back returns to the results', async ({ page }) => {
+  await page.goto('/quran/18/10');
+  await expectOnTop(page, '18:10');
+  await expect.poll(() => page.evaluate(() => localStorage.readingPlace)).toContain('"surah":18');
+  const place = await page.evaluate(() => localStorage.readingPlace);
+
+  await page.goto(linkTo('وسع كرسيه'));
+  await result(page, '2:255').click();
+  await expectOnTop(page, '2:255');
+  await expect(shownText(page, 'موضع قراءتك لم يتغير')).toBeVisible();
+  await button(page, 'رجوع').click();
+  await expect(box(page)).toHaveValue('وسع كرسيه');
+  await expect(result(page, '2:255')).toBeVisible();
+  expect(await page.evaluate(() => localStorage.readingPlace)).toBe(place);
+});
+
+test('a reference goes to its ayah', async ({ page }) => {
+  await page.goto('/search');
+  await box(page).fill('2:255');
+  await expect(result(page, '2:255')).toBeVisible();
+  await box(page).fill('٣٦:٥٨');
+  await box(page).press('Enter');
+  await expect(ayah(page, '36:58')).toBeVisible();
+});
+
+test('a hadith is found without its vowels, and opens', async ({ page }) => {
+  await page.goto(linkTo('انما الاعمال بالنيات'));
+  await result(page, 'bukhari:1:1').click({ timeout: 60_000 });
+  await expect(page).toHaveURL(/library\/bukhari\/bukhari/);
+});
+
+test('ayahs show while the library has not arrived', async ({ browser, baseURL }) => {
+  const context = await browser.newContext({ baseURL, serviceWorkers: 'block' });
+  await context.route(/library.*\.db/, () => {});
+  const page = await context.newPage();
+  await page.goto(linkTo('الصمد'));
+  await expect(result(page, '112:2')).toBeVisible();
+  await expect(shownText(page, 'جارٍ البحث في الكتب')).toBeVisible();
+  await box(page).fill('الكوثر');
+  await expect(result(page, '108:1')).toBeVisible();
+  await context.close();
+});
+
+test('what cannot be searched gets a clear answer', async ({ page }) => {
+  await page.goto('/search');
+  for (const [text, answer] of [
+    ['؟!.', 'لا توجد كلمات عربية في بحثك'],
+    ['الله '.repeat(2000), 'نص البحث طويل جدًا'],
+    ['2:300', 'آيات سورة البقرة من ١ إلى ٢٨٦.'],
+    ['ظظظظظظظظ', 'لم نجد نتائج'],
+    ['', 'ابحث في القرآن والأذكار والحديث والفقه'],
+  ]) {
+    await box(page).fill(text);
+    await expect(shownText(page, answer)).toBeVisible({ timeout: 60_000 });
+  }
+});
