@@ -23,7 +23,12 @@ export function SectionGrid() {
   return (
     <View style={styles.grid}>
       {BOOKS.map(([section, icon]) => (
-        <Tile key={section} icon={icon} label={t.sections[section]} onPress={() => navigation.navigate('Library', { section })} />
+        <Tile
+          key={section}
+          icon={icon}
+          label={t.sections[section]}
+          onPress={() => navigation.navigate('Library', { section })}
+        />
       ))}
     </View>
   );

@@ -19,7 +19,7 @@ export function MeScreen() {
   return (
     <Screen title={t.tabs.me} scrolls>
       <Preferences />
-<ListRow title={t.favourite.title} leading={<Icon name="heart-outline" />} {...leadsTo('Favourites')} />
+      <ListRow title={t.favourite.title} leading={<Icon name="heart-outline" />} {...leadsTo('Favourites')} />
       <ListRow
         title={t.bookmarks.title}
         leading={<Icon name="bookmark-multiple-outline" />}

@@ -16,6 +16,5 @@ export const sqlite = {
   /** @param {string} name */
   remove: (name) => inTurn(() => deleteDatabaseAsync(name)),
   /** @param {keyof typeof BUNDLED} name */
-  install: (name) =>
-    inTurn(() => importDatabaseFromAssetAsync(`${name}.db`, { assetId: BUNDLED[name](), forceOverwrite: true })),
+  install: (name) => importDatabaseFromAssetAsync(`${name}.db`, { assetId: BUNDLED[name](), forceOverwrite: true }),
 };
