@@ -49,6 +49,18 @@ function align(plain, uthmani) {
 }
 
 /**
+ * Cuts one Uthmani word into a part for each everyday word: يبنوم into ي, بن and وم.
+ * @param {string} key
+ * @param {string[]} words
+ * @returns {string[]}
+ */
+function divide(key, [first, ...others]) {
+  if (others.length === 0) return [key];
+  const length = [...keyOf(first)].reduce((taken, letter) => taken + Number(key[taken] === letter), 0);
+  return [key.slice(0, length), ...divide(key.slice(length), others)];
+}
+
+/**
  * For each everyday word of an ayah, where it is in the Uthmani text and how it is written there.
  * @param {string[]} plain
  * @param {string} text
@@ -62,11 +74,7 @@ function locate(plain, text) {
     const { at } = uthmani[u];
     const written = words.slice(u, (u += theirCount)).join('');
     const ours = plain.slice(p, (p += ourCount));
-    if (ourCount === 1) return [{ at, written }];
-    const lead = ours.slice(0, -1);
-    const rest = fullKey(written).slice(keyOf(lead.join('')).length);
-    const last = fullKey(written).startsWith(keyOf(lead.join(''))) ? rest : ours[ourCount - 1];
-    return [...lead, last].map((part) => ({ at, written: part }));
+    return (ourCount === 1 ? [written] : divide(fullKey(written), ours)).map((part) => ({ at, written: part }));
   });
 }
 

@@ -21,7 +21,7 @@ export function createRandom(seed) {
 }
 
 /** @param {string} text */
-export const wordsOf = (text) => text.split(/\s+/).filter((word) => /[ء-ي]/.test(word));
+const wordsOf = (text) => text.split(/\s+/).filter((word) => /[ء-ي]/.test(word));
 
 /** @param {string} text */
 const withoutMarks = (text) => text.replace(/[^ء-غف-ي\s]/g, (other) => (/[\p{M}\p{Cf}ـ]/u.test(other) ? '' : ' '));

@@ -41,7 +41,7 @@ export const createSources = (read) => [
 ];
 
 /**
- * One letter away from a word or two lies some other word, so such a group waits, and comes last.
+ * One letter away from a word or two lies some other word, so such a group is only a guess.
  * @param {Group} group
  * @param {Searchable} query
  */

@@ -103,18 +103,19 @@ function matchInOrder({ spellings, text, ayahStarts }, steps, length) {
 /**
  * Ayahs that hold every typed word, in any order. Words that lie closer together rank higher.
  * @param {AyahIndex} index
- * @param {ReturnType<typeof toSteps>} steps
  * @param {Phrase} phrase
  * @returns {AyahMatch[]}
  */
-function matchAnywhere({ spellings, text, ayahStarts }, steps, { words }) {
+function matchAnywhere({ spellings, keys, wordOfKey, text, ayahStarts }, phrase) {
+  const { words } = phrase;
   if (words.length < 2 || words.length > 8) return [];
+  const reader = createReader(keys, phrase, { anyPrefix: true });
+  reader.dropPrefixes();
+  /** For each word of the Qur'an, a bit for each typed word that it answers. */
   const typedAs = new Uint8Array(spellings.length);
-  words.forEach(({ from, to }, bit) =>
-    steps[from]?.forEach((options, word) => {
-      if (options.some((step) => step.to === to && step.cost < COST.typo)) typedAs[word] |= 1 << bit;
-    }),
-  );
+  for (const { from, entry } of reader.readings) {
+    typedAs[wordOfKey[entry]] |= 1 << words.findIndex((word) => word.from === from);
+  }
   const matches = [];
   for (let ayah = 0; ayah < ayahStarts.length - 1; ayah += 1) {
     let found = 0;
@@ -137,14 +138,12 @@ function matchAnywhere({ spellings, text, ayahStarts }, steps, { words }) {
 export function matchAyahs(index, words) {
   const phrase = toPhrase(words);
   const reader = createReader(index.keys, phrase, { anyPrefix: false });
-  const steps = () => toSteps(index, phrase, reader.readings);
-  const inOrder = () => matchInOrder(index, steps(), phrase.letters.length);
-  const anywhere = () => matchAnywhere(index, steps(), phrase);
-  const isOneWord = words.length === 1;
+  const inOrder = () => matchInOrder(index, toSteps(index, phrase, reader.readings), phrase.letters.length);
+  const anywhere = () => matchAnywhere(index, phrase);
 
   reader.respace(() => true);
   // One word also finds its longer forms: صبر finds صبروا.
-  const wantsLongerForms = isOneWord && phrase.letters.length >= 3;
+  const wantsLongerForms = words.length === 1 && phrase.letters.length >= 3;
   if (wantsLongerForms) reader.complete();
 
   /** @type {(() => AyahMatch[])[]} Each is tried only if those before it found nothing. */

@@ -51,7 +51,9 @@ export function parseQuery(text) {
   const reference = parseReference(folded);
   if (reference) return reference;
 
-  const words = splitWords(text).map((word) => {
+  // An ayah as this app shares it, with its reference after it.
+  const shared = /^\s*﴿([^﴾]+)﴾\s*\[[^\]]*\]\s*$/.exec(text)?.[1];
+  const words = splitWords(shared ?? text).map((word) => {
     const spelling = spell(word);
     return { spelling, key: keyOf(spelling), shortKey: keyOf(word) };
   });

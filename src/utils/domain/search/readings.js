@@ -38,6 +38,8 @@ const RESPELLINGS = [
   [/(.)[ءو]و/, '$1يو'],
   [/^([وف]?)اي(?=..)/, '$1اا'], // أئنا، أإنا
   [/(..[وت]ن)ي$/, '$1'], // فاتقوني، فاتقون
+  [/^بن$/, 'ابن'],
+  [/^ابن$/, 'بن'],
   [/ءا/, 'ا'], // ءامنوا، آمنوا
   [/يي$/, 'يء'], // شيئ، شيء
   [/^([وفبل]?)شي$/, '$1شيء'],
@@ -130,8 +132,6 @@ export function createReader(keys, { letters, words }, { anyPrefix }) {
 
   return {
     readings,
-    /** The typed words that the index has in no form. */
-    unknown,
 
     /**
      * Reads a run of letters as one word, wherever the spaces were typed.
@@ -169,7 +169,7 @@ export function createReader(keys, { letters, words }, { anyPrefix }) {
       }
     },
 
-    /** Reads a word as any that is one letter away. Says whether one typo could explain the phrase. */
+    /** Reads a word as any that is one letter away. Says false where one typo cannot be the trouble. */
     allowTypo() {
       const suspects = unknown.length > 0 ? unknown : words;
       if (unknown.length > 2 || suspects.length > 8 || letters.length < 3) return false;
