@@ -10,6 +10,9 @@ export const referenceTest = isAvailable ? test : test.skip;
 
 export const readReference = (name) => readFileSync(`${FOLDER}/${name}`, 'utf8').replace(/^\ufeff/, '');
 
+/** A file that the content build imports, by its path in the mirror. */
+export const readSource = (name) => readReference(`../sources/${name}`);
+
 /** The attributes of each `<tag>` in Tanzil's metadata. */
 export const tanzilElements = (tag) =>
   [...readReference('tanzil-quran-data.xml').matchAll(new RegExp(`<${tag} ([^>]*)/>`, 'g'))].map(([, attributes]) =>

@@ -22,6 +22,8 @@ export function buildDatabase(pageSize, write) {
   const db = new Database(':memory:');
   db.pragma(`page_size = ${pageSize}`);
   db.transaction(write)(db);
+  // Packs the indexes, which filled their pages unevenly.
+  db.exec('VACUUM');
   const version = sha256(db.serialize()).slice(0, 16);
   // Written last, the version is the file's final bytes, so a copy cut anywhere lacks it.
   db.exec('CREATE TABLE edition (version TEXT NOT NULL)');

@@ -9,6 +9,9 @@ import { range, skeleton, tidy } from './text.js';
 const BOOK_COUNT = 97;
 const STRAY_CHARACTERS = /[v?\ufffc]/g;
 
+/** @param {string} text An opening quotation mark goes down to the line that it opens. */
+const clean = (text) => tidy(text.replace(STRAY_CHARACTERS, '')).replaceAll(': "\n', ':\n" ');
+
 /** @param {string} reference Ends in "272, 273" or "5709-5712". */
 function numbersIn(reference) {
   const numbers = (reference.match(/\d+/g) ?? []).map(Number);
@@ -45,7 +48,7 @@ export function importBukhari(read, drop) {
             id: `bukhari:${bookNumber}:${row.inBookHadithNumber}`,
             // Al-Bukhari left some chapters with no title but the word "chapter".
             title: skeleton(name) === 'باب' ? book : name,
-            body: tidy(row.arabic.replace(STRAY_CHARACTERS, '')),
+            body: clean(row.arabic),
             source: `صحيح البخاري، ${book}`,
             number: row.hadithNumber,
             hadithNumbers: covered.get(row.hadithNumber) ?? [row.hadithNumber],

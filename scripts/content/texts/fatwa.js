@@ -7,8 +7,8 @@ export const FATWAS = 'fatwa/fatawaa_aljamie_alkabir.json';
 /** @param {string} text Private-use glyphs mean something only in the site's own font. */
 const clean = (text) => tidy(text.replace(/\p{Co}/gu, ` ${GAP} `));
 
-/** @param {string} text The screen puts its own labels over the question and the answer. */
-const withoutLabel = (text) => clean(text).replace(/^(السؤال|الجواب):\s*/, '');
+/** @param {Row} row The screen puts its own label over the answer. */
+const answerOf = ({ answer }) => clean(answer).replace(/^الجواب:\s*/, '');
 
 /** @param {Row} row The site's own number; the file's `id` is only a position. */
 const numberOf = ({ link }) => Number(new URL(link).pathname.split('/')[2]);
@@ -21,7 +21,7 @@ function answeredOnce(rows, drop) {
   const sorted = rows.sort((a, b) => numberOf(a) - numberOf(b));
   return sorted.filter((row, index) => {
     const isRepeat = row.link === sorted[index - 1]?.link;
-    const isEmpty = withoutLabel(row.answer) === '';
+    const isEmpty = answerOf(row) === '';
     if (isRepeat || isEmpty) drop(isRepeat ? 'repeats a link' : 'empty answer', numberOf(row));
     return !isRepeat && !isEmpty;
   });
@@ -29,7 +29,9 @@ function answeredOnce(rows, drop) {
 
 /** @type {import('./tables.js').Importer} */
 export function importFatwas(read, drop) {
-  const rows = answeredOnce(JSON.parse(read(FATWAS)), drop);
+  /** @type {Row[]} */
+  const allRows = JSON.parse(read(FATWAS));
+  const rows = answeredOnce(allRows, drop);
   const leading = new Set(rows.map(({ categories }) => tidy(categories[0])));
 
   /** @type {Map<string, import('./tables.js').Item[]>} */
@@ -43,16 +45,16 @@ export function importFatwas(read, drop) {
       {
         id: `fatwa:${numberOf(row)}`,
         title: clean(row.title),
-        lead: withoutLabel(row.question) || undefined,
-        body: withoutLabel(row.answer),
+        lead: clean(row.question).replace(/^السؤال:\s*/, '') || undefined,
+        body: answerOf(row),
         source: 'الشيخ عبد العزيز بن باز، فتاوى الجامع الكبير',
         link: row.link,
         audioUrl: row.audio.startsWith('https://') ? row.audio : undefined,
       },
     ]);
   }
-  new Set(rows.flatMap(({ categories }) => categories.map(tidy))).forEach((name) => {
-    if (!subjects.has(name)) drop('subject whose fatwas are listed under another', name);
+  new Set(allRows.flatMap(({ categories }) => categories.map(tidy))).forEach((name) => {
+    if (!subjects.has(name)) drop('subject left with no fatwa', name);
   });
 
   const sortKey = (/** @type {string} */ name) => skeleton(name.replace(/^ال/, ''));

@@ -2,7 +2,7 @@ import { openingWords } from '../../../src/utils/domain/arabic.js';
 import { readSections } from './openiti.js';
 import { keyOf, tidy } from './text.js';
 
-/** @typedef {{ name: string, chapters: { title: string, body: string }[] }} Book */
+/** @typedef {{ name: string, chapters: { title: string, body: string, key: string }[] }} Book */
 
 export const UMDA = 'fiqh/0620IbnQudamaMaqdisi.CumdatFiqh.Shamela0011315-ara1';
 export const ABU_SHUJA = 'fiqh/0593IbnHusaynShihabDinIsbahani.GhayaWaTaqrib.Shamela0011370-ara1';
@@ -14,22 +14,21 @@ const FILLERS = ['...', 'No pages'];
 const withoutFootnotes = (text) => tidy(text.replace(/(\[[^\]]*\])|\d+/g, '$1'));
 
 /**
- * @param {{ id: string, name: string, author: string, school: string }} work
+ * @param {{ id: string, name: string, note: string }} work
  * @param {Book[]} books
  */
-const asCategory = ({ id, name, author, school }, books) => ({
+const asCategory = ({ id, name, note }, books) => ({
   id,
   name,
-  note: `${school}، ${author}`,
+  note,
   children: books.map((book) => ({
     id: `${id}:${keyOf(book.name)}`,
     name: book.name,
-    note: school,
-    items: book.chapters.map(({ title, body }) => ({
-      id: `${id}:${keyOf(book.name, title)}`,
+    items: book.chapters.map(({ title, body, key }) => ({
+      id: `${id}:${key}`,
       title,
       body,
-      source: `${name} ${author} (${school})، ${book.name}`,
+      source: `${name} ${note}`,
     })),
   })),
 });
@@ -38,7 +37,8 @@ const asCategory = ({ id, name, author, school }, books) => ({
 export function importUmda(read, drop) {
   /** @type {Book[]} */
   const books = [];
-  for (const { heading, paragraphs } of readSections(read(UMDA))) {
+  // The first heading is broken over two lines.
+  for (const { heading, paragraphs } of readSections(read(UMDA).replace('\n# المؤلف\n', ' المؤلف\n'))) {
     if (books.length === 0 || heading.startsWith('كتاب ')) books.push({ name: heading, chapters: [] });
     const { name, chapters } = books[books.length - 1];
     // The printed heading follows a "..." once more.
@@ -57,12 +57,10 @@ export function importUmda(read, drop) {
       drop('chapter given again, in full', title);
       chapters.pop();
     }
-    if (body) chapters.push({ title, body });
+    if (body) chapters.push({ title, body, key: keyOf(name, title) });
     else if (heading !== name) drop('chapter with no text', heading);
   }
-  return [
-    asCategory({ id: 'fiqh:umda', name: 'عمدة الفقه', author: 'لابن قدامة المقدسي', school: 'المذهب الحنبلي' }, books),
-  ];
+  return [asCategory({ id: 'fiqh:umda', name: 'عمدة الفقه', note: 'لابن قدامة المقدسي، على المذهب الحنبلي' }, books)];
 }
 
 /** @type {import('./tables.js').Importer} */
@@ -77,11 +75,12 @@ export function importAbuShuja(read) {
       .map((text, index) => ({
         title: index === 0 ? heading : openingWords(text.replace('"فصل"', 'فصل:').replace(/\s+/g, ' ').trim()),
         body: tidy(text),
+        key: keyOf(heading, text),
       })),
   }));
   return [
     asCategory(
-      { id: 'fiqh:abu-shuja', name: 'متن الغاية والتقريب', author: 'لأبي شجاع', school: 'المذهب الشافعي' },
+      { id: 'fiqh:abu-shuja', name: 'متن الغاية والتقريب', note: 'لأبي شجاع الأصفهاني، على المذهب الشافعي' },
       books,
     ),
   ];

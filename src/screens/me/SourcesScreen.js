@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import credits from '../../../content/credits';
 import licences from '../../../content/licences';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -8,8 +9,8 @@ import { Screen } from '../../components/Screen';
 import { Heading, Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
 import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStrings } from '../../utils/hooks/services';
-import { CREDITS } from '../../utils/i18n/credits';
+import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { creditStrings } from '../../utils/i18n/credits';
 import { openLink } from '../../utils/platform/system';
 
 export function SourcesScreen() {
@@ -20,15 +21,8 @@ export function SourcesScreen() {
   const chevron = <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="muted" />;
   return (
     <Screen title={t.me.sources} onBack={navigation.goBack} scrolls>
-      {CREDITS.map(({ title, source, terms, site }) => (
-        <View key={title} style={styles.credit}>
-          <Heading>{title}</Heading>
-          <Text>{source}</Text>
-          <Text variant="caption">{terms}</Text>
-          {site && (
-            <Button kind="outlined" icon="open-in-new" label={site} onPress={() => openLink(`https://${site}`)} />
-          )}
-        </View>
+      {credits.map((source) => (
+        <Credit key={source.id} source={source} />
       ))}
       <ListRow title={t.me.libraries} aria-expanded={isOpen} trailing={chevron} onPress={() => setOpen(!isOpen)} />
       {(isOpen ? licences : []).map(({ name, notice }) => (
@@ -37,6 +31,23 @@ export function SourcesScreen() {
         </Text>
       ))}
     </Screen>
+  );
+}
+
+/** @param {{ source: (typeof credits)[number] }} props */
+function Credit({ source: { title, credit, terms, commercial, site, installed } }) {
+  const styles = useStyles();
+  const { notice } = useServices();
+  const t = useStringsOf(creditStrings);
+  const openSite = () => openLink(`https://${site}`).catch(() => notice.set({ message: t.linkFailed }));
+  return (
+    <View style={styles.credit}>
+      <Heading>{title}</Heading>
+      {!installed && <Text color="danger">{t.notInstalled}</Text>}
+      <Text>{credit}</Text>
+      <Text variant="caption">{`${terms} ${commercial ? t.commercial : t.notCommercial}`}</Text>
+      {site && <Button kind="outlined" icon="open-in-new" label={site} onPress={openSite} />}
+    </View>
   );
 }
 

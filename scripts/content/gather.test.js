@@ -1,0 +1,87 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { sha256 } from './sources.js';
+
+let cache, server, reply, requests;
+
+beforeEach(async () => {
+  cache = mkdtempSync(path.join(tmpdir(), 'sources-'));
+  requests = [];
+  reply = (response) => response.end('[1]');
+  server = createServer((request, response) => {
+    requests.push(request.url);
+    reply(response);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+});
+
+afterEach(() => {
+  server.closeAllConnections();
+  server.close();
+  rmSync(cache, { recursive: true });
+});
+
+/** In a process of its own, since the Jest preset replaces `fetch`. */
+async function gather(options = {}, file = {}) {
+  const folder = `http://127.0.0.1:${server.address().port}/`;
+  const source = { id: 'book', folder, files: [{ file: 'one.json', sha256: sha256('[1]'), ...file }] };
+  const script = `import { gather } from './scripts/content/gather.js';
+    const [source, options] = JSON.parse(process.argv[1]);
+    const { files } = await gather([source], { ...options, log: console.log });
+    console.log('Got', [...files.values()].join() || 'nothing');`;
+  const args = ['--input-type=module', '-e', script, JSON.stringify([source, { cache, ...options }])];
+  return (await promisify(execFile)(process.execPath, args)).stdout;
+}
+
+test('a file is downloaded once, with progress, and then serves offline', async () => {
+  expect(await gather()).toBe('Downloading book: file 1 of 1\nGot [1]\n');
+  expect(await gather()).toBe('Got [1]\n');
+  expect(await gather({ offline: true })).toBe('Got [1]\n');
+  expect(requests).toEqual(['/one.json']);
+});
+
+test('a damaged cached file is downloaded again', async () => {
+  writeFileSync(path.join(cache, 'one.json'), '[');
+  expect(await gather()).toContain('Got [1]');
+});
+
+test('a download with another hash stops the build, is named and is not kept', async () => {
+  reply = (response) => response.end('[2]');
+  await expect(gather()).rejects.toThrow('one.json has sha256');
+  expect(readdirSync(cache)).toEqual([]);
+});
+
+test.each([
+  ['an error', (response) => response.writeHead(503).end(), {}],
+  ['a cut connection', (response) => response.write('[', () => response.destroy()), {}],
+  ['silence', (response) => response.write('['), { patience: 200 }],
+])('after %s the source is named as missing, and a release refuses', async (_, failure, options) => {
+  reply = failure;
+  expect(await gather(options)).toMatch(/Not installed: book \(http.*one.json: .+\)\nGot nothing/);
+  await expect(gather({ ...options, release: true })).rejects.toThrow('Missing: book');
+  expect(readdirSync(cache)).toEqual([]);
+});
+
+test('an offline build and a mirror never make a request', async () => {
+  expect(await gather({ offline: true })).toContain('Not installed: book');
+  expect(await gather({ mirror: cache })).toContain('Not installed: book');
+  writeFileSync(path.join(cache, 'one.json'), '[1]');
+  expect(await gather({ mirror: cache, release: true }, { live: true })).toBe('Got [1]\n');
+  expect(requests).toEqual([]);
+});
+
+test('a live list must be JSON, and is kept until a release takes it afresh', async () => {
+  const gatherLive = (text, options) => {
+    reply = (response) => response.end(text);
+    return gather(options, { live: true });
+  };
+  expect(await gatherLive('<html>')).toContain('Got nothing');
+  expect(await gatherLive('[2]')).toContain('Got [2]');
+  expect(await gatherLive('[3]')).toContain('Got [2]');
+  expect(await gatherLive('[3]', { release: true })).toContain('Got [3]');
+});

@@ -1,0 +1,311 @@
+import Database from 'better-sqlite3';
+import { readSource, referenceTest } from '../../../test/reference.js';
+import { sha256 } from '../sources.js';
+import { DHIKR } from './dhikr.js';
+import { IBN_SIRIN, NABULSI } from './dream.js';
+import { FATWAS } from './fatwa.js';
+import { ABU_SHUJA, UMDA } from './fiqh.js';
+import { textParts } from './index.js';
+import { TEXT_TABLES } from './tables.js';
+import { range } from './text.js';
+
+function importAll(read) {
+  const db = new Database(':memory:').exec(TEXT_TABLES.library);
+  const dropped = [];
+  textParts((line) => dropped.push(line.split('\t'))).forEach((part) => part.write(db, read));
+  return { db, dropped };
+}
+
+let imported;
+const built = () => (imported ??= importAll(readSource));
+const rows = (sql, ...values) => built().db.prepare(sql).all(values);
+const column = (sql, ...values) => built().db.prepare(sql).pluck().all(values);
+const items = (prefix) => rows('SELECT * FROM item WHERE id LIKE ? ORDER BY doc', `${prefix}:%`);
+const item = (id) => rows('SELECT * FROM item WHERE id = ?', id)[0];
+const children = (id) => column('SELECT name FROM category WHERE parent_id = ? ORDER BY position', id);
+const tops = (section) => column('SELECT name FROM category WHERE section = ? AND parent_id IS NULL', section);
+const json = (file) => JSON.parse(readSource(file));
+
+/** How many rows of a source were dropped, by reason. */
+const droppedFrom = (source) =>
+  built()
+    .dropped.filter(([from]) => from === source)
+    .reduce((counts, [, reason]) => ({ ...counts, [reason]: (counts[reason] ?? 0) + 1 }), {});
+
+/** Every Arabic letter, vowel and ligature, in order. */
+const letters = (text) =>
+  (text ?? '').replace(/[^\u0621-\u063a\u0641-\u065f\u0670-\u06ed\ufb50-\ufd3d\ufd40-\ufefc]/g, '');
+
+/** An OpenITI file's text without its headings. */
+const bodyOf = (file) =>
+  readSource(file)
+    .split('#META#Header#End#')[1]
+    .replace(/^### .*/gm, '');
+
+function expectSameLetters(prefix, source) {
+  const [found, expected] = [
+    items(prefix)
+      .map(({ body }) => body)
+      .join(''),
+    source,
+  ].map(letters);
+  // A diff of a whole book would never finish, so show only where the two part.
+  let at = 0;
+  while (at < found.length && found[at] === expected[at]) at += 1;
+  expect(found.slice(at, at + 60)).toBe(expected.slice(at, at + 60));
+}
+
+describe('dhikr', () => {
+  referenceTest('each of the 34 is in its sessions with its own letters, count, virtue and source', () => {
+    const source = json(DHIKR);
+    expect(source).toHaveLength(34);
+    for (const [id, otherType] of [
+      ['dhikr:morning', 2],
+      ['dhikr:evening', 1],
+    ]) {
+      expect(items(id).map((row) => [row.repeat, ...[row.body, row.remark, row.source].map(letters)])).toEqual(
+        source
+          .filter(({ type }) => type !== otherType)
+          .map((row) => [row.count, ...[row.content, row.fadl, row.source].map(letters)]),
+      );
+    }
+  });
+
+  referenceTest('an evening wording never plays the morning recording', () => {
+    const morningOnly = json(DHIKR)
+      .filter(({ type }) => type === 1)
+      .map(({ audio }) => audio);
+    expect(items('dhikr:evening').filter(({ audio_url }) => morningOnly.includes(audio_url))).toEqual([]);
+    expect(droppedFrom(DHIKR)).toEqual({ 'audio address of the morning wording': 6 });
+  });
+
+  referenceTest.each([
+    ['waking', 1, 4],
+    ['sleep', 99, 111],
+    ['after-prayer', 66, 73],
+  ])('%s is the Fortress, %i to %i', (name, first, last) => {
+    const essence = ({ body, repeat, audio_url }) => [body, repeat, audio_url];
+    expect(items(`dhikr:${name}`).map(essence)).toEqual(
+      range(first, last).map((number) => essence(item(`fortress:${number}`))),
+    );
+  });
+});
+
+describe('the Fortress', () => {
+  referenceTest('has 132 chapters and 267 items in book order, with the letters of the source', () => {
+    expect(tops('fortress')).toHaveLength(132);
+    expect(items('fortress').map(({ number }) => number)).toEqual(range(1, 267));
+    for (const { category, array } of json('fortress/adhkar.json')) {
+      for (const { filename, text } of array) {
+        const { title, body } = item(`fortress:${Number(filename) || 153}`);
+        expect([title, body].map(letters)).toEqual(
+          [category, text].map((source) =>
+            letters(source.replace(/[\ufe70-\ufefc]/g, (form) => form.normalize('NFKC'))),
+          ),
+        );
+      }
+    }
+  });
+
+  referenceTest('counts follow the text where the source contradicts it', () => {
+    expect([83, 106, 119, 130, 148, 91].map((number) => item(`fortress:${number}`).repeat)).toEqual([
+      7, 100, 3, 3, 7, 100,
+    ]);
+  });
+
+  referenceTest("a recording is the item's own, over https", () => {
+    const others = items('fortress').filter(
+      (row) => row.audio_url !== `https://www.hisnmuslim.com/audio/ar/${row.number}.mp3`,
+    );
+    expect(others.map((row) => [row.number, row.audio_url])).toEqual([
+      [72, null],
+      [149, null],
+    ]);
+  });
+
+  referenceTest('one wording in two chapters takes the reference of its own chapter', () => {
+    expect(item('fortress:9').source).toContain('2/ 505');
+    expect(item('fortress:12').source).toContain('1/ 122');
+    expect(droppedFrom('fortress/')).toEqual({
+      'audio address of another item': 2,
+      'reference with no sure match': 69,
+    });
+  });
+});
+
+describe('Bukhari', () => {
+  const books = () => range(1, 97).map((number) => json(`bukhari/book-${String(number).padStart(2, '0')}.json`));
+
+  referenceTest('has 97 books and 7,277 hadiths in order, with the letters of the source', () => {
+    expect(tops('bukhari')).toHaveLength(97);
+    // The importer reads the chapters; this is the files' other, flat list.
+    const source = books().flatMap(({ bookNumber, hadiths }) =>
+      hadiths.map((row) =>
+        [`bukhari:${bookNumber}:${row.inBookHadithNumber}`, row.hadithNumber, letters(row.arabic)].join(),
+      ),
+    );
+    expect(source).toHaveLength(7277);
+    expect(items('bukhari').map(({ id, number, body }) => [id, number, letters(body)].join())).toEqual(source);
+  });
+
+  referenceTest('keeps every chapter that has a hadith, and accounts for the rest', () => {
+    const chapters = books().flatMap((book) => book.chapters);
+    const kept = chapters.filter(({ hadiths }) => hadiths.some((row) => row.inBookHadithNumber));
+    const names = column("SELECT name FROM category WHERE id LIKE 'bukhari:%:chapter:%' ORDER BY position");
+    expect(names.map(letters)).toEqual(
+      kept.map(({ chapterName }) => letters(chapterName.arabic) || expect.stringMatching(/^كتاب/)),
+    );
+    // 108 are empty, and 6 more hold only repeats.
+    expect(droppedFrom('bukhari/')).toEqual({ 'chapter with no hadith': 114, 'repeats a record': 619 });
+    expect(chapters.flatMap(({ hadiths }) => hadiths)).toHaveLength(7277 + 619);
+  });
+
+  referenceTest('every number from 1 to 7563 opens the records that cover it', () => {
+    const covering = (number) =>
+      column(
+        'SELECT item.number FROM hadith_number AS covered JOIN item ON id = item_id WHERE covered.number = ?',
+        number,
+      );
+    expect(column('SELECT DISTINCT number FROM hadith_number ORDER BY number')).toEqual(range(1, 7563));
+    expect([4434, 5711, 2437].map(covering)).toEqual([[4433], [5709], [2437, 2437]]);
+    expect(column('SELECT number FROM hadith_number GROUP BY number HAVING count(*) > 1')).toHaveLength(24);
+    expect(
+      column(
+        "SELECT DISTINCT number FROM hadith_number WHERE number NOT IN (SELECT number FROM item WHERE section = 'bukhari')",
+      ),
+    ).toHaveLength(311);
+  });
+});
+
+describe('fiqh', () => {
+  referenceTest('Umdat al-Fiqh is whole, less its repeats', () => {
+    const source = readSource(UMDA)
+      .split('#META#Header#End#')[1]
+      .replace(/### \| باب صيام التطوع[^]*?(?=###)/, '')
+      .replace(/^### .*|^# \.\.\.\n.*|^# المؤلف$/gm, '');
+    expectSameLetters('fiqh:umda', source);
+    expect(droppedFrom(UMDA)).toEqual({
+      'repeats a heading': 26,
+      'chapter given again, in full': 1,
+      'chapter with no text': 1,
+    });
+  });
+
+  referenceTest('Abu Shuja is whole, with an item for each untitled section', () => {
+    expectSameLetters('fiqh:abu-shuja', bodyOf(ABU_SHUJA));
+    expect(children('fiqh:abu-shuja')).toHaveLength(17);
+    expect(items('fiqh:abu-shuja')).toHaveLength(17 + 113);
+  });
+
+  referenceTest('the only digits left number an ayah, and every item names its school', () => {
+    const texts = items('fiqh').map(({ body }) => body);
+    expect(texts.filter((text) => /\d/.test(text.replace(/\[[^\]\d]+:[\d -]+\]/g, '')))).toEqual([]);
+    expect(texts.join()).toContain('[البقرة: 275]');
+    expect(
+      items('fiqh').filter(({ id, source }) => !source.includes(id.includes('umda') ? 'الحنبلي' : 'الشافعي')),
+    ).toEqual([]);
+  });
+});
+
+describe('dreams', () => {
+  referenceTest('al-Nabulsi is whole, under 28 letters', () => {
+    expectSameLetters('dream:nabulsi', bodyOf(NABULSI).replace('باب الكاف.', '').replace('# باب\n# الشين', ''));
+    expect(children('dream:nabulsi').filter((name) => name.startsWith('باب '))).toHaveLength(28);
+    expect(items('dream:nabulsi')).toHaveLength(2457);
+  });
+
+  referenceTest('a marker such as "and whoever sees" goes on with its headword', () => {
+    const entries = items('dream:nabulsi');
+    expect(entries.filter(({ title }) => / (رأ[ىت]|رآه)|[()]/.test(title))).toEqual([]);
+    expect(entries.find(({ title }) => title === 'أمير').body).toContain('\n(ومن رأى) أن السلطان');
+    expect(entries.map(({ title }) => title)).toEqual(
+      expect.arrayContaining(['حطب', 'داء الثعلب', 'كم الإنسان', 'وضوء']),
+    );
+  });
+
+  referenceTest('the 59 chapters attributed to Ibn Sirin are whole, and say that they are attributed', () => {
+    expectSameLetters('dream:ibn-sirin', bodyOf(IBN_SIRIN).replaceAll('(يتبع ... )', ''));
+    expect(children('dream:ibn-sirin').filter((name) => name.startsWith('الباب '))).toHaveLength(59);
+    expect(items('dream:ibn-sirin').filter(({ source }) => !source.includes('يُنسب'))).toEqual([]);
+    expect(droppedFrom(IBN_SIRIN)).toEqual({ "digitiser's note": 2 });
+  });
+});
+
+describe('fatwas', () => {
+  referenceTest('the 1,475 are all there but for four with no answer, with the letters of the source', () => {
+    const source = new Map(json(FATWAS).map((row) => [row.link, row]));
+    expect(source.size).toBe(1475);
+    expect(items('fatwa')).toHaveLength(1471);
+    for (const { link, title, lead, body, audio_url } of items('fatwa')) {
+      const { question, answer, audio, ...row } = source.get(link);
+      const expected = [row.title, question.replace(/^\s*السؤال\s*:/, ''), answer.replace(/^\s*الجواب\s*:/, '')];
+      expect([title, lead, body].map(letters)).toEqual(expected.map(letters));
+      expect(audio_url ?? 'undefined').toBe(audio);
+      expect([title, lead, body].join().split('[…]')).toHaveLength(expected.join().split(/\p{Co}/u).length);
+    }
+    expect(droppedFrom(FATWAS)).toEqual({ 'repeats a link': 308, 'empty answer': 4, 'subject left with no fatwa': 2 });
+    expect(tops('fatwa')).toHaveLength(181 - 2);
+  });
+});
+
+referenceTest('al-Muyassar gives each of the 6,236 ayahs the letters of its source, stored once', () => {
+  const source = range(1, 114).flatMap((surah) => json(`tafsir/${surah}.json`).ayahs.sort((a, b) => a.ayah - b.ayah));
+  const found = rows('SELECT surah, ayah, body FROM tafsir_ayah JOIN item ON id = item_id ORDER BY surah, ayah');
+  expect(found).toHaveLength(6236);
+  expect(found.map(({ surah, ayah, body }) => [surah, ayah, letters(body)].join())).toEqual(
+    source.map(({ surah, ayah, text }) => [surah, ayah, letters(text)].join()),
+  );
+  expect(column('SELECT item_id FROM tafsir_ayah WHERE surah = 103')).toEqual([
+    'tafsir:103:1',
+    'tafsir:103:1',
+    'tafsir:103:3',
+  ]);
+});
+
+referenceTest('no text holds markup, English, an invisible mark or a presentation form', () => {
+  const texts = [
+    ...rows('SELECT title, lead, body, remark, source FROM item'),
+    ...rows('SELECT name, note FROM category'),
+  ].flatMap(Object.values);
+  const unwanted = /[a-z<>#|~&?‘\ufffc\ufffd\ufe70-\ufeff\p{Co}\p{Cf}\t]|^$|^\s|\s$|\s\s/iu;
+  const left = texts.filter((text) => text !== null && unwanted.test(text.replaceAll('\u06dd', '*')));
+  expect(left.map((text) => text.slice(0, 80))).toEqual([]);
+});
+
+referenceTest('no category is empty, and each counts all the items below it', () => {
+  const wrong = rows(`SELECT id FROM category AS here WHERE item_count = 0 OR item_count !=
+    (SELECT count(*) FROM item WHERE category_id = here.id) +
+    (SELECT total(item_count) FROM category WHERE parent_id = here.id)`);
+  expect(wrong).toEqual([]);
+});
+
+describe('favourites and counters stay on their items', () => {
+  const fingerprint = (db) =>
+    db
+      .prepare('SELECT id, category_id, body FROM item ORDER BY id')
+      .raw()
+      .all()
+      .map((row) => sha256(row.join()));
+
+  referenceTest('when every list in a source, and the chapters of a book, are reversed', () => {
+    const reverse = (_, value) => (Array.isArray(value) && typeof value[0] === 'object' ? value.reverse() : value);
+    const readReversed = (file) => {
+      if (file.endsWith('.json')) return JSON.stringify(JSON.parse(readSource(file), reverse));
+      const [opening, introduction, ...books] = readSource(file).split(
+        file === UMDA ? /(?=^### \| كتاب|^### \| مقدمة)/m : /(?=^### \|)/m,
+      );
+      return [opening, introduction, ...books.reverse()].map((text) => `${text.trimEnd()}\n`).join('');
+    };
+    const { db } = importAll(readReversed);
+    const order = (from) => from.prepare("SELECT id FROM item WHERE section = 'dream'").pluck().all();
+    expect(order(db)).not.toEqual(order(built().db));
+    expect(fingerprint(db)).toEqual(fingerprint(built().db));
+  });
+
+  referenceTest('from one release to the next', () => {
+    // Users store these ids. If this fails, keep the old ids or migrate the user's tables.
+    const ids = column('SELECT id FROM item UNION ALL SELECT id FROM category ORDER BY id');
+    expect(new Set(ids).size).toBe(ids.length);
+    expect(sha256(ids.join()).slice(0, 16)).toBe('99243897971b7dc6');
+  });
+});
