@@ -76,7 +76,7 @@ async function buildContent({ offline, release, out = 'content' }) {
   await unlessFresh(path.join(out, 'stamp.txt'), inputs, async () => {
     const quran = await buildQuran();
     const databases = Object.entries({
-      quran: buildDatabase(32768, quran.write),
+      quran: buildDatabase(quran.write),
       catalog: buildFromParts('catalog', parts, hasSources, read),
       library: buildFromParts('library', parts, hasSources, read),
     });

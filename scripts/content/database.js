@@ -14,13 +14,13 @@ import { TEXT_TABLES } from './texts/tables.js';
  * @typedef {(file: string) => string} Read
  */
 
-/**
- * @param {number} pageSize In a browser, each page is a slow file read.
- * @param {(db: Database.Database) => void} write
- */
-export function buildDatabase(pageSize, write) {
+/** In a browser, each page is a slow file read or write. */
+const PAGE_SIZE = 32768;
+
+/** @param {(db: Database.Database) => void} write */
+export function buildDatabase(write) {
   const db = new Database(':memory:');
-  db.pragma(`page_size = ${pageSize}`);
+  db.pragma(`page_size = ${PAGE_SIZE}`);
   db.transaction(write)(db);
   // Packs the indexes, which filled their pages unevenly.
   db.exec('VACUUM');
@@ -40,7 +40,7 @@ export function buildDatabase(pageSize, write) {
  * @param {Read} read
  */
 export function buildFromParts(name, parts, hasSources, read) {
-  return buildDatabase(8192, (db) => {
+  return buildDatabase((db) => {
     db.exec(TEXT_TABLES[name]);
     for (const part of parts.filter(({ database }) => database === name)) {
       if (part.tables) db.exec(part.tables);
