@@ -68,7 +68,7 @@ async function settle(ms = 1000) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
   const layout = { x: 0, y: 0, width: 390, height: 700 };
   for (const list of screen.UNSAFE_queryAllByType('RCTScrollView'))
-    fireEvent(list, 'layout', { nativeEvent: { layout } });
+    fireEvent(list, 'layout', { nativeEvent: { layout }, persist() {} });
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
@@ -88,7 +88,7 @@ const shown = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const counter = (id) => screen.getByTestId(`count-${id}`);
 
 async function press(target, times = 1) {
-  const element = typeof target === 'string' ? button(target) : target;
+  const element = target.props ? target : button(target);
   for (let done = 0; done < times; done += 1) fireEvent.press(element);
   await settle();
 }

@@ -24,6 +24,7 @@ import { ResumeReading } from './ResumeReading';
 
 const MOST_UNFILTERED = 12;
 const MOST_TYPED = 100;
+const LONGEST_TITLE = 32;
 
 /**
  * A table of contents: of a category, or with null of a whole section.
@@ -36,7 +37,9 @@ export function Contents({ section, category }) {
   const query = useContent(SECTIONS[section].database, readContents, section, category);
   const [isGoToOpen, setGoToOpen] = useState(false);
   const trail = query.value?.trail ?? [];
-  const [title, subtitle] = [t.sections[section], ...trail.map(({ name }) => openingWords(name))].reverse();
+  const [own, parent] = [t.sections[section], ...trail.map(({ name }) => name)].reverse();
+  // Some of Bukhari's chapter names run to a paragraph.
+  const [title, subtitle] = own.length > LONGEST_TITLE ? [parent, openingWords(own)] : [own, parent];
   const canGoTo = section === 'bukhari' && query.value?.entries.length !== 0;
   return (
     <Screen
@@ -67,10 +70,10 @@ function Entries({ section, trail, entries }) {
     const found = find(filter);
     if (found.length === 0) return <Message icon="magnify" title={t.noMatch} help={t.noMatchHelp} />;
     // A new filter starts from the top, where its best match is.
-    return <List key={filter} items={found} Row={EntryRow} rowHeight={72} />;
+    return <List key={filter} items={found} Row={EntryRow} rowHeight={57} />;
   }, [find, filter, t]);
   const note = trail.at(-1)?.note;
-  const isBook = trail.length === (SECTIONS[section].hasWorks ? 1 : 0);
+  const bookDepth = SECTIONS[section].hasWorks ? 1 : 0;
   return (
     <>
       <View style={styles.head}>
@@ -84,9 +87,9 @@ function Entries({ section, trail, entries }) {
             <FilterBox label={t.filter} value={typed} onChange={setTyped} maxLength={MOST_TYPED} />
           </View>
         )}
-        {(isBook || trail.length === 0) && typed === '' && <ResumeReading section={section} work={trail[0]?.id} />}
       </View>
       {list}
+      {trail.length <= bookDepth && typed === '' && <ResumeReading section={section} work={trail[0]?.id} />}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
@@ -16,24 +15,21 @@ export function EntryRow({ item: entry }) {
   const { openCategory, readItem } = useOpenText(section);
   const shortcut = shortcutOf(section, entry);
   const [first, last] = numbers;
-  const isCounted = itemCount && !shortcut;
-  const extent =
-    section === 'bukhari' && first && last
-      ? t.hadith.numbers(first, last)
-      : isCounted && t.itemCount[section](itemCount);
-  const detail = note && (itemCount ? note : previewOf(note));
+  const isItem = itemCount === null;
+  const hadiths = first && last ? t.hadith.numbers(first, last) : null;
+  const extent = isItem ? null : (hadiths ?? t.itemCount[section](itemCount));
   return (
     <Touchable testID={id} onPress={() => (shortcut ? readItem(shortcut) : openCategory(id))} style={styles.row}>
       <View style={styles.texts}>
-        <Text style={styles.name}>{name}</Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
-        {extent ? (
-          <Text variant="caption" color="gold">
-            {extent}
-          </Text>
-        ) : null}
+        {/* A chapter's hadiths all bear its name. */}
+        <Text style={styles.name}>{isItem && hadiths ? hadiths : name}</Text>
+        {note ? <Text variant="caption">{isItem ? previewOf(note) : note}</Text> : null}
       </View>
-      <Icon name="chevron-left" color="ornament" size={20} />
+      {extent && (
+        <Text variant="caption" color="gold" style={styles.extent}>
+          {extent}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -41,5 +37,6 @@ export function EntryRow({ item: entry }) {
 const useStyles = themedStyles((colors) => ({
   row: { ...row, gap: space.md, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.line },
   texts: { flex: 1 },
-  name: { fontFamily: 'Naskh', fontSize: 20, lineHeight: 38 },
+  name: { fontFamily: 'Naskh', fontSize: 20, lineHeight: 40 },
+  extent: { maxWidth: '35%' },
 }));

@@ -3,9 +3,7 @@ import { Button } from '../../components/Button';
 import { Prose } from '../../components/Prose';
 import { Heading, Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
-import { readTafsirSpan } from '../../utils/data/library';
 import { paragraphsOf, SECTIONS } from '../../utils/domain/library';
-import { useContent } from '../../utils/hooks/queries';
 import { useOpenReader } from '../../utils/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
@@ -15,8 +13,9 @@ import { Counter, useTodaysCounts } from './Counter';
 import { useOpenText } from './useOpenText';
 import { useSavePlace } from './useSavePlace';
 
-/** @typedef {import('../../utils/data/library').Item} Item */
 /** @typedef {import('../../utils/data/library').Page} Page */
+
+const LONGEST_HEADING = 120;
 
 /** @param {{ page: Page, openAt: number, isReading: boolean }} props */
 export function ItemText({ page, openAt, isReading }) {
@@ -42,7 +41,7 @@ export function ItemText({ page, openAt, isReading }) {
         {paragraph}
       </Prose>
     )),
-    <Ending key="end" item={item} />,
+    <Ending key="end" page={page} />,
   ];
   return <Blocks blocks={blocks} openAt={openAt} onScrollTo={onScrollTo} />;
 }
@@ -51,19 +50,27 @@ export function ItemText({ page, openAt, isReading }) {
 const Label = (props) => <Text role="heading" variant="label" color="gold" {...props} />;
 
 /** @param {{ page: Page }} props */
-function Title({ page: { item, rank, chapterSize } }) {
+function Title({ page: { item, span, rank, chapterSize } }) {
   const styles = useStyles();
   const t = useStringsOf(libraryStrings);
-  // The title bar names the work.
-  const above = item.trail.slice(SECTIONS[item.section].hasWorks ? 1 : 0).filter(({ name }) => name !== item.title);
+  // The title bar names a work, so its line gives the school or the attribution.
+  const above = item.trail
+    .map(({ name, note }, depth) => (depth === 0 && SECTIONS[item.section].hasWorks ? note : name))
+    .filter((line) => line && line !== item.title);
   return (
     <View testID={item.id} style={styles.title}>
-      {above.map(({ id, name }) => (
-        <Text key={id} variant="caption" color="gold" center>
-          {name}
+      {above.map((line) => (
+        <Text key={line} variant="caption" color="gold" center>
+          {line}
         </Text>
       ))}
-      <Heading center>{item.title}</Heading>
+      {item.title.length > LONGEST_HEADING ? (
+        <Prose role="heading" color="accent" center>
+          {item.title}
+        </Prose>
+      ) : (
+        <Heading center>{span ? t.tafsir.span(span) : item.title}</Heading>
+      )}
       <View style={styles.ornament}>
         <View style={styles.rule} />
         <View style={styles.diamond} />
@@ -81,13 +88,14 @@ function Title({ page: { item, rank, chapterSize } }) {
   );
 }
 
-/** @param {{ item: Item }} props */
-function Ending({ item: { id, section, trail, repeat, remark, source, link } }) {
+/** @param {{ page: Page }} props */
+function Ending({ page: { item, span } }) {
+  const { id, section, trail, repeat, remark, source, link } = item;
+  const openReader = useOpenReader();
   const styles = useStyles();
   const { notice } = useServices();
   const t = useStringsOf(libraryStrings);
   const { openCategory } = useOpenText(section);
-  const notes = trail.map(({ note }) => note).filter((note) => note && !source?.includes(note));
   return (
     <View style={styles.ending}>
       {repeat ? <OwnCounter id={id} target={repeat} /> : null}
@@ -99,7 +107,7 @@ function Ending({ item: { id, section, trail, repeat, remark, source, link } }) 
       <View style={styles.source}>
         <Label>{t.source}</Label>
         <Prose small selectable color="muted">
-          {[source ?? t.sections[section], ...notes].join('\n')}
+          {source ?? t.origin(item)}
         </Prose>
       </View>
       {link ? (
@@ -113,7 +121,14 @@ function Ending({ item: { id, section, trail, repeat, remark, source, link } }) 
       {SECTIONS[section].isRecited && (
         <Button kind="outlined" label={t.wholeChapter} onPress={() => openCategory(trail[trail.length - 1].id)} />
       )}
-      {section === 'tafsir' && <AyahLink id={id} />}
+      {span && (
+        <Button
+          kind="outlined"
+          icon="book-open-page-variant-outline"
+          label={t.tafsir.openAyah}
+          onPress={() => openReader({ surah: span.surah, ayah: span.first }, { visit: true })}
+        />
+      )}
     </View>
   );
 }
@@ -121,16 +136,6 @@ function Ending({ item: { id, section, trail, repeat, remark, source, link } }) 
 /** @param {{ id: string, target: number }} props */
 function OwnCounter(props) {
   return <Counter {...props} count={useTodaysCounts().value?.[props.id] ?? 0} />;
-}
-
-/** @param {{ id: string }} props */
-function AyahLink({ id }) {
-  const t = useStringsOf(libraryStrings).tafsir;
-  const openReader = useOpenReader();
-  const span = useContent('library', readTafsirSpan, id).value;
-  if (!span) return null;
-  const open = () => openReader({ surah: span.surah, ayah: span.first }, { visit: true });
-  return <Button kind="outlined" icon="book-open-page-variant-outline" label={t.openAyah} onPress={open} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -7,7 +7,8 @@ import { Session } from './Session';
 export function LibraryScreen({ route: { params } }) {
   const section = parseSection(params.section);
   const category = params.category ? String(params.category) : null;
-  if (!section) return <NotFound />;
+  // The tafsir's contents are the Qur'an's.
+  if (!section || section === 'tafsir') return <NotFound />;
   const key = `${section} ${category}`;
   return category && SECTIONS[section].isRecited ? (
     <Session key={key} section={section} category={category} />

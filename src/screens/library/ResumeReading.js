@@ -1,7 +1,8 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { column, row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { BOOK_PLACES, listBookPlaces } from '../../utils/data/bookPlaces';
 import { openingWords } from '../../utils/domain/arabic';
@@ -13,10 +14,12 @@ import { useOpenText } from './useOpenText';
 
 /**
  * The way back to where the reader stopped: in one work, or else in the section's book that was read last.
+ * It sits below the contents, so that its arrival moves no row.
  * @param {{ section: import('../../utils/domain/library').Section, work?: string }} props
  */
 export function ResumeReading({ section, work }) {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   const { home } = useStrings();
   const t = useStringsOf(libraryStrings);
   const { openCategory, readItem } = useOpenText(section);
@@ -31,7 +34,7 @@ export function ResumeReading({ section, work }) {
     <Touchable
       testID="resume-book"
       onPress={() => (chapter ? openCategory(chapter.id) : readItem(item.id))}
-      style={styles.card}
+      style={[styles.bar, { paddingBottom: bottom + space.md }]}
     >
       <View style={styles.texts}>
         <Text variant="label" color="gilt">
@@ -45,14 +48,15 @@ export function ResumeReading({ section, work }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: {
+  bar: {
+    ...column,
     ...row,
     gap: space.md,
-    marginTop: space.md,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingTop: space.md,
     backgroundColor: colors.binding,
-    borderRadius: RADIUS,
+    borderTopWidth: 2,
+    borderColor: colors.ornament,
   },
   texts: { flex: 1 },
 }));

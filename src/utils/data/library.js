@@ -1,4 +1,4 @@
-import { bookOf } from '../domain/library.js';
+import { bookOf, keepTellingNotes } from '../domain/library.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/library.js').Section} Section */
@@ -22,10 +22,10 @@ import { bookOf } from '../domain/library.js';
  * @typedef {object} Entry
  * @property {string} id
  * @property {string} name
- * @property {string | null} note A category's note, or an item's opening.
+ * @property {string | null} note A category's note, or an item's opening words.
  * @property {number | null} itemCount null for an item.
  * @property {string | null} firstItem null unless the category holds all its items itself.
- * @property {(number | null)[]} numbers The first and the last that it covers.
+ * @property {(number | null)[]} numbers The first and the last hadith that it covers.
  */
 
 /** @param {string} id An SQL expression. */
@@ -35,7 +35,14 @@ const trailOf = (id) => `(
     UNION ALL SELECT category.*, height + 1 FROM category JOIN up ON category.id = up.parent_id)
   SELECT json_group_array(json_object('id', id, 'name', name, 'note', note) ORDER BY height DESC) FROM up)`;
 
-const OPENING = 'substr(body, 1, 160)';
+/** @typedef {{ surah: number, first: number, last: number }} Span The ayahs that a passage of tafsir explains. */
+
+/** @param {string} id An SQL expression. */
+const spanOf = (id) => `json((
+  SELECT json_object('surah', surah, 'first', min(ayah), 'last', max(ayah)) FROM tafsir_ayah WHERE item_id = ${id}))`;
+
+// A fatwa opens with its question: a ruling cut short could mislead.
+const OPENING = 'substr(coalesce(lead, body), 1, 160)';
 const SUMMARY = `'id', id, 'section', section, 'title', title, 'opening', ${OPENING}, 'number', number,
   'trail', json(${trailOf('item.category_id')})`;
 const ITEM = `${SUMMARY}, 'lead', lead, 'body', body, 'remark', remark, 'source', source, 'link', link, 'repeat', repeat`;
@@ -58,7 +65,7 @@ const OWN_ITEMS = 'FROM item WHERE category_id = category.id';
 const CATEGORY_ENTRIES = listOf(
   `'id', id, 'name', name, 'note', note, 'itemCount', item_count,
   'firstItem', (SELECT id ${OWN_ITEMS} AND item_count = (SELECT count(*) ${OWN_ITEMS}) ORDER BY doc LIMIT 1),
-  'numbers', json((SELECT json_array(min(number), max(number)) ${OWN_ITEMS}))`,
+  'numbers', json((SELECT json_array(min(number), max(number)) ${OWN_ITEMS} AND asked.owner = 'bukhari'))`,
   'category WHERE section = asked.owner AND parent_id IS asked.parent AND item_count > 0',
   'position',
 );
@@ -82,7 +89,7 @@ export async function readContents(db, section, category) {
     FROM (SELECT ? AS owner, ? AS parent) AS asked)`,
     [section, category],
   );
-  return { trail, entries: [...items, ...categories] };
+  return { trail, entries: keepTellingNotes([...items, ...categories], trail) };
 }
 
 /** @type {(db: Database, section: Section, category: string) => Promise<Item[]>} */
@@ -98,28 +105,29 @@ export const readSummaries = (db, ids) =>
 
 /**
  * An item with its neighbours in its book, and its rank among its chapter's items.
- * @typedef {{ item: Item, previous?: string, next?: string, rank: number, chapterSize: number }} Page
+ * @typedef {{ item: Item, previous?: string, next?: string, rank: number, chapterSize: number, span: Span | null }} Page
  */
 
 /** @type {(db: Database, section: Section, id: string) => Promise<Page | null>} */
 export async function readPage(db, section, id) {
   const neighbour = (/** @type {string} */ doc) => listOf(SUMMARY, `item WHERE doc = (SELECT ${doc})`);
   const siblings = 'SELECT count(*) FROM item WHERE category_id = here.category_id';
-  /** @type {[[Item], Summary[], Summary[], number, number] | null} */
+  /** @type {[[Item], Summary[], Summary[], number, number, Span | null] | null} */
   const found = await readJson(
     db,
     `(SELECT json_array(
       ${listOf(ITEM, 'item WHERE doc = here.doc')},
       ${neighbour('max(doc) FROM item WHERE doc < here.doc')},
       ${neighbour('min(doc) FROM item WHERE doc > here.doc')},
-      (${siblings} AND doc <= here.doc), (${siblings})
+      (${siblings} AND doc <= here.doc), (${siblings}),
+      ${section === 'tafsir' ? spanOf('here.id') : 'NULL'}
     ) FROM item AS here WHERE id = ? AND section = ?)`,
     [id, section],
   );
   if (!found) return null;
-  const [[item], before, after, rank, chapterSize] = found;
+  const [[item], before, after, rank, chapterSize, span] = found;
   const [previous, next] = [before, after].map((side) => side.find((other) => bookOf(other) === bookOf(item))?.id);
-  return { item, previous, next, rank, chapterSize };
+  return { item, previous, next, rank, chapterSize, span };
 }
 
 /**
@@ -135,25 +143,11 @@ export const findHadith = (db, number) =>
     [number],
   );
 
-/**
- * The ayahs that a passage of tafsir explains.
- * @typedef {{ surah: number, first: number, last: number }} Span
- */
-
-/** @type {(db: Database, id: string) => Promise<Span>} */
-export const readTafsirSpan = (db, id) =>
+/** @type {(db: Database, at: AyahRef) => Promise<{ body: string, source: string, span: Span } | null>} */
+export const readTafsir = (db, { surah, ayah }) =>
   readJson(
     db,
-    "(SELECT json_object('surah', surah, 'first', min(ayah), 'last', max(ayah)) FROM tafsir_ayah WHERE item_id = ?)",
-    [id],
-  );
-
-/** @type {(db: Database, at: AyahRef) => Promise<{ body: string, source: string, span: Span } | null>} */
-export async function readTafsir(db, { surah, ayah }) {
-  /** @type {{ id: string, body: string, source: string }[]} */
-  const [passage] = await db.getAllAsync(
-    'SELECT id, body, source FROM tafsir_ayah JOIN item ON id = item_id WHERE surah = ? AND ayah = ?',
+    `(SELECT json_object('body', body, 'source', source, 'span', ${spanOf('id')})
+    FROM tafsir_ayah JOIN item ON id = item_id WHERE surah = ? AND ayah = ?)`,
     [surah, ayah],
   );
-  return passage ? { ...passage, span: await readTafsirSpan(db, passage.id) } : null;
-}

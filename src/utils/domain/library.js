@@ -131,3 +131,20 @@ export function quotationOf({ section, title, lead, body, remark, source, link }
     .filter(Boolean)
     .join('\n\n');
 }
+
+/**
+ * An item's opening is kept only where its title does not tell it from the others, and a category's note only
+ * where its parent has not said the same.
+ * @template {{ name: string, note: string | null, itemCount: number | null }} Entry
+ * @param {Entry[]} entries
+ * @param {{ note: string | null }[]} trail
+ */
+export function keepTellingNotes(entries, trail) {
+  const uses = new Map();
+  for (const { name } of entries) uses.set(name, (uses.get(name) ?? 0) + 1);
+  const said = trail.at(-1)?.note ?? '';
+  return entries.map((entry) => {
+    const isTelling = entry.itemCount === null ? uses.get(entry.name) > 1 : !said.includes(entry.note ?? '');
+    return isTelling ? entry : { ...entry, note: null };
+  });
+}

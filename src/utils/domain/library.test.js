@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import {
   createFilter,
+  keepTellingNotes,
   offsetAt,
   parseSection,
   positionAt,
@@ -77,6 +78,13 @@ test('a position leads back to its offset, and to the same block at another size
   );
   expect(positionAt([100], -30)).toBe(0);
   expect(offsetAt([100], 1.5)).toBeNaN();
+});
+
+test('a row keeps a note only if it tells something', () => {
+  const row = (name, note, itemCount = null) => ({ name, note, itemCount });
+  const rows = [row('a', '1'), row('a', '2'), row('b', '3'), row('c', 'school', 2), row('d', 'other', 2)];
+  const notes = keepTellingNotes(rows, [{ note: 'school, author' }]).map(({ note }) => note);
+  expect(notes).toEqual(['1', '2', null, null, 'other']);
 });
 
 test('a quotation always names where it is from', () => {

@@ -62,8 +62,8 @@ export const libraryStrings = defineStrings((n) => {
     linkFailed: 'تعذّر فتح الرابط على هذا الجهاز.',
     wholeChapter: 'افتح الباب كاملًا',
     hadith: {
-      /** @type {(first: number, last?: number) => string} */
-      numbers: (first, last = first) => (first === last ? `الحديث ${n(first)}` : `الأحاديث ${n(first)}–${n(last)}`),
+      /** @type {(first: number, last: number) => string} */
+      numbers: (first, last) => `الحديث ${n(first)}${first === last ? '' : `–${n(last)}`}`,
       /** @type {(rank: number, size: number) => string} */
       inChapter: (rank, size) => `${outOf(rank, size)} في الباب`,
       goTo: 'انتقل إلى حديث برقمه',
