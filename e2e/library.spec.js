@@ -130,9 +130,12 @@ test('a fatwa is copied with its source, and is found again among the favourites
   await expect(shownText(page, 'لا شيء في المفضلة بعد')).toBeVisible();
 });
 
-test('a passage of tafsir leads to its ayah as a visit', async ({ page }) => {
+test('a passage of tafsir leads to its ayah as a visit, whose sheet shows it', async ({ page }) => {
   await page.goto(linkTo(findItem('library', 'id = (SELECT item_id FROM tafsir_ayah WHERE surah = 2 AND ayah = 255)')));
   await button(page, 'افتح الآية في المصحف').click();
   await expect(page.getByTestId('ayah-2-255')).toBeInViewport();
   await expect(shownText(page, 'موضع قراءتك لم يتغير')).toBeVisible();
+  await page.getByTestId('ayah-2-255').click({ position: { x: 150, y: 20 } });
+  await button(page, 'التفسير').click();
+  await expect(page.getByTestId('tafsir')).toContainText('تفسير الآية ٢٥٥ من سورة البقرة');
 });

@@ -114,6 +114,7 @@ describe('a session', () => {
     await press(counter('dhikr:b'), 2);
     expect(vibrate).not.toHaveBeenCalled();
     await press(counter('dhikr:b'), 4);
+    await press(counter('dhikr:b'));
     expect(vibrate).toHaveBeenCalledTimes(1);
     shown('أتممت ١ من ٢');
     await press(screen.getAllByRole('button', { name: 'أنقص واحدة' })[1]);
@@ -125,10 +126,14 @@ describe('a session', () => {
 
   test('says when a tap was not saved, and does not show it as counted', async () => {
     await open(MORNING);
-    await (await openDatabaseAsync('user.db')).execAsync('PRAGMA query_only = on');
+    const db = await openDatabaseAsync('user.db');
+    await db.execAsync('PRAGMA query_only = on');
     await press(counter('dhikr:b'));
     shown(/تعذّر الحفظ/);
     expect(counter('dhikr:b')).toHaveAccessibleName('عُدّ، ٠ من ٣');
+    await db.execAsync('PRAGMA query_only = off');
+    await press(counter('dhikr:b'));
+    expect(counter('dhikr:b')).toHaveAccessibleName('عُدّ، ١ من ٣');
   });
 
   test("shares its counts with the item's own page, and loses them when all data is cleared", async () => {

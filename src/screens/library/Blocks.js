@@ -4,8 +4,8 @@ import { column, space } from '../../components/theme';
 import { offsetAt, positionAt } from '../../utils/domain/library';
 import { useSetting } from '../../utils/hooks/services';
 
-const FIRST_BLOCKS = 4;
-const MORE_BLOCKS = 8;
+const FIRST_BLOCKS = 3;
+const MORE_BLOCKS = 6;
 const PAUSE_MS = 100;
 
 /**
@@ -67,7 +67,10 @@ function Scroller({ blocks, getPosition, onScrollTo }) {
       tabIndex={0}
       testID="library-page"
       scrollEventThrottle={100}
-      onScroll={({ nativeEvent }) => onScrollTo(positionAt(heights.current, nativeEvent.contentOffset.y))}
+      // A browser sends one last event after the page has been turned.
+      onScroll={({ nativeEvent }) =>
+        view.current && onScrollTo(positionAt(heights.current, nativeEvent.contentOffset.y))
+      }
       contentContainerStyle={[styles.content, !isPlaced && styles.hidden]}
     >
       {blocks.slice(0, drawn).map((block, index) => (

@@ -1,10 +1,11 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { countOne, DHIKR_COUNTS, readCounts, uncountOne } from '../../utils/data/dhikrCounts';
+import { addTaps, DHIKR_COUNTS, readCounts, uncountOne } from '../../utils/data/dhikrCounts';
 import { dayKey } from '../../utils/domain/hijri';
 import { useUserData } from '../../utils/hooks/queries';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
@@ -15,7 +16,7 @@ import { vibrate } from '../../utils/platform/system';
 export const useTodaysCounts = () => useUserData(DHIKR_COUNTS, readCounts, dayKey(useToday()));
 
 /**
- * Each tap is its own write and adds to what is stored, so speed loses none, and what shows has been saved.
+ * A tap adds to what is stored, so speed loses none, and the number that shows has been saved.
  * @param {{ id: string, count: number, target: number }} props
  */
 export function Counter({ id, count, target }) {
@@ -26,11 +27,28 @@ export function Counter({ id, count, target }) {
   const isDone = shown === target;
   const color = isDone ? 'onAccent' : 'accent';
 
-  const add = () =>
+  // Taps that come while a write waits its turn join it, so that a slow disk builds no backlog.
+  const waiting = useRef(/** @type {{ taps: number } | null} */ (null));
+  function add() {
+    if (waiting.current) {
+      waiting.current.taps += 1;
+      return;
+    }
+    const batch = { id, day: dayKey(now()), taps: 1, target };
+    waiting.current = batch;
+    const close = () => waiting.current === batch && (waiting.current = null);
     user
-      .write(DHIKR_COUNTS, (db) => countOne(db, dayKey(now()), id, target))
-      .then((hasReached) => hasReached && vibrate(), reportFailedSave);
-  const undo = () => user.write(DHIKR_COUNTS, (db) => uncountOne(db, id)).catch(reportFailedSave);
+      .write(DHIKR_COUNTS, (db) => {
+        close();
+        return addTaps(db, batch);
+      })
+      .then((hasReached) => hasReached && vibrate(), reportFailedSave)
+      .finally(close);
+  }
+  function undo() {
+    waiting.current = null;
+    user.write(DHIKR_COUNTS, (db) => uncountOne(db, id)).catch(reportFailedSave);
+  }
 
   return (
     <View style={styles.counter}>

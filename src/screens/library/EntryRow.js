@@ -17,7 +17,7 @@ export function EntryRow({ item: entry }) {
   const [first, last] = numbers;
   const isItem = itemCount === null;
   const hadiths = first && last ? t.hadith.numbers(first, last) : null;
-  const extent = isItem ? null : (hadiths ?? t.itemCount[section](itemCount));
+  const extent = !isItem && (hadiths ?? (!shortcut && t.itemCount[section](itemCount)));
   return (
     <Touchable testID={id} onPress={() => (shortcut ? readItem(shortcut) : openCategory(id))} style={styles.row}>
       <View style={styles.texts}>

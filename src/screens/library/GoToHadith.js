@@ -47,6 +47,7 @@ export function GoToHadith({ onClose }) {
         hint={records && t.several}
         inputMode="numeric"
         returnKeyType="go"
+        blurOnSubmit={false}
         onSubmitEditing={submit}
         onChangeText={(text) => {
           setTyped(text);

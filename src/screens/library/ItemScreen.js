@@ -46,9 +46,11 @@ function Book({ section, id, isReading }) {
   const [page, setPage] = useState(query.value);
   if (query.value !== page && (query.value !== undefined || query.error)) setPage(query.value);
 
+  const number = section === 'bukhari' && page?.item.number;
   return (
     <Screen
-      title={page ? t.origin(page.item) : t.sections[section]}
+      title={page ? t.book(page.item) : t.sections[section]}
+      subtitle={number ? t.hadith.numbers(number, number) : undefined}
       onBack={navigation.goBack}
       actions={<FontSizeButton />}
     >

@@ -16,17 +16,19 @@ export async function readCounts(db, day) {
 }
 
 /**
- * Counts one more, up to the target.
- * @type {(db: Database, day: string, id: string, target: number) => Promise<boolean>} Whether this one reached it.
+ * Adds to an item's count, up to its target.
+ * @param {Database} db
+ * @param {{ id: string, day: string, taps: number, target: number }} counted
+ * @returns {Promise<boolean>} Whether these taps reached the target.
  */
-export async function countOne(db, day, id, target) {
+export async function addTaps(db, { id, day, taps, target }) {
   /** @type {{ count: number }[]} */
   const [changed] = await db.getAllAsync(
-    `INSERT INTO dhikr_count (item_id, day, count) VALUES (?, ?, 1)
-    ON CONFLICT (item_id) DO UPDATE SET count = iif(day = excluded.day, count + 1, 1), day = excluded.day
+    `INSERT INTO dhikr_count (item_id, day, count) VALUES (?, ?, ?)
+    ON CONFLICT (item_id) DO UPDATE SET count = min(iif(day = excluded.day, count, 0) + excluded.count, ?), day = excluded.day
     WHERE day <> excluded.day OR count < ?
     RETURNING count`,
-    [id, day, target],
+    [id, day, Math.min(taps, target), target, target],
   );
   return changed?.count === target;
 }

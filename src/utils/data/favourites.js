@@ -16,9 +16,12 @@ export async function listFavourites(db, type) {
   return rows.map((row) => row.id);
 }
 
-/** @type {(db: Database, type: FavouriteType, id: string) => Promise<boolean>} */
-export const isFavourite = async (db, type, id) =>
-  (await db.getAllAsync('SELECT 1 FROM favourite WHERE type = ? AND item_id = ?', [type, id])).length > 0;
+/** @type {(db: Database) => Promise<Set<string>>} Each favourite's type and id, with a space between. */
+export async function readFavouriteKeys(db) {
+  /** @type {{ keys: string }[]} */
+  const [{ keys }] = await db.getAllAsync("SELECT json_group_array(type || ' ' || item_id) AS keys FROM favourite", []);
+  return new Set(JSON.parse(keys));
+}
 
 /** @type {(db: Database, type: FavouriteType, id: string, createdAt: number) => Promise<unknown>} */
 export const addFavourite = (db, type, id, createdAt) =>

@@ -40,11 +40,11 @@ export const paragraphsOf = (text) => text.split('\n').filter((paragraph) => par
 export const previewOf = (text) => openingWords(text.replace(/\s+/g, ' '));
 
 /**
- * Cuts a text around the Qur'an that it quotes in brackets.
+ * Cuts a text around the Qur'an that it quotes in ornate brackets. Bukhari's braces hold other words too.
  * @param {string} text
  * @returns {string[]} The quotations are at the odd indexes.
  */
-export const splitQuotations = (text) => text.split(/(﴿[^﴿﴾]*﴾|\{[^{}]*\})/);
+export const splitQuotations = (text) => text.split(/(﴿[^﴿﴾]*﴾)/);
 
 /** @param {string} text */
 const withoutArticle = (text) => text.replace(/^ال(?=..)/, '');

@@ -3,6 +3,8 @@ import { getSurah } from '../domain/quran.js';
 import { defineStrings } from './defineStrings.js';
 import { plural } from './plural.js';
 
+/** @typedef {import('../data/library.js').Summary} Summary */
+
 const SECTION_NAMES = {
   dhikr: 'الأذكار',
   fortress: 'حصن المسلم',
@@ -12,6 +14,9 @@ const SECTION_NAMES = {
   dream: 'تفسير الأحلام',
   tafsir: 'التفسير الميسر',
 };
+
+/** @param {Summary} item */
+const book = ({ section, trail }) => (SECTIONS[section].hasWorks ? trail[0].name : SECTION_NAMES[section]);
 
 export const libraryStrings = defineStrings((n) => {
   /** @type {(one: string, two: string, few: string, many: string, other: string) => (count: number) => string} */
@@ -31,11 +36,10 @@ export const libraryStrings = defineStrings((n) => {
 
   return {
     sections: SECTION_NAMES,
-    /** @param {import('../data/library.js').Summary} item */
-    origin({ section, trail, number }) {
-      const book = SECTIONS[section].hasWorks ? trail[0].name : SECTION_NAMES[section];
-      return section === 'bukhari' && number ? `${book}، الحديث ${n(number)}` : book;
-    },
+    book,
+    /** @param {Summary} item */
+    origin: (item) =>
+      item.section === 'bukhari' && item.number ? `${book(item)}، الحديث ${n(item.number)}` : book(item),
     itemCount: {
       dhikr: adhkar,
       fortress: adhkar,
