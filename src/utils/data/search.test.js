@@ -187,6 +187,11 @@ describe('the books', () => {
     ).toEqual([1]);
   });
 
+  test('knows a long passage by its opening', async () => {
+    const opening = 'كلمة أخرى '.repeat(12);
+    expect(await among([['نص', opening]], `${opening} ${'ظ '.repeat(600)}`)).toEqual([0]);
+  });
+
   test('finds nothing in a section that is not installed', async () => expect(await among([], 'كتاب')).toEqual([]));
 });
 

@@ -19,6 +19,9 @@ import { unpackTotals } from './varints.js';
 
 export const SIZE_UNIT = 400;
 
+/** A pasted passage is known by its opening, and each further word costs a pass over its items. */
+const MOST_WORDS = 24;
+
 /** Names that are written both ways, so that the joined form is often a word of the index too. */
 const COMPOUND_START = /^[وفبل]?(عبد|ابو)(?=ال)/;
 
@@ -66,11 +69,12 @@ const isWorthCompleting = (key) => key.length >= 3 && key.replace(/^[وفب]?(ا
  * The items that hold every word of a query, in no order, and the readings that found them.
  * @param {ItemIndex} index
  * @param {import('./query.js').TypedWord[]} typed
+ * @param {boolean} [mayShorten]
  * @returns {{ matches: ItemMatch[], phrase: Phrase, readings: Reading[] }}
  */
-export function matchItems(index, typed) {
+export function matchItems(index, typed, mayShorten = true) {
   // Every word is also sought behind و, so a و typed apart adds nothing.
-  const phrase = toPhrase(typed.filter(({ key }) => key !== 'و'));
+  const phrase = toPhrase(typed.filter(({ key }) => key !== 'و').slice(0, MOST_WORDS));
   const { words, letters } = phrase;
   if (words.length === 0) return { matches: [], phrase, readings: [] };
   const reader = createReader(index.keys, phrase, { anyPrefix: true });
@@ -87,9 +91,9 @@ export function matchItems(index, typed) {
   if (isWorthCompleting(last)) reader.complete();
   let matches = match();
 
-  if (matches.length === 0 && words.length > 1 && !isWorthCompleting(last)) {
+  if (matches.length === 0 && mayShorten && !isWorthCompleting(last)) {
     // The first letters of a word that is still being typed must not empty the list.
-    const shorter = matchItems(index, words.slice(0, -1));
+    const shorter = matchItems(index, words.slice(0, -1), false);
     if (shorter.matches.length > 0) return shorter;
   }
   if (matches.length === 0) {
