@@ -1,9 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { column, row, space } from '../../components/theme';
-import { MAX_QUERY_LENGTH, parseQuery } from '../../utils/domain/search/query';
+import { parseQuery } from '../../utils/domain/search/query';
 import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
 import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { searchStrings } from '../../utils/i18n/search';
@@ -11,6 +11,7 @@ import { createSearch } from '../../utils/services/search';
 import { Advice } from './Advice';
 import { Results } from './Results';
 import { SearchBox } from './SearchBox';
+import { useLinkedText } from './useLinkedText';
 
 /** @param {{ route: { params?: { q?: string } } }} props */
 export function SearchScreen({ route }) {
@@ -20,20 +21,12 @@ export function SearchScreen({ route }) {
   const search = useService(createSearch);
   useEffect(() => void search.prepare(), [search]);
 
-  // The link holds the query, so that it outlasts a reload. A query too long to search stays out of it.
-  const linked = String(route.params?.q ?? '');
-  const [isTooLong, setTooLong] = useState(false);
-  const query = useMemo(() => (isTooLong ? TOO_LONG : parseQuery(linked)), [isTooLong, linked]);
+  const { text, setText, arrivals } = useLinkedText(String(route.params?.q ?? ''));
+  const query = useMemo(() => parseQuery(text), [text]);
 
-  /** @param {string} text */
-  function ask(text) {
-    setTooLong(text.length > MAX_QUERY_LENGTH);
-    if (text.length <= MAX_QUERY_LENGTH) navigation.setParams({ q: text || undefined });
-  }
-
-  /** @param {string} text */
-  function submit(text) {
-    const submitted = parseQuery(text);
+  /** @param {string} typed */
+  function submit(typed) {
+    const submitted = parseQuery(typed);
     if (submitted.kind === 'reference') openReader(submitted.ref, { visit: true });
   }
 
@@ -42,7 +35,7 @@ export function SearchScreen({ route }) {
       <View style={styles.bar}>
         <IconButton icon="arrow-right" label={back} onPress={navigation.goBack} />
         <View style={styles.box}>
-          <SearchBox linked={linked} onAsk={ask} onSubmit={submit} />
+          <SearchBox key={arrivals} firstText={text} onAsk={setText} onSubmit={submit} />
         </View>
       </View>
       {query.kind === 'words' || query.kind === 'reference' ? (
@@ -53,8 +46,6 @@ export function SearchScreen({ route }) {
     </Screen>
   );
 }
-
-const TOO_LONG = /** @type {const} */ ({ kind: 'tooLong' });
 
 /** @param {{ query: Exclude<import('../../utils/domain/search/query').Query, import('../../utils/data/search').Searchable> }} props */
 function Unsearchable({ query }) {

@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { MAX_QUERY_LENGTH } from '../../utils/domain/search/query';
+import { useAppNavigation } from '../../utils/hooks/routes';
+
+/** Changing the link renders every navigator again, so it waits until the typing is over. */
+const IDLE_MS = 800;
+
+/**
+ * The text to search for. It is kept in the link, so that it outlasts a reload.
+ * @param {string} linked
+ */
+export function useLinkedText(linked) {
+  const navigation = useAppNavigation();
+  const [text, setText] = useState(linked);
+  const [link, setLink] = useState({ seen: linked, written: linked, arrivals: 0 });
+  if (linked !== link.seen) {
+    const isEcho = linked === link.written;
+    setLink({ seen: linked, written: linked, arrivals: link.arrivals + Number(!isEcho) });
+    if (!isEcho) setText(linked);
+  }
+
+  useEffect(() => {
+    if (text === linked || text.length > MAX_QUERY_LENGTH) return undefined;
+    const timer = setTimeout(() => {
+      setLink((last) => ({ ...last, written: text }));
+      navigation.setParams({ q: text || undefined });
+    }, IDLE_MS);
+    return () => clearTimeout(timer);
+  }, [navigation, text, linked]);
+
+  /** `arrivals` counts the links that have come from outside. */
+  return { text, setText, arrivals: link.arrivals };
+}
