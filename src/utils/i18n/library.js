@@ -2,23 +2,14 @@ import { SECTIONS } from '../domain/library.js';
 import { getSurah } from '../domain/quran.js';
 import { defineStrings } from './defineStrings.js';
 import { plural } from './plural.js';
+import { stringsFor } from './strings.js';
 
 /** @typedef {import('../data/library.js').Summary} Summary */
 
-const SECTION_NAMES = {
-  dhikr: 'الأذكار',
-  fortress: 'حصن المسلم',
-  bukhari: 'صحيح البخاري',
-  fiqh: 'الفقه',
-  fatwa: 'الفتاوى',
-  dream: 'تفسير الأحلام',
-  tafsir: 'التفسير الميسر',
-};
-
-/** @param {Summary} item */
-const book = ({ section, trail }) => (SECTIONS[section].hasWorks ? trail[0].name : SECTION_NAMES[section]);
-
-export const libraryStrings = defineStrings((n) => {
+export const libraryStrings = defineStrings((n, digits) => {
+  const { sections, favourite } = stringsFor(digits);
+  /** @param {Summary} item */
+  const book = ({ section, trail }) => (SECTIONS[section].hasWorks ? trail[0].name : sections[section]);
   /** @type {(one: string, two: string, few: string, many: string, other: string) => (count: number) => string} */
   const counted = (one, two, few, many, other) => (count) =>
     plural(count, {
@@ -35,7 +26,7 @@ export const libraryStrings = defineStrings((n) => {
   const outOf = (part, whole) => `${n(part)} من ${n(whole)}`;
 
   return {
-    sections: SECTION_NAMES,
+    sections,
     book,
     /** @param {Summary} item */
     origin: (item) =>
@@ -102,7 +93,7 @@ export const libraryStrings = defineStrings((n) => {
       openAyah: 'افتح الآية في المصحف',
     },
     favourites: {
-      title: 'المفضلة',
+      title: favourite.title,
       empty: 'لا شيء في المفضلة بعد',
       emptyHelp: 'المس القلب عند أي ذكر أو حديث أو فتوى لتجده هنا.',
       removed: 'أُزيل من المفضلة',
