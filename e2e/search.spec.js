@@ -64,10 +64,12 @@ test('a hadith is found without its vowels, and opens', async ({ page }) => {
 
 test('ayahs show while the library has not arrived', async ({ browser, baseURL }) => {
   const context = await browser.newContext({ baseURL, serviceWorkers: 'block' });
-  await context.route(/library.*\.db/, () => {});
+  const held = [];
+  await context.route(/library.*\.db/, (route) => held.push(route));
   const page = await context.newPage();
   await page.goto(linkTo('الصمد'));
   await expect(result(page, '112:2')).toBeVisible();
+  await expect.poll(() => held.length).toBe(1);
   await expect(shownText(page, 'جارٍ البحث في الكتب')).toBeVisible();
   await box(page).fill('الكوثر');
   await expect(result(page, '108:1')).toBeVisible();
