@@ -1,4 +1,10 @@
+const { execFileSync } = require('node:child_process');
 const { getDefaultConfig } = require('expo/metro-config');
+
+// Gradle and Xcode bundle a release with this command, and a release must have every book.
+if (process.argv.includes('export:embed')) {
+  execFileSync(process.execPath, ['scripts/build-content.js', '--release'], { cwd: __dirname, stdio: 'inherit' });
+}
 
 const config = getDefaultConfig(__dirname);
 

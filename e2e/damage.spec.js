@@ -80,3 +80,24 @@ test('a second tab gets a message, and takes over when the first closes', async 
   await page.close();
   await expect(shownText(second, 'باقية')).toBeVisible();
 });
+
+test("a reload waits for the last page's SQLite to let go of its files", async ({ page, context }) => {
+  await addBookmark(page, '112:1');
+  await page.goto('/metadata.json');
+  const lingering = await context.newPage();
+  await lingering.goto('/metadata.json');
+  async function holdOneFile() {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const { value: file } = await pool.values().next();
+    let handle;
+    while (!handle) handle = await file.createSyncAccessHandle().catch(() => null);
+    postMessage('held');
+    setTimeout(() => handle.close(), 2500);
+  }
+  await lingering.evaluate(
+    (code) => new Promise((held) => (new Worker(URL.createObjectURL(new Blob([code]))).onmessage = () => held())),
+    `(${holdOneFile})()`,
+  );
+  await page.goto('/quran/112');
+  await expect(ayah(page, '112:1')).toBeVisible();
+});

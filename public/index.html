@@ -11,17 +11,36 @@
     <script>
       // SQLite's files open in one tab only. The lock is taken here, while the app's code loads.
       window.storageLock = new Promise((granted, failed) => {
-        const holdForever = () => new Promise(() => completeFilePool().then(granted, failed));
+        const holdForever = () => new Promise(() => prepareFilePool().then(granted, failed));
         navigator.locks.request('storage', holdForever).catch(failed);
       });
 
-      // SQLite makes its six files once. A first visit cut short would leave it too few for good.
-      async function completeFilePool() {
+      async function prepareFilePool() {
         const root = await navigator.storage.getDirectory();
         const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+        // SQLite makes its six files once. A first visit cut short would leave it too few for good.
         let count = 0;
         for await (const _name of pool.keys()) count += 1;
         for (; count > 0 && count < 6; count += 1) await pool.getFileHandle(crypto.randomUUID(), { create: true });
+        // After a reload, the last page's SQLite can outlive its lock, and a start that meets it fails for good.
+        if (sessionStorage.wasOpen) await inWorker(untilFilesAreFree);
+        sessionStorage.wasOpen = true;
+      }
+
+      async function untilFilesAreFree() {
+        const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+        for await (const file of pool.values()) {
+          for (let tries = 0; tries < 200; tries += 1) {
+            const handle = await file.createSyncAccessHandle().catch(() => new Promise((next) => setTimeout(next, 25)));
+            handle?.close();
+            if (handle) break;
+          }
+        }
+      }
+
+      function inWorker(task) {
+        const code = new Blob([`(${task})().finally(() => { postMessage('done'); close(); })`]);
+        return new Promise((done) => (new Worker(URL.createObjectURL(code)).onmessage = done));
       }
     </script>
     <style>

@@ -3,13 +3,18 @@ import { readFileSync } from 'node:fs';
 const read = (file) => readFileSync(file, 'utf8');
 const { version } = JSON.parse(read('package.json'));
 
-test('the Android project has the name, forces right to left, and asks for nothing', () => {
+test('the Android project has the name, forces right to left, and asks only for what it uses', () => {
   const strings = read('android/app/src/main/res/values/strings.xml');
   expect(strings).toMatch('"app_name">رفيق المسلم<');
   expect(strings).toMatch(/"ExpoLocalization_forcesRTL"[^>]*>true</);
 
   const manifest = read('android/app/src/main/AndroidManifest.xml');
-  expect(manifest.match(/<uses-permission[^>]*>/g).filter((tag) => !tag.includes('tools:node="remove"'))).toEqual([]);
+  expect(
+    manifest
+      .match(/<uses-permission[^>]*>/g)
+      .filter((tag) => !tag.includes('tools:node="remove"'))
+      .map((tag) => tag.match(/permission\.(\w+)/)[1]),
+  ).toEqual(['VIBRATE']);
   expect(manifest).toMatch('android:allowBackup="false"');
 
   const gradle = read('android/app/build.gradle');
