@@ -32,7 +32,17 @@ export function Screen({ title, subtitle, onBack, actions, scrolls, children }) 
           {actions}
         </View>
       )}
-      {scrolls ? <ScrollView contentContainerStyle={content}>{children}</ScrollView> : children}
+      {scrolls ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          automaticallyAdjustKeyboardInsets
+          contentContainerStyle={content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
     </View>
   );
 }

@@ -1,15 +1,24 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { NotFound } from '../components/NotFound';
 import { useColors } from '../components/theme';
+import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { useStrings } from '../utils/hooks/services';
+import { later, preloadScreens } from './later';
 import { linking } from './linking';
-import { ROUTES } from './routes';
+import { LINKS } from './links';
 import { Tabs } from './Tabs';
 
 /** @type {ReturnType<typeof createStackNavigator<import('../utils/hooks/routes').Routes>>} */
 const Stack = createStackNavigator();
+
+/** Once the first screen is painted, and before a finger can reach another. */
+const PRELOAD_AFTER_MS = 400;
+const NAMES = /** @type {(keyof typeof LINKS)[]} */ (Object.keys(LINKS));
+
+/** @type {(name: keyof typeof LINKS) => import('react').ComponentType<any>} */
+const screenOf = (name) => (name === 'Reader' ? ReaderScreen : later(name));
 
 // Without `flex`, a browser scrolls the whole page instead of the list in it.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
@@ -17,6 +26,10 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 export function RootStack() {
   const colors = useColors();
   const { appName } = useStrings();
+  useEffect(() => {
+    const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } }),
     [colors],
@@ -26,8 +39,8 @@ export function RootStack() {
       {/* With getComponent and inline requires, a screen's code first runs when it is opened. */}
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {Object.entries(ROUTES).map(([name, { screen }]) => (
-          <Stack.Screen key={name} name={/** @type {keyof typeof ROUTES} */ (name)} getComponent={screen} />
+        {NAMES.map((name) => (
+          <Stack.Screen key={name} name={name} getComponent={() => screenOf(name)} />
         ))}
         <Stack.Screen name="NotFound">{() => <NotFound />}</Stack.Screen>
       </Stack.Navigator>

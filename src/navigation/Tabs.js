@@ -7,9 +7,9 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { TYPE, useColors } from '../components/theme';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { MeScreen } from '../screens/me/MeScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
 import { useStrings } from '../utils/hooks/services';
+import { later } from './later';
 
 /** @typedef {import('../components/Icon').IconName} IconName */
 
@@ -67,7 +67,7 @@ export function Tabs() {
       />
       <Tab.Screen
         name="Me"
-        getComponent={() => MeScreen}
+        getComponent={() => later('Me')}
         options={tabOptions(t.tabs.me, 'account-outline', 'account')}
       />
     </Tab.Navigator>

@@ -1,6 +1,6 @@
 import { parseAyahRef } from '../utils/domain/quran';
 import { getLaunchLink } from '../utils/platform/system';
-import { ROUTES } from './routes';
+import { LINKS } from './links';
 
 /** @type {import('@react-navigation/native').LinkingOptions<import('../utils/hooks/routes').Routes>} */
 export const linking = {
@@ -10,7 +10,7 @@ export const linking = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: { Home: '', Index: 'quran', Me: 'me' } },
-      ...Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
+      ...LINKS,
       NotFound: '*',
     },
   },

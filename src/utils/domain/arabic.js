@@ -1,5 +1,6 @@
 const ARABIC_INDIC_ZERO = 0x660;
 const EXCERPT_LENGTH = 58;
+const DENIAL = /^[﴿({«"]*[وف]?(الا|لا|ما|لم|لن|ليس)$/;
 
 /** Vowels, Qur'anic marks, tatweel, spaces and the invisible marks that come with pasted text. */
 const IGNORED = /[\u0610-\u061c\u064b-\u065f\u0670\u06d6-\u06ed\u0640\u200b-\u200f\u202a-\u202e\u2066-\u2069\s]/g;
@@ -53,7 +54,7 @@ export function openingWords(text) {
     .map((word) => /[\u06d6-\u06d8\u06da]/.test(word))
     .lastIndexOf(true);
   if (count < words.length && pause !== -1) count = pause + 1;
-  // A cut on either side of «إلا» would leave a denial without its exception.
-  while (words.slice(count - 1, count + 1).some((word) => fold(word) === 'الا')) count += 1;
+  // A cut after «لا», or on either side of «إلا», would leave a denial without its object or its exception.
+  while (DENIAL.test(fold(words[count - 1] ?? '')) || fold(words[count] ?? '') === 'الا') count += 1;
   return count >= words.length ? text : `${words.slice(0, count).join(' ')}\u00a0…`;
 }

@@ -56,3 +56,8 @@ test('the excerpt of 2:255 stops at its pause mark, not on the negation after it
   const text = JSON.parse(readFileSync('node_modules/@ghoran/text/json/quran-text-hafs.json', 'utf8'))[7 + 255 - 1];
   expect(openingWords(text)).toBe(`${text.slice(0, text.indexOf('\u06da') + 1)}\u00a0…`);
 });
+
+test.each(['لَا', 'وَلَمْ', '﴿لَنْ'])('an excerpt never ends on %s', (denial) => {
+  const start = `${'ب'.repeat(50)} ${denial} تتتتتتتت`;
+  expect(openingWords(`${start} ث`)).toBe(`${start}\u00a0…`);
+});

@@ -4,9 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 
 /**
  * A link's parameters arrive as text that nothing has checked.
- * @typedef {import('../../navigation/routes').StackRoutes & {
- *   Tabs: import('@react-navigation/native').NavigatorScreenParams<TabRoutes>, NotFound: undefined,
- * }} Routes
+ * @typedef {object} Routes
+ * @property {import('@react-navigation/native').NavigatorScreenParams<TabRoutes>} Tabs
+ * @property {{ section: string, category?: string }} Library
+ * @property {{ section: string, id: string, reading?: string }} LibraryItem Only `reading` moves the book's place.
+ * @property {undefined} Favourites
+ * @property {{ surah: string, ayah?: string, visit?: string }} Reader
+ * @property {undefined} Bookmarks
+ * @property {undefined} Sources
+ * @property {{ q?: string } | undefined} Search
+ * @property {undefined} NotFound
  */
 
 /** @returns {import('@react-navigation/stack').StackNavigationProp<Routes>} */

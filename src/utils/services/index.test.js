@@ -12,6 +12,41 @@ test('every format has a fixture', () => {
   expect(readdirSync('test/fixtures')).toEqual(MIGRATIONS.map((_, index) => `format-${index + 1}`));
 });
 
+test.each(readdirSync('test/fixtures'))(
+  'every row and value of %s is still there once it has opened',
+  async (format) => {
+    const stored = new Database(pathOf('user.db')).exec(readFileSync(`test/fixtures/${format}/user.sql`, 'utf8'));
+    const tables = stored.prepare("SELECT name FROM sqlite_master WHERE type = 'table'").pluck().all();
+    const rows = tables.map((table) => stored.prepare(`SELECT * FROM ${table}`).all());
+    stored.close();
+    expect(tables.filter((_, index) => rows[index].length === 0)).toEqual([]);
+    const values = JSON.parse(readFileSync(`test/fixtures/${format}/storage.json`, 'utf8'));
+    await AsyncStorage.multiSet(Object.entries(values));
+
+    const { user, settings, place } = await launch();
+    const select = (sql) => user.read((db) => db.getAllAsync(sql, []));
+    expect(await select('PRAGMA user_version')).toEqual([{ user_version: MIGRATIONS.length }]);
+    expect(await Promise.all(tables.map((table) => select(`SELECT * FROM ${table}`)))).toMatchObject(rows);
+    expect(settings.get()).toMatchObject(JSON.parse(values.settings));
+    expect(place.get()).toEqual(JSON.parse(values.readingPlace));
+  },
+);
+
+test('a released step never changes', () => {
+  const tablesOf = (sql) =>
+    new Database(':memory:')
+      .exec(sql)
+      .prepare('SELECT sql FROM sqlite_master WHERE sql NOT NULL')
+      .pluck()
+      .all()
+      .join()
+      .replace(/\s/g, '');
+  for (const [index, format] of readdirSync('test/fixtures').entries()) {
+    const released = readFileSync(`test/fixtures/${format}/user.sql`, 'utf8');
+    expect(tablesOf(MIGRATIONS.slice(0, index + 1).join(';'))).toBe(tablesOf(released));
+  }
+});
+
 test('what 0.1.0 stored opens whole', async () => {
   new Database(pathOf('user.db')).exec(readFileSync('test/fixtures/format-1/user.sql', 'utf8')).close();
   await AsyncStorage.multiSet(Object.entries(JSON.parse(readFileSync('test/fixtures/format-1/storage.json', 'utf8'))));

@@ -2,12 +2,12 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, Share, Vibration, View } from 'react-native';
-import { openDatabaseAsync } from '../../../test/expoSqlite';
-import { launch } from '../../../test/phone';
-import { Tafsir } from '../../components/Tafsir';
-import { addFavourite, FAVOURITES, listFavourites } from '../../utils/data/favourites';
-import { ServicesContext } from '../../utils/hooks/services';
-import { App } from '../App';
+import { openDatabaseAsync } from '../../test/expoSqlite';
+import { launch } from '../../test/phone';
+import { Tafsir } from '../components/Tafsir';
+import { addFavourite, FAVOURITES, listFavourites } from '../utils/data/favourites';
+import { ServicesContext } from '../utils/hooks/services';
+import { App } from './App';
 
 View.prototype.measure.mockImplementation((report) => report(0, 0, 390, 100, 0, 0));
 

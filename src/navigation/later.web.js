@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { Loaded } from '../components/Loaded';
+import { useStore } from '../utils/hooks/services';
+import { createStore } from '../utils/services/store';
+
+/** @typedef {typeof import('./laterScreens')} Screens */
+
+const screens = createStore(
+  /** @type {import('../utils/hooks/queries').Query<Screens>} */ ({
+    value: undefined,
+    error: null,
+    reload: preloadScreens,
+  }),
+);
+
+export function preloadScreens() {
+  if (screens.get().value) return;
+  import('./laterScreens').then(
+    (value) => screens.set({ ...screens.get(), value }),
+    (error) => screens.set({ ...screens.get(), error }),
+  );
+}
+
+/** @type {Partial<Record<keyof Screens, import('react').ComponentType<any>>>} */
+const standIns = {};
+
+/** @type {typeof import('./later').later} */
+export const later = (name) =>
+  (standIns[name] ??= function LaterScreen(props) {
+    useEffect(preloadScreens, []);
+    return <Loaded query={useStore(screens)}>{({ [name]: Screen }) => <Screen {...props} />}</Loaded>;
+  });

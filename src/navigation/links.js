@@ -1,0 +1,10 @@
+/** The link of each screen that opens above the tabs. */
+export const LINKS = {
+  Library: 'library/:section',
+  LibraryItem: 'library/:section/:id',
+  Favourites: 'favourites',
+  Reader: 'quran/:surah/:ayah?',
+  Bookmarks: 'bookmarks',
+  Sources: 'sources',
+  Search: 'search',
+};
