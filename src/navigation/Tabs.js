@@ -1,12 +1,14 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
+import { MiniPlayer } from '../components/MiniPlayer';
 import { Text } from '../components/Text';
 import { TYPE, useColors } from '../components/theme';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ListenScreen } from '../screens/listen/ListenScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
 import { useStrings } from '../utils/hooks/services';
@@ -49,6 +51,12 @@ export function Tabs() {
   const height = HEIGHT_WITHOUT_LABEL + TYPE.label.lineHeight * fontScale + bottom;
   return (
     <Tab.Navigator
+      tabBar={(props) => (
+        <>
+          <MiniPlayer />
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
@@ -64,6 +72,11 @@ export function Tabs() {
         name="Index"
         getComponent={() => IndexScreen}
         options={tabOptions(t.tabs.quran, 'book-open-page-variant-outline', 'book-open-page-variant')}
+      />
+      <Tab.Screen
+        name="Listen"
+        getComponent={() => ListenScreen}
+        options={tabOptions(t.tabs.listen, 'headphones', 'headphones')}
       />
       <Tab.Screen
         name="Me"

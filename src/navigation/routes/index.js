@@ -1,4 +1,7 @@
+import { routes as downloads } from './downloads';
 import { routes as library } from './library';
+import { routes as listen } from './listen';
+import { routes as player } from './player';
 import { routes as reader } from './reader';
 import { routes as search } from './search';
 
@@ -9,9 +12,12 @@ import { routes as search } from './search';
  */
 
 /**
- * @typedef {import('./library').Params
+ * @typedef {import('./downloads').Params
+ *   & import('./library').Params
+ *   & import('./listen').Params
+ *   & import('./player').Params
  *   & import('./reader').Params
  *   & import('./search').Params} StackRoutes
  */
 
-export const ROUTES = { ...library, ...reader, ...search };
+export const ROUTES = { ...downloads, ...library, ...listen, ...player, ...reader, ...search };

@@ -1,5 +1,7 @@
 import { inTransaction } from './database.js';
+import { DOWNLOAD_TABLES } from './schema/downloads.js';
 import { LIBRARY_TABLES } from './schema/library.js';
+import { PLAYBACK_TABLES } from './schema/playback.js';
 
 /** Entry N takes the user database from format N to N + 1. A released entry never changes. */
 export const MIGRATIONS = [
@@ -12,6 +14,7 @@ export const MIGRATIONS = [
     UNIQUE (surah, ayah)
   )`,
   LIBRARY_TABLES,
+  [DOWNLOAD_TABLES, PLAYBACK_TABLES].join(';'),
 ];
 
 export class NewerFormatError extends Error {}

@@ -46,7 +46,7 @@ function createStrings(n) {
     favourite: { add: 'أضف إلى المفضلة', remove: 'أزل من المفضلة' },
     loading: 'جارٍ التحميل',
     saveFailed: 'تعذّر الحفظ. تأكد من وجود مساحة فارغة في جهازك ثم أعد المحاولة.',
-    tabs: { home: 'الرئيسية', quran: 'القرآن', me: 'أنا' },
+    tabs: { home: 'الرئيسية', quran: 'القرآن', listen: 'استمع', me: 'أنا' },
 
     surahTitle,
     surahFacts: (/** @type {Surah} */ surah) => `${surah.meccan ? 'مكية' : 'مدنية'}، ${ayahs(surah.ayahCount)}`,
