@@ -10,8 +10,16 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clipboard/clipboard/jest/clipboard-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-blob-util/utils/nativeModule', () => require('./blobUtil'));
+jest.mock('@react-native-community/netinfo', () => require('./netInfo'));
+jest.mock('expo-audio', () => require('./expoAudio'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+
+afterEach(() => {
+  require('./blobUtil').disk.erase();
+  require('./netInfo').forgetListeners();
+});

@@ -1,4 +1,8 @@
-/** @typedef {{}} Params */
+import { DownloadsScreen } from '../../screens/downloads/DownloadsScreen';
+
+/** @typedef {{ Downloads: undefined }} Params */
 
 /** @type {import('./index').RouteTable<Params>} */
-export const routes = {};
+export const routes = {
+  Downloads: { path: 'downloads', screen: () => DownloadsScreen },
+};

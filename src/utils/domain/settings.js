@@ -11,6 +11,7 @@ export const DIGITS = /** @type {const} */ (['arabic', 'western']);
  * @property {number} hijriOffset
  * @property {(typeof THEMES)[number]} theme
  * @property {(typeof DIGITS)[number]} digits
+ * @property {boolean} wifiOnly Downloads wait while the connection is cellular.
  */
 
 /**
@@ -23,4 +24,5 @@ export const restoreSettings = (stored) => ({
   hijriOffset: isInRange(stored?.hijriOffset, HIJRI_OFFSETS) ? stored.hijriOffset : 0,
   theme: THEMES.includes(stored?.theme) ? stored.theme : 'system',
   digits: DIGITS.includes(stored?.digits) ? stored.digits : 'arabic',
+  wifiOnly: stored?.wifiOnly !== false,
 });

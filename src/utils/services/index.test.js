@@ -6,7 +6,7 @@ import { pathOf } from '../../../test/expoSqlite';
 import { launch } from '../../../test/phone';
 import { MIGRATIONS } from '../data/migrations';
 
-const DEFAULTS = { fontSize: 26, hijriOffset: 0, theme: 'system', digits: 'arabic' };
+const DEFAULTS = { fontSize: 26, hijriOffset: 0, theme: 'system', digits: 'arabic', wifiOnly: true };
 
 test('every format has a fixture', () => {
   expect(readdirSync('test/fixtures')).toEqual(MIGRATIONS.map((_, index) => `format-${index + 1}`));
@@ -17,7 +17,7 @@ test('what 0.1.0 stored opens whole', async () => {
   await AsyncStorage.multiSet(Object.entries(JSON.parse(readFileSync('test/fixtures/format-1/storage.json', 'utf8'))));
   const { settings, place, bookmarks } = await launch();
   await bookmarks.load();
-  expect(settings.get()).toEqual({ fontSize: 32, hijriOffset: -1, theme: 'dark', digits: 'western' });
+  expect(settings.get()).toEqual({ ...DEFAULTS, fontSize: 32, hijriOffset: -1, theme: 'dark', digits: 'western' });
   expect(place.get()).toEqual({ surah: 18, ayah: 10, updatedAt: 1799114400000 });
   expect(bookmarks.get().items).toEqual([
     { id: '6f1c2b9e-83d4-4c77-b1e5-9a3d5e8f0c02', surah: 114, ayah: 6, note: '', createdAt: 1799110800000 },

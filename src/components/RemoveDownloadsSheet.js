@@ -1,0 +1,21 @@
+import { summarise } from '../utils/domain/download';
+import { useService, useStringsOf } from '../utils/hooks/services';
+import { downloadStrings } from '../utils/i18n/downloads';
+import { createDownloads } from '../utils/services/downloads';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** @param {{ title: string, downloads: import('../utils/domain/download').Download[], onClose: () => void }} props */
+export function RemoveDownloadsSheet({ title, downloads, onClose }) {
+  const t = useStringsOf(downloadStrings);
+  const { remove } = useService(createDownloads);
+  return (
+    <ConfirmSheet
+      question={t.removeQuestion(title)}
+      warning={t.removeWarning(summarise(downloads))}
+      confirm={t.removeConfirm}
+      failure={t.removeFailed}
+      onConfirm={() => remove(downloads.map(({ id }) => id))}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { List } from '../../components/List';
+import { Loaded } from '../../components/Loaded';
+import { Message } from '../../components/Message';
+import { Screen } from '../../components/Screen';
+import { column, space } from '../../components/theme';
+import { WifiOnlyRow } from '../../components/WifiOnlyRow';
+import { summarise } from '../../utils/domain/download';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useService, useStore, useStringsOf } from '../../utils/hooks/services';
+import { downloadStrings } from '../../utils/i18n/downloads';
+import { createDownloads } from '../../utils/services/downloads';
+import { DownloadRow } from './DownloadRow';
+import { GroupActions, GroupRow } from './GroupRow';
+import { groupDownloads } from './groups';
+
+/** @typedef {import('./groups').Group} Group */
+
+/**
+ * @typedef {{ id: string } & ({ kind: 'setting' } | { kind: 'download', download: Group['downloads'][number] }
+ *   | { kind: 'group', group: Group, isOpen: boolean, onToggle: () => void } | { kind: 'actions', group: Group })} Item
+ */
+
+// A longer group starts folded, so that a whole reciter is one row.
+const MOST_SHOWN_AT_FIRST = 10;
+
+export function DownloadsScreen() {
+  const t = useStringsOf(downloadStrings);
+  const navigation = useAppNavigation();
+  const service = useService(createDownloads);
+  const state = useStore(service);
+  const subtitle = state.value?.length ? t.used(summarise(state.value).bytes) : undefined;
+  const browse = { label: t.browse, onPress: () => navigation.popTo('Tabs', { screen: 'Listen' }) };
+  return (
+    <Screen title={t.title} subtitle={subtitle} onBack={navigation.goBack}>
+      <Loaded query={{ ...state, reload: service.load }}>
+        {(downloads) =>
+          downloads.length > 0 ? (
+            <Groups groups={groupDownloads(downloads)} />
+          ) : (
+            <>
+              <View style={styles.setting}>
+                <WifiOnlyRow />
+              </View>
+              <Message icon="download-outline" title={t.empty} help={t.emptyHelp} action={browse} />
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+/** @param {{ groups: Group[] }} props */
+function Groups({ groups }) {
+  const [chosen, setChosen] = useState(/** @type {Record<string, boolean>} */ ({}));
+  /** @type {Item[]} */
+  const items = [{ id: 'setting', kind: 'setting' }];
+  for (const group of groups) {
+    const { id, downloads } = group;
+    const isOpen = chosen[id] ?? downloads.length <= MOST_SHOWN_AT_FIRST;
+    const onToggle = () => setChosen({ ...chosen, [id]: !isOpen });
+    items.push({ id: `group ${id}`, kind: 'group', group, isOpen, onToggle });
+    if (!isOpen) continue;
+    if (downloads.length > 1) items.push({ id: `actions ${id}`, kind: 'actions', group });
+    for (const download of downloads) items.push({ id: `download ${download.id}`, kind: 'download', download });
+  }
+  return <List items={items} Row={Row} rowHeight={65} />;
+}
+
+/** @param {{ item: Item }} props */
+function Row({ item }) {
+  if (item.kind === 'setting') return <WifiOnlyRow />;
+  if (item.kind === 'download') return <DownloadRow download={item.download} />;
+  return item.kind === 'group' ? <GroupRow {...item} /> : <GroupActions group={item.group} />;
+}
+
+const styles = StyleSheet.create({ setting: { ...column, paddingHorizontal: space.lg } });

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
+import { RemoveDownloadsSheet } from '../../components/RemoveDownloadsSheet';
+import { Text } from '../../components/Text';
+import { row, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { fractionOf, isPending, summarise } from '../../utils/domain/download';
+import { useObstacle } from '../../utils/hooks/downloads';
+import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
+import { downloadStrings } from '../../utils/i18n/downloads';
+import { createDownloads } from '../../utils/services/downloads';
+
+/** @typedef {import('./groups').Group} Group */
+
+/** @param {{ group: Group, isOpen: boolean, onToggle: () => void }} props */
+export function GroupRow({ group: { title, downloads }, isOpen, onToggle }) {
+  const styles = useStyles();
+  const t = useStringsOf(downloadStrings);
+  const obstacle = useObstacle();
+  const summary = summarise(downloads);
+  const waiting = downloads.find(({ state, problem }) => state === 'queued' && (obstacle || problem === 'space'));
+  const fraction = downloads.reduce((sum, download) => sum + fractionOf(download), 0) / summary.count;
+  return (
+    <View style={styles.group}>
+      <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.heading}>
+        <View style={styles.texts}>
+          <Text variant="title">{title}</Text>
+          <Text variant="caption">{t.summary(summary)}</Text>
+          {!isOpen && waiting && (
+            <Text variant="caption" color="gold">
+              {t.status(waiting, obstacle)}
+            </Text>
+          )}
+          {!isOpen && summary.failed > 0 && (
+            <Text variant="caption" color="danger">
+              {t.failedCount(summary.failed)}
+            </Text>
+          )}
+        </View>
+        <View style={styles.chevron}>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="muted" />
+        </View>
+      </Touchable>
+      {summary.pending > 0 && <ProgressBar fraction={fraction} label={t.progress(title)} />}
+    </View>
+  );
+}
+
+/** @param {{ group: Group }} props */
+export function GroupActions({ group: { title, downloads } }) {
+  const styles = useStyles();
+  const t = useStringsOf(downloadStrings);
+  const { reportFailedSave } = useServices();
+  const { enqueue, remove } = useService(createDownloads);
+  const [isAsking, setIsAsking] = useState(false);
+  const failed = downloads.filter(({ state }) => state === 'failed').map(({ track }) => track);
+  const pending = downloads.filter(isPending).map(({ id }) => id);
+  return (
+    <View style={styles.actions}>
+      {failed.length > 0 && <Button kind="plain" icon="refresh" label={t.retryAll} onPress={() => enqueue(failed)} />}
+      {pending.length > 0 && (
+        <Button kind="plain" icon="close" label={t.cancelAll} onPress={() => remove(pending).catch(reportFailedSave)} />
+      )}
+      <Button kind="plain" icon="trash-can-outline" label={t.removeAll} onPress={() => setIsAsking(true)} />
+      {isAsking && <RemoveDownloadsSheet title={title} downloads={downloads} onClose={() => setIsAsking(false)} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  group: { marginTop: space.sm, borderBottomWidth: 1, borderColor: colors.ornament },
+  heading: { ...row, paddingVertical: space.sm },
+  texts: { flex: 1 },
+  chevron: { padding: space.md },
+  actions: { ...row, flexWrap: 'wrap', borderBottomWidth: 1, borderColor: colors.line },
+}));

@@ -1,0 +1,21 @@
+/** @typedef {import('../../utils/domain/download').Download} Download */
+/** @typedef {{ id: string, title: string, downloads: Download[] }} Group */
+
+/**
+ * One group for each recording or series, the latest first, with surahs in the mushaf's order.
+ * @param {Download[]} downloads In the order asked for.
+ * @returns {Group[]}
+ */
+export function groupDownloads(downloads) {
+  /** @type {Map<string, Group>} */
+  const groups = new Map();
+  for (const download of downloads) {
+    const { collectionId: id, speaker: title } = download.track;
+    const group = groups.get(id) ?? { id, title, downloads: [] };
+    group.downloads.push(download);
+    groups.delete(id);
+    groups.set(id, group);
+  }
+  groups.forEach((group) => group.downloads.sort((a, b) => (a.track.surah ?? 0) - (b.track.surah ?? 0)));
+  return [...groups.values()].reverse();
+}

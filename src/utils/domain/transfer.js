@@ -1,0 +1,85 @@
+/** @typedef {'connection' | 'notFound' | 'server' | 'wrongFile' | 'blocked' | 'space'} TransferProblem */
+
+/**
+ * The start of a server's reply.
+ * @typedef {object} Head
+ * @property {number} status
+ * @property {string} url The address after any redirects.
+ * @property {Record<string, string | undefined>} headers By lower-case name.
+ */
+
+/**
+ * What tells one edition of a file from another. Without both, it cannot be resumed.
+ * @typedef {{ version: string | null, totalBytes: number | null }} Edition
+ */
+
+export class TransferError extends Error {
+  /** @param {TransferProblem} problem */
+  constructor(problem) {
+    super(`Transfer failed: ${problem}`);
+    this.problem = problem;
+  }
+}
+
+/** @param {string} url */
+function splitAddress(url) {
+  const [, host = '', path = ''] = /^\w+:\/\/([^/?#]*)([^?#]*)/.exec(url) ?? [];
+  const [name, folder] = path.split('/').filter(Boolean).reverse().map(decode);
+  return { host: host.toLowerCase(), folder, name };
+}
+
+/** @param {string} text */
+function decode(text) {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
+}
+
+/**
+ * mp3quran answers for a surah that it lacks with some other recording. A real move keeps the file's name, and
+ * renames its folder only when the host changes too.
+ * @type {(asked: string, reached: string) => boolean}
+ */
+export function isSameFile(asked, reached) {
+  const [from, to] = [splitAddress(asked), splitAddress(reached)];
+  return from.name === to.name && (from.host !== to.host || from.folder === to.folder);
+}
+
+/** iOS picks a decoder by a file's extension. */
+export const extensionOf = (/** @type {string} */ url) =>
+  /\.(mp3|m4a|mp4|aac|ogg|opus|wav|flac)$/i.exec(splitAddress(url).name ?? '')?.[1].toLowerCase() ?? 'mp3';
+
+/**
+ * The edition that a reply's body belongs to, or null if a resumed file must start again. Throws on a bad reply.
+ * @param {string} url
+ * @param {Head} head
+ * @param {Edition & { offset: number } | null} kept What is already on the disk.
+ * @returns {Edition | null}
+ */
+export function judgeReply(url, { status, url: reached, headers }, kept) {
+  if (status === 404 || status === 410) throw new TransferError('notFound');
+  if (kept && status === 416) return null;
+  if (status !== 200 && !(kept && status === 206)) throw new TransferError('server');
+  if (!isSameFile(url, reached) || /html/i.test(headers['content-type'] ?? '')) throw new TransferError('wrongFile');
+
+  // Compared here rather than sent as If-Range, which servers may ignore and which needs a CORS preflight.
+  const version = [headers.etag, headers['last-modified']].filter(Boolean).join(' ') || null;
+  const length = /^\d+$/.test(headers['content-length'] ?? '') ? Number(headers['content-length']) : null;
+  if (!kept) return { version, totalBytes: length };
+
+  // A browser hides Content-Range unless the host exposes it.
+  const range = headers['content-range'];
+  const isTheRest =
+    status === 206 &&
+    version === kept.version &&
+    length !== null &&
+    kept.offset + length === kept.totalBytes &&
+    (!range || range.startsWith(`bytes ${kept.offset}-`));
+  return isTheRest ? { version, totalBytes: kept.totalBytes } : null;
+}
+
+/** Error pages and Wi-Fi sign-in pages also come labelled as audio. */
+export const isMarkup = (/** @type {number[]} */ firstBytes) =>
+  /^(\xef\xbb\xbf)?\s*</.test(String.fromCharCode(...firstBytes));

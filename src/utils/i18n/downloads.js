@@ -1,0 +1,94 @@
+import { defineStrings } from './defineStrings.js';
+import { plural } from './plural.js';
+
+/** @typedef {import('../domain/download.js').Download} Download */
+/** @typedef {import('../domain/download.js').Obstacle} Obstacle */
+/** @typedef {import('../domain/download.js').Problem} Problem */
+
+/** @type {Record<Problem, string>} */
+const PROBLEMS = {
+  connection: 'انقطع الاتصال بالخادم',
+  notFound: 'الملف غير موجود في مصدره',
+  server: 'الخادم لا يقدّم الملف الآن',
+  wrongFile: 'أرسل الخادم غير الملف المطلوب',
+  blocked: 'المصدر لا يسمح بالتنزيل في المتصفح، ويمكنك الاستماع عبر الإنترنت',
+  space: 'لا توجد مساحة تخزين كافية',
+  lost: 'لم يعد الملف على هذا الجهاز',
+};
+const OBSTACLES = { offline: 'في انتظار الاتصال بالإنترنت', cellular: 'في انتظار شبكة واي فاي' };
+
+export const downloadStrings = defineStrings((n, digits) => {
+  /** @param {number} bytes */
+  function size(bytes) {
+    const [amount, unit] =
+      bytes >= 999.5e6
+        ? [bytes / 1e9, 'غ.ب']
+        : bytes >= 999.5e3
+          ? [bytes / 1e6, 'م.ب']
+          : [Math.ceil(bytes / 1e3), 'ك.ب'];
+    const rounded = n(Number(amount.toFixed(amount < 100 ? 1 : 0)));
+    return `${digits === 'arabic' ? rounded.replace('.', '٫') : rounded}\u00a0${unit}`;
+  }
+
+  /** @param {number} count */
+  const files = (count) =>
+    plural(count, {
+      zero: 'لا ملفات',
+      one: 'ملف واحد',
+      two: 'ملفان',
+      few: `${n(count)} ملفات`,
+      many: `${n(count)} ملفًا`,
+      other: `${n(count)} ملف`,
+    });
+
+  return {
+    title: 'التنزيلات',
+    wifiOnly: 'التنزيل عبر واي فاي فقط',
+    wifiOnlyHelp: 'لا تستهلك التنزيلات بيانات الجوال',
+    empty: 'لا تنزيلات بعد',
+    emptyHelp: 'نزّل سورة أو مصحفًا كاملًا لتستمع إليه دون إنترنت.',
+    browse: 'تصفّح القرّاء',
+    used: (/** @type {number} */ bytes) => `المساحة المستخدمة: ${size(bytes)}`,
+    obstacles: OBSTACLES,
+    startsLater: {
+      offline: 'سيبدأ التنزيل عند الاتصال بالإنترنت',
+      cellular: 'سيبدأ التنزيل عند الاتصال بشبكة واي فاي',
+    },
+    /** @type {(title: string, problem: Problem) => string} */
+    couldNot: (title, problem) => `تعذّر تنزيل ${title}: ${PROBLEMS[problem]}`,
+    /** @type {(download: Download, obstacle: Obstacle | null) => string} */
+    status({ state, bytes, totalBytes, problem }, obstacle) {
+      if (state === 'done') return size(bytes);
+      if (state === 'downloading') return totalBytes ? `${size(bytes)} من ${size(totalBytes)}` : 'جارٍ التنزيل';
+      if (state === 'queued' && obstacle) return OBSTACLES[obstacle];
+      if (!problem) return 'في انتظار دوره';
+      return state === 'queued' && problem !== 'space' ? `${PROBLEMS[problem]}، وستُعاد المحاولة` : PROBLEMS[problem];
+    },
+    /** @param {{ count: number, done: number, bytes: number }} summary */
+    summary: ({ count, done, bytes }) =>
+      `${done === count ? files(count) : `اكتمل ${n(done)} من ${n(count)}`}${bytes > 0 ? `، ${size(bytes)}` : ''}`,
+    failedCount: (/** @type {number} */ count) => `تعذّر تنزيل ${n(count)} منها`,
+    download: (/** @type {string} */ title) => `نزّل ${title}`,
+    cancel: (/** @type {string} */ title) => `ألغِ تنزيل ${title}`,
+    retry: (/** @type {string} */ title) => `أعد تنزيل ${title}`,
+    remove: (/** @type {string} */ title) => `احذف تنزيل ${title}`,
+    progress: (/** @type {string} */ title) => `تقدّم تنزيل ${title}`,
+    removeQuestion: (/** @type {string} */ title) => `حذف تنزيل ${title}؟`,
+    /** @param {{ count: number, bytes: number }} summary */
+    removeWarning: ({ count, bytes }) =>
+      `سيُحذف من هذا الجهاز ${files(count)} (${size(bytes)}). يبقى الاستماع عبر الإنترنت متاحًا.`,
+    removeConfirm: 'احذف',
+    removeFailed: 'تعذّر الحذف. حاول مرة أخرى.',
+    removeAll: 'احذف الكل',
+    retryAll: 'أعد المحاولة',
+    cancelAll: 'ألغِ الباقي',
+    downloadAll: 'نزّل الكل',
+    allDone: 'اكتمل التنزيل',
+    allQuestion: 'تنزيل الكل؟',
+    allWarning: (/** @type {number} */ count) =>
+      `سيُنزَّل ${files(count)}، وقد يتجاوز حجم المصحف الكامل غيغابايت. يمكنك الإلغاء في أي وقت.`,
+    allConfirm: 'ابدأ التنزيل',
+    /** @type {(done: number, count: number) => string} */
+    allProgress: (done, count) => `نُزّل ${n(done)} من ${n(count)}`,
+  };
+});

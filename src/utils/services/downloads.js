@@ -1,0 +1,173 @@
+import { deleteDownloads, DOWNLOADS, listDownloads, putDownloads } from '../data/downloads';
+import { extensionOf } from '../domain/transfer';
+import { downloadStrings } from '../i18n/downloads';
+import { openFolder } from '../platform/folder';
+import { createDownloadRunner, timingsFileOf } from './downloadRunner';
+import { createQueue } from './queue';
+import { createStore } from './store';
+import { EVERYTHING } from './userData';
+
+/** @typedef {import('../domain/download').Download} Download */
+/** @typedef {import('../domain/track').Track} Track */
+/** @typedef {{ value: Download[] | undefined, error: unknown }} DownloadsState */
+
+/** Every file of one download shares what comes before the first dot. */
+const stemOf = (/** @type {string} */ name) => name.split('.')[0];
+
+/**
+ * The user's downloads: their rows, their files and the commands on them.
+ * @param {import('./index').Services} services
+ * @param {{ folder?: import('../platform/folder').Folder, waits?: import('./downloadRunner').Waits }} [options]
+ */
+export function createDownloads(services, { folder = openFolder('downloads'), waits } = {}) {
+  const { user, notice, settings, newId, reportFailedSave } = services;
+  /** @type {Map<string, Download>} */
+  const items = new Map();
+  const store = createStore(/** @type {DownloadsState} */ ({ value: undefined, error: undefined }));
+  const inTurn = createQueue();
+  /** The problems told since the user last asked for a download: a whole reciter must not say it 114 times. */
+  const told = new Set();
+  /** @type {Promise<void> | undefined} */
+  let latestLoad;
+
+  const publish = () => store.set({ value: [...items.values()], error: undefined });
+  const tell = (/** @type {string} */ message) => notice.set({ message });
+  const strings = () => downloadStrings(settings.get().digits);
+  const save = (/** @type {Download[]} */ downloads) => user.write(DOWNLOADS, (db) => putDownloads(db, downloads));
+
+  /** @type {(id: string, change: Partial<Download>) => Download} */
+  function show(id, change) {
+    const download = { .../** @type {Download} */ (items.get(id)), ...change };
+    items.set(id, download);
+    publish();
+    return download;
+  }
+
+  /** @type {(id: string, change: Partial<Download>) => Promise<void>} */
+  async function settle(id, change) {
+    const download = show(id, change);
+    const { state, problem, track } = download;
+    if (problem && (state === 'failed' || problem === 'space') && !told.has(problem)) {
+      told.add(problem);
+      tell(strings().couldNot(track.title, problem));
+    }
+    await save([download]).catch(reportFailedSave);
+  }
+
+  const runner = createDownloadRunner(services, { folder, items, show, settle }, waits);
+
+  /** @param {(stem: string) => boolean} isUnwanted */
+  async function removeFiles(isUnwanted) {
+    for (const name of await folder.list()) if (isUnwanted(stemOf(name))) await folder.remove(name);
+  }
+
+  /** Rows and files are matched up, since a kill, an import or the browser can take one without the other. */
+  async function readAll() {
+    items.clear();
+    const rows = await user.read(listDownloads);
+    const names = new Set(await folder.list());
+    for (const row of rows) {
+      const isLost = row.state === 'done' && !names.has(row.file);
+      items.set(row.id, isLost ? { ...row, state: 'failed', problem: 'lost', bytes: 0 } : row);
+    }
+    const stems = new Set(rows.map(({ file }) => stemOf(file)));
+    await removeFiles((stem) => !stems.has(stem)).catch(() => {});
+    publish();
+  }
+
+  // A failure shows in the state.
+  const reload = () =>
+    (latestLoad = inTurn(() => runner.without([...items.keys()], readAll)).catch((error) =>
+      store.set({ value: undefined, error }),
+    ));
+  const load = () => (latestLoad && !store.get().error ? latestLoad : reload());
+  user.watch(EVERYTHING, () => latestLoad && reload());
+
+  /** @param {() => Promise<void>} command */
+  async function whenLoaded(command) {
+    await load();
+    return inTurn(() => (store.get().error ? Promise.reject(store.get().error) : command()));
+  }
+
+  /** @param {string} trackId */
+  async function findDone(trackId) {
+    await load();
+    const download = items.get(trackId);
+    return download?.state === 'done' ? download : null;
+  }
+
+  return {
+    get: store.get,
+    find: (/** @type {string} */ trackId) => items.get(trackId),
+    /** @param {() => void} listener */
+    subscribe(listener) {
+      if (!latestLoad) reload();
+      return store.subscribe(listener);
+    },
+    /** Reads the downloads, unless that is done, and carries on with the unfinished ones. It never rejects. */
+    load,
+    /**
+     * Queues the tracks that are new or have failed. A failed save is shown.
+     * @param {Track[]} tracks
+     */
+    enqueue: (tracks) =>
+      whenLoaded(async () => {
+        const wanted = [...new Map(tracks.map((track) => [track.id, track])).values()]
+          .filter(({ id }) => (items.get(id)?.state ?? 'failed') === 'failed')
+          .map(
+            /** @returns {Download} */ (track) => ({
+              ...(items.get(track.id) ?? { file: `${newId()}.${extensionOf(track.url)}`, bytes: 0, totalBytes: null }),
+              id: track.id,
+              track,
+              state: 'queued',
+              failures: 0,
+              problem: null,
+            }),
+          );
+        await save(wanted);
+        wanted.forEach((download) => items.set(download.id, download));
+        publish();
+        told.clear();
+        const obstacle = runner.obstacle();
+        if (obstacle) tell(strings().startsLater[obstacle]);
+        runner.advance();
+      }).catch(reportFailedSave),
+    /**
+     * Cancels or deletes.
+     * @param {string[]} trackIds
+     */
+    remove: (trackIds) =>
+      whenLoaded(() =>
+        runner.without(trackIds, async () => {
+          const stems = new Set(trackIds.map((id) => stemOf(items.get(id)?.file ?? '')));
+          // Files first: on a full disk the database may not be writable until they have gone.
+          await removeFiles((stem) => stems.has(stem));
+          await user.write(DOWNLOADS, (db) => deleteDownloads(db, trackIds));
+          trackIds.forEach((id) => items.delete(id));
+          publish();
+        }),
+      ),
+    /** @type {(trackId: string) => Promise<string | null>} */
+    async localSource(trackId) {
+      const download = await findDone(trackId);
+      if (!download) return null;
+      if ((await folder.sizeOf(download.file)) === download.bytes) return folder.addressOf(download.file);
+      if (items.get(trackId) === download) await settle(trackId, { state: 'failed', problem: 'lost', bytes: 0 });
+      return null;
+    },
+    /** @type {(trackId: string) => Promise<unknown | null>} The reply of the track's `timingsUrl`, unchecked. */
+    storedTimings: (trackId) =>
+      findDone(trackId)
+        .then((download) => download && folder.readText(timingsFileOf(download)).then(JSON.parse))
+        .catch(() => null),
+    /** Stops everything and removes every file, whatever the state of the database. The caller then clears that. */
+    clear: () =>
+      inTurn(() =>
+        runner.without([...items.keys()], async () => {
+          items.clear();
+          publish();
+          await folder.erase();
+        }),
+      ),
+  };
+}

@@ -1,0 +1,47 @@
+/** @typedef {import('../domain/transfer').Edition} Edition */
+
+/**
+ * An unfinished file, with a note beside it of the edition that it is the start of.
+ * @param {import('../platform/folder').Folder} folder
+ * @param {string} finalName
+ */
+export function partialFile(folder, finalName) {
+  const name = `${finalName}.part`;
+  const noteName = `${finalName}.note`;
+
+  async function discard() {
+    await folder.remove(noteName);
+    await folder.remove(name);
+  }
+
+  return {
+    name,
+    discard,
+    /**
+     * A phone appends a reply before it can be judged, so until then the note vouches only for the earlier bytes.
+     * @param {Edition} edition
+     * @param {number} [upTo]
+     */
+    vouchFor: ({ version, totalBytes }, upTo) =>
+      folder.writeText(noteName, JSON.stringify({ version, totalBytes, upTo })),
+    /**
+     * Drops every byte that the note does not vouch for.
+     * @returns {Promise<Edition & { offset: number } | null>} Where to resume, if anywhere.
+     */
+    async recover() {
+      const note = await folder
+        .readText(noteName)
+        .then(JSON.parse)
+        .catch(() => null);
+      const size = (await folder.sizeOf(name)) ?? 0;
+      const offset = Math.min(size, note?.upTo ?? size);
+      if (!(note?.version && offset > 0 && offset < note.totalBytes)) return discard().then(() => null);
+      if (offset < size) await folder.truncate(name, offset);
+      return { version: note.version, totalBytes: note.totalBytes, offset };
+    },
+    async finish() {
+      await folder.move(name, finalName);
+      await folder.remove(noteName);
+    },
+  };
+}
