@@ -1,0 +1,58 @@
+import { SPEEDS } from '../domain/playback.js';
+
+/** @typedef {import('./database.js').Database} Database */
+/** @typedef {import('../domain/playback.js').Progress} Progress */
+/** @typedef {'speed' | 'recording'} Preference */
+
+export const POSITIONS = 'playbackPositions';
+export const PLAYER_PREFERENCES = 'playerPreferences';
+
+/** @type {(db: Database, trackId: string, progress: Progress, time: number) => Promise<unknown>} */
+export const putPosition = (db, trackId, { position, duration }, time) =>
+  db.runAsync('INSERT OR REPLACE INTO playback_position VALUES (?, ?, ?, ?)', [
+    trackId,
+    Math.floor(Math.min(position, duration)),
+    Math.ceil(duration),
+    time,
+  ]);
+
+/** @type {(db: Database, trackId: string) => Promise<unknown>} */
+export const deletePosition = (db, trackId) =>
+  db.runAsync('DELETE FROM playback_position WHERE track_id = ?', [trackId]);
+
+/** @type {(db: Database) => Promise<Progress & { trackId: string } | null>} */
+export async function readLatestPosition(db) {
+  /** @type {(Progress & { trackId: string })[]} */
+  const rows = await db.getAllAsync(
+    `SELECT track_id AS trackId, position_sec AS position, duration_sec AS duration
+     FROM playback_position ORDER BY updated_at DESC, rowid DESC LIMIT 1`,
+    [],
+  );
+  return rows[0] ?? null;
+}
+
+/**
+ * All that a track needs before it sounds, in one query.
+ * @type {(db: Database, trackId: string) => Promise<Progress & { speed: number }>}
+ */
+export async function readStartingPoint(db, trackId) {
+  /** @type {(Progress & { speed: string | null })[]} */
+  const [row] = await db.getAllAsync(
+    `SELECT ifnull(position_sec, 0) AS position, ifnull(duration_sec, 0) AS duration,
+       (SELECT value FROM player_preference WHERE name = 'speed') AS speed
+     FROM (SELECT 1) LEFT JOIN playback_position ON track_id = ?`,
+    [trackId],
+  );
+  return { ...row, speed: SPEEDS.find((speed) => String(speed) === row.speed) ?? 1 };
+}
+
+/** @type {(db: Database, name: Preference, value: string) => Promise<unknown>} */
+export const putPreference = (db, name, value) =>
+  db.runAsync('INSERT OR REPLACE INTO player_preference VALUES (?, ?)', [name, value]);
+
+/** @type {(db: Database, name: Preference) => Promise<string | null>} */
+export async function readPreference(db, name) {
+  /** @type {{ value: string }[]} */
+  const rows = await db.getAllAsync('SELECT value FROM player_preference WHERE name = ?', [name]);
+  return rows[0]?.value ?? null;
+}

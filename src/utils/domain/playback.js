@@ -1,0 +1,31 @@
+/** @typedef {{ position: number, duration: number }} Progress In seconds. An unknown duration is 0. */
+
+export const SPEEDS = [0.75, 1, 1.25, 1.5];
+export const SLEEP_MINUTES = [15, 30, 60];
+export const SKIP_SEC = 10;
+export const REPEAT_TIMES = { min: 2, max: 30, step: 1 };
+
+const RESUME_MARGIN_SEC = 10;
+
+/** @param {Progress} saved */
+export const resumePoint = ({ position, duration }) =>
+  position > RESUME_MARGIN_SEC && duration - position > RESUME_MARGIN_SEC ? position : 0;
+
+/**
+ * @param {{ track: import('./track.js').Track, queue: import('./track.js').Track[] }} playback
+ * @param {1 | -1} step
+ * @returns {import('./track.js').Track | undefined}
+ */
+export function neighbour({ track, queue }, step) {
+  const index = queue.findIndex(({ id }) => id === track.id);
+  return index < 0 ? undefined : queue[index + step];
+}
+
+/** 3:07, or 1:03:07. @param {number} seconds */
+export function formatClock(seconds) {
+  const whole = Math.floor(seconds);
+  const hours = Math.floor(whole / 3600);
+  const minutes = Math.floor(whole / 60) % 60;
+  const pad = (/** @type {number} */ part) => String(part).padStart(2, '0');
+  return `${hours > 0 ? `${hours}:${pad(minutes)}` : minutes}:${pad(whole % 60)}`;
+}

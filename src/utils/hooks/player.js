@@ -1,0 +1,40 @@
+import { useSyncExternalStore } from 'react';
+import { createNowPlaying } from '../services/nowPlaying';
+import { createPlayer } from '../services/player';
+import { useService, useServices } from './services';
+
+/** @typedef {import('../services/nowPlaying').Playback} Playback */
+
+/**
+ * Renders again only when the selected value changes, and never on a tick.
+ * @template T
+ * @param {(playback: Playback | null) => T} select
+ */
+export function usePlayback(select) {
+  const { playback } = useService(createNowPlaying);
+  return useSyncExternalStore(playback.subscribe, () => select(playback.get()));
+}
+
+/**
+ * A track that failed is `paused`: playing it tries again.
+ * @param {string} trackId
+ */
+export const useTrackState = (trackId) =>
+  usePlayback((playback) => {
+    if (playback?.track.id !== trackId) return 'idle';
+    return playback.status === 'loading' || playback.status === 'playing' ? playback.status : 'paused';
+  });
+
+/** In whole seconds, so that it renders once a second. */
+export function useProgress() {
+  const { progress } = useService(createNowPlaying);
+  const position = useSyncExternalStore(progress.subscribe, () => Math.floor(progress.get().position));
+  const duration = useSyncExternalStore(progress.subscribe, () => Math.floor(progress.get().duration));
+  return { position, duration };
+}
+
+/** For a screen that must not pay for the player before it is used: call the result in a handler. */
+export function useLazyPlayer() {
+  const services = useServices();
+  return () => services.get(createPlayer);
+}

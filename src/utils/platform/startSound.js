@@ -1,0 +1,2 @@
+/** @param {import('expo-audio').AudioPlayer} player */
+export const startSound = async (player) => player.play();

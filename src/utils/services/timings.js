@@ -1,0 +1,56 @@
+import { fitsFile, parseTimings } from '../domain/timings';
+import { createDownloads } from './downloads';
+import { createNetwork } from './network';
+
+/** @typedef {import('../domain/track').Track} Track */
+/** @typedef {import('../domain/timings').Timings} Timings */
+
+// Shorter than the player's patience with a silent stream, since "play from here" waits for this.
+const TIMEOUT_MS = 10_000;
+
+/**
+ * A recitation's ayah timings: those kept with its download, or else its publisher's.
+ * @param {import('./index').Services} services
+ */
+export function createTimings({ get }) {
+  /** @type {Map<string, Promise<Timings | null>>} */
+  const known = new Map();
+
+  /** @type {(trackId: string, url: string) => Promise<unknown>} */
+  async function readReply(trackId, url) {
+    const stored = await get(createDownloads).storedTimings(trackId);
+    if (stored) return stored;
+    if (!get(createNetwork).get().isOnline) throw new Error('Offline');
+    const request = new AbortController();
+    const timer = setTimeout(() => request.abort(), TIMEOUT_MS);
+    try {
+      const response = await fetch(url, { signal: request.signal });
+      if (!response.ok) throw new Error(`HTTP ${response.status}`);
+      return await response.json();
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  /** @param {Track} track A verdict is remembered; a failure to get a reply is not. */
+  async function load({ id, surah, timingsUrl }) {
+    if (!surah || !timingsUrl) return null;
+    const timings = known.get(id) ?? readReply(id, timingsUrl).then((reply) => parseTimings(reply, surah));
+    known.set(id, timings);
+    return timings.catch(() => {
+      known.delete(id);
+      return null;
+    });
+  }
+
+  return {
+    load,
+    /** @type {(track: Track, duration: number) => Promise<Timings | null>} */
+    async fitting(track, duration) {
+      const timings = await load(track);
+      if (!timings || fitsFile(timings, duration)) return timings;
+      known.set(track.id, Promise.resolve(null));
+      return null;
+    },
+  };
+}
