@@ -1,10 +1,12 @@
+/** @typedef {'recitation' | 'sermon' | 'tafsir' | 'supplication' | 'ruling'} TrackKind */
+
 /**
  * Everything that playing or downloading one file needs, as plain JSON.
  * @typedef {object} Track
  * @property {string} id
- * @property {'recitation' | 'sermon' | 'tafsir' | 'supplication' | 'ruling'} kind
+ * @property {TrackKind} kind
  * @property {string} collectionId Its recording, or the series that it is part of.
- * @property {string} title
+ * @property {string} title Any digits in it are Western: show it through `n`.
  * @property {string} speaker
  * @property {string} url
  * @property {number} [surah]
@@ -13,4 +15,19 @@
  * @property {number} [durationSec]
  */
 
-export {};
+/**
+ * A reciter's recording of the Qur'an, or any other series of tracks by one speaker.
+ * @typedef {object} Collection
+ * @property {string} id
+ * @property {TrackKind} kind
+ * @property {string} speakerId
+ * @property {string} speaker
+ * @property {string} title A recording's is its riwaya and style.
+ * @property {number} trackCount
+ */
+
+/** Al-Husary's murattal: complete, in Hafs, and with sound timings for every surah. */
+export const DEFAULT_RECORDING_ID = 'recitation:118';
+
+/** @type {(recordingId: string, surah: number) => string} */
+export const recitationTrackId = (recordingId, surah) => `${recordingId}:${surah}`;

@@ -1,0 +1,68 @@
+import { fold } from '../../../src/utils/domain/arabic.js';
+
+/** @typedef {import('./tables.js').ImportedCollection} ImportedCollection */
+/** @typedef {{ id: number, name: string, server: string, moshaf_type: number, surah_list: string }} Moshaf */
+
+const HAFS_MURATTAL = 11;
+const SURAH_COUNT = 114;
+
+/** @param {string} text */
+const tidy = (text) => text.replace(/\s+/g, ' ').trim();
+
+/**
+ * The source writes "riwaya - style". It repeats the style where it names no riwaya, and has a bare code for one style.
+ * @param {string} name
+ */
+const recordingTitle = (name) => [...new Set(tidy(name).split(' - '))].filter((part) => !/^\d+$/.test(part)).join('، ');
+
+/**
+ * @param {string} json A reply of /api/v3/reciters.
+ * @returns {ImportedCollection[]} The complete Hafs recordings, then the others, each by the reciter's name.
+ */
+export function importRecordings(json) {
+  /** @type {{ id: number, name: string, moshaf: Moshaf[] }[]} */
+  const reciters = JSON.parse(json).reciters;
+  const ranked = reciters.flatMap((reciter) =>
+    reciter.moshaf.map((moshaf) => {
+      const surahs = moshaf.surah_list.split(',').map(Number);
+      if (!surahs.every((surah, index) => surah > (surahs[index - 1] ?? 0) && surah <= SURAH_COUNT)) {
+        throw new Error(`Recording ${moshaf.id} has a faulty list of surahs: ${moshaf.surah_list}`);
+      }
+      const isCompleteHafs = moshaf.moshaf_type === HAFS_MURATTAL && surahs.length === SURAH_COUNT;
+      /** @type {ImportedCollection} */
+      const collection = {
+        id: `recitation:${moshaf.id}`,
+        kind: 'recitation',
+        speaker: { id: `reciter:${reciter.id}`, name: tidy(reciter.name) },
+        title: recordingTitle(moshaf.name),
+        recording: {
+          surahs,
+          folderUrl: moshaf.server,
+          timingsUrl: `https://www.mp3quran.net/api/v3/ayat_timing?read=${moshaf.id}`,
+        },
+      };
+      const name = tidy(reciter.name).split(' ').map(fold).join(' ');
+      return { collection, order: `${isCompleteHafs ? 0 : 1} ${name}  ${collection.id}` };
+    }),
+  );
+  return ranked.sort((a, b) => (a.order < b.order ? -1 : 1)).map(({ collection }) => collection);
+}
+
+/**
+ * @param {string} json A reply of /api/v3/tafsir for tafsir 1.
+ * @returns {ImportedCollection}
+ */
+export function importTafsir(json) {
+  /** @type {{ name: string, soar: { id: number, name: string, url: string, sura_id: number }[] }} */
+  const { name, soar } = JSON.parse(json).tafasir;
+  const tracks = soar.map(({ id, name: label, url, sura_id: surah }) => {
+    const [, fileSurah, first, last] = /\/(\d{3})(?:-(\d+)-(\d+))?\.mp3$/.exec(url) ?? [];
+    if (Number(fileSurah) !== surah) throw new Error(`Tafsir track ${id} is not a file of surah ${surah}: ${url}`);
+    const title = `تفسير ${tidy(label).replace(/ (كاملة|الايات .*)$/, '')}`;
+    const track = { id: `tafsir:1:${id}`, title, url, surah };
+    if (!first) return track;
+    return { ...track, title: `${title}، من ${first} إلى ${last}`, firstAyah: Number(first), lastAyah: Number(last) };
+  });
+  // The source names no reader, so the work stands in for one.
+  return { id: 'tafsir:1', kind: 'tafsir', speaker: { id: 'tafsir:1', name }, title: name, tracks };
+}

@@ -1,0 +1,77 @@
+import { searchKey } from '../../../src/utils/domain/audioFilter.js';
+
+/**
+ * @typedef {object} ImportedTrack
+ * @property {string} id
+ * @property {string} title
+ * @property {string} url
+ * @property {number} [surah]
+ * @property {number} [firstAyah] Without a range, the track covers its whole surah.
+ * @property {number} [lastAyah]
+ * @property {string} [itemId] The text that it is a reading of.
+ * @property {number} [sizeBytes]
+ * @property {number} [durationSec]
+ */
+
+/**
+ * A recording of the Qur'an lists its surahs, and its tracks are derived. Any other collection lists its tracks.
+ * @typedef {object} ImportedCollection
+ * @property {string} id
+ * @property {import('../../../src/utils/domain/track.js').TrackKind} kind
+ * @property {{ id: string, name: string }} speaker
+ * @property {string} title
+ * @property {ImportedTrack[]} [tracks]
+ * @property {{ surahs: number[], folderUrl: string, timingsUrl: string }} [recording]
+ */
+
+const TABLES = `
+  CREATE TABLE speaker (id TEXT PRIMARY KEY, name TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE collection (
+    id TEXT PRIMARY KEY,
+    kind TEXT NOT NULL,
+    speaker_id TEXT NOT NULL REFERENCES speaker,
+    title TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    track_count INTEGER NOT NULL CHECK (track_count > 0),
+    folder_url TEXT,
+    timings_url TEXT,
+    surahs TEXT
+  );
+  CREATE INDEX collection_by_kind ON collection (kind, position, id, speaker_id, title, track_count);
+  CREATE TABLE track (
+    id TEXT PRIMARY KEY,
+    collection_id TEXT NOT NULL REFERENCES collection,
+    position INTEGER NOT NULL,
+    title TEXT NOT NULL,
+    search_key TEXT NOT NULL,
+    url TEXT NOT NULL,
+    surah INTEGER,
+    first_ayah INTEGER,
+    last_ayah INTEGER,
+    item_id TEXT UNIQUE,
+    size_bytes INTEGER,
+    duration_sec INTEGER
+  );
+  CREATE INDEX track_by_collection ON track (collection_id, position)`;
+
+/**
+ * @param {import('better-sqlite3').Database} db
+ * @param {ImportedCollection[]} collections In the order in which they are listed.
+ */
+export function writeCollections(db, collections) {
+  db.exec(TABLES);
+  const addSpeaker = db.prepare('INSERT OR IGNORE INTO speaker VALUES (@id, @name)');
+  const addCollection = db.prepare('INSERT INTO collection VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
+  const addTrack = db.prepare('INSERT INTO track VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
+  collections.forEach(({ id, kind, speaker, title, tracks = [], recording }, position) => {
+    const { folderUrl, timingsUrl, surahs } = recording ?? {};
+    const count = (surahs ?? tracks).length;
+    addSpeaker.run(speaker);
+    addCollection.run(id, kind, speaker.id, title, position, count, folderUrl, timingsUrl, JSON.stringify(surahs));
+    tracks.forEach((track, index) => {
+      const place = [track.surah, track.firstAyah, track.lastAyah, track.itemId];
+      const file = [track.sizeBytes, track.durationSec];
+      addTrack.run(track.id, id, index, track.title, searchKey(track.title), track.url, ...place, ...file);
+    });
+  });
+}

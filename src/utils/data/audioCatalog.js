@@ -1,0 +1,126 @@
+import { getSurah } from '../domain/quran.js';
+import { recitationTrackId } from '../domain/track.js';
+
+/** @typedef {import('./database.js').Database} Database */
+/** @typedef {import('./database.js').SqlValue} SqlValue */
+/** @typedef {import('../domain/track.js').Track} Track */
+/** @typedef {import('../domain/track.js').Collection} Collection */
+/** @typedef {Collection & { folderUrl: string, timingsUrl: string, surahs: number[] }} Recording */
+
+const COLLECTIONS = 'collection c JOIN speaker s ON s.id = c.speaker_id';
+const COLLECTION = `'id', c.id, 'kind', c.kind, 'speakerId', s.id, 'speaker', s.name, 'title', c.title,
+  'trackCount', c.track_count`;
+const RECORDING = `${COLLECTION}, 'folderUrl', c.folder_url, 'timingsUrl', c.timings_url, 'surahs', json(c.surahs)`;
+const TRACK = `'id', t.id, 'kind', c.kind, 'collectionId', c.id, 'title', t.title, 'speaker', s.name, 'url', t.url,
+  'surah', t.surah, 'sizeBytes', t.size_bytes, 'durationSec', t.duration_sec`;
+
+/**
+ * All the rows come as one JSON text, which a browser's worker passes far faster. Null fields are left out.
+ * @template Row
+ * @param {Database} db
+ * @param {string} fields
+ * @param {string} from
+ * @param {SqlValue[]} params
+ * @returns {Promise<Row[]>}
+ */
+async function select(db, fields, from, params) {
+  /** @type {{ json: string }[]} */
+  const [{ json }] = await db.getAllAsync(
+    `SELECT json_group_array(json(row)) AS json FROM (SELECT json_patch('{}', json_object(${fields})) AS row FROM ${from})`,
+    params,
+  );
+  return JSON.parse(json);
+}
+
+/** @type {(db: Database, where: string, params: SqlValue[]) => Promise<Collection[]>} */
+const selectCollections = (db, where, params) =>
+  select(db, COLLECTION, `${COLLECTIONS} WHERE ${where} ORDER BY c.position`, params);
+
+/** @type {(db: Database, where: string, params: SqlValue[]) => Promise<Track[]>} */
+const selectTracks = (db, where, params) =>
+  select(
+    db,
+    TRACK,
+    `track t JOIN ${COLLECTIONS} WHERE c.id = t.collection_id AND ${where} ORDER BY t.position`,
+    params,
+  );
+
+/** @type {(recording: Recording, surah: number) => Track} */
+const recitationOf = (recording, surah) => ({
+  id: recitationTrackId(recording.id, surah),
+  kind: 'recitation',
+  collectionId: recording.id,
+  title: `سورة ${getSurah(surah).name}`,
+  speaker: recording.speaker,
+  url: `${recording.folderUrl}${String(surah).padStart(3, '0')}.mp3`,
+  surah,
+  timingsUrl: `${recording.timingsUrl}&surah=${surah}`,
+});
+
+/** @type {(db: Database, kind: import('../domain/track.js').TrackKind) => Promise<Collection[]>} */
+export const listCollections = (db, kind) => selectCollections(db, 'c.kind = ?', [kind]);
+
+/**
+ * The complete Hafs recordings come first.
+ * @param {Database} db
+ * @param {number} [surah] Only the recordings that have it.
+ */
+export const listRecordings = (db, surah) =>
+  surah === undefined
+    ? listCollections(db, 'recitation')
+    : selectCollections(db, '? IN (SELECT value FROM json_each(c.surahs))', [surah]);
+
+/**
+ * @param {Database} db
+ * @param {string} id
+ * @returns {Promise<(Collection & { tracks: Track[] }) | null>}
+ */
+export async function readCollection(db, id) {
+  /** @type {Recording[]} */
+  const [found] = await select(db, RECORDING, `${COLLECTIONS} WHERE c.id = ?`, [id]);
+  if (!found) return null;
+  const { folderUrl, timingsUrl, surahs, ...collection } = found;
+  const tracks = folderUrl
+    ? surahs.map((surah) => recitationOf(found, surah))
+    : await selectTracks(db, 'c.id = ?', [id]);
+  return { ...collection, tracks };
+}
+
+/**
+ * @param {Database} db
+ * @param {string[]} ids
+ * @returns {Promise<Track[]>} In the order asked for, without those that the catalog lacks.
+ */
+export async function readTracks(db, ids) {
+  const asked = [JSON.stringify(ids)];
+  const stored = await selectTracks(db, 't.id IN (SELECT value FROM json_each(?))', asked);
+  const recordingIds = ids.map((id) => id.replace(/:\d+$/, ''));
+  /** @type {Recording[]} */
+  const recordings = await select(
+    db,
+    RECORDING,
+    `${COLLECTIONS} WHERE c.surahs NOT NULL AND c.id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(recordingIds)],
+  );
+  const derived = recordings.flatMap((recording) => recording.surahs.map((surah) => recitationOf(recording, surah)));
+  const byId = new Map([...stored, ...derived].map((track) => [track.id, track]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+/** @type {(db: Database, id: string) => Promise<Track | null>} */
+export const readTrack = async (db, id) => (await readTracks(db, [id]))[0] ?? null;
+
+/**
+ * The track that explains an ayah, or null where the series has a gap.
+ * @type {(db: Database, ref: import('../domain/quran.js').AyahRef) => Promise<Track | null>}
+ */
+export async function tafsirTrackAt(db, { surah, ayah }) {
+  const covers = `c.kind = 'tafsir' AND t.surah = ? AND (t.first_ayah IS NULL OR ? BETWEEN t.first_ayah AND t.last_ayah)`;
+  return (await selectTracks(db, covers, [surah, ayah]))[0] ?? null;
+}
+
+/**
+ * The recording of a text item, such as a supplication or a fatwa.
+ * @type {(db: Database, itemId: string) => Promise<Track | null>}
+ */
+export const trackOfItem = async (db, itemId) => (await selectTracks(db, 't.item_id = ?', [itemId]))[0] ?? null;

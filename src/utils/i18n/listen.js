@@ -1,0 +1,39 @@
+import { SURAHS } from '../domain/quran.js';
+import { defineStrings } from './defineStrings.js';
+import { plural } from './plural.js';
+
+/** @typedef {import('../domain/track.js').Collection} Collection */
+
+export const listenStrings = defineStrings((n) => {
+  /** @param {Pick<Collection, 'kind' | 'trackCount'>} collection */
+  function extent({ kind, trackCount: count }) {
+    if (kind !== 'recitation') {
+      return plural(count, {
+        zero: 'لا مقاطع',
+        one: 'مقطع واحد',
+        two: 'مقطعان',
+        few: `${n(count)} مقاطع`,
+        many: `${n(count)} مقطعًا`,
+        other: `${n(count)} مقطع`,
+      });
+    }
+    if (count === SURAHS.length) return 'المصحف كاملًا';
+    return plural(count, {
+      zero: 'لا سور',
+      one: 'سورة واحدة',
+      two: 'سورتان',
+      few: `${n(count)} سور`,
+      many: `${n(count)} سورة`,
+      other: `${n(count)} سورة`,
+    });
+  }
+
+  return {
+    extent,
+    facts: (/** @type {Collection} */ collection) => `${collection.title}، ${extent(collection)}`,
+    chooseReciter: 'اختر القارئ',
+    reciterFilter: 'اسم القارئ أو الرواية',
+    noMatch: 'لم نجد ما يطابق بحثك',
+    noMatchHelp: 'اكتب كلمة واحدة من الاسم، أو جزءًا منها.',
+  };
+});
