@@ -33,6 +33,7 @@ export const disk = {
     fs.renameSync(documents(), moved);
     constants.DocumentDir = moved;
   },
+  requestCount: () => tasks.size,
   /** The requests die with the process, and nobody hears of it. */
   killRequests: () => tasks.forEach((task) => task.kill()),
   erase() {
@@ -77,12 +78,12 @@ function fetchBlob(options, taskId, method, firstUrl, headers, _body, callback) 
     }
     const finish = (...result) => setImmediate(end, ...result);
     let written = 0;
+    let hasFailed = false;
     response.on('data', (chunk) => {
       if (!tasks.has(taskId)) return;
-      const fits = chunk.subarray(0, disk.freeBytes());
-      fs.writeSync(file, fits);
+      hasFailed ||= fs.writeSync(file, chunk.subarray(0, disk.freeBytes())) < chunk.length;
       // iOS ignores a failed write, and Android does not say what failed.
-      if (fits.length < chunk.length && isAndroid()) {
+      if (hasFailed && isAndroid()) {
         response.removeAllListeners('data').removeAllListeners('end');
         return void finish('Download interrupted.', info);
       }
@@ -130,6 +131,8 @@ const native = {
     },
   }),
   fetchBlob,
+  // The library warns at import without it.
+  fetchBlobForm: fetchBlob,
   enableProgressReport: (taskId) => reporting.add(taskId),
   // The request stops a moment after JavaScript has been told.
   cancelRequest: (taskId, callback) => Promise.resolve().then(() => callback(tasks.get(taskId)?.cancel())),

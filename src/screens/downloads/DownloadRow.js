@@ -2,37 +2,77 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { DownloadButton } from '../../components/DownloadButton';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { isPending } from '../../utils/domain/download';
 import { useDownloadStatus } from '../../utils/hooks/downloads';
+import { useLazyPlayer, useTrackState } from '../../utils/hooks/player';
 import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
 import { downloadStrings } from '../../utils/i18n/downloads';
 import { createDownloads } from '../../utils/services/downloads';
+import { groupDownloads } from './groups';
+
+/** @typedef {import('../../utils/domain/download').Download} Download */
+
+const ICONS = /** @type {const} */ ({
+  queued: 'clock-outline',
+  downloading: 'arrow-down',
+  failed: 'alert-circle-outline',
+});
 
 export const DownloadRow = memo(
-  /** @param {{ download: import('../../utils/domain/download').Download }} props */
+  /** @param {{ download: Download }} props */
   function DownloadRow({ download }) {
     const styles = useStyles();
     const t = useStringsOf(downloadStrings);
     const { reportFailedSave } = useServices();
-    const { remove } = useService(createDownloads);
+    const { get, remove } = useService(createDownloads);
+    const player = useLazyPlayer();
     const { id, track, state } = download;
+    const trackState = useTrackState(id);
+    const isSounding = trackState === 'playing' || trackState === 'loading';
+    const status = useDownloadStatus(download);
+
+    function play() {
+      const kept = get().value?.filter(
+        (other) => other.state === 'done' && other.track.collectionId === track.collectionId,
+      );
+      const [group] = groupDownloads(kept ?? []);
+      player().play(track, { queue: group.downloads.map((other) => other.track) });
+    }
+
     const texts = (
-      <>
-        <Text>{track.title}</Text>
-        {/* Progress changes too often to be read out. */}
+      <View style={styles.texts}>
+        <Text variant={trackState === 'idle' ? 'body' : 'strong'}>{track.title}</Text>
+        {/* Only the outcome is read out: progress changes too often. */}
         <Text
           variant="caption"
           color={state === 'failed' ? 'danger' : 'muted'}
-          aria-live={state === 'downloading' ? 'off' : 'polite'}
+          aria-live={isPending(download) ? 'off' : 'polite'}
         >
-          {useDownloadStatus(download)}
+          {status}
         </Text>
-      </>
+      </View>
     );
     return (
       <View style={styles.row} testID={`download-${id}`}>
-        <View style={styles.texts}>{texts}</View>
+        {state === 'done' ? (
+          <Touchable
+            aria-label={(isSounding ? t.pause : t.play)(track.title)}
+            onPress={isSounding ? () => player().pause() : play}
+            style={styles.main}
+          >
+            <Icon name={isSounding ? 'pause-circle' : 'play-circle-outline'} />
+            {texts}
+          </Touchable>
+        ) : (
+          <View style={styles.main}>
+            <Icon name={ICONS[state]} color={state === 'failed' ? 'danger' : 'muted'} />
+            {texts}
+          </View>
+        )}
         <DownloadButton track={track} doneIcon="trash-can-outline" />
         {state === 'failed' && (
           <IconButton
@@ -48,5 +88,6 @@ export const DownloadRow = memo(
 
 const useStyles = themedStyles((colors) => ({
   row: { ...row, borderBottomWidth: 1, borderColor: colors.line },
+  main: { ...row, flex: 1, gap: space.md },
   texts: { flex: 1, paddingVertical: space.sm },
 }));

@@ -4,7 +4,7 @@
  * The start of a server's reply.
  * @typedef {object} Head
  * @property {number} status
- * @property {string} url The address after any redirects.
+ * @property {string[]} addresses Each one visited. A browser tells only the last.
  * @property {Record<string, string | undefined>} headers By lower-case name.
  */
 
@@ -24,8 +24,8 @@ export class TransferError extends Error {
 /** @param {string} url */
 function splitAddress(url) {
   const [, host = '', path = ''] = /^\w+:\/\/([^/?#]*)([^?#]*)/.exec(url) ?? [];
-  const [name, folder] = path.split('/').filter(Boolean).reverse().map(decode);
-  return { host: host.toLowerCase(), folder, name };
+  const steps = path.split('/').filter(Boolean).map(decode);
+  return { host: host.toLowerCase(), path: steps.join('/'), name: steps.at(-1) };
 }
 
 /** @param {string} text */
@@ -39,12 +39,12 @@ function decode(text) {
 
 /**
  * mp3quran answers for a surah that it lacks with some other recording. A real move keeps the file's name, and
- * renames its folder only when the host changes too.
+ * changes its folder only when the host changes too.
  * @type {(asked: string, reached: string) => boolean}
  */
 export function isSameFile(asked, reached) {
   const [from, to] = [splitAddress(asked), splitAddress(reached)];
-  return from.name === to.name && (from.host !== to.host || from.folder === to.folder);
+  return from.name === to.name && (from.host !== to.host || from.path === to.path);
 }
 
 /** iOS picks a decoder by a file's extension. */
@@ -58,11 +58,12 @@ export const extensionOf = (/** @type {string} */ url) =>
  * @param {Edition & { offset: number } | null} kept What is already on the disk.
  * @returns {Edition | null}
  */
-export function judgeReply(url, { status, url: reached, headers }, kept) {
+export function judgeReply(url, { status, addresses, headers }, kept) {
   if (status === 404 || status === 410) throw new TransferError('notFound');
   if (kept && status === 416) return null;
   if (status !== 200 && !(kept && status === 206)) throw new TransferError('server');
-  if (!isSameFile(url, reached) || /html/i.test(headers['content-type'] ?? '')) throw new TransferError('wrongFile');
+  const isMisled = addresses.some((address, hop) => !isSameFile(addresses[hop - 1] ?? url, address));
+  if (isMisled || /html/i.test(headers['content-type'] ?? '')) throw new TransferError('wrongFile');
 
   // Compared here rather than sent as If-Range, which servers may ignore and which needs a CORS preflight.
   const version = [headers.etag, headers['last-modified']].filter(Boolean).join(' ') || null;

@@ -49,7 +49,6 @@ export const downloadStrings = defineStrings((n, digits) => {
     emptyHelp: 'نزّل سورة أو مصحفًا كاملًا لتستمع إليه دون إنترنت.',
     browse: 'تصفّح القرّاء',
     used: (/** @type {number} */ bytes) => `المساحة المستخدمة: ${size(bytes)}`,
-    obstacles: OBSTACLES,
     startsLater: {
       offline: 'سيبدأ التنزيل عند الاتصال بالإنترنت',
       cellular: 'سيبدأ التنزيل عند الاتصال بشبكة واي فاي',
@@ -72,6 +71,8 @@ export const downloadStrings = defineStrings((n, digits) => {
     cancel: (/** @type {string} */ title) => `ألغِ تنزيل ${title}`,
     retry: (/** @type {string} */ title) => `أعد تنزيل ${title}`,
     remove: (/** @type {string} */ title) => `احذف تنزيل ${title}`,
+    play: (/** @type {string} */ title) => `شغّل ${title}`,
+    pause: (/** @type {string} */ title) => `أوقف ${title} مؤقتًا`,
     progress: (/** @type {string} */ title) => `تقدّم تنزيل ${title}`,
     removeQuestion: (/** @type {string} */ title) => `حذف تنزيل ${title}؟`,
     /** @param {{ count: number, bytes: number }} summary */

@@ -93,18 +93,21 @@ export function openFolder(folderName) {
       /** @param {import('react-native-blob-util').ReactNativeBlobUtilResponseInfo} info */
       function judge({ status, redirects, headers }) {
         const lowerCased = Object.entries(headers).map(([header, value]) => [header.toLowerCase(), value]);
-        verdict = onHead({ status, url: redirects.at(-1) ?? url, headers: Object.fromEntries(lowerCased) });
+        verdict = onHead({ status, addresses: redirects, headers: Object.fromEntries(lowerCased) });
         verdict.catch(cancel);
       }
       // The library's types omit this method. It hears every task's replies, and Android sends each twice.
       /** @type {any} */ (task).stateChange(
         (/** @type {any} */ info) => info.taskId === Reflect.get(task, 'taskId') && !verdict && judge(info),
       );
-      task.progress({ interval: 250 }, onBytes);
+      // The library never removes its progress listener, so a report can follow a cancel.
+      let isOver = false;
+      task.progress({ interval: 250 }, (bytes) => isOver || onBytes(bytes));
       try {
         const response = await task;
         if (!verdict) judge(response.info());
       } finally {
+        isOver = true;
         signal.removeEventListener('abort', cancel);
         await verdict;
       }

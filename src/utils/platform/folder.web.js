@@ -111,7 +111,7 @@ export function openFolder(folderName) {
       // Text may have been compressed, which a browser undoes and hides.
       if (/json|text/.test(headers['content-type'])) delete headers['content-length'];
       try {
-        await onHead({ status: response.status, url: response.url, headers });
+        await onHead({ status: response.status, addresses: [response.url], headers });
         await save(await handleOf(name, true), offset, reader, onBytes);
       } catch (error) {
         reader.cancel().catch(() => {});

@@ -9,6 +9,8 @@ export function partialFile(folder, finalName) {
   const name = `${finalName}.part`;
   const noteName = `${finalName}.note`;
 
+  const size = async () => (await folder.sizeOf(name)) ?? 0;
+
   async function discard() {
     await folder.remove(noteName);
     await folder.remove(name);
@@ -16,6 +18,7 @@ export function partialFile(folder, finalName) {
 
   return {
     name,
+    size,
     discard,
     /**
      * A phone appends a reply before it can be judged, so until then the note vouches only for the earlier bytes.
@@ -33,10 +36,9 @@ export function partialFile(folder, finalName) {
         .readText(noteName)
         .then(JSON.parse)
         .catch(() => null);
-      const size = (await folder.sizeOf(name)) ?? 0;
-      const offset = Math.min(size, note?.upTo ?? size);
+      if ((await size()) > note?.upTo) await folder.truncate(name, note.upTo);
+      const offset = await size();
       if (!(note?.version && offset > 0 && offset < note.totalBytes)) return discard().then(() => null);
-      if (offset < size) await folder.truncate(name, offset);
       return { version: note.version, totalBytes: note.totalBytes, offset };
     },
     async finish() {

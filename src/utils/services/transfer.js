@@ -100,7 +100,7 @@ export function createTransfer() {
         return request(job, part);
       });
       // iOS reports success even when it could not write.
-      const size = (await folder.sizeOf(part.name)) ?? 0;
+      const size = await part.size();
       if (size < (promised ?? expectedBytes * LEAST_OF_EXPECTED)) throw new Error('Cut short');
       if (size === 0 || size > (promised ?? size) || isMarkup(await folder.firstBytes(part.name, Math.min(size, 64)))) {
         await part.discard();
