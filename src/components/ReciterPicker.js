@@ -1,47 +1,74 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { listRecordings } from '../utils/data/audioCatalog';
-import { filterByWords } from '../utils/domain/audioFilter';
+import { filterByWords, putFirst } from '../utils/domain/audioFilter';
+import { useFavouriteReciters } from '../utils/hooks/listen';
 import { useContent } from '../utils/hooks/queries';
 import { useStringsOf } from '../utils/hooks/services';
 import { listenStrings } from '../utils/i18n/listen';
+import { Button } from './Button';
 import { FilterBox } from './FilterBox';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Loaded } from './Loaded';
+import { Message } from './Message';
 import { Sheet } from './Sheet';
+
+/** @typedef {import('../utils/domain/track').Collection} Collection */
+/** @typedef {{ chosenId?: string, onChoose: (recording: Collection) => void }} Choice */
+
+/** A sheet draws every row that it is given. */
+const PAGE = 25;
 
 /**
  * A sheet to choose among the recordings that have a surah. The caller closes it after a choice.
- * @param {{
- *   surah: number, chosenId?: string, onClose: () => void,
- *   onChoose: (recording: import('../utils/domain/track').Collection) => void,
- * }} props
+ * @param {Choice & { surah: number, onClose: () => void }} props
  */
-export function ReciterPicker({ surah, chosenId, onChoose, onClose }) {
+export function ReciterPicker({ surah, onClose, ...choice }) {
   const t = useStringsOf(listenStrings);
   const recordings = useContent('catalog', listRecordings, surah);
+  const favourites = useFavouriteReciters() ?? [];
   const [filter, setFilter] = useState('');
   const { height } = useWindowDimensions();
+
+  /** @param {Collection[]} all */
+  function arrange(all) {
+    const found = filterByWords(all, filter, ({ speaker, title }) => `${speaker} ${title}`);
+    const byLiking = putFirst(found, ({ speakerId }) => favourites.includes(speakerId));
+    return putFirst(byLiking, ({ id }) => id === choice.chosenId);
+  }
+
   return (
     <Sheet title={t.chooseReciter} onClose={onClose}>
       <FilterBox label={t.reciterFilter} value={filter} onChange={setFilter} />
-      <View style={{ minHeight: height / 2 }}>
+      {/* Full height, so that the field stays put while the list shrinks. */}
+      <View style={{ minHeight: height }}>
         <Loaded inline query={recordings}>
-          {(all) =>
-            filterByWords(all, filter, ({ speaker, title }) => `${speaker} ${title}`).map((recording) => (
-              <ListRow
-                key={recording.id}
-                testID={recording.id}
-                title={recording.speaker}
-                detail={recording.title}
-                trailing={recording.id === chosenId && <Icon name="check" />}
-                onPress={() => onChoose(recording)}
-              />
-            ))
-          }
+          {(all) => <Choices key={filter} recordings={arrange(all)} {...choice} />}
         </Loaded>
       </View>
     </Sheet>
+  );
+}
+
+/** @param {Choice & { recordings: Collection[] }} props */
+function Choices({ recordings, chosenId, onChoose }) {
+  const t = useStringsOf(listenStrings);
+  const [count, setCount] = useState(PAGE);
+  if (recordings.length === 0) return <Message inline icon="magnify" title={t.noMatch} help={t.noMatchHelp} />;
+  return (
+    <>
+      {recordings.slice(0, count).map((recording) => (
+        <ListRow
+          key={recording.id}
+          testID={recording.id}
+          title={recording.speaker}
+          detail={recording.id === chosenId ? t.chosen(recording) : recording.title}
+          trailing={recording.id === chosenId && <Icon name="check" />}
+          onPress={() => onChoose(recording)}
+        />
+      ))}
+      {count < recordings.length && <Button kind="plain" label={t.allReciters} onPress={() => setCount(Infinity)} />}
+    </>
   );
 }

@@ -1,1 +1,60 @@
-export const ListenScreen = () => null;
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
+import { Message } from '../../components/Message';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { column, space } from '../../components/theme';
+import { listCollections, readCollection } from '../../utils/data/audioCatalog';
+import { useContent } from '../../utils/hooks/queries';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useStringsOf } from '../../utils/hooks/services';
+import { listenStrings } from '../../utils/i18n/listen';
+import { CollectionList, SpeakerList, TrackList } from './lists';
+
+/** @typedef {keyof ReturnType<typeof listenStrings>['segments']} Segment */
+
+export function ListenScreen() {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(listenStrings);
+  const [segment, setSegment] = useState(/** @type {Segment} */ ('recitation'));
+  const contents = useContent('catalog', readSegment, segment);
+  return (
+    <Screen
+      title={t.title}
+      actions={
+        <Button kind="plain" icon="tray-arrow-down" label={t.downloads} onPress={() => navigation.navigate('Downloads')} />
+      }
+    >
+      <View style={styles.segments}>
+        <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
+      </View>
+      <Loaded query={contents}>{(value) => <SegmentList {...value} />}</Loaded>
+    </Screen>
+  );
+}
+
+/**
+ * @param {import('../../utils/data/database').Database} db
+ * @param {Segment} segment
+ */
+async function readSegment(db, segment) {
+  const collections = await listCollections(db, segment);
+  return { collections, only: collections.length === 1 ? await readCollection(db, collections[0].id) : null };
+}
+
+/**
+ * Speakers, collections or tracks: the first level that offers a choice.
+ * @param {Awaited<ReturnType<typeof readSegment>>} props
+ */
+function SegmentList({ collections, only }) {
+  const t = useStringsOf(listenStrings);
+  if (only) return <TrackList tracks={only.tracks} title={only.title} />;
+  if (collections.length === 0) return <Message icon="headphones" title={t.empty} help={t.emptyHelp} />;
+  const [{ speakerId, speaker }] = collections;
+  if (collections.some((other) => other.speakerId !== speakerId)) return <SpeakerList collections={collections} />;
+  return <CollectionList collections={collections} title={speaker} />;
+}
+
+const styles = StyleSheet.create({ segments: { ...column, paddingHorizontal: space.lg } });

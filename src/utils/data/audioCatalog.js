@@ -1,5 +1,5 @@
 import { getSurah } from '../domain/quran.js';
-import { recitationTrackId } from '../domain/track.js';
+import { groupBySpeaker, recitationTrackId } from '../domain/track.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('./database.js').SqlValue} SqlValue */
@@ -59,6 +59,16 @@ const recitationOf = (recording, surah) => ({
 
 /** @type {(db: Database, kind: import('../domain/track.js').TrackKind) => Promise<Collection[]>} */
 export const listCollections = (db, kind) => selectCollections(db, 'c.kind = ?', [kind]);
+
+/**
+ * @param {Database} db
+ * @param {string[]} ids
+ * @returns {Promise<import('../domain/track.js').Speaker[]>} In the order asked for, without those that the catalog lacks.
+ */
+export async function readSpeakers(db, ids) {
+  const collections = await selectCollections(db, 's.id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+  return groupBySpeaker(collections).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
 
 /**
  * The complete Hafs recordings come first.

@@ -1,6 +1,5 @@
 import { fold } from './arabic.js';
-
-export const MAX_AUDIO_QUERY_LENGTH = 100;
+import { filterSurahs, MAX_FILTER_LENGTH } from './surahFilter.js';
 
 /** Titles that people put before a name, and that the catalog leaves out. */
 const HONORIFICS = ['الشيخ', 'القارئ', 'فضيلة', 'بن', 'ابن'].map(fold);
@@ -20,7 +19,7 @@ export const searchKey = (text) =>
  * @returns {string[]} What a key must all hold to match. Past the length limit, something that none holds.
  */
 export function queryWords(text) {
-  if (text.length > MAX_AUDIO_QUERY_LENGTH) return [' '];
+  if (text.length > MAX_FILTER_LENGTH) return [' '];
   const words = text.split(/\s+/).map(searchKey).filter(Boolean);
   const names = words.filter((word) => !HONORIFICS.includes(word));
   return names.length > 0 ? names : words;
@@ -39,6 +38,26 @@ export function filterByWords(items, text, textOf) {
   const found = items
     .map((item) => ({ item, key: searchKey(textOf(item)) }))
     .filter(({ key }) => words.every((word) => key.includes(word)));
-  const rank = (/** @type {string} */ key) => (key.includes(words.join('')) ? 0 : 1);
-  return found.sort((a, b) => rank(a.key) - rank(b.key)).map(({ item }) => item);
+  return putFirst(found, ({ key }) => key.includes(words.join(''))).map(({ item }) => item);
+}
+
+/** @type {<T>(items: T[], isFirst: (item: T) => boolean) => T[]} */
+export const putFirst = (items, isFirst) => [...items.filter(isFirst), ...items.filter((item) => !isFirst(item))];
+
+/**
+ * By name, or by the title of a collection, such as a riwaya.
+ * @param {import('./track.js').Speaker[]} speakers
+ * @param {string} text
+ */
+export const filterSpeakers = (speakers, text) =>
+  filterByWords(speakers, text, ({ name, collections }) => [name, ...collections.map(({ title }) => title)].join(' '));
+
+/**
+ * Tracks of surahs are found as in the Qur'an's index, and others by their titles.
+ * @param {import('./track.js').Track[]} tracks
+ * @param {string} text
+ */
+export function filterTracks(tracks, text) {
+  if (!tracks.every((track) => track.surah)) return filterByWords(tracks, text, (track) => track.title);
+  return filterSurahs(text).flatMap(({ number }) => tracks.filter((track) => track.surah === number));
 }

@@ -26,6 +26,24 @@
  * @property {number} trackCount
  */
 
+/** @typedef {{ id: string, name: string, collections: Collection[] }} Speaker */
+
+/**
+ * Each speaker takes the place of their first collection.
+ * @param {Collection[]} collections
+ */
+export function groupBySpeaker(collections) {
+  /** @type {Map<string, Speaker>} */
+  const speakers = new Map();
+  for (const collection of collections) {
+    const { speakerId: id, speaker: name } = collection;
+    const speaker = speakers.get(id) ?? { id, name, collections: [] };
+    speaker.collections.push(collection);
+    speakers.set(id, speaker);
+  }
+  return [...speakers.values()];
+}
+
 /** Al-Husary's murattal: complete, in Hafs, and with sound timings for every surah. */
 export const DEFAULT_RECORDING_ID = 'recitation:118';
 

@@ -30,7 +30,26 @@ export const listenStrings = defineStrings((n) => {
 
   return {
     extent,
-    facts: (/** @type {Collection} */ collection) => `${collection.title}، ${extent(collection)}`,
+    speakerFacts: (/** @type {Collection[]} */ collections) =>
+      plural(collections.length, {
+        zero: 'لا تسجيلات',
+        one: `${collections[0].title}، ${extent(collections[0])}`,
+        two: 'تسجيلان',
+        few: `${n(collections.length)} تسجيلات`,
+        many: `${n(collections.length)} تسجيلًا`,
+        other: `${n(collections.length)} تسجيل`,
+      }),
+    title: 'استمع',
+    segments: { recitation: 'التلاوات', tafsir: 'التفسير', supplication: 'الأدعية', ruling: 'الفتاوى' },
+    downloads: 'التنزيلات',
+    favourite: 'في المفضلة',
+    playing: 'قيد التشغيل',
+    notOffline: 'غير متاح دون اتصال',
+    empty: 'لا توجد تسجيلات هنا بعد',
+    emptyHelp: 'اختر قسمًا آخر لتستمع إليه.',
+    titleFilter: 'ابحث في العناوين',
+    chosen: (/** @type {Collection} */ { title }) => `اختيارك الحالي: ${title}`,
+    allReciters: 'اعرض بقية القرّاء',
     chooseReciter: 'اختر القارئ',
     reciterFilter: 'اسم القارئ أو الرواية',
     noMatch: 'لم نجد ما يطابق بحثك',

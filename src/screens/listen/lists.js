@@ -1,0 +1,123 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DownloadAllButton } from '../../components/DownloadAllButton';
+import { FilterBox } from '../../components/FilterBox';
+import { Icon } from '../../components/Icon';
+import { List } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
+import { Loading, Message } from '../../components/Message';
+import { SpeakerRow } from '../../components/SpeakerRow';
+import { Text } from '../../components/Text';
+import { column, row, space } from '../../components/theme';
+import { TrackRow } from '../../components/TrackRow';
+import { filterByWords, filterSpeakers, filterTracks, putFirst } from '../../utils/domain/audioFilter';
+import { groupBySpeaker } from '../../utils/domain/track';
+import { useFavouriteReciters } from '../../utils/hooks/listen';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { listenStrings } from '../../utils/i18n/listen';
+
+/** @typedef {import('../../utils/domain/track').Collection} Collection */
+
+const FITS_ON_SCREEN = 7;
+
+/**
+ * @template {{ id: string }} Item
+ * @param {Omit<Parameters<typeof List<Item>>[0], 'items'> & {
+ *   label: string, find: (filter: string) => Item[], title?: string, action?: import('react').ReactNode,
+ * }} props `find` gives every item for an empty filter.
+ */
+function FilteredList({ label, find, title, action, ...list }) {
+  const t = useStringsOf(listenStrings);
+  const [filter, setFilter] = useState('');
+  const items = useMemo(() => find(filter), [find, filter]);
+  return (
+    <>
+      <View style={styles.controls}>
+        {(filter !== '' || items.length > FITS_ON_SCREEN) && (
+          <FilterBox label={label} value={filter} onChange={setFilter} />
+        )}
+        {title && (
+          <View style={styles.summary}>
+            <Text variant="label" color="gold" style={styles.title}>
+              {title}
+            </Text>
+            {filter === '' && action}
+          </View>
+        )}
+      </View>
+      {items.length === 0 ? (
+        <Message icon="magnify" title={t.noMatch} help={t.noMatchHelp} />
+      ) : (
+        // A new filter starts from the top, where its best match is.
+        <List key={filter} items={items} {...list} />
+      )}
+    </>
+  );
+}
+
+/** @param {{ collections: Collection[] }} props */
+export function SpeakerList({ collections }) {
+  const t = useStringsOf(listenStrings);
+  const favourites = useFavouriteReciters();
+  const find = useMemo(() => {
+    const speakers = groupBySpeaker(collections);
+    return (/** @type {string} */ filter) =>
+      putFirst(
+        filterSpeakers(speakers, filter).map((speaker) => ({ ...speaker, isFavourite: favourites?.includes(speaker.id) })),
+        (speaker) => Boolean(speaker.isFavourite),
+      );
+  }, [collections, favourites]);
+  if (!favourites) return <Loading />;
+  return <FilteredList label={t.reciterFilter} find={find} Row={SpeakerRow} rowHeight={79} />;
+}
+
+/** @param {{ collections: Collection[], title?: string }} props */
+export function CollectionList({ collections, title }) {
+  const t = useStringsOf(listenStrings);
+  const find = (/** @type {string} */ filter) => filterByWords(collections, filter, (item) => item.title);
+  return <FilteredList label={t.titleFilter} find={find} title={title} Row={CollectionRow} rowHeight={65} />;
+}
+
+/** @param {{ item: Collection }} props */
+function CollectionRow({ item }) {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(listenStrings);
+  return (
+    <ListRow
+      testID={item.id}
+      title={item.title}
+      detail={t.extent(item)}
+      trailing={<Icon name="chevron-left" color="muted" />}
+      onPress={() => navigation.navigate('Collection', { id: item.id })}
+    />
+  );
+}
+
+/** @param {{ tracks: import('../../utils/domain/track').Track[], title: string }} props */
+export function TrackList({ tracks, title }) {
+  const t = useStringsOf(listenStrings);
+  const surahFilter = useStrings().index.filter;
+  // The queue is the whole collection, whatever the filter leaves.
+  const find = (/** @type {string} */ filter) =>
+    filterTracks(tracks, filter).map((track) => ({ id: track.id, track, queue: tracks }));
+  return (
+    <FilteredList
+      label={tracks[0].surah ? surahFilter : t.titleFilter}
+      find={find}
+      title={title}
+      action={<DownloadAllButton tracks={tracks} />}
+      Row={QueuedTrackRow}
+      rowHeight={65}
+    />
+  );
+}
+
+/** @param {{ item: Parameters<typeof TrackRow>[0] & { id: string } }} props */
+const QueuedTrackRow = ({ item: { track, queue } }) => <TrackRow track={track} queue={queue} />;
+
+const styles = StyleSheet.create({
+  controls: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  summary: { ...row, flexWrap: 'wrap', columnGap: space.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+});
