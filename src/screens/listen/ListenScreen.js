@@ -24,7 +24,12 @@ export function ListenScreen() {
     <Screen
       title={t.title}
       actions={
-        <Button kind="plain" icon="tray-arrow-down" label={t.downloads} onPress={() => navigation.navigate('Downloads')} />
+        <Button
+          kind="plain"
+          icon="tray-arrow-down"
+          label={t.downloads}
+          onPress={() => navigation.navigate('Downloads')}
+        />
       }
     >
       <View style={styles.segments}>

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DownloadAllButton } from '../../components/DownloadAllButton';
+import { DownloadAllButton } from '../../components/DownloadButton';
 import { FilterBox } from '../../components/FilterBox';
 import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
@@ -64,7 +64,10 @@ export function SpeakerList({ collections }) {
     const speakers = groupBySpeaker(collections);
     return (/** @type {string} */ filter) =>
       putFirst(
-        filterSpeakers(speakers, filter).map((speaker) => ({ ...speaker, isFavourite: favourites?.includes(speaker.id) })),
+        filterSpeakers(speakers, filter).map((speaker) => ({
+          ...speaker,
+          isFavourite: favourites?.includes(speaker.id),
+        })),
         (speaker) => Boolean(speaker.isFavourite),
       );
   }, [collections, favourites]);

@@ -43,8 +43,6 @@ export const listenStrings = defineStrings((n) => {
     segments: { recitation: 'التلاوات', tafsir: 'التفسير', supplication: 'الأدعية', ruling: 'الفتاوى' },
     downloads: 'التنزيلات',
     favourite: 'في المفضلة',
-    playing: 'قيد التشغيل',
-    notOffline: 'غير متاح دون اتصال',
     empty: 'لا توجد تسجيلات هنا بعد',
     emptyHelp: 'اختر قسمًا آخر لتستمع إليه.',
     titleFilter: 'ابحث في العناوين',

@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+import { useDownload, useDownloadStatus } from '../utils/hooks/downloads';
+import { useLazyPlayer, useTrackState } from '../utils/hooks/player';
+import { useService, useStore, useStrings, useStringsOf } from '../utils/hooks/services';
+import { playerStrings } from '../utils/i18n/player';
+import { createNetwork } from '../utils/services/network';
+import { DownloadButton } from './DownloadButton';
+import { FavouriteButton } from './FavouriteButton';
+import { Icon } from './Icon';
+import { Star } from './Star';
+import { Text } from './Text';
+import { row, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+/** @typedef {import('../utils/domain/track').Track} Track */
+
+/**
+ * A tap plays or pauses it.
+ * @param {{ track: Track, queue?: Track[], showsSpeaker?: boolean }} props
+ */
+export function TrackRow({ track, queue, showsSpeaker }) {
+  const styles = useStyles();
+  const { number } = useStrings();
+  const t = useStringsOf(playerStrings);
+  const player = useLazyPlayer();
+  const state = useTrackState(track.id);
+  const download = useDownload(track.id);
+  const status = useDownloadStatus(download);
+  const isOutOfReach = !useStore(useService(createNetwork)).isOnline && download?.state !== 'done';
+
+  const isSounding = state === 'playing' || state === 'loading';
+  const isRecitation = track.kind === 'recitation';
+  const title = number(track.title);
+  const detail = [
+    showsSpeaker && track.speaker,
+    track.durationSec && t.clock(track.durationSec),
+    isOutOfReach ? t.offline : status,
+  ]
+    .filter(Boolean)
+    .join('، ');
+  return (
+    <View testID={track.id} style={[styles.row, state !== 'idle' && styles.current]}>
+      <Touchable
+        aria-label={[`${isSounding ? t.pause : t.play}: ${title}`, detail].filter(Boolean).join('، ')}
+        onPress={() => (isSounding ? player().pause() : player().play(track, { queue }))}
+        style={styles.body}
+      >
+        <Star>
+          {isRecitation && track.surah && state === 'idle' && !isOutOfReach ? (
+            <Text variant="label" color="accent" center maxFontSizeMultiplier={1.2}>
+              {number(track.surah)}
+            </Text>
+          ) : (
+            <Icon
+              name={isSounding ? 'pause' : isOutOfReach ? 'cloud-off-outline' : 'play'}
+              color={isOutOfReach ? 'muted' : 'accent'}
+              size={20}
+            />
+          )}
+        </Star>
+        <View style={styles.texts}>
+          <Text variant={isRecitation ? 'title' : 'body'} color={isOutOfReach ? 'muted' : 'ink'}>
+            {title}
+          </Text>
+          {detail !== '' && <Text variant="caption">{detail}</Text>}
+        </View>
+      </Touchable>
+      <FavouriteButton type="track" id={track.id} />
+      <DownloadButton track={track} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { ...row, borderBottomWidth: 1, borderColor: colors.line },
+  current: { backgroundColor: colors.tint },
+  body: { ...row, flex: 1, gap: space.md, paddingVertical: space.sm },
+  texts: { flex: 1 },
+}));
