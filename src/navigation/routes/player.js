@@ -1,4 +1,6 @@
-/** @typedef {{}} Params */
+import { PlayerScreen } from '../../screens/player/PlayerScreen';
+
+/** @typedef {{ Player: undefined }} Params */
 
 /** @type {import('./index').RouteTable<Params>} */
-export const routes = {};
+export const routes = { Player: { path: 'player', screen: () => PlayerScreen } };

@@ -2,6 +2,7 @@ import { formatClock } from '../domain/playback.js';
 import { defineStrings } from './defineStrings.js';
 import { plural } from './plural.js';
 
+/** @typedef {import('../domain/track.js').Track} Track */
 /** @typedef {import('../services/nowPlaying.js').AyahRepeat} AyahRepeat */
 
 export const playerStrings = defineStrings((n, digits) => {
@@ -29,7 +30,8 @@ export const playerStrings = defineStrings((n, digits) => {
     previous: 'المقطع السابق',
     back: (/** @type {number} */ seconds) => `ارجع ${n(seconds)} ثوانٍ`,
     forward: (/** @type {number} */ seconds) => `تقدّم ${n(seconds)} ثوانٍ`,
-    open: (/** @type {string} */ title) => `افتح المشغّل: ${title}`,
+    titleOf: (/** @type {Track} */ track) => n(track.title),
+    open: (/** @type {Track} */ track) => `افتح المشغّل: ${n(track.title)}`,
     close: 'أغلق المشغّل',
     offline: 'غير متاح دون اتصال',
     failed: 'تعذّر تشغيل هذا المقطع',
@@ -37,6 +39,7 @@ export const playerStrings = defineStrings((n, digits) => {
     emptyHelp: 'اختر قارئًا أو درسًا لتسمعه هنا.',
     browse: 'تصفّح التسجيلات',
     continueListening: 'تابع الاستماع',
+    listening: 'تستمع الآن',
 
     position: 'موضع التشغيل',
     clock,

@@ -71,7 +71,7 @@ export function createPlayer({ get, user, notice, settings, now, reportFailedSav
 
     if (wantsSound(last?.status)) savePosition();
     const mine = (run = newRun(cue));
-    const loaded = isReachable && audio.load(source ?? track.url, { title: track.title, artist: track.speaker });
+    const loaded = isReachable && audio.load(source ?? track.url, { title: strings().titleOf(track), artist: track.speaker });
     const kept = { speed: 1, repeatsTrack: false, sleepAt: null, ...last };
     progress.set({ position: 0, duration: 0 });
     playback.set({ ...kept, track, queue, status: 'loading', timings: null, ayah: 0, repeat: null });

@@ -1,0 +1,68 @@
+import { useRoute } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLazyPlayer, useProgress } from '../utils/hooks/player';
+import { useAppNavigation } from '../utils/hooks/routes';
+import { useStringsOf } from '../utils/hooks/services';
+import { playerStrings } from '../utils/i18n/player';
+import { IconButton } from './Button';
+import { ErrorText } from './Field';
+import { PlayPause } from './PlayPause';
+import { Text } from './Text';
+import { column, row, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+/** @param {{ playback: import('../utils/services/nowPlaying').Playback }} props */
+export function MiniPlayerBar({ playback: { track, status, repeat } }) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const t = useStringsOf(playerStrings);
+  const player = useLazyPlayer();
+  const { bottom } = useSafeAreaInsets();
+  const isAtFoot = useRoute().name !== 'Tabs';
+
+  function close() {
+    player().pause();
+    player().stop();
+  }
+
+  return (
+    <View testID="mini-player" style={[styles.bar, isAtFoot && { paddingBottom: bottom }]}>
+      <ProgressLine />
+      <View style={styles.content}>
+        <Touchable aria-label={t.open(track)} onPress={() => navigation.navigate('Player')} style={styles.titles}>
+          <Text variant="strong" numberOfLines={1}>
+            {t.titleOf(track)}
+          </Text>
+          {status === 'failed' || status === 'offline' ? (
+            <ErrorText>{t[status]}</ErrorText>
+          ) : (
+            <Text variant="caption" numberOfLines={1}>
+              {repeat ? t.repeat.round(repeat) : track.speaker}
+            </Text>
+          )}
+        </Touchable>
+        <PlayPause status={status} />
+        <IconButton icon="close" color="muted" label={t.close} onPress={close} />
+      </View>
+    </View>
+  );
+}
+
+function ProgressLine() {
+  const styles = useStyles();
+  const { position, duration } = useProgress();
+  return (
+    <View style={styles.line}>
+      <View style={[styles.played, { width: `${duration && (100 * position) / duration}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.surface },
+  line: { height: 2, backgroundColor: colors.line, overflow: 'hidden' },
+  played: { height: 2, backgroundColor: colors.accent },
+  content: { ...column, ...row, paddingEnd: space.xs },
+  titles: { flex: 1, justifyContent: 'center', paddingStart: space.lg, paddingVertical: space.xs },
+}));

@@ -1,0 +1,115 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Segments } from '../../components/Segments';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { centered, RADIUS, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { SLEEP_MINUTES, SPEEDS } from '../../utils/domain/playback';
+import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
+import { playerStrings } from '../../utils/i18n/player';
+import { createPlayer } from '../../utils/services/player';
+
+/** @typedef {import('../../utils/services/nowPlaying').Playback} Playback */
+
+/** Speed, repeat and the sleep timer. @param {{ playback: Playback }} props */
+export function Options({ playback: { speed, repeatsTrack, sleepAt } }) {
+  const styles = useStyles();
+  const t = useStringsOf(playerStrings);
+  const player = useService(createPlayer);
+  const [isChoosingSleep, setChoosingSleep] = useState(false);
+  const minutesLeft = useMinutesUntil(sleepAt);
+  const sleep = sleepAt === 'trackEnd' ? t.sleepAtTrackEnd : minutesLeft > 0 && t.sleepAfter(minutesLeft);
+
+  /** @param {Parameters<typeof player.setSleep>[0]} choice */
+  function chooseSleep(choice) {
+    player.setSleep(choice);
+    setChoosingSleep(false);
+  }
+
+  return (
+    <View style={styles.options}>
+      <Segments
+        label={t.speed}
+        // Two decimals, since an object would put the key "1" first.
+        options={Object.fromEntries(SPEEDS.map((option) => [option.toFixed(2), t.speedOf(option)]))}
+        value={speed.toFixed(2)}
+        onChange={(option) => player.setSpeed(Number(option))}
+      />
+      <View style={styles.pair}>
+        <Option
+          role="switch"
+          aria-checked={repeatsTrack}
+          icon="repeat-once"
+          text={t.repeatTrack}
+          isOn={repeatsTrack}
+          onPress={() => player.setRepeatsTrack(!repeatsTrack)}
+        />
+        <Option
+          aria-label={sleep ? `${t.sleep}: ${sleep}` : t.sleep}
+          icon="weather-night"
+          text={sleep || t.sleep}
+          isOn={Boolean(sleep)}
+          onPress={() => setChoosingSleep(true)}
+        />
+      </View>
+      {isChoosingSleep && (
+        <Sheet title={t.sleep} onClose={() => setChoosingSleep(false)}>
+          {SLEEP_MINUTES.map((minutes) => (
+            <Button key={minutes} kind="outlined" label={t.sleepAfter(minutes)} onPress={() => chooseSleep(minutes)} />
+          ))}
+          <Button kind="outlined" label={t.sleepAtTrackEnd} onPress={() => chooseSleep('trackEnd')} />
+          {sleep && <Button kind="danger" label={t.cancelSleep} onPress={() => chooseSleep(null)} />}
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+/**
+ * @param {Parameters<typeof Touchable>[0] & {
+ *   icon: import('../../components/Icon').IconName, text: string, isOn: boolean,
+ * }} props
+ */
+function Option({ icon, text, isOn, ...props }) {
+  const styles = useStyles();
+  const color = isOn ? 'onAccent' : 'accent';
+  return (
+    <Touchable aria-label={text} {...props} style={[styles.option, isOn && styles.on]}>
+      <Icon name={icon} size={20} color={color} />
+      <Text variant="label" color={color} center style={styles.text}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** @param {Playback['sleepAt']} time */
+function useMinutesUntil(time) {
+  const { now } = useServices();
+  const [, setTicks] = useState(0);
+  useEffect(() => {
+    if (typeof time !== 'number') return undefined;
+    const timer = setInterval(() => setTicks((ticks) => ticks + 1), 5000);
+    return () => clearInterval(timer);
+  }, [time]);
+  return typeof time === 'number' ? Math.ceil((time - now().getTime()) / 60_000) : 0;
+}
+
+const useStyles = themedStyles((colors) => ({
+  options: { gap: space.md },
+  pair: { flexDirection: 'row', gap: space.md },
+  option: {
+    ...centered,
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.sm,
+    borderRadius: RADIUS,
+    backgroundColor: colors.tint,
+  },
+  on: { backgroundColor: colors.accent },
+  text: { flexShrink: 1 },
+}));

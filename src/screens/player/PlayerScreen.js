@@ -1,0 +1,87 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from '../../components/Button';
+import { DownloadButton } from '../../components/DownloadButton';
+import { FavouriteButton } from '../../components/FavouriteButton';
+import { ErrorText } from '../../components/Field';
+import { Message } from '../../components/Message';
+import { Screen } from '../../components/Screen';
+import { Heading, Text } from '../../components/Text';
+import { column, row, space } from '../../components/theme';
+import { useLazyPlayer, usePlayback } from '../../utils/hooks/player';
+import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
+import { useStringsOf } from '../../utils/hooks/services';
+import { playerStrings } from '../../utils/i18n/player';
+import { ContinueListening } from '../home/ContinueListening';
+import { Cover } from './Cover';
+import { Options } from './Options';
+import { SeekBar } from './SeekBar';
+import { Transport } from './Transport';
+
+export function PlayerScreen() {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(playerStrings);
+  const playback = usePlayback((current) => current);
+  if (playback) return <Player playback={playback} />;
+
+  const browse = { label: t.browse, onPress: () => navigation.popTo('Tabs', { screen: 'Listen' }) };
+  return (
+    <Screen scrolls title={t.title} onBack={navigation.goBack}>
+      <Message inline icon="headphones" title={t.empty} help={t.emptyHelp} action={browse} />
+      <ContinueListening />
+    </Screen>
+  );
+}
+
+/** @param {{ playback: import('../../utils/services/nowPlaying').Playback }} props */
+function Player({ playback }) {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(playerStrings);
+  const player = useLazyPlayer();
+  const openReader = useOpenReader();
+  const { bottom } = useSafeAreaInsets();
+  const { track, status, ayah, repeat } = playback;
+  const { surah } = track;
+
+  const actions = surah && (
+    <IconButton
+      icon="book-open-page-variant-outline"
+      label={t.openInReader}
+      onPress={() => openReader({ surah, ayah: ayah || 1 }, { visit: true })}
+    />
+  );
+  return (
+    <Screen title={t.title} onBack={navigation.goBack} actions={actions}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
+        <Cover playback={playback} />
+        <View style={row}>
+          <View aria-live="polite" style={styles.grow}>
+            <Heading>{t.titleOf(track)}</Heading>
+            <Text color="muted">{track.speaker}</Text>
+          </View>
+          <DownloadButton track={track} />
+          <FavouriteButton type="track" id={track.id} />
+        </View>
+        {(status === 'failed' || status === 'offline') && <ErrorText>{t[status]}</ErrorText>}
+        {repeat && (
+          <View style={row}>
+            <Text variant="label" color="gold" style={styles.grow}>
+              {t.repeat.round(repeat)}
+            </Text>
+            <Button kind="plain" label={t.repeat.end} onPress={() => player().endRepeat()} />
+          </View>
+        )}
+        <View>
+          <SeekBar />
+          <Transport playback={playback} />
+        </View>
+        <Options playback={playback} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...column, flexGrow: 1, gap: space.lg, padding: space.lg },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { PlayPause } from '../../components/PlayPause';
+import { Text } from '../../components/Text';
+import { centered, row } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { neighbour, SKIP_SEC } from '../../utils/domain/playback';
+import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { playerStrings } from '../../utils/i18n/player';
+import { createPlayer } from '../../utils/services/player';
+
+/**
+ * Time runs leftwards, so "previous" and "next" wear each other's icons.
+ * @param {{ playback: import('../../utils/services/nowPlaying').Playback }} props
+ */
+export function Transport({ playback }) {
+  const t = useStringsOf(playerStrings);
+  const player = useService(createPlayer);
+  return (
+    <View style={styles.transport}>
+      <IconButton icon="skip-next" label={t.previous} onPress={player.previous} />
+      <Skip seconds={-SKIP_SEC} label={t.back(SKIP_SEC)} />
+      <PlayPause large status={playback.status} />
+      <Skip seconds={SKIP_SEC} label={t.forward(SKIP_SEC)} />
+      <IconButton icon="skip-previous" label={t.next} disabled={!neighbour(playback, 1)} onPress={player.next} />
+    </View>
+  );
+}
+
+/** @param {{ seconds: number, label: string }} props */
+function Skip({ seconds, label }) {
+  const player = useService(createPlayer);
+  return (
+    <Touchable aria-label={label} onPress={() => player.skip(seconds)} style={centered}>
+      <View style={seconds > 0 && styles.mirrored}>
+        <Icon name="chevron-double-right" />
+      </View>
+      <Text variant="label" color="accent" center style={styles.seconds}>
+        {useStrings().number(SKIP_SEC)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  transport: { ...row, justifyContent: 'space-between', width: '100%', maxWidth: 400, alignSelf: 'center' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+  seconds: { marginTop: -4 },
+}));
