@@ -1,16 +1,12 @@
 import { MAX_NOTE_LENGTH } from '../domain/note.js';
 import { getSurah, juzOf, PAGE_STARTS, pageOf, SURAHS } from '../domain/quran.js';
+import { GREGORIAN_MONTHS, HIJRI_MONTHS, WEEKDAYS } from './dates.js';
 import { defineStrings } from './defineStrings.js';
 import { plural } from './plural.js';
 
 /** @typedef {import('../domain/quran.js').AyahRef} AyahRef */
 /** @typedef {import('../domain/quran.js').Surah} Surah */
 /** @typedef {import('../domain/hijri.js').CalendarDate} CalendarDate */
-
-const WEEKDAYS = 'الأحد،الاثنين،الثلاثاء،الأربعاء،الخميس،الجمعة،السبت'.split('،');
-const HIJRI_MONTHS =
-  'محرم،صفر،ربيع الأول،ربيع الآخر،جمادى الأولى،جمادى الآخرة،رجب،شعبان،رمضان،شوال،ذو القعدة،ذو الحجة'.split('،');
-const GREGORIAN_MONTHS = 'يناير،فبراير،مارس،أبريل،مايو،يونيو،يوليو،أغسطس،سبتمبر،أكتوبر،نوفمبر،ديسمبر'.split('،');
 
 /** @param {(number: number | string) => string} n Writes a number in the chosen digits. */
 function createStrings(n) {
@@ -43,10 +39,20 @@ function createStrings(n) {
     clearFilter: 'امسح البحث',
     outOfRange: (/** @type {import('../domain/range.js').Range} */ { min, max }) =>
       `اكتب عددًا من ${n(min)} إلى ${n(max)}.`,
-    favourite: { add: 'أضف إلى المفضلة', remove: 'أزل من المفضلة' },
+    favourite: { title: 'المفضلة', add: 'أضف إلى المفضلة', remove: 'أزل من المفضلة' },
     loading: 'جارٍ التحميل',
     saveFailed: 'تعذّر الحفظ. تأكد من وجود مساحة فارغة في جهازك ثم أعد المحاولة.',
     tabs: { home: 'الرئيسية', quran: 'القرآن', listen: 'استمع', me: 'أنا' },
+
+    sections: {
+      dhikr: 'الأذكار',
+      fortress: 'حصن المسلم',
+      bukhari: 'صحيح البخاري',
+      fiqh: 'الفقه',
+      fatwa: 'الفتاوى',
+      dream: 'تفسير الأحلام',
+      tafsir: 'التفسير الميسر',
+    },
 
     surahTitle,
     surahFacts: (/** @type {Surah} */ surah) => `${surah.meccan ? 'مكية' : 'مدنية'}، ${ayahs(surah.ayahCount)}`,
@@ -77,6 +83,8 @@ function createStrings(n) {
         date ? `${n(date.day)} ${HIJRI_MONTHS[date.month - 1]} ${n(date.year)} هـ` : 'تحقّق من تاريخ جهازك',
       gregorian: (/** @type {CalendarDate} */ date) =>
         `${n(date.day)} ${GREGORIAN_MONTHS[date.month - 1]} ${n(date.year)} م`,
+      search: 'ابحث في القرآن والكتب',
+      adhkar: { morning: 'أذكار الصباح', evening: 'أذكار المساء' },
       continueReading: 'تابع القراءة',
       startReading: 'ابدأ القراءة',
       latestBookmarks: 'أحدث العلامات',
@@ -112,6 +120,7 @@ function createStrings(n) {
       failed: 'تعذّر فتح المصحف',
       failedHelp: 'تأكد من وجود مساحة فارغة في جهازك. علاماتك لم تتغير.',
       ayahHint: 'يفتح خيارات الآية',
+      tafsir: 'التفسير',
       copy: 'نسخ',
       share: 'مشاركة',
       // Not «نُسخت الآية», which also says that the ayah was abrogated.
@@ -159,7 +168,7 @@ function createStrings(n) {
       libraries: 'تراخيص الخطوط والبرمجيات المفتوحة',
       clear: 'امسح كل بياناتي',
       clearQuestion: 'مسح كل بياناتك؟',
-      clearWarning: 'ستُحذف علاماتك وملاحظاتك وموضع قراءتك وإعداداتك، ولا يمكن استرجاعها.',
+      clearWarning: 'ستُحذف علاماتك وملاحظاتك ومفضلتك وعدّاداتك ومواضع قراءتك وإعداداتك، ولا يمكن استرجاعها.',
       clearConfirm: 'امسح نهائيًا',
       cleared: 'مُسحت كل بياناتك',
       clearFailed: 'لم يكتمل المسح. أعد المحاولة.',
