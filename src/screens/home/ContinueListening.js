@@ -4,8 +4,8 @@ import { Star } from '../../components/Star';
 import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { readCollection, readTrack } from '../../utils/data/audioCatalog';
 import { POSITIONS, readLatestPosition } from '../../utils/data/playback';
+import { readQueued } from '../../utils/data/queues';
 import { useLazyPlayer, useTrackState } from '../../utils/hooks/player';
 import { useContent, useUserData } from '../../utils/hooks/queries';
 import { useStringsOf } from '../../utils/hooks/services';
@@ -17,21 +17,13 @@ export function ContinueListening() {
   return latest ? <Card latest={latest} /> : null;
 }
 
-/** @type {(db: import('../../utils/data/database').Database, id: string) => Promise<{ track: Track, queue?: Track[] } | null>} */
-async function readWithQueue(db, id) {
-  const track = await readTrack(db, id);
-  return track && { track, queue: (await readCollection(db, track.collectionId))?.tracks };
-}
-
-/** @typedef {import('../../utils/domain/track').Track} Track */
-
 /** @param {{ latest: import('../../utils/domain/playback').Progress & { trackId: string } }} props */
 function Card({ latest }) {
   const styles = useStyles();
   const t = useStringsOf(playerStrings);
   const player = useLazyPlayer();
   const state = useTrackState(latest.trackId);
-  const found = useContent('catalog', readWithQueue, latest.trackId).value;
+  const found = useContent('catalog', readQueued, latest.trackId).value;
   if (!found) return null;
 
   const { track, queue } = found;

@@ -13,6 +13,7 @@ import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
 import { playerStrings } from '../../utils/i18n/player';
 import { ContinueListening } from '../home/ContinueListening';
+import { ChangeReciter } from './ChangeReciter';
 import { Cover } from './Cover';
 import { Options } from './Options';
 import { SeekBar } from './SeekBar';
@@ -59,6 +60,7 @@ function Player({ playback }) {
             <Heading>{t.titleOf(track)}</Heading>
             <Text color="muted">{track.speaker}</Text>
           </View>
+          {track.kind === 'recitation' && surah && <ChangeReciter playback={playback} surah={surah} />}
           <DownloadButton track={track} />
           <FavouriteButton type="track" id={track.id} />
         </View>

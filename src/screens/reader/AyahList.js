@@ -3,7 +3,10 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, space } from '../../components/theme';
 import { buildReaderRows, openingRowIndex } from '../../utils/domain/readerRows';
+import { usePlayback } from '../../utils/hooks/player';
+import { createStore } from '../../utils/services/store';
 import { AyahRow } from './AyahRow';
+import { FollowRecitation } from './FollowRecitation';
 import { JuzMark, PageMark } from './marks';
 import { SurahEnd } from './SurahEnd';
 import { SurahHeading } from './SurahHeading';
@@ -21,9 +24,11 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }
   const isPlaced = useRef(false);
   const [{ surah, ayah: openingAyah }] = useState(openAt);
   const [rows] = useState(() => buildReaderRows(surah));
+  const [scrolls] = useState(() => createStore(0));
+  const isReciting = usePlayback((playback) => playback?.track.kind === 'recitation');
 
   // The title bar follows every ayah that passes; the list must not render again with it.
-  return useMemo(() => {
+  const ayahList = useMemo(() => {
     const openingIndex = openingRowIndex(rows, openingAyah);
 
     async function place() {
@@ -39,6 +44,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }
       let index = Math.max(start ?? 0, 0);
       while (index + 1 < rows.length && positionAtIndex(index + 1) <= scroll + size) index += 1;
       onScrollTo({ surah, ayah: rows[index].place });
+      scrolls.set(scroll);
     }
 
     return (
@@ -66,7 +72,14 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }
         style={styles.list}
       />
     );
-  }, [surah, rows, ayahs, size, openingAyah, onScrollTo, onJump, onOpenAyah]);
+  }, [surah, rows, ayahs, size, openingAyah, scrolls, onScrollTo, onJump, onOpenAyah]);
+
+  return (
+    <View style={styles.list}>
+      {ayahList}
+      {isReciting && <FollowRecitation surah={surah} rows={rows} list={list} scrolls={scrolls} onJump={onJump} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ list: { flex: 1 }, row: { ...column, paddingHorizontal: space.sm } });

@@ -1,11 +1,12 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { QuranText } from '../../components/QuranText';
 import { RADIUS, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { isSajda } from '../../utils/domain/quran';
 import { useBookmarkAt } from '../../utils/hooks/bookmarks';
+import { usePlayback } from '../../utils/hooks/player';
 import { useStrings } from '../../utils/hooks/services';
 import { SajdaMark } from './marks';
 
@@ -16,6 +17,7 @@ export function AyahRow({ at, text, size, onOpen }) {
   const styles = useStyles();
   const t = useStrings();
   const isMarked = useBookmarkAt(at) !== undefined;
+  const isRecited = usePlayback((playback) => playback?.track.surah === at.surah && playback.ayah === at.ayah);
   const wasHeld = useRef(false);
   function hold() {
     wasHeld.current = true;
@@ -29,8 +31,10 @@ export function AyahRow({ at, text, size, onOpen }) {
       // A browser would follow the lifted finger with a click on the sheet that has just opened.
       onTouchEnd={(event) => wasHeld.current && event.preventDefault()}
       accessibilityHint={t.reader.ayahHint}
-      style={[styles.ayah, isMarked && styles.marked]}
+      aria-current={isRecited || undefined}
+      style={[styles.ayah, (isMarked || isRecited) && styles.marked]}
     >
+      {isRecited && <View testID="recited" style={styles.recited} />}
       <QuranText testID={`ayah-${at.surah}-${at.ayah}`} text={text} number={at.ayah} size={size} center />
       {isSajda(at) && <SajdaMark />}
       {isMarked && (
@@ -45,5 +49,14 @@ export function AyahRow({ at, text, size, onOpen }) {
 const useStyles = themedStyles((colors) => ({
   ayah: { justifyContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: RADIUS },
   marked: { backgroundColor: colors.tint },
+  // Drawn over the row, so that no line of text moves.
+  recited: {
+    ...StyleSheet.absoluteFill,
+    borderStartWidth: 3,
+    borderEndWidth: 3,
+    borderColor: colors.accent,
+    borderRadius: RADIUS,
+    pointerEvents: 'none',
+  },
   ribbon: { position: 'absolute', top: -2, start: 0 },
 }));

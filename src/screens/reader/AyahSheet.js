@@ -11,7 +11,9 @@ import { cleanNote } from '../../utils/domain/note';
 import { useBookmarkAt, useRemoveBookmark } from '../../utils/hooks/bookmarks';
 import { useServices, useStrings } from '../../utils/hooks/services';
 import { copyText, shareText } from '../../utils/platform/sharing';
+import { AyahAudio } from './AyahAudio';
 import { DiscardQuestion, NoteForm } from './NoteForm';
+import { RepeatForm } from './RepeatForm';
 
 /** @param {{ ayah: import('../../utils/domain/quran').AyahRef, onClose: () => void }} props */
 export function AyahSheet({ ayah, onClose }) {
@@ -20,6 +22,7 @@ export function AyahSheet({ ayah, onClose }) {
   const bookmark = useBookmarkAt(ayah);
   const removeBookmark = useRemoveBookmark();
   const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard' | 'tafsir'} */ ('actions'));
+  const [repeated, setRepeated] = useState(/** @type {import('../../utils/data/queues').Queued | null} */ (null));
   const [draft, setDraft] = useState('');
   const [error, setError] = useState('');
   const savedNote = bookmark?.note ?? '';
@@ -54,7 +57,8 @@ export function AyahSheet({ ayah, onClose }) {
   const hasUnsavedNote = (step === 'note' || step === 'discard') && cleanNote(draft) !== savedNote;
   return (
     <Sheet title={t.reference(ayah)} onClose={hasUnsavedNote ? () => setStep('discard') : onClose}>
-      {step === 'actions' && (
+      {repeated && <RepeatForm ayah={ayah} recitation={repeated} onDone={onClose} />}
+      {step === 'actions' && !repeated && (
         <>
           <AyahExcerpt at={ayah} size={22} />
           {savedNote !== '' && <Text color="muted">{savedNote}</Text>}
@@ -72,6 +76,7 @@ export function AyahSheet({ ayah, onClose }) {
               onPress={() => closeAfter(removeBookmark(bookmark), t.saveFailed)}
             />
           )}
+          <AyahAudio ayah={ayah} onRepeat={setRepeated} onDone={onClose} />
         </>
       )}
       {step === 'tafsir' && <Tafsir at={ayah} />}

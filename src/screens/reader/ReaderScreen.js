@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FontSizeStepper } from '../../components/FontSizeStepper';
 import { Failure, Loading } from '../../components/Message';
+import { MiniPlayer } from '../../components/MiniPlayer';
 import { NotFound } from '../../components/NotFound';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
@@ -57,6 +58,7 @@ function Reader({ address, isVisit }) {
       {!ayahs && !failed && <Loading />}
       {failed && <Failure title={t.reader.failed} help={t.reader.failedHelp} onRetry={reload} />}
       {isVisit && <VisitBar />}
+      <MiniPlayer />
       {isSizing && (
         <Sheet title={t.me.fontSize} undimmed onClose={() => setSizing(false)}>
           <FontSizeStepper />

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { column, row, space, themedStyles } from '../../components/theme';
+import { usePlayback } from '../../utils/hooks/player';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStrings } from '../../utils/hooks/services';
 
@@ -13,6 +14,7 @@ export function VisitBar() {
   const { notice } = useServices();
   const t = useStrings();
   const { bottom } = useSafeAreaInsets();
+  const isAtFoot = usePlayback((playback) => playback === null);
 
   function continueHere() {
     navigation.setParams({ visit: undefined });
@@ -20,7 +22,7 @@ export function VisitBar() {
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: bottom }]}>
+    <View style={[styles.bar, isAtFoot && { paddingBottom: bottom }]}>
       <View style={styles.content}>
         <Text variant="caption" style={styles.message}>
           {t.reader.visiting}

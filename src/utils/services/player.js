@@ -259,7 +259,7 @@ export function createPlayer({ get, user, notice, settings, now, reportFailedSav
 
   /**
    * @param {Track} track
-   * @param {Omit<Cue, 'seconds'> & { queue?: Track[] }} [options] Previous and next walk the queue.
+   * @param {Cue & { queue?: Track[] }} [options] Previous and next walk the queue.
    */
   async function play(track, { queue = [track], ...cue } = {}) {
     endSleepIfDue();
@@ -274,6 +274,8 @@ export function createPlayer({ get, user, notice, settings, now, reportFailedSav
       run.cue = cue;
       update({ repeat: cue.repeat ? { ...cue.repeat, round: 1 } : null });
       moveTo(last.timings[ayah - 1].start);
+    } else if (cue.seconds !== undefined) {
+      seek(cue.seconds);
     }
     return resume();
   }

@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { ReciterPicker } from '../../components/ReciterPicker';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { tafsirTrackAt } from '../../utils/data/audioCatalog';
+import { PLAYER_PREFERENCES, putPreference, readPreference } from '../../utils/data/playback';
+import { queueOf, readRecitation } from '../../utils/data/queues';
+import { useLazyPlayer } from '../../utils/hooks/player';
+import { useContent, useQuery, useUserData } from '../../utils/hooks/queries';
+import { useServices, useStringsOf } from '../../utils/hooks/services';
+import { playerStrings } from '../../utils/i18n/player';
+import { createTimings } from '../../utils/services/timings';
+
+/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/data/queues').Queued} Queued */
+
+/** @type {(db: import('../../utils/data/database').Database, ref: AyahRef) => Promise<Queued | null>} */
+const readTafsir = async (db, ref) => queueOf(db, await tafsirTrackAt(db, ref));
+
+/**
+ * What can be heard from an ayah.
+ * @param {{ ayah: AyahRef, onRepeat: (recitation: Queued) => void, onDone: () => void }} props
+ */
+export function AyahAudio({ ayah, onRepeat, onDone }) {
+  const { content, get, user, reportFailedSave } = useServices();
+  const t = useStringsOf(playerStrings);
+  const player = useLazyPlayer();
+  const [isChoosing, setChoosing] = useState(false);
+  const preference = useUserData(PLAYER_PREFERENCES, readPreference, 'recording');
+  const chosenId = preference.error ? null : preference.value;
+  const found = useQuery(`${chosenId} ${ayah.surah}`, async () =>
+    chosenId === undefined ? null : content.read('catalog', (db) => readRecitation(db, chosenId, ayah.surah)),
+  );
+  const recitation = found.value;
+  const tafsir = useContent('catalog', readTafsir, ayah).value;
+  // For someone who only reads, opening an ayah must not reach the network: their first tap finds out instead.
+  const isUntimed = useQuery(String(recitation?.track.id), async () =>
+    Boolean(recitation && chosenId && !(await get(createTimings).load(recitation.track))),
+  ).value;
+
+  /** @type {(queued: Queued | null | undefined, cue?: import('../../utils/services/player').Cue) => void} */
+  function play(queued, cue) {
+    if (queued) player().play(queued.track, { queue: queued.queue, ...cue });
+    onDone();
+  }
+  /** @param {{ id: string }} recording */
+  function choose({ id }) {
+    setChoosing(false);
+    user.write(PLAYER_PREFERENCES, (db) => putPreference(db, 'recording', id)).catch(reportFailedSave);
+  }
+
+  if (found.error) return <ErrorText>{t.noCatalog}</ErrorText>;
+  const speaker = recitation?.track.speaker ?? '\u00a0';
+  return (
+    <>
+      <ListRow
+        testID="reciter"
+        title={speaker}
+        leading={<Icon name="account-voice" />}
+        trailing={
+          <Text variant="label" color="accent">
+            {t.changeReciter}
+          </Text>
+        }
+        onPress={() => setChoosing(true)}
+      />
+      <View style={styles.buttons}>
+        <Button
+          grow
+          icon="play"
+          label={isUntimed ? t.playSurah : t.playFromHere}
+          disabled={!recitation}
+          onPress={() => play(recitation, isUntimed ? { seconds: 0 } : { ayah: ayah.ayah })}
+        />
+        {!isUntimed && (
+          <Button
+            grow
+            kind="outlined"
+            icon="repeat"
+            label={t.repeat.open}
+            disabled={!recitation}
+            onPress={() => recitation && onRepeat(recitation)}
+          />
+        )}
+      </View>
+      {isUntimed && <Text variant="caption">{t.untimed}</Text>}
+      {tafsir === null ? (
+        <Text variant="caption">{t.noTafsir}</Text>
+      ) : (
+        <Button kind="outlined" icon="headphones" label={t.tafsir} disabled={!tafsir} onPress={() => play(tafsir)} />
+      )}
+      {isChoosing && (
+        <ReciterPicker
+          surah={ayah.surah}
+          chosenId={recitation?.track.collectionId}
+          onChoose={choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

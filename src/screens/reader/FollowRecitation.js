@@ -1,0 +1,97 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { space } from '../../components/theme';
+import { openingRowIndex } from '../../utils/domain/readerRows';
+import { usePlayback } from '../../utils/hooks/player';
+import { useServices, useStringsOf } from '../../utils/hooks/services';
+import { playerStrings } from '../../utils/i18n/player';
+import { watchForeground } from '../../utils/platform/system';
+
+/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+
+// The page is the reader's for this long after they move it.
+const HANDS_OFF_MS = 1500;
+const SCROLL_SETTLES_MS = 300;
+// An ayah that ends above this share of the page is left where it is.
+const COMFORTABLE = 0.85;
+
+/**
+ * Keeps the recited ayah in view for as long as the reader does. Once they scroll it off the page,
+ * the page stays put and a button leads back.
+ * @param {{
+ *   surah: number, rows: import('../../utils/domain/readerRows').ReaderRow[],
+ *   list: import('react').RefObject<import('@legendapp/list/react-native').LegendListRef | null>,
+ *   scrolls: import('../../utils/services/store').Readable<unknown>, onJump: (ref: AyahRef) => void,
+ * }} props
+ */
+export function FollowRecitation({ surah, rows, list, scrolls, onJump }) {
+  const { now } = useServices();
+  const t = useStringsOf(playerStrings);
+  const recitedSurah = usePlayback((playback) => playback?.track.surah);
+  const ayah = usePlayback((playback) => playback?.ayah ?? 0);
+  const [isInFront, setInFront] = useState(true);
+  const isWatched = useIsFocused() && isInFront;
+  const [isAway, setAway] = useState(false);
+  const memory = useRef({ lastAyah: 0, ownScrollsUntil: 0, movedAt: 0 });
+
+  /** Where an ayah lies, in pages from the top of this one. @param {number} number */
+  function placeOf(number) {
+    const { scroll, scrollLength, positionAtIndex } = list.current?.getState() ?? {};
+    if (scroll === undefined || !scrollLength || !positionAtIndex) return { top: 0, bottom: 0 };
+    const index = rows.findIndex((row) => row.kind === 'ayah' && row.number === number);
+    const [top, bottom] = [index, index + 1].map((at) => (positionAtIndex(at) - scroll) / scrollLength);
+    return { top, bottom };
+  }
+  /** @param {number} number */
+  function isOnPage(number) {
+    if (number === 0) return false;
+    const { top, bottom } = placeOf(number);
+    return top < 1 && bottom > 0;
+  }
+  const isOwnScroll = () => now().getTime() < memory.current.ownScrollsUntil;
+
+  async function bringIntoView() {
+    setAway(false);
+    const { top, bottom } = placeOf(ayah);
+    if (top >= 0 && bottom <= COMFORTABLE) return;
+    memory.current.ownScrollsUntil = Infinity;
+    // A glide across unmeasured rows would land on an estimate.
+    await list.current?.scrollToIndex({ index: openingRowIndex(rows, ayah), animated: Math.abs(top) < 2 });
+    memory.current.ownScrollsUntil = now().getTime() + SCROLL_SETTLES_MS;
+  }
+
+  const follow = useEffectEvent(() => {
+    const { lastAyah, movedAt } = memory.current;
+    const wasFollowing = isOwnScroll() || isOnPage(lastAyah);
+    const isHandsOff = now().getTime() - movedAt < HANDS_OFF_MS;
+    if (recitedSurah !== surah) {
+      memory.current.lastAyah = 0;
+      if (recitedSurah && wasFollowing && !isHandsOff) onJump({ surah: recitedSurah, ayah: ayah || 1 });
+    } else if (ayah > 0) {
+      memory.current.lastAyah = ayah;
+      if (!isHandsOff && (wasFollowing || isOnPage(ayah))) bringIntoView();
+      else setAway(!isOnPage(ayah));
+    }
+  });
+  const onScroll = useEffectEvent(() => {
+    if (!isWatched || isOwnScroll()) return;
+    memory.current.movedAt = now().getTime();
+    setAway(!isOnPage(ayah));
+  });
+
+  useEffect(() => watchForeground(setInFront), []);
+  useEffect(() => scrolls.subscribe(() => onScroll()), [scrolls]);
+  // Unwatched, the page and with it the reading place stay put, and catch up on return.
+  useEffect(() => {
+    if (isWatched) follow();
+  }, [recitedSurah, ayah, isWatched]);
+
+  if (!isAway || recitedSurah !== surah || ayah === 0) return null;
+  return (
+    <View style={{ position: 'absolute', bottom: space.md, alignSelf: 'center' }}>
+      <Button icon="volume-high" label={t.returnToRecited} onPress={bringIntoView} />
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { row, space } from '../../components/theme';
+import { REPEAT_TIMES } from '../../utils/domain/playback';
+import { getSurah } from '../../utils/domain/quran';
+import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { playerStrings } from '../../utils/i18n/player';
+import { createPlayer } from '../../utils/services/player';
+
+const USUAL_TIMES = 3;
+
+/**
+ * @param {{
+ *   ayah: import('../../utils/domain/quran').AyahRef, recitation: import('../../utils/data/queues').Queued,
+ *   onDone: () => void,
+ * }} props
+ */
+export function RepeatForm({ ayah: { surah, ayah }, recitation: { track, queue }, onDone }) {
+  const t = useStringsOf(playerStrings).repeat;
+  const player = useService(createPlayer);
+  const [repeat, setRepeat] = useState({ from: ayah, to: ayah, times: USUAL_TIMES });
+  const { from, to, times } = repeat;
+  const ayahs = { min: 1, max: getSurah(surah).ayahCount, step: 1 };
+
+  function start() {
+    player.play(track, { queue, repeat });
+    onDone();
+  }
+
+  return (
+    <>
+      <Count
+        label={t.from}
+        value={from}
+        range={ayahs}
+        onChange={(first) => setRepeat({ times, from: first, to: Math.max(first, to) })}
+      />
+      <Count
+        label={t.to}
+        value={to}
+        range={ayahs}
+        onChange={(last) => setRepeat({ times, from: Math.min(from, last), to: last })}
+      />
+      <Count
+        label={t.count}
+        value={times}
+        range={REPEAT_TIMES}
+        onChange={(count) => setRepeat({ from, to, times: count })}
+      />
+      <Button icon="repeat" label={t.start} onPress={start} />
+    </>
+  );
+}
+
+/** @param {Pick<Parameters<typeof Stepper>[0], 'value' | 'range' | 'onChange'> & { label: string }} props */
+function Count({ label, ...props }) {
+  const t = useStringsOf(playerStrings).repeat;
+  const shown = useStrings().number(props.value);
+  return (
+    <View style={styles.count}>
+      <Text style={styles.label}>{label}</Text>
+      <Stepper {...props} shown={shown} lessLabel={t.less(label)} moreLabel={t.more(label)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ count: { ...row, gap: space.md }, label: { flex: 1 } });

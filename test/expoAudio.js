@@ -1,0 +1,83 @@
+// A stand-in for expo-audio that reports as its Android source does. Time passes only when a test says so.
+
+const TICK_SEC = 0.2;
+
+/** The device's side: `files` maps an address to a duration, or to 'broken' or 'silent'. Others last a minute. */
+export const speaker = { files: {}, mode: null, player: null, refusesSound: false };
+
+afterEach(() => Object.assign(speaker, { files: {}, mode: null, player: null, refusesSound: false }));
+
+class AudioPlayer {
+  listeners = [];
+  speed = 1;
+  wantsSound = false;
+  lockScreen = null;
+  isReleased = false;
+
+  constructor(source) {
+    this.replace(source);
+  }
+
+  get isSounding() {
+    return this.wantsSound && this.duration > 0 && this.position < this.duration;
+  }
+  get paused() {
+    return !this.isSounding;
+  }
+  get currentStatus() {
+    const { position: currentTime, duration, isSounding: playing } = this;
+    return { currentTime, duration, playing, isBuffering: duration === 0, didJustFinish: false, error: null };
+  }
+
+  addListener = (_name, listener) => this.listeners.push(listener);
+  removeAllListeners = () => (this.listeners = []);
+  /** An event describes the moment it was sent, and arrives later. */
+  emit(change) {
+    const status = { ...this.currentStatus, ...change };
+    return Promise.resolve().then(() => this.listeners.forEach((listener) => listener(status)));
+  }
+
+  replace({ uri }) {
+    Object.assign(this, { uri, position: 0, duration: 0 });
+    const file = speaker.files[uri] ?? 60;
+    Promise.resolve().then(() => {
+      if (this.uri !== uri || file === 'silent') return;
+      if (file !== 'broken') this.duration = file;
+      this.emit(file === 'broken' ? { error: 'Source error' } : {});
+    });
+  }
+  play() {
+    if (speaker.refusesSound) throw new Error('The audio session could not be activated');
+    this.wantsSound = true;
+    this.emit();
+  }
+  pause() {
+    const wasSounding = this.isSounding;
+    this.wantsSound = false;
+    if (wasSounding) this.emit();
+  }
+  async seekTo(seconds) {
+    this.position = seconds;
+    await this.emit();
+    if (this.duration > 0 && seconds >= this.duration) Promise.resolve().then(() => this.emit({ didJustFinish: true }));
+  }
+  setPlaybackRate = (speed) => (this.speed = speed);
+  setActiveForLockScreen = (_active, metadata) => (this.lockScreen = metadata);
+  updateLockScreenMetadata = (metadata) => (this.lockScreen &&= metadata);
+  clearLockScreenControls = () => (this.lockScreen = null);
+  remove() {}
+  release = () => (this.isReleased = true);
+
+  /** One report's worth of sound. */
+  tick() {
+    if (!this.isSounding) return undefined;
+    this.position = Math.min(Math.round(1000 * (this.position + TICK_SEC * this.speed)) / 1000, this.duration);
+    return this.emit({ didJustFinish: this.position === this.duration });
+  }
+}
+
+export const createAudioPlayer = jest.fn((source) => (speaker.player = new AudioPlayer(source)));
+
+export async function setAudioModeAsync(mode) {
+  speaker.mode = mode;
+}
