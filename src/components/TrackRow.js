@@ -16,9 +16,9 @@ import { Touchable } from './Touchable';
 
 /**
  * A tap plays or pauses it.
- * @param {{ track: Track, queue?: Track[], showsSpeaker?: boolean }} props
+ * @param {{ track: Track, queue?: Track[], showsSpeaker?: boolean, heart?: import('react').ReactNode }} props
  */
-export function TrackRow({ track, queue, showsSpeaker }) {
+export function TrackRow({ track, queue, showsSpeaker, heart }) {
   const styles = useStyles();
   const { number } = useStrings();
   const t = useStringsOf(playerStrings);
@@ -65,7 +65,7 @@ export function TrackRow({ track, queue, showsSpeaker }) {
           {detail !== '' && <Text variant="caption">{detail}</Text>}
         </View>
       </Touchable>
-      <FavouriteButton type="track" id={track.id} />
+      {heart ?? <FavouriteButton type="track" id={track.id} />}
       <DownloadButton track={track} />
     </View>
   );

@@ -1,13 +1,11 @@
 import { fold } from '../../../src/utils/domain/arabic.js';
+import { tidy } from '../texts/text.js';
 
 /** @typedef {import('./tables.js').ImportedCollection} ImportedCollection */
 /** @typedef {{ id: number, name: string, server: string, moshaf_type: number, surah_list: string }} Moshaf */
 
 const HAFS_MURATTAL = 11;
-const SURAH_COUNT = 114;
-
-/** @param {string} text */
-const tidy = (text) => text.replace(/\s+/g, ' ').trim();
+const ALL_SURAHS = Array.from({ length: 114 }, (_, index) => index + 1);
 
 /**
  * The source writes "riwaya - style". It repeats the style where it names no riwaya, and has a bare code for one style.
@@ -23,12 +21,12 @@ export function importRecordings(json) {
   /** @type {{ id: number, name: string, moshaf: Moshaf[] }[]} */
   const reciters = JSON.parse(json).reciters;
   const ranked = reciters.flatMap((reciter) =>
-    reciter.moshaf.map((moshaf) => {
-      const surahs = moshaf.surah_list.split(',').map(Number);
-      if (!surahs.every((surah, index) => surah > (surahs[index - 1] ?? 0) && surah <= SURAH_COUNT)) {
-        throw new Error(`Recording ${moshaf.id} has a faulty list of surahs: ${moshaf.surah_list}`);
-      }
-      const isCompleteHafs = moshaf.moshaf_type === HAFS_MURATTAL && surahs.length === SURAH_COUNT;
+    reciter.moshaf.flatMap((moshaf) => {
+      // The list is live, so only what names a surah is taken from it.
+      const listed = moshaf.surah_list.split(',').map(Number);
+      const surahs = ALL_SURAHS.filter((surah) => listed.includes(surah));
+      if (surahs.length === 0) return [];
+      const isCompleteHafs = moshaf.moshaf_type === HAFS_MURATTAL && surahs.length === ALL_SURAHS.length;
       /** @type {ImportedCollection} */
       const collection = {
         id: `recitation:${moshaf.id}`,

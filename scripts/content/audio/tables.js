@@ -20,25 +20,26 @@ import { searchKey } from '../../../src/utils/domain/audioFilter.js';
  * @property {import('../../../src/utils/domain/track.js').TrackKind} kind
  * @property {{ id: string, name: string }} speaker
  * @property {string} title
+ * @property {boolean} [isUnlisted] Reached only from its texts. It is stored with no position.
  * @property {ImportedTrack[]} [tracks]
  * @property {{ surahs: number[], folderUrl: string, timingsUrl: string }} [recording]
  */
 
 const TABLES = `
-  CREATE TABLE speaker (id TEXT PRIMARY KEY, name TEXT NOT NULL) WITHOUT ROWID;
-  CREATE TABLE collection (
+  CREATE TABLE IF NOT EXISTS speaker (id TEXT PRIMARY KEY, name TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE IF NOT EXISTS collection (
     id TEXT PRIMARY KEY,
     kind TEXT NOT NULL,
     speaker_id TEXT NOT NULL REFERENCES speaker,
     title TEXT NOT NULL,
-    position INTEGER NOT NULL,
+    position INTEGER,
     track_count INTEGER NOT NULL CHECK (track_count > 0),
     folder_url TEXT,
     timings_url TEXT,
     surahs TEXT
   );
-  CREATE INDEX collection_by_kind ON collection (kind, position, id, speaker_id, title, track_count);
-  CREATE TABLE track (
+  CREATE INDEX IF NOT EXISTS collection_by_kind ON collection (kind, position, id, speaker_id, title, track_count);
+  CREATE TABLE IF NOT EXISTS track (
     id TEXT PRIMARY KEY,
     collection_id TEXT NOT NULL REFERENCES collection,
     position INTEGER NOT NULL,
@@ -52,26 +53,40 @@ const TABLES = `
     size_bytes INTEGER,
     duration_sec INTEGER
   );
-  CREATE INDEX track_by_collection ON track (collection_id, position)`;
+  CREATE INDEX IF NOT EXISTS track_by_collection ON track (collection_id, position);
+  CREATE INDEX IF NOT EXISTS track_by_surah ON track (surah) WHERE surah NOT NULL`;
 
 /**
  * @param {import('better-sqlite3').Database} db
  * @param {ImportedCollection[]} collections In the order in which they are listed.
  */
-export function writeCollections(db, collections) {
-  db.exec(TABLES);
+function writeCollections(db, collections) {
   const addSpeaker = db.prepare('INSERT OR IGNORE INTO speaker VALUES (@id, @name)');
   const addCollection = db.prepare('INSERT INTO collection VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const addTrack = db.prepare('INSERT INTO track VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
-  collections.forEach(({ id, kind, speaker, title, tracks = [], recording }, position) => {
+  collections.forEach(({ id, kind, speaker, title, isUnlisted, tracks = [], recording }, place) => {
+    const position = isUnlisted ? null : place;
     const { folderUrl, timingsUrl, surahs } = recording ?? {};
     const count = (surahs ?? tracks).length;
     addSpeaker.run(speaker);
     addCollection.run(id, kind, speaker.id, title, position, count, folderUrl, timingsUrl, JSON.stringify(surahs));
     tracks.forEach((track, index) => {
-      const place = [track.surah, track.firstAyah, track.lastAyah, track.itemId];
+      const subject = [track.surah, track.firstAyah, track.lastAyah, track.itemId];
       const file = [track.sizeBytes, track.durationSec];
-      addTrack.run(track.id, id, index, track.title, searchKey(track.title), track.url, ...place, ...file);
+      addTrack.run(track.id, id, index, track.title, searchKey(track.title), track.url, ...subject, ...file);
     });
   });
 }
+
+/**
+ * Each source is a part of its own, so that one that is missing empties only its own segment.
+ * @param {string[]} sources
+ * @param {(read: import('../database.js').Read) => ImportedCollection[]} importCollections
+ * @returns {import('../database.js').Part}
+ */
+export const audioPart = (sources, importCollections) => ({
+  database: 'catalog',
+  sources,
+  tables: TABLES,
+  write: (db, read) => writeCollections(db, importCollections(read)),
+});

@@ -58,7 +58,7 @@ const recitationOf = (recording, surah) => ({
 });
 
 /** @type {(db: Database, kind: import('../domain/track.js').TrackKind) => Promise<Collection[]>} */
-export const listCollections = (db, kind) => selectCollections(db, 'c.kind = ?', [kind]);
+export const listCollections = (db, kind) => selectCollections(db, 'c.kind = ? AND c.position NOT NULL', [kind]);
 
 /**
  * @param {Database} db
@@ -66,7 +66,8 @@ export const listCollections = (db, kind) => selectCollections(db, 'c.kind = ?',
  * @returns {Promise<import('../domain/track.js').Speaker[]>} In the order asked for, without those that the catalog lacks.
  */
 export async function readSpeakers(db, ids) {
-  const collections = await selectCollections(db, 's.id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+  const isAsked = 's.id IN (SELECT value FROM json_each(?)) AND c.position NOT NULL';
+  const collections = await selectCollections(db, isAsked, [JSON.stringify(ids)]);
   return groupBySpeaker(collections).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }
 
@@ -134,3 +135,13 @@ export async function tafsirTrackAt(db, { surah, ayah }) {
  * @type {(db: Database, itemId: string) => Promise<Track | null>}
  */
 export const trackOfItem = async (db, itemId) => (await selectTracks(db, 't.item_id = ?', [itemId]))[0] ?? null;
+
+/**
+ * Stored tracks whose titles hold every word, the shortest title first.
+ * @param {Database} db
+ * @param {string[]} words From `queryWords`.
+ */
+export async function findTracks(db, words) {
+  const holdsAll = ['c.position NOT NULL', ...words.map(() => 'instr(t.search_key, ?)')].join(' AND ');
+  return (await selectTracks(db, holdsAll, words)).sort((a, b) => a.title.length - b.title.length);
+}

@@ -49,8 +49,15 @@ export const putFirst = (items, isFirst) => [...items.filter(isFirst), ...items.
  * @param {import('./track.js').Speaker[]} speakers
  * @param {string} text
  */
-export const filterSpeakers = (speakers, text) =>
-  filterByWords(speakers, text, ({ name, collections }) => [name, ...collections.map(({ title }) => title)].join(' '));
+export function filterSpeakers(speakers, text) {
+  const found = filterByWords(speakers, text, ({ name, collections }) =>
+    [name, ...collections.map(({ title }) => title)].join(' '),
+  );
+  if (found.length > 0) return found;
+  // People often know a fuller name than the catalog gives: مشاري راشد العفاسي for مشاري العفاسي.
+  const typed = queryWords(text).join('');
+  return speakers.filter(({ name }) => queryWords(name).every((word) => typed.includes(word)));
+}
 
 /**
  * Tracks of surahs are found as in the Qur'an's index, and others by their titles.

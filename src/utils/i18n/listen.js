@@ -48,6 +48,8 @@ export const listenStrings = defineStrings((n) => {
     titleFilter: 'ابحث في العناوين',
     chosen: (/** @type {Collection} */ { title }) => `اختيارك الحالي: ${title}`,
     allReciters: 'اعرض بقية القرّاء',
+    noFavourites: 'لا قرّاء ولا مقاطع في المفضلة بعد',
+    noFavouritesHelp: 'المس القلب بجانب قارئ أو مقطع لتجده هنا.',
     chooseReciter: 'اختر القارئ',
     reciterFilter: 'اسم القارئ أو الرواية',
     noMatch: 'لم نجد ما يطابق بحثك',

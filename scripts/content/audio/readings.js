@@ -1,0 +1,85 @@
+import { openingWords } from '../../../src/utils/domain/arabic.js';
+import { importDailyDhikr, importFortressDhikr } from '../texts/dhikr.js';
+import { importFatwas } from '../texts/fatwa.js';
+import { importFortress } from '../texts/fortress.js';
+
+/** @typedef {import('../database.js').Read} Read */
+/** @typedef {import('../texts/tables.js').Category} Category */
+/** @typedef {import('../texts/tables.js').Item} Item */
+/** @typedef {import('./tables.js').ImportedCollection} ImportedCollection */
+/** @typedef {import('./tables.js').ImportedTrack} ImportedTrack */
+
+// No source names who reads the supplications, so the book stands in for a speaker.
+const FORTRESS = { id: 'speaker:fortress', name: 'حصن المسلم' };
+const DHIKR = { id: 'speaker:dhikr', name: 'الأذكار' };
+const IBN_BAZ = { id: 'speaker:ibn-baz', name: 'الشيخ عبد العزيز بن باز' };
+
+/** The texts' own parts account for what they leave out. */
+const ignoreDrops = () => {};
+
+/**
+ * @param {Pick<ImportedCollection, 'kind' | 'speaker' | 'isUnlisted'>} series
+ * @param {Category[]} categories
+ * @param {(item: Item, category: Category) => Omit<ImportedTrack, 'id'> | undefined} trackOf
+ * @returns {ImportedCollection[]} One for each category that has a recording.
+ */
+const collectionsOf = (series, categories, trackOf) =>
+  categories.flatMap((category) => {
+    const tracks = (category.items ?? []).flatMap((item) => {
+      const track = trackOf(item, category);
+      return track ? { id: `${series.kind}:${item.id}`, ...track } : [];
+    });
+    return tracks.length > 0 ? { ...series, id: `${series.kind}:${category.id}`, title: category.name, tracks } : [];
+  });
+
+/** @type {(item: Item, title: string) => Omit<ImportedTrack, 'id'> | undefined} */
+const readingOf = ({ id, audioUrl }, title) => (audioUrl ? { title, url: audioUrl, itemId: id } : undefined);
+
+/**
+ * A supplication has no title, so its opening words tell it from the others in its chapter.
+ * @type {(item: Item, chapter: Category) => string}
+ */
+function supplicationTitle({ body }, { name, items }) {
+  if (items?.length === 1) return name;
+  const opening = openingWords(body.replace(/[«»]/g, '').replace(/\s+/g, ' '));
+  return /﴿[^﴾]*$/.test(opening) ? `${opening}﴾` : opening;
+}
+
+/** @param {Read} read */
+export function importSupplications(read) {
+  /** @type {{ AUDIO_URL: string, TEXT: { ID: number }[] }[]} */
+  const recordedChapters = JSON.parse(read('fortress/hisnmuslim.json')).ar;
+
+  /**
+   * Two items have another item's address. The recording of their chapter holds them.
+   * @type {(item: Item, chapter: Category) => Omit<ImportedTrack, 'id'> | undefined}
+   */
+  function chapterReading(item, { name, items }) {
+    const url = recordedChapters.find(({ TEXT }) => TEXT.some(({ ID }) => ID === item.number))?.AUDIO_URL;
+    const reading = readingOf({ ...item, audioUrl: url?.replace(/^http:/, 'https:') }, name);
+    return reading && items?.length !== 1 ? { title: `${name} (الباب كاملًا)`, url: reading.url } : reading;
+  }
+
+  return collectionsOf(
+    { kind: 'supplication', speaker: FORTRESS },
+    importFortress(read, ignoreDrops),
+    (item, chapter) => readingOf(item, supplicationTitle(item, chapter)) ?? chapterReading(item, chapter),
+  );
+}
+
+/**
+ * The dhikr section mostly repeats the Fortress, so its recordings play from their texts and are not listed again.
+ * @param {Read} read
+ */
+export const importDhikrReadings = (read) =>
+  collectionsOf(
+    { kind: 'supplication', speaker: DHIKR, isUnlisted: true },
+    [importDailyDhikr, importFortressDhikr].flatMap((run) => run(read, ignoreDrops)),
+    (item, category) => readingOf(item, supplicationTitle(item, category)),
+  );
+
+/** @param {Read} read */
+export const importRulings = (read) =>
+  collectionsOf({ kind: 'ruling', speaker: IBN_BAZ }, importFatwas(read, ignoreDrops), (item) =>
+    readingOf(item, item.title),
+  );

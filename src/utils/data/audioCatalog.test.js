@@ -1,0 +1,160 @@
+// The catalog as built from the real sources.
+import { readFileSync } from 'node:fs';
+import Database from 'better-sqlite3';
+import * as fc from 'fast-check';
+import { readReference, referenceTest } from '../../../test/reference';
+import { filterSpeakers, filterTracks } from '../domain/audioFilter';
+import { SURAHS } from '../domain/quran';
+import { DEFAULT_RECORDING_ID, groupBySpeaker } from '../domain/track';
+import { parseTimings } from '../domain/timings';
+import * as catalog from './audioCatalog';
+import { searchAudio } from './audioSearch';
+
+const file = new Database('content/catalog.db', { readonly: true });
+const db = { getAllAsync: async (sql, params) => file.prepare(sql).all(params) };
+afterAll(() => file.close());
+
+const idsOf = (items) => items.map(({ id }) => id);
+const listReciters = async () => groupBySpeaker(await catalog.listRecordings(db));
+
+async function tracksOf(kind) {
+  const collections = await catalog.listCollections(db, kind);
+  const read = await Promise.all(collections.map(({ id }) => catalog.readCollection(db, id)));
+  expect(read.map(({ tracks }) => tracks.length)).toEqual(collections.map(({ trackCount }) => trackCount));
+  return read.flatMap(({ tracks }) => tracks);
+}
+
+describe('recitations', () => {
+  referenceTest('236 reciters are listed, the 146 complete Hafs ones first', async () => {
+    const isCompleteHafs = ({ title, trackCount }) => title === 'حفص عن عاصم، مرتل' && trackCount === 114;
+    const reciters = await listReciters();
+    expect(reciters.map(({ collections }) => isCompleteHafs(collections[0]))).toEqual([
+      ...Array(146).fill(true),
+      ...Array(90).fill(false),
+    ]);
+  });
+
+  referenceTest('the tracks are exactly the files that the source lists', async () => {
+    const listed = JSON.parse(readFileSync('../shared/data/sources/mp3quran/reciters.json', 'utf8'))
+      .reciters.flatMap(({ moshaf }) => moshaf)
+      .flatMap(({ id, server, surah_list }) =>
+        surah_list.split(',').map((surah) => `recitation:${id}:${surah} ${server}${surah.padStart(3, '0')}.mp3`),
+      );
+    const tracks = await tracksOf('recitation');
+    expect(tracks.map(({ id, url }) => `${id} ${url}`).sort()).toEqual(listed.sort());
+  });
+
+  referenceTest('a surah that a recording lacks has no track, and the picker leaves that recording out', async () => {
+    const withBaqarah = idsOf(await catalog.listRecordings(db, 2));
+    const without = idsOf(await catalog.listRecordings(db)).filter((id) => !withBaqarah.includes(id));
+    expect([withBaqarah.length, without.length]).toEqual([230, 51]);
+    const found = await catalog.readTracks(db, [...without, ...withBaqarah].map((id) => `${id}:2`));
+    expect(found.map(({ collectionId }) => collectionId)).toEqual(withBaqarah);
+  });
+
+  referenceTest('the default recording is complete, and its timings pass for every surah', async () => {
+    const { title, tracks } = await catalog.readCollection(db, DEFAULT_RECORDING_ID);
+    const read = new URL(tracks[0].timingsUrl).searchParams.get('read');
+    const { chapters } = JSON.parse(readReference(`timings/read-${read}.json`));
+    expect([title, tracks.length]).toEqual(['حفص عن عاصم، مرتل', 114]);
+    expect(chapters.filter(({ id, aya_timing }) => parseTimings(aya_timing, id))).toHaveLength(114);
+  });
+});
+
+referenceTest('307 tafsir tracks cover every ayah but 16:75-89', async () => {
+  const tracks = await tracksOf('tafsir');
+  const reached = new Set();
+  const gaps = [];
+  for (const { number: surah, ayahCount } of SURAHS) {
+    for (let ayah = 1; ayah <= ayahCount; ayah += 1) {
+      const track = await catalog.tafsirTrackAt(db, { surah, ayah });
+      if (track) reached.add(track.id);
+      else gaps.push(`${surah}:${ayah}`);
+    }
+  }
+  expect(tracks).toHaveLength(307);
+  expect([...reached]).toEqual(idsOf(tracks));
+  expect(gaps).toEqual(Array.from({ length: 15 }, (_, index) => `16:${75 + index}`));
+  expect((await catalog.tafsirTrackAt(db, { surah: 2, ayah: 26 })).url).toMatch(/002-26-43\.mp3$/);
+});
+
+referenceTest.each([
+  ['supplication', 267],
+  ['ruling', 1469],
+])('each %s has an HTTPS file of its own: %i in all', async (kind, count) => {
+  const urls = (await tracksOf(kind)).map(({ url }) => url);
+  expect(urls).toHaveLength(count);
+  expect(new Set(urls.filter((url) => url.startsWith('https://'))).size).toBe(count);
+});
+
+referenceTest("a supplication with another's address gets its chapter's recording", async () => {
+  expect((await catalog.trackOfItem(db, 'fortress:149')).url).toMatch(/Doors_051\.mp3$/);
+  // That chapter has seven other items, so the text offers no play button.
+  expect(await catalog.trackOfItem(db, 'fortress:72')).toBeNull();
+  expect((await catalog.readTrack(db, 'supplication:fortress:72')).title).toContain('الباب كاملًا');
+});
+
+referenceTest('every text with audio has a track at that address, which can be found again by its id', async () => {
+  const library = new Database('content/library.db', { readonly: true });
+  const items = [file, library].flatMap((from) => from.prepare('SELECT * FROM item WHERE audio_url NOT NULL').all());
+  library.close();
+  const tracks = await Promise.all(items.map(({ id }) => catalog.trackOfItem(db, id)));
+  expect(new Set(items.map(({ section }) => section))).toEqual(new Set(['dhikr', 'fortress', 'fatwa']));
+  expect(tracks.map(({ url }) => url)).toEqual(items.map((item) => item.audio_url));
+  expect(await catalog.readTracks(db, idsOf(tracks))).toEqual(tracks);
+});
+
+describe('finding', () => {
+  referenceTest.each([
+    ['عبد الباسط', 'عبدالباسط عبدالصمد'],
+    ['الشيخ عَبْد البَاسِط', 'عبدالباسط عبدالصمد'],
+    ['ابراهيم الاخضر', 'إبراهيم الأخضر'],
+    ['العفاسى مشارى', 'مشاري العفاسي'],
+    ['مشاري راشد العفاسي', 'مشاري العفاسي'],
+    ['ابوبكر الشاطري', 'شيخ أبو بكر الشاطري'],
+    ['احمد العجمي', 'أحمد بن علي العجمي'],
+    ['بندر بليلة', 'بندر بليله'],
+    ['الحصري ورش', 'محمود خليل الحصري'],
+  ])('%s finds %s first', async (text, name) => {
+    expect(filterSpeakers(await listReciters(), text)[0]?.name).toBe(name);
+  });
+
+  referenceTest('a name is found wherever spaces, vowels or tatweels fall in it', async () => {
+    const reciters = await listReciters();
+    const noise = fc.array(fc.constantFrom('', '', '', ' ', 'َ', 'ـ'), { minLength: 40, maxLength: 40 });
+    fc.assert(
+      fc.property(fc.constantFrom(...reciters), noise, (reciter, marks) => {
+        const typed = [...reciter.name.replaceAll(' ', '')].map((letter, index) => letter + marks[index]).join('');
+        expect(filterSpeakers(reciters, typed)).toContain(reciter);
+      }),
+      { seed: 4, numRuns: 60 },
+    );
+  });
+
+  referenceTest("a surah's number or name filters a recording", async () => {
+    const { tracks } = await catalog.readCollection(db, 'recitation:31');
+    for (const text of ['١٨', 'سورة الكهف']) expect(idsOf(filterTracks(tracks, text))).toEqual(['recitation:31:18']);
+  });
+
+  referenceTest('search finds titles, and a surah by a reciter in either order', async () => {
+    const found = async (text) => idsOf((await searchAudio(db, text)).tracks);
+    expect(await found('تبديل الذهب')).toContain('ruling:fatwa:983');
+    expect((await found('الكهف'))[0]).toBe(`${DEFAULT_RECORDING_ID}:18`);
+    expect(await found('تفسير البقرة ٢٦')).toContain('tafsir:1:11');
+    for (const text of ['سعود الشريم آل عمران', 'سورة ال عمران سعود الشريم']) {
+      expect(await found(text)).toEqual(['recitation:31:3']);
+    }
+    expect(idsOf((await searchAudio(db, 'عبد الباسط')).reciters)).toEqual(['reciter:51']);
+  });
+
+  test.each(['', 'ا', '%', "' OR 1 --", 'ا '.repeat(5000)])('search finds nothing for odd text %#', async (text) => {
+    expect(await searchAudio(db, text)).toEqual({ reciters: [], tracks: [] });
+  });
+});
+
+test('an unknown id is null', async () => {
+  expect(await catalog.readCollection(db, 'recitation:0')).toBeNull();
+  for (const id of ['', 'recitation:31', 'recitation:31:115', 'recitation:31:01', 'tafsir:1:0']) {
+    expect(await catalog.readTrack(db, id)).toBeNull();
+  }
+});
