@@ -47,4 +47,4 @@ const styles = StyleSheet.create({
   transport: { ...row, justifyContent: 'space-between', width: '100%', maxWidth: 400, alignSelf: 'center' },
   mirrored: { transform: [{ scaleX: -1 }] },
   seconds: { marginTop: -4 },
-}));
+});

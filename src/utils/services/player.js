@@ -59,7 +59,7 @@ export function createPlayer({ get, user, notice, settings, now, reportFailedSav
    */
   async function start(track, queue, cue) {
     const request = ++requests;
-    const source = await downloads.localSource(track.id).catch(() => null);
+    const [source] = await Promise.all([downloads.localSource(track.id).catch(() => null), network.known]);
     if (request !== requests) return;
     const last = playback.get();
     const isReachable = Boolean(source) || network.get().isOnline;
