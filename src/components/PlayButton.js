@@ -16,7 +16,8 @@ export function PlayButton({ track }) {
   const status = usePlayback((playback) => (playback?.track.id === track.id ? playback.status : undefined));
   const problem = (status === 'failed' || status === 'offline') && t[status];
 
-  if (wantsSound(status)) return <Button kind="outlined" icon="pause" label={t.pause} onPress={() => player().pause()} />;
+  if (wantsSound(status))
+    return <Button kind="outlined" icon="pause" label={t.pause} onPress={() => player().pause()} />;
   return (
     <>
       <Button kind="outlined" icon="play" label={problem ? retry : t.listen} onPress={() => player().play(track)} />

@@ -28,7 +28,12 @@ export function ChangeReciter({ playback: { track, ayah, repeat }, surah }) {
     <>
       <IconButton icon="account-voice" label={t.changeReciter} onPress={() => setChoosing(true)} />
       {isChoosing && (
-        <ReciterPicker surah={surah} chosenId={track.collectionId} onChoose={choose} onClose={() => setChoosing(false)} />
+        <ReciterPicker
+          surah={surah}
+          chosenId={track.collectionId}
+          onChoose={choose}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </>
   );

@@ -49,8 +49,21 @@ function RecitedAyah({ surah, ayah }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { flexGrow: 1, minHeight: 172, padding: 3, borderWidth: 1, borderColor: colors.ornament, borderRadius: RADIUS },
-  page: { flex: 1, backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.line, borderRadius: RADIUS / 2 },
+  frame: {
+    flexGrow: 1,
+    minHeight: 172,
+    padding: 3,
+    borderWidth: 1,
+    borderColor: colors.ornament,
+    borderRadius: RADIUS,
+  },
+  page: {
+    flex: 1,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS / 2,
+  },
   // Out of the flow, so that a long ayah never moves the controls.
   scroller: { position: 'absolute', top: 0, bottom: 0, start: 0, end: 0 },
   content: { ...centered, flexGrow: 1, padding: space.md },

@@ -64,7 +64,13 @@ export function AyahSheet({ ayah, onClose }) {
           {savedNote !== '' && <Text color="muted">{savedNote}</Text>}
           <Button icon="bookmark-outline" label={bookmark ? t.bookmarks.edit : t.bookmarks.add} onPress={writeNote} />
           <View style={styles.pair}>
-<Button grow kind="outlined" icon="book-open-outline" label={t.reader.tafsir} onPress={() => setStep('tafsir')} />
+            <Button
+              grow
+              kind="outlined"
+              icon="book-open-outline"
+              label={t.reader.tafsir}
+              onPress={() => setStep('tafsir')}
+            />
             <Button grow kind="outlined" icon="content-copy" label={t.reader.copy} onPress={copy} />
             <Button grow kind="outlined" icon="share-variant-outline" label={t.reader.share} onPress={share} />
           </View>

@@ -7,6 +7,9 @@ export const REPEAT_TIMES = { min: 2, max: 30, step: 1 };
 
 const RESUME_MARGIN_SEC = 10;
 
+/** @param {Progress} progress */
+export const isAtEnd = ({ position, duration }) => duration > 0 && duration - position < 0.05;
+
 /** @param {Progress} saved */
 export const resumePoint = ({ position, duration }) =>
   position > RESUME_MARGIN_SEC && duration - position > RESUME_MARGIN_SEC ? position : 0;

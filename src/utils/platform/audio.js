@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { isAtEnd } from '../domain/playback';
 import { startSound } from './startSound';
 
 /**
@@ -24,7 +25,7 @@ export function createAudio(onReport) {
   }).catch(() => {});
   /** @type {import('expo-audio').AudioPlayer | undefined} */
   let player;
-  /** @type {{ onLoad?: (duration: number) => void, seeks: number, wantsSound?: boolean }} */
+  /** @type {{ onLoad?: (duration: number) => void, seeks: number, wantsSound?: boolean, endedInSeek?: boolean }} */
   let file = { seeks: 0 };
 
   /** @param {import('expo-audio').AudioStatus} event */
@@ -35,7 +36,10 @@ export function createAudio(onReport) {
     const progress = { position: Math.max(status.currentTime, 0), duration: status.duration };
     if (event.error) {
       onReport({ ...progress, state: 'failed' });
-    } else if (status.duration > 0 && file.seeks === 0) {
+    } else if (file.seeks > 0) {
+      // Its position may be from before the seek.
+      file.endedInSeek ||= status.didJustFinish;
+    } else if (status.duration > 0) {
       file.onLoad?.(status.duration);
       file.onLoad = undefined;
       onReport({ ...progress, state: stateOf(status, player) });
@@ -80,6 +84,10 @@ export function createAudio(onReport) {
       // With no tolerances, iOS lands wherever is quickest.
       await player?.seekTo(seconds, 0, 0).catch(() => {});
       sought.seeks -= 1;
+      if (!player || sought !== file || !file.endedInSeek) return;
+      file.endedInSeek = false;
+      const status = player.currentStatus;
+      report({ ...status, didJustFinish: isAtEnd({ position: status.currentTime, duration: status.duration }) });
     },
     /** @param {number} speed A browser keeps the voice's pitch only at the `high` quality. */
     setSpeed: (speed) => player?.setPlaybackRate(speed, 'high'),
@@ -99,10 +107,12 @@ export function createAudio(onReport) {
  * @param {import('expo-audio').AudioPlayer} player
  * @returns {Report['state']}
  */
-function stateOf({ didJustFinish, isBuffering, playing }, player) {
+function stateOf({ didJustFinish, isBuffering, playing, currentTime, duration }, player) {
   if (didJustFinish) return 'ended';
   if (isBuffering) return 'waiting';
   if (playing) return 'playing';
+  // iOS may report that it has stopped before it says why.
+  if (isAtEnd({ position: currentTime, duration })) return 'waiting';
   // A browser never says that it is buffering: it is then neither playing nor paused.
   return player.paused ? 'paused' : 'waiting';
 }

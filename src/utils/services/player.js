@@ -6,7 +6,7 @@ import {
   putPreference,
   readStartingPoint,
 } from '../data/playback';
-import { neighbour, resumePoint } from '../domain/playback';
+import { isAtEnd, neighbour, resumePoint } from '../domain/playback';
 import { ayahAt } from '../domain/timings';
 import { playerStrings } from '../i18n/player';
 import { createAudio } from '../platform/audio';
@@ -26,6 +26,8 @@ const STALL_MS = 20_000;
 const TURN_EARLY_SEC = 0.12;
 // Later than this, "previous" first returns to the start of the track.
 const JUST_BEGUN_SEC = 5;
+// A seek stops this short of the end, so that every platform then ends the track in its usual way.
+const LAST_MOMENT_SEC = 0.3;
 const NOTHING_SAVED = { position: 0, duration: 0, speed: 1 };
 
 /**
@@ -71,7 +73,8 @@ export function createPlayer({ get, user, notice, settings, now, reportFailedSav
 
     if (wantsSound(last?.status)) savePosition();
     const mine = (run = newRun(cue));
-    const loaded = isReachable && audio.load(source ?? track.url, { title: strings().titleOf(track), artist: track.speaker });
+    const loaded =
+      isReachable && audio.load(source ?? track.url, { title: strings().titleOf(track), artist: track.speaker });
     const kept = { speed: 1, repeatsTrack: false, sleepAt: null, ...last };
     progress.set({ position: 0, duration: 0 });
     playback.set({ ...kept, track, queue, status: 'loading', timings: null, ayah: 0, repeat: null });
@@ -153,10 +156,13 @@ export function createPlayer({ get, user, notice, settings, now, reportFailedSav
    * @param {import('../domain/timings').Timings} timings
    */
   function endRound(repeat, timings) {
-    const isLast = repeat.round >= repeat.times;
-    if (isLast) pause();
-    update({ repeat: isLast ? null : { ...repeat, round: repeat.round + 1 } });
-    if (!isLast) replayFrom(timings[repeat.from - 1].start);
+    if (repeat.round >= repeat.times) {
+      pause();
+      update({ repeat: null });
+    } else {
+      update({ repeat: { ...repeat, round: repeat.round + 1 }, ayah: repeat.from });
+      replayFrom(timings[repeat.from - 1].start);
+    }
   }
 
   /** @param {Playback} last */
@@ -252,8 +258,9 @@ export function createPlayer({ get, user, notice, settings, now, reportFailedSav
       await step(1);
     } else {
       update({ status: run.isCued && progress.get().duration > 0 ? 'playing' : 'loading' });
-      if (run.isCued) sound();
-      else watchForStall();
+      if (!run.isCued) watchForStall();
+      else if (isAtEnd(progress.get())) await replayFrom(0);
+      else sound();
     }
   }
 
@@ -285,7 +292,7 @@ export function createPlayer({ get, user, notice, settings, now, reportFailedSav
     const last = playback.get();
     const { duration } = progress.get();
     if (!last || !run.isCued || duration === 0) return;
-    const position = Math.min(Math.max(seconds, 0), duration);
+    const position = Math.min(Math.max(seconds, 0), duration - LAST_MOMENT_SEC);
     const ayah = last.timings ? ayahAt(last.timings, position) : 0;
     if (last.repeat && (ayah < last.repeat.from || ayah > last.repeat.to)) update({ repeat: null });
     moveTo(position);

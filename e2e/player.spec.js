@@ -1,0 +1,258 @@
+import { ayah, button, expect, killAndReopen, recitationPath, shownText, test, timingsPath, touch } from './media.js';
+
+const SHURAIM = 31;
+const HUDHAIFI = 74;
+const NAMES = { [SHURAIM]: 'الشريم', [HUDHAIFI]: 'الحذيفي' };
+const FATIHA_STARTS = [2, 5.419, 8.957, 12.084, 14.91, 19.688, 23.303];
+
+// The app's audio element is never in the document.
+test.beforeEach(({ context }) =>
+  context.addInitScript(() => {
+    window.Audio = class extends Audio {
+      constructor(source) {
+        super(source);
+        window.sound = this;
+      }
+    };
+  }),
+);
+
+const sound = (page) =>
+  page.evaluate(() => {
+    const { src, currentTime: time, paused, playbackRate: speed, preservesPitch } = window.sound ?? {};
+    return { file: src?.replace(/.*(\/\w+\/\w+\.mp3)/, '$1'), time, paused, speed, preservesPitch };
+  });
+const time = async (page) => (await sound(page)).time;
+const expectSound = (page, expected) => expect.poll(() => sound(page)).toMatchObject(expected);
+const exactly = (page, name) => page.getByRole('button', { name, exact: true }).filter({ visible: true });
+const slider = (page) => page.getByRole('slider', { name: 'موضع التشغيل' });
+const recited = (page) => page.locator('[aria-current=true]').getByTestId(/^ayah-/);
+const tapAyah = (page, id) => ayah(page, id).click({ position: { x: 150, y: 20 } });
+/** As the lock screen's seek bar does. */
+const seekFromOutside = (page, seconds) => page.evaluate((to) => (window.sound.currentTime = to), seconds);
+
+async function openSheet(page, id, reciter = SHURAIM) {
+  await page.goto(`/quran/${id.replace(':', '/')}`);
+  await tapAyah(page, id);
+  await page.getByTestId('reciter').click();
+  await page.getByRole('textbox').fill(NAMES[reciter]);
+  await page.getByTestId(`recitation:${reciter}`).click();
+  await expect(page.getByTestId('reciter')).toContainText(NAMES[reciter]);
+}
+
+async function playFrom(page, id) {
+  await openSheet(page, id);
+  await button(page, 'استمع من هنا').click();
+  await expect(recited(page)).toHaveCount(1);
+}
+
+/** The full player, paused at the start of Shuraim's al-Fatiha. */
+async function openPlayer(page) {
+  await playFrom(page, '1:1');
+  await exactly(page, 'أوقف مؤقتًا').click();
+  await button(page, 'افتح المشغّل').click();
+  await slider(page).press('Home');
+  await expectSound(page, { time: 0, paused: true });
+}
+
+/** Surah 36 with made-up timings over a real file, for a surah that is longer than the screen. */
+function serveLongSurah(media) {
+  const rows = Array.from({ length: 83 }, (_, i) => ({ ayah: i + 1, start_time: i * 440, end_time: (i + 1) * 440 }));
+  media.put(timingsPath(SHURAIM, 36), JSON.stringify(rows));
+  media.misbehave(recitationPath('shuraim', 36), { redirect: recitationPath('shuraim', 1) });
+}
+
+test.describe('in the Reader', () => {
+  test("Shuraim's al-Fatiha is highlighted in step", async ({ page }) => {
+    await openSheet(page, '1:1');
+    await page.evaluate(() => {
+      window.marks = [];
+      new MutationObserver(() => {
+        const id = document.querySelector('[aria-current=true] [data-testid^=ayah-]')?.dataset.testid;
+        if (id && window.marks.at(-1)?.id !== id) window.marks.push({ id, time: window.sound.currentTime });
+      }).observe(document.body, { subtree: true, attributeFilter: ['aria-current'] });
+    });
+    await button(page, 'استمع من هنا').click();
+    await expect(recited(page)).toHaveAttribute('data-testid', 'ayah-1-7', { timeout: 45_000 });
+    const marks = await page.evaluate(() => window.marks);
+    expect(marks.map(({ id }) => id)).toEqual(FATIHA_STARTS.map((_, index) => `ayah-1-${index + 1}`));
+    marks.slice(1).forEach((mark, index) => {
+      expect(mark.time - FATIHA_STARTS[index + 1]).toBeGreaterThan(-0.1);
+      expect(mark.time - FATIHA_STARTS[index + 1]).toBeLessThan(1.5);
+    });
+  });
+
+  test('"play from here" sounds nothing before the ayah', async ({ page }) => {
+    await playFrom(page, '1:7');
+    await expect.poll(() => time(page)).toBeGreaterThan(FATIHA_STARTS[6] + 0.5);
+    expect(await page.evaluate(() => window.sound.played.start(0))).toBeCloseTo(FATIHA_STARTS[6], 1);
+  });
+
+  test("Hudhaifi's timings are refused, so the surah plays from its start with no highlight", async ({ page }) => {
+    await openSheet(page, '1:5', HUDHAIFI);
+    await expect(button(page, 'استمع إلى السورة')).toBeVisible();
+    await expect(button(page, /استمع من هنا|كرّر للحفظ/)).toHaveCount(0);
+    await button(page, 'استمع إلى السورة').click();
+    await expect.poll(() => time(page)).toBeGreaterThan(0.5);
+    expect(await page.evaluate(() => window.sound.played.start(0))).toBe(0);
+    await seekFromOutside(page, 15);
+    await expect.poll(() => time(page)).toBeGreaterThan(16);
+    await expect(recited(page)).toHaveCount(0);
+  });
+
+  test('sound timings over another reciter’s file are refused once its length is known', async ({ page, media }) => {
+    media.misbehave(recitationPath('shuraim', 112), { redirect: recitationPath('hudhaifi', 112) });
+    await openSheet(page, '112:3');
+    await button(page, 'استمع من هنا').click();
+    await expect(page.getByRole('alert')).toContainText('لا توقيت لآيات هذه التلاوة');
+    await tapAyah(page, '112:2');
+    await expect(button(page, 'استمع إلى السورة')).toBeVisible();
+  });
+
+  test('opening an ayah asks no server anything for someone who has never listened', async ({ page, media }) => {
+    await page.goto('/quran/1');
+    await tapAyah(page, '1:2');
+    await expect(button(page, 'استمع من هنا')).toBeEnabled();
+    await expect(page.getByTestId('reciter')).toContainText('الحصري');
+    await page.waitForTimeout(500);
+    expect(media.requests).toEqual([]);
+  });
+
+  test('a range is repeated, and then the player pauses', async ({ page }) => {
+    await openSheet(page, '112:2');
+    await button(page, 'كرّر للحفظ').click();
+    await button(page, 'زد: إلى الآية').click();
+    await button(page, 'أنقص: عدد المرات').click();
+    await button(page, 'ابدأ التكرار').click();
+    await expect(shownText(page, 'الآيات من ٢ إلى ٣، المرة ١ من ٢')).toBeVisible();
+    await expect(shownText(page, 'الآيات من ٢ إلى ٣، المرة ٢ من ٢')).toBeVisible();
+    await expect(exactly(page, 'شغّل')).toBeVisible();
+    await expectSound(page, { paused: true, time: expect.closeTo(8.6, -0.3) });
+    expect(await page.evaluate(() => window.sound.played.start(0))).toBeCloseTo(4.662, 1);
+  });
+
+  test('the page follows, lets the reader scroll away, and leads back', async ({ page, media }) => {
+    serveLongSurah(media);
+    await playFrom(page, '36:1');
+    await expect(ayah(page, '36:18')).toBeInViewport({ timeout: 30_000 });
+    await page.mouse.move(195, 400);
+    await page.mouse.wheel(0, -20_000);
+    await expect(button(page, 'عُد إلى الآية المتلوّة')).toBeVisible();
+    const leftAt = await time(page);
+    await expect.poll(() => time(page)).toBeGreaterThan(leftAt + 3);
+    await expect(ayah(page, '36:1')).toBeInViewport();
+
+    await button(page, 'عُد إلى الآية المتلوّة').click();
+    await expect(recited(page)).toBeInViewport();
+    await expect(ayah(page, '36:60')).toBeInViewport({ timeout: 30_000 });
+  });
+
+  test('the Reader turns to the next surah with the recitation', async ({ page, media }) => {
+    media.misbehave(recitationPath('shuraim', 109), { redirect: recitationPath('shuraim', 1) });
+    await playFrom(page, '108:3');
+    await expect(ayah(page, '109:1')).toBeVisible();
+    await expectSound(page, { file: '/shuraim/109.mp3', paused: false });
+  });
+
+  test('the tafsir track covers the ayah, and its one gap is admitted', async ({ page }) => {
+    await page.goto('/quran/16/80');
+    await tapAyah(page, '16:80');
+    await expect(shownText(page, 'ليس فيه مقطع لهذه الآية')).toBeVisible();
+    await page.goto('/quran/16/90');
+    await tapAyah(page, '16:90');
+    await button(page, 'استمع إلى التفسير').click();
+    await expect(page.getByTestId('mini-player').filter({ visible: true })).toContainText('٩٠');
+    await expect.poll(() => time(page)).toBeGreaterThan(0);
+  });
+});
+
+test.describe('the full player', () => {
+  test('the seek bar runs from the right, by touch, mouse and keyboard', async ({ page }) => {
+    await openPlayer(page);
+    const duration = Number(await slider(page).getAttribute('aria-valuemax'));
+    const box = await slider(page).boundingBox();
+    const at = (share) => ({ x: box.x + box.width * (1 - share), y: box.y + box.height / 2 });
+    const expectAt = (seconds) => expect.poll(() => time(page)).toBeCloseTo(seconds, 0);
+
+    await touch(page, [at(0.1), at(0.3), at(0.5), at(0.75)]);
+    await expectAt(0.75 * duration);
+    await page.mouse.click(at(0.25).x, at(0.25).y);
+    await expectAt(0.25 * duration);
+    await slider(page).press('ArrowLeft');
+    await expectAt(0.25 * duration + 10);
+    await slider(page).press('Home');
+    await button(page, 'تقدّم ١٠ ثوانٍ').click();
+    await button(page, 'تقدّم ١٠ ثوانٍ').click();
+    await button(page, 'ارجع ١٠ ثوانٍ').click();
+    await expectAt(10);
+    await expect(slider(page)).toHaveAttribute('aria-valuetext', '٠:١٠ من ٠:٣٧');
+  });
+
+  test('speed keeps the pitch, repeat-one starts again, and the system is told the title', async ({ page }) => {
+    await openPlayer(page);
+    await page.getByRole('radio', { name: '١٫٥×' }).click();
+    await page.getByRole('switch', { name: 'تكرار المقطع' }).click();
+    await slider(page).press('End');
+    await exactly(page, 'شغّل').click();
+    await expect.poll(() => time(page).then((seconds) => seconds > 1 && seconds < 20)).toBe(true);
+    await expectSound(page, { file: '/shuraim/001.mp3', paused: false, speed: 1.5, preservesPitch: true });
+    expect(await page.evaluate(() => navigator.mediaSession.metadata.title)).toBe('سورة الفاتحة');
+
+    await page.evaluate(() => window.sound.pause());
+    await expect(exactly(page, 'شغّل')).toBeVisible();
+  });
+
+  test('the sleep timer pauses while timers are frozen', async ({ page }) => {
+    await openPlayer(page);
+    await exactly(page, 'شغّل').click();
+    await button(page, 'مؤقّت النوم').click();
+    await button(page, 'بعد ١٥ دقيقة').click();
+    await expect(button(page, 'مؤقّت النوم: بعد ١٥ دقيقة')).toBeVisible();
+    await page.evaluate(() => {
+      for (let id = setTimeout(() => {}); id > 0; id -= 1) clearTimeout(id);
+      window.setTimeout = window.setInterval = () => 0;
+      const RealDate = Date;
+      window.Date = class extends RealDate {
+        constructor() {
+          super(RealDate.now() + 15 * 60_000);
+        }
+      };
+    });
+    await expectSound(page, { paused: true, file: '/shuraim/001.mp3' });
+  });
+
+  test('another reciter takes over', async ({ page }) => {
+    await openPlayer(page);
+    await exactly(page, 'غيّر القارئ').click();
+    await page.getByRole('textbox').fill(NAMES[HUDHAIFI]);
+    await page.getByTestId(`recitation:${HUDHAIFI}`).click();
+    await expectSound(page, { file: '/hudhaifi/001.mp3', paused: false });
+  });
+
+  test('after a kill, the link offers to continue from the saved position', async ({ page }) => {
+    await playFrom(page, '1:5');
+    await exactly(page, 'أوقف مؤقتًا').click();
+    const pausedAt = Math.floor(await time(page));
+    await page.waitForTimeout(1500);
+    const reopened = await killAndReopen(page);
+    await reopened.goto('/player');
+    await expect(shownText(reopened, 'لا يُشغَّل شيء الآن')).toBeVisible();
+    await reopened.getByTestId('continue-listening').filter({ visible: true }).click();
+    await expect.poll(() => time(reopened)).toBeGreaterThan(pausedAt + 0.5);
+    const resumedAt = await reopened.evaluate(() => window.sound.played.start(0));
+    expect(Math.abs(resumedAt - pausedAt)).toBeLessThanOrEqual(1);
+  });
+});
+
+test('a failed stream offers a retry', async ({ page, media }) => {
+  media.misbehave(recitationPath('shuraim', 1), { status: 200 });
+  await openSheet(page, '1:3');
+  await button(page, 'استمع من هنا').click();
+  await expect(page.getByRole('alert')).toHaveText('تعذّر تشغيل هذا المقطع');
+  media.misbehave(recitationPath('shuraim', 1), {});
+  await button(page, 'أعد المحاولة').click();
+  await expect(recited(page)).toHaveAttribute('data-testid', 'ayah-1-3');
+  await button(page, 'أغلق المشغّل').click();
+  await expect(page.getByTestId('mini-player')).toHaveCount(0);
+  await expectSound(page, { paused: true });
+});

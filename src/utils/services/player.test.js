@@ -1,0 +1,382 @@
+import * as fc from 'fast-check';
+import { createAudioPlayer, speaker } from '../../../test/expoAudio';
+import { connectTo } from '../../../test/netInfo';
+import { launch } from '../../../test/phone';
+import { readLatestPosition, readPreference } from '../data/playback';
+import { createDownloads } from './downloads';
+import { createNowPlaying } from './nowPlaying';
+import { createPlayer } from './player';
+import { createTimings } from './timings';
+
+const recitation = (surah) => ({
+  id: `recitation:1:${surah}`,
+  kind: 'recitation',
+  collectionId: 'recitation:1',
+  title: `surah ${surah}`,
+  speaker: 'reciter',
+  url: `http://127.0.0.1/${surah}.mp3`,
+  surah,
+  timingsUrl: `http://127.0.0.1/${surah}.json`,
+});
+const queue = [108, 109, 110].map(recitation);
+const [first, second, third] = queue;
+const TIMINGS = [
+  { ayah: 1, start_time: 2000, end_time: 20_000 },
+  { ayah: 2, start_time: 20_000, end_time: 24_000 },
+  { ayah: 3, start_time: 24_000, end_time: 60_300 },
+];
+
+let clock;
+beforeEach(() => {
+  clock = 1_800_000_000_000;
+  // As under Android's locked screen, no timer fires unless a test lets it.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  // Replies over real HTTP are the browser tests' concern.
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (url) => ({
+    ok: url === first.timingsUrl,
+    json: async () => TIMINGS,
+  }));
+});
+afterEach(() => jest.useRealTimers());
+
+const settle = () => new Promise(setImmediate);
+
+async function listen(seconds) {
+  for (let tick = 0; tick < seconds * 5; tick += 1) {
+    clock += 200;
+    speaker.player.tick();
+    await settle();
+  }
+}
+
+async function open() {
+  const services = await launch({ now: () => new Date(clock) });
+  const player = services.get(createPlayer);
+  await services.get(createDownloads).load();
+  return {
+    services,
+    player,
+    state: services.get(createNowPlaying).playback.get,
+    saved: () => services.user.read(readLatestPosition),
+    play: (track, options) => (player.play(track, { queue, ...options }), settle()),
+  };
+}
+
+describe('playing', () => {
+  test('a track sounds in the background and on the lock screen', async () => {
+    const { play, state } = await open();
+    await play(first);
+    expect(state().status).toBe('playing');
+    expect(speaker.player).toMatchObject({ uri: first.url, lockScreen: { title: 'surah ١٠٨', artist: 'reciter' } });
+    expect(speaker.mode).toEqual({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'doNotMix',
+    });
+  });
+
+  test('it goes on to the next track on the same native player, and stops after the last', async () => {
+    const { play, state, saved } = await open();
+    await play(second);
+    await listen(61);
+    expect(state()).toMatchObject({ track: third, status: 'playing' });
+    expect(speaker.player.lockScreen.title).toBe('surah ١١٠');
+    await listen(61);
+    expect(state()).toMatchObject({ track: third, status: 'paused' });
+    expect(speaker.player).toMatchObject({ isSounding: false, position: 0 });
+    expect(createAudioPlayer).toHaveBeenCalledTimes(1);
+    expect(await saved()).toBeNull();
+  });
+
+  test('repeat-one plays the track again', async () => {
+    const { play, player, state } = await open();
+    await play(first);
+    player.setRepeatsTrack(true);
+    await listen(62);
+    expect(state()).toMatchObject({ track: first, status: 'playing' });
+    expect(speaker.player.position).toBe(2);
+  });
+
+  test('"previous" returns to the start, and from there to the track before', async () => {
+    const { play, player, state } = await open();
+    await play(second);
+    await listen(8);
+    await player.previous();
+    expect([state().track, speaker.player.position]).toEqual([second, 0]);
+    await player.previous();
+    expect(state().track).toBe(first);
+  });
+
+  test('of two quick taps, only the second sounds', async () => {
+    const { play, state } = await open();
+    await Promise.all([play(first), play(third)]);
+    expect([state().track, speaker.player.uri]).toEqual([third, third.url]);
+  });
+
+  test('a pause while loading is kept', async () => {
+    const { player, state } = await open();
+    const playing = player.play(first);
+    while (!state()) await null;
+    player.pause();
+    await playing;
+    await settle();
+    expect([state().status, speaker.player.isSounding]).toEqual(['paused', false]);
+  });
+
+  test('a call pauses it and saves the position, and the lock screen resumes it', async () => {
+    const { play, state, saved } = await open();
+    await play(first);
+    await listen(13);
+    speaker.player.pause();
+    await settle();
+    expect([state().status, (await saved()).position]).toEqual(['paused', 13]);
+    speaker.player.play();
+    await settle();
+    expect(state().status).toBe('playing');
+  });
+
+  test('it stays paused when the system refuses sound', async () => {
+    const { play, state } = await open();
+    speaker.refusesSound = true;
+    await play(first);
+    expect(state().status).toBe('paused');
+  });
+
+  test('the speed holds for the next track and the next launch', async () => {
+    const { play, player } = await open();
+    await play(first);
+    player.setSpeed(1.5);
+    await settle();
+    await (await open()).play(second);
+    expect(speaker.player).toMatchObject({ uri: second.url, speed: 1.5 });
+  });
+});
+
+describe('the position', () => {
+  test('is saved every 5 s, with the reciter', async () => {
+    const { play, saved, services } = await open();
+    await play(first);
+    await listen(14);
+    expect(await saved()).toEqual({ trackId: first.id, position: 10, duration: 60 });
+    expect(await services.user.read((db) => readPreference(db, 'recording'))).toBe('recitation:1');
+  });
+
+  test.each([
+    [10, 0],
+    [11, 11],
+    [49, 49],
+    [50, 0],
+  ])('paused at %i s of 60, it resumes at %i s after a kill', async (pausedAt, resumedAt) => {
+    const { play, player } = await open();
+    await play(first);
+    await listen(pausedAt);
+    player.pause();
+    await settle();
+    await (await open()).play(first);
+    expect(speaker.player).toMatchObject({ position: resumedAt, isSounding: true });
+  });
+
+  test('is not saved after stop, so cleared data stays cleared', async () => {
+    const { play, player, services, saved, state } = await open();
+    await play(first);
+    await listen(20);
+    player.play(second);
+    player.stop();
+    await services.clearAllData();
+    await listen(10);
+    expect([state(), await saved()]).toEqual([null, null]);
+    expect(speaker.player).toMatchObject({ isSounding: false, isReleased: true, lockScreen: null });
+  });
+
+  test('that cannot be saved is mentioned once, and the track plays on', async () => {
+    const { play, services, state } = await open();
+    await services.user.read((db) => db.execAsync('PRAGMA query_only = 1'));
+    const notices = jest.fn();
+    services.notice.subscribe(notices);
+    await play(first);
+    await listen(16);
+    expect(notices).toHaveBeenCalledTimes(1);
+    expect(state().status).toBe('playing');
+  });
+});
+
+describe('failures', () => {
+  test('offline, a track that is not downloaded says so and leaves the present one playing', async () => {
+    const { play, services, state } = await open();
+    await play(first);
+    connectTo('none');
+    await play(second);
+    expect(services.notice.get().message).toBe('غير متاح دون اتصال');
+    expect(state()).toMatchObject({ track: first, status: 'playing' });
+    await listen(61);
+    expect(state()).toMatchObject({ track: second, status: 'offline' });
+  });
+
+  test('a retry goes on from where the stream broke', async () => {
+    const { play, player, state } = await open();
+    await play(first);
+    await listen(4);
+    await speaker.player.emit({ error: 'Source error' });
+    expect(state().status).toBe('failed');
+    await player.resume();
+    expect(speaker.player).toMatchObject({ position: 4, isSounding: true });
+  });
+
+  test('a file that fails to load keeps its saved position', async () => {
+    const { play, player, saved, state } = await open();
+    await play(first);
+    await listen(30);
+    await play(second);
+    await listen(1);
+    player.stop();
+    speaker.files[first.url] = 'broken';
+    await play(first);
+    expect(state().status).toBe('failed');
+    delete speaker.files[first.url];
+    await player.resume();
+    await settle();
+    expect(await saved()).toMatchObject({ trackId: first.id, position: 30 });
+  });
+
+  test('a silent server fails after 20 s, but a long pause does not', async () => {
+    const { play, player, state } = await open();
+    await play(first);
+    player.pause();
+    jest.advanceTimersByTime(60_000);
+    expect(state().status).toBe('paused');
+    speaker.files[second.url] = 'silent';
+    await play(second);
+    jest.advanceTimersByTime(19_000);
+    expect(state().status).toBe('loading');
+    jest.advanceTimersByTime(1000);
+    expect(state().status).toBe('failed');
+  });
+});
+
+describe('the sleep timer', () => {
+  test('pauses on time, tracks later, while every timer is frozen', async () => {
+    const { play, player, state } = await open();
+    queue.forEach(({ url }) => (speaker.files[url] = 400));
+    await play(first);
+    player.setSleep(15);
+    await listen(899);
+    expect(state()).toMatchObject({ track: third, status: 'playing' });
+    await listen(1);
+    expect(state()).toMatchObject({ status: 'paused', sleepAt: null });
+    expect(speaker.player.isSounding).toBe(false);
+  });
+
+  test('that ran out during a pause does not stop the next listening', async () => {
+    const { play, player, state } = await open();
+    await play(first);
+    player.setSleep(15);
+    player.pause();
+    await settle();
+    clock += 3_600_000;
+    speaker.player.play();
+    await listen(2);
+    expect(state()).toMatchObject({ status: 'playing', sleepAt: null });
+  });
+
+  test('can wait for the end of the track', async () => {
+    const { play, player, state } = await open();
+    await play(first);
+    player.setSleep('trackEnd');
+    await listen(62);
+    expect(state()).toMatchObject({ track: first, status: 'paused', sleepAt: null });
+  });
+});
+
+describe('ayahs', () => {
+  /** The ayahs in the order heard, with each round of a repeat. */
+  function record({ services, state }) {
+    const heard = [];
+    services.get(createNowPlaying).playback.subscribe(() => {
+      const { ayah, repeat, status } = state();
+      const entry = `${ayah}/${repeat?.round}`;
+      if (repeat && status === 'playing' && heard.at(-1) !== entry) heard.push(entry);
+    });
+    return heard;
+  }
+
+  test('"play from here" begins at the ayah', async () => {
+    const { play, state } = await open();
+    await play(first, { ayah: 2 });
+    expect([state().ayah, speaker.player.position]).toEqual([2, 20]);
+    await listen(5);
+    expect(state().ayah).toBe(3);
+  });
+
+  test('timings for a file of another length are refused, and no offset is guessed', async () => {
+    const { play, state, services } = await open();
+    speaker.files[first.url] = 75;
+    await play(first, { ayah: 2 });
+    expect(state()).toMatchObject({ timings: null, ayah: 0, status: 'playing' });
+    expect(speaker.player.position).toBe(0);
+    expect(services.notice.get().message).toMatch('لا توقيت');
+    expect(await services.get(createTimings).load(first)).toBeNull();
+  });
+
+  test('one ayah is repeated three times, and then it pauses', async () => {
+    const app = await open();
+    const heard = record(app);
+    await app.play(first, { repeat: { from: 2, to: 2, times: 3 } });
+    await listen(20);
+    expect(heard).toEqual(['2/1', '2/2', '2/3']);
+    expect(app.state()).toMatchObject({ status: 'paused', repeat: null });
+    expect(speaker.player.position).toBe(24);
+  });
+
+  test('a range that ends with the file is repeated too', async () => {
+    const app = await open();
+    const heard = record(app);
+    await app.play(first, { repeat: { from: 2, to: 3, times: 2 } });
+    await listen(90);
+    expect(heard).toEqual(['2/1', '3/1', '2/2', '3/2']);
+    expect(app.state()).toMatchObject({ track: first, status: 'paused' });
+    await app.player.resume();
+    await listen(1);
+    expect(speaker.player.isSounding).toBe(true);
+  });
+
+  test('a seek out of the range ends the repeat', async () => {
+    const { play, player, state } = await open();
+    await play(first, { repeat: { from: 2, to: 2, times: 3 } });
+    player.seek(22);
+    expect(state().repeat).not.toBeNull();
+    player.skip(10);
+    await listen(1);
+    expect(state()).toMatchObject({ repeat: null, ayah: 3, status: 'playing' });
+  });
+});
+
+test('whatever is pressed, and however fast, what is shown is what sounds', async () => {
+  const { player, state } = await open();
+  queue.forEach(({ url }) => (speaker.files[url] = 60));
+  speaker.files[third.url] = 'broken';
+  const actions = [
+    ...queue.map((track) => () => player.play(track, { queue })),
+    () => player.play(first, { queue, ayah: 3 }),
+    () => player.play(first, { queue, repeat: { from: 3, to: 3, times: 2 } }),
+    ...['pause', 'resume', 'stop', 'next', 'previous'].map((name) => player[name]),
+    () => player.seek(59.7),
+    () => speaker.player?.tick(),
+    () => speaker.player?.pause(),
+  ];
+  const steps = fc.array(fc.tuple(fc.nat(actions.length - 1), fc.constantFrom(0, 1, 3, 10, 200)), { maxLength: 25 });
+  await fc.assert(
+    fc.asyncProperty(steps, async (pressed) => {
+      player.stop();
+      for (const [action, delay] of pressed) {
+        actions[action]();
+        for (let turn = 0; turn < delay; turn += 1) await null;
+      }
+      await settle();
+      expect(state()?.status).not.toBe('loading');
+      expect(speaker.player?.isSounding ? speaker.player.uri : null).toBe(
+        state()?.status === 'playing' ? state().track.url : null,
+      );
+    }),
+    { numRuns: 1000 },
+  );
+});
