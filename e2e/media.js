@@ -1,6 +1,7 @@
 import { serveWithMedia } from '../test/servedCatalog.js';
 import { test as base } from './app.js';
 
+/* eslint-disable import/export -- This module's `test` takes the place of the plain one. */
 export * from './app.js';
 export { recitationPath, timingsPath } from '../test/servedCatalog.js';
 

@@ -59,7 +59,12 @@ export function importTafsir(json) {
     const title = `تفسير ${tidy(label).replace(/ (كاملة|الايات .*)$/, '')}`;
     const track = { id: `tafsir:1:${id}`, title, url, surah };
     if (!first) return track;
-    return { ...track, title: `${title}، من ${first} إلى ${last}`, firstAyah: Number(first), lastAyah: Number(last) };
+    return {
+      ...track,
+      title: `${title}، من\u00a0${first}\u00a0إلى\u00a0${last}`,
+      firstAyah: Number(first),
+      lastAyah: Number(last),
+    };
   });
   // The source names no reader, so the work stands in for one.
   return { id: 'tafsir:1', kind: 'tafsir', speaker: { id: 'tafsir:1', name }, title: name, tracks };

@@ -41,7 +41,15 @@ const readingOf = ({ id, audioUrl }, title) => (audioUrl ? { title, url: audioUr
  */
 function supplicationTitle({ body }, { name, items }) {
   if (items?.length === 1) return name;
-  const opening = openingWords(body.replace(/[«»]/g, '').replace(/\s+/g, ' '));
+  const opening = openingWords(
+    body
+      .replace(/[«»()[\]]/g, '')
+      .replace(/\s+/g, ' ')
+      .replace(/﴿ /g, '﴿')
+      .trim(),
+  )
+    // A comma late in the excerpt is a better place to stop than the middle of a phrase.
+    .replace(/^(.{30,})،.*…$/, '$1\u00a0…');
   return /﴿[^﴾]*$/.test(opening) ? `${opening}﴾` : opening;
 }
 

@@ -13,7 +13,7 @@ import { useStringsOf } from '../../utils/hooks/services';
 import { listenStrings } from '../../utils/i18n/listen';
 import { CollectionList, SpeakerList, TrackList } from './lists';
 
-/** @typedef {keyof ReturnType<typeof listenStrings>['segments']} Segment */
+/** @typedef {Exclude<import('../../utils/domain/track').TrackKind, 'sermon'>} Segment */
 
 export function ListenScreen() {
   const navigation = useAppNavigation();

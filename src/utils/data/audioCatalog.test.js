@@ -48,7 +48,10 @@ describe('recitations', () => {
     const withBaqarah = idsOf(await catalog.listRecordings(db, 2));
     const without = idsOf(await catalog.listRecordings(db)).filter((id) => !withBaqarah.includes(id));
     expect([withBaqarah.length, without.length]).toEqual([230, 51]);
-    const found = await catalog.readTracks(db, [...without, ...withBaqarah].map((id) => `${id}:2`));
+    const found = await catalog.readTracks(
+      db,
+      [...without, ...withBaqarah].map((id) => `${id}:2`),
+    );
     expect(found.map(({ collectionId }) => collectionId)).toEqual(withBaqarah);
   });
 

@@ -17,7 +17,12 @@ function recitationIds(reciters, text) {
   const words = text.trim().split(/\s+/);
   const splits = words.flatMap((_, index) => {
     const [head, tail] = [words.slice(0, index).join(' '), words.slice(index).join(' ')];
-    return head ? [[head, tail], [tail, head]] : [[tail, '']];
+    return head
+      ? [
+          [head, tail],
+          [tail, head],
+        ]
+      : [[tail, '']];
   });
   const ids = splits.flatMap(([surahText, name]) => {
     const surahs = closestSurahs(surahText);

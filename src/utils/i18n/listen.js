@@ -30,15 +30,15 @@ export const listenStrings = defineStrings((n) => {
 
   return {
     extent,
-    speakerFacts: (/** @type {Collection[]} */ collections) =>
-      plural(collections.length, {
-        zero: 'لا تسجيلات',
-        one: `${collections[0].title}، ${extent(collections[0])}`,
-        two: 'تسجيلان',
-        few: `${n(collections.length)} تسجيلات`,
-        many: `${n(collections.length)} تسجيلًا`,
-        other: `${n(collections.length)} تسجيل`,
-      }),
+    speakerFacts: (/** @type {Collection[]} */ [first, ...others]) =>
+      `${first.title}، ${plural(others.length, {
+        zero: extent(first),
+        one: 'وتسجيل آخر',
+        two: 'وتسجيلان آخران',
+        few: `و${n(others.length)} تسجيلات أخرى`,
+        many: `و${n(others.length)} تسجيلًا آخر`,
+        other: `و${n(others.length)} تسجيل آخر`,
+      })}`,
     title: 'استمع',
     segments: { recitation: 'التلاوات', tafsir: 'التفسير', supplication: 'الأدعية', ruling: 'الفتاوى' },
     downloads: 'التنزيلات',
