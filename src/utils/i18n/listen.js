@@ -30,7 +30,26 @@ export const listenStrings = defineStrings((n) => {
 
   return {
     extent,
-    facts: (/** @type {Collection} */ collection) => `${collection.title}، ${extent(collection)}`,
+    speakerFacts: (/** @type {Collection[]} */ [first, ...others]) =>
+      `${first.title}، ${plural(others.length, {
+        zero: extent(first),
+        one: 'وتسجيل آخر',
+        two: 'وتسجيلان آخران',
+        few: `و${n(others.length)} تسجيلات أخرى`,
+        many: `و${n(others.length)} تسجيلًا آخر`,
+        other: `و${n(others.length)} تسجيل آخر`,
+      })}`,
+    title: 'استمع',
+    segments: { recitation: 'التلاوات', tafsir: 'التفسير', supplication: 'الأدعية', ruling: 'الفتاوى' },
+    downloads: 'التنزيلات',
+    favourite: 'في المفضلة',
+    empty: 'لا توجد تسجيلات هنا بعد',
+    emptyHelp: 'اختر قسمًا آخر لتستمع إليه.',
+    titleFilter: 'ابحث في العناوين',
+    chosen: (/** @type {Collection} */ { title }) => `اختيارك الحالي: ${title}`,
+    allReciters: 'اعرض بقية القرّاء',
+    noFavourites: 'لا قرّاء ولا مقاطع في المفضلة بعد',
+    noFavouritesHelp: 'المس القلب بجانب قارئ أو مقطع لتجده هنا.',
     chooseReciter: 'اختر القارئ',
     reciterFilter: 'اسم القارئ أو الرواية',
     noMatch: 'لم نجد ما يطابق بحثك',

@@ -1,0 +1,29 @@
+import Database from 'better-sqlite3';
+import { createSources, doubtfulLast } from '../../src/utils/data/search.js';
+import { parseQuery } from '../../src/utils/domain/search/query.js';
+
+/** The app's search over the built databases, each opened at its first use. */
+export function openSearch() {
+  /** @type {Record<string, Database.Database>} */
+  const opened = {};
+  const sources = createSources((name, task) => {
+    const db = (opened[name] ??= new Database(`content/${name}.db`, { readonly: true }));
+    /** @type {(sql: string, params: unknown[]) => Promise<unknown[]>} */
+    const getAllAsync = async (sql, params) => db.prepare(sql).all(params);
+    return task(/** @type {import('../../src/utils/data/database.js').Database} */ ({ getAllAsync }));
+  });
+  return {
+    types: sources.flatMap(({ types }) => types),
+    /** @type {(text: string, type?: string) => Promise<import('../../src/utils/data/search.js').Group[]>} */
+    async find(text, type) {
+      const query = parseQuery(text);
+      if (query.kind !== 'words' && query.kind !== 'reference') return [];
+      const wanted = (/** @type {string} */ other) => type === undefined || other === type;
+      const groups = [];
+      for (const source of sources.filter(({ types }) => types.some(wanted))) {
+        groups.push(...(await source.find(query, wanted, async () => true)));
+      }
+      return doubtfulLast(groups, query);
+    },
+  };
+}
