@@ -2,6 +2,7 @@ import { formatClock } from '../domain/playback.js';
 import { defineStrings } from './defineStrings.js';
 import { plural } from './plural.js';
 
+/** @typedef {import('../domain/track.js').Track} Track */
 /** @typedef {import('../services/nowPlaying.js').AyahRepeat} AyahRepeat */
 
 export const playerStrings = defineStrings((n, digits) => {
@@ -29,7 +30,8 @@ export const playerStrings = defineStrings((n, digits) => {
     previous: 'المقطع السابق',
     back: (/** @type {number} */ seconds) => `ارجع ${n(seconds)} ثوانٍ`,
     forward: (/** @type {number} */ seconds) => `تقدّم ${n(seconds)} ثوانٍ`,
-    open: (/** @type {string} */ title) => `افتح المشغّل: ${title}`,
+    titleOf: (/** @type {Track} */ track) => n(track.title),
+    open: (/** @type {Track} */ track) => `افتح المشغّل: ${n(track.title)}`,
     close: 'أغلق المشغّل',
     offline: 'غير متاح دون اتصال',
     failed: 'تعذّر تشغيل هذا المقطع',
@@ -37,6 +39,7 @@ export const playerStrings = defineStrings((n, digits) => {
     emptyHelp: 'اختر قارئًا أو درسًا لتسمعه هنا.',
     browse: 'تصفّح التسجيلات',
     continueListening: 'تابع الاستماع',
+    listening: 'تستمع الآن',
 
     position: 'موضع التشغيل',
     clock,
@@ -51,11 +54,12 @@ export const playerStrings = defineStrings((n, digits) => {
     cancelSleep: 'ألغِ المؤقّت',
     openInReader: 'تابع في المصحف',
 
-    ayahs,
     playFromHere: 'استمع من هنا',
     playSurah: 'استمع إلى السورة',
     noTimings: 'لا توقيت لآيات هذه التلاوة، فتبدأ السورة من أولها.',
-    changeReciter: (/** @type {string} */ name) => `غيّر القارئ: ${name}`,
+    untimed: 'لا يتوفر الآن توقيت لآيات هذه التلاوة، فلا تبدأ من آية بعينها ولا تُكرَّر.',
+    changeReciter: 'غيّر القارئ',
+    noCatalog: 'تعذّر فتح قائمة التسجيلات. تأكد من وجود مساحة فارغة في جهازك.',
     returnToRecited: 'عُد إلى الآية المتلوّة',
     tafsir: 'استمع إلى التفسير',
     noTafsir: 'التفسير الصوتي مختصر، وليس فيه مقطع لهذه الآية.',
