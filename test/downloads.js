@@ -8,6 +8,10 @@ import { launch } from './phone';
 
 const WAITS = { retries: [2, 2, 2], space: 20, explanation: 15, silence: 60_000 };
 
+// A killed app's long timers must not keep Jest waiting.
+const startTimer = setTimeout;
+global.setTimeout = (task, ms) => (ms >= 60_000 ? startTimer(task, ms).unref() : startTimer(task, ms));
+
 export const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** Waits for an assertion to pass. */

@@ -70,9 +70,10 @@ export function createTransfer() {
           keepWaiting();
           const edition = judgeReply(url, head, kept);
           if (!edition) throw new CannotResume();
+          const claimed = remaining();
           totalBytes = edition.totalBytes;
           onProgress?.(offset, totalBytes);
-          await claim(job, remaining());
+          if (remaining() > claimed) await claim(job, remaining());
           await part.vouchFor(edition);
         },
         onBytes(written) {
