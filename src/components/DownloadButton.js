@@ -89,7 +89,7 @@ export function DownloadAllButton({ tracks }) {
       )}
       {isAsking && (
         <Sheet title={t.allQuestion} onClose={() => setIsAsking(false)}>
-          <Text>{t.allWarning(missing)}</Text>
+          <Text>{t.allWarning(missing, tracks[0].kind === 'recitation')}</Text>
           <Button label={t.allConfirm} onPress={start} />
           <Button kind="plain" label={cancel} onPress={() => setIsAsking(false)} />
         </Sheet>

@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { isPending } from '../../utils/domain/download';
 import { useDownloadStatus } from '../../utils/hooks/downloads';
 import { useLazyPlayer, useTrackState } from '../../utils/hooks/player';
-import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
+import { useService, useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { downloadStrings } from '../../utils/i18n/downloads';
 import { createDownloads } from '../../utils/services/downloads';
 import { groupDownloads } from './groups';
@@ -27,6 +27,7 @@ export const DownloadRow = memo(
   function DownloadRow({ download }) {
     const styles = useStyles();
     const t = useStringsOf(downloadStrings);
+    const { number } = useStrings();
     const { reportFailedSave } = useServices();
     const { get, remove } = useService(createDownloads);
     const player = useLazyPlayer();
@@ -45,7 +46,7 @@ export const DownloadRow = memo(
 
     const texts = (
       <View style={styles.texts}>
-        <Text variant={trackState === 'idle' ? 'body' : 'strong'}>{track.title}</Text>
+        <Text variant={trackState === 'idle' ? 'body' : 'strong'}>{number(track.title)}</Text>
         {/* Only the outcome is read out: progress changes too often. */}
         <Text
           variant="caption"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Message } from '../../components/Message';
+import { MiniPlayer } from '../../components/MiniPlayer';
 import { Screen } from '../../components/Screen';
 import { column, space } from '../../components/theme';
 import { WifiOnlyRow } from '../../components/WifiOnlyRow';
@@ -48,6 +49,7 @@ export function DownloadsScreen() {
           )
         }
       </Loaded>
+      <MiniPlayer />
     </Screen>
   );
 }

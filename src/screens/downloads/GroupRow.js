@@ -7,8 +7,10 @@ import { RemoveDownloadsSheet } from '../../components/RemoveDownloadsSheet';
 import { Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { readCollection } from '../../utils/data/audioCatalog';
 import { fractionOf, isPending, summarise } from '../../utils/domain/download';
 import { useObstacle } from '../../utils/hooks/downloads';
+import { useContent } from '../../utils/hooks/queries';
 import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
 import { downloadStrings } from '../../utils/i18n/downloads';
 import { createDownloads } from '../../utils/services/downloads';
@@ -16,10 +18,12 @@ import { createDownloads } from '../../utils/services/downloads';
 /** @typedef {import('./groups').Group} Group */
 
 /** @param {{ group: Group, isOpen: boolean, onToggle: () => void }} props */
-export function GroupRow({ group: { title, downloads }, isOpen, onToggle }) {
+export function GroupRow({ group: { id, title, downloads }, isOpen, onToggle }) {
   const styles = useStyles();
   const t = useStringsOf(downloadStrings);
   const obstacle = useObstacle();
+  // Tells two recordings by one reciter apart. The row does without it if the catalog has none.
+  const edition = useContent('catalog', readCollection, id).value?.title;
   const summary = summarise(downloads);
   const waiting = downloads.find(({ state, problem }) => state === 'queued' && (obstacle || problem === 'space'));
   const fraction = downloads.reduce((sum, download) => sum + fractionOf(download), 0) / summary.count;
@@ -28,6 +32,7 @@ export function GroupRow({ group: { title, downloads }, isOpen, onToggle }) {
       <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.heading}>
         <View style={styles.texts}>
           <Text variant="title">{title}</Text>
+          {edition && <Text variant="caption">{edition}</Text>}
           <Text variant="caption">{t.summary(summary)}</Text>
           {!isOpen && waiting && (
             <Text variant="caption" color="gold">

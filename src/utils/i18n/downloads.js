@@ -54,7 +54,7 @@ export const downloadStrings = defineStrings((n, digits) => {
       cellular: 'سيبدأ التنزيل عند الاتصال بشبكة واي فاي',
     },
     /** @type {(title: string, problem: Problem) => string} */
-    couldNot: (title, problem) => `تعذّر تنزيل ${title}: ${PROBLEMS[problem]}`,
+    couldNot: (title, problem) => `تعذّر تنزيل ${n(title)}: ${PROBLEMS[problem]}`,
     /** @type {(download: Download, obstacle: Obstacle | null) => string} */
     status({ state, bytes, totalBytes, problem }, obstacle) {
       if (state === 'done') return size(bytes);
@@ -67,14 +67,14 @@ export const downloadStrings = defineStrings((n, digits) => {
     summary: ({ count, done, bytes }) =>
       `${done === count ? files(count) : `اكتمل ${n(done)} من ${n(count)}`}${bytes > 0 ? `، ${size(bytes)}` : ''}`,
     failedCount: (/** @type {number} */ count) => `تعذّر تنزيل ${n(count)} منها`,
-    download: (/** @type {string} */ title) => `نزّل ${title}`,
-    cancel: (/** @type {string} */ title) => `ألغِ تنزيل ${title}`,
-    retry: (/** @type {string} */ title) => `أعد تنزيل ${title}`,
-    remove: (/** @type {string} */ title) => `احذف تنزيل ${title}`,
-    play: (/** @type {string} */ title) => `شغّل ${title}`,
-    pause: (/** @type {string} */ title) => `أوقف ${title} مؤقتًا`,
-    progress: (/** @type {string} */ title) => `تقدّم تنزيل ${title}`,
-    removeQuestion: (/** @type {string} */ title) => `حذف تنزيل ${title}؟`,
+    download: (/** @type {string} */ title) => `نزّل ${n(title)}`,
+    cancel: (/** @type {string} */ title) => `ألغِ تنزيل ${n(title)}`,
+    retry: (/** @type {string} */ title) => `أعد تنزيل ${n(title)}`,
+    remove: (/** @type {string} */ title) => `احذف تنزيل ${n(title)}`,
+    play: (/** @type {string} */ title) => `شغّل ${n(title)}`,
+    pause: (/** @type {string} */ title) => `أوقف ${n(title)} مؤقتًا`,
+    progress: (/** @type {string} */ title) => `تقدّم تنزيل ${n(title)}`,
+    removeQuestion: (/** @type {string} */ title) => `حذف تنزيل ${n(title)}؟`,
     /** @param {{ count: number, bytes: number }} summary */
     removeWarning: ({ count, bytes }) =>
       `سيُحذف من هذا الجهاز ${files(count)} (${size(bytes)}). يبقى الاستماع عبر الإنترنت متاحًا.`,
@@ -86,8 +86,9 @@ export const downloadStrings = defineStrings((n, digits) => {
     downloadAll: 'نزّل الكل',
     allDone: 'اكتمل التنزيل',
     allQuestion: 'تنزيل الكل؟',
-    allWarning: (/** @type {number} */ count) =>
-      `سيُنزَّل ${files(count)}، وقد يتجاوز حجم المصحف الكامل غيغابايت. يمكنك الإلغاء في أي وقت.`,
+    /** @type {(count: number, isRecitation: boolean) => string} */
+    allWarning: (count, isRecitation) =>
+      `سيُنزَّل ${files(count)}${isRecitation ? '، وقد يتجاوز حجم المصحف الكامل غيغابايت' : ''}. يمكنك الإلغاء في أي وقت.`,
     allConfirm: 'ابدأ التنزيل',
     /** @type {(done: number, count: number) => string} */
     allProgress: (done, count) => `نُزّل ${n(done)} من ${n(count)}`,
