@@ -84,6 +84,8 @@ test('check 5: under Wi-Fi only a download waits on cellular, and starts on Wi-F
 
   await page.evaluate(() => Object.assign(navigator.connection, { type: 'wifi' }).dispatchEvent(new Event('change')));
   await expectDone(downloadRow(page, 1));
+  await page.getByRole('switch').press('Space');
+  await expect(page.getByRole('switch')).not.toBeChecked();
   await expect(shownText(page, /^المساحة المستخدمة: ٣٥٤\sك.ب$/)).toBeVisible();
 });
 

@@ -11,7 +11,7 @@ export function RemoveDownloadsSheet({ title, downloads, onClose }) {
   return (
     <ConfirmSheet
       question={t.removeQuestion(title)}
-      warning={t.removeWarning(summarise(downloads))}
+      warning={t.removeWarning(summarise(downloads).bytes)}
       confirm={t.removeConfirm}
       failure={t.removeFailed}
       onConfirm={() => remove(downloads.map(({ id }) => id))}

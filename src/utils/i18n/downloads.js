@@ -44,7 +44,7 @@ export const downloadStrings = defineStrings((n, digits) => {
   return {
     title: 'التنزيلات',
     wifiOnly: 'التنزيل عبر واي فاي فقط',
-    wifiOnlyHelp: 'لا تستهلك التنزيلات بيانات الجوال',
+    wifiOnlyHelp: 'يوفّر بيانات الجوال',
     empty: 'لا تنزيلات بعد',
     emptyHelp: 'نزّل سورة أو مصحفًا كاملًا لتستمع إليه دون إنترنت.',
     browse: 'تصفّح القرّاء',
@@ -65,7 +65,7 @@ export const downloadStrings = defineStrings((n, digits) => {
     },
     /** @param {{ count: number, done: number, bytes: number }} summary */
     summary: ({ count, done, bytes }) =>
-      `${done === count ? files(count) : `اكتمل ${n(done)} من ${n(count)}`}${bytes > 0 ? `، ${size(bytes)}` : ''}`,
+      `${done === count ? files(count) : `اكتمل ${n(done)} من ${n(count)}`}${bytes > 0 ? `، بحجم ${size(bytes)}` : ''}`,
     failedCount: (/** @type {number} */ count) => `تعذّر تنزيل ${n(count)} منها`,
     download: (/** @type {string} */ title) => `نزّل ${n(title)}`,
     cancel: (/** @type {string} */ title) => `ألغِ تنزيل ${n(title)}`,
@@ -75,9 +75,8 @@ export const downloadStrings = defineStrings((n, digits) => {
     pause: (/** @type {string} */ title) => `أوقف ${n(title)} مؤقتًا`,
     progress: (/** @type {string} */ title) => `تقدّم تنزيل ${n(title)}`,
     removeQuestion: (/** @type {string} */ title) => `حذف تنزيل ${n(title)}؟`,
-    /** @param {{ count: number, bytes: number }} summary */
-    removeWarning: ({ count, bytes }) =>
-      `سيُحذف من هذا الجهاز ${files(count)} (${size(bytes)}). يبقى الاستماع عبر الإنترنت متاحًا.`,
+    removeWarning: (/** @type {number} */ bytes) =>
+      `سيُحذف ما نُزّل على هذا الجهاز (${size(bytes)})، ويبقى الاستماع عبر الإنترنت متاحًا.`,
     removeConfirm: 'احذف',
     removeFailed: 'تعذّر الحذف. حاول مرة أخرى.',
     removeAll: 'احذف الكل',

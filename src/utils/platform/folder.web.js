@@ -1,7 +1,7 @@
 import { TransferError } from '../domain/transfer';
 
 const REPORT_MS = 250;
-const CHECKPOINT_MS = 3000;
+const CHECKPOINT_MS = 10_000;
 
 /** @type {(error: any) => null} */
 function nullIfMissing(error) {
@@ -50,7 +50,10 @@ async function save(file, offset, reader, onBytes) {
 
 /** @type {typeof import('./folder').openFolder} A folder of the browser's private file system. */
 export function openFolder(folderName) {
-  const root = async () => (await navigator.storage.getDirectory()).getDirectoryHandle(folderName, { create: true });
+  /** @type {FileSystemDirectoryHandle | undefined} */
+  let opened;
+  const root = async () =>
+    (opened ??= await (await navigator.storage.getDirectory()).getDirectoryHandle(folderName, { create: true }));
   /** @type {(name: string, create?: boolean) => Promise<FileSystemFileHandle>} */
   const handleOf = async (name, create) => (await root()).getFileHandle(name, { create });
   const fileOf = async (/** @type {string} */ name) => (await handleOf(name)).getFile();
@@ -97,6 +100,7 @@ export function openFolder(folderName) {
     },
     async erase() {
       [...addresses.keys()].forEach(forgetAddress);
+      opened = undefined;
       await (await navigator.storage.getDirectory()).removeEntry(folderName, { recursive: true }).catch(nullIfMissing);
     },
     async freeBytes() {

@@ -68,6 +68,8 @@ export function createDownloadRunner(services, { folder, items, show, settle }, 
     const { id, track, file, totalBytes, failures } = download;
     const job = { folder, signal, silenceMs: waits.silence };
     const interruptionsBefore = interruptions;
+    const timings =
+      track.timingsUrl && transfer({ ...job, name: timingsFileOf(download), url: track.timingsUrl }).catch(() => {});
     try {
       const size = await transfer({
         ...job,
@@ -75,9 +77,7 @@ export function createDownloadRunner(services, { folder, items, show, settle }, 
         url: track.url,
         expectedBytes: totalBytes ?? track.sizeBytes,
         onProgress: (bytes, total) => show(id, { state: 'downloading', bytes, ...(total && { totalBytes: total }) }),
-      });
-      if (track.timingsUrl)
-        await transfer({ ...job, name: timingsFileOf(download), url: track.timingsUrl }).catch(() => {});
+      }).finally(() => timings);
       return { state: 'done', bytes: size, totalBytes: size, failures: 0, problem: null };
     } catch (error) {
       const { problem } = /** @type {import('../domain/transfer').TransferError} */ (error);
