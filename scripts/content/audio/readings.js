@@ -1,7 +1,7 @@
-import { openingWords } from '../../../src/utils/domain/arabic.js';
 import { importDailyDhikr, importFortressDhikr } from '../texts/dhikr.js';
 import { importFatwas } from '../texts/fatwa.js';
 import { importFortress } from '../texts/fortress.js';
+import { tidy } from '../texts/text.js';
 
 /** @typedef {import('../database.js').Read} Read */
 /** @typedef {import('../texts/tables.js').Category} Category */
@@ -36,21 +36,16 @@ const collectionsOf = (series, categories, trackOf) =>
 const readingOf = ({ id, audioUrl }, title) => (audioUrl ? { title, url: audioUrl, itemId: id } : undefined);
 
 /**
- * A supplication has no title, so its opening words tell it from the others in its chapter.
+ * A supplication has no title, so its opening tells it from the others in its chapter. A cut elsewhere than at the
+ * text's own comma could change its meaning, so a text with no early comma goes by its number, as does an ayah.
  * @type {(item: Item, chapter: Category) => string}
  */
-function supplicationTitle({ body }, { name, items }) {
-  if (items?.length === 1) return name;
-  const opening = openingWords(
-    body
-      .replace(/[«»()[\]]/g, '')
-      .replace(/\s+/g, ' ')
-      .replace(/﴿ /g, '﴿')
-      .trim(),
-  )
-    // A comma late in the excerpt is a better place to stop than the middle of a phrase.
-    .replace(/^(.{30,})،.*…$/, '$1\u00a0…');
-  return /﴿[^﴾]*$/.test(opening) ? `${opening}﴾` : opening;
+function supplicationTitle(item, { name, items = [] }) {
+  if (items.length === 1) return name;
+  const text = tidy(item.body.replace(/[«»()[\]\n]/g, ' '));
+  const [opening, comma] = /^[^﴿{]{0,110}$|^[^﴿{]{40,110}?(،)/.exec(text) ?? [];
+  if (!opening) return `${name} (${items.indexOf(item) + 1})`;
+  return comma ? `${opening.slice(0, -1)}\u00a0…` : opening.replace(/\.$/, '');
 }
 
 /** @param {Read} read */
