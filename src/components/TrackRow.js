@@ -5,7 +5,6 @@ import { useService, useStore, useStrings, useStringsOf } from '../utils/hooks/s
 import { playerStrings } from '../utils/i18n/player';
 import { createNetwork } from '../utils/services/network';
 import { DownloadButton } from './DownloadButton';
-import { FavouriteButton } from './FavouriteButton';
 import { Icon } from './Icon';
 import { Star } from './Star';
 import { Text } from './Text';
@@ -16,9 +15,9 @@ import { Touchable } from './Touchable';
 
 /**
  * A tap plays or pauses it.
- * @param {{ track: Track, queue?: Track[], showsSpeaker?: boolean, heart?: import('react').ReactNode }} props
+ * @param {{ track: Track, queue?: Track[], showsSpeaker?: boolean, action?: import('react').ReactNode }} props
  */
-export function TrackRow({ track, queue, showsSpeaker, heart }) {
+export function TrackRow({ track, queue, showsSpeaker, action }) {
   const styles = useStyles();
   const { number } = useStrings();
   const t = useStringsOf(playerStrings);
@@ -65,7 +64,7 @@ export function TrackRow({ track, queue, showsSpeaker, heart }) {
           {detail !== '' && <Text variant="caption">{detail}</Text>}
         </View>
       </Touchable>
-      {heart ?? <FavouriteButton type="track" id={track.id} />}
+      {action}
       <DownloadButton track={track} />
     </View>
   );

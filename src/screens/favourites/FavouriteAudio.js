@@ -48,5 +48,5 @@ function Row({ item }) {
   const remove = useRemoveFavourite();
   if (!('track' in item)) return <SpeakerRow item={item} />;
   const heart = <IconButton icon="heart" label={t.remove(item.track.title)} onPress={() => remove('track', item.id)} />;
-  return <TrackRow track={item.track} queue={item.queue} heart={heart} showsSpeaker />;
+  return <TrackRow track={item.track} queue={item.queue} action={heart} showsSpeaker />;
 }

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { column, space } from '../../components/theme';
 import { listCollections, readCollection } from '../../utils/data/audioCatalog';
+import { useFavouriteReciters } from '../../utils/hooks/listen';
 import { useContent } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
@@ -20,6 +21,7 @@ export function ListenScreen() {
   const t = useStringsOf(listenStrings);
   const [segment, setSegment] = useState(/** @type {Segment} */ ('recitation'));
   const contents = useContent('catalog', readSegment, segment);
+  const favourites = useFavouriteReciters();
   return (
     <Screen
       title={t.title}
@@ -35,7 +37,7 @@ export function ListenScreen() {
       <View style={styles.segments}>
         <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
       </View>
-      <Loaded query={contents}>{(value) => <SegmentList {...value} />}</Loaded>
+      <Loaded query={contents}>{(value) => <SegmentList {...value} favourites={favourites} />}</Loaded>
     </Screen>
   );
 }
@@ -51,15 +53,16 @@ async function readSegment(db, segment) {
 
 /**
  * Speakers, collections or tracks: the first level that offers a choice.
- * @param {Awaited<ReturnType<typeof readSegment>>} props
+ * @param {Awaited<ReturnType<typeof readSegment>> & { favourites?: string[] }} props
  */
-function SegmentList({ collections, only }) {
+function SegmentList({ collections, only, favourites }) {
   const t = useStringsOf(listenStrings);
   if (only) return <TrackList tracks={only.tracks} title={only.title} />;
   if (collections.length === 0) return <Message icon="headphones" title={t.empty} help={t.emptyHelp} />;
   const [{ speakerId, speaker }] = collections;
-  if (collections.some((other) => other.speakerId !== speakerId)) return <SpeakerList collections={collections} />;
-  return <CollectionList collections={collections} title={speaker} />;
+  if (collections.every((one) => one.speakerId === speakerId))
+    return <CollectionList collections={collections} title={speaker} />;
+  return <SpeakerList collections={collections} favourites={favourites} />;
 }
 
 const styles = StyleSheet.create({ segments: { ...column, paddingHorizontal: space.lg } });

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DownloadAllButton } from '../../components/DownloadButton';
 import { FilterBox } from '../../components/FilterBox';
@@ -12,7 +12,6 @@ import { column, row, space } from '../../components/theme';
 import { TrackRow } from '../../components/TrackRow';
 import { filterByWords, filterSpeakers, filterTracks, putFirst } from '../../utils/domain/audioFilter';
 import { groupBySpeaker } from '../../utils/domain/track';
-import { useFavouriteReciters } from '../../utils/hooks/listen';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { listenStrings } from '../../utils/i18n/listen';
@@ -30,7 +29,7 @@ const FITS_ON_SCREEN = 7;
 function FilteredList({ label, find, title, action, ...list }) {
   const t = useStringsOf(listenStrings);
   const [filter, setFilter] = useState('');
-  const items = useMemo(() => find(filter), [find, filter]);
+  const items = find(filter);
   return (
     <>
       <View style={styles.controls}>
@@ -56,22 +55,13 @@ function FilteredList({ label, find, title, action, ...list }) {
   );
 }
 
-/** @param {{ collections: Collection[] }} props */
-export function SpeakerList({ collections }) {
+/** @param {{ collections: Collection[], favourites?: string[] }} props It waits for the favourites, which come first. */
+export function SpeakerList({ collections, favourites }) {
   const t = useStringsOf(listenStrings);
-  const favourites = useFavouriteReciters();
-  const find = useMemo(() => {
-    const speakers = groupBySpeaker(collections);
-    return (/** @type {string} */ filter) =>
-      putFirst(
-        filterSpeakers(speakers, filter).map((speaker) => ({
-          ...speaker,
-          isFavourite: favourites?.includes(speaker.id),
-        })),
-        (speaker) => Boolean(speaker.isFavourite),
-      );
-  }, [collections, favourites]);
   if (!favourites) return <Loading />;
+  const speakers = groupBySpeaker(collections).map((one) => ({ ...one, isFavourite: favourites.includes(one.id) }));
+  const ordered = putFirst(speakers, (speaker) => speaker.isFavourite);
+  const find = (/** @type {string} */ filter) => filterSpeakers(ordered, filter);
   return <FilteredList label={t.reciterFilter} find={find} Row={SpeakerRow} rowHeight={79} />;
 }
 
