@@ -160,7 +160,7 @@ test.describe('in the Reader', () => {
     await expect(shownText(page, 'ليس فيه مقطع لهذه الآية')).toBeVisible();
     await page.goto('/quran/16/90');
     await tapAyah(page, '16:90');
-    await button(page, 'استمع إلى التفسير').click();
+    await button(page, 'تفسير صوتي').click();
     await expect(page.getByTestId('mini-player').filter({ visible: true })).toContainText('٩٠');
     await expect.poll(() => time(page)).toBeGreaterThan(0);
   });

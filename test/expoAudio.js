@@ -21,6 +21,9 @@ class AudioPlayer {
   get isSounding() {
     return this.wantsSound && this.duration > 0 && this.position < this.duration;
   }
+  get currentTime() {
+    return this.position;
+  }
   get paused() {
     return !this.isSounding;
   }

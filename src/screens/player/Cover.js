@@ -4,7 +4,7 @@ import { QuranText } from '../../components/QuranText';
 import { Star } from '../../components/Star';
 import { Text } from '../../components/Text';
 import { centered, RADIUS, space, themedStyles } from '../../components/theme';
-import { useStrings } from '../../utils/hooks/services';
+import { useSetting, useStrings } from '../../utils/hooks/services';
 import { useSurahText } from '../../utils/hooks/useSurahText';
 
 /**
@@ -21,7 +21,7 @@ export function Cover({ playback: { track, ayah } }) {
           <RecitedAyah key={ayah} surah={track.surah} ayah={ayah} />
         ) : (
           <View aria-hidden style={styles.content}>
-            <Star size={132}>
+            <Star size={140}>
               {track.surah ? (
                 <Text variant="display" center maxFontSizeMultiplier={1.2}>
                   {t.number(track.surah)}
@@ -40,10 +40,11 @@ export function Cover({ playback: { track, ayah } }) {
 /** @param {import('../../utils/domain/quran').AyahRef} ref */
 function RecitedAyah({ surah, ayah }) {
   const styles = useStyles();
+  const size = useSetting('fontSize');
   const text = useSurahText(surah).ayahs?.[ayah - 1];
   return (
     <ScrollView nestedScrollEnabled style={styles.scroller} contentContainerStyle={styles.content}>
-      {text && <QuranText testID="recited-ayah" text={text} number={ayah} size={24} center />}
+      {text && <QuranText testID="recited-ayah" text={text} number={ayah} size={size} center />}
     </ScrollView>
   );
 }

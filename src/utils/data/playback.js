@@ -12,7 +12,7 @@ export const putPosition = (db, trackId, { position, duration }, time) =>
   db.runAsync('INSERT OR REPLACE INTO playback_position VALUES (?, ?, ?, ?)', [
     trackId,
     Math.floor(Math.min(position, duration)),
-    Math.ceil(duration),
+    Math.max(Math.floor(duration), 1),
     time,
   ]);
 

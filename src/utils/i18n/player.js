@@ -61,7 +61,7 @@ export const playerStrings = defineStrings((n, digits) => {
     changeReciter: 'غيّر القارئ',
     noCatalog: 'تعذّر فتح قائمة التسجيلات. تأكد من وجود مساحة فارغة في جهازك.',
     returnToRecited: 'عُد إلى الآية المتلوّة',
-    tafsir: 'استمع إلى التفسير',
+    tafsir: 'تفسير صوتي',
     noTafsir: 'التفسير الصوتي مختصر، وليس فيه مقطع لهذه الآية.',
     repeat: {
       open: 'كرّر للحفظ',

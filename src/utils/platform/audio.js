@@ -9,6 +9,17 @@ import { startSound } from './startSound';
  * }} Report
  */
 
+/** @typedef {import('expo-audio').AudioStatus} Status */
+
+/**
+ * @typedef {object} File
+ * @property {(duration: number) => void} [onLoad] Until it has loaded.
+ * @property {number} seeks Under way. Events may then hold the position from before.
+ * @property {boolean} [endedInSeek]
+ * @property {boolean} [wantsSound]
+ * @property {boolean} [isStarting] Its silence is no pause: it has yet to be told to play.
+ */
+
 /** Reports come from the native player, so they keep coming while JavaScript's timers are frozen. */
 const REPORT_MS = 200;
 
@@ -25,25 +36,37 @@ export function createAudio(onReport) {
   }).catch(() => {});
   /** @type {import('expo-audio').AudioPlayer | undefined} */
   let player;
-  /** @type {{ onLoad?: (duration: number) => void, seeks: number, wantsSound?: boolean, endedInSeek?: boolean }} */
+  /** @type {File} */
   let file = { seeks: 0 };
 
-  /** @param {import('expo-audio').AudioStatus} event */
+  /** @param {Pick<Status, 'error' | 'didJustFinish' | 'playing'> & Partial<Status>} event */
   function report(event) {
     if (!player) return;
-    // Until this file has loaded, an event may still be about the one before it.
-    const status = file.onLoad ? player.currentStatus : event;
-    const progress = { position: Math.max(status.currentTime, 0), duration: status.duration };
     if (event.error) {
-      onReport({ ...progress, state: 'failed' });
-    } else if (file.seeks > 0) {
-      // Its position may be from before the seek.
-      file.endedInSeek ||= status.didJustFinish;
-    } else if (status.duration > 0) {
-      file.onLoad?.(status.duration);
-      file.onLoad = undefined;
-      onReport({ ...progress, state: stateOf(status, player) });
+      onReport({ position: 0, duration: 0, state: 'failed' });
+      return;
     }
+    if (file.seeks > 0) {
+      file.endedInSeek ||= event.didJustFinish;
+      return;
+    }
+    // An event arrives late: it may be about the file before, or a silence that is over. Asking costs more,
+    // so an ordinary tick is believed.
+    const status = event.playing && !file.onLoad ? /** @type {Status} */ (event) : player.currentStatus;
+    const progress = { position: Math.max(status.currentTime, 0), duration: status.duration };
+    if (progress.duration === 0) return;
+    const isNew = Boolean(file.onLoad);
+    file.onLoad?.(progress.duration);
+    file.onLoad = undefined;
+
+    /** @type {Report['state']} */
+    let state = 'waiting';
+    if (event.didJustFinish && !isNew) state = 'ended';
+    else if (status.playing && !status.isBuffering) state = 'playing';
+    // A browser never says that it is buffering, and iOS may stop at the end before it says why.
+    else if (!status.isBuffering && player.paused && !file.isStarting && !isAtEnd(progress)) state = 'paused';
+    if (state !== 'waiting') file.isStarting = state === 'ended';
+    onReport({ ...progress, state });
   }
 
   return {
@@ -54,7 +77,7 @@ export function createAudio(onReport) {
      */
     load: (uri, metadata) =>
       new Promise((onLoad) => {
-        file = { onLoad, seeks: 0 };
+        file = { onLoad, seeks: 0, isStarting: true };
         if (player) {
           // One player serves every track: Android cannot start another's service from the background.
           player.pause();
@@ -69,9 +92,10 @@ export function createAudio(onReport) {
       }),
     /** Rejects if the system allows no sound now, as during a call. */
     async play() {
-      const asked = Object.assign(file, { wantsSound: true });
+      const asked = Object.assign(file, { wantsSound: true, isStarting: true });
       await modeIsSet;
       if (player && asked === file && file.wantsSound) await startSound(player);
+      asked.isStarting = false;
     },
     pause() {
       file.wantsSound = false;
@@ -84,10 +108,12 @@ export function createAudio(onReport) {
       // With no tolerances, iOS lands wherever is quickest.
       await player?.seekTo(seconds, 0, 0).catch(() => {});
       sought.seeks -= 1;
-      if (!player || sought !== file || !file.endedInSeek) return;
+      if (!player || sought !== file || file.seeks > 0) return;
+      // Makes up for the events that were held back.
+      const didJustFinish =
+        Boolean(file.endedInSeek) && isAtEnd({ position: player.currentTime, duration: player.duration });
       file.endedInSeek = false;
-      const status = player.currentStatus;
-      report({ ...status, didJustFinish: isAtEnd({ position: status.currentTime, duration: status.duration }) });
+      report({ error: null, playing: false, didJustFinish });
     },
     /** @param {number} speed A browser keeps the voice's pitch only at the `high` quality. */
     setSpeed: (speed) => player?.setPlaybackRate(speed, 'high'),
@@ -100,19 +126,4 @@ export function createAudio(onReport) {
       player = undefined;
     },
   };
-}
-
-/**
- * @param {import('expo-audio').AudioStatus} status
- * @param {import('expo-audio').AudioPlayer} player
- * @returns {Report['state']}
- */
-function stateOf({ didJustFinish, isBuffering, playing, currentTime, duration }, player) {
-  if (didJustFinish) return 'ended';
-  if (isBuffering) return 'waiting';
-  if (playing) return 'playing';
-  // iOS may report that it has stopped before it says why.
-  if (isAtEnd({ position: currentTime, duration })) return 'waiting';
-  // A browser never says that it is buffering: it is then neither playing nor paused.
-  return player.paused ? 'paused' : 'waiting';
 }
