@@ -147,6 +147,38 @@ test.describe('in the Reader', () => {
     await expect(ayah(page, '36:60')).toBeInViewport({ timeout: 30_000 });
   });
 
+  test('the page catches up after the full player, which also opens the Reader at the ayah', async ({
+    page,
+    media,
+  }) => {
+    serveLongSurah(media);
+    await playFrom(page, '36:20');
+    await exactly(page, 'أوقف مؤقتًا').click();
+    await button(page, 'افتح المشغّل').click();
+    await button(page, 'تقدّم ١٠ ثوانٍ').click();
+    await exactly(page, 'رجوع').click();
+    await expect(recited(page)).toBeInViewport();
+
+    await button(page, 'افتح المشغّل').click();
+    await button(page, 'تقدّم ١٠ ثوانٍ').click();
+    await button(page, 'تابع في المصحف').click();
+    await expect(shownText(page, 'موضع قراءتك لم يتغير')).toBeVisible();
+    await expect(recited(page).last()).toBeInViewport();
+    await expect(button(page, 'عُد إلى الآية المتلوّة')).toHaveCount(0);
+  });
+
+  test('a download keeps its timings for use offline', async ({ page, context, media }) => {
+    await page.goto('/listen/recitation:31');
+    const row = page.getByTestId('recitation:31:1');
+    await row.getByRole('button').last().click();
+    await expect(row.getByRole('button', { name: /احذف/ })).toBeVisible();
+    await openSheet(page, '1:4');
+    await context.setOffline(true);
+    await button(page, 'استمع من هنا').click();
+    await expect(recited(page)).toHaveAttribute('data-testid', 'ayah-1-5');
+    expect(media.requests.filter(({ path }) => path === timingsPath(SHURAIM, 1))).toHaveLength(1);
+  });
+
   test('the Reader turns to the next surah with the recitation', async ({ page, media }) => {
     media.misbehave(recitationPath('shuraim', 109), { redirect: recitationPath('shuraim', 1) });
     await playFrom(page, '108:3');

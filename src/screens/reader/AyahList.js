@@ -25,6 +25,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }
   const [{ surah, ayah: openingAyah }] = useState(openAt);
   const [rows] = useState(() => buildReaderRows(surah));
   const [scrolls] = useState(() => createStore(0));
+  const [hasLanded, setLanded] = useState(false);
   const isReciting = usePlayback((playback) => playback?.track.kind === 'recitation');
 
   // The title bar follows every ayah that passes; the list must not render again with it.
@@ -35,6 +36,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }
       // The first scroll lands on estimated heights; this one, on measured ones.
       if (openingIndex > 0) await list.current?.scrollToIndex({ index: openingIndex, animated: false });
       isPlaced.current = true;
+      setLanded(true);
     }
 
     function reportTopAyah() {
@@ -77,7 +79,9 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }
   return (
     <View style={styles.list}>
       {ayahList}
-      {isReciting && <FollowRecitation surah={surah} rows={rows} list={list} scrolls={scrolls} onJump={onJump} />}
+      {isReciting && hasLanded && (
+        <FollowRecitation surah={surah} rows={rows} list={list} scrolls={scrolls} onJump={onJump} />
+      )}
     </View>
   );
 }

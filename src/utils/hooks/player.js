@@ -11,8 +11,8 @@ import { useService, useServices } from './services';
  * @param {(playback: Playback | null) => T} select
  */
 export function usePlayback(select) {
-  const { playback } = useService(createNowPlaying);
-  return useSyncExternalStore(playback.subscribe, () => select(playback.get()));
+  const { shown } = useService(createNowPlaying);
+  return useSyncExternalStore(shown.subscribe, () => select(shown.get()));
 }
 
 /**

@@ -16,12 +16,33 @@ import { createStore } from './store';
  * @property {AyahRepeat & { round: number } | null} repeat
  */
 
-/** What screens watch. It is apart from the player, so that none of that runs until something is played. */
-export const createNowPlaying = () => ({
-  playback: createStore(/** @type {Playback | null} */ (null)),
-  /** The only store that changes with every tick. */
-  progress: createStore({ position: 0, duration: 0 }),
-});
+// A short wait is not drawn: a spinner would only flash, and drawing it would hold up the sound.
+const UNSEEN_WAIT_MS = 100;
+
+/** The player's state. It is apart from the player, so that none of that runs until something is played. */
+export function createNowPlaying() {
+  const playback = createStore(/** @type {Playback | null} */ (null));
+  const shown = createStore(playback.get());
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let timer;
+
+  function show() {
+    clearTimeout(timer);
+    timer = undefined;
+    shown.set(playback.get());
+  }
+  playback.subscribe(() =>
+    playback.get()?.status === 'loading' ? (timer ??= setTimeout(show, UNSEEN_WAIT_MS)) : show(),
+  );
+
+  return {
+    playback,
+    /** What screens watch. */
+    shown,
+    /** The only store that changes with every tick. */
+    progress: createStore({ position: 0, duration: 0 }),
+  };
+}
 
 /** @param {Playback['status'] | undefined} status */
 export const wantsSound = (status) => status === 'loading' || status === 'playing';

@@ -71,6 +71,8 @@ export function createPlayer({ get, user, notice, settings, now, reportFailedSav
       return;
     }
 
+    // Asked for first, or it would wait behind the write.
+    const startingPoint = user.read((db) => readStartingPoint(db, track.id)).catch(() => NOTHING_SAVED);
     if (wantsSound(last?.status)) savePosition();
     const mine = (run = newRun(cue));
     const loaded =
@@ -86,7 +88,7 @@ export function createPlayer({ get, user, notice, settings, now, reportFailedSav
 
     const timed = loaded.then((duration) => get(createTimings).fitting(track, duration));
     timed.then((timings) => run === mine && update({ timings }));
-    const saved = await user.read((db) => readStartingPoint(db, track.id)).catch(() => NOTHING_SAVED);
+    const saved = await startingPoint;
     const ayah = cue.repeat?.from ?? cue.ayah;
     const timings = ayah ? await timed : null;
     const seconds = ayah ? (timings?.[ayah - 1].start ?? 0) : (cue.seconds ?? resumePoint(saved));

@@ -1,0 +1,116 @@
+// The player's screens with the phone's adapters, which the browser tests never load.
+import { LegendList } from '@legendapp/list/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking, View } from 'react-native';
+import { createAudioPlayer, speaker } from '../../../test/expoAudio';
+import { launch } from '../../../test/phone';
+import { QuranText } from '../../components/QuranText';
+import { Touchable } from '../../components/Touchable';
+import { App } from '../../navigation/App';
+import { createPlayer } from '../../utils/services/player';
+
+jest.mock('../../components/QuranText', () => {
+  const real = jest.requireActual('../../components/QuranText');
+  return { ...real, QuranText: jest.fn(real.QuranText) };
+});
+jest.mock('../../components/Touchable', () => ({
+  Touchable: jest.fn(jest.requireActual('../../components/Touchable').Touchable),
+}));
+jest.mock('@legendapp/list/react-native', () => {
+  const { LegendList: Real } = jest.requireActual('@legendapp/list/react-native');
+  return { LegendList: jest.fn((props) => <Real {...props} />) };
+});
+jest.mock('../../utils/services/player', () => ({
+  createPlayer: jest.fn(jest.requireActual('../../utils/services/player').createPlayer),
+}));
+
+// Jest lays nothing out, and a list stays hidden until its rows have a size.
+View.prototype.measure.mockImplementation((report) => report(0, 0, 390, 60, 0, 0));
+
+const TIMINGS = [1, 2, 3, 4].map((ayah) => ({ ayah, start_time: (ayah - 1) * 15_000, end_time: ayah * 15_000 }));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ ok: true, json: async () => TIMINGS });
+});
+afterEach(() => jest.useRealTimers());
+
+const settle = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+
+async function listen(seconds) {
+  for (let tick = 0; tick < seconds * 5; tick += 1) {
+    await act(async () => speaker.player.tick());
+    await settle(200);
+  }
+}
+
+async function openApp(link) {
+  Linking.getInitialURL.mockResolvedValue(`qurancompanion://${link}`);
+  render(<App services={await launch()} />);
+  await settle();
+  await settle();
+  const layout = { x: 0, y: 0, width: 390, height: 700 };
+  screen
+    .UNSAFE_queryAllByType('RCTScrollView')
+    .forEach((list) => fireEvent(list, 'layout', { nativeEvent: { layout } }));
+  await settle();
+}
+
+async function playFromSecondAyah() {
+  await openApp('quran/112');
+  fireEvent.press(screen.getByTestId('ayah-112-2'));
+  await settle();
+  await settle();
+  await press('استمع من هنا');
+}
+
+const forgetRenders = () => [QuranText, Touchable, LegendList].forEach((component) => component.mockClear());
+
+test.each(['', 'quran/112'])('launching at "%s" makes no player', async (link) => {
+  await openApp(link);
+  expect(screen.getByTestId(link ? 'ayah-112-1' : 'hijri-date')).toBeTruthy();
+  expect(createPlayer).not.toHaveBeenCalled();
+  expect(createAudioPlayer).not.toHaveBeenCalled();
+});
+
+test('in the Reader ticks render no list and no ayah, and a new ayah renders only the two that change', async () => {
+  await playFromSecondAyah();
+  forgetRenders();
+  await listen(12);
+  expect(speaker.player.position).toBe(27);
+  expect(QuranText).not.toHaveBeenCalled();
+  expect(Touchable).not.toHaveBeenCalled();
+
+  await listen(4);
+  expect(QuranText.mock.calls.map(([{ number }]) => number).sort()).toEqual([2, 3]);
+  expect(LegendList).not.toHaveBeenCalled();
+});
+
+test("ticks render nothing in a reciter's list", async () => {
+  await openApp('listen/recitation:31');
+  await press(/^شغّل: سورة الفاتحة/);
+  expect(LegendList).toHaveBeenCalled();
+  forgetRenders();
+  await listen(12);
+  expect(speaker.player.position).toBe(12);
+  expect(Touchable).not.toHaveBeenCalled();
+  expect(LegendList).not.toHaveBeenCalled();
+});
+
+test('a screen reader moves the seek bar by ten seconds', async () => {
+  await playFromSecondAyah();
+  await press(/^افتح المشغّل/);
+  const swipe = (actionName) =>
+    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+  swipe('increment');
+  swipe('increment');
+  swipe('decrement');
+  await settle();
+  expect(speaker.player.position).toBe(25);
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 25, max: 60, text: '٠:٢٥ من ١:٠٠' });
+});
