@@ -5,6 +5,8 @@ import { keyOf, LETTERS, MARKS, splitWords } from './words.js';
 
 const WORDS_BEFORE = 5;
 const EXCERPT_WORDS = 18;
+/** More than an excerpt's worth of characters. Some chapters have 70,000. */
+const REACH = 600;
 const WHOLE_AYAH_WORDS = 24;
 const PAUSE = /[\u06d6-\u06d8\u06da]/;
 
@@ -48,9 +50,9 @@ function toRuns(words, start, end, matches) {
 export function excerptAyah(text, marked) {
   const words = text.split(' ');
   let [start, end] = [0, words.length];
-  if (words.length > WHOLE_AYAH_WORDS) {
-    start = marked[0] ?? 0;
-    end = (marked[marked.length - 1] ?? 0) + 1;
+  if (words.length > WHOLE_AYAH_WORDS && marked.length > 0) {
+    start = marked[0];
+    end = marked[marked.length - 1] + 1;
     while (start > 0 && !PAUSE.test(words[start - 1])) start -= 1;
     while (end < words.length && !PAUSE.test(words[end - 1])) end += 1;
   }
@@ -64,7 +66,6 @@ export function excerptAyah(text, marked) {
  * @param {import('./readings.js').Reading[]} readings
  */
 export function createMarker(keys, phrase, readings) {
-  const found = new Set(readings.map(({ entry }) => keys[entry]));
   const stems = phrase.words.map(({ key, from, to }) => {
     const own = readings.filter((reading) => reading.from === from && reading.to === to).map(({ stem }) => stem);
     // A word that the index has only in two parts has a space somewhere in it.
@@ -72,46 +73,45 @@ export function createMarker(keys, phrase, readings) {
     return `(?:${[whole, ...[...new Set(own)].filter((stem) => stem !== key).map(patternOf)].join('|')})`;
   });
   const inOrder = new RegExp(stems.join(`[^${LETTERS}]*(?:[وفبلكا][${MARKS}]*){0,4}`));
-  const rarest = new RegExp(
-    stems.reduce((longest, stem) => (stem.length > longest.length ? stem : longest), ''),
+  const longest = new RegExp(
+    stems.reduce((best, stem) => (stem.length > best.length ? stem : best), ''),
     'g',
   );
 
+  const found = new Set(readings.map(({ entry }) => keys[entry]));
   /** @param {string} word */
   const isFound = (word) => splitWords(word).some((part) => found.has(keyOf(part)));
 
   /**
+   * Where the longest typed word first stands, or 0.
    * @param {string} text
-   * @returns {number} Where the best match starts, or -1.
    */
   function locate(text) {
-    const at = phrase.words.length > 1 ? text.search(inOrder) : -1;
-    if (at !== -1) return at;
-    for (const { index } of text.matchAll(rarest)) {
+    for (const { index } of text.matchAll(longest)) {
       const end = text.indexOf(' ', index);
       if (isFound(text.slice(text.lastIndexOf(' ', index) + 1, end === -1 ? undefined : end))) return index;
     }
-    return -1;
+    return 0;
   }
 
   return {
     /** @param {string} text */
     holdsPhrase: (text) => inOrder.test(text),
-    /** @param {string} text */
-    mark(text) {
-      const words = text.split(' ');
-      return toRuns(words, 0, words.length, isFound);
-    },
     /**
      * A few words around the best match.
-     * @param {string} paragraphs
+     * @param {string} text
      */
-    excerpt(paragraphs) {
-      const text = paragraphs.replace(/\s+/g, ' ').trim();
-      const place = text.slice(0, Math.max(0, locate(text))).split(' ').length - 1;
-      const words = text.split(' ');
-      const start = place <= WORDS_BEFORE + 2 ? 0 : place - WORDS_BEFORE;
-      return toRuns(words, start, Math.min(words.length, start + EXCERPT_WORDS), isFound);
+    excerpt(text) {
+      const quoted = phrase.words.length > 1 ? inOrder.exec(text) : null;
+      const index = quoted ? quoted.index : locate(text);
+      /** @param {number} end */
+      const wordsUpTo = (end) => text.slice(Math.max(0, index - REACH), end).split(/\s+/);
+      const first = wordsUpTo(index).length - 1;
+      const last = quoted ? wordsUpTo(index + quoted[0].length).length - 1 : Infinity;
+      const words = wordsUpTo(index + REACH);
+      const start = first <= WORDS_BEFORE + 2 ? 0 : first - WORDS_BEFORE;
+      const end = Math.min(words.length, start + EXCERPT_WORDS);
+      return toRuns(words, start, end, (word, at) => (!quoted || (at >= first && at <= last)) && isFound(word));
     },
   };
 }
