@@ -14,7 +14,11 @@ import { createDownloads } from '../../utils/services/downloads';
 View.prototype.measure.mockImplementation((report) => report(0, 0, 390, 65, 0, 0));
 
 const SLOW = { timeout: 30_000 };
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }, SLOW));
+
+async function press(role, name) {
+  const control = await screen.findByRole(role, { name }, SLOW);
+  await act(async () => void fireEvent.press(control));
+}
 
 let server, services, downloads;
 beforeEach(async () => {

@@ -87,7 +87,7 @@ describe.each(['android', 'ios'])('on %s', (system) => {
     await enqueue(1);
     await expectRefused('connection');
     expect(server.requests).toHaveLength(4);
-    expect(message()).toBe('تعذّر تنزيل سورة 1: انقطع الاتصال بالخادم');
+    expect(message()).toBe('تعذّر تنزيل سورة ١: انقطع الاتصال بالخادم');
     await restart();
     await expectRefused('connection');
     server.misbehave(PATH, {});
