@@ -1,21 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { PlayButton } from '../../components/PlayButton';
-import { space } from '../../components/theme';
+import { space, TARGET } from '../../components/theme';
 import { trackOfItem } from '../../utils/data/audioCatalog';
 import { useContent } from '../../utils/hooks/queries';
 
 /**
- * A play button, if the text has a recording.
- * @param {{ itemId: string }} props
+ * A play button, if the text has a recording. Where the text expects one, its room is kept so that nothing jumps.
+ * @param {{ item: { id: string, hasAudio?: number } }} props
  */
-export function ItemAudio({ itemId }) {
-  const track = useContent('catalog', trackOfItem, itemId).value;
-  if (!track) return null;
-  return (
-    <View style={styles.audio}>
-      <PlayButton track={track} />
-    </View>
-  );
+export function ItemAudio({ item }) {
+  const track = useContent('catalog', trackOfItem, item.id).value;
+  if (!track && !item.hasAudio) return null;
+  return <View style={styles.audio}>{track && <PlayButton track={track} />}</View>;
 }
 
-const styles = StyleSheet.create({ audio: { alignItems: 'flex-start', gap: space.xs, paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  audio: { alignItems: 'flex-start', gap: space.xs, minHeight: TARGET, marginVertical: space.sm },
+});
