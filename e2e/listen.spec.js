@@ -85,12 +85,15 @@ test('offline, the list marks what was not downloaded, and the rest plays', asyn
   await expect(row(page, 'recitation:31:2')).not.toContainText('غير متاح');
 });
 
-test('the tab leads to Downloads, and a wrong link ends in a message', async ({ page }) => {
+test('the tab leads to Downloads', async ({ page }) => {
   await page.goto('/listen');
   await button(page, 'التنزيلات').click();
   await expect(page).toHaveURL(/\/downloads$/);
-  for (const link of ['/listen/recitation:0', "/listen/speaker/'"]) {
+});
+
+for (const link of ['/listen/recitation:0', "/listen/speaker/'"]) {
+  test(`${link} ends in a message`, async ({ page }) => {
     await page.goto(link);
     await expect(shownText(page, 'لم نجد هذه الصفحة')).toBeVisible();
-  }
-});
+  });
+}
