@@ -28,7 +28,7 @@ const REPORT_MS = 200;
  * @param {(report: Report) => void} onReport Hears of a file once it has loaded, or failed to.
  */
 export function createAudio(onReport) {
-  // Without `doNotMix` there are no lock-screen controls, and a call only lowers the volume.
+  // Lock-screen controls need `doNotMix`.
   const modeIsSet = setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
