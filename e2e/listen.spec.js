@@ -97,3 +97,31 @@ for (const link of ['/listen/recitation:0', "/listen/speaker/'"]) {
     await expect(shownText(page, 'لم نجد هذه الصفحة')).toBeVisible();
   });
 }
+
+test('search finds a reciter and a track, and favourites keep both', async ({ page }) => {
+  await page.goto(`/search?q=${encodeURIComponent('سعود الشريم')}`);
+  await row(page, 'reciter:31').click();
+  await button(page, 'أضف إلى المفضلة').click();
+  await expect(button(page, 'أزل من المفضلة')).toBeVisible();
+
+  await page.goto(`/search?q=${encodeURIComponent('الفاتحة الشريم')}`);
+  await play(page, 'recitation:31:1');
+  await expectHeard(page, '/shuraim/001.mp3');
+  await button(page, /^افتح المشغّل/).click();
+  await button(page, 'أضف إلى المفضلة').click();
+  await expect(button(page, 'أزل من المفضلة')).toBeVisible();
+
+  await page.goto('/favourites');
+  await segment(page, 'الصوتيات').click();
+  await expect(row(page, 'reciter:31')).toBeVisible();
+  await button(row(page, 'recitation:31:1'), /^أزل من المفضلة/).click();
+  await expect(row(page, 'recitation:31:1')).toBeHidden();
+  await button(page, 'تراجع').click();
+  await expect(row(page, 'recitation:31:1')).toBeVisible();
+});
+
+test('a text with a recording plays it', async ({ page }) => {
+  await page.goto('/library/fatwa/fatwa:983');
+  await button(page, 'استمع').click();
+  await expectHeard(page, '/files.zadapps.info/binbaz.org.sa/fatawa/jame3_kabeer/fjk1_12.mp3');
+});

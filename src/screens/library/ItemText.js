@@ -10,6 +10,7 @@ import { libraryStrings } from '../../utils/i18n/library';
 import { openLink } from '../../utils/platform/system';
 import { Blocks } from './Blocks';
 import { Counter, useTodaysCounts } from './Counter';
+import { ItemAudio } from './ItemAudio';
 import { useOpenText } from './useOpenText';
 import { useSavePlace } from './useSavePlace';
 
@@ -26,6 +27,7 @@ export function ItemText({ page, openAt, isReading }) {
   const blocks = [
     <View key="head">
       <Title page={page} />
+      <ItemAudio item={item} />
       {item.lead ? (
         <>
           <View style={styles.question}>

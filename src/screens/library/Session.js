@@ -22,6 +22,7 @@ import { Blocks } from './Blocks';
 import { Counter, useTodaysCounts } from './Counter';
 import { FontSizeButton } from './FontSizeButton';
 import { ItemActions } from './ItemActions';
+import { ItemAudio } from './ItemAudio';
 import { Missing } from './Missing';
 import { useSavePlace } from './useSavePlace';
 
@@ -107,6 +108,7 @@ const Dhikr = memo(function Dhikr(/** @type {{ item: Item, count: number }} */ {
           {item.remark}
         </Prose>
       ) : null}
+      <ItemAudio item={item} />
       <View style={styles.actions}>
         <ItemActions item={item} />
         <Button

@@ -6,12 +6,14 @@ import { Touchable } from '../../components/Touchable';
 import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
+import { AudioRow } from './AudioRow';
 
 const AYAH_SIZE = 21;
 
 export const ResultRow = memo(
   /** @param {{ result: import('../../utils/data/search').Result }} props */
   function ResultRow({ result }) {
+    if ('track' in result || 'reciter' in result) return <AudioRow result={result} />;
     return 'ref' in result ? <AyahRow result={result} /> : <ItemRow result={result} />;
   },
 );

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { MiniPlayer } from '../../components/MiniPlayer';
 import { Screen } from '../../components/Screen';
 import { column, row, space } from '../../components/theme';
 import { parseQuery } from '../../utils/domain/search/query';
@@ -43,6 +44,7 @@ export function SearchScreen({ route }) {
       ) : (
         <Unsearchable query={query} />
       )}
+      <MiniPlayer />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 /** @typedef {import('./database.js').Database} Database */
-/** @typedef {'content' | 'track' | 'video'} FavouriteType */
+/** @typedef {'content' | 'track' | 'reciter' | 'video'} FavouriteType */
 
 export const FAVOURITES = 'favourites';
 

@@ -13,7 +13,7 @@ import { bookOf, keepTellingNotes } from '../domain/library.js';
 /**
  * @typedef {Summary & {
  *   lead: string | null, body: string, remark: string | null, source: string | null, link: string | null,
- *   repeat: number | null,
+ *   repeat: number | null, hasAudio: number,
  * }} Item
  */
 
@@ -45,7 +45,8 @@ const spanOf = (id) => `json((
 const OPENING = 'substr(coalesce(lead, body), 1, 160)';
 const SUMMARY = `'id', id, 'section', section, 'title', title, 'opening', ${OPENING}, 'number', number,
   'trail', json(${trailOf('item.category_id')})`;
-const ITEM = `${SUMMARY}, 'lead', lead, 'body', body, 'remark', remark, 'source', source, 'link', link, 'repeat', repeat`;
+const ITEM = `${SUMMARY}, 'lead', lead, 'body', body, 'remark', remark, 'source', source, 'link', link, 'repeat', repeat,
+  'hasAudio', audio_url NOT NULL`;
 
 /** @type {(fields: string, rows: string, order?: string) => string} */
 const listOf = (fields, rows, order = 'doc') =>

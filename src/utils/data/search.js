@@ -1,3 +1,4 @@
+import { createAudioSource } from './searchAudio.js';
 import { createAyahSource } from './searchAyahs.js';
 import { createItemSource } from './searchItems.js';
 
@@ -10,7 +11,7 @@ import { createItemSource } from './searchItems.js';
 /** @typedef {{ type: string, id: string, title: string }} Hit */
 /** @typedef {{ id: string, excerpt: Run[], ref: import('../domain/quran.js').AyahRef }} AyahResult */
 /** @typedef {{ id: string, excerpt: Run[], title: Run[], item: import('./library.js').Summary }} ItemResult */
-/** @typedef {AyahResult | ItemResult} Result */
+/** @typedef {AyahResult | ItemResult | import('./searchAudio.js').AudioResult} Result */
 
 /**
  * The ranked results of one type. No group is empty.
@@ -31,13 +32,14 @@ import { createItemSource } from './searchItems.js';
  */
 
 /**
- * Sources answer in this order, so the largest, which may still be installing, is last.
+ * Sources answer in this order, so the largest, which may still be installing, is the last of the texts.
  * @param {Read} read
  */
 export const createSources = (read) => [
   createAyahSource(read),
   createItemSource(read, 'catalog'),
   createItemSource(read, 'library'),
+  createAudioSource(read),
 ];
 
 /**

@@ -2,7 +2,7 @@ import { FAVOURITES, listFavourites } from '../data/favourites';
 import { useUserData } from './queries';
 import { useAppNavigation } from './routes';
 
-export const RECITER = /** @type {import('../data/favourites').FavouriteType} */ ('reciter');
+export const RECITER = 'reciter';
 
 /** @type {string[]} */
 const NONE = [];

@@ -1,11 +1,12 @@
 import { MAX_QUERY_LENGTH } from '../domain/search/query.js';
 import { defineStrings } from './defineStrings.js';
 import { libraryStrings } from './library.js';
+import { listenStrings } from './listen.js';
 import { plural } from './plural.js';
 
 export const searchStrings = defineStrings((n, digits) => {
   /** @type {Record<string, string>} */
-  const groups = { ayah: 'القرآن الكريم', ...libraryStrings(digits).sections };
+  const groups = { ayah: 'القرآن الكريم', ...libraryStrings(digits).sections, ...listenStrings(digits).groups };
   /** @param {number} count */
   const results = (count) =>
     plural(count, {
