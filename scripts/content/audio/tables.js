@@ -1,4 +1,4 @@
-import { searchKey } from '../../../src/utils/domain/audioFilter.js';
+import { searchKey } from '../../../src/utils/domain/searchKey.js';
 
 /**
  * @typedef {object} ImportedTrack

@@ -1,18 +1,9 @@
 import { fold } from './arabic.js';
+import { searchKey } from './searchKey.js';
 import { filterSurahs, MAX_FILTER_LENGTH } from './surahFilter.js';
 
 /** Titles that people put before a name, and that the catalog leaves out. */
 const HONORIFICS = ['الشيخ', 'القارئ', 'فضيلة', 'بن', 'ابن'].map(fold);
-
-/**
- * A name or title in the form that is searched. It has no spaces, so عبد الباسط meets عبدالباسط.
- * @param {string} text
- */
-export const searchKey = (text) =>
-  fold(text)
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .toLowerCase()
-    .replace(/[^ء-يa-z\d]/g, '');
 
 /**
  * @param {string} text
