@@ -1,12 +1,4 @@
-const { readFileSync, writeFileSync } = require('node:fs');
-const path = require('node:path');
-const {
-  AndroidConfig,
-  withAppBuildGradle,
-  withDangerousMod,
-  withPlugins,
-  withStringsXml,
-} = require('expo/config-plugins');
+const { AndroidConfig, withAppBuildGradle, withPlugins, withStringsXml } = require('expo/config-plugins');
 const { replaceOnce } = require('./replaceOnce.cjs');
 
 /** @typedef {import('expo/config-plugins').ConfigPlugin} Plugin */
@@ -30,23 +22,5 @@ const withUnsignedRelease = (config) =>
     return mod;
   });
 
-/** @type {Plugin} Only a debug build needs the network, to reach Metro. */
-const withDebugNetwork = (config) =>
-  withDangerousMod(config, [
-    'android',
-    (mod) => {
-      for (const variant of ['debug', 'debugOptimized']) {
-        const file = path.join(mod.modRequest.platformProjectRoot, 'app/src', variant, 'AndroidManifest.xml');
-        const manifest = replaceOnce(
-          readFileSync(file, 'utf8'),
-          /<uses-permission [^>]*>/,
-          '<uses-permission android:name="android.permission.INTERNET" tools:node="replace"/>',
-        );
-        writeFileSync(file, manifest);
-      }
-      return mod;
-    },
-  ]);
-
 /** @type {Plugin} */
-module.exports = (config) => withPlugins(config, [withArabicName, withUnsignedRelease, withDebugNetwork]);
+module.exports = (config) => withPlugins(config, [withArabicName, withUnsignedRelease]);

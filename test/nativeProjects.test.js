@@ -14,7 +14,13 @@ test('the Android project has the name, forces right to left, and asks only for 
       .match(/<uses-permission[^>]*>/g)
       .filter((tag) => !tag.includes('tools:node="remove"'))
       .map((tag) => tag.match(/permission\.(\w+)/)[1]),
-  ).toEqual(['VIBRATE']);
+  ).toEqual([
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'VIBRATE',
+  ]);
   expect(manifest).toMatch('android:allowBackup="false"');
 
   const gradle = read('android/app/build.gradle');
@@ -22,11 +28,12 @@ test('the Android project has the name, forces right to left, and asks only for 
   expect(gradle.slice(gradle.indexOf('release {'))).not.toMatch('signingConfigs.debug');
 });
 
-test('the iOS project has the name, forces right to left, and asks for nothing', () => {
+test('the iOS project has the name, forces right to left, and asks only to play in the background', () => {
   const plist = read('ios/MuslimQuranCompanion/Info.plist').replace(/>\s+</g, '><');
   expect(plist).toMatch('<key>CFBundleDisplayName</key><string>رفيق المسلم</string>');
   expect(plist).toMatch(`<key>CFBundleShortVersionString</key><string>${version}</string>`);
   expect(plist).toMatch('<key>ExpoLocalization_forcesRTL</key><true/>');
-  expect(plist).not.toMatch(/UsageDescription|UIBackgroundModes/);
+  expect(plist).not.toMatch('UsageDescription');
+  expect(plist).toMatch('<key>UIBackgroundModes</key><array><string>audio</string></array>');
   expect(read('ios/MuslimQuranCompanion/AppDelegate.swift')).toMatch('isExcludedFromBackup = true');
 });

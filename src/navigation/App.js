@@ -10,6 +10,9 @@ import { afterLaunch, initialMetrics, paintShell, rightToLeft } from '../utils/p
 import { useSystemScheme } from '../utils/platform/system';
 import { RootStack } from './RootStack';
 
+/** Background work waits this long, so that the first screen has the device to itself. */
+const FIRST_SCREEN_MS = 2000;
+
 /** @param {{ services: import('../utils/services').Services }} props */
 export function App({ services }) {
   const [status, setStatus] = useState(services.launch.get);
@@ -19,6 +22,10 @@ export function App({ services }) {
     follow();
     return services.launch.subscribe(follow);
   }, [services]);
+  useEffect(() => {
+    const timer = status === 'ready' ? setTimeout(services.resume, FIRST_SCREEN_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [services, status]);
   if (status === 'starting') return null;
   return (
     <ServicesContext value={services}>

@@ -7,6 +7,9 @@ import { tidy } from '../texts/text.js';
 const HAFS_MURATTAL = 11;
 const ALL_SURAHS = Array.from({ length: 114 }, (_, index) => index + 1);
 
+/** @param {Moshaf} moshaf */
+const isHafs = (moshaf) => moshaf.name.includes('حفص');
+
 /**
  * The source writes "riwaya - style". It repeats the style where it names no riwaya, and has a bare code for one style.
  * @param {string} name
@@ -36,7 +39,8 @@ export function importRecordings(json) {
         recording: {
           surahs,
           folderUrl: moshaf.server,
-          timingsUrl: `https://www.mp3quran.net/api/v3/ayat_timing?read=${moshaf.id}`,
+          // Other riwayas divide the ayahs differently, so their timings would mark the wrong ones.
+          timingsUrl: isHafs(moshaf) ? `https://www.mp3quran.net/api/v3/ayat_timing?read=${moshaf.id}` : undefined,
         },
       };
       const name = tidy(reciter.name).split(' ').map(fold).join(' ');

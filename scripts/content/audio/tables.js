@@ -22,7 +22,7 @@ import { searchKey } from '../../../src/utils/domain/searchKey.js';
  * @property {string} title
  * @property {boolean} [isUnlisted] Reached only from its texts. It is stored with no position.
  * @property {ImportedTrack[]} [tracks]
- * @property {{ surahs: number[], folderUrl: string, timingsUrl: string }} [recording]
+ * @property {{ surahs: number[], folderUrl: string, timingsUrl?: string }} [recording]
  */
 
 const TABLES = `

@@ -55,7 +55,6 @@ const useStyles = themedStyles((colors) => ({
   card: {
     ...row,
     gap: space.md,
-    marginTop: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     backgroundColor: colors.surface,

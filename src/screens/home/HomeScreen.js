@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { space } from '../../components/theme';
 import { AdhkarNow } from './AdhkarNow';
+import { ContinueListening } from './ContinueListening';
 import { ContinueReading } from './ContinueReading';
 import { DatePanel } from './DatePanel';
 import { LatestBookmarks } from './LatestBookmarks';
@@ -18,6 +19,7 @@ export function HomeScreen() {
         <DatePanel />
         <SearchBar />
         <ContinueReading />
+        {isSettled && <ContinueListening />}
         <AdhkarNow />
         {isSettled && (
           <>

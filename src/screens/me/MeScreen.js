@@ -2,30 +2,24 @@ import { useState } from 'react';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { WifiOnlyRow } from '../../components/WifiOnlyRow';
 import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStrings } from '../../utils/hooks/services';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { downloadStrings } from '../../utils/i18n/downloads';
 import { ClearDataSheet } from './ClearDataSheet';
 import { Preferences } from './Preferences';
 
 export function MeScreen() {
-  const navigation = useAppNavigation();
   const t = useStrings();
   const [isClearing, setClearing] = useState(false);
-  /** @param {'Bookmarks' | 'Favourites' | 'Sources'} route */
-  const leadsTo = (route) => ({
-    trailing: <Icon name="chevron-left" color="muted" />,
-    onPress: () => navigation.navigate(route),
-  });
   return (
     <Screen title={t.tabs.me} scrolls>
+      <LinkRow to="Favourites" title={t.favourite.title} icon="heart-outline" />
+      <LinkRow to="Bookmarks" title={t.bookmarks.title} icon="bookmark-multiple-outline" />
+      <LinkRow to="Downloads" title={useStringsOf(downloadStrings).title} icon="download-outline" />
       <Preferences />
-      <ListRow title={t.favourite.title} leading={<Icon name="heart-outline" />} {...leadsTo('Favourites')} />
-      <ListRow
-        title={t.bookmarks.title}
-        leading={<Icon name="bookmark-multiple-outline" />}
-        {...leadsTo('Bookmarks')}
-      />
-      <ListRow title={t.me.sources} leading={<Icon name="text-box-check-outline" />} {...leadsTo('Sources')} />
+      <WifiOnlyRow />
+      <LinkRow to="Sources" title={t.me.sources} icon="text-box-check-outline" />
       <ListRow
         title={t.me.clear}
         detail={t.me.privacy}
@@ -35,5 +29,23 @@ export function MeScreen() {
       />
       {isClearing && <ClearDataSheet onClose={() => setClearing(false)} />}
     </Screen>
+  );
+}
+
+/**
+ * @param {{
+ *   to: 'Favourites' | 'Bookmarks' | 'Downloads' | 'Sources',
+ *   title: string, icon: import('../../components/Icon').IconName,
+ * }} props
+ */
+function LinkRow({ to, title, icon }) {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      title={title}
+      leading={<Icon name={icon} />}
+      trailing={<Icon name="chevron-left" color="muted" />}
+      onPress={() => navigation.navigate(to)}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { groupBySpeaker, recitationTrackId } from '../domain/track.js';
 /** @typedef {import('./database.js').SqlValue} SqlValue */
 /** @typedef {import('../domain/track.js').Track} Track */
 /** @typedef {import('../domain/track.js').Collection} Collection */
-/** @typedef {Collection & { folderUrl: string, timingsUrl: string, surahs: number[] }} Recording */
+/** @typedef {Collection & { folderUrl: string, timingsUrl?: string, surahs: number[] }} Recording */
 
 const COLLECTIONS = 'collection c JOIN speaker s ON s.id = c.speaker_id';
 const COLLECTION = `'id', c.id, 'kind', c.kind, 'speakerId', s.id, 'speaker', s.name, 'title', c.title,
@@ -54,7 +54,7 @@ const recitationOf = (recording, surah) => ({
   speaker: recording.speaker,
   url: `${recording.folderUrl}${String(surah).padStart(3, '0')}.mp3`,
   surah,
-  timingsUrl: `${recording.timingsUrl}&surah=${surah}`,
+  timingsUrl: recording.timingsUrl && `${recording.timingsUrl}&surah=${surah}`,
 });
 
 /** @type {(db: Database, kind: import('../domain/track.js').TrackKind) => Promise<Collection[]>} */

@@ -3,6 +3,8 @@ import { restoreSettings } from '../domain/settings';
 import { stringsFor } from '../i18n/strings';
 import { createBookmarks } from './bookmarks';
 import { createContent } from './content';
+import { createDownloads } from './downloads';
+import { createPlayer } from './player';
 import { createQuranText } from './quranText';
 import { createStore } from './store';
 import { createStoredValue } from './storedValue';
@@ -71,7 +73,14 @@ export function createServices(device) {
     savePlace: ({ surah, ayah }) => place.save({ surah, ayah, updatedAt: device.now().getTime() }),
     /** @param {Partial<import('../domain/settings').Settings>} change */
     changeSettings: (change) => settings.save({ ...settings.get(), ...change }),
+    /** Carries on with what the last launch left unfinished. @returns {void} */
+    resume() {
+      get(createDownloads).load();
+    },
+    /** @returns {Promise<void>} */
     async clearAllData() {
+      features.get(createPlayer)?.stop();
+      await get(createDownloads).clear();
       // A waiting "undo" would bring a bookmark back.
       notice.set(null);
       await Promise.all([user.clear(), place.clear(), settings.clear()]);
