@@ -8,10 +8,9 @@ import { MiniPlayer } from '../components/MiniPlayer';
 import { Text } from '../components/Text';
 import { TYPE, useColors } from '../components/theme';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { ListenScreen } from '../screens/listen/ListenScreen';
-import { MeScreen } from '../screens/me/MeScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
 import { useStrings } from '../utils/hooks/services';
+import { later } from './later';
 
 /** @typedef {import('../components/Icon').IconName} IconName */
 
@@ -75,12 +74,12 @@ export function Tabs() {
       />
       <Tab.Screen
         name="Listen"
-        getComponent={() => ListenScreen}
+        getComponent={() => later('Listen')}
         options={tabOptions(t.tabs.listen, 'headphones', 'headphones')}
       />
       <Tab.Screen
         name="Me"
-        getComponent={() => MeScreen}
+        getComponent={() => later('Me')}
         options={tabOptions(t.tabs.me, 'account-outline', 'account')}
       />
     </Tab.Navigator>
