@@ -7,4 +7,8 @@ export const LINKS = {
   Bookmarks: 'bookmarks',
   Sources: 'sources',
   Search: 'search',
+  Downloads: 'downloads',
+  Speaker: 'listen/speaker/:id',
+  Collection: 'listen/:id',
+  Player: 'player',
 };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** @typedef {{ Home: undefined, Index: undefined, Me: undefined }} TabRoutes */
+/** @typedef {{ Home: undefined, Index: undefined, Listen: undefined, Me: undefined }} TabRoutes */
 
 /**
  * A link's parameters arrive as text that nothing has checked.
@@ -13,6 +13,10 @@ import { useNavigation } from '@react-navigation/native';
  * @property {undefined} Bookmarks
  * @property {undefined} Sources
  * @property {{ q?: string } | undefined} Search
+ * @property {undefined} Downloads
+ * @property {{ id: string }} Speaker
+ * @property {{ id: string }} Collection
+ * @property {undefined} Player
  * @property {undefined} NotFound
  */
 
