@@ -1,9 +1,14 @@
+import { routes as calendar } from './calendar';
+import { routes as deeds } from './deeds';
 import { routes as downloads } from './downloads';
 import { routes as library } from './library';
 import { routes as listen } from './listen';
+import { routes as paradise } from './paradise';
 import { routes as player } from './player';
+import { routes as quiz } from './quiz';
 import { routes as reader } from './reader';
 import { routes as search } from './search';
+import { routes as tasbih } from './tasbih';
 
 /**
  * Each screen above the tabs, with its link.
@@ -12,12 +17,29 @@ import { routes as search } from './search';
  */
 
 /**
- * @typedef {import('./downloads').Params
+ * @typedef {import('./calendar').Params
+ *   & import('./deeds').Params
+ *   & import('./downloads').Params
  *   & import('./library').Params
  *   & import('./listen').Params
+ *   & import('./paradise').Params
  *   & import('./player').Params
+ *   & import('./quiz').Params
  *   & import('./reader').Params
- *   & import('./search').Params} StackRoutes
+ *   & import('./search').Params
+ *   & import('./tasbih').Params} StackRoutes
  */
 
-export const ROUTES = { ...downloads, ...library, ...listen, ...player, ...reader, ...search };
+export const ROUTES = {
+  ...calendar,
+  ...deeds,
+  ...downloads,
+  ...library,
+  ...listen,
+  ...paradise,
+  ...player,
+  ...quiz,
+  ...reader,
+  ...search,
+  ...tasbih,
+};

@@ -2,6 +2,10 @@ import { inTransaction } from './database.js';
 import { DOWNLOAD_TABLES } from './schema/downloads.js';
 import { LIBRARY_TABLES } from './schema/library.js';
 import { PLAYBACK_TABLES } from './schema/playback.js';
+import { QUIZ_TABLES } from './schema/quiz.js';
+import { DEEDS_TABLES } from './schema/deeds.js';
+import { PARADISE_TABLES } from './schema/paradise.js';
+import { TASBIH_TABLES } from './schema/tasbih.js';
 
 /** Entry N takes the user database from format N to N + 1. A released entry never changes. */
 export const MIGRATIONS = [
@@ -15,6 +19,7 @@ export const MIGRATIONS = [
   )`,
   LIBRARY_TABLES,
   [DOWNLOAD_TABLES, PLAYBACK_TABLES].join(';'),
+  [TASBIH_TABLES, PARADISE_TABLES, DEEDS_TABLES, QUIZ_TABLES].join(';'),
 ];
 
 export class NewerFormatError extends Error {}

@@ -1,0 +1,1 @@
+export const PARADISE_TABLES = '';
