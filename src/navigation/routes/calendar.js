@@ -1,4 +1,6 @@
-/** @typedef {{}} Params */
+import { CalendarScreen } from '../../screens/calendar/CalendarScreen';
+
+/** @typedef {{ Calendar: undefined }} Params */
 
 /** @type {import('./index').RouteTable<Params>} */
-export const routes = {};
+export const routes = { Calendar: { path: 'calendar', screen: () => CalendarScreen } };

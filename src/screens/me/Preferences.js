@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 import { FontSizeStepper } from '../../components/FontSizeStepper';
+import { HijriOffsetStepper } from '../../components/HijriOffsetStepper';
 import { QuranText } from '../../components/QuranText';
 import { Segments } from '../../components/Segments';
-import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
 import { localDate, toHijri } from '../../utils/domain/hijri';
 import { BASMALA } from '../../utils/domain/quran';
-import { HIJRI_OFFSETS } from '../../utils/domain/settings';
 import { useServices, useStore, useStrings } from '../../utils/hooks/services';
 import { useToday } from '../../utils/hooks/useToday';
 
@@ -42,14 +41,7 @@ export function Preferences() {
         />
       </Preference>
       <Preference label={t.me.hijriOffset} detail={t.home.hijri(hijri)}>
-        <Stepper
-          value={hijriOffset}
-          shown={t.me.offset(hijriOffset)}
-          range={HIJRI_OFFSETS}
-          lessLabel={t.me.earlier}
-          moreLabel={t.me.later}
-          onChange={(value) => changeSettings({ hijriOffset: value })}
-        />
+        <HijriOffsetStepper />
       </Preference>
     </>
   );

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { HijriOffsetStepper } from '../../components/HijriOffsetStepper';
+import { Message } from '../../components/Message';
+import { Screen } from '../../components/Screen';
+import { Heading, Text } from '../../components/Text';
+import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { addMonths, daysOfMonth, occasionsIn } from '../../utils/domain/calendar';
+import { localDate, toHijri } from '../../utils/domain/hijri';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useToday } from '../../utils/hooks/useToday';
+import { calendarStrings } from '../../utils/i18n/calendar';
+import { DayMark, MonthGrid } from './MonthGrid';
+
+export function CalendarScreen() {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(calendarStrings);
+  const today = useToday();
+  const hijri = toHijri(localDate(today), useSetting('hijriOffset'));
+  const [monthsAway, setMonthsAway] = useState(0);
+  const month = hijri && addMonths(hijri, monthsAway);
+  return (
+    <Screen
+      title={t.title}
+      onBack={navigation.goBack}
+      actions={monthsAway !== 0 && <Button kind="plain" label={t.today} onPress={() => setMonthsAway(0)} />}
+      scrolls
+    >
+      {month ? (
+        <Month month={month} today={today} onTurn={(months) => setMonthsAway(monthsAway + months)} />
+      ) : (
+        <Message inline icon="alert-outline" title={t.wrongClock} help={t.wrongClockHelp} />
+      )}
+    </Screen>
+  );
+}
+
+/** @param {{ month: import('../../utils/domain/calendar').HijriMonth, today: Date, onTurn: (months: number) => void }} props */
+function Month({ month, today, onTurn }) {
+  const styles = useStyles();
+  const t = useStringsOf(calendarStrings);
+  const days = daysOfMonth(month, useSetting('hijriOffset'));
+  /** @param {number} months */
+  const turns = (months) =>
+    /** @type {const} */ ({ color: 'gilt', disabled: !addMonths(month, months), onPress: () => onTurn(months) });
+  return (
+    <>
+      <View style={styles.head}>
+        <IconButton icon="chevron-right" label={t.previous} {...turns(-1)} />
+        <View aria-live="polite" style={styles.grow}>
+          <Heading color="onBinding" center>
+            {t.month(month)}
+          </Heading>
+          <Text variant="caption" color="gilt" center>
+            {t.gregorianMonths(days[0], days[days.length - 1])}
+          </Text>
+        </View>
+        <IconButton icon="chevron-left" label={t.next} {...turns(1)} />
+      </View>
+      <MonthGrid days={days} month={month.month} today={today} />
+      {occasionsIn(days).map(({ occasion, first, last }) => (
+        <View key={occasion} style={styles.occasion}>
+          <DayMark day={first} />
+          <View style={styles.grow}>
+            <Text variant="strong">{t.occasions[occasion]}</Text>
+            <Text variant="caption">{t.span(first, last)}</Text>
+          </View>
+        </View>
+      ))}
+      <View style={styles.offset}>
+        <Text variant="label">{useStrings().me.hijriOffset}</Text>
+        <HijriOffsetStepper />
+        <Text variant="caption">{t.method}</Text>
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  head: {
+    ...row,
+    marginTop: space.lg,
+    paddingVertical: space.md,
+    backgroundColor: colors.binding,
+    borderRadius: RADIUS,
+  },
+  grow: { flex: 1 },
+  occasion: { ...row, gap: space.md, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  offset: { gap: space.sm, paddingTop: space.lg },
+}));
