@@ -1,3 +1,4 @@
+import { routes as backup } from './backup';
 import { routes as calendar } from './calendar';
 import { routes as deeds } from './deeds';
 import { routes as downloads } from './downloads';
@@ -17,7 +18,8 @@ import { routes as tasbih } from './tasbih';
  */
 
 /**
- * @typedef {import('./calendar').Params
+ * @typedef {import('./backup').Params
+ *   & import('./calendar').Params
  *   & import('./deeds').Params
  *   & import('./downloads').Params
  *   & import('./library').Params
@@ -31,6 +33,7 @@ import { routes as tasbih } from './tasbih';
  */
 
 export const ROUTES = {
+  ...backup,
   ...calendar,
   ...deeds,
   ...downloads,

@@ -152,6 +152,7 @@ function createStrings(n) {
       offset: (/** @type {number} */ days) =>
         days === 0 ? 'بلا تعديل' : `\u200e${days > 0 ? '+' : '−'}${n(Math.abs(days))}`,
       privacy: 'بياناتك محفوظة في جهازك وحده',
+      backup: 'النسخ الاحتياطي',
       sources: 'المصادر والتراخيص',
       libraries: 'تراخيص الخطوط والبرمجيات المفتوحة',
       clear: 'امسح كل بياناتي',

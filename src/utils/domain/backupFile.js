@@ -1,0 +1,64 @@
+/**
+ * @typedef {object} Backup
+ * @property {number} format The format of the user's database when it was made.
+ * @property {number} exportedAt
+ * @property {unknown} settings
+ * @property {unknown} readingPlace
+ * @property {import('../data/backup.js').Tables} tables
+ */
+/** @typedef {'oversized' | 'foreign' | 'damaged' | 'newer'} Refusal */
+/** @typedef {(text: string) => Promise<string>} Digest */
+
+const APP = 'muslim-quran-companion';
+
+/** Ten years of heavy daily use make about a fifth of this. */
+export const MAX_BACKUP_MB = 64;
+
+export class BackupRefused extends Error {
+  /** @param {Refusal} reason */
+  constructor(reason) {
+    super(`The backup is ${reason}`);
+    this.reason = reason;
+  }
+}
+
+/** @type {(key: string, value: any) => unknown} */
+const withSortedKeys = (_key, value) =>
+  value?.constructor === Object
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    : value;
+
+/**
+ * Covers the data, not its layout, so that an editor may indent it or reorder its keys.
+ * @type {(data: unknown, digest: Digest) => Promise<string>}
+ */
+const checksumOf = (data, digest) => digest(JSON.stringify(data ?? null, withSortedKeys));
+
+/** @type {(data: Backup, digest: Digest) => Promise<string>} */
+export const writeBackup = async (data, digest) =>
+  JSON.stringify({ app: APP, sha256: await checksumOf(data, digest), data });
+
+/**
+ * @param {{ size: number, text: () => Promise<string> }} file
+ * @param {number} newestFormat
+ * @param {Digest} digest
+ * @returns {Promise<Backup>} Rejects with BackupRefused for a file that must not be imported.
+ */
+export async function readBackup(file, newestFormat, digest) {
+  if (file.size > MAX_BACKUP_MB * 1e6) throw new BackupRefused('oversized');
+  // Trimming also takes off a byte order mark.
+  const text = (await file.text()).trim();
+  if (!text.includes(APP)) throw new BackupRefused('foreign');
+  let parsed;
+  let isWhole;
+  try {
+    parsed = JSON.parse(text);
+    isWhole = parsed.sha256 === (await checksumOf(parsed.data, digest));
+  } catch {
+    throw new BackupRefused('damaged');
+  }
+  if (parsed.app !== APP) throw new BackupRefused('foreign');
+  if (parsed.data?.format > newestFormat) throw new BackupRefused('newer');
+  if (!isWhole) throw new BackupRefused('damaged');
+  return parsed.data;
+}

@@ -1,0 +1,28 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+// The picker's own folder, so that one deletion covers both what came in and what went out.
+const copies = () => new Directory(Paths.cache, 'DocumentPicker');
+
+/** Another app may read a shared file late, so it stays until the next one, or until the user clears all data. */
+export function deleteDocumentCopies() {
+  if (copies().exists) copies().delete();
+}
+
+/** @param {{ name: string, text: string }} document */
+export async function saveDocument({ name, text }) {
+  deleteDocumentCopies();
+  const file = new File(copies(), name);
+  file.create({ intermediates: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+}
+
+/** @returns {Promise<{ size: number, text: () => Promise<string> } | null>} null if the user chose none. */
+export async function pickDocument() {
+  deleteDocumentCopies();
+  // Messengers and drives label JSON in many ways, so every type is offered.
+  const { assets } = await getDocumentAsync();
+  return assets && new File(assets[0].uri);
+}
