@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
+import { NumberField, numberIn } from '../../components/NumberField';
+import { Prose } from '../../components/Prose';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { space, themedStyles } from '../../components/theme';
+import { listEvidence, PARADISE, saveEntry } from '../../utils/data/paradise';
+import { rewardsOf, UNITS, unitsToNext } from '../../utils/domain/paradise';
+import { useContent } from '../../utils/hooks/queries';
+import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { paradiseStrings } from '../../utils/i18n/paradise';
+
+/**
+ * Logs an act, above its evidence.
+ * @param {{
+ *   act: import('../../utils/domain/paradise').Act, unitsSoFar: number, onGrown: () => void, onClose: () => void,
+ * }} props
+ */
+export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
+  const styles = useStyles();
+  const t = useStringsOf(paradiseStrings);
+  const { number, saveFailed } = useStrings();
+  const { user, notice, now, newId } = useServices();
+  const evidence = useContent('catalog', listEvidence, act.id);
+  const [id] = useState(newId);
+  const [text, setText] = useState(number(unitsToNext(act, 0)));
+  const [failed, setFailed] = useState(false);
+  const units = numberIn(text, UNITS);
+
+  async function record() {
+    if (!units) return;
+    try {
+      await user.write(PARADISE, (db) => saveEntry(db, { id, actId: act.id, units, createdAt: now().getTime() }));
+    } catch {
+      setFailed(true);
+      return;
+    }
+    const gained = rewardsOf(act, unitsSoFar + units) - rewardsOf(act, unitsSoFar);
+    notice.set({ message: gained > 0 ? t.gained(gained, act.reward) : t.recorded });
+    onClose();
+    if (gained > 0) onGrown();
+  }
+
+  return (
+    <Sheet title={act.title} onClose={onClose}>
+      <NumberField
+        label={t.howMany[act.unit]}
+        range={UNITS}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={record}
+        hint={t.rate(act)}
+        error={failed ? saveFailed : undefined}
+      />
+      <Button label={t.record} disabled={!units} onPress={record} />
+      <Loaded inline query={evidence}>
+        {(hadiths) =>
+          hadiths.map(({ reference, grading, text: hadith }) => (
+            <View key={reference} style={styles.hadith}>
+              <Text role="heading" variant="strong" color="accent">
+                {t.evidence(reference)}
+              </Text>
+              <Text variant="caption" color="gold">
+                {grading}
+              </Text>
+              <Prose selectable>{hadith}</Prose>
+            </View>
+          ))
+        }
+      </Loaded>
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  hadith: { gap: space.xs, marginTop: space.sm, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+}));

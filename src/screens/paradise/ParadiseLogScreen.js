@@ -1,0 +1,60 @@
+import { IconButton } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
+import { PagedRecords } from '../../components/PagedRecords';
+import { RecordRow } from '../../components/RecordRow';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { listActs, listEntries, PARADISE, removeEntry, saveEntry } from '../../utils/data/paradise';
+import { useContent } from '../../utils/hooks/queries';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { paradiseStrings } from '../../utils/i18n/paradise';
+
+export function ParadiseLogScreen() {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(paradiseStrings);
+  const catalog = useContent('catalog', listActs);
+  return (
+    <Screen title={t.log} onBack={navigation.goBack}>
+      <Loaded query={catalog}>
+        {(acts) => (
+          <PagedRecords
+            topic={PARADISE}
+            read={listEntries}
+            empty={{ icon: 'sprout', title: t.noEntries, help: t.noEntriesHelp }}
+          >
+            {(entry) => <EntryRow entry={entry} act={acts.find(({ id }) => id === entry.actId)} />}
+          </PagedRecords>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+/**
+ * @param {{ entry: import('../../utils/data/paradise').Entry, act?: import('../../utils/domain/paradise').Act }} props
+ *   A backup can name an act that this catalog lacks.
+ */
+function EntryRow({ entry, act }) {
+  const t = useStringsOf(paradiseStrings);
+  const { undo } = useStrings();
+  const { user, notice, reportFailedSave } = useServices();
+  const title = act?.title ?? t.unknownAct;
+  const amount = t.amount(entry.units, act?.unit ?? 'time');
+
+  const restore = () =>
+    user.write(PARADISE, (db) => saveEntry(db, entry)).then(() => notice.set(null), reportFailedSave);
+  const remove = () =>
+    user
+      .write(PARADISE, (db) => removeEntry(db, entry.id))
+      .then(() => notice.set({ message: t.removed, action: { label: undo, run: restore } }), reportFailedSave);
+
+  return (
+    <RecordRow testID="paradise-entry" title={title} time={entry.createdAt}>
+      <Text variant="label" color="accent">
+        {amount}
+      </Text>
+      <IconButton icon="trash-can-outline" color="muted" label={t.remove(`${title}، ${amount}`)} onPress={remove} />
+    </RecordRow>
+  );
+}

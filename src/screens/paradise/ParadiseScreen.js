@@ -1,0 +1,90 @@
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Star } from '../../components/Star';
+import { Heading, Text } from '../../components/Text';
+import { column, space } from '../../components/theme';
+import { listActs, PARADISE, sumUnits } from '../../utils/data/paradise';
+import { totalRewards, unitsToNext } from '../../utils/domain/paradise';
+import { useContent, useUserData } from '../../utils/hooks/queries';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useStringsOf } from '../../utils/hooks/services';
+import { paradiseStrings } from '../../utils/i18n/paradise';
+import { ActSheet } from './ActSheet';
+import { Garden } from './Garden';
+import { REWARD_ICONS, RewardTotals } from './RewardTotals';
+
+/** @typedef {import('../../utils/domain/paradise').Act} Act */
+
+export function ParadiseScreen() {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(paradiseStrings);
+  const acts = useContent('catalog', listActs);
+  const units = useUserData(PARADISE, sumUnits);
+  return (
+    <Screen
+      title={t.title}
+      onBack={navigation.goBack}
+      actions={<IconButton icon="history" label={t.log} onPress={() => navigation.navigate('ParadiseLog')} />}
+    >
+      <Loaded query={acts}>
+        {(loadedActs) => <Loaded query={units}>{(sums) => <GardenAndActs acts={loadedActs} units={sums} />}</Loaded>}
+      </Loaded>
+    </Screen>
+  );
+}
+
+/** @param {{ acts: Act[], units: import('../../utils/domain/paradise').UnitsByAct }} props */
+function GardenAndActs({ acts, units }) {
+  const t = useStringsOf(paradiseStrings);
+  const { bottom } = useSafeAreaInsets();
+  const page = useRef(/** @type {ScrollView | null} */ (null));
+  const [chosen, setChosen] = useState(/** @type {Act | null} */ (null));
+  const totals = totalRewards(acts, units);
+
+  /** @param {Act} act */
+  function describe(act) {
+    const remaining = unitsToNext(act, units[act.id] ?? 0);
+    return remaining === unitsToNext(act, 0) ? t.rate(act) : `${t.rate(act)}، ${t.remaining(remaining, act)}`;
+  }
+
+  return (
+    <ScrollView ref={page} contentContainerStyle={[styles.page, { paddingBottom: bottom + space.lg }]}>
+      <Garden {...totals} />
+      <RewardTotals totals={totals} />
+      <Text variant="caption" center>
+        {t.encouragement}
+      </Text>
+      <Heading style={styles.heading}>{t.acts}</Heading>
+      {acts.map((act) => (
+        <ListRow
+          key={act.id}
+          title={act.title}
+          detail={describe(act)}
+          leading={
+            <Star>
+              <Icon name={REWARD_ICONS[act.reward]} size={20} />
+            </Star>
+          }
+          trailing={<Icon name="plus" color="gold" />}
+          onPress={() => setChosen(act)}
+        />
+      ))}
+      {chosen && (
+        <ActSheet
+          act={chosen}
+          unitsSoFar={units[chosen.id] ?? 0}
+          onClose={() => setChosen(null)}
+          onGrown={() => page.current?.scrollTo({ y: 0 })}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { ...column, padding: space.lg }, heading: { marginTop: space.md } });

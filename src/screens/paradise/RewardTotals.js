@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { centered, row, space, themedStyles } from '../../components/theme';
+import { REWARDS } from '../../utils/domain/paradise';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { paradiseStrings } from '../../utils/i18n/paradise';
+
+export const REWARD_ICONS = /** @type {const} */ ({
+  tree: 'palm-tree',
+  treasure: 'treasure-chest-outline',
+  house: 'home-variant-outline',
+  palace: 'castle',
+});
+
+/** @param {{ totals: import('../../utils/domain/paradise').Totals }} props */
+export function RewardTotals({ totals }) {
+  const styles = useStyles();
+  const t = useStringsOf(paradiseStrings);
+  const { number } = useStrings();
+  return (
+    <View style={styles.totals}>
+      {REWARDS.map((reward) => (
+        <View key={reward} accessible style={styles.total}>
+          <Text testID={`paradise-${reward}`} variant="strong" color="accent" center style={styles.number}>
+            {number(totals[reward])}
+          </Text>
+          <View style={styles.name}>
+            <Icon name={REWARD_ICONS[reward]} size={16} color="gold" />
+            <Text variant="caption">{t.rewards[reward]}</Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  totals: {
+    ...row,
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingVertical: space.md,
+    marginBottom: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  total: { ...centered, flexGrow: 1 },
+  number: { fontSize: 22, lineHeight: 32 },
+  name: { ...row, gap: space.xs },
+}));

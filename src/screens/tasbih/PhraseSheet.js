@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { listRecentPhrases, TASBIH } from '../../utils/data/tasbih';
+import { cleanPhrase, MAX_PHRASE_LENGTH, phraseKey } from '../../utils/domain/tasbih';
+import { useUserData } from '../../utils/hooks/queries';
+import { useStringsOf } from '../../utils/hooks/services';
+import { PHRASES, tasbihStrings } from '../../utils/i18n/tasbih';
+
+const OWN_PHRASES_SHOWN = 5;
+
+/**
+ * @param {{
+ *   phrase: string, warning?: string, draft: string, onDraft: (text: string) => void,
+ *   onChoose: (goal: { phrase: string }) => void, onClose: () => void,
+ * }} props The parent keeps the draft, so that closing the sheet loses no typing.
+ */
+export function PhraseSheet({ phrase, warning, draft, onDraft, onChoose, onClose }) {
+  const t = useStringsOf(tasbihStrings);
+  const recent = useUserData(TASBIH, listRecentPhrases).value ?? [];
+  const own = recent.map((row) => row.phrase).filter((used) => !PHRASES.includes(used));
+  const typed = cleanPhrase(draft);
+  const { length } = [...typed];
+  const isTooLong = length > MAX_PHRASE_LENGTH;
+  const isUsable = !isTooLong && phraseKey(typed) !== '';
+  function chooseTyped() {
+    if (!isUsable) return;
+    onDraft('');
+    onChoose({ phrase: typed });
+  }
+
+  return (
+    <Sheet title={t.choosePhrase} onClose={onClose}>
+      {warning && <Text variant="caption">{warning}</Text>}
+      <View role="radiogroup" aria-label={t.choosePhrase}>
+        {[...PHRASES, ...own.slice(0, OWN_PHRASES_SHOWN)].map((option) => (
+          <ListRow
+            key={option}
+            {...{ role: 'radio', 'aria-checked': option === phrase }}
+            title={option}
+            color={option === phrase ? 'accent' : 'ink'}
+            trailing={option === phrase && <Icon name="check" />}
+            onPress={() => onChoose({ phrase: option })}
+          />
+        ))}
+      </View>
+      <Field
+        label={t.ownPhrase}
+        value={draft}
+        onChangeText={onDraft}
+        onSubmitEditing={chooseTyped}
+        hint={t.phraseLength(length)}
+        error={isTooLong ? t.phraseTooLong(length) : undefined}
+      />
+      <Button label={t.usePhrase} disabled={!isUsable} onPress={chooseTyped} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { NumberField, numberIn } from '../../components/NumberField';
+import { Segments } from '../../components/Segments';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { TARGETS, USUAL_TARGETS } from '../../utils/domain/tasbih';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { tasbihStrings } from '../../utils/i18n/tasbih';
+
+/** @param {{ target: number, warning?: string, onChoose: (goal: { target: number }) => void, onClose: () => void }} props */
+export function TargetSheet({ target, warning, onChoose, onClose }) {
+  const t = useStringsOf(tasbihStrings);
+  const { number } = useStrings();
+  const [text, setText] = useState(number(target));
+  const typed = numberIn(text, TARGETS);
+  const chooseTyped = () => typed && onChoose({ target: typed });
+  return (
+    <Sheet title={t.chooseTarget} onClose={onClose}>
+      {warning && <Text variant="caption">{warning}</Text>}
+      <Segments
+        label={t.chooseTarget}
+        options={Object.fromEntries(USUAL_TARGETS.map((usual) => [usual, number(usual)]))}
+        value={String(target)}
+        onChange={(usual) => onChoose({ target: Number(usual) })}
+      />
+      <NumberField
+        label={t.ownTarget}
+        range={TARGETS}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={chooseTyped}
+      />
+      <Button label={t.useTarget} disabled={!typed} onPress={chooseTyped} />
+    </Sheet>
+  );
+}

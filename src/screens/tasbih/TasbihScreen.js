@@ -1,0 +1,107 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Icon } from '../../components/Icon';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { centered, column, row, space } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { isComplete } from '../../utils/domain/tasbih';
+import { useQuery } from '../../utils/hooks/queries';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
+import { tasbihStrings } from '../../utils/i18n/tasbih';
+import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { createTasbih } from '../../utils/services/tasbih';
+import { EVERYTHING } from '../../utils/services/userData';
+import { GardenOffer } from './GardenOffer';
+import { PhraseSheet } from './PhraseSheet';
+import { TapArea } from './TapArea';
+import { TargetSheet } from './TargetSheet';
+import { useSession } from './useSession';
+
+export function TasbihScreen() {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(tasbihStrings);
+  const { user } = useServices();
+  const loading = useQuery('tasbih', useService(createTasbih).load, (reload) => user.watch(EVERYTHING, reload));
+  const isReady = useSession(Boolean);
+  useFocusEffect(keepScreenAwake);
+  return (
+    <Screen
+      title={t.title}
+      onBack={navigation.goBack}
+      actions={<IconButton icon="history" label={t.history} onPress={() => navigation.navigate('TasbihHistory')} />}
+    >
+      <Loaded query={{ ...loading, value: isReady || undefined }}>{() => <Counter />}</Loaded>
+    </Screen>
+  );
+}
+
+/** Only the tap area draws again at each tap. */
+function Counter() {
+  const t = useStringsOf(tasbihStrings);
+  const tasbih = useService(createTasbih);
+  const { bottom } = useSafeAreaInsets();
+  const [sheet, setSheet] = useState(/** @type {'phrase' | 'target' | 'reset' | null} */ (null));
+  const [draft, setDraft] = useState('');
+  const phrase = useSession((session) => session.phrase) ?? '';
+  const target = useSession((session) => session.target) ?? 0;
+  const isDone = useSession(isComplete);
+  const isBegun = useSession((session) => session.count > 0);
+  const close = () => setSheet(null);
+  const choice = {
+    warning: isBegun ? t.changeRestarts : undefined,
+    onClose: close,
+    /** @type {typeof tasbih.choose} */
+    onChoose(goal) {
+      tasbih.choose(goal);
+      close();
+    },
+  };
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.counter, { paddingBottom: bottom + space.md }]}
+    >
+      <Touchable aria-label={t.changePhrase(phrase)} onPress={() => setSheet('phrase')} style={styles.phrase}>
+        <Text variant={phrase.length > 26 ? 'title' : 'display'} center style={styles.words}>
+          {phrase}
+        </Text>
+        <Icon name="chevron-down" color="gold" />
+      </Touchable>
+      <TapArea />
+      <View style={styles.offer}>{isDone && <GardenOffer />}</View>
+      <View style={styles.controls}>
+        <IconButton icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />
+        <Button kind="outlined" grow label={t.target(target)} onPress={() => setSheet('target')} />
+        <IconButton icon="restore" label={t.reset} disabled={!isBegun} onPress={() => setSheet('reset')} />
+      </View>
+      {sheet === 'phrase' && <PhraseSheet phrase={phrase} draft={draft} onDraft={setDraft} {...choice} />}
+      {sheet === 'target' && <TargetSheet target={target} {...choice} />}
+      {sheet === 'reset' && (
+        <ConfirmSheet
+          question={t.resetQuestion}
+          warning={isDone ? t.resetKeeps : t.resetDrops}
+          confirm={t.resetConfirm}
+          onConfirm={tasbih.restart}
+          onClose={close}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { ...column, flexGrow: 1, paddingHorizontal: space.lg },
+  phrase: { ...row, ...centered, gap: space.sm, paddingVertical: space.md },
+  words: { flexShrink: 1 },
+  // Its room is kept, so that nothing moves under the thumb when the offer comes.
+  offer: { ...centered, minHeight: 64 },
+  controls: { ...row, gap: space.lg },
+});

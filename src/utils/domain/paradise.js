@@ -1,0 +1,66 @@
+import { phraseKey } from './tasbih.js';
+
+export const REWARDS = /** @type {const} */ (['tree', 'treasure', 'house', 'palace']);
+export const UNITS = { min: 1, max: 1_000_000 };
+
+/** @typedef {(typeof REWARDS)[number]} Reward */
+/** @typedef {Record<Reward, number>} Totals */
+/** @typedef {Record<string, number>} UnitsByAct */
+
+/**
+ * @typedef {object} Act
+ * @property {string} id
+ * @property {string} title
+ * @property {'time' | 'day' | 'mosque'} unit
+ * @property {Reward} reward
+ * @property {number} perUnit
+ * @property {number} unitsRequired
+ * @property {Record<string, number>} phrases Tasbih phrases that are this act, with the units in one saying.
+ */
+
+/** @type {(act: Act, units: number) => number} */
+export const rewardsOf = ({ perUnit, unitsRequired }, units) => Math.floor((units * perUnit) / unitsRequired);
+
+/**
+ * How many more units bring the act's next reward.
+ * @type {(act: Act, units: number) => number}
+ */
+export const unitsToNext = ({ perUnit, unitsRequired }, units) =>
+  Math.ceil((unitsRequired - ((units * perUnit) % unitsRequired)) / perUnit);
+
+/**
+ * Each act is rounded down by itself, so halves of two acts make no reward.
+ * @param {Act[]} acts
+ * @param {UnitsByAct} units
+ */
+export function totalRewards(acts, units) {
+  const totals = { tree: 0, treasure: 0, house: 0, palace: 0 };
+  for (const act of acts) totals[act.reward] += rewardsOf(act, units[act.id] ?? 0);
+  return totals;
+}
+
+/**
+ * The entry that a tasbih session amounts to, if its phrase is one of the acts.
+ * @param {Act[]} acts
+ * @param {Pick<import('./tasbih.js').Session, 'id' | 'phrase' | 'count'>} session
+ */
+export function entryForSession(acts, { id, phrase, count }) {
+  const key = phraseKey(phrase);
+  for (const act of acts) {
+    const match = Object.keys(act.phrases).find((known) => phraseKey(known) === key);
+    if (match) return { id, actId: act.id, units: count * act.phrases[match] };
+  }
+  return null;
+}
+
+/**
+ * How many of a reward the garden draws: each of the first few, then equally many more for each tenfold
+ * growth, until every place is taken.
+ * @param {number} earned
+ * @param {{ exact: number, places: number, fullAt: number }} scale
+ */
+export function drawnCount(earned, { exact, places, fullAt }) {
+  if (earned <= exact) return earned;
+  const growth = Math.log(earned / exact) / Math.log(fullAt / exact);
+  return Math.min(exact + Math.ceil(growth * (places - exact)), places, earned);
+}

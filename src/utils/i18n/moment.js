@@ -1,0 +1,13 @@
+import { localDate, toHijri } from '../domain/hijri.js';
+import { defineStrings } from './defineStrings.js';
+import { stringsFor } from './strings.js';
+
+export const momentStrings = defineStrings((n, digits) => ({
+  /** @type {(moment: Date, hijriOffset: number) => string} */
+  dateAndTime(moment, hijriOffset) {
+    const date = stringsFor(digits).home.hijri(toHijri(localDate(moment), hijriOffset));
+    const hours = moment.getHours();
+    const minutes = String(moment.getMinutes()).padStart(2, '0');
+    return `${date}، ${n(hours % 12 || 12)}:${n(minutes)} ${hours < 12 ? 'ص' : 'م'}`;
+  },
+}));

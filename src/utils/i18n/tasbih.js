@@ -1,0 +1,53 @@
+import { MAX_PHRASE_LENGTH } from '../domain/tasbih.js';
+import { defineStrings } from './defineStrings.js';
+
+/** @typedef {import('../domain/tasbih.js').Session} Session */
+
+export const PHRASES = [
+  'سبحان الله',
+  'الحمد لله',
+  'الله أكبر',
+  'لا إله إلا الله',
+  'أستغفر الله',
+  'سبحان الله وبحمده',
+  'سبحان الله العظيم وبحمده',
+  'لا حول ولا قوة إلا بالله',
+  'اللهم صلِّ على محمد',
+];
+
+export const tasbihStrings = defineStrings((n) => ({
+  title: 'المسبحة',
+  tap: (/** @type {Session} */ { count, target }) => `سبّح، ${n(count)} من ${n(target)}`,
+  outOf: (/** @type {number} */ target) => `من ${n(target)}`,
+  progress: (/** @type {Session} */ { count, target }) => `${n(count)} من ${n(target)}`,
+  tapHelp: 'المس أي موضع من اللوحة لتعدّ',
+  complete: 'بلغت هدفك، ولك أن تواصل',
+  undo: 'أنقص واحدة',
+  reset: 'ابدأ من الصفر',
+  resetQuestion: 'البدء من الصفر؟',
+  resetKeeps: 'اكتملت هذه الجلسة وستبقى في السجل.',
+  resetDrops: 'لم تبلغ هدفك بعد، فلن تظهر هذه الجلسة في السجل.',
+  resetConfirm: 'صفّر العدّاد',
+  changeRestarts: 'التغيير يبدأ جلسة جديدة من الصفر.',
+
+  changePhrase: (/** @type {string} */ phrase) => `غيّر الذكر: ${phrase}`,
+  choosePhrase: 'اختر الذكر',
+  ownPhrase: 'أو اكتب ذكرًا آخر',
+  phraseLength: (/** @type {number} */ length) => `${n(length)} من ${n(MAX_PHRASE_LENGTH)}`,
+  phraseTooLong: (/** @type {number} */ length) =>
+    `الحد الأقصى ${n(MAX_PHRASE_LENGTH)} حرفًا، وطول ما كتبت ${n(length)}.`,
+  usePhrase: 'ابدأ بهذا الذكر',
+
+  target: (/** @type {number} */ target) => `الهدف: ${n(target)}`,
+  chooseTarget: 'اختر الهدف',
+  ownTarget: 'أو اكتب عددًا آخر',
+  useTarget: 'اعتمد الهدف',
+
+  plant: 'سجّلها في جنتك',
+  plantMore: 'سجّل الزيادة في جنتك',
+  planted: 'سُجّلت، افتح جنتك',
+
+  history: 'سجل التسبيح',
+  noHistory: 'لا توجد جلسات مكتملة بعد',
+  noHistoryHelp: 'تظهر الجلسة هنا حين تبلغ هدفها.',
+}));
