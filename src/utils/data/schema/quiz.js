@@ -1,10 +1,18 @@
+// Written out, since a released migration never changes.
+const LAST_AYAH = `('[
+  7,286,200,176,120,165,206,75,129,109,123,111,43,52,99,128,111,110,98,135,112,78,118,64,77,227,93,88,69,60,
+  34,30,73,54,45,83,182,88,75,85,54,53,89,59,37,35,38,29,18,45,60,49,62,55,78,96,29,22,24,13,
+  14,11,11,18,12,12,30,52,52,44,28,28,20,56,40,31,50,40,46,42,29,19,36,25,22,17,19,26,30,20,
+  15,21,11,8,8,19,5,8,8,11,11,8,3,9,5,4,7,3,6,3,5,4,5,6
+]' ->> (surah - 1))`;
+
 /** `word` is the missing word's place in its ayah, from 1. It is 0 where the ayah itself was asked for. */
 export const QUIZ_TABLES = `
   CREATE TABLE quiz_attempt (
     id TEXT PRIMARY KEY NOT NULL,
     surah INTEGER NOT NULL CHECK (surah BETWEEN 1 AND 114),
     from_ayah INTEGER NOT NULL CHECK (from_ayah >= 1),
-    to_ayah INTEGER NOT NULL CHECK (to_ayah BETWEEN from_ayah AND 286),
+    to_ayah INTEGER NOT NULL CHECK (to_ayah BETWEEN from_ayah AND ${LAST_AYAH}),
     mode TEXT NOT NULL CHECK (mode IN ('nextAyah', 'missingWord')),
     total INTEGER NOT NULL CHECK (total BETWEEN 1 AND 30),
     correct INTEGER NOT NULL CHECK (correct BETWEEN 0 AND total),
@@ -19,8 +27,8 @@ export const QUIZ_TABLES = `
   ) STRICT;
   CREATE TABLE quiz_review (
     surah INTEGER NOT NULL CHECK (surah BETWEEN 1 AND 114),
-    ayah INTEGER NOT NULL CHECK (ayah BETWEEN 1 AND 286),
-    word INTEGER NOT NULL CHECK (word >= 0),
+    ayah INTEGER NOT NULL CHECK (ayah BETWEEN 1 AND ${LAST_AYAH}),
+    word INTEGER NOT NULL CHECK (word > 0 OR (word = 0 AND ayah > 1)),
     streak INTEGER NOT NULL CHECK (streak >= 0),
     due_on TEXT NOT NULL CHECK (due_on IS date(due_on)),
     PRIMARY KEY (surah, ayah, word)

@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ErrorText, Field } from '../../components/Field';
+import { NumberField, numberIn } from '../../components/NumberField';
+import { Segments } from '../../components/Segments';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { countRecordedDays, DEEDS, deleteDeed, saveDeed } from '../../utils/data/deeds';
+import { cleanTitle, TARGETS, titleProblem } from '../../utils/domain/deeds';
+import { dayKey } from '../../utils/domain/hijri';
+import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { deedsStrings } from '../../utils/i18n/deeds';
+
+/** @typedef {import('../../utils/domain/deeds').Deed} Deed */
+
+const USUAL_TARGET = 10;
+
+/**
+ * Adds a deed, which comes with no title, or edits, archives, restores or deletes one.
+ * @param {{ deed: Deed, onClose: () => void }} props
+ */
+export function DeedSheet({ deed, onClose }) {
+  const { user, now } = useServices();
+  const shared = useStrings();
+  const t = useStringsOf(deedsStrings);
+  const [title, setTitle] = useState(deed.title);
+  const [kind, setKind] = useState(/** @type {'bool' | 'number'} */ (deed.target === null ? 'bool' : 'number'));
+  const [typedTarget, setTypedTarget] = useState(shared.number(deed.target ?? USUAL_TARGET));
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const [failed, setFailed] = useState(false);
+  const [isDiscarding, setDiscarding] = useState(false);
+  const [removal, setRemoval] = useState(/** @type {{ days: number } | null} */ (null));
+
+  const isNew = deed.title === '';
+  const problem = titleProblem(title);
+  const target = kind === 'bool' ? null : numberIn(typedTarget, TARGETS);
+  const isChanged = cleanTitle(title) !== deed.title || (!isNew && target !== deed.target);
+
+  function fail() {
+    setRemoval(null);
+    setFailed(true);
+  }
+  /** @param {Deed} changed */
+  const store = (changed) => user.write(DEEDS, (db) => saveDeed(db, changed, dayKey(now()))).then(onClose, fail);
+  /** @param {boolean} archived */
+  function save(archived) {
+    setSubmitted(true);
+    if (!problem && (kind === 'bool' || target !== null)) store({ ...deed, title, target, archived });
+  }
+  const submit = () => save(deed.archived);
+  const askToRemove = () =>
+    user.read((db) => countRecordedDays(db, deed.id)).then((days) => setRemoval({ days }), fail);
+
+  if (removal) {
+    return (
+      <ConfirmSheet
+        question={t.removeQuestion}
+        warning={t.removeWarning(deed.title, removal.days)}
+        confirm={t.removeConfirm}
+        onConfirm={() => user.write(DEEDS, (db) => deleteDeed(db, deed.id)).then(onClose)}
+        onClose={() => setRemoval(null)}
+      >
+        {!deed.archived && (
+          <>
+            <Text color="muted">{t.archiveHelp}</Text>
+            <Button kind="outlined" label={t.archive} onPress={() => store({ ...deed, archived: true })} />
+          </>
+        )}
+      </ConfirmSheet>
+    );
+  }
+  return (
+    <Sheet title={isNew ? t.newDeed : t.edit} onClose={isChanged ? () => setDiscarding(true) : onClose}>
+      {isDiscarding ? (
+        <>
+          <Text role="alert">{t.discardQuestion}</Text>
+          <Button label={shared.bookmarks.keepWriting} onPress={() => setDiscarding(false)} />
+          <Button kind="danger" label={shared.bookmarks.discard} onPress={onClose} />
+        </>
+      ) : (
+        <>
+          <Field
+            autoFocus={isNew}
+            label={t.name}
+            hint={isNew ? t.nameExample : undefined}
+            error={problem && (wasSubmitted || problem === 'tooLong') ? t.titleProblems[problem] : undefined}
+            value={title}
+            onChangeText={setTitle}
+            onSubmitEditing={submit}
+          />
+          <Segments label={t.kind} options={t.kinds} value={kind} onChange={setKind} />
+          {kind === 'number' && (
+            <NumberField
+              label={t.target}
+              range={TARGETS}
+              value={typedTarget}
+              onChangeText={setTypedTarget}
+              onSubmitEditing={submit}
+            />
+          )}
+          {!isNew && <Text variant="caption">{t.fromToday}</Text>}
+          {failed && <ErrorText>{shared.saveFailed}</ErrorText>}
+          <Button label={shared.save} onPress={submit} />
+          {!isNew && (
+            <View style={styles.pair}>
+              <Button
+                grow
+                kind="outlined"
+                label={deed.archived ? t.restore : t.archive}
+                onPress={() => save(!deed.archived)}
+              />
+              <Button grow kind="danger" label={t.remove} onPress={askToRemove} />
+            </View>
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md } });

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { Text } from '../../components/Text';
+import { row, space } from '../../components/theme';
+import { DEEDS, readDeedRecords } from '../../utils/data/deeds';
+import { addDays, weekOf } from '../../utils/domain/dayKeys';
+import { deedsOn } from '../../utils/domain/deeds';
+import { useUserData } from '../../utils/hooks/queries';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useStringsOf } from '../../utils/hooks/services';
+import { useTodayKey } from '../../utils/hooks/useTodayKey';
+import { useWeekStart } from '../../utils/hooks/useWeekStart';
+import { deedsStrings } from '../../utils/i18n/deeds';
+import { AddDeed } from './AddDeed';
+import { DayView } from './DayView';
+import { WeekView } from './WeekView';
+
+export function DeedsScreen() {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(deedsStrings);
+  const today = useTodayKey();
+  const [view, setView] = useState(/** @type {'day' | 'week'} */ ('day'));
+  // With no past day chosen, the screen follows today across midnight.
+  const [pastDay, setPastDay] = useState(/** @type {string | null} */ (null));
+  const day = pastDay && pastDay < today ? pastDay : today;
+  const week = weekOf(day, useWeekStart());
+  const query = useUserData(DEEDS, readDeedRecords, week[0], week[6]);
+  const isEmpty = query.value?.length === 0;
+
+  /** @param {string} wanted */
+  const show = (wanted) => setPastDay(wanted < today ? wanted : null);
+  const isDay = view === 'day';
+  const isCurrent = isDay ? day === today : week.includes(today);
+  const step = isDay ? 1 : 7;
+  const [title, dates] = isDay
+    ? [isCurrent ? t.today(day) : t.weekday(day), t.date(day)]
+    : [isCurrent ? t.thisWeek : t.pastWeek, t.span(week[0], week[6])];
+
+  return (
+    <Screen
+      title={t.title}
+      onBack={navigation.goBack}
+      actions={<IconButton icon="playlist-edit" label={t.manage} onPress={() => navigation.navigate('ManageDeeds')} />}
+      scrolls
+    >
+      <View style={styles.page}>
+        {!isEmpty && (
+          <>
+            <Segments label={t.title} options={t.views} value={view} onChange={setView} />
+            <View style={row}>
+              <IconButton icon="chevron-right" label={t.earlier[view]} onPress={() => show(addDays(day, -step))} />
+              <View aria-live="polite" testID="deeds-period" style={styles.period}>
+                <Text variant="strong" center>
+                  {title}
+                </Text>
+                <Text variant="caption" center>
+                  {dates}
+                </Text>
+              </View>
+              <IconButton
+                icon="chevron-left"
+                label={t.later[view]}
+                disabled={isCurrent}
+                onPress={() => show(addDays(day, step))}
+              />
+            </View>
+          </>
+        )}
+        <Loaded query={query} inline>
+          {(records) => (
+            <>
+              {!isEmpty && isDay && <DayView day={day} deeds={deedsOn(records, day)} />}
+              {!isEmpty && !isDay && (
+                <WeekView
+                  records={records}
+                  week={week}
+                  today={today}
+                  onOpenDay={(opened) => {
+                    show(opened);
+                    setView('day');
+                  }}
+                />
+              )}
+              {(isEmpty || (isDay && isCurrent)) && <AddDeed count={records.length} />}
+            </>
+          )}
+        </Loaded>
+        {!isEmpty && !isCurrent && <Button kind="outlined" label={t.backToToday} onPress={() => show(today)} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ page: { gap: space.md, paddingTop: space.lg }, period: { flex: 1 } });

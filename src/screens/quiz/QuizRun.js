@@ -1,0 +1,144 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { column, row, space, themedStyles } from '../../components/theme';
+import { ATTEMPTS, recordMistake, recordRightAnswer, REVIEWS, saveAttempt } from '../../utils/data/quiz';
+import { dayKey } from '../../utils/domain/hijri';
+import { useOpenReader } from '../../utils/hooks/routes';
+import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { quizStrings } from '../../utils/i18n/quiz';
+import { QuestionView } from './QuestionView';
+import { Result } from './Result';
+
+/** @typedef {import('../../utils/domain/quiz').Asked} Asked */
+/** @typedef {import('../../utils/domain/quizQuestions').Question} Question */
+/**
+ * @typedef {object} Run
+ * @property {import('../../utils/domain/quiz').Item[]} items
+ * @property {import('../../utils/domain/quiz').Scope} [scope] A review has none, and stays out of the history.
+ * @property {Record<number, string[]>} texts
+ * @property {(item: Run['items'][number]) => Question} ask
+ * @property {Question} first
+ */
+
+/**
+ * Each answer is stored as it is given, so leaving or a kill loses no mistake.
+ * @param {{ run: Run, onEnd: () => void }} props
+ */
+export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const openReader = useOpenReader();
+  const { user, notice, now, newId } = useServices();
+  const shared = useStrings();
+  const t = useStringsOf(quizStrings);
+  const [{ index, question }, setStep] = useState({ index: 0, question: first });
+  const [chosen, setChosen] = useState(/** @type {number | null} */ (null));
+  const [mistakes, setMistakes] = useState(/** @type {Asked[]} */ ([]));
+  const [stage, setStage] = useState(/** @type {'asking' | 'leaving' | 'result'} */ ('asking'));
+  const total = items.length;
+  const answered = index + (chosen === null ? 0 : 1);
+  const isLast = index === total - 1;
+  const isWrong = chosen !== null && chosen !== question.answer;
+
+  const leave = () => (scope && answered > 0 && answered < total ? setStage('leaving') : onEnd());
+  usePreventRemove(true, leave);
+
+  /** @type {(topic: string, task: Parameters<typeof user.write>[1]) => void} */
+  function store(topic, task) {
+    function retry() {
+      notice.set(null);
+      store(topic, task);
+    }
+    user
+      .write(topic, task)
+      .catch(() => notice.set({ message: shared.saveFailed, action: { label: shared.retry, run: retry } }));
+  }
+
+  /** @param {number} choice */
+  function answer(choice) {
+    const moment = now();
+    const isRight = choice === question.answer;
+    const asked = { surah: question.surah, ayah: question.ayah, word: items[index].word ?? question.word };
+    const all = isRight ? mistakes : [...mistakes, asked];
+    setChosen(choice);
+    setMistakes(all);
+    store(REVIEWS, (db) => (isRight ? recordRightAnswer : recordMistake)(db, asked, dayKey(moment)));
+    if (isLast && scope) {
+      const attempt = { ...scope, id: newId(), total, correct: total - all.length, createdAt: moment.getTime() };
+      store(ATTEMPTS, (db) => saveAttempt(db, attempt, all));
+    }
+  }
+
+  function next() {
+    setStep({ index: index + 1, question: ask(items[index + 1]) });
+    setChosen(null);
+  }
+
+  const title = scope ? shared.surahTitle(scope.surah) : t.review;
+  if (stage === 'result') {
+    return (
+      <Screen title={t.result} subtitle={title} onBack={onEnd} scrolls>
+        <Result correct={total - mistakes.length} total={total} mistakes={mistakes}>
+          {mistakes.length > 0 && (
+            <Text color="muted" center>
+              {t.mistakesReturn}
+            </Text>
+          )}
+          <Button label={t.done} onPress={onEnd} />
+        </Result>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={title} subtitle={t.progress(index + 1, total)} onBack={leave}>
+      <View style={column}>
+        <ProgressBar fraction={answered / total} label={t.progress(index + 1, total)} />
+      </View>
+      <QuestionView key={index} question={question} ayahs={texts[question.surah]} chosen={chosen} onChoose={answer} />
+      <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+        <Text role="status" aria-live="polite" variant="strong" color={isWrong ? 'danger' : 'accent'} center>
+          {chosen === null ? '\u00a0' : isWrong ? t.wrong : t.right}
+        </Text>
+        <View style={styles.buttons}>
+          <Button
+            grow
+            label={isLast ? t.finish : t.next}
+            disabled={chosen === null}
+            onPress={isLast ? () => setStage('result') : next}
+          />
+          {isWrong && (
+            <Button grow kind="outlined" label={t.openInReader} onPress={() => openReader(question, { visit: true })} />
+          )}
+        </View>
+      </View>
+      {stage === 'leaving' && (
+        <ConfirmSheet
+          question={t.leaveQuestion}
+          warning={t.leaveWarning}
+          confirm={t.leave}
+          onConfirm={onEnd}
+          onClose={() => setStage('asking')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  footer: {
+    ...column,
+    gap: space.sm,
+    paddingTop: space.sm,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  buttons: { ...row, flexWrap: 'wrap', gap: space.sm },
+}));

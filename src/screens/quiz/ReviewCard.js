@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Loaded } from '../../components/Loaded';
+import { Star } from '../../components/Star';
+import { Text } from '../../components/Text';
+import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { readReviewState, REVIEWS } from '../../utils/data/quiz';
+import { daysBetween } from '../../utils/domain/dayKeys';
+import { useUserData } from '../../utils/hooks/queries';
+import { useStringsOf } from '../../utils/hooks/services';
+import { useTodayKey } from '../../utils/hooks/useTodayKey';
+import { quizStrings } from '../../utils/i18n/quiz';
+
+/** @param {{ onStart: () => void }} props */
+export function ReviewCard({ onStart }) {
+  const styles = useStyles();
+  const t = useStringsOf(quizStrings);
+  const today = useTodayKey();
+  const state = useUserData(REVIEWS, readReviewState, today);
+  /** @param {string | null} day */
+  const whenNext = (day) => (day ? t.nextReview(daysBetween(today, day)) : t.nothingToReview);
+  return (
+    <View style={styles.card}>
+      <Loaded query={state} inline>
+        {({ due, nextDay }) => (
+          <>
+            <View style={styles.summary}>
+              <Star>
+                <Icon name="repeat" size={20} />
+              </Star>
+              <View style={styles.texts}>
+                <Text variant="strong">{t.review}</Text>
+                <Text variant="caption" testID="quiz-review">
+                  {due > 0 ? t.due(due) : whenNext(nextDay)}
+                </Text>
+              </View>
+            </View>
+            {due > 0 && <Button kind="outlined" label={t.startReview} onPress={onStart} />}
+          </>
+        )}
+      </Loaded>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    gap: space.md,
+    marginTop: space.xl,
+    padding: space.lg,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS,
+  },
+  summary: { ...row, gap: space.lg },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { NumberField, numberIn } from '../../components/NumberField';
+import { Segments } from '../../components/Segments';
+import { NumberStar } from '../../components/Star';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { mostQuestions, QUESTION_COUNTS, rangeProblem } from '../../utils/domain/quiz';
+import { getSurah } from '../../utils/domain/quran';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useSurahText } from '../../utils/hooks/useSurahText';
+import { quizStrings } from '../../utils/i18n/quiz';
+import { SurahSheet } from './SurahSheet';
+
+/** @typedef {import('../../utils/domain/quiz').Scope} Scope */
+/** @typedef {Pick<Scope, 'surah' | 'mode'> & Record<'from' | 'to' | 'count', string>} Draft */
+/** @typedef {(number: number) => string} WriteNumber */
+
+const USUAL_COUNT = 10;
+
+/** @type {(surah: number, n: WriteNumber) => Pick<Draft, 'surah' | 'from' | 'to'>} */
+const wholeSurah = (surah, n) => ({ surah, from: n(1), to: n(getSurah(surah).ayahCount) });
+
+/**
+ * The last test again, or else the surah being read.
+ * @type {(last: import('../../utils/domain/quiz').Attempt | undefined, reading: number | undefined, n: WriteNumber) => Draft}
+ */
+export function firstDraft(last, reading, n) {
+  if (!last) return { ...wholeSurah(reading ?? 1, n), mode: 'nextAyah', count: n(USUAL_COUNT) };
+  const count = last.total < mostQuestions(last) ? last.total : USUAL_COUNT;
+  return {
+    surah: last.surah,
+    mode: last.mode,
+    from: n(last.from),
+    to: n(last.to),
+    count: n(Math.max(count, last.total, QUESTION_COUNTS.min)),
+  };
+}
+
+/** @param {{ draft: Draft, onChange: (draft: Draft) => void, onStart: (scope: Scope, count: number) => void }} props */
+export function SetupForm({ draft, onChange, onStart }) {
+  const shared = useStrings();
+  const t = useStringsOf(quizStrings);
+  const [isChoosing, setChoosing] = useState(false);
+  const { surah, mode } = draft;
+  // Read while the form is filled in, so that "start" waits for nothing.
+  useSurahText(surah);
+
+  const ayahs = { min: 1, max: getSurah(surah).ayahCount };
+  const from = numberIn(draft.from, ayahs);
+  const to = numberIn(draft.to, ayahs);
+  const count = numberIn(draft.count, QUESTION_COUNTS);
+  const scope = from && to ? { surah, from, to, mode } : null;
+  const problem = scope && rangeProblem(scope);
+  const start = scope && count && !problem ? () => onStart(scope, count) : undefined;
+  const isCapped = scope && count && !problem && count > mostQuestions(scope);
+
+  /** @param {'from' | 'to' | 'count'} name */
+  const bind = (name) => ({
+    label: t[name],
+    value: draft[name],
+    onChangeText: (/** @type {string} */ text) => onChange({ ...draft, [name]: text }),
+    onSubmitEditing: start,
+  });
+
+  return (
+    <View style={styles.form}>
+      <ListRow
+        testID="quiz-surah"
+        variant="title"
+        title={shared.surahTitle(surah)}
+        detail={shared.surahFacts(getSurah(surah))}
+        leading={<NumberStar number={surah} />}
+        trailing={
+          <View style={styles.change}>
+            <Text variant="label" color="accent">
+              {t.changeSurah}
+            </Text>
+            <Icon name="chevron-down" />
+          </View>
+        }
+        onPress={() => setChoosing(true)}
+      />
+      <View>
+        <View style={styles.pair}>
+          <View style={styles.half}>
+            <NumberField {...bind('from')} range={ayahs} />
+          </View>
+          <View style={styles.half}>
+            <NumberField {...bind('to')} range={ayahs} error={problem ? t.rangeProblems[problem] : undefined} />
+          </View>
+        </View>
+        <NumberField
+          {...bind('count')}
+          range={QUESTION_COUNTS}
+          hint={isCapped ? t.capped(mostQuestions(scope)) : t.countHint}
+        />
+      </View>
+      <View style={styles.mode}>
+        <Text variant="label">{t.mode}</Text>
+        <Segments label={t.mode} options={t.modes} value={mode} onChange={(mode) => onChange({ ...draft, mode })} />
+        <Text variant="caption">{t.modeHelp[mode]}</Text>
+      </View>
+      <Button label={t.start} disabled={!start} onPress={() => start?.()} />
+      {isChoosing && (
+        <SurahSheet
+          onChoose={(chosen) => onChange({ ...draft, ...wholeSurah(chosen, shared.number) })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.lg, paddingTop: space.sm },
+  change: { flexDirection: 'row', alignItems: 'center' },
+  pair: { flexDirection: 'row', gap: space.md },
+  half: { flex: 1 },
+  mode: { gap: space.xs },
+});

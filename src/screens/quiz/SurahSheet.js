@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { FilterBox } from '../../components/FilterBox';
+import { ListRow } from '../../components/ListRow';
+import { Message } from '../../components/Message';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { filterSurahs } from '../../utils/domain/surahFilter';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { quizStrings } from '../../utils/i18n/quiz';
+
+/** @param {{ onChoose: (surah: number) => void, onClose: () => void }} props */
+export function SurahSheet({ onChoose, onClose }) {
+  const shared = useStrings();
+  const t = useStringsOf(quizStrings);
+  const { height } = useWindowDimensions();
+  const [filter, setFilter] = useState('');
+  const surahs = filterSurahs(filter);
+  /** @param {number} surah */
+  function choose(surah) {
+    onChoose(surah);
+    onClose();
+  }
+  return (
+    <Sheet title={t.chooseSurah} onClose={onClose}>
+      <FilterBox
+        label={shared.index.filter}
+        value={filter}
+        onChange={setFilter}
+        onSubmitEditing={() => surahs[0] && choose(surahs[0].number)}
+      />
+      {/* A sheet that shrank with its matches would move the box under the typing finger. */}
+      <View style={{ minHeight: height }}>
+        {surahs.map((surah) => (
+          <ListRow
+            key={surah.number}
+            title={`${shared.number(surah.number)}  ${surah.name}`}
+            trailing={<Text variant="caption">{shared.surahFacts(surah)}</Text>}
+            onPress={() => choose(surah.number)}
+          />
+        ))}
+        {surahs.length === 0 && (
+          <Message inline icon="magnify" title={shared.index.noMatch} help={shared.index.noMatchHelp} />
+        )}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,91 @@
+import { nextReviewDay, QUESTION_COUNTS } from '../domain/quiz.js';
+
+/** @typedef {import('./database.js').Database} Database */
+/** @typedef {import('../domain/quiz.js').Asked} Asked */
+/** @typedef {import('../domain/quiz.js').Attempt} Attempt */
+
+export const ATTEMPTS = 'quizAttempts';
+export const REVIEWS = 'quizReviews';
+
+const ATTEMPT_COLUMNS =
+  'id, surah, from_ayah AS "from", to_ayah AS "to", mode, total, correct, created_at AS createdAt';
+
+/** @type {(db: Database, offset: number, limit: number) => Promise<Attempt[]>} Newest first. */
+export const listAttempts = (db, offset, limit) =>
+  db.getAllAsync(`SELECT ${ATTEMPT_COLUMNS} FROM quiz_attempt ORDER BY created_at DESC, id DESC LIMIT ? OFFSET ?`, [
+    limit,
+    offset,
+  ]);
+
+/** @type {(db: Database, id: string) => Promise<{ attempt: Attempt, mistakes: Asked[] } | null>} */
+export async function readAttempt(db, id) {
+  /** @type {Attempt[]} */
+  const [attempt] = await db.getAllAsync(`SELECT ${ATTEMPT_COLUMNS} FROM quiz_attempt WHERE id = ?`, [id]);
+  if (!attempt) return null;
+  /** @type {Asked[]} */
+  const mistakes = await db.getAllAsync(
+    `SELECT surah, ayah, word FROM quiz_attempt JOIN quiz_mistake ON attempt_id = id
+     WHERE id = ? AND ayah BETWEEN from_ayah AND to_ayah ORDER BY ayah`,
+    [id],
+  );
+  return { attempt, mistakes };
+}
+
+/** @type {(db: Database, attempt: Attempt, mistakes: Asked[]) => Promise<void>} */
+export async function saveAttempt(db, { id, surah, from, to, mode, total, correct, createdAt }, mistakes) {
+  await db.runAsync(
+    `INSERT INTO quiz_attempt (id, surah, from_ayah, to_ayah, mode, total, correct, created_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, surah, from, to, mode, total, correct, createdAt],
+  );
+  await db.runAsync(
+    `INSERT INTO quiz_mistake (attempt_id, ayah, word) SELECT ?, value ->> 'ayah', value ->> 'word' FROM json_each(?)`,
+    [id, JSON.stringify(mistakes)],
+  );
+}
+
+/** @type {(db: Database, asked: Asked, today: string) => Promise<unknown>} A mistake is due at once, with no streak. */
+export const recordMistake = (db, { surah, ayah, word }, today) =>
+  db.runAsync('INSERT OR REPLACE INTO quiz_review (surah, ayah, word, streak, due_on) VALUES (?, ?, ?, 0, ?)', [
+    surah,
+    ayah,
+    word,
+    today,
+  ]);
+
+/** @type {(db: Database, asked: Asked, today: string) => Promise<void>} Puts off a mistake that was due. */
+export async function recordRightAnswer(db, { surah, ayah, word }, today) {
+  const isDue = 'surah = ? AND ayah = ? AND word = ? AND due_on <= ?';
+  const key = [surah, ayah, word, today];
+  /** @type {{ streak: number }[]} */
+  const [due] = await db.getAllAsync(`SELECT streak FROM quiz_review WHERE ${isDue}`, key);
+  if (!due) return;
+  const next = nextReviewDay(due.streak, today);
+  if (next) await db.runAsync(`UPDATE quiz_review SET streak = streak + 1, due_on = ? WHERE ${isDue}`, [next, ...key]);
+  else await db.runAsync(`DELETE FROM quiz_review WHERE ${isDue}`, key);
+}
+
+/** @type {(db: Database, today: string) => Promise<{ due: number, nextDay: string | null }>} */
+export async function readReviewState(db, today) {
+  /** @type {{ due: number, nextDay: string | null }[]} */
+  const [state] = await db.getAllAsync(
+    `SELECT (SELECT count(*) FROM quiz_review WHERE due_on <= ?) AS due,
+            (SELECT min(due_on) FROM quiz_review) AS nextDay`,
+    [today],
+  );
+  return state;
+}
+
+/**
+ * The mistakes that have waited longest, in the mushaf's order. An ayah comes once, since a second
+ * question would show the first one's answer.
+ * @type {(db: Database, today: string) => Promise<Asked[]>}
+ */
+export const listDueMistakes = (db, today) =>
+  db.getAllAsync(
+    `SELECT surah, ayah, word FROM (
+       SELECT surah, ayah, word, min(due_on) AS oldest FROM quiz_review WHERE due_on <= ?
+       GROUP BY surah, ayah ORDER BY oldest, surah, ayah LIMIT ?
+     ) ORDER BY surah, ayah`,
+    [today, QUESTION_COUNTS.max],
+  );

@@ -1,0 +1,195 @@
+import { openingWords } from './arabic.js';
+import { shuffled, WHOLE_AYAH } from './quiz.js';
+import { getSurah } from './quran.js';
+
+/** @typedef {import('./quiz.js').Item} Item */
+/** @typedef {{ text: string, key: string, likeness: number }} Candidate */
+/** @typedef {{ ayahs: string[], keys: string[] }} Source A surah's ayahs as printed, and as compared. */
+/**
+ * The prompt runs from ayah `shownFrom` up to the one asked. `answer` is a place in `choices`.
+ * @typedef {import('./quiz.js').Asked & { shownFrom: number, choices: string[], answer: number }} Question
+ */
+
+const DISTRACTORS = 3;
+const SHORTEST_WORTHY_WORD = 3;
+
+/** Pause marks, the hizb and sajda signs, and the space of two words that are printed as one. */
+const SIGNS = /[\u06d6-\u06dc\u06de\u06e4\u06e9\u00a0]/;
+
+/**
+ * Two spellings of one word, such as رحمت and رحمة, get one key, so that they are never both offered.
+ * @param {string} text
+ */
+const keyOf = (text) =>
+  text
+    .replace(/[^\u0628-\u063a\u0641-\u064a ]+/g, '')
+    .replace(/[يى]+(?= |$)/g, '')
+    .replace(/ة/g, 'ت');
+
+/** @param {string} text Marks take no room on the line. */
+const widthOf = (text) => text.replace(/[\u064b-\u0670\u06d6-\u06ed]+/g, '').length;
+
+/** @type {(a: string, b: string) => number} */
+function sharedStart(a, b) {
+  let count = 0;
+  while (count < a.length && a[count] === b[count]) count += 1;
+  return count;
+}
+
+/** @type {(a: string, b: string) => number} */
+function sharedEnd(a, b) {
+  let count = 0;
+  while (count < a.length && a[a.length - 1 - count] === b[b.length - 1 - count]) count += 1;
+  return count;
+}
+
+/**
+ * The surahs whose text a question on this one needs. The shortest cannot supply a prompt and four choices.
+ * @param {number} surah
+ */
+export const surahsNeededFor = (surah) =>
+  getSurah(surah).ayahCount < DISTRACTORS + 2 ? [surah, surah - 1, surah + 1] : [surah];
+
+/**
+ * Takes the likest candidates. How many of them are shorter than the answer is left to chance, so that
+ * the answer is as often the longest or the shortest choice as it is in the middle.
+ * @param {Candidate[]} candidates
+ * @param {number} count
+ * @param {string} answer
+ * @param {() => number} random
+ */
+function pickLikest(candidates, count, answer, random) {
+  const wantedShorter = Math.floor(random() * (count + 1));
+  const width = widthOf(answer) + random();
+  const entries = candidates.map((candidate) => ({
+    candidate,
+    isShorter: widthOf(candidate.text) + random() < width,
+    score: candidate.likeness + random(),
+  }));
+  /** @type {Candidate[]} */
+  const picked = [];
+  while (picked.length < count) {
+    const left = entries.filter(({ candidate }) => picked.every(({ key }) => key !== candidate.key));
+    if (left.length === 0) break;
+    const side = left.filter(({ isShorter }) => isShorter === picked.length < wantedShorter);
+    picked.push((side.length > 0 ? side : left).reduce((a, b) => (b.score > a.score ? b : a)).candidate);
+  }
+  return picked.map(({ text }) => text);
+}
+
+/**
+ * How many ayahs before the one asked must be shown, until none of its rivals fits as well.
+ * @param {string[]} keys
+ * @param {number} index
+ * @param {number[]} rivals Other places in the surah, with another answer.
+ * @param {number} least
+ */
+function contextDepth(keys, index, rivals, least) {
+  let depth = 0;
+  let fitting = rivals;
+  while (depth < index && (depth < least || fitting.length > 0)) {
+    depth += 1;
+    fitting = fitting.filter((rival) => keys[rival - depth] === keys[index - depth]);
+  }
+  return depth;
+}
+
+/**
+ * Choices are the openings of ayahs, all cut to about a line.
+ * @param {Source[]} sources The surah, then any that it borrows from.
+ * @param {number} index
+ * @param {() => number} random
+ */
+function askAyah([own, ...neighbours], index, random) {
+  const answer = openingWords(own.ayahs[index]);
+  const answerKey = keyOf(answer).trimEnd();
+  const [prompt, whole] = own.keys.slice(index - 1);
+  /** @type {(source: Source) => Candidate[]} */
+  const candidatesIn = ({ ayahs, keys }) =>
+    ayahs.flatMap((ayah, place) => {
+      const text = openingWords(ayah);
+      const key = keyOf(text).trimEnd();
+      // An opening that the right ayah shares would be right too.
+      if (keys[place] === prompt || `${whole} `.startsWith(`${key} `) || key.startsWith(`${answerKey} `)) return [];
+      // Memory slips to an ayah that starts alike, follows a like ending, or lies close by.
+      const alike = sharedStart(key, answerKey) + sharedEnd(keys[place - 1] ?? '', prompt);
+      return { text, key, likeness: Math.sqrt(alike) + 2 / (1 + Math.abs(place - index)) };
+    });
+  const distractors = pickLikest(candidatesIn(own), DISTRACTORS, answer, random);
+  const borrowed = pickLikest(neighbours.flatMap(candidatesIn), DISTRACTORS - distractors.length, answer, random);
+  const rivals = own.keys.flatMap((key, place) => (key === whole ? [] : place));
+  const depth = contextDepth(own.keys, index, rivals, 1);
+  return { word: WHOLE_AYAH, depth, choices: [answer, ...distractors, ...borrowed] };
+}
+
+/**
+ * A word with a sign is neither asked nor offered: the sign would give it away, and removing it would alter the text.
+ * @param {string[]} words
+ * @param {string[]} wordKeys
+ * @param {() => number} random
+ */
+function chooseGap(words, wordKeys, random) {
+  const plain = shuffled([...words.keys()], random).filter((place) => !SIGNS.test(words[place]));
+  /** @param {string} key */
+  const isWorthy = (key) => key.length >= SHORTEST_WORTHY_WORD && wordKeys.indexOf(key) === wordKeys.lastIndexOf(key);
+  // Each word of 53:62 has a sign of sajda.
+  return plain.find((place) => isWorthy(wordKeys[place])) ?? plain[0] ?? 0;
+}
+
+/**
+ * @param {Source} source
+ * @param {number} index
+ * @param {number | null} word
+ * @param {() => number} random
+ */
+function askWord({ ayahs, keys }, index, word, random) {
+  const words = ayahs[index].split(' ');
+  const wordKeys = keys[index].split(' ');
+  const gap = word !== null && word <= words.length ? word - 1 : chooseGap(words, wordKeys, random);
+  const answerKey = wordKeys[gap];
+  /** @type {Map<string, Candidate>} */
+  const candidates = new Map();
+  /** @type {number[]} */
+  const rivals = [];
+  ayahs.forEach((ayah, place) => {
+    const others = keys[place].split(' ');
+    if (others.length === words.length && others.every((key, at) => (key === wordKeys[at]) === (at !== gap))) {
+      rivals.push(place);
+    }
+    ayah.split(' ').forEach((text, at) => {
+      const key = others[at];
+      // Memory slips to a word that looks alike, or that elsewhere has the same neighbours.
+      const neighbours = Number(others[at - 1] === wordKeys[gap - 1]) + Number(others[at + 1] === wordKeys[gap + 1]);
+      const known = candidates.get(text);
+      if (key === answerKey || (known && neighbours === 0) || SIGNS.test(text)) return;
+      const alike = (sharedStart(key, answerKey) + sharedEnd(key, answerKey)) / Math.max(key.length, answerKey.length);
+      const likeness = 4 * alike + neighbours - (wordKeys.includes(key) ? 4 : 0);
+      if (!known || likeness > known.likeness) candidates.set(text, { text, key, likeness });
+    });
+  });
+  const distractors = pickLikest([...candidates.values()], DISTRACTORS, words[gap], random);
+  const depth = contextDepth(keys, index, rivals, words.length === 1 ? 1 : 0);
+  return { word: gap + 1, depth, choices: [words[gap], ...distractors] };
+}
+
+/**
+ * Returns a function that makes the question for an item.
+ * @param {Record<number, string[]>} texts The ayahs of each surah that `surahsNeededFor` names.
+ * @param {() => number} random
+ * @returns {(item: Item) => Question}
+ */
+export function createExaminer(texts, random) {
+  /** @type {Record<number, Source>} */
+  const sources = {};
+  /** @param {number} surah */
+  const sourceOf = (surah) => (sources[surah] ??= { ayahs: texts[surah], keys: texts[surah].map(keyOf) });
+  return ({ surah, ayah, word }) => {
+    const asked =
+      word === WHOLE_AYAH
+        ? askAyah(surahsNeededFor(surah).map(sourceOf), ayah - 1, random)
+        : askWord(sourceOf(surah), ayah - 1, word, random);
+    const choices = shuffled(asked.choices, random);
+    const answer = choices.indexOf(asked.choices[0]);
+    return { surah, ayah, word: asked.word, shownFrom: ayah - asked.depth, choices, answer };
+  };
+}
