@@ -15,6 +15,13 @@ const BOOKS = /** @type {const} */ ([
   ['fatwa', 'comment-question-outline'],
   ['dream', 'moon-waning-crescent'],
 ]);
+const PRACTICES = /** @type {const} */ ([
+  ['Tasbih', 'dots-circle'],
+  ['Deeds', 'clipboard-check-outline'],
+  ['Paradise', 'palm-tree'],
+  ['Quiz', 'head-lightbulb-outline'],
+  ['Calendar', 'calendar-month-outline'],
+]);
 const LARGE_TEXT = 1.4;
 
 export function SectionGrid() {
@@ -29,6 +36,9 @@ export function SectionGrid() {
           label={t.sections[section]}
           onPress={() => navigation.navigate('Library', { section })}
         />
+      ))}
+      {PRACTICES.map(([route, icon]) => (
+        <Tile key={route} icon={icon} label={t.home.practices[route]} onPress={() => navigation.navigate(route)} />
       ))}
     </View>
   );

@@ -11,7 +11,7 @@ export function MeScreen() {
   const navigation = useAppNavigation();
   const t = useStrings();
   const [isClearing, setClearing] = useState(false);
-  /** @param {'Bookmarks' | 'Favourites' | 'Sources'} route */
+  /** @param {'Bookmarks' | 'Favourites' | 'Backup' | 'Sources'} route */
   const leadsTo = (route) => ({
     trailing: <Icon name="chevron-left" color="muted" />,
     onPress: () => navigation.navigate(route),
@@ -25,6 +25,7 @@ export function MeScreen() {
         leading={<Icon name="bookmark-multiple-outline" />}
         {...leadsTo('Bookmarks')}
       />
+      <ListRow title={t.me.backup} leading={<Icon name="backup-restore" />} {...leadsTo('Backup')} />
       <ListRow title={t.me.sources} leading={<Icon name="text-box-check-outline" />} {...leadsTo('Sources')} />
       <ListRow
         title={t.me.clear}

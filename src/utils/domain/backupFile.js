@@ -24,7 +24,7 @@ export class BackupRefused extends Error {
 
 /** @type {(key: string, value: any) => unknown} */
 const withSortedKeys = (_key, value) =>
-  value?.constructor === Object
+  value && typeof value === 'object' && !Array.isArray(value)
     ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
     : value;
 

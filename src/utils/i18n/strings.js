@@ -85,6 +85,13 @@ function createStrings(n) {
         `${n(date.day)} ${GREGORIAN_MONTHS[date.month - 1]} ${n(date.year)} م`,
       search: 'ابحث في القرآن والكتب',
       adhkar: { morning: 'أذكار الصباح', evening: 'أذكار المساء' },
+      practices: {
+        Tasbih: 'المسبحة',
+        Deeds: 'محاسبة النفس',
+        Paradise: 'ابنِ جنتك',
+        Quiz: 'اختبار الحفظ',
+        Calendar: 'التقويم الهجري',
+      },
       continueReading: 'تابع القراءة',
       startReading: 'ابدأ القراءة',
       latestBookmarks: 'أحدث العلامات',
