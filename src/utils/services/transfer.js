@@ -70,9 +70,10 @@ export function createTransfer() {
           keepWaiting();
           const edition = judgeReply(url, head, kept);
           if (!edition) throw new CannotResume();
+          const claimed = remaining();
           totalBytes = edition.totalBytes;
           onProgress?.(offset, totalBytes);
-          await claim(job, remaining());
+          if (remaining() > claimed) await claim(job, remaining());
           await part.vouchFor(edition);
         },
         onBytes(written) {
@@ -100,7 +101,7 @@ export function createTransfer() {
         return request(job, part);
       });
       // iOS reports success even when it could not write.
-      const size = (await folder.sizeOf(part.name)) ?? 0;
+      const size = await part.size();
       if (size < (promised ?? expectedBytes * LEAST_OF_EXPECTED)) throw new Error('Cut short');
       if (size === 0 || size > (promised ?? size) || isMarkup(await folder.firstBytes(part.name, Math.min(size, 64)))) {
         await part.discard();
