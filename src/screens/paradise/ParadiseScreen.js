@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
+import { Message } from '../../components/Message';
 import { Screen } from '../../components/Screen';
 import { Star } from '../../components/Star';
 import { Heading, Text } from '../../components/Text';
@@ -14,6 +15,7 @@ import { totalRewards, unitsToNext } from '../../utils/domain/paradise';
 import { useContent, useUserData } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
+import { libraryStrings } from '../../utils/i18n/library';
 import { paradiseStrings } from '../../utils/i18n/paradise';
 import { ActSheet } from './ActSheet';
 import { Garden } from './Garden';
@@ -42,10 +44,19 @@ export function ParadiseScreen() {
 /** @param {{ acts: Act[], units: import('../../utils/domain/paradise').UnitsByAct }} props */
 function GardenAndActs({ acts, units }) {
   const t = useStringsOf(paradiseStrings);
+  const { notInstalled, notInstalledHelp } = useStringsOf(libraryStrings);
   const { bottom } = useSafeAreaInsets();
   const page = useRef(/** @type {ScrollView | null} */ (null));
   const [chosen, setChosen] = useState(/** @type {Act | null} */ (null));
+  const [growths, setGrowths] = useState(0);
   const totals = totalRewards(acts, units);
+
+  // In an effect, since a closing sheet scrolls back to the row that opened it.
+  useEffect(() => {
+    if (growths > 0) page.current?.scrollTo({ y: 0 });
+  }, [growths]);
+
+  if (acts.length === 0) return <Message icon="book-off-outline" title={notInstalled} help={notInstalledHelp} />;
 
   /** @param {Act} act */
   function describe(act) {
@@ -80,7 +91,7 @@ function GardenAndActs({ acts, units }) {
           act={chosen}
           unitsSoFar={units[chosen.id] ?? 0}
           onClose={() => setChosen(null)}
-          onGrown={() => page.current?.scrollTo({ y: 0 })}
+          onGrown={() => setGrowths(growths + 1)}
         />
       )}
     </ScrollView>

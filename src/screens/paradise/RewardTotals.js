@@ -10,7 +10,7 @@ export const REWARD_ICONS = /** @type {const} */ ({
   tree: 'palm-tree',
   treasure: 'treasure-chest-outline',
   house: 'home-variant-outline',
-  palace: 'castle',
+  palace: 'crown-outline',
 });
 
 /** @param {{ totals: import('../../utils/domain/paradise').Totals }} props */
