@@ -3,16 +3,16 @@ import { findEntry, listActs, PARADISE, saveEntry } from '../../utils/data/parad
 import { entryForSession } from '../../utils/domain/paradise';
 import { useContent, useUserData } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
-import { useService, useServices, useStore, useStringsOf } from '../../utils/hooks/services';
+import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { tasbihStrings } from '../../utils/i18n/tasbih';
-import { createTasbih } from '../../utils/services/tasbih';
+import { useSession } from './useSession';
 
 /** Offers to log a complete session in the garden, if its phrase is one of the acts. */
 export function GardenOffer() {
   const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
   const { user, now, reportFailedSave } = useServices();
-  const session = useStore(useService(createTasbih).current);
+  const session = useSession((current) => current);
   const acts = useContent('catalog', listActs).value;
   const logged = useUserData(PARADISE, findEntry, session?.id ?? '').value;
   const entry = session && acts && entryForSession(acts, session);

@@ -42,7 +42,6 @@ export function TasbihScreen() {
   );
 }
 
-/** Only the tap area draws again at each tap. */
 function Counter() {
   const t = useStringsOf(tasbihStrings);
   const tasbih = useService(createTasbih);
@@ -51,7 +50,7 @@ function Counter() {
   const [draft, setDraft] = useState('');
   const phrase = useSession((session) => session.phrase) ?? '';
   const target = useSession((session) => session.target) ?? 0;
-  const isDone = useSession(isComplete);
+  const isDone = useSession(isComplete) ?? false;
   const isBegun = useSession((session) => session.count > 0);
   const close = () => setSheet(null);
   const choice = {
@@ -75,7 +74,7 @@ function Counter() {
         </Text>
         <Icon name="chevron-down" color="gold" />
       </Touchable>
-      <TapArea />
+      <TapArea target={target} isDone={isDone} />
       <View style={styles.offer}>{isDone && <GardenOffer />}</View>
       <View style={styles.controls}>
         <IconButton icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />

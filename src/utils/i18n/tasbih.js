@@ -17,7 +17,6 @@ export const PHRASES = [
 
 export const tasbihStrings = defineStrings((n) => ({
   title: 'المسبحة',
-  tap: (/** @type {Session} */ { count, target }) => `سبّح، ${n(count)} من ${n(target)}`,
   outOf: (/** @type {number} */ target) => `من ${n(target)}`,
   progress: (/** @type {Session} */ { count, target }) => `${n(count)} من ${n(target)}`,
   tapHelp: 'المس أي موضع من اللوحة لتعدّ',
