@@ -4,13 +4,16 @@ import { AyahExcerpt } from '../../components/AyahExcerpt';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/Field';
 import { Sheet } from '../../components/Sheet';
+import { Tafsir } from '../../components/Tafsir';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { cleanNote } from '../../utils/domain/note';
 import { useBookmarkAt, useRemoveBookmark } from '../../utils/hooks/bookmarks';
 import { useServices, useStrings } from '../../utils/hooks/services';
 import { copyText, shareText } from '../../utils/platform/sharing';
+import { AyahAudio } from './AyahAudio';
 import { DiscardQuestion, NoteForm } from './NoteForm';
+import { RepeatForm } from './RepeatForm';
 
 /** @param {{ ayah: import('../../utils/domain/quran').AyahRef, onClose: () => void }} props */
 export function AyahSheet({ ayah, onClose }) {
@@ -18,7 +21,8 @@ export function AyahSheet({ ayah, onClose }) {
   const t = useStrings();
   const bookmark = useBookmarkAt(ayah);
   const removeBookmark = useRemoveBookmark();
-  const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard'} */ ('actions'));
+  const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard' | 'tafsir'} */ ('actions'));
+  const [repeated, setRepeated] = useState(/** @type {import('../../utils/data/queues').Queued | null} */ (null));
   const [draft, setDraft] = useState('');
   const [error, setError] = useState('');
   const savedNote = bookmark?.note ?? '';
@@ -50,15 +54,23 @@ export function AyahSheet({ ayah, onClose }) {
     setStep('note');
   }
 
-  const hasUnsavedNote = step !== 'actions' && cleanNote(draft) !== savedNote;
+  const hasUnsavedNote = (step === 'note' || step === 'discard') && cleanNote(draft) !== savedNote;
   return (
     <Sheet title={t.reference(ayah)} onClose={hasUnsavedNote ? () => setStep('discard') : onClose}>
-      {step === 'actions' && (
+      {repeated && <RepeatForm ayah={ayah} recitation={repeated} onDone={onClose} />}
+      {step === 'actions' && !repeated && (
         <>
           <AyahExcerpt at={ayah} size={22} />
           {savedNote !== '' && <Text color="muted">{savedNote}</Text>}
           <Button icon="bookmark-outline" label={bookmark ? t.bookmarks.edit : t.bookmarks.add} onPress={writeNote} />
           <View style={styles.pair}>
+            <Button
+              grow
+              kind="outlined"
+              icon="book-open-outline"
+              label={t.reader.tafsir}
+              onPress={() => setStep('tafsir')}
+            />
             <Button grow kind="outlined" icon="content-copy" label={t.reader.copy} onPress={copy} />
             <Button grow kind="outlined" icon="share-variant-outline" label={t.reader.share} onPress={share} />
           </View>
@@ -70,8 +82,10 @@ export function AyahSheet({ ayah, onClose }) {
               onPress={() => closeAfter(removeBookmark(bookmark), t.saveFailed)}
             />
           )}
+          <AyahAudio ayah={ayah} onRepeat={setRepeated} onDone={onClose} />
         </>
       )}
+      {step === 'tafsir' && <Tafsir at={ayah} />}
       {step === 'note' && <NoteForm note={draft} onChange={setDraft} onSave={save} />}
       {step === 'discard' && <DiscardQuestion onKeep={() => setStep('note')} onDiscard={onClose} />}
       {error !== '' && <ErrorText>{error}</ErrorText>}
@@ -79,4 +93,4 @@ export function AyahSheet({ ayah, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md } });
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });
