@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -12,14 +11,13 @@ import { completion, dailyPercent, isDone } from '../../utils/domain/deeds';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
 import { Summary } from './Summary';
-import { ValueSheet } from './ValueSheet';
 
 /** @typedef {import('../../utils/domain/deeds').DeedOnDay} DeedOnDay */
 
 const MARK_SIZE = 32;
 
-/** @param {{ day: string, deeds: DeedOnDay[] }} props */
-export function DayView({ day, deeds }) {
+/** @param {{ day: string, deeds: DeedOnDay[], onType: (deed: DeedOnDay) => void }} props */
+export function DayView({ day, deeds, onType }) {
   const t = useStringsOf(deedsStrings);
   const percent = dailyPercent(deeds);
   if (percent === null) return <Message inline icon="calendar-blank-outline" title={t.blank.day} help={t.blankHelp} />;
@@ -28,28 +26,26 @@ export function DayView({ day, deeds }) {
       <Summary percent={percent} title={t.dayResult} detail={t.completed(deeds.filter(isDone).length, deeds.length)} />
       <View>
         {deeds.map((deed) => (
-          <DeedRow key={deed.id} deed={deed} day={day} />
+          <DeedRow key={deed.id} deed={deed} day={day} onType={onType} />
         ))}
       </View>
     </>
   );
 }
 
-/** @param {{ deed: DeedOnDay, day: string }} props */
-function DeedRow({ deed, day }) {
+/** @param {{ deed: DeedOnDay, day: string, onType: (deed: DeedOnDay) => void }} props */
+function DeedRow({ deed, day, onType }) {
   const styles = useStyles();
-  const { user, reportFailedSave } = useServices();
+  const { user, now, reportFailedSave } = useServices();
   const t = useStringsOf(deedsStrings);
-  // A number typed across midnight belongs to the day on which its sheet opened.
-  const [typing, setTyping] = useState(/** @type {{ deed: DeedOnDay, day: string } | null} */ (null));
   const { id, title, target, value } = deed;
   const done = isDone(deed);
-  const toggle = () => user.write(DEEDS, (db) => setEntry(db, id, day, done ? 0 : 1)).catch(reportFailedSave);
-  const addOne = () => user.write(DEEDS, (db) => addOneToEntry(db, id, day)).catch(reportFailedSave);
+  const toggle = () => user.write(DEEDS, (db) => setEntry(db, id, day, done ? 0 : 1, now())).catch(reportFailedSave);
+  const addOne = () => user.write(DEEDS, (db) => addOneToEntry(db, id, day, now())).catch(reportFailedSave);
   const action =
     target === null
       ? { role: /** @type {const} */ ('checkbox'), 'aria-checked': done, onPress: toggle }
-      : { onPress: () => setTyping({ deed, day }) };
+      : { onPress: () => onType(deed) };
 
   return (
     <View style={styles.row}>
@@ -65,7 +61,6 @@ function DeedRow({ deed, day }) {
         </View>
       </Touchable>
       {target !== null && <IconButton icon="plus" label={t.addOne(title)} onPress={addOne} />}
-      {typing && <ValueSheet {...typing} onClose={() => setTyping(null)} />}
     </View>
   );
 }

@@ -10,7 +10,6 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { countRecordedDays, DEEDS, deleteDeed, saveDeed } from '../../utils/data/deeds';
 import { cleanTitle, TARGETS, titleProblem } from '../../utils/domain/deeds';
-import { dayKey } from '../../utils/domain/hijri';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
 
@@ -44,7 +43,7 @@ export function DeedSheet({ deed, onClose }) {
     setFailed(true);
   }
   /** @param {Deed} changed */
-  const store = (changed) => user.write(DEEDS, (db) => saveDeed(db, changed, dayKey(now()))).then(onClose, fail);
+  const store = (changed) => user.write(DEEDS, (db) => saveDeed(db, changed, now())).then(onClose, fail);
   /** @param {boolean} archived */
   function save(archived) {
     setSubmitted(true);

@@ -17,6 +17,8 @@ import { useWeekStart } from '../../utils/hooks/useWeekStart';
 import { deedsStrings } from '../../utils/i18n/deeds';
 import { AddDeed } from './AddDeed';
 import { DayView } from './DayView';
+import { DeedSheet } from './DeedSheet';
+import { ValueSheet } from './ValueSheet';
 import { WeekView } from './WeekView';
 
 export function DeedsScreen() {
@@ -26,6 +28,9 @@ export function DeedsScreen() {
   const [view, setView] = useState(/** @type {'day' | 'week'} */ ('day'));
   // With no past day chosen, the screen follows today across midnight.
   const [pastDay, setPastDay] = useState(/** @type {string | null} */ (null));
+  const [adding, setAdding] = useState(/** @type {import('../../utils/domain/deeds').Deed | null} */ (null));
+  // A number typed across midnight belongs to the day on which its sheet opened.
+  const [typing, setTyping] = useState(/** @type {Omit<Parameters<typeof ValueSheet>[0], 'onClose'> | null} */ (null));
   const day = pastDay && pastDay < today ? pastDay : today;
   const week = weekOf(day, useWeekStart());
   const query = useUserData(DEEDS, readDeedRecords, week[0], week[6]);
@@ -73,7 +78,7 @@ export function DeedsScreen() {
         <Loaded query={query} inline>
           {(records) => (
             <>
-              {!isEmpty && isDay && <DayView day={day} deeds={deedsOn(records, day)} />}
+              {!isEmpty && isDay && <DayView day={day} deeds={deedsOn(records, day)} onType={(deed) => setTyping({ deed, day })} />}
               {!isEmpty && !isDay && (
                 <WeekView
                   records={records}
@@ -85,12 +90,14 @@ export function DeedsScreen() {
                   }}
                 />
               )}
-              {(isEmpty || (isDay && isCurrent)) && <AddDeed count={records.length} />}
+              {(isEmpty || (isDay && isCurrent)) && <AddDeed count={records.length} onAdd={setAdding} />}
             </>
           )}
         </Loaded>
         {!isEmpty && !isCurrent && <Button kind="outlined" label={t.backToToday} onPress={() => show(today)} />}
       </View>
+{adding && <DeedSheet deed={adding} onClose={() => setAdding(null)} />}
+{typing && <ValueSheet {...typing} onClose={() => setTyping(null)} />}
     </Screen>
   );
 }

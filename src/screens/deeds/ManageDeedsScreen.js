@@ -20,7 +20,7 @@ import { DeedSheet } from './DeedSheet';
 export function ManageDeedsScreen() {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { user, reportFailedSave } = useServices();
+  const { user, now, reportFailedSave } = useServices();
   const t = useStringsOf(deedsStrings);
   const query = useUserData(DEEDS, listDeeds);
   const [editing, setEditing] = useState(/** @type {Deed | null} */ (null));
@@ -39,7 +39,8 @@ export function ManageDeedsScreen() {
     />
   );
   /** @type {(deed: Deed, step: 1 | -1) => () => void} */
-  const move = (deed, step) => () => user.write(DEEDS, (db) => moveDeed(db, deed.id, step)).catch(reportFailedSave);
+  const move = (deed, step) => () =>
+    user.write(DEEDS, (db) => moveDeed(db, deed.id, step, now())).catch(reportFailedSave);
 
   return (
     <Screen title={t.manage} onBack={navigation.goBack} scrolls>
@@ -67,7 +68,7 @@ export function ManageDeedsScreen() {
                 </View>
               ))}
             </View>
-            <AddDeed count={deeds.length} />
+            <AddDeed count={deeds.length} onAdd={setEditing} />
             {archived.length > 0 && (
               <View>
                 <Heading>{t.archived}</Heading>

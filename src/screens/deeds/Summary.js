@@ -12,7 +12,7 @@ export function Summary({ percent, title, detail }) {
   return (
     <View accessible aria-live="polite" style={styles.summary}>
       <ProgressRing fraction={percent / 100} size={88} thickness={6}>
-        <Text testID="deeds-percent" variant="title" center maxFontSizeMultiplier={1.2}>
+        <Text testID="deeds-percent" variant="strong" color="accent" center maxFontSizeMultiplier={1.2} style={styles.percent}>
           {t.percent(percent)}
         </Text>
       </ProgressRing>
@@ -34,5 +34,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     borderRadius: RADIUS,
   },
+  percent: { fontSize: 20, lineHeight: 32 },
   texts: { flex: 1 },
 }));

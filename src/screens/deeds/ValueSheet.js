@@ -10,7 +10,7 @@ import { deedsStrings } from '../../utils/i18n/deeds';
 
 /** @param {{ deed: import('../../utils/domain/deeds').DeedOnDay, day: string, onClose: () => void }} props */
 export function ValueSheet({ deed, day, onClose }) {
-  const { user } = useServices();
+  const { user, now } = useServices();
   const shared = useStrings();
   const t = useStringsOf(deedsStrings);
   const [typed, setTyped] = useState(shared.number(deed.value));
@@ -18,7 +18,7 @@ export function ValueSheet({ deed, day, onClose }) {
   const value = numberIn(typed, VALUES);
   function save() {
     if (value !== null)
-      user.write(DEEDS, (db) => setEntry(db, deed.id, day, value)).then(onClose, () => setFailed(true));
+      user.write(DEEDS, (db) => setEntry(db, deed.id, day, value, now())).then(onClose, () => setFailed(true));
   }
   return (
     <Sheet title={deed.title} onClose={onClose}>

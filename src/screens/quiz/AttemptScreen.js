@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { ATTEMPTS, readAttempt } from '../../utils/data/quiz';
 import { useUserData } from '../../utils/hooks/queries';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { quizStrings } from '../../utils/i18n/quiz';
 import { Result } from './Result';
 
@@ -12,6 +12,7 @@ import { Result } from './Result';
 export function AttemptScreen({ navigation, route }) {
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
+  const hijriOffset = useSetting('hijriOffset');
   const query = useUserData(ATTEMPTS, readAttempt, route.params.id);
   if (query.value === null) return <NotFound />;
   const subtitle = query.value && shared.surahTitle(query.value.attempt.surah);
@@ -22,7 +23,7 @@ export function AttemptScreen({ navigation, route }) {
           found && (
             <Result correct={found.attempt.correct} total={found.attempt.total} mistakes={found.mistakes}>
               <Text color="muted" center>
-                {t.attemptFacts(found.attempt)}
+                {t.attemptFacts(found.attempt, hijriOffset)}
               </Text>
             </Result>
           )

@@ -9,7 +9,6 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { column, row, space, themedStyles } from '../../components/theme';
 import { ATTEMPTS, recordMistake, recordRightAnswer, REVIEWS, saveAttempt } from '../../utils/data/quiz';
-import { dayKey } from '../../utils/domain/hijri';
 import { useOpenReader } from '../../utils/hooks/routes';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { quizStrings } from '../../utils/i18n/quiz';
@@ -69,7 +68,7 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
     const all = isRight ? mistakes : [...mistakes, asked];
     setChosen(choice);
     setMistakes(all);
-    store(REVIEWS, (db) => (isRight ? recordRightAnswer : recordMistake)(db, asked, dayKey(moment)));
+    store(REVIEWS, (db) => (isRight ? recordRightAnswer : recordMistake)(db, asked, moment));
     if (isLast && scope) {
       const attempt = { ...scope, id: newId(), total, correct: total - all.length, createdAt: moment.getTime() };
       store(ATTEMPTS, (db) => saveAttempt(db, attempt, all));

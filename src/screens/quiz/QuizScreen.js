@@ -20,7 +20,7 @@ export function QuizScreen() {
   const { user, quran, place, notice, now, random } = useServices();
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
-  const latest = useUserData(ATTEMPTS, listAttempts, 0, 1);
+  const latest = useUserData(ATTEMPTS, listAttempts, 1);
   const [draft, setDraft] = useState(/** @type {import('./SetupForm').Draft | null} */ (null));
   const [run, setRun] = useState(/** @type {import('./QuizRun').Run | null} */ (null));
 

@@ -30,14 +30,9 @@ const wholeSurah = (surah, n) => ({ surah, from: n(1), to: n(getSurah(surah).aya
  */
 export function firstDraft(last, reading, n) {
   if (!last) return { ...wholeSurah(reading ?? 1, n), mode: 'nextAyah', count: n(USUAL_COUNT) };
-  const count = last.total < mostQuestions(last) ? last.total : USUAL_COUNT;
-  return {
-    surah: last.surah,
-    mode: last.mode,
-    from: n(last.from),
-    to: n(last.to),
-    count: n(Math.max(count, last.total, QUESTION_COUNTS.min)),
-  };
+  const { surah, mode, from, to, total } = last;
+  const wasCapped = total === mostQuestions(last);
+  return { surah, mode, from: n(from), to: n(to), count: n(wasCapped ? Math.max(total, USUAL_COUNT) : total) };
 }
 
 /** @param {{ draft: Draft, onChange: (draft: Draft) => void, onStart: (scope: Scope, count: number) => void }} props */

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FilterBox } from '../../components/FilterBox';
 import { ListRow } from '../../components/ListRow';
@@ -9,13 +9,16 @@ import { filterSurahs } from '../../utils/domain/surahFilter';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { quizStrings } from '../../utils/i18n/quiz';
 
+const FIRST_ROWS = 14;
+
 /** @param {{ onChoose: (surah: number) => void, onClose: () => void }} props */
 export function SurahSheet({ onChoose, onClose }) {
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
   const { height } = useWindowDimensions();
   const [filter, setFilter] = useState('');
-  const surahs = filterSurahs(filter);
+  // The sheet opens on a screenful, and the other rows follow.
+  const surahs = filterSurahs(filter).slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   /** @param {number} surah */
   function choose(surah) {
     onChoose(surah);

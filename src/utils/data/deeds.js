@@ -1,4 +1,5 @@
 import { cleanTitle, VALUES } from '../domain/deeds.js';
+import { dayKey } from '../domain/hijri.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/deeds.js').Deed} Deed */
@@ -54,22 +55,21 @@ export async function listDeeds(db) {
  * Adds, edits, archives or restores a deed, from today on.
  * @param {Database} db
  * @param {Deed} deed
- * @param {string} today
+ * @param {Date} now
  */
-export async function saveDeed(db, { id, title, target, archived }, today) {
+export async function saveDeed(db, { id, title, target, archived }, now) {
   await db.runAsync(
-    `INSERT INTO deed (id, title, position) VALUES (?, ?, (SELECT coalesce(max(position), 0) + 1 FROM deed))
-     ON CONFLICT (id) DO UPDATE SET title = excluded.title`,
-    [id, cleanTitle(title)],
+    `INSERT INTO deed (id, title, position, updated_at) VALUES (?, ?, (SELECT coalesce(max(position), 0) + 1 FROM deed), ?)
+     ON CONFLICT (id) DO UPDATE SET title = excluded.title, updated_at = excluded.updated_at`,
+    [id, cleanTitle(title), now.getTime()],
   );
   // After a flight west, an older edit may be dated tomorrow, and would undo this one.
-  await db.runAsync('DELETE FROM deed_plan WHERE deed_id = ? AND since >= ?', [id, today]);
-  await db.runAsync('INSERT INTO deed_plan (deed_id, since, target, archived) VALUES (?, ?, ?, ?)', [
-    id,
-    today,
-    target,
-    Number(archived),
-  ]);
+  await db.runAsync('DELETE FROM deed_plan WHERE deed_id = ? AND since >= ?', [id, dayKey(now)]);
+  const plan = [id, dayKey(now), target, Number(archived), now.getTime()];
+  await db.runAsync(
+    'INSERT INTO deed_plan (deed_id, since, target, archived, updated_at) VALUES (?, ?, ?, ?, ?)',
+    plan,
+  );
 }
 
 /**
@@ -77,16 +77,18 @@ export async function saveDeed(db, { id, title, target, archived }, today) {
  * @param {Database} db
  * @param {string} id
  * @param {1 | -1} step
+ * @param {Date} now
  */
-export async function moveDeed(db, id, step) {
+export async function moveDeed(db, id, step, now) {
   const ids = (await listDeeds(db)).filter((deed) => !deed.archived).map((deed) => deed.id);
   const from = ids.indexOf(id);
   if (from === -1 || ids[from + step] === undefined) return;
   [ids[from], ids[from + step]] = [ids[from + step], id];
   // All are numbered again: deeds merged from a backup may share a position.
-  await db.runAsync('UPDATE deed SET position = moved.key FROM json_each(?) AS moved WHERE deed.id = moved.value', [
-    JSON.stringify(ids),
-  ]);
+  await db.runAsync(
+    'UPDATE deed SET position = moved.key, updated_at = ? FROM json_each(?) AS moved WHERE deed.id = moved.value',
+    [now.getTime(), JSON.stringify(ids)],
+  );
 }
 
 /** @type {(db: Database, id: string) => Promise<void>} */
@@ -105,14 +107,22 @@ export async function countRecordedDays(db, id) {
   return days;
 }
 
-/** @type {(db: Database, id: string, day: string, value: number) => Promise<unknown>} */
-export const setEntry = (db, id, day, value) =>
-  db.runAsync('INSERT OR REPLACE INTO deed_entry (deed_id, day, value) VALUES (?, ?, ?)', [id, day, value]);
+/** @type {(db: Database, id: string, day: string, value: number, now: Date) => Promise<unknown>} */
+export const setEntry = (db, id, day, value, now) =>
+  db.runAsync('INSERT OR REPLACE INTO deed_entry (deed_id, day, value, updated_at) VALUES (?, ?, ?, ?)', [
+    id,
+    day,
+    value,
+    now.getTime(),
+  ]);
 
-/** @type {(db: Database, id: string, day: string) => Promise<unknown>} It adds in SQL, so that no quick tap is lost. */
-export const addOneToEntry = (db, id, day) =>
+/**
+ * It adds in SQL, so that no quick tap is lost.
+ * @type {(db: Database, id: string, day: string, now: Date) => Promise<unknown>}
+ */
+export const addOneToEntry = (db, id, day, now) =>
   db.runAsync(
-    `INSERT INTO deed_entry (deed_id, day, value) VALUES (?, ?, 1)
-     ON CONFLICT (deed_id, day) DO UPDATE SET value = min(value + 1, ?)`,
-    [id, day, VALUES.max],
+    `INSERT INTO deed_entry (deed_id, day, value, updated_at) VALUES (?, ?, 1, ?)
+     ON CONFLICT (deed_id, day) DO UPDATE SET value = min(value + 1, ?), updated_at = excluded.updated_at`,
+    [id, day, now.getTime(), VALUES.max],
   );

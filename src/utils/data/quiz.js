@@ -1,3 +1,4 @@
+import { dayKey } from '../domain/hijri.js';
 import { nextReviewDay, QUESTION_COUNTS } from '../domain/quiz.js';
 
 /** @typedef {import('./database.js').Database} Database */
@@ -10,12 +11,9 @@ export const REVIEWS = 'quizReviews';
 const ATTEMPT_COLUMNS =
   'id, surah, from_ayah AS "from", to_ayah AS "to", mode, total, correct, created_at AS createdAt';
 
-/** @type {(db: Database, offset: number, limit: number) => Promise<Attempt[]>} Newest first. */
-export const listAttempts = (db, offset, limit) =>
-  db.getAllAsync(`SELECT ${ATTEMPT_COLUMNS} FROM quiz_attempt ORDER BY created_at DESC, id DESC LIMIT ? OFFSET ?`, [
-    limit,
-    offset,
-  ]);
+/** @type {(db: Database, limit: number) => Promise<Attempt[]>} Newest first. */
+export const listAttempts = (db, limit) =>
+  db.getAllAsync(`SELECT ${ATTEMPT_COLUMNS} FROM quiz_attempt ORDER BY created_at DESC, id DESC LIMIT ?`, [limit]);
 
 /** @type {(db: Database, id: string) => Promise<{ attempt: Attempt, mistakes: Asked[] } | null>} */
 export async function readAttempt(db, id) {
@@ -44,25 +42,25 @@ export async function saveAttempt(db, { id, surah, from, to, mode, total, correc
   );
 }
 
-/** @type {(db: Database, asked: Asked, today: string) => Promise<unknown>} A mistake is due at once, with no streak. */
-export const recordMistake = (db, { surah, ayah, word }, today) =>
-  db.runAsync('INSERT OR REPLACE INTO quiz_review (surah, ayah, word, streak, due_on) VALUES (?, ?, ?, 0, ?)', [
-    surah,
-    ayah,
-    word,
-    today,
-  ]);
+/** @type {(db: Database, asked: Asked, streak: number, dueOn: string, now: Date) => Promise<unknown>} */
+const schedule = (db, { surah, ayah, word }, streak, dueOn, now) =>
+  db.runAsync(
+    'INSERT OR REPLACE INTO quiz_review (surah, ayah, word, streak, due_on, updated_at) VALUES (?, ?, ?, ?, ?, ?)',
+    [surah, ayah, word, streak, dueOn, now.getTime()],
+  );
 
-/** @type {(db: Database, asked: Asked, today: string) => Promise<void>} Puts off a mistake that was due. */
-export async function recordRightAnswer(db, { surah, ayah, word }, today) {
-  const isDue = 'surah = ? AND ayah = ? AND word = ? AND due_on <= ?';
-  const key = [surah, ayah, word, today];
+/** @type {(db: Database, asked: Asked, now: Date) => Promise<unknown>} A mistake is due at once, with no streak. */
+export const recordMistake = (db, asked, now) => schedule(db, asked, 0, dayKey(now), now);
+
+/** @type {(db: Database, asked: Asked, now: Date) => Promise<void>} Puts off a mistake that was due. */
+export async function recordRightAnswer(db, asked, now) {
+  const dueRow = 'FROM quiz_review WHERE surah = ? AND ayah = ? AND word = ? AND due_on <= ?';
+  const key = [asked.surah, asked.ayah, asked.word, dayKey(now)];
   /** @type {{ streak: number }[]} */
-  const [due] = await db.getAllAsync(`SELECT streak FROM quiz_review WHERE ${isDue}`, key);
+  const [due] = await db.getAllAsync(`SELECT streak ${dueRow}`, key);
   if (!due) return;
-  const next = nextReviewDay(due.streak, today);
-  if (next) await db.runAsync(`UPDATE quiz_review SET streak = streak + 1, due_on = ? WHERE ${isDue}`, [next, ...key]);
-  else await db.runAsync(`DELETE FROM quiz_review WHERE ${isDue}`, key);
+  const next = nextReviewDay(due.streak, dayKey(now));
+  await (next ? schedule(db, asked, due.streak + 1, next, now) : db.runAsync(`DELETE ${dueRow}`, key));
 }
 
 /** @type {(db: Database, today: string) => Promise<{ due: number, nextDay: string | null }>} */

@@ -1,8 +1,7 @@
-import { localDate } from '../domain/hijri.js';
 import { QUESTION_COUNTS } from '../domain/quiz.js';
 import { defineStrings } from './defineStrings.js';
+import { momentStrings } from './moment.js';
 import { plural } from './plural.js';
-import { stringsFor } from './strings.js';
 
 /** @typedef {import('../domain/quiz.js').Attempt} Attempt */
 
@@ -22,8 +21,6 @@ export const quizStrings = defineStrings((n, digits) => {
   /** @param {Attempt} attempt */
   const scope = ({ mode, from, to }) =>
     `${MODES[mode]}، ${from === to ? `الآية ${n(from)}` : `الآيات من ${n(from)} إلى ${n(to)}`}`;
-  /** @param {Attempt} attempt */
-  const date = ({ createdAt }) => stringsFor(digits).home.gregorian(localDate(new Date(createdAt)));
 
   return {
     title: 'اختبار الحفظ',
@@ -80,7 +77,7 @@ export const quizStrings = defineStrings((n, digits) => {
     history: 'الاختبارات السابقة',
     noHistory: 'لا توجد اختبارات بعد',
     noHistoryHelp: 'أكمل اختبارًا لتُحفظ نتيجته هنا.',
-    older: 'اعرض الأقدم',
-    attemptFacts: (/** @type {Attempt} */ attempt) => `${scope(attempt)}\n${date(attempt)}`,
+    attemptFacts: (/** @type {Attempt} */ attempt, /** @type {number} */ hijriOffset) =>
+      `${scope(attempt)}\n${momentStrings(digits).dateAndTime(new Date(attempt.createdAt), hijriOffset)}`,
   };
 });

@@ -31,6 +31,7 @@ export const QUIZ_TABLES = `
     word INTEGER NOT NULL CHECK (word > 0 OR (word = 0 AND ayah > 1)),
     streak INTEGER NOT NULL CHECK (streak >= 0),
     due_on TEXT NOT NULL CHECK (due_on IS date(due_on)),
+    updated_at INTEGER NOT NULL,
     PRIMARY KEY (surah, ayah, word)
   ) STRICT;
   CREATE INDEX quiz_review_by_date ON quiz_review (due_on)`;
