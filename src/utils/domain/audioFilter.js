@@ -1,0 +1,70 @@
+import { fold } from './arabic.js';
+import { filterSurahs, MAX_FILTER_LENGTH } from './surahFilter.js';
+
+/** Titles that people put before a name, and that the catalog leaves out. */
+const HONORIFICS = ['الشيخ', 'القارئ', 'فضيلة', 'بن', 'ابن'].map(fold);
+
+/**
+ * A name or title in the form that is searched. It has no spaces, so عبد الباسط meets عبدالباسط.
+ * @param {string} text
+ */
+export const searchKey = (text) =>
+  fold(text)
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .toLowerCase()
+    .replace(/[^ء-يa-z\d]/g, '');
+
+/**
+ * @param {string} text
+ * @returns {string[]} What a key must all hold to match. Past the length limit, something that none holds.
+ */
+export function queryWords(text) {
+  if (text.length > MAX_FILTER_LENGTH) return [' '];
+  const words = text.split(/\s+/).map(searchKey).filter(Boolean);
+  const names = words.filter((word) => !HONORIFICS.includes(word));
+  return names.length > 0 ? names : words;
+}
+
+/**
+ * Keeps the order, except that items with the words side by side come first.
+ * @template T
+ * @param {T[]} items
+ * @param {string} text
+ * @param {(item: T) => string} textOf
+ */
+export function filterByWords(items, text, textOf) {
+  const words = queryWords(text);
+  if (words.length === 0) return items;
+  const found = items
+    .map((item) => ({ item, key: searchKey(textOf(item)) }))
+    .filter(({ key }) => words.every((word) => key.includes(word)));
+  return putFirst(found, ({ key }) => key.includes(words.join(''))).map(({ item }) => item);
+}
+
+/** @type {<T>(items: T[], isFirst: (item: T) => boolean) => T[]} */
+export const putFirst = (items, isFirst) => [...items.filter(isFirst), ...items.filter((item) => !isFirst(item))];
+
+/**
+ * By name, or by the title of a collection, such as a riwaya.
+ * @param {import('./track.js').Speaker[]} speakers
+ * @param {string} text
+ */
+export function filterSpeakers(speakers, text) {
+  const found = filterByWords(speakers, text, ({ name, collections }) =>
+    [name, ...collections.map(({ title }) => title)].join(' '),
+  );
+  if (found.length > 0) return found;
+  // People often know a fuller name than the catalog gives: مشاري راشد العفاسي for مشاري العفاسي.
+  const typed = queryWords(text).join('');
+  return speakers.filter(({ name }) => queryWords(name).every((word) => typed.includes(word)));
+}
+
+/**
+ * Tracks of surahs are found as in the Qur'an's index, and others by their titles.
+ * @param {import('./track.js').Track[]} tracks
+ * @param {string} text
+ */
+export function filterTracks(tracks, text) {
+  if (!tracks.every((track) => track.surah)) return filterByWords(tracks, text, (track) => track.title);
+  return filterSurahs(text).flatMap(({ number }) => tracks.filter((track) => track.surah === number));
+}

@@ -1,0 +1,58 @@
+import { SURAHS } from '../domain/quran.js';
+import { defineStrings } from './defineStrings.js';
+import { plural } from './plural.js';
+
+/** @typedef {import('../domain/track.js').Collection} Collection */
+
+export const listenStrings = defineStrings((n) => {
+  /** @param {Pick<Collection, 'kind' | 'trackCount'>} collection */
+  function extent({ kind, trackCount: count }) {
+    if (kind !== 'recitation') {
+      return plural(count, {
+        zero: 'لا مقاطع',
+        one: 'مقطع واحد',
+        two: 'مقطعان',
+        few: `${n(count)} مقاطع`,
+        many: `${n(count)} مقطعًا`,
+        other: `${n(count)} مقطع`,
+      });
+    }
+    if (count === SURAHS.length) return 'المصحف كاملًا';
+    return plural(count, {
+      zero: 'لا سور',
+      one: 'سورة واحدة',
+      two: 'سورتان',
+      few: `${n(count)} سور`,
+      many: `${n(count)} سورة`,
+      other: `${n(count)} سورة`,
+    });
+  }
+
+  return {
+    extent,
+    speakerFacts: (/** @type {Collection[]} */ collections) =>
+      plural(collections.length, {
+        zero: 'لا تسجيلات',
+        one: `${collections[0].title}، ${extent(collections[0])}`,
+        two: 'تسجيلان',
+        few: `${n(collections.length)} تسجيلات`,
+        many: `${n(collections.length)} تسجيلًا`,
+        other: `${n(collections.length)} تسجيل`,
+      }),
+    title: 'استمع',
+    segments: { recitation: 'التلاوات', tafsir: 'التفسير', supplication: 'الأدعية', ruling: 'الفتاوى' },
+    downloads: 'التنزيلات',
+    favourite: 'في المفضلة',
+    empty: 'لا توجد تسجيلات هنا بعد',
+    emptyHelp: 'اختر قسمًا آخر لتستمع إليه.',
+    titleFilter: 'ابحث في العناوين',
+    chosen: (/** @type {Collection} */ { title }) => `اختيارك الحالي: ${title}`,
+    allReciters: 'اعرض بقية القرّاء',
+    noFavourites: 'لا قرّاء ولا مقاطع في المفضلة بعد',
+    noFavouritesHelp: 'المس القلب بجانب قارئ أو مقطع لتجده هنا.',
+    chooseReciter: 'اختر القارئ',
+    reciterFilter: 'اسم القارئ أو الرواية',
+    noMatch: 'لم نجد ما يطابق بحثك',
+    noMatchHelp: 'اكتب كلمة واحدة من الاسم، أو جزءًا منها.',
+  };
+});
