@@ -78,7 +78,9 @@ export function DeedsScreen() {
         <Loaded query={query} inline>
           {(records) => (
             <>
-              {!isEmpty && isDay && <DayView day={day} deeds={deedsOn(records, day)} onType={(deed) => setTyping({ deed, day })} />}
+              {!isEmpty && isDay && (
+                <DayView day={day} deeds={deedsOn(records, day)} onType={(deed) => setTyping({ deed, day })} />
+              )}
               {!isEmpty && !isDay && (
                 <WeekView
                   records={records}
@@ -96,8 +98,8 @@ export function DeedsScreen() {
         </Loaded>
         {!isEmpty && !isCurrent && <Button kind="outlined" label={t.backToToday} onPress={() => show(today)} />}
       </View>
-{adding && <DeedSheet deed={adding} onClose={() => setAdding(null)} />}
-{typing && <ValueSheet {...typing} onClose={() => setTyping(null)} />}
+      {adding && <DeedSheet deed={adding} onClose={() => setAdding(null)} />}
+      {typing && <ValueSheet {...typing} onClose={() => setTyping(null)} />}
     </Screen>
   );
 }

@@ -12,7 +12,14 @@ export function Summary({ percent, title, detail }) {
   return (
     <View accessible aria-live="polite" style={styles.summary}>
       <ProgressRing fraction={percent / 100} size={88} thickness={6}>
-        <Text testID="deeds-percent" variant="strong" color="accent" center maxFontSizeMultiplier={1.2} style={styles.percent}>
+        <Text
+          testID="deeds-percent"
+          variant="strong"
+          color="accent"
+          center
+          maxFontSizeMultiplier={1.2}
+          style={styles.percent}
+        >
           {t.percent(percent)}
         </Text>
       </ProgressRing>

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { IconButton } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { ATTEMPTS, listAttempts, listDueMistakes } from '../../utils/data/quiz';
-import { dayKey } from '../../utils/domain/hijri';
+import { ATTEMPTS, listAttempts, listDueMistakes, readReviewState, REVIEWS } from '../../utils/data/quiz';
 import { drawItems } from '../../utils/domain/quiz';
 import { createExaminer, surahsNeededFor } from '../../utils/domain/quizQuestions';
 import { useUserData } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useTodayKey } from '../../utils/hooks/useTodayKey';
 import { quizStrings } from '../../utils/i18n/quiz';
 import { QuizRun } from './QuizRun';
 import { ReviewCard } from './ReviewCard';
@@ -17,9 +17,11 @@ import { firstDraft, SetupForm } from './SetupForm';
 /** The setup, or the test that it started. A test is no route, since no link could bring it back. */
 export function QuizScreen() {
   const navigation = useAppNavigation();
-  const { user, quran, place, notice, now, random } = useServices();
+  const { user, quran, place, notice, random } = useServices();
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
+  const today = useTodayKey();
+  const review = useUserData(REVIEWS, readReviewState, today);
   const latest = useUserData(ATTEMPTS, listAttempts, 1);
   const [draft, setDraft] = useState(/** @type {import('./SetupForm').Draft | null} */ (null));
   const [run, setRun] = useState(/** @type {import('./QuizRun').Run | null} */ (null));
@@ -39,7 +41,7 @@ export function QuizScreen() {
   const reportFailure = () => notice.set({ message: shared.reader.failed });
   const startReview = () =>
     user
-      .read((db) => listDueMistakes(db, dayKey(now())))
+      .read((db) => listDueMistakes(db, today))
       .then(start)
       .catch(reportFailure);
 
@@ -59,7 +61,7 @@ export function QuizScreen() {
               onChange={setDraft}
               onStart={(scope, count) => start(drawItems(scope, count, random), scope).catch(reportFailure)}
             />
-            <ReviewCard onStart={startReview} />
+            <ReviewCard state={review} today={today} onStart={startReview} />
           </>
         )}
       </Loaded>

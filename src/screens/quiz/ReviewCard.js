@@ -5,19 +5,19 @@ import { Loaded } from '../../components/Loaded';
 import { Star } from '../../components/Star';
 import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
-import { readReviewState, REVIEWS } from '../../utils/data/quiz';
 import { daysBetween } from '../../utils/domain/dayKeys';
-import { useUserData } from '../../utils/hooks/queries';
 import { useStringsOf } from '../../utils/hooks/services';
-import { useTodayKey } from '../../utils/hooks/useTodayKey';
 import { quizStrings } from '../../utils/i18n/quiz';
 
-/** @param {{ onStart: () => void }} props */
-export function ReviewCard({ onStart }) {
+/**
+ * @param {{
+ *   state: import('../../utils/hooks/queries').Query<{ due: number, nextDay: string | null }>,
+ *   today: string, onStart: () => void,
+ * }} props
+ */
+export function ReviewCard({ state, today, onStart }) {
   const styles = useStyles();
   const t = useStringsOf(quizStrings);
-  const today = useTodayKey();
-  const state = useUserData(REVIEWS, readReviewState, today);
   /** @param {string | null} day */
   const whenNext = (day) => (day ? t.nextReview(daysBetween(today, day)) : t.nothingToReview);
   return (

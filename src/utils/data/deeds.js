@@ -38,13 +38,13 @@ export async function readDeedRecords(db, from, to) {
 
 /**
  * @param {Database} db
- * @returns {Promise<Deed[]>} Every deed in the user's order, as last edited.
+ * @returns {Promise<Deed[]>} Every deed in the user's order, as last edited. CROSS keeps SQLite from scanning every plan.
  */
 export async function listDeeds(db) {
   /** @type {(Omit<Deed, 'archived'> & { archived: number })[]} */
   const rows = await db.getAllAsync(
     `SELECT id, title, target, archived FROM deed
-     JOIN deed_plan ON deed_id = id AND since = (SELECT max(since) FROM deed_plan WHERE deed_id = id)
+     CROSS JOIN deed_plan ON deed_id = id AND since = (SELECT max(since) FROM deed_plan WHERE deed_id = id)
      ORDER BY position, id`,
     [],
   );

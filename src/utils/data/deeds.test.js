@@ -51,7 +51,10 @@ test('after any edits, each day keeps the percent that it ended with', async () 
           const active = [...plans].filter(([, plan]) => !plan.archived);
           // 840 is a multiple of every target, so this sum is exact.
           const parts = active.map(([key, plan]) => Math.min((840 * (values[key] ?? 0)) / (plan.target ?? 1), 840));
-          ended.set(today, parts.length ? Math.round((100 * parts.reduce((a, b) => a + b)) / (840 * parts.length)) : null);
+          ended.set(
+            today,
+            parts.length ? Math.round((100 * parts.reduce((a, b) => a + b)) / (840 * parts.length)) : null,
+          );
           [today, values] = [addDays(today, 1), {}];
         }
         await Promise.all([save(id, target, today, archived), enter(id, today, value)]);
@@ -96,7 +99,12 @@ test('a title is stored exactly when the form accepts it', async () => {
   await fc.assert(
     fc.asyncProperty(fc.string({ unit: 'grapheme', maxLength: 70, size: 'max' }), async (title) => {
       const saving = run(saveDeed, { id: 'a', title, target: null, archived: false }, noon(MONDAY));
-      expect(await saving.then(() => true, () => false)).toBe(titleProblem(title) === null);
+      expect(
+        await saving.then(
+          () => true,
+          () => false,
+        ),
+      ).toBe(titleProblem(title) === null);
     }),
     { examples, numRuns: 40 },
   );

@@ -3,7 +3,7 @@ import { shuffled, WHOLE_AYAH } from './quiz.js';
 import { getSurah } from './quran.js';
 
 /** @typedef {import('./quiz.js').Item} Item */
-/** @typedef {{ text: string, key: string, likeness: number }} Candidate */
+/** @typedef {{ text: string, key: string }} Choice */
 /** @typedef {{ ayahs: string[], keys: string[] }} Source A surah's ayahs as printed, and as compared. */
 /**
  * The prompt runs from ayah `shownFrom` up to the one asked. `answer` is a place in `choices`.
@@ -52,29 +52,29 @@ export const surahsNeededFor = (surah) =>
 
 /**
  * Takes the likest candidates. How many of them are shorter than the answer is left to chance, so that
- * the answer is as often the longest or the shortest choice as it is in the middle.
+ * the answer is about as often the longest or the shortest choice as it is in the middle.
+ * @template {{ likeness: number }} Candidate
  * @param {Candidate[]} candidates
+ * @param {(candidate: Candidate) => Choice | null} toChoice Costly, so it is asked only until there are enough.
  * @param {number} count
  * @param {string} answer
  * @param {() => number} random
  */
-function pickLikest(candidates, count, answer, random) {
-  const wantedShorter = Math.floor(random() * (count + 1));
+function pickLikest(candidates, toChoice, count, answer, random) {
+  const shorter = Math.floor(random() * (count + 1));
+  const room = { shorter, longer: count - shorter };
   const width = widthOf(answer) + random();
-  const entries = candidates.map((candidate) => ({
-    candidate,
-    isShorter: widthOf(candidate.text) + random() < width,
-    score: candidate.likeness + random(),
-  }));
-  /** @type {Candidate[]} */
-  const picked = [];
-  while (picked.length < count) {
-    const left = entries.filter(({ candidate }) => picked.every(({ key }) => key !== candidate.key));
-    if (left.length === 0) break;
-    const side = left.filter(({ isShorter }) => isShorter === picked.length < wantedShorter);
-    picked.push((side.length > 0 ? side : left).reduce((a, b) => (b.score > a.score ? b : a)).candidate);
+  /** @type {Map<string, string>[]} */
+  const [picked, spare] = [new Map(), new Map()];
+  for (const candidate of [...candidates].sort((a, b) => b.likeness - a.likeness)) {
+    if (picked.size === count) break;
+    const choice = toChoice(candidate);
+    if (!choice || picked.has(choice.key) || spare.has(choice.key)) continue;
+    const side = widthOf(choice.text) + random() < width ? 'shorter' : 'longer';
+    (room[side] > 0 ? picked : spare).set(choice.key, choice.text);
+    room[side] -= 1;
   }
-  return picked.map(({ text }) => text);
+  return [...picked.values(), ...spare.values()].slice(0, count);
 }
 
 /**
@@ -102,21 +102,26 @@ function contextDepth(keys, index, rivals, least) {
  */
 function askAyah([own, ...neighbours], index, random) {
   const answer = openingWords(own.ayahs[index]);
-  const answerKey = keyOf(answer).trimEnd();
+  const answerKey = keyOf(answer);
   const [prompt, whole] = own.keys.slice(index - 1);
-  /** @type {(source: Source) => Candidate[]} */
+  /** @param {Source} source */
   const candidatesIn = ({ ayahs, keys }) =>
-    ayahs.flatMap((ayah, place) => {
-      const text = openingWords(ayah);
-      const key = keyOf(text).trimEnd();
-      // An opening that the right ayah shares would be right too.
-      if (keys[place] === prompt || `${whole} `.startsWith(`${key} `) || key.startsWith(`${answerKey} `)) return [];
+    keys.flatMap((key, place) => {
+      if (key === prompt) return [];
       // Memory slips to an ayah that starts alike, follows a like ending, or lies close by.
       const alike = sharedStart(key, answerKey) + sharedEnd(keys[place - 1] ?? '', prompt);
-      return { text, key, likeness: Math.sqrt(alike) + 2 / (1 + Math.abs(place - index)) };
+      return { ayah: ayahs[place], likeness: Math.sqrt(alike) + 2 / (1 + Math.abs(place - index)) + random() };
     });
-  const distractors = pickLikest(candidatesIn(own), DISTRACTORS, answer, random);
-  const borrowed = pickLikest(neighbours.flatMap(candidatesIn), DISTRACTORS - distractors.length, answer, random);
+  /** @param {{ ayah: string }} candidate */
+  function toChoice({ ayah }) {
+    const text = openingWords(ayah);
+    const key = keyOf(text);
+    // An opening that the right ayah shares would be right too.
+    return `${whole} `.startsWith(`${key} `) || key.startsWith(`${answerKey} `) ? null : { text, key };
+  }
+  const distractors = pickLikest(candidatesIn(own), toChoice, DISTRACTORS, answer, random);
+  const missing = DISTRACTORS - distractors.length;
+  const borrowed = pickLikest(neighbours.flatMap(candidatesIn), toChoice, missing, answer, random);
   const rivals = own.keys.flatMap((key, place) => (key === whole ? [] : place));
   const depth = contextDepth(own.keys, index, rivals, 1);
   return { word: WHOLE_AYAH, depth, choices: [answer, ...distractors, ...borrowed] };
@@ -147,27 +152,32 @@ function askWord({ ayahs, keys }, index, word, random) {
   const wordKeys = keys[index].split(' ');
   const gap = word !== null && word <= words.length ? word - 1 : chooseGap(words, wordKeys, random);
   const answerKey = wordKeys[gap];
-  /** @type {Map<string, Candidate>} */
+  const shown = new Set(wordKeys);
+  /** @type {Map<string, { key: string, likeness: number, place: number, at: number }>} */
   const candidates = new Map();
   /** @type {number[]} */
   const rivals = [];
-  ayahs.forEach((ayah, place) => {
-    const others = keys[place].split(' ');
+  keys.forEach((ayahKey, place) => {
+    const others = ayahKey.split(' ');
     if (others.length === words.length && others.every((key, at) => (key === wordKeys[at]) === (at !== gap))) {
       rivals.push(place);
     }
-    ayah.split(' ').forEach((text, at) => {
-      const key = others[at];
+    others.forEach((key, at) => {
       // Memory slips to a word that looks alike, or that elsewhere has the same neighbours.
       const neighbours = Number(others[at - 1] === wordKeys[gap - 1]) + Number(others[at + 1] === wordKeys[gap + 1]);
-      const known = candidates.get(text);
-      if (key === answerKey || (known && neighbours === 0) || SIGNS.test(text)) return;
+      const known = candidates.get(key);
+      if (key === answerKey || (known && neighbours === 0)) return;
       const alike = (sharedStart(key, answerKey) + sharedEnd(key, answerKey)) / Math.max(key.length, answerKey.length);
-      const likeness = 4 * alike + neighbours - (wordKeys.includes(key) ? 4 : 0);
-      if (!known || likeness > known.likeness) candidates.set(text, { text, key, likeness });
+      const likeness = 4 * alike + neighbours - (shown.has(key) ? 4 : 0) + random();
+      if (!known || likeness > known.likeness) candidates.set(key, { key, likeness, place, at });
     });
   });
-  const distractors = pickLikest([...candidates.values()], DISTRACTORS, words[gap], random);
+  /** @param {{ key: string, place: number, at: number }} candidate */
+  function toChoice({ key, place, at }) {
+    const text = ayahs[place].split(' ')[at];
+    return SIGNS.test(text) ? null : { text, key };
+  }
+  const distractors = pickLikest([...candidates.values()], toChoice, DISTRACTORS, words[gap], random);
   const depth = contextDepth(keys, index, rivals, words.length === 1 ? 1 : 0);
   return { word: gap + 1, depth, choices: [words[gap], ...distractors] };
 }

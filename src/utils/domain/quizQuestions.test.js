@@ -147,7 +147,11 @@ describe.each(['nextAyah', 'missingWord'])('guessing in %s, where chance scores 
     ['words', 0.31, (choice) => choice.split(' ').length],
     ['a cut', 0.27, (choice) => Number(choice.endsWith('…'))],
     ['a pause mark', 0.27, (choice) => Number(isMarked(choice))],
-    ['being the odd one out in pause marks', 0.27, (one, _, all) => all.filter((c) => isMarked(c) === isMarked(one)).length],
+    [
+      'being the odd one out in pause marks',
+      0.27,
+      (one, _, all) => all.filter((c) => isMarked(c) === isMarked(one)).length,
+    ],
   ])('by %s scores under %d', (_, limit, feature) => {
     expect(Math.max(...scoresByRank(feature))).toBeLessThan(limit);
   });
@@ -157,7 +161,9 @@ describe.each(['nextAyah', 'missingWord'])('guessing in %s, where chance scores 
     const countAlike = (shift) =>
       QUESTIONS[mode].filter(({ choices, answer }, index, all) => {
         const other = all.at(index - shift);
-        return other.choices.some((choice, place) => place !== other.answer && start(choice) === start(choices[answer]));
+        return other.choices.some(
+          (choice, place) => place !== other.answer && start(choice) === start(choices[answer]),
+        );
       }).length;
     expect(countAlike(0)).toBeGreaterThan(2 * countAlike(5));
   });
