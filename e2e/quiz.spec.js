@@ -109,20 +109,19 @@ test('only the right word is drawn in the gap, and a kill loses no mistake', asy
 });
 
 test("the browser's back button asks before it drops a test", async ({ page }) => {
-  await page.goto('/quiz/history');
-  await expect(shownText(page, 'لا توجد اختبارات بعد')).toBeVisible();
-  await page.evaluate(() => {
-    history.pushState(null, '', '/quiz');
-    dispatchEvent(new PopStateEvent('popstate'));
-  });
+  await page.goto('/');
+  await button(page, 'اختبار الحفظ').click();
   await button(page, 'ابدأ الاختبار').click();
   await choices(page).first().click();
   await page.evaluate(() => history.back());
   await button(page, 'إلغاء').click();
+  await expect(page).toHaveURL('/quiz');
   await expect(button(page, 'السؤال التالي')).toBeEnabled();
 });
 
-test('a link to an unknown result ends at "not found"', async ({ page }) => {
+test('an empty history says so, and a link to an unknown result ends at "not found"', async ({ page }) => {
+  await page.goto('/quiz/history');
+  await expect(shownText(page, 'لا توجد اختبارات بعد')).toBeVisible();
   await page.goto('/quiz/history/none');
   await expect(shownText(page, 'لم نجد هذه الصفحة')).toBeVisible();
 });

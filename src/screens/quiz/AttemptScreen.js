@@ -2,7 +2,7 @@ import { Loaded } from '../../components/Loaded';
 import { NotFound } from '../../components/NotFound';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { ATTEMPTS, readAttempt } from '../../utils/data/quiz';
+import { QUIZ, readAttempt } from '../../utils/data/quiz';
 import { useUserData } from '../../utils/hooks/queries';
 import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { quizStrings } from '../../utils/i18n/quiz';
@@ -13,7 +13,7 @@ export function AttemptScreen({ navigation, route }) {
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
   const hijriOffset = useSetting('hijriOffset');
-  const query = useUserData(ATTEMPTS, readAttempt, route.params.id);
+  const query = useUserData(QUIZ, readAttempt, route.params.id);
   if (query.value === null) return <NotFound />;
   const subtitle = query.value && shared.surahTitle(query.value.attempt.surah);
   return (

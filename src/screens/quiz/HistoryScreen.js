@@ -2,7 +2,7 @@ import { ListRow } from '../../components/ListRow';
 import { PagedRecords } from '../../components/PagedRecords';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { ATTEMPTS, listAttempts } from '../../utils/data/quiz';
+import { QUIZ, listAttempts } from '../../utils/data/quiz';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { quizStrings } from '../../utils/i18n/quiz';
@@ -15,7 +15,7 @@ export function HistoryScreen() {
   return (
     <Screen title={t.history} onBack={navigation.goBack}>
       <PagedRecords
-        topic={ATTEMPTS}
+        topic={QUIZ}
         read={listAttempts}
         empty={{ icon: 'history', title: t.noHistory, help: t.noHistoryHelp }}
       >

@@ -8,12 +8,13 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { column, row, space, themedStyles } from '../../components/theme';
-import { ATTEMPTS, recordMistake, recordRightAnswer, REVIEWS, saveAttempt } from '../../utils/data/quiz';
+import { recordMistake, recordRightAnswer, saveAttempt } from '../../utils/data/quiz';
 import { useOpenReader } from '../../utils/hooks/routes';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { quizStrings } from '../../utils/i18n/quiz';
 import { QuestionView } from './QuestionView';
 import { Result } from './Result';
+import { useSaveAnswers } from './useSaveAnswers';
 
 /** @typedef {import('../../utils/domain/quiz').Asked} Asked */
 /** @typedef {import('../../utils/domain/quizQuestions').Question} Question */
@@ -34,7 +35,8 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const openReader = useOpenReader();
-  const { user, notice, now, newId } = useServices();
+  const { now, newId } = useServices();
+  const save = useSaveAnswers();
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
   const [{ index, question }, setStep] = useState({ index: 0, question: first });
@@ -49,17 +51,6 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
   const leave = () => (scope && answered > 0 && answered < total ? setStage('leaving') : onEnd());
   usePreventRemove(true, leave);
 
-  /** @type {(topic: string, task: Parameters<typeof user.write>[1]) => void} */
-  function store(topic, task) {
-    function retry() {
-      notice.set(null);
-      store(topic, task);
-    }
-    user
-      .write(topic, task)
-      .catch(() => notice.set({ message: shared.saveFailed, action: { label: shared.retry, run: retry } }));
-  }
-
   /** @param {number} choice */
   function answer(choice) {
     const moment = now();
@@ -68,11 +59,11 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
     const all = isRight ? mistakes : [...mistakes, asked];
     setChosen(choice);
     setMistakes(all);
-    store(REVIEWS, (db) => (isRight ? recordRightAnswer : recordMistake)(db, asked, moment));
-    if (isLast && scope) {
-      const attempt = { ...scope, id: newId(), total, correct: total - all.length, createdAt: moment.getTime() };
-      store(ATTEMPTS, (db) => saveAttempt(db, attempt, all));
-    }
+    const score = { total, correct: total - all.length, createdAt: moment.getTime() };
+    save(async (db) => {
+      await (isRight ? recordRightAnswer : recordMistake)(db, asked, moment);
+      if (isLast && scope) await saveAttempt(db, { ...scope, ...score, id: newId() }, all);
+    });
   }
 
   function next() {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { IconButton } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { ATTEMPTS, listAttempts, listDueMistakes, readReviewState, REVIEWS } from '../../utils/data/quiz';
+import { QUIZ, listAttempts, listDueMistakes, readReviewState } from '../../utils/data/quiz';
 import { drawItems } from '../../utils/domain/quiz';
 import { createExaminer, surahsNeededFor } from '../../utils/domain/quizQuestions';
 import { useUserData } from '../../utils/hooks/queries';
@@ -21,8 +21,8 @@ export function QuizScreen() {
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
   const today = useTodayKey();
-  const review = useUserData(REVIEWS, readReviewState, today);
-  const latest = useUserData(ATTEMPTS, listAttempts, 1);
+  const review = useUserData(QUIZ, readReviewState, today);
+  const latest = useUserData(QUIZ, listAttempts, 1);
   const [draft, setDraft] = useState(/** @type {import('./SetupForm').Draft | null} */ (null));
   const [run, setRun] = useState(/** @type {import('./QuizRun').Run | null} */ (null));
 

@@ -5,8 +5,7 @@ import { nextReviewDay, QUESTION_COUNTS } from '../domain/quiz.js';
 /** @typedef {import('../domain/quiz.js').Asked} Asked */
 /** @typedef {import('../domain/quiz.js').Attempt} Attempt */
 
-export const ATTEMPTS = 'quizAttempts';
-export const REVIEWS = 'quizReviews';
+export const QUIZ = 'quiz';
 
 const ATTEMPT_COLUMNS =
   'id, surah, from_ayah AS "from", to_ayah AS "to", mode, total, correct, created_at AS createdAt';

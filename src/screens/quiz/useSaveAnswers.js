@@ -1,0 +1,30 @@
+import { useRef } from 'react';
+import { QUIZ } from '../../utils/data/quiz';
+import { useServices, useStrings } from '../../utils/hooks/services';
+
+/** @typedef {(db: import('../../utils/data/database').Database) => Promise<unknown>} Task */
+
+/** Returns a function that runs writes. Those that fail are tried again with the next ones, or on request. */
+export function useSaveAnswers() {
+  const { user, notice } = useServices();
+  const t = useStrings();
+  const unsaved = useRef(/** @type {Task[]} */ ([]));
+
+  function retry() {
+    notice.set(null);
+    save();
+  }
+  /** @param {...Task} added */
+  function save(...added) {
+    const tasks = [...unsaved.current.splice(0), ...added];
+    user
+      .write(QUIZ, async (db) => {
+        for (const task of tasks) await task(db);
+      })
+      .catch(() => {
+        unsaved.current.push(...tasks);
+        notice.set({ message: t.saveFailed, action: { label: t.retry, run: retry } });
+      });
+  }
+  return save;
+}
