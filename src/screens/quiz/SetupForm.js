@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -9,6 +9,7 @@ import { NumberStar } from '../../components/Star';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { mostQuestions, QUESTION_COUNTS, rangeProblem } from '../../utils/domain/quiz';
+import { prepareSurah } from '../../utils/domain/quizQuestions';
 import { getSurah } from '../../utils/domain/quran';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { useSurahText } from '../../utils/hooks/useSurahText';
@@ -41,8 +42,9 @@ export function SetupForm({ draft, onChange, onStart }) {
   const t = useStringsOf(quizStrings);
   const [isChoosing, setChoosing] = useState(false);
   const { surah, mode } = draft;
-  // Read while the form is filled in, so that "start" waits for nothing.
-  useSurahText(surah);
+  const text = useSurahText(surah).ayahs;
+  // Done while the form is filled in, so that "start" need not wait for it.
+  useEffect(() => void (text && prepareSurah(text)), [text]);
 
   const ayahs = { min: 1, max: getSurah(surah).ayahCount };
   const from = numberIn(draft.from, ayahs);

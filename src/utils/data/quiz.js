@@ -62,13 +62,16 @@ export async function recordRightAnswer(db, asked, now) {
   await (next ? schedule(db, asked, due.streak + 1, next, now) : db.runAsync(`DELETE ${dueRow}`, key));
 }
 
-/** @type {(db: Database, today: string) => Promise<{ due: number, nextDay: string | null }>} */
+/**
+ * The count stops once it is more than one review holds.
+ * @type {(db: Database, today: string) => Promise<{ due: number, nextDay: string | null }>}
+ */
 export async function readReviewState(db, today) {
   /** @type {{ due: number, nextDay: string | null }[]} */
   const [state] = await db.getAllAsync(
-    `SELECT (SELECT count(*) FROM quiz_review WHERE due_on <= ?) AS due,
+    `SELECT (SELECT count(*) FROM (SELECT 1 FROM quiz_review WHERE due_on <= ? LIMIT ?)) AS due,
             (SELECT min(due_on) FROM quiz_review) AS nextDay`,
-    [today],
+    [today, QUESTION_COUNTS.max + 1],
   );
   return state;
 }

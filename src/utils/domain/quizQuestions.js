@@ -4,7 +4,7 @@ import { getSurah } from './quran.js';
 
 /** @typedef {import('./quiz.js').Item} Item */
 /** @typedef {{ text: string, key: string }} Choice */
-/** @typedef {{ ayahs: string[], keys: string[] }} Source A surah's ayahs as printed, and as compared. */
+/** @typedef {{ ayahs: string[], keys: string[], keyWords: string[][] }} Source A surah as printed, and as compared. */
 /**
  * The prompt runs from ayah `shownFrom` up to the one asked. `answer` is a place in `choices`.
  * @typedef {import('./quiz.js').Asked & { shownFrom: number, choices: string[], answer: number }} Question
@@ -147,9 +147,9 @@ function chooseGap(words, wordKeys, random) {
  * @param {number | null} word
  * @param {() => number} random
  */
-function askWord({ ayahs, keys }, index, word, random) {
+function askWord({ ayahs, keys, keyWords }, index, word, random) {
   const words = ayahs[index].split(' ');
-  const wordKeys = keys[index].split(' ');
+  const wordKeys = keyWords[index];
   const gap = word !== null && word <= words.length ? word - 1 : chooseGap(words, wordKeys, random);
   const answerKey = wordKeys[gap];
   const shown = new Set(wordKeys);
@@ -157,8 +157,7 @@ function askWord({ ayahs, keys }, index, word, random) {
   const candidates = new Map();
   /** @type {number[]} */
   const rivals = [];
-  keys.forEach((ayahKey, place) => {
-    const others = ayahKey.split(' ');
+  keyWords.forEach((others, place) => {
     if (others.length === words.length && others.every((key, at) => (key === wordKeys[at]) === (at !== gap))) {
       rivals.push(place);
     }
@@ -182,6 +181,23 @@ function askWord({ ayahs, keys }, index, word, random) {
   return { word: gap + 1, depth, choices: [words[gap], ...distractors] };
 }
 
+/** @type {WeakMap<string[], Source>} */
+const prepared = new WeakMap();
+
+/**
+ * Readies a surah for questions, once. Calling it early makes the first question quicker.
+ * @param {string[]} ayahs
+ */
+export function prepareSurah(ayahs) {
+  let source = prepared.get(ayahs);
+  if (!source) {
+    const keys = ayahs.map(keyOf);
+    source = { ayahs, keys, keyWords: keys.map((key) => key.split(' ')) };
+    prepared.set(ayahs, source);
+  }
+  return source;
+}
+
 /**
  * Returns a function that makes the question for an item.
  * @param {Record<number, string[]>} texts The ayahs of each surah that `surahsNeededFor` names.
@@ -189,10 +205,8 @@ function askWord({ ayahs, keys }, index, word, random) {
  * @returns {(item: Item) => Question}
  */
 export function createExaminer(texts, random) {
-  /** @type {Record<number, Source>} */
-  const sources = {};
   /** @param {number} surah */
-  const sourceOf = (surah) => (sources[surah] ??= { ayahs: texts[surah], keys: texts[surah].map(keyOf) });
+  const sourceOf = (surah) => prepareSurah(texts[surah]);
   return ({ surah, ayah, word }) => {
     const asked =
       word === WHOLE_AYAH

@@ -42,7 +42,8 @@ export const quizStrings = defineStrings((n, digits) => {
 
     review: 'مراجعة أخطائي',
     startReview: 'راجع أخطائي',
-    due: (/** @type {number} */ count) => `للمراجعة اليوم: ${questions(count)}`,
+    due: (/** @type {number} */ count) =>
+      `للمراجعة اليوم: ${count > QUESTION_COUNTS.max ? `أكثر من ${questions(QUESTION_COUNTS.max)}` : questions(count)}`,
     nextReview: (/** @type {number} */ days) =>
       `مراجعتك القادمة ${plural(days, {
         zero: 'اليوم',
