@@ -105,6 +105,17 @@ describe('the missing word', () => {
     expect(failing('missingWord', isSound)).toEqual([]);
   });
 
+  test('in the shortest surahs, whichever word goes missing has three others beside it', () => {
+    const ask = createExaminer(TEXTS, seeded(1));
+    for (const { number: surah } of SURAHS.filter(({ ayahCount }) => ayahCount < 12)) {
+      TEXTS[surah].forEach((text, index) =>
+        text.split(' ').forEach((_, place) => {
+          expect(new Set(ask({ surah, ayah: index + 1, word: place + 1 }).choices).size).toBe(4);
+        }),
+      );
+    }
+  });
+
   test('no choice carries a pause mark', () => {
     expect(failing('missingWord', ({ choices }) => !PAUSE_MARK.test(choices.join()))).toEqual([]);
   });
