@@ -72,3 +72,18 @@ test('the screen is kept awake in the Reader alone', async ({ page }) => {
   await button(page, 'رجوع').click();
   await expect.poll(() => page.evaluate('locks')).toBe(0);
 });
+
+test('hidden ayahs keep their place, and show one at a time when tapped', async ({ page }) => {
+  await page.goto('/quran/112');
+  const before = await ayah(page, '112:4').boundingBox();
+  const words = (id) => ayah(page, id).locator('span').first();
+  await button(page, 'أخفِ الآيات للتسميع').click();
+  await expect(words('112:2')).toHaveCSS('color', 'rgba(0, 0, 0, 0)');
+  expect(await ayah(page, '112:4').boundingBox()).toEqual(before);
+
+  await button(page, 'أظهر الآية ٢').click();
+  await expect(words('112:2')).not.toHaveCSS('color', 'rgba(0, 0, 0, 0)');
+  await expect(button(page, /^أظهر الآية/)).toHaveCount(3);
+  await button(page, 'أظهر الآيات').click();
+  await expect(button(page, /^أظهر الآية/)).toHaveCount(0);
+});

@@ -9,6 +9,7 @@ import { useBookmarkAt } from '../../utils/hooks/bookmarks';
 import { usePlayback } from '../../utils/hooks/player';
 import { useStrings } from '../../utils/hooks/services';
 import { SajdaMark } from './marks';
+import { useVeilOver } from './veil';
 
 /** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
 
@@ -18,6 +19,7 @@ export function AyahRow({ at, text, size, onOpen }) {
   const t = useStrings();
   const isMarked = useBookmarkAt(at) !== undefined;
   const isRecited = usePlayback((playback) => playback?.track.surah === at.surah && playback.ayah === at.ayah);
+  const veil = useVeilOver(at);
   const wasHeld = useRef(false);
   function hold() {
     wasHeld.current = true;
@@ -25,17 +27,25 @@ export function AyahRow({ at, text, size, onOpen }) {
   }
   return (
     <Touchable
-      onPress={() => onOpen(at)}
+      onPress={veil ? veil.toggle : () => onOpen(at)}
       onLongPress={hold}
       onTouchStart={() => (wasHeld.current = false)}
       // A browser would follow the lifted finger with a click on the sheet that has just opened.
       onTouchEnd={(event) => wasHeld.current && event.preventDefault()}
-      accessibilityHint={t.reader.ayahHint}
+      aria-label={veil?.isHidden ? t.reader.hiddenAyah(at.ayah) : undefined}
+      accessibilityHint={veil ? undefined : t.reader.ayahHint}
       aria-current={isRecited || undefined}
       style={[styles.ayah, (isMarked || isRecited) && styles.marked]}
     >
       {isRecited && <View testID="recited" style={styles.recited} />}
-      <QuranText testID={`ayah-${at.surah}-${at.ayah}`} text={text} number={at.ayah} size={size} center />
+      <QuranText
+        testID={`ayah-${at.surah}-${at.ayah}`}
+        text={text}
+        number={at.ayah}
+        size={size}
+        isHidden={veil?.isHidden}
+        center
+      />
       {isSajda(at) && <SajdaMark />}
       {isMarked && (
         <View role="img" aria-label={t.bookmarks.marked} style={styles.ribbon}>

@@ -10,12 +10,13 @@ import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { parseAyahRef } from '../../utils/domain/quran';
 import { useAppNavigation } from '../../utils/hooks/routes';
-import { useSetting, useStrings } from '../../utils/hooks/services';
+import { useServices, useSetting, useStrings } from '../../utils/hooks/services';
 import { useSurahText } from '../../utils/hooks/useSurahText';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { AyahList } from './AyahList';
 import { AyahSheet } from './AyahSheet';
 import { useReaderPosition } from './useReaderPosition';
+import { useVeil, VeilContext } from './veil';
 import { VisitBar } from './VisitBar';
 
 /** @param {{ route: { params: import('../../utils/hooks/routes').Routes['Reader'] } }} props */
@@ -37,23 +38,40 @@ function Reader({ address, isVisit }) {
   const { ayahs, failed, reload } = useSurahText(top.surah);
   const [openAyah, setOpenAyah] = useState(/** @type {typeof address | null} */ (null));
   const [isSizing, setSizing] = useState(false);
+  const { notice } = useServices();
+  const [veil, toggleVeil] = useVeil();
   useFocusEffect(keepScreenAwake);
 
   // After a jump, or a change to every row's height, the list starts afresh at the ayah on top.
   const listKey = [jumps, size, width, fontScale].join();
-  const sizeButton = <IconButton icon="format-size" label={t.me.fontSize} onPress={() => setSizing(true)} />;
+  function hideOrShow() {
+    notice.set(veil ? null : { message: t.reader.hiddenHelp });
+    toggleVeil();
+  }
+  const actions = (
+    <>
+      <IconButton
+        icon={veil ? 'eye' : 'eye-off-outline'}
+        label={veil ? t.reader.showAll : t.reader.hideAll}
+        onPress={hideOrShow}
+      />
+      <IconButton icon="format-size" label={t.me.fontSize} onPress={() => setSizing(true)} />
+    </>
+  );
   return (
-    <Screen title={t.surahTitle(top.surah)} subtitle={t.position(top)} onBack={navigation.goBack} actions={sizeButton}>
+    <Screen title={t.surahTitle(top.surah)} subtitle={t.position(top)} onBack={navigation.goBack} actions={actions}>
       {ayahs && (
-        <AyahList
-          key={listKey}
-          ayahs={ayahs}
-          size={size}
-          openAt={top}
-          onScrollTo={onScrollTo}
-          onJump={onJump}
-          onOpenAyah={setOpenAyah}
-        />
+        <VeilContext value={veil}>
+          <AyahList
+            key={listKey}
+            ayahs={ayahs}
+            size={size}
+            openAt={top}
+            onScrollTo={onScrollTo}
+            onJump={onJump}
+            onOpenAyah={setOpenAyah}
+          />
+        </VeilContext>
       )}
       {!ayahs && !failed && <Loading />}
       {failed && <Failure title={t.reader.failed} help={t.reader.failedHelp} onRetry={reload} />}

@@ -1,6 +1,7 @@
 import { restoreReadingPlace } from '../domain/readingPlace';
 import { restoreSettings } from '../domain/settings';
 import { stringsFor } from '../i18n/strings';
+import { deleteDocumentCopies } from '../platform/documents';
 import { createBookmarks } from './bookmarks';
 import { createContent } from './content';
 import { createDownloads } from './downloads';
@@ -81,6 +82,7 @@ export function createServices(device) {
     async clearAllData() {
       features.get(createPlayer)?.stop();
       await get(createDownloads).clear();
+      deleteDocumentCopies();
       // A waiting "undo" would bring a bookmark back.
       notice.set(null);
       await Promise.all([user.clear(), place.clear(), settings.clear()]);
