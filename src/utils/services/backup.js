@@ -5,12 +5,15 @@ import { dayKey } from '../domain/hijri';
 import { restoreReadingPlace } from '../domain/readingPlace';
 import { restoreSettings } from '../domain/settings';
 import { sha256 } from '../platform/digest';
+import { createTasbih } from './tasbih';
 import { EVERYTHING } from './userData';
 
 /** @param {import('./index').Services} services */
-export const createBackup = ({ user, settings, place, now }) => ({
+export const createBackup = ({ get, user, settings, place, now }) => ({
   /** All personal data, as one file's name and text. */
   async make() {
+    // Taps that a kill left unsaved belong in it too.
+    await get(createTasbih).load();
     const data = {
       format: MIGRATIONS.length,
       exportedAt: now().getTime(),

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 import { eraseAll } from '../../../test/expoSqlite';
@@ -35,9 +36,9 @@ const ROWS = {
     updated_at: time,
   },
   paradise_entry: { id, act_id: id, units: int(1, 9999), created_at: time },
-  deed: { id, title: text(60), position: int(0, 99) },
-  deed_plan: { deed_id: id, since: day, target: fc.option(int(1, 10000)), archived: int(0, 1) },
-  deed_entry: { deed_id: id, day, value: int(0, 9999) },
+  deed: { id, title: text(60), position: int(0, 99), updated_at: time },
+  deed_plan: { deed_id: id, since: day, target: fc.option(int(1, 10000)), archived: int(0, 1), updated_at: time },
+  deed_entry: { deed_id: id, day, value: int(0, 9999), updated_at: time },
   quiz_attempt: {
     id,
     surah: int(1, 114),
@@ -49,7 +50,14 @@ const ROWS = {
     created_at: time,
   },
   quiz_mistake: { attempt_id: id, ayah: int(1, 3), word: int(0, 3) },
-  quiz_review: { surah: int(1, 114), ayah: int(2, 3), word: int(0, 3), streak: int(0, 5), due_on: day },
+  quiz_review: {
+    surah: int(1, 114),
+    ayah: int(2, 3),
+    word: int(0, 3),
+    streak: int(0, 5),
+    due_on: day,
+    updated_at: time,
+  },
 };
 const anyTables = fc.record(
   Object.fromEntries(Object.entries(ROWS).map(([name, row]) => [name, fc.array(fc.record(row), { minLength: 1 })])),
@@ -93,7 +101,7 @@ test('export, clear and import restores random data exactly, and a second import
       const file = await exportOf(services);
       await services.clearAllData();
       expect(Object.values(await services.user.read(readTables)).flat()).toEqual([]);
-      for (const _time of [1, 2]) {
+      for (let imports = 0; imports < 2; imports += 1) {
         await importInto(services, file);
         expect(await stateOf(services)).toEqual(before);
       }
@@ -164,4 +172,12 @@ test('an import keeps what the device has, and the later of two versions', async
   const { tasbih_session: sessions } = await services.user.read(readTables);
   expect(Object.fromEntries(sessions.map((row) => [row.id, row.count]))).toEqual({ a: 10, b: 20, c: 1, d: 1 });
   expect(services.place.get()).toMatchObject({ surah: 2, ayah: 5 });
+});
+
+test('the file that 0.4.0 exports imports whole', async () => {
+  const file = readFileSync('test/fixtures/format-4/backup.json', 'utf8');
+  const { tables, settings, readingPlace } = JSON.parse(file).data;
+  const services = await launch();
+  await importInto(services, file);
+  expect(await stateOf(services)).toMatchObject([tables, settings, readingPlace]);
 });

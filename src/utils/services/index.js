@@ -9,6 +9,7 @@ import { createPlayer } from './player';
 import { createQuranText } from './quranText';
 import { createStore } from './store';
 import { createStoredValue } from './storedValue';
+import { createTasbih } from './tasbih';
 import { createUserData } from './userData';
 
 /**
@@ -82,6 +83,7 @@ export function createServices(device) {
     async clearAllData() {
       features.get(createPlayer)?.stop();
       await get(createDownloads).clear();
+      await get(createTasbih).forgetUnsaved();
       deleteDocumentCopies();
       // A waiting "undo" would bring a bookmark back.
       notice.set(null);
