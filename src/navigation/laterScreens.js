@@ -11,3 +11,14 @@ export { DownloadsScreen as Downloads } from '../screens/downloads/DownloadsScre
 export { SpeakerScreen as Speaker } from '../screens/listen/SpeakerScreen';
 export { CollectionScreen as Collection } from '../screens/listen/CollectionScreen';
 export { PlayerScreen as Player } from '../screens/player/PlayerScreen';
+export { BackupScreen as Backup } from '../screens/backup/BackupScreen';
+export { CalendarScreen as Calendar } from '../screens/calendar/CalendarScreen';
+export { DeedsScreen as Deeds } from '../screens/deeds/DeedsScreen';
+export { ManageDeedsScreen as ManageDeeds } from '../screens/deeds/ManageDeedsScreen';
+export { ParadiseScreen as Paradise } from '../screens/paradise/ParadiseScreen';
+export { ParadiseLogScreen as ParadiseLog } from '../screens/paradise/ParadiseLogScreen';
+export { QuizScreen as Quiz } from '../screens/quiz/QuizScreen';
+export { HistoryScreen as QuizHistory } from '../screens/quiz/HistoryScreen';
+export { AttemptScreen as QuizAttempt } from '../screens/quiz/AttemptScreen';
+export { TasbihScreen as Tasbih } from '../screens/tasbih/TasbihScreen';
+export { TasbihHistoryScreen as TasbihHistory } from '../screens/tasbih/TasbihHistoryScreen';

@@ -19,6 +19,7 @@ export function MeScreen() {
       <LinkRow to="Downloads" title={useStringsOf(downloadStrings).title} icon="download-outline" />
       <Preferences />
       <WifiOnlyRow />
+      <LinkRow to="Backup" title={t.me.backup} icon="backup-restore" />
       <LinkRow to="Sources" title={t.me.sources} icon="text-box-check-outline" />
       <ListRow
         title={t.me.clear}
@@ -34,7 +35,7 @@ export function MeScreen() {
 
 /**
  * @param {{
- *   to: 'Favourites' | 'Bookmarks' | 'Downloads' | 'Sources',
+ *   to: 'Favourites' | 'Bookmarks' | 'Downloads' | 'Backup' | 'Sources',
  *   title: string, icon: import('../../components/Icon').IconName,
  * }} props
  */

@@ -17,6 +17,17 @@ import { useNavigation } from '@react-navigation/native';
  * @property {{ id: string }} Speaker
  * @property {{ id: string }} Collection
  * @property {undefined} Player
+ * @property {undefined} Backup
+ * @property {undefined} Calendar
+ * @property {undefined} Deeds
+ * @property {undefined} ManageDeeds
+ * @property {undefined} Paradise
+ * @property {undefined} ParadiseLog
+ * @property {undefined} Quiz
+ * @property {undefined} QuizHistory
+ * @property {{ id: string }} QuizAttempt
+ * @property {undefined} Tasbih
+ * @property {undefined} TasbihHistory
  * @property {undefined} NotFound
  */
 

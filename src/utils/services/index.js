@@ -1,6 +1,7 @@
 import { restoreReadingPlace } from '../domain/readingPlace';
 import { restoreSettings } from '../domain/settings';
 import { stringsFor } from '../i18n/strings';
+import { deleteDocumentCopies } from '../platform/documents';
 import { createBookmarks } from './bookmarks';
 import { createContent } from './content';
 import { createDownloads } from './downloads';
@@ -8,6 +9,7 @@ import { createPlayer } from './player';
 import { createQuranText } from './quranText';
 import { createStore } from './store';
 import { createStoredValue } from './storedValue';
+import { createTasbih } from './tasbih';
 import { createUserData } from './userData';
 
 /**
@@ -81,6 +83,8 @@ export function createServices(device) {
     async clearAllData() {
       features.get(createPlayer)?.stop();
       await get(createDownloads).clear();
+      await get(createTasbih).forgetUnsaved();
+      deleteDocumentCopies();
       // A waiting "undo" would bring a bookmark back.
       notice.set(null);
       await Promise.all([user.clear(), place.clear(), settings.clear()]);
