@@ -1,0 +1,1 @@
+export { getCountry as deviceCountry } from 'react-native-localize';
