@@ -1,3 +1,4 @@
+import { indexAyahs } from './searchAyahs.js';
 import { readVerified, SOURCES } from './sources.js';
 
 /** @typedef {{ number: number, name: string, revelationType: string, versesCount: number }} SourceSurah */
@@ -17,6 +18,8 @@ const readJson = (source) => JSON.parse(readVerified(source).toString('utf8'));
 export async function buildQuran() {
   /** @type {string[]} */
   const displayTexts = readJson(SOURCES.displayText);
+  /** @type {string[]} */
+  const plainTexts = readJson(SOURCES.everydayText);
   /** @type {{ surah: number, ayah: number, text: string }[]} */
   const verses = readJson(SOURCES.copyText);
   /** @type {SourceSurah[]} */
@@ -40,6 +43,10 @@ export async function buildQuran() {
       db.exec(AYAH_TABLE);
       const insert = db.prepare('INSERT INTO ayah VALUES (@encoding, @surah, @ayah, @text)');
       rows.forEach((row) => insert.run(row));
+      indexAyahs(
+        db,
+        verses.map(({ text }, at) => ({ plain: plainTexts[at], shown: displayTexts[at], copied: text })),
+      );
     },
     outline: {
       basmala: displayTexts[0],

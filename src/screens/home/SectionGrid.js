@@ -15,6 +15,13 @@ const BOOKS = /** @type {const} */ ([
   ['fatwa', 'comment-question-outline'],
   ['dream', 'moon-waning-crescent'],
 ]);
+const PRACTICES = /** @type {const} */ ([
+  ['Tasbih', 'dots-circle'],
+  ['Deeds', 'clipboard-check-outline'],
+  ['Paradise', 'palm-tree'],
+  ['Quiz', 'head-lightbulb-outline'],
+  ['Calendar', 'calendar-month-outline'],
+]);
 const LARGE_TEXT = 1.4;
 
 export function SectionGrid() {
@@ -23,7 +30,15 @@ export function SectionGrid() {
   return (
     <View style={styles.grid}>
       {BOOKS.map(([section, icon]) => (
-        <Tile key={section} icon={icon} label={t.sections[section]} onPress={() => navigation.navigate('Library', { section })} />
+        <Tile
+          key={section}
+          icon={icon}
+          label={t.sections[section]}
+          onPress={() => navigation.navigate('Library', { section })}
+        />
+      ))}
+      {PRACTICES.map(([route, icon]) => (
+        <Tile key={route} icon={icon} label={t.home.practices[route]} onPress={() => navigation.navigate(route)} />
       ))}
     </View>
   );

@@ -1,0 +1,157 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Prose } from '../../components/Prose';
+import { Heading, Text } from '../../components/Text';
+import { row, space, themedStyles } from '../../components/theme';
+import { paragraphsOf, SECTIONS } from '../../utils/domain/library';
+import { useOpenReader } from '../../utils/hooks/routes';
+import { useServices, useStringsOf } from '../../utils/hooks/services';
+import { libraryStrings } from '../../utils/i18n/library';
+import { openLink } from '../../utils/platform/system';
+import { Blocks } from './Blocks';
+import { Counter, useTodaysCounts } from './Counter';
+import { useOpenText } from './useOpenText';
+import { useSavePlace } from './useSavePlace';
+
+/** @typedef {import('../../utils/data/library').Page} Page */
+
+const LONGEST_HEADING = 120;
+
+/** @param {{ page: Page, openAt: number, isReading: boolean }} props */
+export function ItemText({ page, openAt, isReading }) {
+  const styles = useStyles();
+  const t = useStringsOf(libraryStrings);
+  const { item } = page;
+  const onScrollTo = useSavePlace(isReading ? item : null, openAt);
+  const blocks = [
+    <View key="head">
+      <Title page={page} />
+      {item.lead ? (
+        <>
+          <View style={styles.question}>
+            <Label>{t.question}</Label>
+            <Prose selectable>{item.lead}</Prose>
+          </View>
+          <Label>{t.answer}</Label>
+        </>
+      ) : null}
+    </View>,
+    ...paragraphsOf(item.body).map((paragraph, index) => (
+      <Prose key={index} selectable style={styles.paragraph}>
+        {paragraph}
+      </Prose>
+    )),
+    <Ending key="end" page={page} />,
+  ];
+  return <Blocks blocks={blocks} openAt={openAt} onScrollTo={onScrollTo} />;
+}
+
+/** @param {{ children: string }} props */
+const Label = (props) => <Text role="heading" variant="label" color="gold" {...props} />;
+
+/** @param {{ page: Page }} props */
+function Title({ page: { item, span, rank, chapterSize } }) {
+  const styles = useStyles();
+  const t = useStringsOf(libraryStrings);
+  // The title bar names a work, so its line gives the school or the attribution.
+  const above = item.trail
+    .map(({ name, note }, depth) => (depth === 0 && SECTIONS[item.section].hasWorks ? note : name))
+    .filter((line) => line && line !== item.title);
+  return (
+    <View testID={item.id} style={styles.title}>
+      {above.map((line) => (
+        <Text key={line} variant="caption" color="gold" center>
+          {line}
+        </Text>
+      ))}
+      {item.title.length > LONGEST_HEADING ? (
+        <Prose role="heading" color="accent" center>
+          {item.title}
+        </Prose>
+      ) : (
+        <Heading center>{span ? t.tafsir.span(span) : item.title}</Heading>
+      )}
+      <View style={styles.ornament}>
+        <View style={styles.rule} />
+        <View style={styles.diamond} />
+        {item.section === 'bukhari' && chapterSize > 1 && (
+          <>
+            <Text variant="caption" color="gold">
+              {t.hadith.inChapter(rank, chapterSize)}
+            </Text>
+            <View style={styles.diamond} />
+          </>
+        )}
+        <View style={styles.rule} />
+      </View>
+    </View>
+  );
+}
+
+/** @param {{ page: Page }} props */
+function Ending({ page: { item, span } }) {
+  const { id, section, trail, repeat, remark, source, link } = item;
+  const openReader = useOpenReader();
+  const styles = useStyles();
+  const { notice } = useServices();
+  const t = useStringsOf(libraryStrings);
+  const { openCategory } = useOpenText(section);
+  return (
+    <View style={styles.ending}>
+      {repeat ? <OwnCounter id={id} target={repeat} /> : null}
+      {remark ? (
+        <Prose small color="gold">
+          {remark}
+        </Prose>
+      ) : null}
+      <View style={styles.source}>
+        <Label>{t.source}</Label>
+        <Prose small selectable color="muted">
+          {source ?? t.origin(item)}
+        </Prose>
+      </View>
+      {link ? (
+        <Button
+          kind="outlined"
+          icon="open-in-new"
+          label={t.original}
+          onPress={() => openLink(link).catch(() => notice.set({ message: t.linkFailed }))}
+        />
+      ) : null}
+      {SECTIONS[section].isRecited && (
+        <Button kind="outlined" label={t.wholeChapter} onPress={() => openCategory(trail[trail.length - 1].id)} />
+      )}
+      {span && (
+        <Button
+          kind="outlined"
+          icon="book-open-page-variant-outline"
+          label={t.tafsir.openAyah}
+          onPress={() => openReader({ surah: span.surah, ayah: span.first }, { visit: true })}
+        />
+      )}
+    </View>
+  );
+}
+
+/** @param {{ id: string, target: number }} props */
+function OwnCounter(props) {
+  return <Counter {...props} count={useTodaysCounts().value?.[props.id] ?? 0} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  title: { gap: space.xs, paddingTop: space.xl, paddingBottom: space.md },
+  ornament: { ...row, justifyContent: 'center', gap: space.sm, minHeight: space.xl },
+  rule: { flex: 1, maxWidth: 64, height: 1, backgroundColor: colors.ornament },
+  diamond: { width: 6, height: 6, backgroundColor: colors.ornament, transform: [{ rotate: '45deg' }] },
+  question: {
+    marginBottom: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    backgroundColor: colors.surface,
+    borderStartWidth: 2,
+    borderColor: colors.ornament,
+  },
+  paragraph: { marginBottom: space.md },
+  ending: { gap: space.md },
+  source: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+}));
