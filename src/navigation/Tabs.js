@@ -11,6 +11,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { ListenScreen } from '../screens/listen/ListenScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
+import { WatchScreen } from '../screens/watch/WatchScreen';
 import { useStrings } from '../utils/hooks/services';
 
 /** @typedef {import('../components/Icon').IconName} IconName */
@@ -77,6 +78,11 @@ export function Tabs() {
         name="Listen"
         getComponent={() => ListenScreen}
         options={tabOptions(t.tabs.listen, 'headphones', 'headphones')}
+      />
+      <Tab.Screen
+        name="Watch"
+        getComponent={() => WatchScreen}
+        options={tabOptions(t.tabs.watch, 'play-box-outline', 'play-box')}
       />
       <Tab.Screen
         name="Me"

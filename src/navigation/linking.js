@@ -9,7 +9,7 @@ export const linking = {
     // Puts the tabs under any linked screen, so that "back" has somewhere to go.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Home: '', Index: 'quran', Listen: 'listen', Me: 'me' } },
+      Tabs: { screens: { Home: '', Index: 'quran', Listen: 'listen', Watch: 'watch', Me: 'me' } },
       ...Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
       NotFound: '*',
     },

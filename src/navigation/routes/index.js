@@ -3,6 +3,7 @@ import { routes as calendar } from './calendar';
 import { routes as deeds } from './deeds';
 import { routes as downloads } from './downloads';
 import { routes as library } from './library';
+import { routes as library.test } from './library.test';
 import { routes as listen } from './listen';
 import { routes as paradise } from './paradise';
 import { routes as player } from './player';
@@ -10,6 +11,7 @@ import { routes as quiz } from './quiz';
 import { routes as reader } from './reader';
 import { routes as search } from './search';
 import { routes as tasbih } from './tasbih';
+import { routes as watch } from './watch';
 
 /**
  * Each screen above the tabs, with its link.
@@ -23,26 +25,15 @@ import { routes as tasbih } from './tasbih';
  *   & import('./deeds').Params
  *   & import('./downloads').Params
  *   & import('./library').Params
+ *   & import('./library.test').Params
  *   & import('./listen').Params
  *   & import('./paradise').Params
  *   & import('./player').Params
  *   & import('./quiz').Params
  *   & import('./reader').Params
  *   & import('./search').Params
- *   & import('./tasbih').Params} StackRoutes
+ *   & import('./tasbih').Params
+ *   & import('./watch').Params} StackRoutes
  */
 
-export const ROUTES = {
-  ...backup,
-  ...calendar,
-  ...deeds,
-  ...downloads,
-  ...library,
-  ...listen,
-  ...paradise,
-  ...player,
-  ...quiz,
-  ...reader,
-  ...search,
-  ...tasbih,
-};
+export const ROUTES = { ...backup, ...calendar, ...deeds, ...downloads, ...library, ...library.test, ...listen, ...paradise, ...player, ...quiz, ...reader, ...search, ...tasbih, ...watch };

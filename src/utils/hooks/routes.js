@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** @typedef {{ Home: undefined, Index: undefined, Listen: undefined, Me: undefined }} TabRoutes */
+/** @typedef {{ Home: undefined, Index: undefined, Listen: undefined, Watch: undefined, Me: undefined }} TabRoutes */
 
 /**
  * A link's parameters arrive as text that nothing has checked.

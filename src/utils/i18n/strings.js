@@ -42,7 +42,7 @@ function createStrings(n) {
     favourite: { title: 'المفضلة', add: 'أضف إلى المفضلة', remove: 'أزل من المفضلة' },
     loading: 'جارٍ التحميل',
     saveFailed: 'تعذّر الحفظ. تأكد من وجود مساحة فارغة في جهازك ثم أعد المحاولة.',
-    tabs: { home: 'الرئيسية', quran: 'القرآن', listen: 'استمع', me: 'أنا' },
+    tabs: { home: 'الرئيسية', quran: 'القرآن', listen: 'استمع', watch: 'شاهد', me: 'أنا' },
 
     sections: {
       dhikr: 'الأذكار',

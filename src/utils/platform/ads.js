@@ -42,7 +42,8 @@ export async function startAdLibrary() {
  * @param {string} country
  * @returns {{ loaded: boolean, load: () => void, show: () => Promise<void> }} `load` does nothing while it has an ad.
  */
-export const createInterstitial = (country) => InterstitialAd.createForAdRequest(unitsIn(country).interstitial, REQUEST);
+export const createInterstitial = (country) =>
+  InterstitialAd.createForAdRequest(unitsIn(country).interstitial, REQUEST);
 
 /**
  * It has no height until an ad has loaded.

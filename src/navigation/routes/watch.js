@@ -1,0 +1,4 @@
+/** @typedef {{}} Params */
+
+/** @type {import('./index').RouteTable<Params>} */
+export const routes = {};
