@@ -3,7 +3,6 @@ import { routes as calendar } from './calendar';
 import { routes as deeds } from './deeds';
 import { routes as downloads } from './downloads';
 import { routes as library } from './library';
-import { routes as library.test } from './library.test';
 import { routes as listen } from './listen';
 import { routes as paradise } from './paradise';
 import { routes as player } from './player';
@@ -25,7 +24,6 @@ import { routes as watch } from './watch';
  *   & import('./deeds').Params
  *   & import('./downloads').Params
  *   & import('./library').Params
- *   & import('./library.test').Params
  *   & import('./listen').Params
  *   & import('./paradise').Params
  *   & import('./player').Params
@@ -36,4 +34,18 @@ import { routes as watch } from './watch';
  *   & import('./watch').Params} StackRoutes
  */
 
-export const ROUTES = { ...backup, ...calendar, ...deeds, ...downloads, ...library, ...library.test, ...listen, ...paradise, ...player, ...quiz, ...reader, ...search, ...tasbih, ...watch };
+export const ROUTES = {
+  ...backup,
+  ...calendar,
+  ...deeds,
+  ...downloads,
+  ...library,
+  ...listen,
+  ...paradise,
+  ...player,
+  ...quiz,
+  ...reader,
+  ...search,
+  ...tasbih,
+  ...watch,
+};
