@@ -42,7 +42,10 @@ const aboveUtils = layers('navigation', 'screens', 'components');
 export default [
   { ignores: ['android', 'ios', 'content', 'dist', 'dist-native', '.cache', '.expo', 'test-results'] },
   ...expo,
-  { files: ['scripts/**', 'plugins/**', 'e2e/**', '*.config.*', ...TESTS], languageOptions: { globals: globals.node } },
+  {
+    files: ['scripts/**', 'server/**', 'plugins/**', 'e2e/**', '*.config.*', ...TESTS],
+    languageOptions: { globals: globals.node },
+  },
   { files: TESTS, languageOptions: { globals: globals.jest } },
   restrict(['src/navigation/**'], [deviceLibraries]),
   restrict(['src/screens/**'], [deviceLibraries, layers('navigation')]),

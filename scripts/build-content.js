@@ -80,9 +80,10 @@ async function buildContent({ offline, release, out = 'content' }) {
       catalog: buildFromParts('catalog', parts, hasSources, read),
       library: buildFromParts('library', parts, hasSources, read),
     });
+    const editions = databases.map(([name, { version, schema }]) => [name, { version, schema }]);
     return [
       ...databases.map(([name, { bytes }]) => write(`${name}.db`, bytes)),
-      write('editions.js', asModule(Object.fromEntries(databases.map(([name, { version }]) => [name, version])))),
+      write('editions.js', asModule(Object.fromEntries(editions))),
       write('outline.js', asModule(quran.outline)),
       write('hafs.ttf', readVerified(SOURCES.font)),
       write('dropped.tsv', Buffer.from(['source\treason\trow', ...dropped, ''].join('\n'))),

@@ -3,7 +3,8 @@ import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, wr
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { MANIFEST, readVerified, sha256, SOURCES, sourcesOf } from './sources.js';
+import { sha256 } from './sha256.js';
+import { MANIFEST, readVerified, SOURCES, sourcesOf } from './sources.js';
 import { unlessFresh, withImports } from './stamp.js';
 
 let folder;

@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
+import { seal } from './edition.js';
 import { indexItems } from './searchIndex.js';
-import { sha256 } from './sources.js';
 import { TEXT_TABLES } from './texts/tables.js';
 
 /**
@@ -22,15 +22,7 @@ export function buildDatabase(write) {
   const db = new Database(':memory:');
   db.pragma(`page_size = ${PAGE_SIZE}`);
   db.transaction(write)(db);
-  // Packs the indexes, which filled their pages unevenly.
-  db.exec('VACUUM');
-  const version = sha256(db.serialize()).slice(0, 16);
-  // Written last, the version is the file's final bytes, so a copy cut anywhere lacks it.
-  db.exec('CREATE TABLE edition (version TEXT NOT NULL)');
-  db.prepare('INSERT INTO edition VALUES (?)').run(version);
-  const bytes = db.serialize();
-  db.close();
-  return { bytes, version };
+  return seal(db);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { sha256, SourceError, verify } from './sources.js';
+import { sha256 } from './sha256.js';
+import { SourceError, verify } from './sources.js';
 
 /**
  * @typedef {import('./sources.js').Source} Source

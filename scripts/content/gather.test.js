@@ -5,7 +5,7 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { sha256 } from './sources.js';
+import { sha256 } from './sha256.js';
 
 let cache, server, reply, requests;
 

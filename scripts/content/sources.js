@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { sha256 } from './sha256.js';
 
 /**
  * @typedef {object} SourceFile
@@ -43,9 +43,6 @@ export const SOURCES = {
 
 /** A problem that the person building can put right, so it is printed without a stack. */
 export class SourceError extends Error {}
-
-/** @param {string | Uint8Array} content */
-export const sha256 = (content) => createHash('sha256').update(content).digest('hex');
 
 /**
  * @param {Buffer} bytes

@@ -1,6 +1,6 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { sha256 } from './sources.js';
+import { sha256 } from './sha256.js';
 
 /**
  * These modules and all that they import by a relative path.

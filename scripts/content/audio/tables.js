@@ -26,7 +26,7 @@ import { searchKey } from '../../../src/utils/domain/audioFilter.js';
  */
 
 const TABLES = `
-  CREATE TABLE IF NOT EXISTS speaker (id TEXT PRIMARY KEY, name TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE IF NOT EXISTS speaker (id TEXT PRIMARY KEY, name TEXT NOT NULL, photo_url TEXT) WITHOUT ROWID;
   CREATE TABLE IF NOT EXISTS collection (
     id TEXT PRIMARY KEY,
     kind TEXT NOT NULL,
@@ -60,8 +60,8 @@ const TABLES = `
  * @param {import('better-sqlite3').Database} db
  * @param {ImportedCollection[]} collections In the order in which they are listed.
  */
-function writeCollections(db, collections) {
-  const addSpeaker = db.prepare('INSERT OR IGNORE INTO speaker VALUES (@id, @name)');
+export function writeCollections(db, collections) {
+  const addSpeaker = db.prepare('INSERT OR IGNORE INTO speaker (id, name) VALUES (@id, @name)');
   const addCollection = db.prepare('INSERT INTO collection VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const addTrack = db.prepare('INSERT INTO track VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
   collections.forEach(({ id, kind, speaker, title, isUnlisted, tracks = [], recording }, place) => {

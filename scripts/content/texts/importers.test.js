@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import { readSource, referenceTest } from '../../../test/reference.js';
-import { sha256 } from '../sources.js';
+import { sha256 } from '../sha256.js';
 import { DHIKR } from './dhikr.js';
 import { IBN_SIRIN, NABULSI } from './dream.js';
 import { FATWAS } from './fatwa.js';

@@ -1,5 +1,5 @@
 import { fold } from '../../../src/utils/domain/arabic.js';
-import { sha256 } from '../sources.js';
+import { sha256 } from '../sha256.js';
 
 /** Stands where a source has a glyph of unknown meaning. */
 export const GAP = '[…]';

@@ -18,8 +18,8 @@ function createBundledDatabase(sqlite, name) {
   /** @param {Database} db */
   async function checkEdition(db) {
     if (isChecked) return;
-    const found = await db.getAllAsync('SELECT 1 FROM edition WHERE version = ?', [editions[name]]);
-    if (found.length === 0) throw new Error(`${name}.db is not edition ${editions[name]}`);
+    const found = await db.getAllAsync('SELECT 1 FROM edition WHERE version = ?', [editions[name].version]);
+    if (found.length === 0) throw new Error(`${name}.db is not edition ${editions[name].version}`);
     isChecked = true;
   }
 

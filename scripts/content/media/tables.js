@@ -1,0 +1,86 @@
+import { searchKey } from '../../../src/utils/domain/audioFilter.js';
+import { writeCollections } from '../audio/tables.js';
+import { sha256 } from '../sha256.js';
+
+/** @typedef {import('better-sqlite3').Database} Database */
+/** @typedef {'teaching' | 'advice' | 'lesson'} VideoSection */
+
+/**
+ * A sermon or a video.
+ * @typedef {object} Recording
+ * @property {string} key Unique within its origin. Favourites and downloads store the id that is made from it.
+ * @property {'sermon' | VideoSection} section
+ * @property {string} title
+ * @property {string} url
+ * @property {string} [speaker] Every sermon has one.
+ * @property {string} [series] Groups a speaker's sermons.
+ * @property {string} [thumbUrl]
+ * @property {string} [photoUrl]
+ * @property {number} [sizeBytes]
+ * @property {number} [durationSec]
+ */
+
+export const VIDEO_TABLE = `
+  CREATE TABLE video (
+    id TEXT PRIMARY KEY,
+    section TEXT NOT NULL CHECK (section IN ('teaching', 'advice', 'lesson')),
+    title TEXT NOT NULL,
+    search_key TEXT NOT NULL,
+    speaker TEXT,
+    url TEXT NOT NULL,
+    thumb_url TEXT,
+    duration_sec INTEGER,
+    position INTEGER NOT NULL
+  );
+  CREATE INDEX video_by_section ON video (section, position)`;
+
+const SINGLES_TITLE = 'خطب ومحاضرات';
+
+/** One key for all the ways of typing a name. */
+const keyOf = (/** @type {string} */ name) => sha256(searchKey(name) || name).slice(0, 12);
+
+/** @type {(db: Database, origin: string, sermons: Recording[]) => void} */
+function writeSermons(db, origin, sermons) {
+  /** @type {Map<string, import('../audio/tables.js').ImportedCollection>} */
+  const collections = new Map();
+  for (const { key, speaker: name = '', series = SINGLES_TITLE, title, url, sizeBytes, durationSec } of sermons) {
+    const id = `sermon:${origin}:${keyOf(name)}-${keyOf(series)}`;
+    const speaker = { id: `speaker:${keyOf(name)}`, name };
+    if (!collections.has(id)) collections.set(id, { id, kind: 'sermon', speaker, title: series, tracks: [] });
+    collections.get(id)?.tracks?.push({ id: `sermon:${origin}:${key}`, title, url, sizeBytes, durationSec });
+  }
+  db.prepare("UPDATE collection SET position = position + ? WHERE kind = 'sermon'").run(collections.size);
+  writeCollections(db, [...collections.values()]);
+}
+
+/** @type {(db: Database, origin: string, videos: Recording[]) => void} */
+function writeVideos(db, origin, videos) {
+  db.prepare('UPDATE video SET position = position + ?').run(videos.length);
+  const add = db.prepare('INSERT INTO video VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
+  videos.forEach(({ key, section, title, speaker, url, thumbUrl, durationSec }, position) =>
+    add.run(`video:${origin}:${key}`, section, title, searchKey(title), speaker, url, thumbUrl, durationSec, position),
+  );
+}
+
+/**
+ * Replaces one origin's sermons and videos, and lists them before any other's.
+ * @param {Database} db
+ * @param {'islamhouse' | 'own'} origin
+ * @param {Recording[]} recordings
+ */
+export function writeRecordings(db, origin, recordings) {
+  db.exec(`
+    DELETE FROM video WHERE id LIKE 'video:${origin}:%';
+    DELETE FROM track WHERE id LIKE 'sermon:${origin}:%';
+    DELETE FROM collection WHERE id LIKE 'sermon:${origin}:%';
+    DELETE FROM speaker WHERE id NOT IN (SELECT speaker_id FROM collection)`);
+  const sermons = recordings.filter(({ section }) => section === 'sermon');
+  const videos = recordings.filter(({ section }) => section !== 'sermon');
+  writeSermons(db, origin, sermons);
+  writeVideos(db, origin, videos);
+
+  const setPhoto = db.prepare('UPDATE speaker SET photo_url = ? WHERE id = ?');
+  for (const { speaker, photoUrl } of recordings) {
+    if (speaker && photoUrl) setPhoto.run(photoUrl, `speaker:${keyOf(speaker)}`);
+  }
+}

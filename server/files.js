@@ -1,0 +1,42 @@
+import { realpath, stat } from 'node:fs/promises';
+import path from 'node:path';
+import send from 'send';
+
+/**
+ * The file that a key names, unless it is hidden or, even by a link, outside the folder.
+ * @param {string} folder
+ * @param {string} key
+ */
+export async function findFile(folder, key) {
+  if (key.split(/[/\\]/).some((step) => step === '' || step.startsWith('.'))) return null;
+  try {
+    const [root, file] = await Promise.all([realpath(folder), realpath(path.join(folder, key))]);
+    return file.startsWith(path.join(root, path.sep)) && (await stat(file)).isFile() ? file : null;
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Answers with a file, or with what the request's Range and conditions ask for.
+ * @param {import('fastify').FastifyReply} reply
+ * @param {string} file
+ */
+export function sendFile(reply, file) {
+  reply.hijack();
+  const { raw } = reply;
+  const headers = Object.entries(reply.getHeaders());
+  send(reply.request.raw, encodeURIComponent(path.basename(file)), { root: path.dirname(file) })
+    .on('headers', (_response, _file, { mtimeMs, size }) => {
+      headers.forEach(([name, value]) => raw.setHeader(name, value ?? ''));
+      // The library's own tag is weak, and If-Range may use only a strong one.
+      raw.setHeader('etag', `"${Math.floor(mtimeMs).toString(16)}-${size.toString(16)}"`);
+    })
+    .on('error', (/** @type {{ status: number }} */ { status }) => {
+      if (raw.headersSent) return raw.destroy();
+      raw.setHeader('cache-control', 'no-store');
+      raw.removeHeader('content-type');
+      return raw.writeHead(status).end();
+    })
+    .pipe(raw);
+}
