@@ -5,18 +5,12 @@ import { buildDatabase, buildFromParts } from './content/database.js';
 import { gather } from './content/gather.js';
 import { pickIcons } from './content/icons.js';
 import { collectLicences } from './content/licences.js';
+import { gatherIslamHouse, recordingsPart } from './content/media/bundled.js';
 import { buildQuran } from './content/quran.js';
-import {
-  MANIFEST,
-  MANIFEST_FILE,
-  PACKAGE_FILES,
-  readVerified,
-  SourceError,
-  SOURCES,
-  sourcesOf,
-} from './content/sources.js';
+import { MANIFEST, MANIFEST_FILE, PACKAGE_FILES, readVerified, SOURCES, sourcesOf } from './content/sources.js';
 import { unlessFresh, withImports } from './content/stamp.js';
 import { textParts } from './content/texts/index.js';
+import { InputError } from './lib/inputError.js';
 
 /** @typedef {import('./content/database.js').Part} Part */
 
@@ -41,6 +35,9 @@ const asModule = (value) => Buffer.from(`export default ${JSON.stringify(value)}
 /** @param {{ offline?: boolean, release?: boolean, out?: string }} options */
 async function buildContent({ offline, release, out = 'content' }) {
   const write = (/** @type {string} */ name, /** @type {Buffer} */ bytes) => writeIfStale(path.join(out, name), bytes);
+  const mirror = process.env.CONTENT_MIRROR ?? (existsSync(USUAL_MIRROR) ? USUAL_MIRROR : undefined);
+  const gathering = { mirror, offline, release, cache: '.cache/sources', log: console.log };
+  const islamHouse = await gatherIslamHouse(gathering);
   const partFiles = readdirSync('scripts/content/parts').filter((file) => /^\w+\.js$/.test(file));
   /** @type {string[]} */
   const dropped = [];
@@ -48,17 +45,11 @@ async function buildContent({ offline, release, out = 'content' }) {
   const parts = [
     ...textParts((line) => dropped.push(line)),
     ...(await Promise.all(partFiles.map(async (file) => (await import(`./content/parts/${file}`)).part))),
+    recordingsPart(islamHouse),
   ];
 
   const used = sourcesOf(parts.flatMap((part) => part.sources));
-  const mirror = process.env.CONTENT_MIRROR ?? (existsSync(USUAL_MIRROR) ? USUAL_MIRROR : undefined);
-  const { files, missing } = await gather(used, {
-    mirror,
-    offline,
-    release,
-    cache: '.cache/sources',
-    log: console.log,
-  });
+  const { files, missing } = await gather(used, gathering);
   const hasSources = (/** @type {Part} */ part) => !sourcesOf(part.sources).some((source) => missing.includes(source));
   const read = (/** @type {string} */ file) => {
     const bytes = files.get(file);
@@ -71,6 +62,7 @@ async function buildContent({ offline, release, out = 'content' }) {
     ...[...code, MANIFEST_FILE, 'package-lock.json'].map((file) => readFileSync(file)),
     ...PACKAGE_FILES.map(readVerified),
     ...files.values(),
+    islamHouse,
   ];
   mkdirSync(out, { recursive: true });
   await unlessFresh(path.join(out, 'stamp.txt'), inputs, async () => {
@@ -90,10 +82,12 @@ async function buildContent({ offline, release, out = 'content' }) {
     ];
   });
 
-  const credits = MANIFEST.filter((source) => source.packageFiles || used.includes(source)).map((source) => {
-    const { id, title, credit, terms, commercial, site = null } = source;
-    return { id, title, credit, terms, commercial, site, installed: !missing.includes(source) };
-  });
+  const credits = MANIFEST.filter((source) => source.packageFiles || source.inPacks || used.includes(source)).map(
+    (source) => {
+      const { id, title, credit, terms, commercial, site = null } = source;
+      return { id, title, credit, terms, commercial, site, installed: !missing.includes(source) };
+    },
+  );
   write('credits.js', asModule(credits));
   write('licences.js', asModule(collectLicences()));
   write('icons.js', asModule(pickIcons()));
@@ -103,6 +97,6 @@ const { values } = parseArgs({
   options: { offline: { type: 'boolean' }, release: { type: 'boolean' }, out: { type: 'string' } },
 });
 await buildContent(values).catch((error) => {
-  console.error(error instanceof SourceError ? error.message : error);
+  console.error(error instanceof InputError ? error.message : error);
   process.exit(1);
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, existsSync } from 'node:fs';
 import { link, mkdir, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -41,7 +41,8 @@ export function folderStore(folder) {
   return {
     folder: path.resolve(folder),
     read: (key) => readFile(path.join(folder, key)).catch(nullOn('ENOENT')),
-    add: async (key, body) => (await write(key, body, link).catch(nullOn('EEXIST'))) !== null,
+    add: async (key, body) =>
+      !existsSync(path.join(folder, key)) && (await write(key, body, link).catch(nullOn('EEXIST'))) !== null,
     replace: (key, body) => write(key, body, rename),
   };
 }

@@ -1,7 +1,8 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { InputError } from '../lib/inputError.js';
 import { sha256 } from './sha256.js';
-import { SourceError, verify } from './sources.js';
+import { verify } from './sources.js';
 
 /**
  * @typedef {import('./sources.js').Source} Source
@@ -110,7 +111,7 @@ export async function gather(sources, options) {
   const gathered = await Promise.all(
     sources.map((source) =>
       gatherSource(source, options).catch((error) => {
-        if (error instanceof SourceError) throw error;
+        if (error instanceof InputError) throw error;
         options.log(`Not installed: ${source.id} (${error.message})`);
         missing.push(source);
         return [];
@@ -118,7 +119,7 @@ export async function gather(sources, options) {
     ),
   );
   if (options.release && missing.length > 0) {
-    throw new SourceError(`A release needs every source. Missing: ${missing.map(({ id }) => id).join(', ')}.`);
+    throw new InputError(`A release needs every source. Missing: ${missing.map(({ id }) => id).join(', ')}.`);
   }
   return { files: new Map(gathered.flat()), missing };
 }

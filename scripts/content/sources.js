@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { InputError } from '../lib/inputError.js';
 import { sha256 } from './sha256.js';
 
 /**
@@ -18,6 +19,7 @@ import { sha256 } from './sha256.js';
  * @property {string} [site]
  * @property {SourceFile[]} [packageFiles] Installed by npm.
  * @property {SourceFile[]} [files] Downloaded by the build.
+ * @property {boolean} [inPacks] A pack can bring it, so it is credited even where the build leaves it out.
  * @property {string} [folder] The address of the files that have no `url`.
  */
 
@@ -41,9 +43,6 @@ export const SOURCES = {
   divisions: packageFile('quran-meta/dist/hafs.js'),
 };
 
-/** A problem that the person building can put right, so it is printed without a stack. */
-export class SourceError extends Error {}
-
 /**
  * @param {Buffer} bytes
  * @param {SourceFile} source
@@ -52,7 +51,7 @@ export class SourceError extends Error {}
 export function verify(bytes, source, advice) {
   const found = sha256(bytes);
   if (found !== source.sha256)
-    throw new SourceError(`${source.file} has sha256 ${found}, not ${source.sha256}. ${advice}`);
+    throw new InputError(`${source.file} has sha256 ${found}, not ${source.sha256}. ${advice}`);
   return bytes;
 }
 
@@ -68,6 +67,6 @@ export function sourcesOf(paths) {
   const holds = (/** @type {Source} */ source, /** @type {string} */ wanted) =>
     source.files?.some(({ file }) => (wanted.endsWith('/') ? file.startsWith(wanted) : file === wanted));
   const unknown = paths.find((wanted) => !MANIFEST.some((source) => holds(source, wanted)));
-  if (unknown) throw new SourceError(`${unknown} is not listed in ${MANIFEST_FILE}.`);
+  if (unknown) throw new InputError(`${unknown} is not listed in ${MANIFEST_FILE}.`);
   return MANIFEST.filter((source) => paths.some((wanted) => holds(source, wanted)));
 }

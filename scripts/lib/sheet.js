@@ -1,9 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { searchKey } from '../../src/utils/domain/audioFilter.js';
-
-/** A problem that the operator can put right, so it is printed without a stack. */
-export class InputError extends Error {}
+import { InputError } from './inputError.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_SHEET_MB = 20;

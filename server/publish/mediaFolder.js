@@ -4,7 +4,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { fileTypeFromFile } from 'file-type';
 import { parseFile } from 'music-metadata';
-import { InputError } from '../../scripts/lib/sheet.js';
+import { InputError } from '../../scripts/lib/inputError.js';
 
 /** What Android, iOS and browsers all play or show, by the type that a file's first bytes give. */
 const FORMATS = {
@@ -56,9 +56,10 @@ export async function openMediaFolder(folder) {
     const file = path.join(folder, find(name));
     /** @type {Record<string, string>} */
     const extensions = FORMATS[kind].extensions;
-    const extension = extensions[(await fileTypeFromFile(file))?.ext ?? ''];
+    const type = await fileTypeFromFile(file);
+    const extension = extensions[type?.ext ?? ''];
     if (!extension) throw new InputError(`"${name}" is not ${FORMATS[kind].names}.`);
-    const body = await openAsBlob(file);
+    const body = await openAsBlob(file, { type: type?.mime });
     if (body.size > MAX_FILE_GB * 1e9) throw new InputError(`"${name}" is over ${MAX_FILE_GB} GB.`);
     const durationSec = kind === 'image' ? undefined : await readDuration(file, name, kind);
 

@@ -1,11 +1,12 @@
 import Database from 'better-sqlite3';
 import { seal } from '../../scripts/content/edition.js';
+import { importIslamHouse } from '../../scripts/content/media/islamHouse.js';
 import { writeRecordings } from '../../scripts/content/media/tables.js';
 import { sha256 } from '../../scripts/content/sha256.js';
 import { PACK_KEY, readBundled, readCatalog, readPack } from '../packs.js';
 import { folderStore } from '../store.js';
 import { readRecordings } from './recordings.js';
-import { InputError } from '../../scripts/lib/sheet.js';
+import { InputError } from '../../scripts/lib/inputError.js';
 
 /** @typedef {import('../../scripts/content/media/tables.js').Recording} Recording */
 /** @typedef {import('../store.js').Store} Store */
@@ -66,7 +67,7 @@ async function addDatabase(store, key, bytes, pack) {
  * @param {string} [options.encoding]
  * @param {string} [options.mediaDir]
  * @param {Store} [options.store] Takes the place of `mediaDir`.
- * @param {() => Promise<Recording[]>} [options.importIslamHouse] Without it, the bundled list stays.
+ * @param {Parameters<typeof importIslamHouse>[0]} [options.islamHouse] Without it, the bundled list stays.
  */
 export async function publish({
   folder,
@@ -74,11 +75,11 @@ export async function publish({
   encoding,
   mediaDir = 'media',
   store = folderStore(mediaDir),
-  importIslamHouse,
+  islamHouse,
 }) {
   const last = await readPack(store);
   const { recordings, uploads } = await readRecordings(folder, csv, encoding);
-  const catalog = await buildCatalog(recordings, await importIslamHouse?.());
+  const catalog = await buildCatalog(recordings, islamHouse && (await importIslamHouse({ ...islamHouse, encoding })));
   const [before, after] = [new Set(recordingIds(await readCatalog(store, last))), recordingIds(catalog)];
   const added = after.filter((id) => !before.has(id)).length;
   const counts = { total: after.length, added, removed: before.size - (after.length - added) };

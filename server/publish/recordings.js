@@ -1,6 +1,8 @@
+import { VIDEO_SECTIONS } from '../../scripts/content/media/sections.js';
 import { sha256 } from '../../scripts/content/sha256.js';
 import { openMediaFolder } from './mediaFolder.js';
-import { InputError, readRows, readSheet, vocabulary } from '../../scripts/lib/sheet.js';
+import { InputError } from '../../scripts/lib/inputError.js';
+import { readRows, readSheet, vocabulary } from '../../scripts/lib/sheet.js';
 
 const COLUMNS = {
   file: ['filename', 'ملف', 'اسم الملف'],
@@ -10,12 +12,6 @@ const COLUMNS = {
   series: ['سلسلة'],
   thumbnail: ['thumb', 'غلاف', 'صورة مصغرة', 'الصورة المصغرة'],
   photo: ['صورة المتحدث', 'صورة الشيخ'],
-};
-
-export const VIDEO_SECTIONS = {
-  teaching: ['تعليم'],
-  advice: ['نصيحة', 'نصائح'],
-  lesson: ['lessons', 'درس', 'دروس'],
 };
 
 const sectionOf = vocabulary({ sermon: ['sermons', 'خطبة', 'خطب'], ...VIDEO_SECTIONS });

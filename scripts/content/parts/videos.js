@@ -1,4 +1,0 @@
-import { VIDEO_TABLE } from '../media/tables.js';
-
-/** @type {import('../database.js').Part} */
-export const part = { database: 'catalog', sources: [], tables: VIDEO_TABLE, write() {} };
