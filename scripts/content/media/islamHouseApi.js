@@ -25,15 +25,15 @@ export function createIslamHouseApi({ key, url = 'https://api3.islamhouse.com/v3
     });
     const text = await response.text();
     if (!response.ok) throw new Error(`HTTP ${response.status}`);
-    const page = text.trimStart().startsWith('{') && JSON.parse(text);
-    if (!page) throw new Error('the reply is not a list');
-    return page;
+    return Object(JSON.parse(text));
   }
 
   /** @type {(path: string, attempt?: number) => Promise<{ data?: unknown, links?: { pages_number?: number } }>} */
   const readPage = (path, attempt = 0) =>
     fetchPage(path).catch(async (error) => {
-      const reason = String(error.cause?.code ?? error.message).replaceAll(key, '…');
+      // A parser's message quotes the reply, and an address holds the key.
+      const detail = error instanceof SyntaxError ? 'the reply is not JSON' : (error.cause?.code ?? error.message);
+      const reason = String(detail).replaceAll(encodeURIComponent(key), '…');
       if (attempt === RETRY_DELAYS.length || /^HTTP 40[134]/.test(reason)) {
         throw new InputError(`IslamHouse, ${path}: ${reason}`);
       }
