@@ -2,6 +2,7 @@
 import { copyFileSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import Database from 'better-sqlite3';
 
 let folder;
@@ -20,10 +21,12 @@ export function eraseAll() {
   folder = undefined;
 }
 
-export async function openDatabaseAsync(name) {
-  const db = connections.get(name) ?? new Database(pathOf(name));
+export async function openDatabaseAsync(name, _options, directory) {
+  const file = directory ? fileURLToPath(`${directory}/${name}`) : pathOf(name);
+  const db = connections.get(name) ?? new Database(file);
   connections.set(name, db);
   return {
+    native: db,
     execAsync: async (sql) => void db.exec(sql),
     runAsync: async (sql, params) => db.prepare(sql).run(params),
     getAllAsync: async (sql, params) =>
@@ -37,6 +40,11 @@ export async function openDatabaseAsync(name) {
     },
   };
 }
+
+// SQLite's own backup, as on a phone, though it writes through a connection of its own.
+export const backupDatabaseAsync = jest.fn(async ({ sourceDatabase, destDatabase }) => {
+  await sourceDatabase.native.backup(destDatabase.native.name, { progress: () => Number.MAX_SAFE_INTEGER });
+});
 
 export async function deleteDatabaseAsync(name) {
   if (connections.has(name)) throw new Error(`${name} is open`);

@@ -1,4 +1,6 @@
-/** @typedef {{}} Params */
+import { VideoScreen } from '../../screens/watch/VideoScreen';
+
+/** @typedef {{ Video: { id: string } }} Params */
 
 /** @type {import('./index').RouteTable<Params>} */
-export const routes = {};
+export const routes = { Video: { path: 'watch/:id', screen: () => VideoScreen } };

@@ -1,1 +1,88 @@
-export const WatchScreen = () => null;
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { List } from '../../components/List';
+import { Loaded } from '../../components/Loaded';
+import { Loading, Message } from '../../components/Message';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { Text } from '../../components/Text';
+import { column, row, space, themedStyles } from '../../components/theme';
+import { VIDEO_ROW_HEIGHT, VideoRow } from '../../components/VideoRow';
+import { listVideos } from '../../utils/data/videos';
+import { useQuery } from '../../utils/hooks/queries';
+import { useService, useServices, useStore, useStringsOf } from '../../utils/hooks/services';
+import { watchStrings } from '../../utils/i18n/watch';
+import { hasBackend } from '../../utils/services/backend';
+import { createNetwork } from '../../utils/services/network';
+
+/** @typedef {import('../../utils/data/videos').VideoSection} VideoSection */
+
+const FIRST_PAGE = 50;
+
+export function WatchScreen() {
+  const styles = useStyles();
+  const t = useStringsOf(watchStrings);
+  const [section, setSection] = useState(/** @type {VideoSection} */ ('teaching'));
+  const { isOnline } = useStore(useService(createNetwork));
+  return (
+    <Screen title={t.title}>
+      <View style={styles.controls}>
+        <Segments label={t.title} options={t.segments} value={section} onChange={setSection} />
+        {!isOnline && (
+          <View role="status" style={styles.note}>
+            <Icon name="cloud-off-outline" color="muted" size={20} />
+            <Text variant="caption" style={styles.noteText}>
+              {t.offlineNote}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Section key={section} section={section} />
+    </Screen>
+  );
+}
+
+/**
+ * Reads twice as much each time its end is reached, so it opens as fast with ten thousand videos as with ten.
+ * @param {{ section: VideoSection }} props
+ */
+function Section({ section }) {
+  const t = useStringsOf(watchStrings);
+  const { content } = useServices();
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const query = useQuery(section, async () => {
+    const videos = await content.read('catalog', (db) => listVideos(db, section, limit));
+    function readMore() {
+      setLimit(2 * limit);
+      query.reload();
+    }
+    return videos.length < limit ? videos : [...videos, { id: `after ${limit}`, readMore }];
+  });
+  return (
+    <Loaded query={query}>
+      {(items) =>
+        items.length > 0 ? (
+          <List items={items} Row={Row} rowHeight={VIDEO_ROW_HEIGHT} />
+        ) : (
+          <Message icon="play-box-outline" title={t.empty} help={hasBackend() ? t.emptyHelp : t.emptyForGoodHelp} />
+        )
+      }
+    </Loaded>
+  );
+}
+
+/** @param {{ item: import('../../utils/data/videos').Video | { id: string, readMore: () => void } }} props */
+const Row = ({ item }) => ('readMore' in item ? <End onReached={item.readMore} /> : <VideoRow item={item} />);
+
+/** @param {{ onReached: () => void }} props */
+function End({ onReached }) {
+  useEffect(onReached, [onReached]);
+  return <Loading />;
+}
+
+const useStyles = themedStyles(() => ({
+  controls: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  note: { ...row, gap: space.sm },
+  noteText: { flex: 1 },
+}));

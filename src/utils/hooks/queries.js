@@ -14,15 +14,15 @@ import { useServices } from './services';
  * @template T
  * @param {string} key
  * @param {() => Promise<T>} load Gives null, never undefined, for "nothing".
- * @param {(reload: () => void) => () => void} [watch]
+ * @param {(reload: () => void) => () => void} watch
  * @returns {Query<T>}
  */
-export function useQuery(key, load, watch) {
+function useLoad(key, load, watch) {
   const [outcome, setOutcome] = useState(/** @type {{ key: string, value?: T, error?: unknown } | null} */ (null));
   const [reloads, setReloads] = useState(0);
   const reload = () => setReloads((count) => count + 1);
   const startLoading = useEffectEvent(load);
-  const startWatching = useEffectEvent(() => watch?.(reload));
+  const startWatching = useEffectEvent(() => watch(reload));
 
   useEffect(() => {
     let isCurrent = true;
@@ -41,7 +41,22 @@ export function useQuery(key, load, watch) {
 }
 
 /**
- * Reads from a content database, again whenever the arguments change.
+ * For a read that spans databases. It loads again when the key changes, and after a content update.
+ * @template T
+ * @param {string} key
+ * @param {() => Promise<T>} load Gives null, never undefined, for "nothing".
+ * @param {(reload: () => void) => () => void} [watch]
+ */
+export function useQuery(key, load, watch) {
+  const { content } = useServices();
+  return useLoad(key, load, (reload) => {
+    const stops = [content.watch(reload), watch?.(reload)];
+    return () => stops.forEach((stop) => stop?.());
+  });
+}
+
+/**
+ * Reads from a content database, again after it is updated and whenever the arguments change.
  * @template T
  * @template {unknown[]} Args
  * @param {import('../services/content').ContentName} name
@@ -50,7 +65,11 @@ export function useQuery(key, load, watch) {
  */
 export function useContent(name, read, ...args) {
   const { content } = useServices();
-  return useQuery(JSON.stringify([name, args]), () => content.read(name, (db) => read(db, ...args)));
+  return useLoad(
+    JSON.stringify([name, args]),
+    () => content.read(name, (db) => read(db, ...args)),
+    (reload) => content.watch((changed) => changed === name && reload()),
+  );
 }
 
 /**
@@ -63,7 +82,7 @@ export function useContent(name, read, ...args) {
  */
 export function useUserData(topic, read, ...args) {
   const { user } = useServices();
-  return useQuery(
+  return useLoad(
     JSON.stringify([topic, args]),
     () => user.read((db) => read(db, ...args)),
     (reload) => user.watch(topic, reload),

@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
+import { backupDatabaseAsync, deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 import { createQueue } from '../services/queue';
 
 const BUNDLED = {
@@ -17,4 +17,6 @@ export const sqlite = {
   remove: (name) => inTurn(() => deleteDatabaseAsync(name)),
   /** @param {keyof typeof BUNDLED} name */
   install: (name) => importDatabaseFromAssetAsync(`${name}.db`, { assetId: BUNDLED[name](), forceOverwrite: true }),
+  /** @type {(sourceDatabase: any, destDatabase: any) => Promise<void>} Both open. It is one transaction. */
+  copy: (sourceDatabase, destDatabase) => backupDatabaseAsync({ sourceDatabase, destDatabase }),
 };

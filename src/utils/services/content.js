@@ -1,67 +1,101 @@
 import editions from '../../../content/editions';
+import { isSound, readEdition } from '../data/edition';
 import { createConnection } from './connection';
 import { createQueue } from './queue';
 
 /** @typedef {import('../data/database').Database} Database */
+/** @typedef {import('../domain/pack').Edition} Edition */
 /** @typedef {keyof typeof editions} ContentName */
 
 /**
  * @param {import('./index').Device['sqlite']} sqlite
  * @param {ContentName} name
+ * @param {() => void} announce Says that the content has changed.
  */
-function createBundledDatabase(sqlite, name) {
+function createContentDatabase(sqlite, name, announce) {
   const connection = createConnection(sqlite, `${name}.db`);
   const inTurn = createQueue();
-  let isChecked = false;
+  const bundled = editions[name];
+  /** @type {Edition | null} */
+  let held = null;
   let isFresh = false;
 
-  /** @param {Database} db */
-  async function checkEdition(db) {
-    if (isChecked) return;
-    const found = await db.getAllAsync('SELECT 1 FROM edition WHERE version = ?', [editions[name].version]);
-    if (found.length === 0) throw new Error(`${name}.db is not edition ${editions[name].version}`);
-    isChecked = true;
+  /** The file's edition, if it is one to keep: this build's own, or a pack of this build's schema. */
+  async function identify() {
+    if (held) return held;
+    const found = await readEdition(await connection.get());
+    const isKept = found?.schema === bundled.schema && (found.pack > 0 || found.version === bundled.version);
+    return (held = isKept ? found : null);
   }
 
-  /** @type {<T>(db: Database, task: (db: Database) => Promise<T>) => Promise<T>} */
-  const run = async (db, task) => {
-    await checkEdition(db);
-    return task(db);
-  };
+  /** A first launch, a new edition and a damaged or half-copied file all have this one cure. */
+  async function install() {
+    const losesPack = Boolean(held?.pack);
+    held = null;
+    await connection.deleteFile();
+    await sqlite.install(name);
+    isFresh = true;
+    if (losesPack) announce();
+    if (!(await identify())) throw new Error(`${name}.db is not edition ${bundled.version}`);
+  }
 
-  /** @type {<T>(task: (db: Database) => Promise<T>) => Promise<T>} */
-  return (task) =>
-    inTurn(async () => {
-      const db = await connection.get();
-      try {
-        return await run(db, task);
-      } catch (error) {
-        if (isFresh && isChecked) throw error;
-        // A first launch, a new edition and a damaged or half-copied file all end here, and have one cure.
-        isChecked = false;
-        await connection.deleteFile();
-        await sqlite.install(name);
-        isFresh = true;
-        return run(await connection.get(), task);
-      }
-    });
+  return {
+    /** @type {<T>(task: (db: Database) => Promise<T>) => Promise<T>} */
+    read: (task) =>
+      inTurn(async () => {
+        if (!(await identify())) await install();
+        const db = await connection.get();
+        try {
+          return await task(db);
+        } catch (error) {
+          // A pack cannot be had again offline, so it is given up only when it is proved damaged.
+          if (held?.pack ? await isSound(db) : isFresh) throw error;
+          await install();
+          return task(await connection.get());
+        }
+      }),
+    edition: () => inTurn(async () => (await identify()) ?? { ...bundled, pack: 0 }),
+    /** @type {(source: Database, version: string) => Promise<void>} */
+    replace: (source, version) =>
+      inTurn(async () => {
+        // SQLite will not copy into a file that is not a database.
+        if (!(await identify())) await connection.deleteFile();
+        held = null;
+        await sqlite.copy(source, await connection.get());
+        // The library reports success for a copy that met a lock.
+        if ((await identify())?.version !== version) throw new Error(`${name}.db is not edition ${version}`);
+        announce();
+      }),
+  };
 }
 
 /**
- * The databases that ship with the app. Each is copied into place at its first use.
+ * The databases that ship with the app. Each is copied into place at its first use, unless a pack has replaced it.
  * @param {import('./index').Device['sqlite']} sqlite
  */
 export function createContent(sqlite) {
-  const databases = {
-    quran: createBundledDatabase(sqlite, 'quran'),
-    catalog: createBundledDatabase(sqlite, 'catalog'),
-    library: createBundledDatabase(sqlite, 'library'),
-  };
+  /** @type {Set<(name: ContentName) => void>} */
+  const watchers = new Set();
+  const open = (/** @type {ContentName} */ name) =>
+    createContentDatabase(sqlite, name, () => watchers.forEach((listener) => listener(name)));
+  const databases = { quran: open('quran'), catalog: open('catalog'), library: open('library') };
   return {
     /**
      * Tasks on one database take turns, so a task must not wait for another.
      * @type {<T>(name: ContentName, task: (db: Database) => Promise<T>) => Promise<T>}
      */
-    read: (name, task) => databases[name](task),
+    read: (name, task) => databases[name].read(task),
+    /** @type {(name: ContentName) => Promise<Edition>} What a read would find. It installs nothing. */
+    edition: (name) => databases[name].edition(),
+    /**
+     * Swaps a database for another as one transaction.
+     * @type {(name: import('../domain/pack').PackedName, source: Database, version: string) => Promise<void>}
+     */
+    replace: (name, source, version) => databases[name].replace(source, version),
+    /** @type {(listener: (name: ContentName) => void) => () => void} Hears when a pack comes or is lost. */
+    watch(listener) {
+      watchers.add(listener);
+      return () => void watchers.delete(listener);
+    },
   };
 }

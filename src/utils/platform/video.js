@@ -1,0 +1,46 @@
+import { useImperativeHandle, useMemo, useRef } from 'react';
+import { Platform, StatusBar, StyleSheet } from 'react-native';
+import Video from 'react-native-video';
+
+/** @typedef {{ pause: () => void }} VideoControl */
+
+/**
+ * Fills its parent, starts by itself, and has the system's own controls. Times are in seconds.
+ * @param {{
+ *   ref: import('react').Ref<VideoControl>, url: string, startAt: number,
+ *   onPlay: () => void, onWaiting: (isWaiting: boolean) => void, onPosition: (position: number) => void,
+ *   onError: () => void,
+ * }} props
+ */
+export function VideoSurface({ ref, url, startAt, onPlay, onWaiting, onPosition, onError }) {
+  const video = useRef(/** @type {import('react-native-video').VideoRef | null} */ (null));
+  useImperativeHandle(ref, () => ({ pause: () => video.current?.pause() }), []);
+  const source = useMemo(() => ({ uri: url, startPosition: Math.round(startAt * 1000) }), [url, startAt]);
+
+  function onLoad() {
+    onWaiting(false);
+    // A browser that wants a tap first shows its play button.
+    video.current?.nativeHtmlVideoRef?.current?.play().catch(() => {});
+  }
+  return (
+    <>
+      <StatusBar hidden />
+      <Video
+        ref={video}
+        source={source}
+        // In a browser, the library's own start leaves a refusal unhandled.
+        paused={Platform.OS === 'web'}
+        controls
+        controlsStyles={{ hideNext: true, hidePrevious: true }}
+        resizeMode="contain"
+        ignoreSilentSwitch="ignore"
+        onLoad={onLoad}
+        onBuffer={({ isBuffering }) => onWaiting(isBuffering)}
+        onProgress={({ currentTime }) => onPosition(currentTime)}
+        onPlaybackStateChanged={({ isPlaying }) => isPlaying && onPlay()}
+        onError={onError}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
+  );
+}

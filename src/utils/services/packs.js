@@ -1,0 +1,106 @@
+import { isSound, readEdition } from '../data/edition';
+import { parsePack, UpdateError } from '../domain/pack';
+import { openFolder } from '../platform/folder';
+import { openDatabaseFile, sha256OfFile } from '../platform/packFile';
+import { mediaAddress, onBackend } from './backend';
+import { createTransfer } from './transfer';
+
+/** @typedef {import('../domain/pack').Pack} Pack */
+/** @typedef {import('../domain/pack').PackFile} PackFile */
+
+/** @type {Record<import('../domain/transfer').TransferProblem, import('../domain/pack').UpdateProblem>} */
+const PROBLEMS = {
+  connection: 'connection',
+  space: 'space',
+  wrongFile: 'damaged',
+  notFound: 'server',
+  server: 'server',
+  blocked: 'server',
+};
+
+/** Named by its hash, so that a partial file is never resumed with another's bytes. */
+const nameOf = (/** @type {PackFile} */ file) => `${file.sha256}.db`;
+
+/**
+ * The steps of an update. Each fails with an UpdateError, and can be repeated after a kill.
+ * @param {import('./index').Services} services
+ * @param {{ folder?: import('../platform/folder').Folder, silenceMs?: number }} [options]
+ */
+export function createPacks(services, { folder = openFolder('packs'), silenceMs = 20_000 } = {}) {
+  /** @type {<T>(file: PackFile, task: (db: import('../data/database').Database) => Promise<T>) => Promise<T>} */
+  async function withDatabase(file, task) {
+    const db = await openDatabaseFile(await folder.addressOf(nameOf(file)));
+    return task(db).finally(() => db.closeAsync());
+  }
+
+  return {
+    /** @type {(since: number) => Promise<Pack | null>} Null if nothing is newer. */
+    async ask(since) {
+      const request = new AbortController();
+      const timer = setTimeout(() => request.abort(), silenceMs);
+      try {
+        const reply = await fetch(onBackend(`/catalog?since=${since}`), {
+          signal: request.signal,
+          credentials: 'omit',
+        });
+        if (reply.status === 204) return null;
+        if (reply.status !== 200) throw new UpdateError('server');
+        const pack = parsePack(JSON.parse(await reply.text()));
+        if (!pack) throw new UpdateError('damaged');
+        return pack;
+      } catch (error) {
+        if (error instanceof UpdateError) throw error;
+        throw new UpdateError(error instanceof SyntaxError ? 'damaged' : 'connection');
+      } finally {
+        clearTimeout(timer);
+      }
+    },
+
+    isDownloaded: async (/** @type {PackFile} */ file) => (await folder.sizeOf(nameOf(file))) !== null,
+
+    /** @type {(file: PackFile, connection: AbortController, onBytes: (bytes: number) => void) => Promise<unknown>} */
+    download(file, connection, onBytes) {
+      let isWrongSize = false;
+      return services
+        .get(createTransfer)({
+          folder,
+          silenceMs,
+          name: nameOf(file),
+          url: mediaAddress(`/media/${file.key}`),
+          signal: connection.signal,
+          expectedBytes: file.size,
+          onProgress(bytes, totalBytes) {
+            isWrongSize ||= bytes > file.size || (totalBytes ?? file.size) !== file.size;
+            if (isWrongSize) connection.abort();
+            else onBytes(bytes);
+          },
+        })
+        .catch((/** @type {import('../domain/transfer').TransferError} */ { problem }) => {
+          throw new UpdateError(isWrongSize ? 'damaged' : PROBLEMS[problem]);
+        });
+    },
+
+    /** @type {(file: PackFile, packVersion: number) => Promise<void>} */
+    async verify(file, packVersion) {
+      const name = nameOf(file);
+      const isIntact =
+        (await folder.sizeOf(name)) === file.size && (await sha256OfFile(await folder.addressOf(name))) === file.sha256;
+      const found = isIntact && (await withDatabase(file, async (db) => (await isSound(db)) && readEdition(db)));
+      if (!found) throw new UpdateError('damaged');
+      const held = await services.content.edition(file.name);
+      if (found.schema !== held.schema) throw new UpdateError('schema');
+      const isAsPromised = found.version === file.edition && found.pack > held.pack && found.pack <= packVersion;
+      if (!isAsPromised) throw new UpdateError('damaged');
+    },
+
+    swapIn: (/** @type {PackFile} */ file) =>
+      withDatabase(file, (db) => services.content.replace(file.name, db, file.edition)),
+
+    /** @param {PackFile[]} kept */
+    async removeAllBut(kept) {
+      for (const name of await folder.list()) {
+        if (!kept.some((file) => name.startsWith(nameOf(file)))) await folder.remove(name);
+      }
+    },
+  };
+}

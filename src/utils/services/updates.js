@@ -1,0 +1,174 @@
+import { obstacleOf } from '../domain/download';
+import { isCheckDue, PACKED, restoreUpdateRecord, UpdateError } from '../domain/pack';
+import { device } from '../platform/device';
+import { watchForeground } from '../platform/system';
+import { hasBackend } from './backend';
+import { createNetwork } from './network';
+import { createPacks } from './packs';
+import { createQueue } from './queue';
+import { createStore } from './store';
+import { createStoredValue } from './storedValue';
+import { EVERYTHING } from './userData';
+
+/** @typedef {import('../domain/pack').Pack} Pack */
+/** @typedef {import('../domain/pack').UpdateProblem} UpdateProblem */
+
+/**
+ * @typedef {object} UpdateStatus
+ * @property {'idle' | 'checking' | 'downloading' | 'applying' | 'current' | 'updated' | UpdateProblem} state
+ * @property {number | null} catalogVersion 0 for the bundled content, and null until it is known.
+ * @property {number} fraction Of the download.
+ */
+
+/** Trying the same pack again would not mend these. @type {UpdateProblem[]} */
+const FINAL = ['server', 'damaged', 'schema'];
+
+/**
+ * Keeps the catalog and the library at the backend's latest pack.
+ * @param {import('./index').Services} services
+ * @param {Parameters<typeof createPacks>[1] & { storage?: import('./index').Device['storage'] }} [options]
+ */
+export function createUpdates(services, { storage = device.storage, ...options } = {}) {
+  const { content, settings, user, now } = services;
+  const network = services.get(createNetwork);
+  const packs = createPacks(services, options);
+  // A record that was not saved costs one more question to the backend, and no download.
+  const record = createStoredValue(storage, 'contentUpdates', restoreUpdateRecord, () => {});
+  const status = createStore(/** @type {UpdateStatus} */ ({ state: 'idle', catalogVersion: null, fraction: 0 }));
+  const loaded = Promise.all([record.load(), network.known]);
+  const inTurn = createQueue();
+  /** @type {AbortController | undefined} */
+  let connection;
+
+  const show = (/** @type {Partial<UpdateStatus>} */ change) => status.set({ ...status.get(), ...change });
+  const remember = (/** @type {Partial<import('../domain/pack').UpdateRecord>} */ change) =>
+    record.save({ ...record.get(), ...change });
+  const catalogVersion = () => record.get().applied?.version ?? 0;
+  const obstacle = () => obstacleOf(network.get(), settings.get().wifiOnly);
+
+  /** @param {Pack} pack */
+  async function missingFrom(pack) {
+    const missing = [];
+    for (const file of pack.databases)
+      if ((await content.edition(file.name)).version !== file.edition) missing.push(file);
+    return missing;
+  }
+
+  /** Damage or a new build can put a bundled database back, and then the pack is no longer held. */
+  async function confirmVersion() {
+    const { applied, unfinished } = record.get();
+    for (const { name } of applied ? await missingFrom(applied) : []) {
+      const { version } = await content.edition(name);
+      const isPartWay = unfinished?.databases.some(({ edition }) => edition === version);
+      if (!isPartWay) await remember({ applied: null, checkedAt: 0 });
+    }
+    show({ catalogVersion: catalogVersion() });
+  }
+
+  /** @type {(file: import('../domain/pack').PackFile, onBytes: (bytes: number) => void) => Promise<void>} */
+  async function download(file, onBytes) {
+    connection = new AbortController();
+    const before = obstacle();
+    if (before) throw new UpdateError(before);
+    await packs.download(file, connection, onBytes).catch((error) => {
+      throw new UpdateError(obstacle() ?? error.problem);
+    });
+  }
+
+  /** Every file is verified before any is swapped in, and `catalogVersion` moves last. @param {Pack} pack */
+  async function apply(pack) {
+    await remember({ unfinished: pack });
+    const files = await missingFrom(pack);
+    await packs.removeAllBut(files);
+    const total = files.reduce((sum, { size }) => sum + size, 0);
+    let done = 0;
+    for (const file of files) {
+      if (!(await packs.isDownloaded(file))) {
+        await download(file, (bytes) => show({ state: 'downloading', fraction: (done + bytes) / total }));
+      }
+      await packs.verify(file, pack.version);
+      done += file.size;
+    }
+    show({ state: 'applying' });
+    for (const file of files) await packs.swapIn(file);
+    await packs.removeAllBut([]);
+    await remember({ applied: pack, unfinished: null });
+    show({ state: 'updated', catalogVersion: pack.version });
+  }
+
+  /** @param {Pack} pack */
+  async function consider(pack) {
+    const held = await Promise.all(PACKED.map(content.edition));
+    if (pack.version <= catalogVersion() || held.some((edition) => edition.pack > pack.version)) return standStill();
+    // A later build may know the schema.
+    const attempt = [...pack.databases.map(({ sha256 }) => sha256), ...held.map(({ schema }) => schema)].join();
+    if (attempt === record.get().refused) throw new UpdateError('schema');
+    return apply(pack).catch(async (error) => {
+      if (FINAL.includes(error.problem)) await abandon();
+      if (error.problem === 'schema') await remember({ refused: attempt });
+      throw error;
+    });
+  }
+
+  async function abandon() {
+    await packs.removeAllBut([]);
+    await remember({ unfinished: null });
+  }
+
+  async function standStill() {
+    if (record.get().unfinished) await abandon();
+    show({ state: 'current' });
+  }
+
+  /** @param {boolean} isAskedFor */
+  async function run(isAskedFor) {
+    await loaded;
+    await confirmVersion();
+    const { checkedAt, unfinished } = record.get();
+    if (network.get().isOnline && (isAskedFor || isCheckDue(checkedAt, now().getTime()))) {
+      show({ state: 'checking' });
+      const pack = await packs.ask(catalogVersion()).catch(async (error) => {
+        await remember({ checkedAt: now().getTime() });
+        throw error;
+      });
+      // One write, or a kill could leave the day's check spent and its answer lost.
+      await remember({ checkedAt: now().getTime(), unfinished: pack ?? unfinished });
+      await (pack ? consider(pack) : standStill());
+    } else if (unfinished) {
+      await consider(unfinished);
+    } else if (isAskedFor) {
+      throw new UpdateError('offline');
+    }
+  }
+
+  /** @param {boolean} isAskedFor */
+  const attempt = (isAskedFor) =>
+    inTurn(async () => {
+      if (!hasBackend()) return;
+      // What else can fail is the device's own storage.
+      await run(isAskedFor).catch((error) => show({ state: error instanceof UpdateError ? error.problem : 'space' }));
+    });
+  const checkIfDue = () => attempt(false);
+
+  return {
+    status,
+    checkNow: () => attempt(true),
+    /** Checks if a day has passed or an update is unfinished, now and whenever that may have become possible. */
+    start() {
+      let lastObstacle = obstacle();
+      function followObstacle() {
+        if (obstacle() === lastObstacle) return;
+        lastObstacle = obstacle();
+        if (lastObstacle) connection?.abort();
+        checkIfDue();
+      }
+      network.subscribe(followObstacle);
+      settings.subscribe(followObstacle);
+      watchForeground((isInFront) => isInFront && checkIfDue());
+      content.watch(() => status.get().state !== 'applying' && checkIfDue());
+      // The content is no one's data and stays, but the time of a check says when the app was used.
+      user.watch(EVERYTHING, () => loaded.then(() => remember({ checkedAt: 0 })));
+      return checkIfDue();
+    },
+  };
+}
