@@ -7,7 +7,7 @@ import { TrackRow } from '../../components/TrackRow';
 import { readSpeakers, readTracks } from '../../utils/data/audioCatalog';
 import { FAVOURITES, listFavourites } from '../../utils/data/favourites';
 import { RECITER } from '../../utils/hooks/listen';
-import { useQuery } from '../../utils/hooks/queries';
+import { useContentQuery } from '../../utils/hooks/queries';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { listenStrings } from '../../utils/i18n/listen';
@@ -30,7 +30,7 @@ export function FavouriteAudio() {
     });
   }
   return (
-    <Loaded query={useQuery(FAVOURITES, load, (reload) => user.watch(FAVOURITES, reload))}>
+    <Loaded query={useContentQuery(FAVOURITES, load, FAVOURITES)}>
       {(items) =>
         items.length > 0 ? (
           <List items={items} Row={Row} rowHeight={79} />

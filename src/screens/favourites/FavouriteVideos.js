@@ -5,7 +5,7 @@ import { Message } from '../../components/Message';
 import { VIDEO_ROW_HEIGHT, VideoRow } from '../../components/VideoRow';
 import { FAVOURITES, listFavourites } from '../../utils/data/favourites';
 import { readVideos } from '../../utils/data/videos';
-import { useQuery } from '../../utils/hooks/queries';
+import { useContentQuery } from '../../utils/hooks/queries';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { watchStrings } from '../../utils/i18n/watch';
@@ -20,7 +20,7 @@ export function FavouriteVideos() {
     return content.read('catalog', (db) => readVideos(db, ids));
   }
   return (
-    <Loaded query={useQuery(FAVOURITES, load, (reload) => user.watch(FAVOURITES, reload))}>
+    <Loaded query={useContentQuery(FAVOURITES, load, FAVOURITES)}>
       {(items) =>
         items.length > 0 ? (
           <List items={items} Row={Row} rowHeight={VIDEO_ROW_HEIGHT} />

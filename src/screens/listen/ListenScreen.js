@@ -12,9 +12,10 @@ import { useContent } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
 import { listenStrings } from '../../utils/i18n/listen';
+import { hasBackend } from '../../utils/services/backend';
 import { CollectionList, SpeakerList, TrackList } from './lists';
 
-/** @typedef {Exclude<import('../../utils/domain/track').TrackKind, 'sermon'>} Segment */
+/** @typedef {import('../../utils/domain/track').TrackKind} Segment */
 
 export function ListenScreen() {
   const navigation = useAppNavigation();
@@ -37,7 +38,11 @@ export function ListenScreen() {
       <View style={styles.segments}>
         <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
       </View>
-      <Loaded query={contents}>{(value) => <SegmentList {...value} favourites={favourites} />}</Loaded>
+      <Loaded query={contents}>
+        {(value) =>
+          segment === 'sermon' ? <Sermons {...value} /> : <SegmentList {...value} favourites={favourites} />
+        }
+      </Loaded>
     </Screen>
   );
 }
@@ -63,6 +68,13 @@ function SegmentList({ collections, only, favourites }) {
   if (collections.every((one) => one.speakerId === speakerId))
     return <CollectionList collections={collections} title={speaker} />;
   return <SpeakerList collections={collections} favourites={favourites} />;
+}
+
+/** Always by speaker, even if there is one. @param {Awaited<ReturnType<typeof readSegment>>} props */
+function Sermons({ collections }) {
+  const t = useStringsOf(listenStrings).sermons;
+  if (collections.length > 0) return <SpeakerList collections={collections} favourites={[]} label={t.filter} />;
+  return <Message icon="microphone-outline" title={t.empty} help={hasBackend() ? t.emptyHelp : t.emptyForGoodHelp} />;
 }
 
 const styles = StyleSheet.create({ segments: { ...column, paddingHorizontal: space.lg } });

@@ -55,14 +55,14 @@ function FilteredList({ label, find, title, action, ...list }) {
   );
 }
 
-/** @param {{ collections: Collection[], favourites?: string[] }} props It waits for the favourites, which come first. */
-export function SpeakerList({ collections, favourites }) {
+/** @param {{ collections: Collection[], favourites?: string[], label?: string }} props It waits for the favourites, which come first. */
+export function SpeakerList({ collections, favourites, label }) {
   const t = useStringsOf(listenStrings);
   if (!favourites) return <Loading />;
   const speakers = groupBySpeaker(collections).map((one) => ({ ...one, isFavourite: favourites.includes(one.id) }));
   const ordered = putFirst(speakers, (speaker) => speaker.isFavourite);
   const find = (/** @type {string} */ filter) => filterSpeakers(ordered, filter);
-  return <FilteredList label={t.reciterFilter} find={find} Row={SpeakerRow} rowHeight={79} />;
+  return <FilteredList label={label ?? t.reciterFilter} find={find} Row={SpeakerRow} rowHeight={79} />;
 }
 
 /** @param {{ collections: Collection[], title?: string }} props */

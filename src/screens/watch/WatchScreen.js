@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
@@ -7,10 +7,10 @@ import { Loading, Message } from '../../components/Message';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
-import { column, row, space, themedStyles } from '../../components/theme';
+import { column, row, space } from '../../components/theme';
 import { VIDEO_ROW_HEIGHT, VideoRow } from '../../components/VideoRow';
 import { listVideos } from '../../utils/data/videos';
-import { useQuery } from '../../utils/hooks/queries';
+import { useContentQuery } from '../../utils/hooks/queries';
 import { useService, useServices, useStore, useStringsOf } from '../../utils/hooks/services';
 import { watchStrings } from '../../utils/i18n/watch';
 import { hasBackend } from '../../utils/services/backend';
@@ -21,7 +21,6 @@ import { createNetwork } from '../../utils/services/network';
 const FIRST_PAGE = 50;
 
 export function WatchScreen() {
-  const styles = useStyles();
   const t = useStringsOf(watchStrings);
   const [section, setSection] = useState(/** @type {VideoSection} */ ('teaching'));
   const { isOnline } = useStore(useService(createNetwork));
@@ -51,7 +50,7 @@ function Section({ section }) {
   const t = useStringsOf(watchStrings);
   const { content } = useServices();
   const [limit, setLimit] = useState(FIRST_PAGE);
-  const query = useQuery(section, async () => {
+  const query = useContentQuery(section, async () => {
     const videos = await content.read('catalog', (db) => listVideos(db, section, limit));
     function readMore() {
       setLimit(2 * limit);
@@ -81,8 +80,8 @@ function End({ onReached }) {
   return <Loading />;
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   controls: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
   note: { ...row, gap: space.sm },
   noteText: { flex: 1 },
-}));
+});

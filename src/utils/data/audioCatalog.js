@@ -9,7 +9,7 @@ import { groupBySpeaker, recitationTrackId } from '../domain/track.js';
 
 const COLLECTIONS = 'collection c JOIN speaker s ON s.id = c.speaker_id';
 const COLLECTION = `'id', c.id, 'kind', c.kind, 'speakerId', s.id, 'speaker', s.name, 'title', c.title,
-  'trackCount', c.track_count`;
+  'trackCount', c.track_count, 'photoUrl', s.photo_url`;
 const RECORDING = `${COLLECTION}, 'folderUrl', c.folder_url, 'timingsUrl', c.timings_url, 'surahs', json(c.surahs)`;
 const TRACK = `'id', t.id, 'kind', c.kind, 'collectionId', c.id, 'title', t.title, 'speaker', s.name, 'url', t.url,
   'surah', t.surah, 'sizeBytes', t.size_bytes, 'durationSec', t.duration_sec`;

@@ -14,15 +14,15 @@ import { useServices } from './services';
  * @template T
  * @param {string} key
  * @param {() => Promise<T>} load Gives null, never undefined, for "nothing".
- * @param {(reload: () => void) => () => void} watch
+ * @param {(reload: () => void) => () => void} [watch]
  * @returns {Query<T>}
  */
-function useLoad(key, load, watch) {
+export function useQuery(key, load, watch) {
   const [outcome, setOutcome] = useState(/** @type {{ key: string, value?: T, error?: unknown } | null} */ (null));
   const [reloads, setReloads] = useState(0);
   const reload = () => setReloads((count) => count + 1);
   const startLoading = useEffectEvent(load);
-  const startWatching = useEffectEvent(() => watch(reload));
+  const startWatching = useEffectEvent(() => watch?.(reload));
 
   useEffect(() => {
     let isCurrent = true;
@@ -41,17 +41,17 @@ function useLoad(key, load, watch) {
 }
 
 /**
- * For a read that spans databases. It loads again when the key changes, and after a content update.
+ * Content that takes more than one read. It loads again after an update, and after each write to the user's topic.
  * @template T
  * @param {string} key
- * @param {() => Promise<T>} load Gives null, never undefined, for "nothing".
- * @param {(reload: () => void) => () => void} [watch]
+ * @param {() => Promise<T>} load
+ * @param {string} [topic]
  */
-export function useQuery(key, load, watch) {
-  const { content } = useServices();
-  return useLoad(key, load, (reload) => {
-    const stops = [content.watch(reload), watch?.(reload)];
-    return () => stops.forEach((stop) => stop?.());
+export function useContentQuery(key, load, topic) {
+  const { content, user } = useServices();
+  return useQuery(key, load, (reload) => {
+    const stops = [content.watch(reload), ...(topic ? [user.watch(topic, reload)] : [])];
+    return () => stops.forEach((stop) => stop());
   });
 }
 
@@ -65,7 +65,7 @@ export function useQuery(key, load, watch) {
  */
 export function useContent(name, read, ...args) {
   const { content } = useServices();
-  return useLoad(
+  return useQuery(
     JSON.stringify([name, args]),
     () => content.read(name, (db) => read(db, ...args)),
     (reload) => content.watch((changed) => changed === name && reload()),
@@ -82,7 +82,7 @@ export function useContent(name, read, ...args) {
  */
 export function useUserData(topic, read, ...args) {
   const { user } = useServices();
-  return useLoad(
+  return useQuery(
     JSON.stringify([topic, args]),
     () => user.read((db) => read(db, ...args)),
     (reload) => user.watch(topic, reload),

@@ -17,7 +17,12 @@ export function VideoSurface({ ref, url, startAt, onPlay, onWaiting, onPosition,
   useImperativeHandle(ref, () => ({ pause: () => video.current?.pause() }), []);
   const source = useMemo(() => ({ uri: url, startPosition: Math.round(startAt * 1000) }), [url, startAt]);
 
+  const hasLoaded = useRef(false);
+
   function onLoad() {
+    // A browser reports it again whenever it corrects the duration.
+    if (hasLoaded.current) return;
+    hasLoaded.current = true;
     onWaiting(false);
     // A browser that wants a tap first shows its play button.
     video.current?.nativeHtmlVideoRef?.current?.play().catch(() => {});

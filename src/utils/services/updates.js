@@ -101,11 +101,11 @@ export function createUpdates(services, { storage = device.storage, ...options }
     const held = await Promise.all(PACKED.map(content.edition));
     if (pack.version <= catalogVersion() || held.some((edition) => edition.pack > pack.version)) return standStill();
     // A later build may know the schema.
-    const attempt = [...pack.databases.map(({ sha256 }) => sha256), ...held.map(({ schema }) => schema)].join();
-    if (attempt === record.get().refused) throw new UpdateError('schema');
-    return apply(pack).catch(async (error) => {
+    const fingerprint = [...pack.databases.map(({ sha256 }) => sha256), ...held.map(({ schema }) => schema)].join();
+    const outcome = fingerprint === record.get().refused ? Promise.reject(new UpdateError('schema')) : apply(pack);
+    return outcome.catch(async (error) => {
       if (FINAL.includes(error.problem)) await abandon();
-      if (error.problem === 'schema') await remember({ refused: attempt });
+      if (error.problem === 'schema') await remember({ refused: fingerprint });
       throw error;
     });
   }

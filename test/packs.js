@@ -1,0 +1,34 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import Database from 'better-sqlite3';
+
+export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
+
+/** A bundled database after some SQL, stamped as a pack's. */
+export function packedDatabase(name, pack, sql = '') {
+  const db = new Database(readFileSync(`content/${name}.db`));
+  const edition = `${name}${pack}`;
+  db.prepare('UPDATE edition SET version = ?, pack = ?').run(edition, pack);
+  db.exec(sql);
+  const bytes = db.serialize();
+  db.close();
+  return { name, edition, bytes };
+}
+
+/** SQL that adds videos titled «درس 1», «درس 2» and so on to the Teaching section. */
+export const addVideos = (count, url = '/media/video.mp4') => `
+  WITH RECURSIVE number(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM number WHERE n < ${count})
+  INSERT INTO video SELECT 'video:' || n, 'teaching', 'درس ' || n, 'درس' || n, 'متحدث', '${url}', NULL, n, n FROM number`;
+
+/**
+ * Offers databases as a pack on a server from mediaServer.js, which can be told to misbehave. One without bytes is
+ * listed but not served.
+ */
+export function offerPack(server, version, files, since = [0]) {
+  const databases = files.map(({ name, bytes, ...claims }) => {
+    const key = `packs/${version}/${name}.db`;
+    if (bytes) server.put(`/media/${key}`, bytes);
+    return { name, key, size: bytes?.length ?? 1, sha256: sha256(bytes ?? name), ...claims };
+  });
+  since.forEach((held) => server.put(`/catalog?since=${held}`, JSON.stringify({ version, databases })));
+}
