@@ -41,7 +41,22 @@ export function useQuery(key, load, watch) {
 }
 
 /**
- * Reads from a content database, again whenever the arguments change.
+ * Content that takes more than one read. It loads again after an update, and after each write to the user's topic.
+ * @template T
+ * @param {string} key
+ * @param {() => Promise<T>} load
+ * @param {string} [topic]
+ */
+export function useContentQuery(key, load, topic) {
+  const { content, user } = useServices();
+  return useQuery(key, load, (reload) => {
+    const stops = [content.watch(reload), ...(topic ? [user.watch(topic, reload)] : [])];
+    return () => stops.forEach((stop) => stop());
+  });
+}
+
+/**
+ * Reads from a content database, again after it is updated and whenever the arguments change.
  * @template T
  * @template {unknown[]} Args
  * @param {import('../services/content').ContentName} name
@@ -50,7 +65,11 @@ export function useQuery(key, load, watch) {
  */
 export function useContent(name, read, ...args) {
   const { content } = useServices();
-  return useQuery(JSON.stringify([name, args]), () => content.read(name, (db) => read(db, ...args)));
+  return useQuery(
+    JSON.stringify([name, args]),
+    () => content.read(name, (db) => read(db, ...args)),
+    (reload) => content.watch((changed) => changed === name && reload()),
+  );
 }
 
 /**
