@@ -6,6 +6,11 @@ if (process.argv.includes('export:embed')) {
   execFileSync(process.execPath, ['scripts/build-content.js', '--release'], { cwd: __dirname, stdio: 'inherit' });
 }
 
+// Every bundle is made through this file, after Expo has read .env.
+if (process.env.EXPO_PUBLIC_SEARCH_URL || process.env.EXPO_PUBLIC_SEARCH_KEY) {
+  execFileSync(process.execPath, ['server/search/guard.js'], { cwd: __dirname, stdio: 'inherit' });
+}
+
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('wasm');
