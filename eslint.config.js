@@ -8,7 +8,8 @@ const layers = (...names) => ({
   message: 'Imports run one way: navigation → screens → components → utils.',
 });
 const deviceLibraries = {
-  regex: '^(expo($|-)|react-native-blob-util|@react-native-(async-storage|clipboard|community)/)',
+  regex:
+    '^(expo($|-)|react-native-(blob-util|localize|google-mobile-ads|video)|@react-native-(async-storage|clipboard|community)/)',
   message: 'Only utils/platform imports a device library.',
 };
 const deviceApis = {

@@ -1,4 +1,12 @@
-const { AndroidConfig, withAppBuildGradle, withPlugins, withStringsXml } = require('expo/config-plugins');
+const { appendFileSync } = require('node:fs');
+const path = require('node:path');
+const {
+  AndroidConfig,
+  withAppBuildGradle,
+  withDangerousMod,
+  withPlugins,
+  withStringsXml,
+} = require('expo/config-plugins');
 const { replaceOnce } = require('./replaceOnce.cjs');
 
 /** @typedef {import('expo/config-plugins').ConfigPlugin} Plugin */
@@ -22,5 +30,16 @@ const withUnsignedRelease = (config) =>
     return mod;
   });
 
+/** @type {Plugin} Shrinking would strip the ad consent form's classes. */
+const withConsentKept = (config) =>
+  withDangerousMod(config, [
+    'android',
+    (mod) => {
+      const rules = path.join(mod.modRequest.platformProjectRoot, 'app/proguard-rules.pro');
+      appendFileSync(rules, '\n-keep class com.google.android.gms.internal.consent_sdk.** { *; }\n');
+      return mod;
+    },
+  ]);
+
 /** @type {Plugin} */
-module.exports = (config) => withPlugins(config, [withArabicName, withUnsignedRelease]);
+module.exports = (config) => withPlugins(config, [withArabicName, withUnsignedRelease, withConsentKept]);

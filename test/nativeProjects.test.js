@@ -15,6 +15,7 @@ test('the Android project has the name, forces right to left, and asks only for 
       .filter((tag) => !tag.includes('tools:node="remove"'))
       .map((tag) => tag.match(/permission\.(\w+)/)[1]),
   ).toEqual([
+    'ACCESS_COARSE_LOCATION',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'INTERNET',
@@ -28,12 +29,13 @@ test('the Android project has the name, forces right to left, and asks only for 
   expect(gradle.slice(gradle.indexOf('release {'))).not.toMatch('signingConfigs.debug');
 });
 
-test('the iOS project has the name, forces right to left, and asks only to play in the background', () => {
+test('the iOS project has the name, forces right to left, and asks only for what it uses', () => {
   const plist = read('ios/MuslimQuranCompanion/Info.plist').replace(/>\s+</g, '><');
   expect(plist).toMatch('<key>CFBundleDisplayName</key><string>رفيق المسلم</string>');
   expect(plist).toMatch(`<key>CFBundleShortVersionString</key><string>${version}</string>`);
   expect(plist).toMatch('<key>ExpoLocalization_forcesRTL</key><true/>');
-  expect(plist).not.toMatch('UsageDescription');
+  expect(plist.match(/\w+UsageDescription/g)).toEqual(['NSLocationWhenInUseUsageDescription']);
+  expect(plist).toMatch('<key>GADDelayAppMeasurementInit</key><true/>');
   expect(plist).toMatch('<key>UIBackgroundModes</key><array><string>audio</string></array>');
   expect(read('ios/MuslimQuranCompanion/AppDelegate.swift')).toMatch('isExcludedFromBackup = true');
 });

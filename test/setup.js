@@ -12,6 +12,9 @@ jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clip
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-blob-util/utils/nativeModule', () => require('./blobUtil'));
 jest.mock('@react-native-community/netinfo', () => require('./netInfo'));
+jest.mock('react-native-google-mobile-ads', () => require('./mobileAds'));
+jest.mock('react-native-localize', () => ({ getCountry: jest.fn(() => 'EG') }));
+jest.mock('@react-native-community/geolocation', () => ({ getCurrentPosition: jest.fn() }));
 jest.mock('expo-audio', () => require('./expoAudio'));
 jest.mock('expo-crypto', () => require('./expoCrypto'));
 jest.mock('expo-keep-awake', () => ({

@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
-import { searchKey } from '../../src/utils/domain/audioFilter.js';
+import { searchKey } from '../../src/utils/domain/searchKey.js';
 import { InputError } from './inputError.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];

@@ -7,8 +7,8 @@ import { Text } from './Text';
 import { row, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-/** @param {{ bookmark: import('../utils/data/bookmarks').Bookmark, trailing?: import('react').ReactNode, canOpen?: () => boolean }} props */
-export function BookmarkRow({ bookmark, trailing, canOpen = () => true }) {
+/** @param {{ bookmark: import('../utils/data/bookmarks').Bookmark, trailing?: import('react').ReactNode, canOpen?: () => boolean, hidesAyah?: boolean }} props */
+export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAyah }) {
   const styles = useStyles();
   const t = useStrings();
   const openReader = useOpenReader();
@@ -21,7 +21,7 @@ export function BookmarkRow({ bookmark, trailing, canOpen = () => true }) {
             {t.reference(bookmark)}
           </Text>
         </View>
-        <AyahExcerpt at={bookmark} />
+        {!hidesAyah && <AyahExcerpt at={bookmark} />}
         {bookmark.note !== '' && <Text color="muted">{bookmark.note}</Text>}
       </Touchable>
       {trailing}

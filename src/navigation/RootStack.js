@@ -7,10 +7,12 @@ import { useStrings } from '../utils/hooks/services';
 import { linking } from './linking';
 import { ROUTES } from './routes';
 import { Tabs } from './Tabs';
+import { withAds } from './withAds';
 
 /** @type {ReturnType<typeof createStackNavigator<import('../utils/hooks/routes').Routes>>} */
 const Stack = createStackNavigator();
 
+const LAYOUT = withAds({ isAboveTabs: false });
 // Without `flex`, a browser scrolls the whole page instead of the list in it.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
@@ -24,7 +26,7 @@ export function RootStack() {
   return (
     <NavigationContainer direction="rtl" linking={linking} theme={theme} documentTitle={{ formatter: () => appName }}>
       {/* With getComponent and inline requires, a screen's code first runs when it is opened. */}
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={LAYOUT}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(ROUTES).map(([name, { screen }]) => (
           <Stack.Screen key={name} name={/** @type {keyof typeof ROUTES} */ (name)} getComponent={screen} />

@@ -13,12 +13,14 @@ import { MeScreen } from '../screens/me/MeScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
 import { WatchScreen } from '../screens/watch/WatchScreen';
 import { useStrings } from '../utils/hooks/services';
+import { withAds } from './withAds';
 
 /** @typedef {import('../components/Icon').IconName} IconName */
 
 /** @type {ReturnType<typeof createBottomTabNavigator<import('../utils/hooks/routes').TabRoutes>>} */
 const Tab = createBottomTabNavigator();
 
+const LAYOUT = withAds({ isAboveTabs: true });
 const HEIGHT_WITHOUT_LABEL = 40;
 
 /**
@@ -52,6 +54,7 @@ export function Tabs() {
   const height = HEIGHT_WITHOUT_LABEL + TYPE.label.lineHeight * fontScale + bottom;
   return (
     <Tab.Navigator
+      screenLayout={LAYOUT}
       tabBar={(props) => (
         <>
           <MiniPlayer />

@@ -1,4 +1,4 @@
-import { searchKey } from '../../../src/utils/domain/audioFilter.js';
+import { searchKey } from '../../../src/utils/domain/searchKey.js';
 import { writeCollections } from '../audio/tables.js';
 import { sha256 } from '../sha256.js';
 

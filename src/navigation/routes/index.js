@@ -6,6 +6,7 @@ import { routes as library } from './library';
 import { routes as listen } from './listen';
 import { routes as paradise } from './paradise';
 import { routes as player } from './player';
+import { routes as privacy } from './privacy';
 import { routes as quiz } from './quiz';
 import { routes as reader } from './reader';
 import { routes as search } from './search';
@@ -27,6 +28,7 @@ import { routes as watch } from './watch';
  *   & import('./listen').Params
  *   & import('./paradise').Params
  *   & import('./player').Params
+ *   & import('./privacy').Params
  *   & import('./quiz').Params
  *   & import('./reader').Params
  *   & import('./search').Params
@@ -43,6 +45,7 @@ export const ROUTES = {
   ...listen,
   ...paradise,
   ...player,
+  ...privacy,
   ...quiz,
   ...reader,
   ...search,

@@ -8,6 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { FIRST_AYAH } from '../../utils/domain/quran';
 import { useOpenReader } from '../../utils/hooks/routes';
 import { useServices, useStore, useStrings } from '../../utils/hooks/services';
+import { hasAds } from '../../utils/platform/ads';
 
 export function ContinueReading() {
   const styles = useStyles();
@@ -24,7 +25,8 @@ export function ContinueReading() {
           <Text variant="caption">{t.position(at)}</Text>
         </View>
       </View>
-      <AyahExcerpt at={at} size={22} center />
+      {/* Home may have a banner, and no ayah is shown beside one. */}
+      {!hasAds && <AyahExcerpt at={at} size={22} center />}
       <View style={styles.action}>
         <Text variant="strong" color="onAccent">
           {place ? t.home.continueReading : t.home.startReading}

@@ -6,6 +6,7 @@ import { Heading } from '../../components/Text';
 import { row, TARGET } from '../../components/theme';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStore, useStrings } from '../../utils/hooks/services';
+import { hasAds } from '../../utils/platform/ads';
 
 const SHOWN = 3;
 
@@ -23,7 +24,7 @@ export function LatestBookmarks() {
       </View>
       {items.length === 0 && <NoBookmarks status={status} inline />}
       {items.slice(0, SHOWN).map((bookmark) => (
-        <BookmarkRow key={bookmark.id} bookmark={bookmark} />
+        <BookmarkRow key={bookmark.id} bookmark={bookmark} hidesAyah={hasAds} />
       ))}
     </View>
   );

@@ -8,6 +8,7 @@ import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { downloadStrings } from '../../utils/i18n/downloads';
 import { ClearDataSheet } from './ClearDataSheet';
 import { Preferences } from './Preferences';
+import { RegionRow } from './RegionRow';
 
 export function MeScreen() {
   const t = useStrings();
@@ -18,8 +19,10 @@ export function MeScreen() {
       <LinkRow to="Bookmarks" title={t.bookmarks.title} icon="bookmark-multiple-outline" />
       <LinkRow to="Downloads" title={useStringsOf(downloadStrings).title} icon="download-outline" />
       <Preferences />
+      <RegionRow />
       <WifiOnlyRow />
       <LinkRow to="Backup" title={t.me.backup} icon="backup-restore" />
+      <LinkRow to="Privacy" title={t.me.privacyPage} icon="shield-lock-outline" />
       <LinkRow to="Sources" title={t.me.sources} icon="text-box-check-outline" />
       <ListRow
         title={t.me.clear}
@@ -35,7 +38,7 @@ export function MeScreen() {
 
 /**
  * @param {{
- *   to: 'Favourites' | 'Bookmarks' | 'Downloads' | 'Backup' | 'Sources',
+ *   to: 'Favourites' | 'Bookmarks' | 'Downloads' | 'Backup' | 'Privacy' | 'Sources',
  *   title: string, icon: import('../../components/Icon').IconName,
  * }} props
  */

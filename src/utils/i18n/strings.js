@@ -171,6 +171,7 @@ function createStrings(n) {
       offset: (/** @type {number} */ days) =>
         days === 0 ? 'بلا تعديل' : `\u200e${days > 0 ? '+' : '−'}${n(Math.abs(days))}`,
       privacy: 'بياناتك محفوظة في جهازك وحده',
+      privacyPage: 'الخصوصية',
       backup: 'النسخ الاحتياطي',
       sources: 'المصادر والتراخيص',
       libraries: 'تراخيص الخطوط والبرمجيات المفتوحة',

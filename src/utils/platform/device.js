@@ -1,5 +1,6 @@
 import storage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { getCountry } from 'react-native-localize';
 import { loadFonts } from './fonts';
 import { claimStorage, protectStorage } from './instance';
 import { sqlite } from './sqlite';
@@ -11,6 +12,7 @@ export const device = {
   loadFonts,
   claimStorage,
   protectStorage,
+  country: getCountry,
   now: () => new Date(),
   newId: () => randomUUID(),
   random: Math.random,

@@ -8,7 +8,7 @@ import { sha256 } from '../platform/digest';
 import { EVERYTHING } from './userData';
 
 /** @param {import('./index').Services} services */
-export const createBackup = ({ user, settings, place, now }) => ({
+export const createBackup = ({ user, settings, place, now, country }) => ({
   /** All personal data, as one file's name and text. */
   async make() {
     const data = {
@@ -25,7 +25,7 @@ export const createBackup = ({ user, settings, place, now }) => ({
   /** @param {import('../domain/backupFile').Backup} backup */
   async restore(backup) {
     await user.write(EVERYTHING, (db) => mergeTables(db, backup.tables));
-    await settings.save(restoreSettings(backup.settings));
+    await settings.save(restoreSettings(backup.settings, country()));
     const theirs = restoreReadingPlace(backup.readingPlace);
     if (theirs && theirs.updatedAt > (place.get()?.updatedAt ?? -1)) await place.save(theirs);
   },

@@ -1,4 +1,5 @@
 import { restoreReadingPlace } from '../domain/readingPlace';
+import { digitsIn } from '../domain/region';
 import { restoreSettings } from '../domain/settings';
 import { stringsFor } from '../i18n/strings';
 import { createBookmarks } from './bookmarks';
@@ -18,6 +19,7 @@ import { createUserData } from './userData';
  * @property {() => Promise<unknown>} loadFonts
  * @property {(onBusy: () => void) => Promise<void>} claimStorage Resolves once no other copy of the app is using it.
  * @property {() => void} protectStorage
+ * @property {() => string} country
  * @property {() => Date} now
  * @property {() => string} newId
  * @property {() => number} random
@@ -33,8 +35,19 @@ export function createServices(device) {
   const notice = createStore(/** @type {Notice | null} */ (null));
   /** @type {() => void} */
   const reportFailedSave = () => notice.set({ message: stringsFor(settings.get().digits).saveFailed });
-  const settings = createStoredValue(device.storage, 'settings', restoreSettings, reportFailedSave);
+  const settings = createStoredValue(
+    device.storage,
+    'settings',
+    (stored) => restoreSettings(stored, device.country()),
+    reportFailedSave,
+  );
   const place = createStoredValue(device.storage, 'readingPlace', restoreReadingPlace, reportFailedSave);
+  const lastInterstitial = createStoredValue(
+    device.storage,
+    'lastInterstitial',
+    (time) => Number(time) || 0,
+    () => {},
+  );
   const content = createContent(device.sqlite);
   const user = createUserData(device);
   const quran = createQuranText(content);
@@ -55,10 +68,12 @@ export function createServices(device) {
     notice,
     settings,
     place,
+    lastInterstitial,
     content,
     user,
     quran,
     bookmarks,
+    country: () => settings.get().country ?? device.country(),
     now: device.now,
     newId: device.newId,
     random: device.random,
@@ -73,6 +88,15 @@ export function createServices(device) {
     savePlace: ({ surah, ayah }) => place.save({ surah, ayah, updatedAt: device.now().getTime() }),
     /** @param {Partial<import('../domain/settings').Settings>} change */
     changeSettings: (change) => settings.save({ ...settings.get(), ...change }),
+    /**
+     * The digits follow the country, unless the user has chosen others.
+     * @param {string | null} country null goes back to the device's.
+     */
+    changeCountry(country) {
+      const old = settings.get();
+      const isUsual = old.digits === digitsIn(old.country ?? device.country());
+      return settings.save({ ...old, country, digits: isUsual ? digitsIn(country ?? device.country()) : old.digits });
+    },
     /** Carries on with what the last launch left unfinished. @returns {void} */
     resume() {
       get(createDownloads).load();
@@ -83,7 +107,7 @@ export function createServices(device) {
       await get(createDownloads).clear();
       // A waiting "undo" would bring a bookmark back.
       notice.set(null);
-      await Promise.all([user.clear(), place.clear(), settings.clear()]);
+      await Promise.all([user.clear(), place.clear(), settings.clear(), lastInterstitial.clear()]);
       await bookmarks.load();
     },
   };

@@ -6,7 +6,15 @@ import { pathOf } from '../../../test/expoSqlite';
 import { launch } from '../../../test/phone';
 import { MIGRATIONS } from '../data/migrations';
 
-const DEFAULTS = { fontSize: 26, hijriOffset: 0, theme: 'system', digits: 'arabic', wifiOnly: true };
+const DEFAULTS = {
+  fontSize: 26,
+  hijriOffset: 0,
+  theme: 'system',
+  digits: 'arabic',
+  wifiOnly: true,
+  onlineSearch: true,
+  country: null,
+};
 
 test('every format has a fixture', () => {
   expect(readdirSync('test/fixtures')).toEqual(MIGRATIONS.map((_, index) => `format-${index + 1}`));

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { Heading, Text } from '../../components/Text';
+import { space, themedStyles } from '../../components/theme';
+import { useAppNavigation } from '../../utils/hooks/routes';
+import { useService, useServices, useStore, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { privacyStrings } from '../../utils/i18n/privacy';
+import { hasAds } from '../../utils/platform/ads';
+import { config } from '../../utils/platform/config';
+import { createAds } from '../../utils/services/ads';
+
+/** @param {string} url */
+const hostOf = (url) => new URL(url).host;
+
+/** Names only the services that this build calls. */
+export function PrivacyScreen() {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(privacyStrings);
+  return (
+    <Screen title={useStrings().me.privacyPage} onBack={navigation.goBack} scrolls>
+      <Topic {...t.stays} />
+      <Topic {...t.media} />
+      {config.backendUrl ? <Topic {...t.backend(hostOf(config.backendUrl))} /> : null}
+      {config.searchUrl ? <Topic {...t.search(hostOf(config.searchUrl))} /> : null}
+      {hasAds && (
+        <Topic {...t.ads}>
+          <ConsentButton />
+        </Topic>
+      )}
+      <Topic {...t.location} />
+    </Screen>
+  );
+}
+
+function ConsentButton() {
+  const { notice } = useServices();
+  const t = useStringsOf(privacyStrings);
+  const ads = useService(createAds);
+  const change = () => ads.changeConsent().catch(() => notice.set({ message: t.consentFailed }));
+  return useStore(ads.consent).canChange && <Button kind="outlined" label={t.changeConsent} onPress={change} />;
+}
+
+/** @param {import('react').PropsWithChildren<{ title: string, text: string }>} props */
+function Topic({ title, text, children }) {
+  return (
+    <View style={useStyles().topic}>
+      <Heading>{title}</Heading>
+      <Text>{text}</Text>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  topic: { gap: space.sm, paddingVertical: space.lg, borderBottomWidth: 1, borderColor: colors.line },
+}));

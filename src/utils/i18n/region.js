@@ -1,0 +1,12 @@
+import { WEEKDAYS } from './dates.js';
+import { defineStrings } from './defineStrings.js';
+
+export const regionStrings = defineStrings(() => ({
+  title: 'المنطقة',
+  /** @type {(isLocated: boolean, weekStart: number) => string} */
+  summary: (isLocated, weekStart) =>
+    `${isLocated ? 'من موقعك' : 'من إعدادات جهازك'}، وأول الأسبوع ${WEEKDAYS[weekStart]}`,
+  locate: 'استعمل موقعي',
+  forget: 'انسَ موقعي',
+  failed: 'لم نعرف موقعك، فبقيت المنطقة من إعدادات جهازك.',
+}));

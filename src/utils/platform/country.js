@@ -1,1 +1,0 @@
-export { getCountry as deviceCountry } from 'react-native-localize';
