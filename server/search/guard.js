@@ -32,7 +32,8 @@ async function check(address, key) {
   /** @type {{ api_keys?: { id: string, role_descriptors?: Record<string, object> }[] }} */
   const { api_keys: keys } = await call('GET', `_security/api_key?id=${id}`);
   const roles = Object.values(keys?.find((found) => found.id === id)?.role_descriptors ?? {});
-  if (roles.length === 0) throw new InputError("The key shows no role of its own, so it may have all its owner's rights.");
+  if (roles.length === 0)
+    throw new InputError("The key shows no role of its own, so it may have all its owner's rights.");
   const excess = roles.flatMap((role) => excessOf(role, alias));
   if (excess.length > 0) throw new InputError(`The key may do more than read ${alias}: ${excess.join(', ')}.`);
   await call('POST', `${alias}/_search`, { size: 0 });

@@ -9,7 +9,7 @@ import { listProps } from '../../utils/platform/shell';
 /**
  * Each group with its total, to show one alone. It also announces the total of them all.
  * @param {{
- *   groups: import('../../utils/data/search').Group[], chosen: string | null, isFinal: boolean,
+ *   groups: { type: string, total: number }[], chosen: string | null, isFinal: boolean,
  *   onChoose: (type: string | null) => void,
  * }} props
  */

@@ -16,10 +16,11 @@ import { PREVIEW_SIZE } from '../../utils/services/search';
 import { Advice } from './Advice';
 import { GroupFilter } from './GroupFilter';
 import { ResultRow } from './ResultRow';
+import { useMerged } from './useMerged';
 import { useOutcome } from './useOutcome';
 import { usePages } from './usePages';
 
-/** @typedef {import('../../utils/services/search').ShownGroup} ShownGroup */
+/** @typedef {import('../../utils/services/onlineSearch').ShownGroup} ShownGroup */
 /** @typedef {{ id: string, content: import('react').ReactNode }} Line */
 
 const ROW_HEIGHT = 130;
@@ -27,10 +28,11 @@ const ROW_HEIGHT = 130;
 /** @param {{ item: Line }} props */
 const Row = ({ item }) => item.content;
 
-/** @param {{ query: import('../../utils/data/search').Searchable }} props */
-export function Results({ query }) {
+/** @param {{ query: import('../../utils/data/search').Searchable, hits?: import('./useMerged').Hits }} props */
+export function Results({ query, hits }) {
   const t = useStringsOf(searchStrings);
-  const { outcome, retry } = useOutcome(query);
+  const { outcome: local, retry } = useOutcome(query);
+  const outcome = useMerged(local, local?.query === query ? hits : undefined);
   const [chosenType, choose] = useState(/** @type {string | null} */ (null));
   if (!outcome) return <Loading />;
 
@@ -48,7 +50,7 @@ export function Results({ query }) {
     <>
       <GroupFilter groups={groups} chosen={chosen?.type ?? null} isFinal={isFinal} onChoose={choose} />
       {chosen ? (
-        <WholeGroup key={chosen.serial} group={chosen} lead={lead} failure={failure} />
+        <WholeGroup key={`${chosen.type} ${chosen.serial}`} group={chosen} lead={lead} failure={failure} />
       ) : (
         <Overview query={outcome.query}>
           {lead}

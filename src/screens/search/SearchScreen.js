@@ -10,9 +10,11 @@ import { useService, useStrings, useStringsOf } from '../../utils/hooks/services
 import { searchStrings } from '../../utils/i18n/search';
 import { createSearch } from '../../utils/services/search';
 import { Advice } from './Advice';
+import { OnlineNote } from './OnlineNote';
 import { Results } from './Results';
 import { SearchBox } from './SearchBox';
 import { useLinkedText } from './useLinkedText';
+import { useOnlineSearch } from './useOnlineSearch';
 
 /** @param {{ route: { params?: { q?: string } } }} props */
 export function SearchScreen({ route }) {
@@ -24,11 +26,14 @@ export function SearchScreen({ route }) {
 
   const { text, setText, arrivals } = useLinkedText(String(route.params?.q ?? ''));
   const query = useMemo(() => parseQuery(text), [text]);
+  const online = useOnlineSearch(text);
 
   /** @param {string} typed */
   function submit(typed) {
     const submitted = parseQuery(typed);
     if (submitted.kind === 'reference') openReader(submitted.ref, { visit: true });
+    setText(typed);
+    online.ask(typed);
   }
 
   return (
@@ -39,8 +44,11 @@ export function SearchScreen({ route }) {
           <SearchBox key={arrivals} firstText={text} onAsk={setText} onSubmit={submit} />
         </View>
       </View>
+      {online.isOn && (query.kind === 'words' || online.status === 'offline') && (
+        <OnlineNote status={online.status} onAsk={() => online.ask(text)} />
+      )}
       {query.kind === 'words' || query.kind === 'reference' ? (
-        <Results query={query} />
+        <Results query={query} hits={online.hits} />
       ) : (
         <Unsearchable query={query} />
       )}

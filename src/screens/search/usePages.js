@@ -5,11 +5,13 @@ const PAGE_SIZE = 20;
 
 /**
  * A group's results, a page at a time. Give the component a new key for a new group.
- * @param {import('../../utils/services/search').ShownGroup} group
+ * @param {import('../../utils/services/onlineSearch').ShownGroup} group
  */
 export function usePages(group) {
   const [earlier, setEarlier] = useState(/** @type {import('../../utils/data/search').Result[]} */ ([]));
-  const page = useQuery(String(earlier.length), () => group.page(earlier.length, earlier.length + PAGE_SIZE));
+  // Online hits can lengthen a group, and so its last page.
+  const end = Math.min(earlier.length + PAGE_SIZE, group.total);
+  const page = useQuery(`${earlier.length} ${end}`, () => group.page(earlier.length, end));
   const loaded = [...earlier, ...(page.value ?? [])];
   return {
     results: loaded.length > 0 ? loaded : group.preview,

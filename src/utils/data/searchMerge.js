@@ -9,7 +9,6 @@ import { readVideos } from './videos.js';
 
 /** @typedef {import('./search.js').Read} Read */
 /** @typedef {import('./search.js').Result} Result */
-/** @typedef {Omit<import('./search.js').Group, 'list'>} Pages */
 /** @typedef {ReturnType<typeof createStemMarker>} Marker */
 /** @typedef {(() => Promise<Result>)[]} Found A result's text is read only when its page is shown. */
 
@@ -58,7 +57,7 @@ async function findOnDevice(read, type, ids, marker) {
  * @param {Read} read
  * @param {import('../domain/search/query.js').TypedWord[]} words
  * @param {{ type: string, local?: import('./search.js').Group, hits: import('./searchService.js').OnlineHit[] }} sides
- * @returns {Promise<Pages | null>} Null where the service adds nothing.
+ * @returns {Promise<Omit<import('./search.js').Group, 'list'> | null>} Null where the service adds nothing.
  */
 export async function mergeGroup(read, words, { type, local, hits }) {
   const ids = new Set(hits.flatMap((hit) => (hit.type === type ? [hit.id] : [])).slice(0, HITS_PER_TYPE));

@@ -17,7 +17,8 @@ const SUFFIXES = ['ها', 'ان', 'ات', 'ون', 'ين', 'يه', 'ه', 'ي'];
 export function stemOf(key) {
   if (UNSTEMMED.includes(key)) return key;
   return SUFFIXES.reduce(
-    (stem, suffix) => (stem.length >= suffix.length + 2 && stem.endsWith(suffix) ? stem.slice(0, -suffix.length) : stem),
+    (stem, suffix) =>
+      stem.length >= suffix.length + 2 && stem.endsWith(suffix) ? stem.slice(0, -suffix.length) : stem,
     key.replace(PREFIX, ''),
   );
 }

@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../../utils/hooks/services';
+import { addHits } from '../../utils/services/onlineSearch';
+
+/** @typedef {import('./useOutcome').Answer} Answer */
+/** @typedef {import('../../utils/services/onlineSearch').ShownGroup[]} Groups */
+/** @typedef {import('../../utils/data/searchService').OnlineHit[]} Hits */
+
+/**
+ * The outcome with the service's hits, once the device has found all of its own.
+ * @param {Answer | null} outcome
+ * @param {Hits | undefined} hits
+ */
+export function useMerged(outcome, hits) {
+  const { content } = useServices();
+  const [merged, setMerged] = useState(/** @type {{ outcome: Answer, hits: Hits, groups: Groups } | null} */ (null));
+
+  useEffect(() => {
+    if (!hits || outcome?.query.kind !== 'words' || outcome.pending.length > 0) return undefined;
+    let isCurrent = true;
+    addHits(content.read, outcome.query.words, outcome.groups, hits).then(
+      (groups) => isCurrent && setMerged({ outcome, hits, groups }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [content, outcome, hits]);
+  return merged?.outcome === outcome && merged.hits === hits ? { ...merged.outcome, groups: merged.groups } : outcome;
+}

@@ -1,0 +1,30 @@
+import { mergeGroup } from '../data/searchMerge';
+import { PREVIEW_SIZE } from './search';
+
+/** @typedef {Omit<import('./search').ShownGroup, 'list'>} ShownGroup */
+
+/**
+ * Adds the service's hits after the device's own results, so that nothing on the screen changes its order.
+ * @param {import('../data/search').Read} read
+ * @param {import('../domain/search/query').TypedWord[]} words
+ * @param {import('./search').ShownGroup[]} groups
+ * @param {import('../data/searchService').OnlineHit[]} hits
+ * @returns {Promise<ShownGroup[]>}
+ */
+export async function addHits(read, words, groups, hits) {
+  /** @param {string} type */
+  async function extend(type) {
+    const local = groups.find((group) => group.type === type);
+    try {
+      const merged = await mergeGroup(read, words, { type, local, hits });
+      if (merged) return { ...merged, serial: local?.serial ?? 0, preview: await merged.page(0, PREVIEW_SIZE) };
+    } catch {
+      // What the device cannot read, it cannot open either. The local search has already said so.
+    }
+    return local;
+  }
+
+  const shown = [];
+  for (const type of new Set([...groups, ...hits].map((either) => either.type))) shown.push(await extend(type));
+  return shown.flatMap((group) => group ?? []);
+}
