@@ -8,20 +8,25 @@ import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { listenStrings } from '../../utils/i18n/listen';
+import { watchStrings } from '../../utils/i18n/watch';
 import { FavouriteAudio } from './FavouriteAudio';
 import { FavouriteTexts } from './FavouriteTexts';
+import { FavouriteVideos } from './FavouriteVideos';
+
+const LISTS = { texts: FavouriteTexts, audio: FavouriteAudio, videos: FavouriteVideos };
 
 export function FavouritesScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(libraryStrings).favourites;
-  const { favouriteKinds } = useStringsOf(listenStrings);
-  const [kind, setKind] = useState(/** @type {'texts' | 'audio'} */ ('texts'));
+  const kinds = { ...useStringsOf(listenStrings).favouriteKinds, videos: useStringsOf(watchStrings).videos };
+  const [kind, setKind] = useState(/** @type {keyof typeof LISTS} */ ('texts'));
+  const Favourites = LISTS[kind];
   return (
     <Screen title={t.title} onBack={navigation.goBack}>
       <View style={styles.kinds}>
-        <Segments label={t.title} options={favouriteKinds} value={kind} onChange={setKind} />
+        <Segments label={t.title} options={kinds} value={kind} onChange={setKind} />
       </View>
-      {kind === 'texts' ? <FavouriteTexts /> : <FavouriteAudio />}
+      <Favourites />
       <MiniPlayer />
     </Screen>
   );

@@ -2,7 +2,6 @@ import { obstacleOf } from '../domain/download';
 import { isCheckDue, PACKED, restoreUpdateRecord, UpdateError } from '../domain/pack';
 import { device } from '../platform/device';
 import { watchForeground } from '../platform/system';
-import { hasBackend } from './backend';
 import { createNetwork } from './network';
 import { createPacks } from './packs';
 import { createQueue } from './queue';
@@ -24,7 +23,7 @@ import { EVERYTHING } from './userData';
 const FINAL = ['server', 'damaged', 'schema'];
 
 /**
- * Keeps the catalog and the library at the backend's latest pack.
+ * Keeps the catalog and the library at the backend's latest pack. Only a build with a backend makes it.
  * @param {import('./index').Services} services
  * @param {Parameters<typeof createPacks>[1] & { storage?: import('./index').Device['storage'] }} [options]
  */
@@ -143,11 +142,10 @@ export function createUpdates(services, { storage = device.storage, ...options }
 
   /** @param {boolean} isAskedFor */
   const attempt = (isAskedFor) =>
-    inTurn(async () => {
-      if (!hasBackend()) return;
-      // What else can fail is the device's own storage.
-      await run(isAskedFor).catch((error) => show({ state: error instanceof UpdateError ? error.problem : 'space' }));
-    });
+    // What else can fail is the device's own storage.
+    inTurn(() =>
+      run(isAskedFor).catch((error) => show({ state: error instanceof UpdateError ? error.problem : 'space' })),
+    );
   const checkIfDue = () => attempt(false);
 
   return {

@@ -157,7 +157,8 @@ test('the backend is asked once a day, whatever it answers, and whenever the use
 test('without a backend nothing is asked or stored', async () => {
   config.backendUrl = undefined;
   globalThis.fetch = jest.fn();
-  await (await relaunch()).updates.checkNow();
+  (await launch()).resume();
+  await sleep(50);
   expect([fetch.mock.calls, await AsyncStorage.getAllKeys()]).toEqual([[], []]);
 });
 

@@ -1,0 +1,201 @@
+import { serveMedia } from '../test/mediaServer.js';
+import { addVideos, offerPack, packedDatabase } from '../test/packs.js';
+import { button, expect, killAndReopen, nameBackend, shownText, tab, test } from './backend.js';
+
+const VIDEO = 'flower.mp4,تفتّح زهرة الربيع,advice,متحدث تجريبي,picture.png,';
+const SERMON = 'talk.mp3,تسجيل عن زهرة الربيع,sermon,خطيب تجريبي,,picture.png';
+
+const segment = (page, name) => page.getByRole('radio', { name });
+const updateRow = (page) => page.getByTestId('content-update');
+const videoRow = (page) => button(page, /^شاهد: تفتّح زهرة الربيع، متحدث تجريبي، المدة ٠:٠٥/);
+const sermonRow = (page) => button(page, /^شغّل: تسجيل عن زهرة الربيع/);
+const group = (page, type) => page.getByTestId(`group-${type}`);
+const audioState = (page) =>
+  page.evaluate(() => ({ paused: window.sound?.paused, played: window.sound?.currentTime > 0.5 }));
+
+/** Pictures have been decoded, and time moves. */
+const expectPlaying = (page) =>
+  expect
+    .poll(() =>
+      page
+        .locator('video')
+        .evaluate((video) => video.currentTime > 0.3 && video.getVideoPlaybackQuality().totalVideoFrames > 0),
+    )
+    .toBe(true);
+
+test.beforeEach(({ context }) =>
+  context.addInitScript(() => {
+    const start = HTMLAudioElement.prototype.play;
+    HTMLAudioElement.prototype.play = function () {
+      window.sound = this;
+      return start.call(this);
+    };
+  }),
+);
+
+async function updateFromMe(page, version) {
+  await tab(page, 'أنا').click();
+  await updateRow(page).click();
+  await expect(updateRow(page)).toContainText(`إصدار المحتوى ${version}`);
+}
+
+async function search(page, text) {
+  await tab(page, 'الرئيسية').click();
+  await button(page, /ابحث/).click();
+  await page.getByRole('textbox').filter({ visible: true }).fill(text);
+}
+
+test('a video and a sermon are published, and the running app updates, finds and plays both', async ({
+  page,
+  backend,
+}) => {
+  const firstCheck = page.waitForResponse(`${backend.url}/catalog?since=0`);
+  await page.goto('/watch');
+  await segment(page, 'النصائح').click();
+  await expect(shownText(page, 'لا توجد مرئيات في هذا القسم بعد')).toBeVisible();
+  await tab(page, 'استمع').click();
+  await segment(page, 'الخطب').click();
+  await expect(shownText(page, 'لا توجد خطب بعد')).toBeVisible();
+  expect((await firstCheck).status()).toBe(204);
+
+  await backend.publish(VIDEO, SERMON);
+  await updateFromMe(page, '١');
+  await tab(page, 'شاهد').click();
+  await expect(videoRow(page).locator('img')).toHaveJSProperty('naturalWidth', 1024);
+  await tab(page, 'استمع').click();
+  await expect(button(page, /^خطيب تجريبي/).locator('img')).toHaveJSProperty('naturalWidth', 1024);
+
+  await search(page, 'زهره الربيع');
+  await sermonRow(page).click();
+  await expect.poll(() => audioState(page)).toEqual({ paused: false, played: true });
+  await videoRow(page).click();
+  await expectPlaying(page);
+  expect((await audioState(page)).paused).toBe(true);
+  await button(page, 'رجوع').click();
+  await expect(page.locator('video')).toHaveCount(0);
+});
+
+test('an open search shows a pack as soon as it is applied', async ({ page, context }) => {
+  const backend = await serveMedia();
+  const catalog = packedDatabase('catalog', 1, addVideos(30));
+  const library = packedDatabase('library', 1, "UPDATE item_index SET keys = replace(keys, 'درس', 'سرد')");
+  offerPack(backend, 1, [catalog, library]);
+  backend.misbehave('/catalog?since=0', { holdAt: 5 });
+  await nameBackend(context, backend.url);
+  await page.goto(`/search?q=${encodeURIComponent('درس')}`);
+  const fatwas = await group(page, 'fatwa').innerText();
+  await expect.poll(() => backend.requests.length).toBe(1);
+  backend.release();
+  await expect(group(page, 'video')).toContainText('٣٠ نتيجة');
+  await expect.poll(() => group(page, 'fatwa').allInnerTexts()).not.toEqual([fatwas]);
+  backend.close();
+});
+
+test('offline, a downloaded sermon plays, and a video says why it cannot until the network is back', async ({
+  page,
+  context,
+  backend,
+}) => {
+  await backend.publish(VIDEO, SERMON);
+  await page.goto('/listen');
+  await segment(page, 'الخطب').click();
+  await button(page, /^خطيب تجريبي/).click();
+  await button(page.getByTestId(/^sermon:/), /^نزّل/).click();
+  await expect(sermonRow(page)).toHaveAccessibleName(/[^ن] [\d٠-٩٫]+ [كم]\.ب$/);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await context.setOffline(true);
+  await sermonRow(page).click();
+  await expect.poll(() => audioState(page)).toEqual({ paused: false, played: true });
+
+  await button(page, 'رجوع').click();
+  await tab(page, 'شاهد').click();
+  await segment(page, 'النصائح').click();
+  await expect(shownText(page, 'أنت غير متصل')).toBeVisible();
+  await videoRow(page).click();
+  await expect(shownText(page, 'غير متاح دون اتصال')).toBeVisible();
+  await context.setOffline(false);
+  await expectPlaying(page);
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('a video that fails or stalls says so, and plays at another try', async ({ page, backend }) => {
+    await backend.publish(VIDEO);
+    await page.clock.install();
+    await page.goto('/watch');
+    await segment(page, 'النصائح').click();
+    await page.route('**/*.mp4', (route) => route.fulfill({ status: 503 }));
+    await videoRow(page).click();
+    await expect(shownText(page, 'تعذّر تشغيل المقطع')).toBeVisible();
+
+    await page.route('**/*.mp4', () => {});
+    await button(page, /المحاولة/).click();
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await page.clock.fastForward(20_000);
+    await page.unrouteAll();
+    await button(page, /المحاولة/).click();
+    await expectPlaying(page);
+  });
+});
+
+test('a favourite video is listed, and does no harm once a pack removes it', async ({ page, backend }) => {
+  await backend.publish(VIDEO);
+  await page.goto('/watch');
+  await segment(page, 'النصائح').click();
+  await button(page, 'أضف إلى المفضلة').click();
+  async function expectFavourites(shown) {
+    await tab(page, 'أنا').click();
+    await button(page, 'المفضلة').click();
+    await segment(page, 'المرئيات').click();
+    await expect(shown).toBeVisible();
+    await button(page, 'رجوع').click();
+  }
+  await expectFavourites(videoRow(page));
+  await backend.publish(SERMON);
+  await updateFromMe(page, '٢');
+  await expectFavourites(shownText(page, 'لا مرئيات في المفضلة بعد'));
+});
+
+test('a link to no video says so', async ({ page }) => {
+  await page.goto("/watch/video:'");
+  await expect(shownText(page, 'لم نجد هذا المقطع')).toBeVisible();
+});
+
+test('a kill while a whole pack is swapped in loses nothing, and the list then scrolls to its end', async ({
+  page,
+  context,
+}) => {
+  const backend = await serveMedia();
+  await nameBackend(context, backend.url);
+  backend.misbehave('/catalog?since=0', { status: 204 });
+  // All four files of the browser's pool are in use.
+  await page.goto('/library/fatwa/fatwa:983');
+  await button(page, 'أضف إلى المفضلة').click();
+  await button(page, 'رجوع').click();
+  await tab(page, 'القرآن').click();
+  await page.getByTestId('surah-1').click();
+  await expect(page.getByTestId('ayah-1-1')).toBeVisible();
+  await button(page, 'رجوع').click();
+  await tab(page, 'أنا').click();
+  await expect(updateRow(page)).toContainText('لديك أحدث محتوى');
+
+  offerPack(backend, 1, [packedDatabase('catalog', 1, addVideos(120)), packedDatabase('library', 1)]);
+  backend.misbehave('/catalog?since=0', {});
+  await updateRow(page).click();
+  await expect(updateRow(page)).toContainText(/تثبيت|اكتمل/, { timeout: 45_000 });
+  backend.close();
+  const reopened = await killAndReopen(page);
+  await tab(reopened, 'أنا').click();
+  await expect(updateRow(reopened)).toContainText('إصدار المحتوى ١', { timeout: 45_000 });
+  await button(reopened, 'المفضلة').click();
+  await expect(reopened.getByTestId('fatwa:983')).toBeVisible();
+  await button(reopened, 'رجوع').click();
+
+  await tab(reopened, 'شاهد').click();
+  await reopened.getByTestId('video:1').hover();
+  await expect(async () => {
+    await reopened.mouse.wheel(0, 2000);
+    await expect(reopened.getByTestId('video:120')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});
