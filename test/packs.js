@@ -2,9 +2,14 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 
+/** @param {Buffer | string} bytes */
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
-/** A bundled database after some SQL, stamped as a pack's. */
+/**
+ * A bundled database after some SQL, stamped as a pack's.
+ * @param {string} name
+ * @param {number} pack
+ */
 export function packedDatabase(name, pack, sql = '') {
   const db = new Database(readFileSync(`content/${name}.db`));
   const edition = `${name}${pack}`;
@@ -15,14 +20,19 @@ export function packedDatabase(name, pack, sql = '') {
   return { name, edition, bytes };
 }
 
-/** SQL that adds videos titled «درس 1», «درس 2» and so on to the Teaching section. */
-export const addVideos = (count, url = '/media/video.mp4') => `
+/** SQL after which the only videos are «درس 1», «درس 2» and so on, all in Teaching. @param {number} count */
+export const addVideos = (count) => `
+  DELETE FROM video;
   WITH RECURSIVE number(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM number WHERE n < ${count})
-  INSERT INTO video SELECT 'video:' || n, 'teaching', 'درس ' || n, 'درس' || n, 'متحدث', '${url}', NULL, n, n FROM number`;
+  INSERT INTO video SELECT 'video:' || n, 'teaching', 'درس ' || n, 'درس' || n, 'متحدث', '/media/video.mp4', NULL, n, n FROM number`;
 
 /**
  * Offers databases as a pack on a server from mediaServer.js, which can be told to misbehave. One without bytes is
  * listed but not served.
+ * @param {{ put: (path: string, content: Buffer | string) => void }} server
+ * @param {number} version
+ * @param {{ name: string, edition: string, bytes?: Buffer }[]} files
+ * @param {number[]} since The held versions that get this answer.
  */
 export function offerPack(server, version, files, since = [0]) {
   const databases = files.map(({ name, bytes, ...claims }) => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { Message } from '../../components/Message';
@@ -17,12 +17,17 @@ import { CollectionList, SpeakerList, TrackList } from './lists';
 
 /** @typedef {import('../../utils/domain/track').TrackKind} Segment */
 
+/** The five names need this much at the usual text size. With less room they scroll, and no word is broken. */
+const SEGMENTS_WIDTH = 288;
+
 export function ListenScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(listenStrings);
   const [segment, setSegment] = useState(/** @type {Segment} */ ('recitation'));
   const contents = useContent('catalog', readSegment, segment);
   const favourites = useFavouriteReciters();
+  const { width, fontScale } = useWindowDimensions();
+  const segmentsWidth = Math.max(Math.min(width, column.maxWidth) - 2 * space.lg, SEGMENTS_WIDTH * fontScale);
   return (
     <Screen
       title={t.title}
@@ -36,7 +41,11 @@ export function ListenScreen() {
       }
     >
       <View style={styles.segments}>
-        <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <View style={{ width: segmentsWidth }}>
+            <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
+          </View>
+        </ScrollView>
       </View>
       <Loaded query={contents}>
         {(value) =>

@@ -1,0 +1,68 @@
+// The video player with the library's phone code, which the browser tests never load.
+import { writeFileSync } from 'node:fs';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+import { pathOf } from '../../../test/expoSqlite';
+import { addVideos, packedDatabase } from '../../../test/packs';
+import { layOutLists, openApp, press, settle } from '../../../test/screens';
+import { config } from '../../utils/platform/config';
+import { createNowPlaying } from '../../utils/services/nowPlaying';
+import { createPlayer } from '../../utils/services/player';
+
+NativeModules.VideoManager = { setPlayerPauseStateCmd: jest.fn() };
+jest.mock('../../utils/services/updates', () => ({ createUpdates: () => ({ start() {} }) }));
+
+const TRACK = {
+  id: 'sermon:1',
+  kind: 'sermon',
+  collectionId: 's',
+  title: 'خطبة',
+  speaker: 'خطيب',
+  url: '/media/a.mp3',
+};
+const nativeView = () => screen.UNSAFE_queryByType('RCTVideo');
+const emit = (name, nativeEvent) => fireEvent(nativeView(), name, { nativeEvent });
+
+beforeEach(() => {
+  config.backendUrl = 'http://localhost:1';
+  writeFileSync(pathOf('catalog.db'), packedDatabase('catalog', 1, addVideos(2)).bytes);
+});
+
+test('a video pauses the audio, and the audio, started from the lock screen, pauses the video', async () => {
+  const services = await openApp('watch');
+  const player = services.get(createPlayer);
+  const status = () => services.get(createNowPlaying).playback.get().status;
+  await act(() => player.play(TRACK));
+  await settle();
+  await layOutLists();
+  expect(status()).not.toBe('paused');
+  await press(/^شاهد: درس ٢/);
+  expect(nativeView().props).toMatchObject({
+    src: { uri: 'http://localhost:1/media/video.mp4' },
+    paused: false,
+    controls: true,
+  });
+  expect(status()).toBe('paused');
+
+  await act(() => player.resume());
+  expect(NativeModules.VideoManager.setPlayerPauseStateCmd).toHaveBeenCalledWith(expect.anything(), true);
+  emit('videoPlaybackStateChanged', { isPlaying: true });
+  expect(status()).toBe('paused');
+});
+
+test('after an error or a long wait, another try goes on from the same place', async () => {
+  await openApp('watch/video:1');
+  emit('videoLoad', { duration: 600 });
+  emit('videoProgress', { currentTime: 42.5 });
+  await settle(60_000);
+  emit('videoError', { error: {} });
+  await press(/المحاولة/);
+  expect(nativeView().props.src.startPosition).toBe(42_500);
+
+  emit('videoLoad', { duration: 600 });
+  emit('videoBuffer', { isBuffering: true });
+  await settle(19_000);
+  expect(screen.queryByText('تعذّر تشغيل المقطع')).toBeNull();
+  await settle(1000);
+  expect([screen.queryByText('تعذّر تشغيل المقطع'), nativeView()]).toEqual([expect.anything(), null]);
+});
