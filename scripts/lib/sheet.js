@@ -1,4 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
+import { stripVTControlCharacters } from 'node:util';
 import { parse } from 'csv-parse/sync';
 import { searchKey } from '../../src/utils/domain/audioFilter.js';
 import { InputError } from './inputError.js';
@@ -21,9 +22,9 @@ export function vocabulary(synonyms) {
 
 /** @param {string} cell */
 const clean = (cell) =>
-  cell
+  stripVTControlCharacters(cell)
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize();
 
