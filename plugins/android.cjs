@@ -1,4 +1,4 @@
-const { readFileSync, writeFileSync } = require('node:fs');
+const { appendFileSync } = require('node:fs');
 const path = require('node:path');
 const {
   AndroidConfig,
@@ -30,23 +30,16 @@ const withUnsignedRelease = (config) =>
     return mod;
   });
 
-/** @type {Plugin} Only a debug build needs the network, to reach Metro. */
-const withDebugNetwork = (config) =>
+/** @type {Plugin} Shrinking would strip the ad consent form's classes. */
+const withConsentKept = (config) =>
   withDangerousMod(config, [
     'android',
     (mod) => {
-      for (const variant of ['debug', 'debugOptimized']) {
-        const file = path.join(mod.modRequest.platformProjectRoot, 'app/src', variant, 'AndroidManifest.xml');
-        const manifest = replaceOnce(
-          readFileSync(file, 'utf8'),
-          /<uses-permission [^>]*>/,
-          '<uses-permission android:name="android.permission.INTERNET" tools:node="replace"/>',
-        );
-        writeFileSync(file, manifest);
-      }
+      const rules = path.join(mod.modRequest.platformProjectRoot, 'app/proguard-rules.pro');
+      appendFileSync(rules, '\n-keep class com.google.android.gms.internal.consent_sdk.** { *; }\n');
       return mod;
     },
   ]);
 
 /** @type {Plugin} */
-module.exports = (config) => withPlugins(config, [withArabicName, withUnsignedRelease, withDebugNetwork]);
+module.exports = (config) => withPlugins(config, [withArabicName, withUnsignedRelease, withConsentKept]);

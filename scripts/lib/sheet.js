@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { stripVTControlCharacters } from 'node:util';
 import { parse } from 'csv-parse/sync';
-import { searchKey } from '../../src/utils/domain/audioFilter.js';
+import { searchKey } from '../../src/utils/domain/searchKey.js';
 import { InputError } from './inputError.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
