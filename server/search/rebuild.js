@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { InputError } from '../../scripts/lib/inputError.js';
+import { TIMEOUT_MS } from '../../src/utils/data/searchService.js';
 import { DEFINITION } from './definition.js';
 import { Refusal } from './service.js';
 
@@ -47,18 +48,25 @@ async function fill(service, index, documents) {
   return total;
 }
 
-/**
- * The alias's indices go, in the step that moves it. One that this command did not make only loses the alias.
- * @param {Service} service
- */
-async function retirements({ alias, call }) {
+/** @param {Service} service */
+async function servingIndices({ alias, call }) {
   const serving = await call('GET', `_alias/${alias}`).catch((error) => {
     if (error.status !== 404) throw error;
     return {};
   });
-  return Object.keys(serving).map((index) =>
-    index.replace(/-\d{13}$/, '') === alias ? { remove_index: { index } } : { remove: { index, alias } },
-  );
+  return Object.keys(serving);
+}
+
+/**
+ * Deletes the indices that have lost the alias, except any that this command did not make.
+ * @type {(service: Service, indices: string[]) => Promise<void>}
+ */
+async function retire({ alias, call }, indices) {
+  for (const index of indices.filter((name) => name.replace(/-\d{13}$/, '') === alias)) {
+    // A search that began before the swap would fail with its index.
+    await sleep(TIMEOUT_MS);
+    await call('DELETE', index).catch((error) => console.warn(`${error.message}\nDelete the unused ${index}.`));
+  }
 }
 
 /**
@@ -73,10 +81,15 @@ export async function rebuild(service, documents) {
   await call('PUT', index, DEFINITION);
   try {
     const total = await fill(service, index, documents);
-    const actions = [{ add: { index, alias } }, ...(await retirements(service))];
+    const old = await servingIndices(service);
+    const actions = [
+      ...old.map((name) => ({ remove: { index: name, alias, must_exist: true } })),
+      { add: { index, alias } },
+    ];
     isSwapping = true;
     const { acknowledged, errors } = await call('POST', '_aliases', { actions });
     if (!acknowledged || errors) throw new InputError('The service did not confirm the swap.');
+    await retire(service, old);
     return { index, total };
   } catch (caught) {
     const error = /** @type {Error} */ (caught);
