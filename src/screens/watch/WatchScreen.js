@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
@@ -50,19 +50,16 @@ function Section({ section }) {
   const t = useStringsOf(watchStrings);
   const { content } = useServices();
   const [limit, setLimit] = useState(FIRST_PAGE);
-  const query = useContentQuery(section, async () => {
-    const videos = await content.read('catalog', (db) => listVideos(db, section, limit));
-    function readMore() {
-      setLimit(2 * limit);
-      query.reload();
-    }
-    return videos.length < limit ? videos : [...videos, { id: `after ${limit}`, readMore }];
-  });
+  const query = useContentQuery(section, () => content.read('catalog', (db) => listVideos(db, section, limit)));
+  function readMore() {
+    setLimit(2 * limit);
+    query.reload();
+  }
   return (
     <Loaded query={query}>
-      {(items) =>
-        items.length > 0 ? (
-          <List items={items} Row={Row} rowHeight={VIDEO_ROW_HEIGHT} />
+      {(videos) =>
+        videos.length > 0 ? (
+          <List items={videos.length < limit ? videos : [...videos, { id: `after ${limit}`, readMore }]} Row={Row} rowHeight={VIDEO_ROW_HEIGHT} />
         ) : (
           <Message icon="play-box-outline" title={t.empty} help={hasBackend() ? t.emptyHelp : t.emptyForGoodHelp} />
         )
@@ -76,7 +73,8 @@ const Row = ({ item }) => ('readMore' in item ? <End onReached={item.readMore} /
 
 /** @param {{ onReached: () => void }} props */
 function End({ onReached }) {
-  useEffect(onReached, [onReached]);
+  const onShown = useEffectEvent(onReached);
+  useEffect(() => onShown(), []);
   return <Loading />;
 }
 

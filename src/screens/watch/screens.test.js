@@ -1,7 +1,7 @@
 // The video player with the library's phone code, which the browser tests never load.
 import { writeFileSync } from 'node:fs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import videoManager from 'react-native-video/src/specs/NativeVideoManager';
 import { pathOf } from '../../../test/expoSqlite';
 import { addVideos, packedDatabase } from '../../../test/packs';
 import { layOutLists, openApp, press, settle } from '../../../test/screens';
@@ -9,7 +9,7 @@ import { config } from '../../utils/platform/config';
 import { createNowPlaying } from '../../utils/services/nowPlaying';
 import { createPlayer } from '../../utils/services/player';
 
-NativeModules.VideoManager = { setPlayerPauseStateCmd: jest.fn() };
+jest.mock('react-native-video/src/specs/NativeVideoManager', () => ({ setPlayerPauseStateCmd: jest.fn() }));
 jest.mock('../../utils/services/updates', () => ({ createUpdates: () => ({ start() {} }) }));
 
 const TRACK = {
@@ -45,7 +45,7 @@ test('a video pauses the audio, and the audio, started from the lock screen, pau
   expect(status()).toBe('paused');
 
   await act(() => player.resume());
-  expect(NativeModules.VideoManager.setPlayerPauseStateCmd).toHaveBeenCalledWith(expect.anything(), true);
+  expect(videoManager.setPlayerPauseStateCmd).toHaveBeenCalledWith(expect.anything(), true);
   emit('videoPlaybackStateChanged', { isPlaying: true });
   expect(status()).toBe('paused');
 });
