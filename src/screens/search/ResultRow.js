@@ -3,6 +3,7 @@ import { QURAN_LINE_HEIGHT, QuranText } from '../../components/QuranText';
 import { Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { VideoRow } from '../../components/VideoRow';
 import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
@@ -13,6 +14,7 @@ const AYAH_SIZE = 21;
 export const ResultRow = memo(
   /** @param {{ result: import('../../utils/data/search').Result }} props */
   function ResultRow({ result }) {
+    if ('video' in result) return <VideoRow item={result.video} />;
     if ('track' in result || 'reciter' in result) return <AudioRow result={result} />;
     return 'ref' in result ? <AyahRow result={result} /> : <ItemRow result={result} />;
   },

@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
-import { useService } from '../../utils/hooks/services';
+import { useService, useServices } from '../../utils/hooks/services';
 import { createSearch } from '../../utils/services/search';
 
 /** @typedef {import('../../utils/data/search').Searchable} Searchable */
@@ -13,6 +13,8 @@ export function useOutcome(query) {
   const search = useService(createSearch);
   const [outcome, setOutcome] = useState(/** @type {Answer | null} */ (null));
   const [tries, setTries] = useState(0);
+  const { content } = useServices();
+  useEffect(() => content.watch(() => setTries((count) => count + 1)), [content]);
 
   useEffect(
     () =>

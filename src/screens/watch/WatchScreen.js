@@ -59,7 +59,11 @@ function Section({ section }) {
     <Loaded query={query}>
       {(videos) =>
         videos.length > 0 ? (
-          <List items={videos.length < limit ? videos : [...videos, { id: `after ${limit}`, readMore }]} Row={Row} rowHeight={VIDEO_ROW_HEIGHT} />
+          <List
+            items={videos.length < limit ? videos : [...videos, { id: `after ${limit}`, readMore }]}
+            Row={Row}
+            rowHeight={VIDEO_ROW_HEIGHT}
+          />
         ) : (
           <Message icon="play-box-outline" title={t.empty} help={hasBackend() ? t.emptyHelp : t.emptyForGoodHelp} />
         )

@@ -1,6 +1,7 @@
 import { createAudioSource } from './searchAudio.js';
 import { createAyahSource } from './searchAyahs.js';
 import { createItemSource } from './searchItems.js';
+import { createVideoSource } from './videos.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/search/excerpts.js').Run} Run */
@@ -11,7 +12,7 @@ import { createItemSource } from './searchItems.js';
 /** @typedef {{ type: string, id: string, title: string }} Hit */
 /** @typedef {{ id: string, excerpt: Run[], ref: import('../domain/quran.js').AyahRef }} AyahResult */
 /** @typedef {{ id: string, excerpt: Run[], title: Run[], item: import('./library.js').Summary }} ItemResult */
-/** @typedef {AyahResult | ItemResult | import('./searchAudio.js').AudioResult} Result */
+/** @typedef {AyahResult | ItemResult | import('./searchAudio.js').AudioResult | import('./videos.js').VideoResult} Result */
 
 /**
  * The ranked results of one type. No group is empty.
@@ -40,6 +41,7 @@ export const createSources = (read) => [
   createItemSource(read, 'catalog'),
   createItemSource(read, 'library'),
   createAudioSource(read),
+  createVideoSource(read),
 ];
 
 /**

@@ -3,10 +3,16 @@ import { defineStrings } from './defineStrings.js';
 import { libraryStrings } from './library.js';
 import { listenStrings } from './listen.js';
 import { plural } from './plural.js';
+import { watchStrings } from './watch.js';
 
 export const searchStrings = defineStrings((n, digits) => {
   /** @type {Record<string, string>} */
-  const groups = { ayah: 'القرآن الكريم', ...libraryStrings(digits).sections, ...listenStrings(digits).groups };
+  const groups = {
+    ayah: 'القرآن الكريم',
+    ...libraryStrings(digits).sections,
+    ...listenStrings(digits).groups,
+    video: watchStrings(digits).videos,
+  };
   /** @param {number} count */
   const results = (count) =>
     plural(count, {

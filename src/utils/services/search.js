@@ -20,7 +20,9 @@ const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** @param {import('./index').Services} services */
 export function createSearch({ content }) {
-  const sources = createSources(content.read);
+  let sources = createSources(content.read);
+  // Their indexes are of the content before an update.
+  content.watch(() => (sources = createSources(content.read)));
   const types = sources.flatMap((source) => source.types);
   let heldUntil = 0;
   let groupCount = 0;

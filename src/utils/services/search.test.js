@@ -58,7 +58,7 @@ test('a library that cannot be installed is named, spares the rest, and is tried
 test('a dropped query reports nothing and reads nothing more', async () => {
   const { content } = await launch();
   const read = jest.fn(content.read);
-  const search = createSearch({ content: { read } });
+  const search = createSearch({ content: { ...content, read } });
   await search.prepare();
   read.mockClear();
   await start(search, 'الاستخارة').done();
