@@ -13,6 +13,10 @@ if (process.env.EXPO_PUBLIC_SEARCH_URL || process.env.EXPO_PUBLIC_SEARCH_KEY) {
 
 const config = getDefaultConfig(__dirname);
 
+// Metro's cache holds these values inlined, and would otherwise bundle the key or address of an earlier build.
+const bundled = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+config.cacheVersion += bundled.sort().join();
+
 config.resolver.assetExts.push('wasm');
 
 // A module runs at its first use, so launch pays only for the first screen.

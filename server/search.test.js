@@ -53,6 +53,14 @@ test('Metro takes a key that can only read the alias', async (t) => {
   );
 });
 
+test("no build takes another's key from Metro's cache", async (t) => {
+  const { config } = await standInFor(t, withRoles({ reader: READER }));
+  const args = ['-p', "require('./metro.config.cjs').cacheVersion"];
+  const [keyed, keyless] = [await run(args, config), await run(args, { searchUrl: config.searchUrl })];
+  assert.ok(keyed.passed && keyless.passed);
+  assert.notEqual(keyed.output, keyless.output);
+});
+
 test('with no key, the build asks nothing', async (t) => {
   const standIn = await standInFor(t, withRoles({}));
   assert.equal((await run(['metro.config.cjs'], { searchUrl: standIn.config.searchUrl })).passed, true);

@@ -1,7 +1,7 @@
 // Stands in for Elastic Cloud where OpenSearch cannot: keys, refusals, stalls and partial replies.
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { listenOnLoopback } from '../scripts/lib/webServer.js';
 
 export const SEARCH_KEY = Buffer.from('search-id:not-a-secret').toString('base64');
 
@@ -34,9 +34,9 @@ export async function startSearchStandIn(answer, key = SEARCH_KEY) {
     response.writeHead(status, { 'Content-Type': 'application/json' });
     return response.end(typeof body === 'string' ? body : JSON.stringify(body));
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const root = await listenOnLoopback(server);
   return Object.assign(standIn, {
-    config: { searchUrl: `http://127.0.0.1:${server.address().port}/companion`, searchKey: key },
+    config: { searchUrl: `${root}/companion`, searchKey: key },
     close() {
       server.close();
       server.closeAllConnections();
