@@ -1,6 +1,7 @@
 import { realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 import send from 'send';
+import { pump } from './pump.js';
 
 /**
  * The file that a key names, unless it is hidden or, even by a link, outside the folder.
@@ -26,7 +27,11 @@ export function sendFile(reply, file) {
   reply.hijack();
   const { raw } = reply;
   const headers = Object.entries(reply.getHeaders());
-  send(reply.request.raw, encodeURIComponent(path.basename(file)), { root: path.dirname(file) })
+  const sender = send(reply.request.raw, encodeURIComponent(path.basename(file)), { root: path.dirname(file) });
+  // The library decides what to send, and calls this to send it.
+  const stream = (/** @type {string} */ _file, /** @type {{ start: number }} */ { start }) =>
+    pump(file, start, Number(raw.getHeader('content-length')), raw).catch(() => raw.destroy());
+  Object.assign(sender, { stream })
     .on('headers', (_response, _file, { mtimeMs, size }) => {
       headers.forEach(([name, value]) => raw.setHeader(name, value ?? ''));
       // The library's own tag is weak, and If-Range may use only a strong one.

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { spawn, spawnSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { symlinkSync } from 'node:fs';
 import { request } from 'node:http';
@@ -53,6 +54,17 @@ test('media is served with Range, If-Range, ETag, HEAD and CORS, whatever its na
   const name = 'files/خطبة 100%.mp3';
   const url = await serve(t, { mediaDir: operator(t, { [name]: SOUND }).folder });
   await checkMediaContract(`${url}/media/${encodeURI(name)}`, SOUND);
+});
+
+test('listeners at once each get their own bytes, while others leave midway', async (t) => {
+  const files = [randomBytes(6e6), randomBytes(7e6), Buffer.alloc(0)];
+  const url = await serve(t, { mediaDir: operator(t, files).folder });
+  const listeners = Array.from({ length: 24 }, async (_, listener) => {
+    const [leaving] = await once(request(`${url}/media/0`).end(), 'response');
+    leaving.destroy();
+    return (await get(`${url}/media/${listener % 3}`)).body.equals(files[listener % 3]);
+  });
+  assert.deepEqual(await Promise.all(listeners), Array(24).fill(true));
 });
 
 test('nothing hidden, and nothing outside the media folder, is served', async (t) => {
