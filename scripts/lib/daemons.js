@@ -24,7 +24,11 @@ export async function startDaemon([program, ...args], url, { cwd, env, killSigna
   // It inherits no proxy and no cloud keys. Debian keeps nginx in /usr/sbin.
   const child = spawn(program, args, {
     cwd,
-    env: { PATH: `${process.env.PATH}:/usr/sbin:${path.resolve('.cache/nginx/usr/sbin')}`, ...env },
+    env: {
+      NODE_ENV: 'production',
+      PATH: `${process.env.PATH}:/usr/sbin:${path.resolve('.cache/nginx/usr/sbin')}`,
+      ...env,
+    },
   });
   await once(child, 'spawn').catch(() =>
     Promise.reject(new Error(`${program} is not installed: see docs/backend.md.`)),
