@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { Message } from '../../components/Message';
@@ -12,9 +12,13 @@ import { useContent } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
 import { listenStrings } from '../../utils/i18n/listen';
+import { hasBackend } from '../../utils/services/backend';
 import { CollectionList, SpeakerList, TrackList } from './lists';
 
-/** @typedef {Exclude<import('../../utils/domain/track').TrackKind, 'sermon'>} Segment */
+/** @typedef {import('../../utils/domain/track').TrackKind} Segment */
+
+/** The five names need this much at the usual text size. With less room they scroll, and no word is broken. */
+const SEGMENTS_WIDTH = 288;
 
 export function ListenScreen() {
   const navigation = useAppNavigation();
@@ -22,6 +26,8 @@ export function ListenScreen() {
   const [segment, setSegment] = useState(/** @type {Segment} */ ('recitation'));
   const contents = useContent('catalog', readSegment, segment);
   const favourites = useFavouriteReciters();
+  const { width, fontScale } = useWindowDimensions();
+  const segmentsWidth = Math.max(Math.min(width, column.maxWidth) - 2 * space.lg, SEGMENTS_WIDTH * fontScale);
   return (
     <Screen
       title={t.title}
@@ -35,9 +41,17 @@ export function ListenScreen() {
       }
     >
       <View style={styles.segments}>
-        <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <View style={{ width: segmentsWidth }}>
+            <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
+          </View>
+        </ScrollView>
       </View>
-      <Loaded query={contents}>{(value) => <SegmentList {...value} favourites={favourites} />}</Loaded>
+      <Loaded query={contents}>
+        {(value) =>
+          segment === 'sermon' ? <Sermons {...value} /> : <SegmentList {...value} favourites={favourites} />
+        }
+      </Loaded>
     </Screen>
   );
 }
@@ -63,6 +77,13 @@ function SegmentList({ collections, only, favourites }) {
   if (collections.every((one) => one.speakerId === speakerId))
     return <CollectionList collections={collections} title={speaker} />;
   return <SpeakerList collections={collections} favourites={favourites} />;
+}
+
+/** Always by speaker, even if there is one. @param {Awaited<ReturnType<typeof readSegment>>} props */
+function Sermons({ collections }) {
+  const t = useStringsOf(listenStrings).sermons;
+  if (collections.length > 0) return <SpeakerList collections={collections} favourites={[]} label={t.filter} />;
+  return <Message icon="microphone-outline" title={t.empty} help={hasBackend() ? t.emptyHelp : t.emptyForGoodHelp} />;
 }
 
 const styles = StyleSheet.create({ segments: { ...column, paddingHorizontal: space.lg } });
