@@ -1,7 +1,7 @@
 // The video player with the library's phone code, which the browser tests never load.
 import { writeFileSync } from 'node:fs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import videoManager from 'react-native-video/src/specs/NativeVideoManager';
+import videoManager from 'react-native-video/lib/specs/NativeVideoManager';
 import { pathOf } from '../../../test/expoSqlite';
 import { addVideos, packedDatabase } from '../../../test/packs';
 import { layOutLists, openApp, press, settle } from '../../../test/screens';
@@ -9,7 +9,7 @@ import { config } from '../../utils/platform/config';
 import { createNowPlaying } from '../../utils/services/nowPlaying';
 import { createPlayer } from '../../utils/services/player';
 
-jest.mock('react-native-video/src/specs/NativeVideoManager', () => ({ setPlayerPauseStateCmd: jest.fn() }));
+jest.mock('react-native-video/lib/specs/NativeVideoManager', () => ({ setPlayerPauseStateCmd: jest.fn() }));
 jest.mock('../../utils/services/updates', () => ({ createUpdates: () => ({ start() {} }) }));
 
 const TRACK = {
