@@ -1,11 +1,13 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOpenSpeaker } from '../utils/hooks/listen';
 import { useStringsOf } from '../utils/hooks/services';
 import { listenStrings } from '../utils/i18n/listen';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { Picture } from './Picture';
 import { Star } from './Star';
 import { Text } from './Text';
+import { RADIUS } from './theme';
 
 /** @param {{ item: import('../utils/domain/track').Speaker & { isFavourite?: boolean } }} props */
 export function SpeakerRow({ item: speaker }) {
@@ -18,11 +20,13 @@ export function SpeakerRow({ item: speaker }) {
       title={speaker.name}
       detail={t.speakerFacts(speaker.collections)}
       leading={
-        <Star>
-          <Text aria-hidden variant="strong" color="accent" center maxFontSizeMultiplier={1.2}>
-            {speaker.name[0]}
-          </Text>
-        </Star>
+        <Picture url={speaker.collections[0].photoUrl} style={styles.photo}>
+          <Star>
+            <Text aria-hidden variant="strong" color="accent" center maxFontSizeMultiplier={1.2}>
+              {speaker.name[0]}
+            </Text>
+          </Star>
+        </Picture>
       }
       trailing={
         speaker.isFavourite && (
@@ -35,3 +39,5 @@ export function SpeakerRow({ item: speaker }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ photo: { borderRadius: RADIUS } });

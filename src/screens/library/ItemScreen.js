@@ -10,7 +10,7 @@ import { column, row, space, themedStyles } from '../../components/theme';
 import { listBookPlaces } from '../../utils/data/bookPlaces';
 import { readPage } from '../../utils/data/library';
 import { parseSection, SECTIONS } from '../../utils/domain/library';
-import { useQuery } from '../../utils/hooks/queries';
+import { useContentQuery } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
@@ -34,7 +34,7 @@ function Book({ section, id, isReading }) {
   const t = useStringsOf(libraryStrings);
   useFocusEffect(keepScreenAwake);
 
-  const query = useQuery(id, async () => {
+  const query = useContentQuery(id, async () => {
     const [page, places] = await Promise.all([
       content.read(SECTIONS[section].database, (db) => readPage(db, section, id)),
       // A text can be read even if the places cannot.

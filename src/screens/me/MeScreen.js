@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { UpdateRow } from '../../components/UpdateRow';
 import { WifiOnlyRow } from '../../components/WifiOnlyRow';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
@@ -21,6 +22,7 @@ export function MeScreen() {
       <Preferences />
       <RegionRow />
       <WifiOnlyRow />
+      <UpdateRow />
       <LinkRow to="Backup" title={t.me.backup} icon="backup-restore" />
       <LinkRow to="Privacy" title={t.me.privacyPage} icon="shield-lock-outline" />
       <LinkRow to="Sources" title={t.me.sources} icon="text-box-check-outline" />

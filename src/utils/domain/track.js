@@ -24,6 +24,7 @@
  * @property {string} speaker
  * @property {string} title A recording's is its riwaya and style.
  * @property {number} trackCount
+ * @property {string} [photoUrl] The speaker's.
  */
 
 /** @typedef {{ id: string, name: string, collections: Collection[] }} Speaker */

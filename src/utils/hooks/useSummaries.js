@@ -1,6 +1,6 @@
 import { readSummaries } from '../data/library';
 import { sectionOf, SECTIONS } from '../domain/library';
-import { useQuery } from './queries';
+import { useContentQuery } from './queries';
 import { useServices } from './services';
 
 /**
@@ -22,7 +22,7 @@ export function useSummaries(topic, listIds) {
     const byId = new Map(found.flat().map((item) => [item.id, item]));
     return ids.flatMap((id) => byId.get(id) ?? []);
   }
-  return useQuery(topic, load, (reload) => user.watch(topic, reload));
+  return useContentQuery(topic, load, topic);
 }
 
 /** @param {string} id */

@@ -1,5 +1,6 @@
 import { MAX_RETRIES, MAX_RUNNING, obstacleOf } from '../domain/download';
 import { watchForeground } from '../platform/system';
+import { mediaAddress } from './backend';
 import { createNetwork } from './network';
 import { createTransfer } from './transfer';
 
@@ -74,7 +75,7 @@ export function createDownloadRunner(services, { folder, items, show, settle }, 
       const size = await transfer({
         ...job,
         name: file,
-        url: track.url,
+        url: mediaAddress(track.url),
         expectedBytes: totalBytes ?? track.sizeBytes,
         onProgress: (bytes, total) => show(id, { state: 'downloading', bytes, ...(total && { totalBytes: total }) }),
       }).finally(() => timings);

@@ -3,6 +3,7 @@ import { digitsIn } from '../domain/region';
 import { restoreSettings } from '../domain/settings';
 import { stringsFor } from '../i18n/strings';
 import { deleteDocumentCopies } from '../platform/documents';
+import { hasBackend } from './backend';
 import { createBookmarks } from './bookmarks';
 import { createContent } from './content';
 import { createDownloads } from './downloads';
@@ -10,6 +11,7 @@ import { createPlayer } from './player';
 import { createQuranText } from './quranText';
 import { createStore } from './store';
 import { createStoredValue } from './storedValue';
+import { createUpdates } from './updates';
 import { createUserData } from './userData';
 
 /**
@@ -101,6 +103,7 @@ export function createServices(device) {
     /** Carries on with what the last launch left unfinished. @returns {void} */
     resume() {
       get(createDownloads).load();
+      if (hasBackend()) get(createUpdates).start();
     },
     /** @returns {Promise<void>} */
     async clearAllData() {

@@ -10,6 +10,7 @@ import { isAtEnd, neighbour, resumePoint } from '../domain/playback';
 import { ayahAt } from '../domain/timings';
 import { playerStrings } from '../i18n/player';
 import { createAudio } from '../platform/audio';
+import { mediaAddress } from './backend';
 import { createDownloads } from './downloads';
 import { createNetwork } from './network';
 import { createNowPlaying, wantsSound } from './nowPlaying';
@@ -76,7 +77,8 @@ export function createPlayer({ get, user, notice, settings, now, reportFailedSav
     if (wantsSound(last?.status)) savePosition();
     const mine = (run = newRun(cue));
     const loaded =
-      isReachable && audio.load(source ?? track.url, { title: strings().titleOf(track), artist: track.speaker });
+      isReachable &&
+      audio.load(source ?? mediaAddress(track.url), { title: strings().titleOf(track), artist: track.speaker });
     const kept = { speed: 1, repeatsTrack: false, sleepAt: null, ...last };
     progress.set({ position: 0, duration: 0 });
     playback.set({ ...kept, track, queue, status: 'loading', timings: null, ayah: 0, repeat: null });
