@@ -12,6 +12,7 @@ import { createQuranText } from './quranText';
 import { createStore } from './store';
 import { createStoredValue } from './storedValue';
 import { createUpdates } from './updates';
+import { createTasbih } from './tasbih';
 import { createUserData } from './userData';
 
 /**
@@ -109,6 +110,7 @@ export function createServices(device) {
     async clearAllData() {
       features.get(createPlayer)?.stop();
       await get(createDownloads).clear();
+      await get(createTasbih).forgetUnsaved();
       deleteDocumentCopies();
       // A waiting "undo" would bring a bookmark back.
       notice.set(null);
