@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { unclearedBesideAds } from './content/adGate.js';
 import { buildDatabase, buildFromParts } from './content/database.js';
 import { gather } from './content/gather.js';
 import { pickIcons } from './content/icons.js';
@@ -49,8 +50,22 @@ async function buildContent({ offline, release, out = 'content' }) {
   ];
 
   const used = sourcesOf(parts.flatMap((part) => part.sources));
-  const { files, missing } = await gather(used, gathering);
-  const hasSources = (/** @type {Part} */ part) => !sourcesOf(part.sources).some((source) => missing.includes(source));
+  const shipped = MANIFEST.filter(
+    (source) => source.packageFiles || (!source.leftOut && (source.inPacks || used.includes(source))),
+  );
+  const uncleared = unclearedBesideAds(JSON.parse(readFileSync('ads.json', 'utf8')), shipped);
+  if (uncleared.length > 0) {
+    const list = uncleared.map(({ id }) => `  ${id}`).join('\n');
+    throw new InputError(
+      `ads.json has live ids, and these sources are not cleared for commercial use:\n${list}\nMark each "commercial" or "leftOut" in ${MANIFEST_FILE}.`,
+    );
+  }
+  const { files, missing } = await gather(
+    used.filter((source) => !source.leftOut),
+    gathering,
+  );
+  const hasSources = (/** @type {Part} */ part) =>
+    !sourcesOf(part.sources).some((source) => source.leftOut || missing.includes(source));
   const read = (/** @type {string} */ file) => {
     const bytes = files.get(file);
     if (!bytes) throw new Error(`A part reads ${file}, which is not among its sources.`);
@@ -82,12 +97,10 @@ async function buildContent({ offline, release, out = 'content' }) {
     ];
   });
 
-  const credits = MANIFEST.filter((source) => source.packageFiles || source.inPacks || used.includes(source)).map(
-    (source) => {
-      const { id, title, credit, terms, commercial, site = null } = source;
-      return { id, title, credit, terms, commercial, site, installed: !missing.includes(source) };
-    },
-  );
+  const credits = shipped.map((source) => {
+    const { id, title, credit, terms, commercial, site = null } = source;
+    return { id, title, credit, terms, commercial, site, installed: !missing.includes(source) };
+  });
   write('credits.js', asModule(credits));
   write('licences.js', asModule(collectLicences()));
   write('icons.js', asModule(pickIcons()));

@@ -16,6 +16,7 @@ import { sha256 } from './sha256.js';
  * @property {string} credit
  * @property {string} terms
  * @property {boolean} commercial Whether commercial use is cleared.
+ * @property {boolean} [leftOut] The build goes without it.
  * @property {string} [site]
  * @property {SourceFile[]} [packageFiles] Installed by npm.
  * @property {SourceFile[]} [files] Downloaded by the build.
