@@ -8,12 +8,10 @@ import { MiniPlayer } from '../components/MiniPlayer';
 import { Text } from '../components/Text';
 import { TYPE, useColors } from '../components/theme';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { ListenScreen } from '../screens/listen/ListenScreen';
-import { MeScreen } from '../screens/me/MeScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
-import { WatchScreen } from '../screens/watch/WatchScreen';
 import { useStrings } from '../utils/hooks/services';
 import { withAds } from './withAds';
+import { later } from './later';
 
 /** @typedef {import('../components/Icon').IconName} IconName */
 
@@ -79,17 +77,17 @@ export function Tabs() {
       />
       <Tab.Screen
         name="Listen"
-        getComponent={() => ListenScreen}
+        getComponent={() => later('Listen')}
         options={tabOptions(t.tabs.listen, 'headphones', 'headphones')}
       />
       <Tab.Screen
         name="Watch"
-        getComponent={() => WatchScreen}
+        getComponent={() => later('Watch')}
         options={tabOptions(t.tabs.watch, 'play-box-outline', 'play-box')}
       />
       <Tab.Screen
         name="Me"
-        getComponent={() => MeScreen}
+        getComponent={() => later('Me')}
         options={tabOptions(t.tabs.me, 'account-outline', 'account')}
       />
     </Tab.Navigator>

@@ -1,9 +1,9 @@
 // Both features on a phone's components, with a disk that fills up.
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { launch } from '../../../test/phone';
-import { listAttempts } from '../../utils/data/quiz';
-import { App } from '../App';
+import { launch } from '../../test/phone';
+import { listAttempts } from '../utils/data/quiz';
+import { App } from './App';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,0 +1,27 @@
+// Every screen but Home, the index and the Reader, by its route's name. A browser loads these after launch.
+export { MeScreen as Me } from '../screens/me/MeScreen';
+export { LibraryScreen as Library } from '../screens/library/LibraryScreen';
+export { ItemScreen as LibraryItem } from '../screens/library/ItemScreen';
+export { FavouritesScreen as Favourites } from '../screens/favourites/FavouritesScreen';
+export { BookmarksScreen as Bookmarks } from '../screens/bookmarks/BookmarksScreen';
+export { SourcesScreen as Sources } from '../screens/me/SourcesScreen';
+export { SearchScreen as Search } from '../screens/search/SearchScreen';
+export { ListenScreen as Listen } from '../screens/listen/ListenScreen';
+export { DownloadsScreen as Downloads } from '../screens/downloads/DownloadsScreen';
+export { SpeakerScreen as Speaker } from '../screens/listen/SpeakerScreen';
+export { CollectionScreen as Collection } from '../screens/listen/CollectionScreen';
+export { PlayerScreen as Player } from '../screens/player/PlayerScreen';
+export { BackupScreen as Backup } from '../screens/backup/BackupScreen';
+export { CalendarScreen as Calendar } from '../screens/calendar/CalendarScreen';
+export { DeedsScreen as Deeds } from '../screens/deeds/DeedsScreen';
+export { ManageDeedsScreen as ManageDeeds } from '../screens/deeds/ManageDeedsScreen';
+export { ParadiseScreen as Paradise } from '../screens/paradise/ParadiseScreen';
+export { ParadiseLogScreen as ParadiseLog } from '../screens/paradise/ParadiseLogScreen';
+export { QuizScreen as Quiz } from '../screens/quiz/QuizScreen';
+export { HistoryScreen as QuizHistory } from '../screens/quiz/HistoryScreen';
+export { AttemptScreen as QuizAttempt } from '../screens/quiz/AttemptScreen';
+export { TasbihScreen as Tasbih } from '../screens/tasbih/TasbihScreen';
+export { TasbihHistoryScreen as TasbihHistory } from '../screens/tasbih/TasbihHistoryScreen';
+export { WatchScreen as Watch } from '../screens/watch/WatchScreen';
+export { PrivacyScreen as Privacy } from '../screens/privacy/PrivacyScreen';
+export { VideoScreen as Video } from '../screens/watch/VideoScreen';
