@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { OnlineSearchRow } from '../../components/OnlineSearchRow';
 import { Screen } from '../../components/Screen';
 import { UpdateRow } from '../../components/UpdateRow';
 import { WifiOnlyRow } from '../../components/WifiOnlyRow';
@@ -22,6 +23,7 @@ export function MeScreen() {
       <Preferences />
       <RegionRow />
       <WifiOnlyRow />
+      <OnlineSearchRow />
       <UpdateRow />
       <LinkRow to="Backup" title={t.me.backup} icon="backup-restore" />
       <LinkRow to="Privacy" title={t.me.privacyPage} icon="shield-lock-outline" />
