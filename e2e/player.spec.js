@@ -136,7 +136,11 @@ test.describe('in the Reader', () => {
     await playFrom(page, '36:1');
     await expect(ayah(page, '36:18')).toBeInViewport({ timeout: 30_000 });
     await page.mouse.move(195, 400);
-    await page.mouse.wheel(0, -20_000);
+    // A hand turns the wheel many notches, and the browser drops one that meets a glide.
+    for (let notch = 0; notch < 12; notch += 1) {
+      await page.mouse.wheel(0, -600);
+      await page.waitForTimeout(80);
+    }
     await expect(button(page, 'عُد إلى الآية المتلوّة')).toBeVisible();
     const leftAt = await time(page);
     await expect.poll(() => time(page)).toBeGreaterThan(leftAt + 3);

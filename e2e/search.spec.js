@@ -5,7 +5,7 @@ const result = (page, id) => page.getByTestId(`result-${id}`);
 const filter = (page, name) => page.getByRole('radio', { name });
 const linkTo = (text) => `/search?q=${encodeURIComponent(text)}`;
 
-test('check 10: offline, a search finds ayahs', async ({ page, context }) => {
+test('offline, a search finds ayahs', async ({ page, context }) => {
   await page.goto('/');
   await page.evaluate(() => navigator.serviceWorker.ready);
   await context.setOffline(true);

@@ -6,6 +6,8 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <!-- The address holds the ayah being read, which no server needs to know. -->
+    <meta name="referrer" content="no-referrer" />
     <meta name="theme-color" content="#F8F2E4" />
     <title>رفيق المسلم</title>
     <script>

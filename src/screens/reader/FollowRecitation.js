@@ -34,7 +34,7 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump }) {
   const [isInFront, setInFront] = useState(true);
   const isWatched = useIsFocused() && isInFront;
   const [isAway, setAway] = useState(false);
-  const memory = useRef({ lastAyah: 0, ownScrollsUntil: 0, movedAt: 0 });
+  const memory = useRef({ lastAyah: 0, ownScrollsUntil: 0, ownDistance: 0, movedAt: 0 });
 
   /** Where an ayah lies, in pages from the top of this one. @param {number} number */
   function placeOf(number) {
@@ -56,10 +56,10 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump }) {
     setAway(false);
     const { top, bottom } = placeOf(ayah);
     if (top >= 0 && bottom <= COMFORTABLE) return;
-    memory.current.ownScrollsUntil = Infinity;
+    Object.assign(memory.current, { ownScrollsUntil: Infinity, ownDistance: Math.abs(top) });
     // A glide across unmeasured rows would land on an estimate.
     await list.current?.scrollToIndex({ index: openingRowIndex(rows, ayah), animated: Math.abs(top) < 2 });
-    memory.current.ownScrollsUntil = now().getTime() + SCROLL_SETTLES_MS;
+    if (isOwnScroll()) memory.current.ownScrollsUntil = now().getTime() + SCROLL_SETTLES_MS;
   }
 
   const follow = useEffectEvent(() => {
@@ -76,8 +76,10 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump }) {
     }
   });
   const onScroll = useEffectEvent(() => {
-    if (!isWatched || isOwnScroll()) return;
-    memory.current.movedAt = now().getTime();
+    // The page's own scrolls go towards the ayah, so one that goes a page further from it is the reader's.
+    const isLeaving = Math.abs(placeOf(ayah).top) > memory.current.ownDistance + 1;
+    if (!isWatched || (isOwnScroll() && !isLeaving)) return;
+    Object.assign(memory.current, { ownScrollsUntil: 0, movedAt: now().getTime() });
     setAway(!isOnPage(ayah));
   });
 
