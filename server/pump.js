@@ -1,6 +1,6 @@
 import { open } from 'node:fs/promises';
 
-const CHUNK_BYTES = 160 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 const MAX_SPARE_CHUNKS = 256;
 
 /** @type {Buffer[]} A read stream makes a new buffer for each chunk, and collecting them takes most of its time. */

@@ -1,22 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useQuery } from '../utils/hooks/queries';
 import { useServices } from '../utils/hooks/services';
-import { List } from './List';
 import { Loaded } from './Loaded';
-import { Loading, Message } from './Message';
+import { Message } from './Message';
+import { column, space } from './theme';
 
 const FIRST_PAGE = 30;
-
-/** @typedef {{ id: string, content: import('react').ReactNode }} Slot */
-
-/** @param {{ item: Slot }} props */
-const SlotRow = ({ item }) => item.content;
-
-/** The list draws this only when its end is near. @param {{ onNear: () => void }} props */
-function ListEnd({ onNear }) {
-  useEffect(onNear, [onNear]);
-  return <Loading />;
-}
 
 /**
  * A history of any length, newest first. Older records are read as the end comes near.
@@ -28,6 +19,7 @@ function ListEnd({ onNear }) {
  */
 export function PagedRecords({ topic, read, empty, children }) {
   const { user } = useServices();
+  const { bottom } = useSafeAreaInsets();
   const [limit, setLimit] = useState(FIRST_PAGE);
   // One key for every limit keeps the rows, and the place among them, while more load.
   const query = useQuery(
@@ -43,9 +35,14 @@ export function PagedRecords({ topic, read, empty, children }) {
     <Loaded query={query}>
       {(items) => {
         if (items.length === 0) return <Message {...empty} />;
-        const slots = items.map((item) => ({ id: item.id, content: children(item) }));
-        if (items.length === limit) slots.push({ id: `after-${limit}`, content: <ListEnd onNear={readMore} /> });
-        return <List items={slots} Row={SlotRow} rowHeight={72} />;
+        return (
+          <FlatList
+            data={items}
+            renderItem={({ item }) => <>{children(item)}</>}
+            onEndReached={items.length === limit ? readMore : undefined}
+            contentContainerStyle={[column, { paddingHorizontal: space.lg, paddingBottom: bottom + space.lg }]}
+          />
+        );
       }}
     </Loaded>
   );

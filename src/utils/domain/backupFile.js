@@ -11,7 +11,7 @@
 
 const APP = 'muslim-quran-companion';
 
-/** Ten years of heavy daily use make about a fifth of this. */
+/** Ten years of heavy daily use stay well under this. */
 export const MAX_BACKUP_MB = 64;
 
 export class BackupRefused extends Error {
