@@ -8,7 +8,8 @@ const layers = (...names) => ({
   message: 'Imports run one way: navigation → screens → components → utils.',
 });
 const deviceLibraries = {
-  regex: '^(expo($|-)|react-native-blob-util|@react-native-(async-storage|clipboard|community)/)',
+  regex:
+    '^(expo($|-)|react-native-(blob-util|localize|google-mobile-ads|video)|@react-native-(async-storage|clipboard|community)/)',
   message: 'Only utils/platform imports a device library.',
 };
 const deviceApis = {
@@ -42,7 +43,10 @@ const aboveUtils = layers('navigation', 'screens', 'components');
 export default [
   { ignores: ['android', 'ios', 'content', 'dist', 'dist-native', '.cache', '.expo', 'test-results'] },
   ...expo,
-  { files: ['scripts/**', 'plugins/**', 'e2e/**', '*.config.*', ...TESTS], languageOptions: { globals: globals.node } },
+  {
+    files: ['scripts/**', 'server/**', 'plugins/**', 'e2e/**', '*.config.*', ...TESTS],
+    languageOptions: { globals: globals.node },
+  },
   { files: TESTS, languageOptions: { globals: globals.jest } },
   restrict(['src/navigation/**'], [deviceLibraries]),
   restrict(['src/screens/**'], [deviceLibraries, layers('navigation')]),

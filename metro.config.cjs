@@ -6,7 +6,16 @@ if (process.argv.includes('export:embed')) {
   execFileSync(process.execPath, ['scripts/build-content.js', '--release'], { cwd: __dirname, stdio: 'inherit' });
 }
 
+// Every bundle is made through this file, after Expo has read .env.
+if (process.env.EXPO_PUBLIC_SEARCH_URL || process.env.EXPO_PUBLIC_SEARCH_KEY) {
+  execFileSync(process.execPath, ['server/search/guard.js'], { cwd: __dirname, stdio: 'inherit' });
+}
+
 const config = getDefaultConfig(__dirname);
+
+// Metro's cache holds these values inlined, and would otherwise bundle the key or address of an earlier build.
+const bundled = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+config.cacheVersion += bundled.sort().join();
 
 config.resolver.assetExts.push('wasm');
 

@@ -1,22 +1,17 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { unclearedBesideAds } from './content/adGate.js';
 import { buildDatabase, buildFromParts } from './content/database.js';
 import { gather } from './content/gather.js';
 import { pickIcons } from './content/icons.js';
 import { collectLicences } from './content/licences.js';
+import { gatherIslamHouse, recordingsPart } from './content/media/bundled.js';
 import { buildQuran } from './content/quran.js';
-import {
-  MANIFEST,
-  MANIFEST_FILE,
-  PACKAGE_FILES,
-  readVerified,
-  SourceError,
-  SOURCES,
-  sourcesOf,
-} from './content/sources.js';
+import { MANIFEST, MANIFEST_FILE, PACKAGE_FILES, readVerified, SOURCES, sourcesOf } from './content/sources.js';
 import { unlessFresh, withImports } from './content/stamp.js';
 import { textParts } from './content/texts/index.js';
+import { InputError } from './lib/inputError.js';
 
 /** @typedef {import('./content/database.js').Part} Part */
 
@@ -41,6 +36,9 @@ const asModule = (value) => Buffer.from(`export default ${JSON.stringify(value)}
 /** @param {{ offline?: boolean, release?: boolean, out?: string }} options */
 async function buildContent({ offline, release, out = 'content' }) {
   const write = (/** @type {string} */ name, /** @type {Buffer} */ bytes) => writeIfStale(path.join(out, name), bytes);
+  const mirror = process.env.CONTENT_MIRROR ?? (existsSync(USUAL_MIRROR) ? USUAL_MIRROR : undefined);
+  const gathering = { mirror, offline, release, cache: '.cache/sources', log: console.log };
+  const islamHouse = await gatherIslamHouse(gathering);
   const partFiles = readdirSync('scripts/content/parts').filter((file) => /^\w+\.js$/.test(file));
   /** @type {string[]} */
   const dropped = [];
@@ -48,18 +46,26 @@ async function buildContent({ offline, release, out = 'content' }) {
   const parts = [
     ...textParts((line) => dropped.push(line)),
     ...(await Promise.all(partFiles.map(async (file) => (await import(`./content/parts/${file}`)).part))),
+    recordingsPart(islamHouse),
   ];
 
   const used = sourcesOf(parts.flatMap((part) => part.sources));
-  const mirror = process.env.CONTENT_MIRROR ?? (existsSync(USUAL_MIRROR) ? USUAL_MIRROR : undefined);
-  const { files, missing } = await gather(used, {
-    mirror,
-    offline,
-    release,
-    cache: '.cache/sources',
-    log: console.log,
-  });
-  const hasSources = (/** @type {Part} */ part) => !sourcesOf(part.sources).some((source) => missing.includes(source));
+  const shipped = MANIFEST.filter(
+    (source) => source.packageFiles || (!source.leftOut && (source.inPacks || used.includes(source))),
+  );
+  const uncleared = unclearedBesideAds(JSON.parse(readFileSync('ads.json', 'utf8')), shipped);
+  if (uncleared.length > 0) {
+    const list = uncleared.map(({ id }) => `  ${id}`).join('\n');
+    throw new InputError(
+      `ads.json has live ids, and these sources are not cleared for commercial use:\n${list}\nMark each "commercial" or "leftOut" in ${MANIFEST_FILE}.`,
+    );
+  }
+  const { files, missing } = await gather(
+    used.filter((source) => !source.leftOut),
+    gathering,
+  );
+  const hasSources = (/** @type {Part} */ part) =>
+    !sourcesOf(part.sources).some((source) => source.leftOut || missing.includes(source));
   const read = (/** @type {string} */ file) => {
     const bytes = files.get(file);
     if (!bytes) throw new Error(`A part reads ${file}, which is not among its sources.`);
@@ -71,6 +77,7 @@ async function buildContent({ offline, release, out = 'content' }) {
     ...[...code, MANIFEST_FILE, 'package-lock.json'].map((file) => readFileSync(file)),
     ...PACKAGE_FILES.map(readVerified),
     ...files.values(),
+    islamHouse,
   ];
   mkdirSync(out, { recursive: true });
   await unlessFresh(path.join(out, 'stamp.txt'), inputs, async () => {
@@ -80,16 +87,17 @@ async function buildContent({ offline, release, out = 'content' }) {
       catalog: buildFromParts('catalog', parts, hasSources, read),
       library: buildFromParts('library', parts, hasSources, read),
     });
+    const editions = databases.map(([name, { version, schema }]) => [name, { version, schema }]);
     return [
       ...databases.map(([name, { bytes }]) => write(`${name}.db`, bytes)),
-      write('editions.js', asModule(Object.fromEntries(databases.map(([name, { version }]) => [name, version])))),
+      write('editions.js', asModule(Object.fromEntries(editions))),
       write('outline.js', asModule(quran.outline)),
       write('hafs.ttf', readVerified(SOURCES.font)),
       write('dropped.tsv', Buffer.from(['source\treason\trow', ...dropped, ''].join('\n'))),
     ];
   });
 
-  const credits = MANIFEST.filter((source) => source.packageFiles || used.includes(source)).map((source) => {
+  const credits = shipped.map((source) => {
     const { id, title, credit, terms, commercial, site = null } = source;
     return { id, title, credit, terms, commercial, site, installed: !missing.includes(source) };
   });
@@ -102,6 +110,6 @@ const { values } = parseArgs({
   options: { offline: { type: 'boolean' }, release: { type: 'boolean' }, out: { type: 'string' } },
 });
 await buildContent(values).catch((error) => {
-  console.error(error instanceof SourceError ? error.message : error);
+  console.error(error instanceof InputError ? error.message : error);
   process.exit(1);
 });

@@ -9,10 +9,12 @@ import { later, preloadScreens } from './later';
 import { linking } from './linking';
 import { LINKS } from './links';
 import { Tabs } from './Tabs';
+import { withAds } from './withAds';
 
 /** @type {ReturnType<typeof createStackNavigator<import('../utils/hooks/routes').Routes>>} */
 const Stack = createStackNavigator();
 
+const LAYOUT = withAds({ isAboveTabs: false });
 /** Once the first screen is painted, and before a finger can reach another. */
 const PRELOAD_AFTER_MS = 400;
 const NAMES = /** @type {(keyof typeof LINKS)[]} */ (Object.keys(LINKS));
@@ -37,7 +39,7 @@ export function RootStack() {
   return (
     <NavigationContainer direction="rtl" linking={linking} theme={theme} documentTitle={{ formatter: () => appName }}>
       {/* With getComponent and inline requires, a screen's code first runs when it is opened. */}
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={LAYOUT}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {NAMES.map((name) => (
           <Stack.Screen key={name} name={name} getComponent={() => screenOf(name)} />

@@ -10,6 +10,7 @@ import { TYPE, useColors } from '../components/theme';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
 import { useStrings } from '../utils/hooks/services';
+import { withAds } from './withAds';
 import { later } from './later';
 
 /** @typedef {import('../components/Icon').IconName} IconName */
@@ -17,6 +18,7 @@ import { later } from './later';
 /** @type {ReturnType<typeof createBottomTabNavigator<import('../utils/hooks/routes').TabRoutes>>} */
 const Tab = createBottomTabNavigator();
 
+const LAYOUT = withAds({ isAboveTabs: true });
 const HEIGHT_WITHOUT_LABEL = 40;
 
 /**
@@ -50,6 +52,7 @@ export function Tabs() {
   const height = HEIGHT_WITHOUT_LABEL + TYPE.label.lineHeight * fontScale + bottom;
   return (
     <Tab.Navigator
+      screenLayout={LAYOUT}
       tabBar={(props) => (
         <>
           <MiniPlayer />
@@ -76,6 +79,11 @@ export function Tabs() {
         name="Listen"
         getComponent={() => later('Listen')}
         options={tabOptions(t.tabs.listen, 'headphones', 'headphones')}
+      />
+      <Tab.Screen
+        name="Watch"
+        getComponent={() => later('Watch')}
+        options={tabOptions(t.tabs.watch, 'play-box-outline', 'play-box')}
       />
       <Tab.Screen
         name="Me"

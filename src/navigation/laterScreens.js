@@ -22,3 +22,6 @@ export { HistoryScreen as QuizHistory } from '../screens/quiz/HistoryScreen';
 export { AttemptScreen as QuizAttempt } from '../screens/quiz/AttemptScreen';
 export { TasbihScreen as Tasbih } from '../screens/tasbih/TasbihScreen';
 export { TasbihHistoryScreen as TasbihHistory } from '../screens/tasbih/TasbihHistoryScreen';
+export { WatchScreen as Watch } from '../screens/watch/WatchScreen';
+export { PrivacyScreen as Privacy } from '../screens/privacy/PrivacyScreen';
+export { VideoScreen as Video } from '../screens/watch/VideoScreen';

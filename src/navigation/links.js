@@ -22,4 +22,6 @@ export const LINKS = {
   QuizAttempt: 'quiz/history/:id',
   Tasbih: 'tasbih',
   TasbihHistory: 'tasbih/history',
+  Privacy: 'privacy',
+  Video: 'watch/:id',
 };

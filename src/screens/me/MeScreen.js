@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { OnlineSearchRow } from '../../components/OnlineSearchRow';
 import { Screen } from '../../components/Screen';
+import { UpdateRow } from '../../components/UpdateRow';
 import { WifiOnlyRow } from '../../components/WifiOnlyRow';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { downloadStrings } from '../../utils/i18n/downloads';
 import { ClearDataSheet } from './ClearDataSheet';
 import { Preferences } from './Preferences';
+import { RegionRow } from './RegionRow';
 
 export function MeScreen() {
   const t = useStrings();
@@ -18,8 +21,12 @@ export function MeScreen() {
       <LinkRow to="Bookmarks" title={t.bookmarks.title} icon="bookmark-multiple-outline" />
       <LinkRow to="Downloads" title={useStringsOf(downloadStrings).title} icon="download-outline" />
       <Preferences />
+      <RegionRow />
       <WifiOnlyRow />
+      <OnlineSearchRow />
+      <UpdateRow />
       <LinkRow to="Backup" title={t.me.backup} icon="backup-restore" />
+      <LinkRow to="Privacy" title={t.me.privacyPage} icon="shield-lock-outline" />
       <LinkRow to="Sources" title={t.me.sources} icon="text-box-check-outline" />
       <ListRow
         title={t.me.clear}
@@ -35,7 +42,7 @@ export function MeScreen() {
 
 /**
  * @param {{
- *   to: 'Favourites' | 'Bookmarks' | 'Downloads' | 'Backup' | 'Sources',
+ *   to: 'Favourites' | 'Bookmarks' | 'Downloads' | 'Backup' | 'Privacy' | 'Sources',
  *   title: string, icon: import('../../components/Icon').IconName,
  * }} props
  */
