@@ -6,7 +6,7 @@ import { serveWeb } from './lib/webServer.js';
 const SHOTS = /** @type {const} */ ([
   { name: 'reader-dark', link: '/quran/36', shown: 'ayah-36-1', colorScheme: 'dark' },
   { name: 'reader', link: '/quran/18', shown: 'ayah-18-1', colorScheme: 'light' },
-  { name: 'index', link: '/quran', shown: 'surah-1', colorScheme: 'light' },
+  { name: 'garden', link: '/paradise', shown: 'garden', colorScheme: 'light' },
   { name: 'home', link: '/', shown: 'hijri-date', colorScheme: 'light' },
 ]);
 

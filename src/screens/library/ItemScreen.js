@@ -15,7 +15,7 @@ import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
-import { FontSizeButton } from './FontSizeButton';
+import { FontSizeButton } from '../../components/FontSizeButton';
 import { ItemActions } from './ItemActions';
 import { ItemText } from './ItemText';
 import { Missing } from './Missing';

@@ -20,7 +20,7 @@ import { libraryStrings } from '../../utils/i18n/library';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { Blocks } from './Blocks';
 import { Counter, useTodaysCounts } from './Counter';
-import { FontSizeButton } from './FontSizeButton';
+import { FontSizeButton } from '../../components/FontSizeButton';
 import { ItemActions } from './ItemActions';
 import { ItemAudio } from './ItemAudio';
 import { Missing } from './Missing';

@@ -2,12 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/Button';
-import { FontSizeStepper } from '../../components/FontSizeStepper';
+import { FontSizeButton } from '../../components/FontSizeButton';
 import { Failure, Loading } from '../../components/Message';
 import { MiniPlayer } from '../../components/MiniPlayer';
 import { NotFound } from '../../components/NotFound';
 import { Screen } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
 import { parseAyahRef } from '../../utils/domain/quran';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useSetting, useStrings } from '../../utils/hooks/services';
@@ -37,7 +36,6 @@ function Reader({ address, isVisit }) {
   const { top, jumps, onJump, onScrollTo } = useReaderPosition(address, isVisit);
   const { ayahs, failed, reload } = useSurahText(top.surah);
   const [openAyah, setOpenAyah] = useState(/** @type {typeof address | null} */ (null));
-  const [isSizing, setSizing] = useState(false);
   const { notice } = useServices();
   const [veil, toggleVeil] = useVeil();
   useFocusEffect(keepScreenAwake);
@@ -55,7 +53,7 @@ function Reader({ address, isVisit }) {
         label={veil ? t.reader.showAll : t.reader.hideAll}
         onPress={hideOrShow}
       />
-      <IconButton icon="format-size" label={t.me.fontSize} onPress={() => setSizing(true)} />
+      <FontSizeButton />
     </>
   );
   return (
@@ -77,11 +75,6 @@ function Reader({ address, isVisit }) {
       {failed && <Failure title={t.reader.failed} help={t.reader.failedHelp} onRetry={reload} />}
       {isVisit && <VisitBar />}
       <MiniPlayer />
-      {isSizing && (
-        <Sheet title={t.me.fontSize} undimmed onClose={() => setSizing(false)}>
-          <FontSizeStepper />
-        </Sheet>
-      )}
       {openAyah && <AyahSheet ayah={openAyah} onClose={() => setOpenAyah(null)} />}
     </Screen>
   );

@@ -1,6 +1,6 @@
 const ARABIC_INDIC_ZERO = 0x660;
 const EXCERPT_LENGTH = 58;
-const DENIAL = /^[﴿({«"]*[وف]?(الا|لا|ما|لم|لن|ليس)$/;
+const DENIAL = /^[﴿({«"]*[وف]?(الا|لا|ما|لم|لن|ليس|غير)$/;
 
 /** Vowels, Qur'anic marks, tatweel, spaces and the invisible marks that come with pasted text. */
 const IGNORED = /[\u0610-\u061c\u064b-\u065f\u0670\u06d6-\u06ed\u0640\u200b-\u200f\u202a-\u202e\u2066-\u2069\s]/g;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { IconButton } from '../../components/Button';
-import { FontSizeStepper } from '../../components/FontSizeStepper';
-import { Sheet } from '../../components/Sheet';
-import { useStrings } from '../../utils/hooks/services';
+import { IconButton } from './Button';
+import { FontSizeStepper } from './FontSizeStepper';
+import { Sheet } from './Sheet';
+import { useStrings } from '../utils/hooks/services';
 
 export function FontSizeButton() {
   const label = useStrings().me.fontSize;
