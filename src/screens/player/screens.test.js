@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, View } from 'react-native';
 import { createAudioPlayer, speaker } from '../../../test/expoAudio';
 import { launch } from '../../../test/phone';
+import { referenceTest } from '../../../test/reference';
 import { QuranText } from '../../components/QuranText';
 import { Touchable } from '../../components/Touchable';
 import { App } from '../../navigation/App';
@@ -78,20 +79,23 @@ test.each(['', 'quran/112'])('launching at "%s" makes no player', async (link) =
   expect(createAudioPlayer).not.toHaveBeenCalled();
 });
 
-test('in the Reader ticks render no list and no ayah, and a new ayah renders only the two that change', async () => {
-  await playFromSecondAyah();
-  forgetRenders();
-  await listen(12);
-  expect(speaker.player.position).toBe(27);
-  expect(QuranText).not.toHaveBeenCalled();
-  expect(Touchable).not.toHaveBeenCalled();
+referenceTest(
+  'in the Reader ticks render no list and no ayah, and a new ayah renders only the two that change',
+  async () => {
+    await playFromSecondAyah();
+    forgetRenders();
+    await listen(12);
+    expect(speaker.player.position).toBe(27);
+    expect(QuranText).not.toHaveBeenCalled();
+    expect(Touchable).not.toHaveBeenCalled();
 
-  await listen(4);
-  expect(QuranText.mock.calls.map(([{ number }]) => number).sort()).toEqual([2, 3]);
-  expect(LegendList).not.toHaveBeenCalled();
-});
+    await listen(4);
+    expect(QuranText.mock.calls.map(([{ number }]) => number).sort()).toEqual([2, 3]);
+    expect(LegendList).not.toHaveBeenCalled();
+  },
+);
 
-test("ticks render nothing in a reciter's list", async () => {
+referenceTest("ticks render nothing in a reciter's list", async () => {
   await openApp('listen/recitation:31');
   await press(/^شغّل: سورة الفاتحة/);
   expect(LegendList).toHaveBeenCalled();
@@ -102,7 +106,7 @@ test("ticks render nothing in a reciter's list", async () => {
   expect(LegendList).not.toHaveBeenCalled();
 });
 
-test('a screen reader moves the seek bar by ten seconds', async () => {
+referenceTest('a screen reader moves the seek bar by ten seconds', async () => {
   await playFromSecondAyah();
   await press(/^افتح المشغّل/);
   const swipe = (actionName) =>

@@ -2,13 +2,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launch } from '../../../test/phone';
+import { layOutLists } from '../../../test/screens';
 import { App } from '../../navigation/App';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function settle() {
-  for (let step = 0; step < 3; step += 1) await act(() => jest.advanceTimersByTimeAsync(1000));
+  for (let step = 0; step < 3; step += 1) await layOutLists();
 }
 
 const linkTo = (text) => `qurancompanion://search?q=${encodeURIComponent(text)}`;

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { launch } from '../../../test/phone';
+import { referenceTest } from '../../../test/reference';
 import { createSources } from '../data/search';
 import { parseQuery } from '../domain/search/query';
 import { addHits } from './onlineSearch';
@@ -56,7 +57,7 @@ test("a hit is shown in the device's text, with the word of the same stem marked
   expect(marked(result.excerpt)).toEqual(['ٱلصبرين']);
 });
 
-test('a type that only the service found comes last, with its text', async () => {
+referenceTest('a type that only the service found comes last, with its text', async () => {
   const { groups, add, firstId } = await searchFor('المؤمنات الصابرون');
   const dhikr = await firstId("item WHERE section = 'dhikr'");
   const track = await firstId('track');
@@ -69,7 +70,7 @@ test('a type that only the service found comes last, with its text', async () =>
   expect(adhkar.preview).toMatchObject([{ item: { id: dhikr }, excerpt: [expect.anything()] }]);
 });
 
-test('a hit that the device cannot open is left out', async () => {
+referenceTest('a hit that the device cannot open is left out', async () => {
   const { read, groups, add, firstId } = await searchFor('الصابرون');
   const dhikr = await firstId("item WHERE section = 'dhikr'");
   const missing = ['2:287', '115:1', '2', '02:153', '', "'"].map((id) => ['ayah', id]);

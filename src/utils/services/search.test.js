@@ -1,4 +1,5 @@
 import { launch } from '../../../test/phone';
+import { referenceTest } from '../../../test/reference';
 import { device } from '../platform/device';
 import { parseQuery } from '../domain/search/query';
 import { createSearch } from './search';
@@ -30,7 +31,7 @@ async function launchWith(beforeLibrary) {
   return (await launch({ sqlite: { ...device.sqlite, install } })).get(createSearch);
 }
 
-test('ayahs and adhkar are reported while the library is still installing', async () => {
+referenceTest('ayahs and adhkar are reported while the library is still installing', async () => {
   let finish;
   const installing = new Promise((resolve) => (finish = resolve));
   const search = await launchWith(() => installing);
@@ -44,7 +45,7 @@ test('ayahs and adhkar are reported while the library is still installing', asyn
   expect(typesOf(await query.done())).toContain('bukhari');
 });
 
-test('a library that cannot be installed is named, spares the rest, and is tried again', async () => {
+referenceTest('a library that cannot be installed is named, spares the rest, and is tried again', async () => {
   const search = await launchWith(jest.fn().mockRejectedValueOnce(new Error('The disk is full')));
   const outcome = await start(search, 'الصبر').done();
   expect(typesOf(outcome)).toContain('ayah');

@@ -16,6 +16,7 @@ import { serveMedia } from '../../../test/mediaServer';
 import { connectTo, forgetListeners } from '../../../test/netInfo';
 import { addVideos, offerPack, packedDatabase, sha256 } from '../../../test/packs';
 import { launch } from '../../../test/phone';
+import { referenceTest } from '../../../test/reference';
 import { listFavourites } from '../data/favourites';
 import { listVideos, readVideos } from '../data/videos';
 import { config } from '../platform/config';
@@ -31,10 +32,12 @@ const DAY_MS = 86_400_000;
 const nodeFetch = runInThisContext('fetch');
 getNativeModule().hash = async (path) => sha256(fs.readFileSync(path));
 
-const keepItems = (count) =>
-  `DELETE FROM item WHERE doc NOT IN (SELECT doc FROM item LIMIT ${count}); DELETE FROM item_index; VACUUM`;
+const withItems = (count) =>
+  `DELETE FROM item; DELETE FROM item_index;
+  INSERT INTO item (id, section, category_id, title, body) SELECT value, 'fiqh', '', '', '' FROM json_each('[${[...Array(count).keys()]}]');
+  VACUUM`;
 /** Pack N has N videos and N library items, so its content says which it is. */
-const packOf = (n) => [packedDatabase('catalog', n, addVideos(n)), packedDatabase('library', n, keepItems(n))];
+const packOf = (n) => [packedDatabase('catalog', n, addVideos(n)), packedDatabase('library', n, withItems(n))];
 const PACKS = { 1: packOf(1), 2: packOf(2), 3: packOf(3) };
 const [CATALOG, LIBRARY] = PACKS[3];
 const LIBRARY_PATH = '/media/packs/3/library.db';
@@ -165,7 +168,7 @@ test('without a backend nothing is asked or stored', async () => {
 const withLibrary = (change) => () => offer(3, [CATALOG, { ...LIBRARY, ...change }]);
 const withFault = (path, fault) => () => (offer(3), server.misbehave(path, fault));
 const overwritten = (bytes, start, end) => Buffer.from(bytes).fill(7, start, end);
-const libraryAfter = (sql) => packedDatabase('library', 3, `${keepItems(3)}; ${sql}`);
+const libraryAfter = (sql) => packedDatabase('library', 3, `${withItems(3)}; ${sql}`);
 const promised = { size: LIBRARY.bytes.length, sha256: sha256(LIBRARY.bytes) };
 const half = LIBRARY.bytes.subarray(0, LIBRARY.bytes.length / 2);
 
@@ -261,7 +264,7 @@ test('a kill at any step leaves old or new, the version moves last, and the next
   expect([...seen]).toEqual(['2,2,2', '2,3,2', '2,3,3', '3,3,3']);
 });
 
-test('a kill in the middle of a swap is rolled back, and the swap is then finished offline', async () => {
+referenceTest('a kill in the middle of a swap is rolled back, and the swap is then finished offline', async () => {
   const app = await startWithPack2();
   const whole = packedDatabase('library', 3);
   offer(3, [PACKS[2][0], whole]);
