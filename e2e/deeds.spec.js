@@ -19,6 +19,8 @@ async function addDeed(page, title, target) {
     await textbox(page, 'الهدف اليومي').fill(target);
   }
   await save(page);
+  // The sheet closes a moment before the list shows the deed, which moves the buttons.
+  await expect(page.getByTestId(/^(managed-)?deed$/).filter({ hasText: title, visible: true })).toBeVisible();
 }
 
 async function enter(page, title, value) {
