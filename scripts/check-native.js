@@ -12,7 +12,8 @@ const node = (...args) => execFileSync(process.execPath, args, { encoding: 'utf8
 const autolink = (...args) => JSON.parse(node('node_modules/expo/bin/autolinking', ...args, '--json'));
 
 const libraries = Object.keys(readManifest('.').dependencies).filter((name) => name !== 'react-native');
-const specs = libraries.flatMap((name) => readManifest(`node_modules/${name}`).codegenConfig?.name ?? []);
+const codegenOf = (/** @type {string} */ name) => readManifest(`node_modules/${name}`).codegenConfig;
+const specs = libraries.flatMap((name) => codegenOf(name)?.name ?? []);
 assert.notEqual(specs.length, 0, 'No library declares a codegen spec');
 
 for (const platform of ['android', 'ios']) {
@@ -29,7 +30,13 @@ for (const platform of ['android', 'ios']) {
 
   const output = mkdtempSync(path.join(tmpdir(), 'codegen-'));
   node('node_modules/react-native/scripts/generate-codegen-artifacts.js', '-p', '.', '-t', platform, '-o', output);
-  const generated = readdirSync(output, { recursive: true }).map((file) => path.basename(String(file)));
+  // Codegen skips a library that ships its generated code.
+  const shipped = libraries
+    .filter((name) => codegenOf(name)?.includesGeneratedCode)
+    .map((name) => `node_modules/${name}/${platform}`);
+  const generated = [output, ...shipped]
+    .flatMap((folder) => readdirSync(folder, { recursive: true, encoding: 'utf8' }))
+    .map((file) => path.basename(file));
   rmSync(output, { recursive: true });
   assert.deepEqual(
     specs.filter((spec) => !generated.includes(`${spec}.h`)),
