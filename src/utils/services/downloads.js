@@ -45,13 +45,13 @@ export function createDownloads(services, { folder = openFolder('downloads'), wa
 
   /** @type {(id: string, change: Partial<Download>) => Promise<void>} */
   async function settle(id, change) {
-    const download = show(id, change);
-    const { state, problem, track } = download;
+    // Saved first, so that a download shown as done is still done after a kill.
+    await save([{ .../** @type {Download} */ (items.get(id)), ...change }]).catch(reportFailedSave);
+    const { state, problem, track } = show(id, change);
     if (problem && (state === 'failed' || problem === 'space') && !told.has(problem)) {
       told.add(problem);
       tell(strings().couldNot(track.title, problem));
     }
-    await save([download]).catch(reportFailedSave);
   }
 
   const runner = createDownloadRunner(services, { folder, items, show, settle }, waits);
