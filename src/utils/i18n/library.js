@@ -1,7 +1,7 @@
 import { SECTIONS } from '../domain/library.js';
 import { getSurah } from '../domain/quran.js';
 import { defineStrings } from './defineStrings.js';
-import { plural } from './plural.js';
+import { countingIn } from './plural.js';
 import { stringsFor } from './strings.js';
 
 /** @typedef {import('../data/library.js').Summary} Summary */
@@ -10,16 +10,7 @@ export const libraryStrings = defineStrings((n, digits) => {
   const { sections, favourite } = stringsFor(digits);
   /** @param {Summary} item */
   const book = ({ section, trail }) => (SECTIONS[section].hasWorks ? trail[0].name : sections[section]);
-  /** @type {(one: string, two: string, few: string, many: string, other: string) => (count: number) => string} */
-  const counted = (one, two, few, many, other) => (count) =>
-    plural(count, {
-      zero: `لا ${few}`,
-      one,
-      two,
-      few: `${n(count)} ${few}`,
-      many: `${n(count)} ${many}`,
-      other: `${n(count)} ${other}`,
-    });
+  const counted = countingIn(n);
   const adhkar = counted('ذكر واحد', 'ذكران', 'أذكار', 'ذكرًا', 'ذكر');
   const topics = counted('موضوع واحد', 'موضوعان', 'موضوعات', 'موضوعًا', 'موضوع');
   /** @type {(part: number, whole: number) => string} */
