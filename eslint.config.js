@@ -16,6 +16,7 @@ const deviceApis = {
   name: 'react-native',
   importNames: [
     'Platform',
+    'AccessibilityInfo',
     'AppState',
     'Appearance',
     'Linking',

@@ -11,12 +11,12 @@ test.describe('on a device set to Egypt', () => {
     await expect(shownText(page, 'من إعدادات جهازك، وأول الأسبوع السبت')).toBeVisible();
     await button(page, 'استعمل موقعي').click();
     await expect(shownText(page, 'من موقعك، وأول الأسبوع الاثنين')).toBeVisible();
-    await expect(page.getByRole('radio', { name: '123' })).toBeChecked();
+    await expect(page.getByRole('radio', { name: 'الأرقام المغربية' })).toBeChecked();
     const stored = await page.evaluate(() => JSON.stringify(localStorage));
     expect(stored).toContain('MA');
     expect(stored).not.toMatch(/33\.9|6\.8/);
     await button(page, 'انسَ موقعي').click();
-    await expect(page.getByRole('radio', { name: '١٢٣' })).toBeChecked();
+    await expect(page.getByRole('radio', { name: 'الأرقام المشرقية' })).toBeChecked();
   });
 
   test('refusing the location changes nothing', async ({ page, context }) => {

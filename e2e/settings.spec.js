@@ -16,7 +16,7 @@ test.describe('in Riyadh', () => {
     await expect(page.getByTestId('hijri-date')).toHaveText('١ شوال ١٤٤٦ هـ');
 
     await tab(page, 'أنا').click();
-    await page.getByRole('radio', { name: '123' }).click();
+    await page.getByRole('radio', { name: 'الأرقام المغربية' }).click();
     await page.goto('/');
     await expect(page.getByTestId('hijri-date')).toHaveText('1 شوال 1446 هـ');
     await expect(shownText(page, '29 مارس 2025')).toBeVisible();

@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
-import { Text } from './Text';
+import { scaleText } from '../utils/platform/access';
+import { AlertText, Text } from './Text';
 import { RADIUS, space, TARGET, themedStyles, TYPE, useColors } from './theme';
 
 /** @typedef {import('react-native').TextInputProps} TextInputProps */
@@ -14,7 +15,7 @@ export function Input({ invalid, style, ...props }) {
       cursorColor={colors.accent}
       aria-invalid={invalid}
       {...props}
-      style={[styles.input, props.multiline && styles.multiline, invalid && styles.invalid, style]}
+      style={scaleText([styles.input, props.multiline && styles.multiline, invalid && styles.invalid, style], props)}
     />
   );
 }
@@ -37,9 +38,9 @@ export function Field({ label, hint, error, ...props }) {
 /** @param {{ children: string }} props */
 export function ErrorText({ children }) {
   return (
-    <Text role="alert" variant="caption" color="danger">
+    <AlertText variant="caption" color="danger">
       {children}
-    </Text>
+    </AlertText>
   );
 }
 

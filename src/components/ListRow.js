@@ -4,7 +4,7 @@ import { row, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 /**
- * @param {Pick<Parameters<typeof Touchable>[0], 'onPress' | 'disabled' | 'testID' | 'aria-expanded'> & {
+ * @param {Omit<Parameters<typeof Touchable>[0], 'style' | 'children'> & {
  *   title: string, detail?: string, variant?: 'title' | 'body', color?: import('./theme/tokens').Color,
  *   leading?: import('react').ReactNode, trailing?: import('react').ReactNode,
  * }} props

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices, useStore } from '../utils/hooks/services';
-import { Text } from './Text';
+import { AlertText, Text } from './Text';
 import { centered, column, RADIUS, row, space, TARGET, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
@@ -28,9 +28,9 @@ export function NoticeBar() {
   return (
     <View style={[styles.frame, { bottom: bottom + CLEAR_OF_BOTTOM_BARS }]}>
       <View style={styles.notice}>
-        <Text role="alert" aria-live="polite" color="onBinding" style={styles.message}>
+        <AlertText color="onBinding" style={styles.message}>
           {message}
-        </Text>
+        </AlertText>
         {action && (
           <Touchable style={centered} onPress={action.run}>
             <Text variant="strong" color="gilt">

@@ -6,9 +6,12 @@ import { Touchable } from './Touchable';
 /**
  * One choice of a few.
  * @template {string} Value
- * @param {{ label: string, options: Record<Value, string>, value: Value, onChange: (value: Value) => void }} props
+ * @param {{
+ *   label: string, options: Record<Value, string>, spoken?: Record<Value, string>,
+ *   value: Value, onChange: (value: Value) => void,
+ * }} props `spoken` names options that a screen reader could not tell apart.
  */
-export function Segments({ label, options, value, onChange }) {
+export function Segments({ label, options, spoken, value, onChange }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -17,6 +20,7 @@ export function Segments({ label, options, value, onChange }) {
           <Touchable
             key={option}
             role="radio"
+            aria-label={spoken?.[option]}
             aria-checked={option === value}
             onPress={() => onChange(option)}
             style={[styles.segment, option === value && styles.chosen]}
@@ -32,7 +36,7 @@ export function Segments({ label, options, value, onChange }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  group: { flexDirection: 'row', backgroundColor: colors.tint, borderRadius: RADIUS },
-  segment: { ...centered, flex: 1, padding: space.xs, borderRadius: RADIUS },
+  group: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.tint, borderRadius: RADIUS },
+  segment: { ...centered, flexGrow: 1, padding: space.xs, borderRadius: RADIUS },
   chosen: { backgroundColor: colors.accent },
 }));

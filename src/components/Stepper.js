@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { IconButton } from './Button';
-import { Text } from './Text';
+import { LiveText } from './Text';
 import { RADIUS, row, themedStyles } from './theme';
 
 /**
@@ -19,9 +19,9 @@ export function Stepper({ value, shown, range, lessLabel, moreLabel, onChange })
         disabled={value <= range.min}
         onPress={() => onChange(value - range.step)}
       />
-      <Text variant="strong" center aria-live="polite" style={styles.value}>
+      <LiveText variant="strong" center style={styles.value}>
         {shown}
-      </Text>
+      </LiveText>
       <IconButton
         icon="plus"
         label={moreLabel}

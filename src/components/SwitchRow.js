@@ -8,20 +8,11 @@ import { themedStyles } from './theme';
  */
 export function SwitchRow({ title, detail, isOn, onChange }) {
   const styles = useStyles();
-  const access = {
-    role: 'switch',
-    'aria-checked': isOn,
-    'aria-label': title,
-    // In a browser, the space bar presses only buttons.
-    onKeyDown(/** @type {KeyboardEvent} */ event) {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onChange(!isOn);
-    },
-  };
   return (
     <ListRow
-      {...access}
+      role="switch"
+      aria-checked={isOn}
+      aria-label={title}
       title={title}
       detail={detail}
       onPress={() => onChange(!isOn)}

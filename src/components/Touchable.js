@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { keyboardProps } from '../utils/platform/access';
 import { TARGET } from './theme';
 
 /**
@@ -11,6 +12,7 @@ export function Touchable({ style, ...props }) {
   return (
     <Pressable
       role="button"
+      {...keyboardProps(props)}
       {...props}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />

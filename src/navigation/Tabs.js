@@ -1,7 +1,6 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { MiniPlayer } from '../components/MiniPlayer';
@@ -10,6 +9,7 @@ import { TYPE, useColors } from '../components/theme';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
 import { useStrings } from '../utils/hooks/services';
+import { useFontScale } from '../utils/platform/access';
 import { withAds } from './withAds';
 import { later } from './later';
 
@@ -20,6 +20,8 @@ const Tab = createBottomTabNavigator();
 
 const LAYOUT = withAds({ isAboveTabs: true });
 const HEIGHT_WITHOUT_LABEL = 40;
+/** Five labels fit a 320-point screen up to this scale. */
+const LARGEST_LABEL_SCALE = 1.35;
 
 /**
  * @param {string} title
@@ -32,7 +34,12 @@ const tabOptions = (title, icon, focusedIcon) => ({
   tabBarAccessibilityLabel: title,
   tabBarIcon: ({ focused }) => <Icon name={focused ? focusedIcon : icon} color={focused ? 'accent' : 'muted'} />,
   tabBarLabel: ({ focused }) => (
-    <Text variant={focused ? 'label' : 'caption'} color={focused ? 'accent' : 'muted'} center>
+    <Text
+      variant={focused ? 'label' : 'caption'}
+      color={focused ? 'accent' : 'muted'}
+      center
+      maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+    >
       {title}
     </Text>
   ),
@@ -42,7 +49,7 @@ export function Tabs() {
   const colors = useColors();
   const t = useStrings();
   const { bottom } = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useFontScale(), LARGEST_LABEL_SCALE);
   // Under a screen that a link opened, the tabs cost nothing until they are first shown.
   const [wasShown, setWasShown] = useState(false);
   const isShown = useIsFocused();

@@ -36,6 +36,7 @@ export function Preferences() {
         <Segments
           label={t.me.digits}
           options={t.me.digitSamples}
+          spoken={t.me.digitNames}
           value={digits}
           onChange={(value) => changeSettings({ digits: value })}
         />

@@ -169,6 +169,7 @@ function createStrings(n) {
       themes: { system: 'تلقائي', light: 'فاتح', dark: 'داكن' },
       digits: 'الأرقام',
       digitSamples: { arabic: '١٢٣', western: '123' },
+      digitNames: { arabic: 'الأرقام المشرقية', western: 'الأرقام المغربية' },
       hijriOffset: 'تعديل التاريخ الهجري',
       earlier: 'أنقص يومًا',
       later: 'زد يومًا',

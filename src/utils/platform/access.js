@@ -1,0 +1,29 @@
+import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
+
+/** @typedef {import('react-native').StyleProp<import('react-native').TextStyle>} TextStyle */
+/** @typedef {Pick<import('react-native').TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'>} Scaling */
+
+/**
+ * Speaks a message that has just appeared. A phone does not speak `role="alert"`.
+ * @param {string} message
+ */
+export function speakAlert(message) {
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+}
+
+/**
+ * Speaks the new words of an `aria-live` element, which iOS ignores.
+ * @param {string} message
+ */
+export function speakChange(message) {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** How much larger than usual the user wants text. */
+export const useFontScale = () => useWindowDimensions().fontScale;
+
+/** @type {(style: TextStyle, scaling: Scaling) => TextStyle} A phone scales text by itself. */
+export const scaleText = (style) => style;
+
+/** @type {(props: Pick<import('react-native').PressableProps, 'role' | 'disabled'>) => object | undefined} */
+export const keyboardProps = () => undefined;

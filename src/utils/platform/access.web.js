@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+
+const USUAL_FONT_SIZE = 16;
+// React Native for Web sizes text in pixels, which ignore the browser's font size.
+const fontScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_FONT_SIZE;
+
+export function speakAlert() {}
+
+export function speakChange() {}
+
+export const useFontScale = () => fontScale;
+
+/** @type {typeof import('./access').scaleText} */
+export function scaleText(style, { allowFontScaling = true, maxFontSizeMultiplier }) {
+  if (fontScale === 1 || !allowFontScaling) return style;
+  const scale = Math.min(fontScale, maxFontSizeMultiplier ?? Infinity);
+  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  return [style, { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale }];
+}
+
+const spacePresses = {
+  /** @param {KeyboardEvent & { currentTarget: HTMLElement }} event */
+  onKeyDown(event) {
+    if (event.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    if (!event.repeat) event.currentTarget.click();
+  },
+};
+
+/** @type {typeof import('./access').keyboardProps} The space bar presses only buttons by itself. */
+export const keyboardProps = ({ role = 'button', disabled }) =>
+  role === 'button' || disabled ? undefined : spacePresses;
