@@ -1,17 +1,21 @@
 import { View } from 'react-native';
 import { openingWords } from '../utils/domain/arabic';
+import { usePlainText } from '../utils/hooks/usePlainText';
 import { useSurahText } from '../utils/hooks/useSurahText';
 import { QURAN_LINE_HEIGHT, QuranText } from './QuranText';
 
 /**
- * The first words of an ayah. A line's space is held while the text loads, so nothing jumps.
+ * The first words of an ayah, to follow its reference. A line's space is held while the text loads, so nothing jumps.
  * @param {{ at: import('../utils/domain/quran').AyahRef, size?: number, center?: boolean }} props
  */
 export function AyahExcerpt({ at, size = 19, center }) {
   const text = useSurahText(at.surah).ayahs?.[at.ayah - 1];
+  const plainText = usePlainText(Boolean(text));
+  const opening = text && openingWords(text);
+  const spoken = opening && plainText?.(at, 0, opening.split(' ').length);
   return (
-    <View aria-hidden style={{ minHeight: size * QURAN_LINE_HEIGHT }}>
-      {text ? <QuranText text={openingWords(text)} size={size} center={center} /> : null}
+    <View aria-hidden={!spoken} style={{ minHeight: size * QURAN_LINE_HEIGHT }}>
+      {opening ? <QuranText text={opening} spoken={spoken} size={size} center={center} /> : null}
     </View>
   );
 }

@@ -1,4 +1,7 @@
 import { toArabicDigits } from '../utils/domain/arabic';
+import { useStrings } from '../utils/hooks/services';
+import { usePlainText } from '../utils/hooks/usePlainText';
+import { Spoken } from '../utils/platform/Spoken';
 import { Text } from './Text';
 import { useColors } from './theme';
 
@@ -8,26 +11,40 @@ export const QURAN_LINE_HEIGHT = 2;
 /**
  * Draws Qur'an text untouched, in the King Fahd font. That font turns Arabic-Indic digits into the
  * ayah ornament, and commas into black dots, so it is for ayahs alone.
- * @param {Omit<Parameters<typeof Text>[0], 'children'> & { text: string, number?: number, size: number, isHidden?: boolean }} props A hidden text keeps its lines, so nothing moves when it is shown.
+ * @param {Omit<Parameters<typeof Text>[0], 'children'> & {
+ *   text: string, number?: number, size: number, isHidden?: boolean, spoken?: string,
+ * }} props A hidden text keeps its lines, so nothing moves when it is shown.
  */
-export function QuranText({ text, number, size, isHidden, style, ...props }) {
+export function QuranText({ text, number, size, isHidden, spoken, style, ...props }) {
   const { line } = useColors();
   const type = { fontFamily: 'Hafs', fontSize: size, lineHeight: size * QURAN_LINE_HEIGHT };
   return (
-    <Text {...props} style={[type, style]}>
-      {isHidden ? (
-        <Text style={[type, { color: 'transparent', backgroundColor: line }]} selectable={false}>
-          {text}
-        </Text>
-      ) : (
-        text
-      )}
-      {number ? '\u00a0' : null}
-      {number ? (
-        <Text color="accent" style={type}>
-          {toArabicDigits(number)}
-        </Text>
-      ) : null}
-    </Text>
+    <Spoken as={spoken}>
+      <Text {...props} style={[type, style]}>
+        {isHidden ? (
+          <Text style={[type, { color: 'transparent', backgroundColor: line }]} selectable={false}>
+            {text}
+          </Text>
+        ) : (
+          text
+        )}
+        {number ? '\u00a0' : null}
+        {number ? (
+          <Text color="accent" style={type}>
+            {toArabicDigits(number)}
+          </Text>
+        ) : null}
+      </Text>
+    </Spoken>
   );
+}
+
+/**
+ * A whole ayah with its ornament. A screen reader says its number and then its plain text.
+ * @param {Parameters<typeof QuranText>[0] & { at: import('../utils/domain/quran').AyahRef }} props
+ */
+export function Ayah({ at, ...props }) {
+  const t = useStrings();
+  const plainText = usePlainText();
+  return <QuranText {...props} number={at.ayah} spoken={plainText && t.spokenAyah(at.ayah, plainText(at))} />;
 }

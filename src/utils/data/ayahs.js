@@ -15,33 +15,42 @@ export const firstAyahOf = (surah) => SURAHS.slice(0, surah - 1).reduce((sum, { 
  * @param {Database} db
  */
 export async function readWordsOfAyahs(db) {
-  /** @type {{ ayah_lengths: Uint8Array, spellings: string, text: Uint8Array }[]} */
-  const [row] = await db.getAllAsync('SELECT ayah_lengths, spellings, text FROM ayah_index', []);
+  /** @type {{ ayah_lengths: Uint8Array, spellings: string, text: Uint8Array, shown_at: Uint8Array }[]} */
+  const [row] = await db.getAllAsync('SELECT ayah_lengths, spellings, text, shown_at FROM ayah_index', []);
   const ayahStarts = new Uint32Array(row.ayah_lengths.length + 1);
   row.ayah_lengths.forEach((length, ayah) => (ayahStarts[ayah + 1] = ayahStarts[ayah] + length));
-  return { ayahStarts, spellings: row.spellings.split(' '), text: new Uint16Array(new Uint8Array(row.text).buffer) };
+  const text = new Uint16Array(new Uint8Array(row.text).buffer);
+  return { ayahStarts, spellings: row.spellings.split(' '), text, shownAt: row.shown_at };
 }
 
 /**
- * @param {Database} db
- * @param {number} surah
+ * An ayah in the everyday spelling, without vowels or pause marks. `from` and `to` pick a part as they would slice
+ * the displayed text split at its spaces.
+ * @typedef {(ref: import('../domain/quran.js').AyahRef, from?: number, to?: number) => string} PlainText
  */
-async function readPlainSurah(db, surah) {
-  const { ayahStarts, spellings, text } = await readWordsOfAyahs(db);
-  const starts = ayahStarts.subarray(firstAyahOf(surah));
-  return Array.from({ length: getSurah(surah).ayahCount }, (_, at) =>
-    Array.from(text.subarray(starts[at], starts[at + 1]), (word) => spellings[word]).join(' '),
-  );
+
+/** @type {(db: Database) => Promise<PlainText>} */
+export async function readPlainText(db) {
+  const { ayahStarts, spellings, text, shownAt } = await readWordsOfAyahs(db);
+  return ({ surah, ayah }, from = 0, to = Infinity) => {
+    const [start, end] = ayahStarts.subarray(firstAyahOf(surah) + ayah - 1);
+    return Array.from(text.subarray(start, end), (word) => spellings[word])
+      .filter((_, at) => shownAt[start + at] >= from && shownAt[start + at] < to)
+      .join(' ');
+  };
 }
 
 /**
  * Reads one surah's ayahs, and throws unless they are all there.
  * @param {Database} db
  * @param {number} surah
- * @param {Encoding | 'plain'} encoding `plain` is the everyday spelling without vowels or pause marks, for screen readers.
+ * @param {Encoding | 'plain'} encoding
  */
 export async function readSurah(db, surah, encoding) {
-  if (encoding === 'plain') return readPlainSurah(db, surah);
+  if (encoding === 'plain') {
+    const plainText = await readPlainText(db);
+    return Array.from({ length: getSurah(surah).ayahCount }, (_, at) => plainText({ surah, ayah: at + 1 }));
+  }
   /** @type {{ text: string }[]} */
   const rows = await db.getAllAsync('SELECT text FROM ayah WHERE encoding = ? AND surah = ? ORDER BY ayah', [
     encoding,

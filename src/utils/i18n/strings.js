@@ -59,6 +59,7 @@ function createStrings(n) {
     juz: (/** @type {number} */ number) => `الجزء ${n(number)}`,
     page: (/** @type {number} */ number) => `صفحة ${n(number)}`,
     reference: (/** @type {AyahRef} */ ref) => `${surahTitle(ref.surah)}، الآية ${n(ref.ayah)}`,
+    spokenAyah: (/** @type {number} */ ayah, /** @type {string} */ text) => `الآية ${n(ayah)}: ${text}`,
     position: (/** @type {AyahRef} */ ref) => `الجزء ${n(juzOf(ref))}، صفحة ${n(pageOf(ref))}`,
     quotation: (/** @type {string} */ text, /** @type {AyahRef} */ ref) =>
       `﴿${text}﴾ [${getSurah(ref.surah).name}: ${n(ref.ayah)}]`,

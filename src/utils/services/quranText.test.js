@@ -87,3 +87,16 @@ test('an install that fails is reported, and the next try works', async () => {
   await expect(quran.load(1)).rejects.toThrow('disk full');
   expect(await quran.load(1)).toHaveLength(7);
 });
+
+test("a part's plain text is that of the displayed words, where the two spellings split them differently", async () => {
+  const { quran } = await launch();
+  await quran.loadPlainText();
+  const plainText = quran.plainText.get();
+  expect(plainText({ surah: 2, ayah: 21 }, 0, 1).split(' ')).toHaveLength(2);
+  for (const { surah, ayah, text } of await readEveryAyah('kingFahd')) {
+    const cut = Math.floor(text.split(' ').length / 2);
+    const halves = [plainText({ surah, ayah }, 0, cut), plainText({ surah, ayah }, cut)];
+    expect(halves.join(' ').trim()).toBe(plainText({ surah, ayah }));
+    expect(halves[1]).toMatch(/^[ء-ي ]+$/);
+  }
+});
