@@ -3,7 +3,7 @@ import { button, expect, shownText, tab, test } from './app.js';
 test.use({ timezoneId: 'Asia/Riyadh' });
 test.beforeEach(({ page }) => page.clock.setFixedTime(new Date('2025-03-29T10:00+03:00')));
 
-const today = (page) => page.getByRole('img', { name: /^اليوم/ });
+const today = (page) => page.getByRole('gridcell', { name: /^اليوم/ });
 
 test('check 11: an offset of +1 moves Home and the calendar by one day', async ({ page }) => {
   await page.goto('/calendar');

@@ -63,6 +63,7 @@ test("the day turns at midnight, and Tuesday's edits leave Monday at 75%", async
   await addDeed(page, 'C');
   await managed(page, 'A').click();
   await button(page, 'انقله إلى الأرشيف').click();
+  await button(page, 'رتّب').click();
   await button(page, 'قدّم: C').click();
   await button(page, 'رجوع').click();
   await expect(page.getByTestId('deed')).toHaveText([/C$/, /B٠ من ٢٠$/]);

@@ -21,14 +21,14 @@ async function setUp(page, surah, mode) {
 
 /** Picks the right choice, or a wrong one, and returns the right one's text. */
 async function choose(page, isRight, rightly) {
-  await expect(page.getByRole('status')).toHaveText('');
+  await expect(page.getByTestId('quiz-verdict')).toHaveText('');
   const texts = await choices(page).allTextContents();
   expect(new Set(texts).size).toBe(4);
   expect(texts.filter(isRight)).toHaveLength(1);
   await choices(page)
     .nth(texts.findIndex((text) => isRight(text) === rightly))
     .click();
-  await expect(page.getByRole('status')).toHaveText(rightly ? 'إجابة صحيحة' : 'إجابة غير صحيحة');
+  await expect(page.getByTestId('quiz-verdict')).toHaveText(rightly ? 'إجابة صحيحة' : 'إجابة غير صحيحة');
   return texts.find(isRight);
 }
 

@@ -1,28 +1,44 @@
 import { View } from 'react-native';
-import { useSetting, useStringsOf } from '../utils/hooks/services';
-import { momentStrings } from '../utils/i18n/moment';
 import { Text } from './Text';
 import { row, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
 
 /**
- * A line of a history: what was done, and when. The children stand at its end.
- * @param {import('react').PropsWithChildren<{ title: string, time: number, testID: string }>} props
+ * A line of a history: what was done, how much of it, and when. A screen reader says it as one.
+ * @param {{
+ *   title: string, amount: string, detail: string, testID: string,
+ *   onPress?: () => void, action?: import('react').ReactNode,
+ * }} props `action` is a button at its end.
  */
-export function RecordRow({ title, time, testID, children }) {
+export function RecordRow({ title, amount, detail, action, ...props }) {
   const styles = useStyles();
-  const when = useStringsOf(momentStrings).dateAndTime(new Date(time), useSetting('hijriOffset'));
+  const Row = props.onPress ? Touchable : View;
+  // With nothing to press, the keyboard could not otherwise scroll the list.
+  const record = (
+    <Row {...props} accessible tabIndex={action ? -1 : 0} style={[styles.record, action ? styles.grow : styles.ruled]}>
+      <Text style={styles.title}>{title}</Text>
+      <Text variant="strong" color="accent">
+        {amount}
+      </Text>
+      <Text variant="caption" style={styles.detail}>
+        {detail}
+      </Text>
+    </Row>
+  );
+  if (!action) return record;
   return (
-    <View testID={testID} style={styles.row}>
-      <View style={styles.texts}>
-        <Text>{title}</Text>
-        <Text variant="caption">{when}</Text>
-      </View>
-      {children}
+    <View style={[row, styles.ruled]}>
+      {record}
+      {action}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { ...row, gap: space.sm, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
-  texts: { flex: 1 },
+  // Where the title and the amount do not fit one line, the amount goes below.
+  record: { ...row, flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.md },
+  ruled: { borderBottomWidth: 1, borderColor: colors.line },
+  grow: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  detail: { width: '100%' },
 }));

@@ -1,51 +1,64 @@
-// Both features on a phone's components, with a disk that fills up.
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { launch } from '../../test/phone';
+// The practice screens on a phone's components: with a disk that fills up, and with a screen reader.
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { openApp, press, settle } from '../../test/screens';
 import { listAttempts } from '../utils/data/quiz';
-import { App } from './App';
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 const SAVE_FAILED = /^تعذّر الحفظ/;
 
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+const refuseWrites = (user, isRefusing) => user.read((db) => db.execAsync(`PRAGMA query_only = ${isRefusing}`));
+
+/** iOS is told to say a change, and Android says that of a live region by itself. */
+function expectSaid(text) {
+  expect(screen.getByText(text).props['aria-live']).toBe('polite');
+  if (Platform.OS === 'ios') expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(text);
 }
 
-async function open(link) {
-  const services = await launch();
-  Linking.getInitialURL.mockResolvedValue(`qurancompanion://${link}`);
-  render(<App services={services} />);
-  const refuseWrites = (isRefusing) => services.user.read((db) => db.execAsync(`PRAGMA query_only = ${isRefusing}`));
-  return { user: services.user, refuseWrites };
+async function startOneQuestion() {
+  const services = await openApp('quiz');
+  fireEvent.changeText(await screen.findByLabelText('إلى الآية'), '1');
+  await press('الكلمة الناقصة', 'radio');
+  await press('ابدأ الاختبار');
+  return services;
 }
 
 test('a result that could not be saved says so, and is saved by "try again"', async () => {
-  const { user, refuseWrites } = await open('quiz');
-  fireEvent.changeText(await screen.findByLabelText('إلى الآية'), '1');
-  fireEvent.press(screen.getByRole('radio', { name: 'الكلمة الناقصة' }));
-  await press('ابدأ الاختبار');
+  const { user } = await startOneQuestion();
   const [choice] = await screen.findAllByTestId('quiz-choice');
-  await refuseWrites(true);
+  await refuseWrites(user, true);
   fireEvent.press(choice);
   await screen.findByText(SAVE_FAILED);
-  await refuseWrites(false);
+  await refuseWrites(user, false);
   await press('أعد المحاولة');
-  await waitFor(async () => expect(await user.read((db) => listAttempts(db, 9))).toMatchObject([{ total: 1 }]));
+  expect(await user.read((db) => listAttempts(db, 9))).toMatchObject([{ total: 1 }]);
 });
 
 test('a deed that could not be saved stays in its form', async () => {
-  const { refuseWrites } = await open('deeds');
+  const { user } = await openApp('deeds');
   await press('أضف عملك الأول');
   fireEvent.changeText(screen.getByLabelText('اسم العمل'), 'ورد');
-  await refuseWrites(true);
+  await refuseWrites(user, true);
   await press('احفظ');
   await screen.findByText(SAVE_FAILED);
-  await refuseWrites(false);
+  await refuseWrites(user, false);
   await press('احفظ');
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'ورد' }));
+  await press('ورد', 'checkbox');
   await screen.findByText('١٠٠٪');
+});
+
+test('a screen reader is taken to the question, hears its gap, and hears the verdict', async () => {
+  AccessibilityInfo.sendAccessibilityEvent.mockClear();
+  await startOneQuestion();
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledTimes(1);
+  expect(screen.getByTestId('asked-ayah').props['aria-label']).toMatch(/^الآية ١: [ء-ي ،]*كلمة ناقصة[ء-ي ،]*$/);
+  fireEvent.press(screen.getAllByTestId('quiz-choice')[0]);
+  await settle();
+  expectSaid(screen.getByText(/^إجابة (غير )?صحيحة$/).props.children);
+});
+
+test("a screen reader's tap counts once and says the count", async () => {
+  await openApp('tasbih');
+  fireEvent.press(screen.getByTestId('tasbih-tap'), { nativeEvent: {} });
+  await settle();
+  expectSaid('١');
 });

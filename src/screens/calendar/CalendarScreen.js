@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { HijriOffsetStepper } from '../../components/HijriOffsetStepper';
@@ -10,8 +10,10 @@ import { addMonths, daysOfMonth, occasionsIn } from '../../utils/domain/calendar
 import { localDate, toHijri } from '../../utils/domain/hijri';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useLive } from '../../utils/hooks/useSpoken';
 import { useToday } from '../../utils/hooks/useToday';
 import { calendarStrings } from '../../utils/i18n/calendar';
+import { takeFocus } from '../../utils/platform/focusKeeper';
 import { DayMark, MonthGrid } from './MonthGrid';
 
 export function CalendarScreen() {
@@ -21,15 +23,20 @@ export function CalendarScreen() {
   const hijri = toHijri(localDate(today), useSetting('hijriOffset'));
   const [monthsAway, setMonthsAway] = useState(0);
   const month = hijri && addMonths(hijri, monthsAway);
+  const title = useRef(/** @type {View | null} */ (null));
+  function backToToday() {
+    setMonthsAway(0);
+    takeFocus(title.current);
+  }
   return (
     <Screen
       title={t.title}
       onBack={navigation.goBack}
-      actions={monthsAway !== 0 && <Button kind="plain" label={t.today} onPress={() => setMonthsAway(0)} />}
+      actions={monthsAway !== 0 && <Button kind="plain" label={t.today} onPress={backToToday} />}
       scrolls
     >
       {month ? (
-        <Month month={month} today={today} onTurn={(months) => setMonthsAway(monthsAway + months)} />
+        <Month titleRef={title} month={month} today={today} onTurn={(months) => setMonthsAway(monthsAway + months)} />
       ) : (
         <Message inline icon="alert-outline" title={t.wrongClock} help={t.wrongClockHelp} />
       )}
@@ -37,8 +44,13 @@ export function CalendarScreen() {
   );
 }
 
-/** @param {{ month: import('../../utils/domain/calendar').HijriMonth, today: Date, onTurn: (months: number) => void }} props */
-function Month({ month, today, onTurn }) {
+/**
+ * @param {{
+ *   month: import('../../utils/domain/calendar').HijriMonth, today: Date, onTurn: (months: number) => void,
+ *   titleRef: import('react').Ref<View>,
+ * }} props
+ */
+function Month({ month, today, onTurn, titleRef }) {
   const styles = useStyles();
   const t = useStringsOf(calendarStrings);
   const days = daysOfMonth(month, useSetting('hijriOffset'));
@@ -49,7 +61,7 @@ function Month({ month, today, onTurn }) {
     <>
       <View style={styles.head}>
         <IconButton icon="chevron-right" label={t.previous} {...turns(-1)} />
-        <View aria-live="polite" style={styles.grow}>
+        <View ref={titleRef} accessible {...useLive(t.month(month))} style={styles.grow}>
           <Heading color="onBinding" center>
             {t.month(month)}
           </Heading>
@@ -59,9 +71,9 @@ function Month({ month, today, onTurn }) {
         </View>
         <IconButton icon="chevron-left" label={t.next} {...turns(1)} />
       </View>
-      <MonthGrid days={days} month={month.month} today={today} />
+      <MonthGrid days={days} month={month} today={today} />
       {occasionsIn(days).map(({ occasion, first, last }) => (
-        <View key={occasion} style={styles.occasion}>
+        <View key={occasion} accessible style={styles.occasion}>
           <DayMark day={first} />
           <View style={styles.grow}>
             <Text variant="strong">{t.occasions[occasion]}</Text>

@@ -2,68 +2,66 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { centered, RADIUS, space, themedStyles } from '../../components/theme';
 import { toWeeks } from '../../utils/domain/calendar';
-import { dayKey } from '../../utils/domain/hijri';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { useWeekStart } from '../../utils/hooks/useWeekStart';
-import { calendarStrings } from '../../utils/i18n/calendar';
+import { calendarStrings, SHORT_WEEKDAYS } from '../../utils/i18n/calendar';
+import { dayGrid } from '../../utils/platform/dayGrid';
 
 /** @typedef {import('../../utils/domain/calendar').Day} Day */
 
 // Seven columns must fit a small phone. Each day's label gives a screen reader the whole date.
 const LARGEST_SCALE = 1.3;
 
-/** @param {{ days: Day[], month: number, today: Date }} props */
+/** @param {{ days: Day[], month: import('../../utils/domain/calendar').HijriMonth, today: Date }} props */
 export function MonthGrid({ days, month, today }) {
   const styles = useStyles();
+  const { number } = useStrings();
   const t = useStringsOf(calendarStrings);
   const weekStart = useWeekStart();
+  const todayText = today.toDateString();
+  const current = days.find(({ date }) => date.toDateString() === todayText);
+
+  /** @type {(day: Day | undefined, column: number) => import('react').ReactNode} */
+  function cell(day, column) {
+    if (!day) return <View key={column} aria-hidden style={styles.cell} />;
+    const isToday = day === current;
+    const mark = day.occasion && (day.occasion === 'whiteDays' ? styles.white : styles.notable);
+    return (
+      <View
+        key={column}
+        {...dayGrid.day(day === (current ?? days[0]))}
+        aria-label={t.day(day, month.month, isToday)}
+        style={[styles.cell, mark, isToday && styles.today]}
+      >
+        <Text
+          variant="strong"
+          color={isToday ? 'onAccent' : 'ink'}
+          maxFontSizeMultiplier={LARGEST_SCALE}
+          style={styles.hijri}
+        >
+          {number(day.day)}
+        </Text>
+        <Text variant="caption" color={isToday ? 'onAccent' : 'muted'} maxFontSizeMultiplier={LARGEST_SCALE}>
+          {number(day.date.getDate())}
+        </Text>
+      </View>
+    );
+  }
+
   return (
-    <View style={styles.grid}>
+    <View {...dayGrid.grid(t.month(month))} style={styles.grid}>
       <View aria-hidden style={styles.week}>
-        {[...t.weekdays.slice(weekStart), ...t.weekdays.slice(0, weekStart)].map((name) => (
+        {[...SHORT_WEEKDAYS.slice(weekStart), ...SHORT_WEEKDAYS.slice(0, weekStart)].map((name) => (
           <Text key={name} variant="caption" center maxFontSizeMultiplier={1} style={styles.weekday}>
             {name}
           </Text>
         ))}
       </View>
       {toWeeks(days, weekStart).map((week, row) => (
-        <View key={row} style={styles.week}>
-          {week.map((day, column) =>
-            day ? (
-              <DayCell key={column} day={day} month={month} isToday={dayKey(day.date) === dayKey(today)} />
-            ) : (
-              <View key={column} style={styles.cell} />
-            ),
-          )}
+        <View key={row} {...dayGrid.week} style={styles.week}>
+          {week.map(cell)}
         </View>
       ))}
-    </View>
-  );
-}
-
-/** @param {{ day: Day, month: number, isToday: boolean }} props */
-function DayCell({ day, month, isToday }) {
-  const styles = useStyles();
-  const { number } = useStrings();
-  const mark = day.occasion && (day.occasion === 'whiteDays' ? styles.white : styles.notable);
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={useStringsOf(calendarStrings).day(day, month, isToday)}
-      style={[styles.cell, mark, isToday && styles.today]}
-    >
-      <Text
-        variant="strong"
-        color={isToday ? 'onAccent' : 'ink'}
-        maxFontSizeMultiplier={LARGEST_SCALE}
-        style={styles.hijri}
-      >
-        {number(day.day)}
-      </Text>
-      <Text variant="caption" color={isToday ? 'onAccent' : 'muted'} maxFontSizeMultiplier={LARGEST_SCALE}>
-        {number(day.date.getDate())}
-      </Text>
     </View>
   );
 }

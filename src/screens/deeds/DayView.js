@@ -1,9 +1,10 @@
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Message } from '../../components/Message';
 import { ProgressRing } from '../../components/ProgressRing';
-import { Text } from '../../components/Text';
+import { LiveText, Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { addOneToEntry, DEEDS, setEntry } from '../../utils/data/deeds';
@@ -13,61 +14,87 @@ import { deedsStrings } from '../../utils/i18n/deeds';
 import { Summary } from './Summary';
 
 /** @typedef {import('../../utils/domain/deeds').DeedOnDay} DeedOnDay */
+/** @typedef {(typing: { deed: DeedOnDay, day: string }) => void} OnType */
 
 const MARK_SIZE = 32;
+const FIRST_ROWS = 8;
 
-/** @param {{ day: string, deeds: DeedOnDay[], onType: (deed: DeedOnDay) => void }} props */
+/** @param {{ day: string, deeds: DeedOnDay[], onType: OnType }} props */
 export function DayView({ day, deeds, onType }) {
   const t = useStringsOf(deedsStrings);
+  const shown = deeds.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   const percent = dailyPercent(deeds);
   if (percent === null) return <Message inline icon="calendar-blank-outline" title={t.blank.day} help={t.blankHelp} />;
+  const detail = t.completed(deeds.filter(isDone).length, deeds.length);
   return (
     <>
-      <Summary percent={percent} title={t.dayResult} detail={t.completed(deeds.filter(isDone).length, deeds.length)} />
+      <Summary key={day} percent={percent} title={t.dayResult} detail={detail} />
       <View>
-        {deeds.map((deed) => (
-          <DeedRow key={deed.id} deed={deed} day={day} onType={onType} />
+        {shown.map((deed) => (
+          <DeedRow key={deed.id} {...deed} day={day} onType={onType} />
         ))}
       </View>
     </>
   );
 }
 
-/** @param {{ deed: DeedOnDay, day: string, onType: (deed: DeedOnDay) => void }} props */
-function DeedRow({ deed, day, onType }) {
+const DeedRow = memo(function DeedRow(/** @type {DeedOnDay & { day: string, onType: OnType }} */ props) {
   const styles = useStyles();
   const { user, now, reportFailedSave } = useServices();
   const t = useStringsOf(deedsStrings);
+  const { day, onType, ...deed } = props;
   const { id, title, target, value } = deed;
   const done = isDone(deed);
-  const toggle = () => user.write(DEEDS, (db) => setEntry(db, id, day, done ? 0 : 1, now())).catch(reportFailedSave);
-  const addOne = () => user.write(DEEDS, (db) => addOneToEntry(db, id, day, now())).catch(reportFailedSave);
-  const action =
-    target === null
-      ? { role: /** @type {const} */ ('checkbox'), 'aria-checked': done, onPress: toggle }
-      : { onPress: () => onType(deed) };
+  const mark = done ? (
+    <Icon name="check-circle" size={MARK_SIZE} />
+  ) : value === 0 ? (
+    <Icon name="circle-outline" size={MARK_SIZE} color="outline" />
+  ) : (
+    <ProgressRing fraction={completion(deed)} size={MARK_SIZE} margin={2.5} thickness={3} />
+  );
 
+  if (target === null) {
+    const toggle = () => user.write(DEEDS, (db) => setEntry(db, id, day, done ? 0 : 1, now())).catch(reportFailedSave);
+    return (
+      <Touchable
+        role="checkbox"
+        aria-checked={done}
+        aria-label={title}
+        testID="deed"
+        onPress={toggle}
+        style={[styles.main, styles.ruled]}
+      >
+        {mark}
+        <Text style={styles.grow}>{title}</Text>
+      </Touchable>
+    );
+  }
+  const addOne = () => user.write(DEEDS, (db) => addOneToEntry(db, id, day, now())).catch(reportFailedSave);
+  const progress = t.progress(value, target);
   return (
-    <View style={styles.row}>
-      <Touchable {...action} testID="deed" style={styles.main}>
-        <View style={styles.mark}>
-          {done && <Icon name="check-circle" size={MARK_SIZE} />}
-          {!done && value === 0 && <Icon name="circle-outline" size={MARK_SIZE} color="outline" />}
-          {!done && value > 0 && <ProgressRing fraction={completion(deed)} size={MARK_SIZE - 5} thickness={3} />}
-        </View>
-        <View style={styles.texts}>
+    <View style={[row, styles.ruled]}>
+      <Touchable
+        aria-label={`${title}، ${progress}`}
+        testID="deed"
+        onPress={() => onType({ deed, day })}
+        style={[styles.main, styles.grow]}
+      >
+        {mark}
+        <View style={styles.grow}>
           <Text>{title}</Text>
-          {target !== null && <Text variant="caption">{t.progress(value, target)}</Text>}
+          {/* The key keeps every row from speaking when the day is turned. */}
+          <LiveText key={day} variant="caption">
+            {progress}
+          </LiveText>
         </View>
       </Touchable>
-      {target !== null && <IconButton icon="plus" label={t.addOne(title)} onPress={addOne} />}
+      <IconButton icon="plus" label={t.addOne(title)} onPress={addOne} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
-  row: { ...row, borderBottomWidth: 1, borderColor: colors.line },
-  main: { ...row, flex: 1, gap: space.md, minHeight: 60, paddingVertical: space.sm },
-  mark: { minWidth: MARK_SIZE, alignItems: 'center' },
-  texts: { flex: 1 },
+  ruled: { borderBottomWidth: 1, borderColor: colors.line },
+  main: { ...row, gap: space.md, minHeight: 60, paddingVertical: space.sm },
+  grow: { flex: 1 },
 }));

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DiscardQuestion } from '../../components/DiscardQuestion';
 import { ErrorText, Field } from '../../components/Field';
 import { NumberField, numberIn } from '../../components/NumberField';
 import { Segments } from '../../components/Segments';
@@ -12,6 +13,7 @@ import { countRecordedDays, DEEDS, deleteDeed, saveDeed } from '../../utils/data
 import { cleanTitle, TARGETS, titleProblem } from '../../utils/domain/deeds';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
+import { keepFocus, useFocusReturn } from '../../utils/platform/focusKeeper';
 
 /** @typedef {import('../../utils/domain/deeds').Deed} Deed */
 
@@ -32,6 +34,7 @@ export function DeedSheet({ deed, onClose }) {
   const [failed, setFailed] = useState(false);
   const [isDiscarding, setDiscarding] = useState(false);
   const [removal, setRemoval] = useState(/** @type {{ days: number } | null} */ (null));
+  useFocusReturn();
 
   const isNew = deed.title === '';
   const problem = titleProblem(title);
@@ -73,51 +76,52 @@ export function DeedSheet({ deed, onClose }) {
   }
   return (
     <Sheet title={isNew ? t.newDeed : t.edit} onClose={isChanged ? () => setDiscarding(true) : onClose}>
-      {isDiscarding ? (
-        <>
-          <Text role="alert">{t.discardQuestion}</Text>
-          <Button label={shared.bookmarks.keepWriting} onPress={() => setDiscarding(false)} />
-          <Button kind="danger" label={shared.bookmarks.discard} onPress={onClose} />
-        </>
-      ) : (
-        <>
-          <Field
-            autoFocus={isNew}
-            label={t.name}
-            hint={isNew ? t.nameExample : undefined}
-            error={problem && (wasSubmitted || problem === 'tooLong') ? t.titleProblems[problem] : undefined}
-            value={title}
-            onChangeText={setTitle}
-            onSubmitEditing={submit}
-          />
-          <Segments label={t.kind} options={t.kinds} value={kind} onChange={setKind} />
-          {kind === 'number' && (
-            <NumberField
-              label={t.target}
-              range={TARGETS}
-              value={typedTarget}
-              onChangeText={setTypedTarget}
+      <View ref={keepFocus} style={styles.form}>
+        {isDiscarding ? (
+          <DiscardQuestion question={t.discardQuestion} onKeep={() => setDiscarding(false)} onDiscard={onClose} />
+        ) : (
+          <>
+            <Field
+              autoFocus={isNew}
+              label={t.name}
+              hint={isNew ? t.nameExample : undefined}
+              error={problem && (wasSubmitted || problem === 'tooLong') ? t.titleProblems[problem] : undefined}
+              value={title}
+              onChangeText={setTitle}
               onSubmitEditing={submit}
             />
-          )}
-          {!isNew && <Text variant="caption">{t.fromToday}</Text>}
-          {failed && <ErrorText>{shared.saveFailed}</ErrorText>}
-          <Button label={shared.save} onPress={submit} />
-          {!isNew && (
-            <View style={styles.pair}>
-              <Button
-                grow
-                kind="outlined"
-                label={deed.archived ? t.restore : t.archive}
-                onPress={() => save(!deed.archived)}
+            <Segments label={t.kind} options={t.kinds} value={kind} onChange={setKind} />
+            {kind === 'number' && (
+              <NumberField
+                label={t.target}
+                range={TARGETS}
+                value={typedTarget}
+                onChangeText={setTypedTarget}
+                onSubmitEditing={submit}
               />
-              <Button grow kind="danger" label={t.remove} onPress={askToRemove} />
-            </View>
-          )}
-        </>
-      )}
+            )}
+            {!isNew && <Text variant="caption">{t.fromToday}</Text>}
+            {failed && <ErrorText>{shared.saveFailed}</ErrorText>}
+            <Button label={shared.save} onPress={submit} />
+            {!isNew && (
+              <View style={styles.pair}>
+                <Button
+                  grow
+                  kind="outlined"
+                  label={deed.archived ? t.restore : t.archive}
+                  onPress={() => save(!deed.archived)}
+                />
+                <Button grow kind="danger" label={t.remove} onPress={askToRemove} />
+              </View>
+            )}
+          </>
+        )}
+      </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md } });
+const styles = StyleSheet.create({
+  form: { gap: space.md },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+});

@@ -12,9 +12,11 @@ import { deedsOn } from '../../utils/domain/deeds';
 import { useUserData } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
+import { useLive } from '../../utils/hooks/useSpoken';
 import { useTodayKey } from '../../utils/hooks/useTodayKey';
 import { useWeekStart } from '../../utils/hooks/useWeekStart';
 import { deedsStrings } from '../../utils/i18n/deeds';
+import { keepFocus } from '../../utils/platform/focusKeeper';
 import { AddDeed } from './AddDeed';
 import { DayView } from './DayView';
 import { DeedSheet } from './DeedSheet';
@@ -44,6 +46,7 @@ export function DeedsScreen() {
   const [title, dates] = isDay
     ? [isCurrent ? t.today(day) : t.weekday(day), t.date(day)]
     : [isCurrent ? t.thisWeek : t.pastWeek, t.span(week[0], week[6])];
+  const live = useLive(`${title}، ${dates}`);
 
   return (
     <Screen
@@ -52,13 +55,13 @@ export function DeedsScreen() {
       actions={<IconButton icon="playlist-edit" label={t.manage} onPress={() => navigation.navigate('ManageDeeds')} />}
       scrolls
     >
-      <View style={styles.page}>
+      <View ref={keepFocus} style={styles.page}>
         {!isEmpty && (
           <>
-            <Segments label={t.title} options={t.views} value={view} onChange={setView} />
+            <Segments label={t.period} options={t.views} value={view} onChange={setView} />
             <View style={row}>
               <IconButton icon="chevron-right" label={t.earlier[view]} onPress={() => show(addDays(day, -step))} />
-              <View aria-live="polite" testID="deeds-period" style={styles.period}>
+              <View accessible {...live} testID="deeds-period" style={styles.period}>
                 <Text variant="strong" center>
                   {title}
                 </Text>
@@ -78,9 +81,7 @@ export function DeedsScreen() {
         <Loaded query={query} inline>
           {(records) => (
             <>
-              {!isEmpty && isDay && (
-                <DayView day={day} deeds={deedsOn(records, day)} onType={(deed) => setTyping({ deed, day })} />
-              )}
+              {!isEmpty && isDay && <DayView day={day} deeds={deedsOn(records, day)} onType={setTyping} />}
               {!isEmpty && !isDay && (
                 <WeekView
                   records={records}

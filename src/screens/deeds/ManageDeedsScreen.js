@@ -1,79 +1,56 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Heading } from '../../components/Text';
-import { row, space, themedStyles } from '../../components/theme';
-import { DEEDS, listDeeds, moveDeed } from '../../utils/data/deeds';
+import { space } from '../../components/theme';
+import { DEEDS, listDeeds } from '../../utils/data/deeds';
 import { useUserData } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
+import { useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
+import { keepFocus } from '../../utils/platform/focusKeeper';
 import { AddDeed } from './AddDeed';
+import { DeedOrder } from './DeedOrder';
 import { DeedSheet } from './DeedSheet';
 
 /** @typedef {import('../../utils/domain/deeds').Deed} Deed */
 
+const FIRST_ROWS = 12;
+
 export function ManageDeedsScreen() {
-  const styles = useStyles();
   const navigation = useAppNavigation();
-  const { user, now, reportFailedSave } = useServices();
   const t = useStringsOf(deedsStrings);
   const query = useUserData(DEEDS, listDeeds);
   const [editing, setEditing] = useState(/** @type {Deed | null} */ (null));
+  const [isOrdering, setOrdering] = useState(false);
   const active = query.value?.filter((deed) => !deed.archived) ?? [];
   const archived = query.value?.filter((deed) => deed.archived) ?? [];
 
-  /** @param {Deed} deed */
-  const rowOf = (deed) => (
-    <ListRow
-      key={deed.id}
-      testID="managed-deed"
-      title={deed.title}
-      detail={t.plan(deed.target)}
-      leading={<Icon name={deed.archived ? 'archive-outline' : 'pencil-outline'} color="muted" size={20} />}
-      onPress={() => setEditing(deed)}
-    />
-  );
-  /** @type {(deed: Deed, step: 1 | -1) => () => void} */
-  const move = (deed, step) => () =>
-    user.write(DEEDS, (db) => moveDeed(db, deed.id, step, now())).catch(reportFailedSave);
-
   return (
-    <Screen title={t.manage} onBack={navigation.goBack} scrolls>
+    <Screen
+      title={t.manage}
+      onBack={navigation.goBack}
+      actions={
+        active.length > 1 && (
+          <Button kind="plain" label={isOrdering ? t.ordered : t.order} onPress={() => setOrdering(!isOrdering)} />
+        )
+      }
+      scrolls
+    >
       <Loaded query={query} inline>
         {(deeds) => (
-          <View style={styles.page}>
-            <View>
-              {active.map((deed, index) => (
-                <View key={deed.id} style={styles.deed}>
-                  <View style={styles.name}>{rowOf(deed)}</View>
-                  <View style={styles.arrows}>
-                    <IconButton
-                      icon="arrow-up"
-                      label={t.moveUp(deed.title)}
-                      disabled={index === 0}
-                      onPress={move(deed, -1)}
-                    />
-                    <IconButton
-                      icon="arrow-down"
-                      label={t.moveDown(deed.title)}
-                      disabled={index === active.length - 1}
-                      onPress={move(deed, 1)}
-                    />
-                  </View>
-                </View>
-              ))}
-            </View>
-            <AddDeed count={deeds.length} onAdd={setEditing} />
-            {archived.length > 0 && (
-              <View>
-                <Heading>{t.archived}</Heading>
-                {archived.map(rowOf)}
-              </View>
+          <View ref={keepFocus} style={styles.page}>
+            {isOrdering ? (
+              <DeedOrder deeds={active} />
+            ) : (
+              <>
+                <DeedList deeds={active} onEdit={setEditing} />
+                <AddDeed count={deeds.length} onAdd={setEditing} />
+                {archived.length > 0 && <DeedList heading={t.archived} deeds={archived} onEdit={setEditing} />}
+              </>
             )}
           </View>
         )}
@@ -83,9 +60,25 @@ export function ManageDeedsScreen() {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  page: { gap: space.lg },
-  deed: { flexDirection: 'row' },
-  name: { flex: 1 },
-  arrows: { ...row, borderBottomWidth: 1, borderColor: colors.line },
-}));
+/** @param {{ heading?: string, deeds: Deed[], onEdit: (deed: Deed) => void }} props */
+function DeedList({ heading, deeds, onEdit }) {
+  const t = useStringsOf(deedsStrings);
+  const shown = deeds.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
+  return (
+    <View>
+      {heading && <Heading>{heading}</Heading>}
+      {shown.map((deed) => (
+        <ListRow
+          key={deed.id}
+          testID="managed-deed"
+          aria-label={t.editNamed(deed)}
+          title={deed.title}
+          detail={t.plan(deed.target)}
+          onPress={() => onEdit(deed)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { gap: space.lg } });

@@ -3,14 +3,16 @@ import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
 import { useStringsOf } from '../../utils/hooks/services';
+import { useLive } from '../../utils/hooks/useSpoken';
 import { deedsStrings } from '../../utils/i18n/deeds';
 
 /** @param {{ percent: number, title: string, detail: string }} props */
 export function Summary({ percent, title, detail }) {
   const styles = useStyles();
   const t = useStringsOf(deedsStrings);
+  const live = useLive(`${title}: ${t.percent(percent)}، ${detail}`);
   return (
-    <View accessible aria-live="polite" style={styles.summary}>
+    <View accessible {...live} style={styles.summary}>
       <ProgressRing fraction={percent / 100} size={88} thickness={6}>
         <Text
           testID="deeds-percent"

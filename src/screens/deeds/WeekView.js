@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Message } from '../../components/Message';
 import { Text } from '../../components/Text';
@@ -8,6 +9,9 @@ import { useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
 import { Summary } from './Summary';
 
+/** The chart leaves room for no more on a phone. */
+const FIRST_ROWS = 4;
+
 /**
  * @param {{
  *   records: import('../../utils/domain/deeds').DeedRecord[], week: string[], today: string,
@@ -17,6 +21,7 @@ import { Summary } from './Summary';
 export function WeekView({ records, week, today, onOpenDay }) {
   const styles = useStyles();
   const t = useStringsOf(deedsStrings);
+  const shown = records.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   const days = week.map((day) => (day <= today ? deedsOn(records, day) : []));
   const percents = days.map(dailyPercent);
   const average = averagePercent(percents);
@@ -24,8 +29,8 @@ export function WeekView({ records, week, today, onOpenDay }) {
 
   return (
     <>
-      <Summary percent={average} title={t.average} detail={t.chartHelp} />
-      <View style={styles.chart}>
+      <Summary key={week[0]} percent={average} title={t.average} detail={t.chartHelp} />
+      <View role="group" aria-label={t.chart} style={styles.chart}>
         {week.map((day, index) => {
           const percent = percents[index];
           const small = { center: true, maxFontSizeMultiplier: 1.2 };
@@ -33,7 +38,7 @@ export function WeekView({ records, week, today, onOpenDay }) {
             <Touchable
               key={day}
               testID={`deeds-bar-${day}`}
-              aria-label={t.daySummary(day, percent)}
+              aria-label={day > today ? t.dayToCome(day) : t.daySummary(day, percent)}
               disabled={day > today}
               onPress={() => onOpenDay(day)}
               style={styles.day}
@@ -52,7 +57,7 @@ export function WeekView({ records, week, today, onOpenDay }) {
         })}
       </View>
       <View>
-        {records.map(({ id, title }) => {
+        {shown.map(({ id, title }) => {
           const counted = days.flatMap((deeds) => deeds.find((deed) => deed.id === id) ?? []);
           if (counted.length === 0) return null;
           return (
@@ -74,6 +79,13 @@ const useStyles = themedStyles((colors) => ({
   track: { width: 24, height: 140, justifyContent: 'flex-end', borderBottomWidth: 1, borderColor: colors.outline },
   counted: { backgroundColor: colors.tint },
   bar: { backgroundColor: colors.accent },
-  deed: { ...row, gap: space.md, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.line },
-  title: { flex: 1 },
+  deed: {
+    ...row,
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -5,7 +5,7 @@ import { Loaded } from '../../components/Loaded';
 import { NumberField, numberIn } from '../../components/NumberField';
 import { Prose } from '../../components/Prose';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
 import { listEvidence, PARADISE, saveEntry } from '../../utils/data/paradise';
 import { rewardsOf, UNITS, unitsToNext } from '../../utils/domain/paradise';
@@ -60,9 +60,9 @@ export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
         {(hadiths) =>
           hadiths.map(({ reference, grading, text: hadith }) => (
             <View key={reference} style={styles.hadith}>
-              <Text role="heading" variant="strong" color="accent">
+              <Heading variant="strong" color="accent">
                 {t.evidence(reference)}
-              </Text>
+              </Heading>
               <Text variant="caption" color="gold">
                 {grading}
               </Text>

@@ -1,10 +1,11 @@
 import { memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 import { SchemeContext } from '../../components/theme';
 import { PIGMENTS } from '../../components/theme/pigments';
 import { useStringsOf } from '../../utils/hooks/services';
 import { paradiseStrings } from '../../utils/i18n/paradise';
+import { Path } from '../../utils/platform/shapes';
 import { drawGarden } from './drawing/scene';
 import { HEIGHT, WIDTH } from './drawing/setting';
 

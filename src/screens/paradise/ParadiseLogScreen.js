@@ -1,14 +1,16 @@
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { PagedRecords } from '../../components/PagedRecords';
 import { RecordRow } from '../../components/RecordRow';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { listActs, listEntries, PARADISE, removeEntry, saveEntry } from '../../utils/data/paradise';
 import { useContent } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useDateAndTime } from '../../utils/hooks/useDateAndTime';
 import { paradiseStrings } from '../../utils/i18n/paradise';
+import { keepFocus } from '../../utils/platform/focusKeeper';
 
 export function ParadiseLogScreen() {
   const navigation = useAppNavigation();
@@ -18,13 +20,15 @@ export function ParadiseLogScreen() {
     <Screen title={t.log} onBack={navigation.goBack}>
       <Loaded query={catalog}>
         {(acts) => (
-          <PagedRecords
-            topic={PARADISE}
-            read={listEntries}
-            empty={{ icon: 'sprout', title: t.noEntries, help: t.noEntriesHelp }}
-          >
-            {(entry) => <EntryRow entry={entry} act={acts.find(({ id }) => id === entry.actId)} />}
-          </PagedRecords>
+          <View ref={keepFocus} style={styles.log}>
+            <PagedRecords
+              topic={PARADISE}
+              read={listEntries}
+              empty={{ icon: 'sprout', title: t.noEntries, help: t.noEntriesHelp }}
+            >
+              {(entry) => <EntryRow entry={entry} act={acts.find(({ id }) => id === entry.actId)} />}
+            </PagedRecords>
+          </View>
         )}
       </Loaded>
     </Screen>
@@ -41,6 +45,7 @@ function EntryRow({ entry, act }) {
   const { user, notice, reportFailedSave } = useServices();
   const title = act?.title ?? t.unknownAct;
   const amount = t.amount(entry.units, act?.unit ?? 'time');
+  const when = useDateAndTime()(entry.createdAt);
 
   const restore = () =>
     user.write(PARADISE, (db) => saveEntry(db, entry)).then(() => notice.set(null), reportFailedSave);
@@ -50,11 +55,21 @@ function EntryRow({ entry, act }) {
       .then(() => notice.set({ message: t.removed, action: { label: undo, run: restore } }), reportFailedSave);
 
   return (
-    <RecordRow testID="paradise-entry" title={title} time={entry.createdAt}>
-      <Text variant="label" color="accent">
-        {amount}
-      </Text>
-      <IconButton icon="trash-can-outline" color="muted" label={t.remove(`${title}، ${amount}`)} onPress={remove} />
-    </RecordRow>
+    <RecordRow
+      testID="paradise-entry"
+      title={title}
+      amount={amount}
+      detail={when}
+      action={
+        <IconButton
+          icon="trash-can-outline"
+          color="muted"
+          label={t.remove(`${title}، ${amount}، ${when}`)}
+          onPress={remove}
+        />
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({ log: { flex: 1 } });

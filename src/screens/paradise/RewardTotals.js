@@ -5,6 +5,9 @@ import { centered, row, space, themedStyles } from '../../components/theme';
 import { REWARDS } from '../../utils/domain/paradise';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { paradiseStrings } from '../../utils/i18n/paradise';
+import { useFontScale } from '../../utils/platform/access';
+
+const LARGEST_SCALE_FOR_ONE_ROW = 1.3;
 
 export const REWARD_ICONS = /** @type {const} */ ({
   tree: 'palm-tree',
@@ -18,10 +21,17 @@ export function RewardTotals({ totals }) {
   const styles = useStyles();
   const t = useStringsOf(paradiseStrings);
   const { number } = useStrings();
+  const isInPairs = useFontScale() > LARGEST_SCALE_FOR_ONE_ROW;
   return (
     <View style={styles.totals}>
       {REWARDS.map((reward) => (
-        <View key={reward} accessible style={styles.total}>
+        <View
+          key={reward}
+          accessible
+          role="group"
+          aria-label={`${t.rewards[reward]}: ${number(totals[reward])}`}
+          style={[styles.total, isInPairs && styles.half]}
+        >
           <Text testID={`paradise-${reward}`} variant="strong" color="accent" center style={styles.number}>
             {number(totals[reward])}
           </Text>
@@ -46,6 +56,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
   },
   total: { ...centered, flexGrow: 1 },
+  half: { flexBasis: '45%' },
   number: { fontSize: 22, lineHeight: 32 },
   name: { ...row, gap: space.xs },
 }));

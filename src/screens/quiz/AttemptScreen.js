@@ -4,7 +4,8 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { QUIZ, readAttempt } from '../../utils/data/quiz';
 import { useUserData } from '../../utils/hooks/queries';
-import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useDateAndTime } from '../../utils/hooks/useDateAndTime';
 import { quizStrings } from '../../utils/i18n/quiz';
 import { Result } from './Result';
 
@@ -12,7 +13,7 @@ import { Result } from './Result';
 export function AttemptScreen({ navigation, route }) {
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
-  const hijriOffset = useSetting('hijriOffset');
+  const dateAndTime = useDateAndTime();
   const query = useUserData(QUIZ, readAttempt, route.params.id);
   if (query.value === null) return <NotFound />;
   const subtitle = query.value && shared.surahTitle(query.value.attempt.surah);
@@ -23,7 +24,7 @@ export function AttemptScreen({ navigation, route }) {
           found && (
             <Result correct={found.attempt.correct} total={found.attempt.total} mistakes={found.mistakes}>
               <Text color="muted" center>
-                {t.attemptFacts(found.attempt, hijriOffset)}
+                {t.attemptFacts(found.attempt, dateAndTime(found.attempt.createdAt))}
               </Text>
             </Result>
           )

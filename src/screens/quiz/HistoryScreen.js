@@ -1,17 +1,17 @@
-import { ListRow } from '../../components/ListRow';
 import { PagedRecords } from '../../components/PagedRecords';
+import { RecordRow } from '../../components/RecordRow';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { QUIZ, listAttempts } from '../../utils/data/quiz';
 import { useAppNavigation } from '../../utils/hooks/routes';
-import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useDateAndTime } from '../../utils/hooks/useDateAndTime';
 import { quizStrings } from '../../utils/i18n/quiz';
 
 export function HistoryScreen() {
   const navigation = useAppNavigation();
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
-  const hijriOffset = useSetting('hijriOffset');
+  const dateAndTime = useDateAndTime();
   return (
     <Screen title={t.history} onBack={navigation.goBack}>
       <PagedRecords
@@ -20,15 +20,11 @@ export function HistoryScreen() {
         empty={{ icon: 'history', title: t.noHistory, help: t.noHistoryHelp }}
       >
         {(attempt) => (
-          <ListRow
+          <RecordRow
             testID="quiz-attempt"
             title={shared.surahTitle(attempt.surah)}
-            detail={t.attemptFacts(attempt, hijriOffset)}
-            trailing={
-              <Text variant="strong" color="accent">
-                {t.score(attempt.correct, attempt.total)}
-              </Text>
-            }
+            detail={t.attemptFacts(attempt, dateAndTime(attempt.createdAt))}
+            amount={t.score(attempt.correct, attempt.total)}
             onPress={() => navigation.navigate('QuizAttempt', { id: attempt.id })}
           />
         )}

@@ -1,16 +1,15 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { QuranText } from '../../components/QuranText';
-import { Text } from '../../components/Text';
-import { column, RADIUS, row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
+import { Ayah } from '../../components/QuranText';
+import { Heading, Text } from '../../components/Text';
+import { column, space, themedStyles } from '../../components/theme';
 import { WHOLE_AYAH } from '../../utils/domain/quiz';
 import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { quizStrings } from '../../utils/i18n/quiz';
+import { takeFocus } from '../../utils/platform/focusKeeper';
 import { AskedAyah } from './AskedAyah';
-
-const CHOICE_SCALE = 0.8;
+import { Choice } from './Choice';
+import { ReaderLink } from './ReaderLink';
 
 /**
  * @param {{
@@ -24,59 +23,46 @@ export function QuestionView({ question, ayahs, chosen, onChoose }) {
   const t = useStringsOf(quizStrings);
   const size = useSetting('fontSize');
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
-  const { surah, ayah, word, shownFrom, choices, answer } = question;
+  const { surah, ayah, word, shownFrom, choices, origins, answer } = question;
   const isWord = word !== WHOLE_AYAH;
-  const isAnswered = chosen !== null;
+  const isWrong = chosen !== null && chosen !== answer;
+  /** @param {number} place */
+  function stateOf(place) {
+    if (chosen === null) return 'open';
+    return place === answer ? 'right' : place === chosen ? 'wrong' : 'passed';
+  }
 
   return (
     <ScrollView ref={scroller} contentContainerStyle={styles.content}>
-      <View style={styles.panel} testID="quiz-prompt">
+      <View ref={takeFocus} accessible style={styles.panel} testID="quiz-prompt">
         <Text variant="label" color="gold">
           {shared.reference({ surah, ayah: isWord ? ayah : ayah - 1 })}
         </Text>
         {ayahs.slice(shownFrom - 1, ayah - 1).map((text, offset) => (
-          <QuranText key={offset} text={text} number={shownFrom + offset} size={size} />
+          <Ayah key={offset} at={{ surah, ayah: shownFrom + offset }} text={text} size={size} />
         ))}
-        {isWord && <AskedAyah text={ayahs[ayah - 1]} asked={question} hidden={!isAnswered} />}
+        {isWord && <AskedAyah text={ayahs[ayah - 1]} asked={question} hidden={chosen === null} />}
       </View>
-      <Text role="heading" variant="strong">
-        {isWord ? t.whichWord : t.whichAyah}
-      </Text>
+      <Heading variant="strong">{isWord ? t.whichWord : t.whichAyah}</Heading>
       <View style={[styles.choices, isWord && styles.grid]}>
-        {choices.map((text, place) => {
-          const verdict = isAnswered && (place === answer ? 'right' : place === chosen && 'wrong');
-          return (
-            <Touchable
-              key={place}
-              testID="quiz-choice"
-              aria-label={verdict ? `${t[verdict]}: ${text}` : text}
-              // Not `disabled`, which would fade the ayah and drop the keyboard's focus.
-              onPress={() => isAnswered || onChoose(place)}
-              style={[styles.choice, isWord && styles.cell, verdict && styles[verdict]]}
-            >
-              <QuranText
-                text={text}
-                size={isWord ? size : Math.round(size * CHOICE_SCALE)}
-                center={isWord}
-                color={isAnswered && place !== answer ? 'muted' : 'ink'}
-                style={styles.choiceText}
-              />
-              <View style={styles.mark}>
-                {verdict === 'right' && <Icon name="check-circle" size={20} />}
-                {verdict === 'wrong' && <Icon name="close-circle" size={20} color="danger" />}
-              </View>
-            </Touchable>
-          );
-        })}
+        {choices.map((text, place) => (
+          <Choice
+            key={place}
+            text={text}
+            origin={origins[place]}
+            isWord={isWord}
+            state={stateOf(place)}
+            onPress={() => onChoose(place)}
+          />
+        ))}
       </View>
-      {!isWord && isAnswered && chosen !== answer && (
+      {isWrong && isWord && <ReaderLink at={question} />}
+      {isWrong && !isWord && (
         <View
           style={styles.panel}
           onLayout={({ nativeEvent }) => scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.md })}
         >
-          <Text variant="label" color="gold">
-            {t.rightAyah}
-          </Text>
+          <ReaderLink at={question} title={t.rightAyah} />
           <AskedAyah text={ayahs[ayah - 1]} asked={question} />
         </View>
       )}
@@ -96,19 +82,4 @@ const useStyles = themedStyles((colors) => ({
   },
   choices: { gap: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  choice: {
-    ...row,
-    paddingStart: space.md,
-    paddingEnd: space.sm,
-    paddingVertical: space.xs,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: RADIUS,
-  },
-  // Two to a row, unless a word needs more: a word is never broken.
-  cell: { flexGrow: 1, minWidth: '48%' },
-  choiceText: { flexGrow: 1, flexShrink: 1 },
-  mark: { width: 20 },
-  right: { borderColor: colors.accent, backgroundColor: colors.tint },
-  wrong: { borderColor: colors.danger },
 }));

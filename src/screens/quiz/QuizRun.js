@@ -6,10 +6,9 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { column, row, space, themedStyles } from '../../components/theme';
+import { LiveText, Text } from '../../components/Text';
+import { column, space, themedStyles } from '../../components/theme';
 import { recordMistake, recordRightAnswer, saveAttempt } from '../../utils/data/quiz';
-import { useOpenReader } from '../../utils/hooks/routes';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { quizStrings } from '../../utils/i18n/quiz';
 import { QuestionView } from './QuestionView';
@@ -34,7 +33,6 @@ import { useSaveAnswers } from './useSaveAnswers';
 export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const openReader = useOpenReader();
   const { now, newId } = useServices();
   const save = useSaveAnswers();
   const shared = useStrings();
@@ -75,7 +73,7 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
   if (stage === 'result') {
     return (
       <Screen title={t.result} subtitle={title} onBack={onEnd} scrolls>
-        <Result correct={total - mistakes.length} total={total} mistakes={mistakes}>
+        <Result isFresh correct={total - mistakes.length} total={total} mistakes={mistakes}>
           {mistakes.length > 0 && (
             <Text color="muted" center>
               {t.mistakesReturn}
@@ -93,20 +91,14 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
       </View>
       <QuestionView key={index} question={question} ayahs={texts[question.surah]} chosen={chosen} onChoose={answer} />
       <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
-        <Text role="status" aria-live="polite" variant="strong" color={isWrong ? 'danger' : 'accent'} center>
+        <LiveText key={index} testID="quiz-verdict" variant="strong" color={isWrong ? 'danger' : 'accent'} center>
           {chosen === null ? '\u00a0' : isWrong ? t.wrong : t.right}
-        </Text>
-        <View style={styles.buttons}>
-          <Button
-            grow
-            label={isLast ? t.finish : t.next}
-            disabled={chosen === null}
-            onPress={isLast ? () => setStage('result') : next}
-          />
-          {isWrong && (
-            <Button grow kind="outlined" label={t.openInReader} onPress={() => openReader(question, { visit: true })} />
-          )}
-        </View>
+        </LiveText>
+        <Button
+          label={isLast ? t.finish : t.next}
+          disabled={chosen === null}
+          onPress={isLast ? () => setStage('result') : next}
+        />
       </View>
       {stage === 'leaving' && (
         <ConfirmSheet
@@ -130,5 +122,4 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  buttons: { ...row, flexWrap: 'wrap', gap: space.sm },
 }));

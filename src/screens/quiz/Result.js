@@ -1,29 +1,37 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Failure, Loading } from '../../components/Message';
 import { ProgressRing } from '../../components/ProgressRing';
-import { Heading, Text } from '../../components/Text';
-import { row, space, themedStyles } from '../../components/theme';
-import { useOpenReader } from '../../utils/hooks/routes';
+import { AlertText, Heading, Text } from '../../components/Text';
+import { space, themedStyles } from '../../components/theme';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { useSurahText } from '../../utils/hooks/useSurahText';
 import { quizStrings } from '../../utils/i18n/quiz';
+import { takeFocus } from '../../utils/platform/focusKeeper';
 import { AskedAyah } from './AskedAyah';
+import { ReaderLink } from './ReaderLink';
 
 /** @typedef {import('../../utils/domain/quiz').Asked} Asked */
 
-/** @param {import('react').PropsWithChildren<{ correct: number, total: number, mistakes: Asked[] }>} props */
-export function Result({ correct, total, mistakes, children }) {
+const FIRST_MISTAKES = 3;
+
+/**
+ * @param {import('react').PropsWithChildren<{ correct: number, total: number, mistakes: Asked[], isFresh?: boolean }>} props
+ *   A fresh result has just replaced the last question, so it is announced and takes the focus.
+ */
+export function Result({ correct, total, mistakes, isFresh, children }) {
   const styles = useStyles();
   const t = useStringsOf(quizStrings);
+  const shown = mistakes.slice(0, useDeferredValue(Infinity, FIRST_MISTAKES));
+  const Score = isFresh ? AlertText : Text;
   return (
     <>
       <View style={styles.summary}>
-        <View style={styles.ring}>
+        <View ref={isFresh ? takeFocus : null} accessible style={styles.ring}>
           <ProgressRing fraction={correct / total} size={168} thickness={6}>
-            <Text role="alert" testID="quiz-score" variant="display" center maxFontSizeMultiplier={1.2}>
+            <Score testID="quiz-score" variant="display" center allowFontScaling={false}>
               {t.score(correct, total)}
-            </Text>
+            </Score>
           </ProgressRing>
         </View>
         {correct === total && (
@@ -34,7 +42,7 @@ export function Result({ correct, total, mistakes, children }) {
         {children}
       </View>
       {mistakes.length > 0 && <Heading>{t.mistakes}</Heading>}
-      {mistakes.map((asked) => (
+      {shown.map((asked) => (
         <Mistake key={`${asked.surah}:${asked.ayah}`} asked={asked} />
       ))}
     </>
@@ -44,18 +52,11 @@ export function Result({ correct, total, mistakes, children }) {
 /** @param {{ asked: Asked }} props */
 function Mistake({ asked }) {
   const styles = useStyles();
-  const openReader = useOpenReader();
   const shared = useStrings();
-  const t = useStringsOf(quizStrings);
   const { ayahs, failed, reload } = useSurahText(asked.surah);
   return (
     <View style={styles.mistake}>
-      <View style={styles.head}>
-        <Text variant="label" color="gold">
-          {shared.reference(asked)}
-        </Text>
-        <Button kind="plain" label={t.openInReader} onPress={() => openReader(asked, { visit: true })} />
-      </View>
+      <ReaderLink at={asked} />
       {ayahs && <AskedAyah text={ayahs[asked.ayah - 1]} asked={asked} />}
       {failed && <Failure inline title={shared.reader.failed} help={shared.loadFailedHelp} onRetry={reload} />}
       {!ayahs && !failed && <Loading />}
@@ -67,5 +68,4 @@ const useStyles = themedStyles((colors) => ({
   summary: { gap: space.lg, paddingVertical: space.xl },
   ring: { alignSelf: 'center' },
   mistake: { paddingBottom: space.md, borderTopWidth: 1, borderColor: colors.line },
-  head: { ...row, flexWrap: 'wrap', justifyContent: 'space-between' },
 }));

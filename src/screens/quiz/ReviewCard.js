@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { Loaded } from '../../components/Loaded';
 import { Star } from '../../components/Star';
 import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
@@ -9,37 +8,25 @@ import { daysBetween } from '../../utils/domain/dayKeys';
 import { useStringsOf } from '../../utils/hooks/services';
 import { quizStrings } from '../../utils/i18n/quiz';
 
-/**
- * @param {{
- *   state: import('../../utils/hooks/queries').Query<{ due: number, nextDay: string | null }>,
- *   today: string, onStart: () => void,
- * }} props
- */
-export function ReviewCard({ state, today, onStart }) {
+/** @param {{ due: number, nextDay: string | null, today: string, onStart: () => void }} props */
+export function ReviewCard({ due, nextDay, today, onStart }) {
   const styles = useStyles();
   const t = useStringsOf(quizStrings);
-  /** @param {string | null} day */
-  const whenNext = (day) => (day ? t.nextReview(daysBetween(today, day)) : t.nothingToReview);
+  const whenNext = nextDay ? t.nextReview(daysBetween(today, nextDay)) : t.nothingToReview;
   return (
     <View style={styles.card}>
-      <Loaded query={state} inline>
-        {({ due, nextDay }) => (
-          <>
-            <View style={styles.summary}>
-              <Star>
-                <Icon name="repeat" size={20} />
-              </Star>
-              <View style={styles.texts}>
-                <Text variant="strong">{t.review}</Text>
-                <Text variant="caption" testID="quiz-review">
-                  {due > 0 ? t.due(due) : whenNext(nextDay)}
-                </Text>
-              </View>
-            </View>
-            {due > 0 && <Button kind="outlined" label={t.startReview} onPress={onStart} />}
-          </>
-        )}
-      </Loaded>
+      <View accessible style={styles.summary}>
+        <Star>
+          <Icon name="repeat" size={20} />
+        </Star>
+        <View style={styles.texts}>
+          <Text variant="strong">{t.review}</Text>
+          <Text variant="caption" testID="quiz-review">
+            {due > 0 ? t.due(due) : whenNext}
+          </Text>
+        </View>
+      </View>
+      {due > 0 && <Button kind="outlined" label={t.startReview} onPress={onStart} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -12,8 +12,10 @@ import { mostQuestions, QUESTION_COUNTS, rangeProblem } from '../../utils/domain
 import { prepareSurah } from '../../utils/domain/quizQuestions';
 import { getSurah } from '../../utils/domain/quran';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { usePlainText } from '../../utils/hooks/usePlainText';
 import { useSurahText } from '../../utils/hooks/useSurahText';
 import { quizStrings } from '../../utils/i18n/quiz';
+import { takeFocus } from '../../utils/platform/focusKeeper';
 import { SurahSheet } from './SurahSheet';
 
 /** @typedef {import('../../utils/domain/quiz').Scope} Scope */
@@ -36,15 +38,18 @@ export function firstDraft(last, reading, n) {
   return { surah, mode, from: n(from), to: n(to), count: n(wasCapped ? Math.max(total, USUAL_COUNT) : total) };
 }
 
-/** @param {{ draft: Draft, onChange: (draft: Draft) => void, onStart: (scope: Scope, count: number) => void }} props */
-export function SetupForm({ draft, onChange, onStart }) {
+/**
+ * @param {{
+ *   draft: Draft, takesFocus: boolean, onChange: (draft: Draft) => void,
+ *   onStart: (scope: Scope, count: number) => void,
+ * }} props
+ */
+export function SetupForm({ draft, takesFocus, onChange, onStart }) {
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
   const [isChoosing, setChoosing] = useState(false);
   const { surah, mode } = draft;
-  const text = useSurahText(surah).ayahs;
-  // Done while the form is filled in, so that "start" need not wait for it.
-  useEffect(() => void (text && prepareSurah(text)), [text]);
+  const isPainted = useDeferredValue(true, false);
 
   const ayahs = { min: 1, max: getSurah(surah).ayahCount };
   const from = numberIn(draft.from, ayahs);
@@ -66,7 +71,9 @@ export function SetupForm({ draft, onChange, onStart }) {
   return (
     <View style={styles.form}>
       <ListRow
+        {...(takesFocus && { ref: takeFocus })}
         testID="quiz-surah"
+        aria-label={t.changeNamed(shared.surahTitle(surah))}
         variant="title"
         title={shared.surahTitle(surah)}
         detail={shared.surahFacts(getSurah(surah))}
@@ -102,6 +109,7 @@ export function SetupForm({ draft, onChange, onStart }) {
         <Text variant="caption">{t.modeHelp[mode]}</Text>
       </View>
       <Button label={t.start} disabled={!start} onPress={() => start?.()} />
+      {isPainted && <Preparation surah={surah} />}
       {isChoosing && (
         <SurahSheet
           onChoose={(chosen) => onChange({ ...draft, ...wholeSurah(chosen, shared.number) })}
@@ -110,6 +118,17 @@ export function SetupForm({ draft, onChange, onStart }) {
       )}
     </View>
   );
+}
+
+/**
+ * Readies the text while the form is filled in, so that "start" need not wait for it.
+ * @param {{ surah: number }} props
+ */
+function Preparation({ surah }) {
+  const { ayahs } = useSurahText(surah);
+  usePlainText(Boolean(ayahs));
+  useEffect(() => void (ayahs && prepareSurah(ayahs)), [ayahs]);
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -41,6 +41,7 @@ export function PhraseSheet({ phrase, warning, draft, onDraft, onChoose, onClose
           <ListRow
             key={option}
             {...{ role: 'radio', 'aria-checked': option === phrase }}
+            aria-label={option}
             title={option}
             color={option === phrase ? 'accent' : 'ink'}
             trailing={option === phrase && <Icon name="check" />}

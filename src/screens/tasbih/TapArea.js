@@ -1,12 +1,13 @@
-import { useMemo } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { ProgressRing } from '../../components/ProgressRing';
-import { Text } from '../../components/Text';
+import { LiveText, Text } from '../../components/Text';
 import { centered, RADIUS, space, themedStyles, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
 import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { tasbihStrings } from '../../utils/i18n/tasbih';
+import { useFontScale } from '../../utils/platform/access';
+import { Path } from '../../utils/platform/shapes';
 import { createTasbih } from '../../utils/services/tasbih';
 import { useSession } from './useSession';
 
@@ -38,53 +39,59 @@ export function TapArea({ target, isDone }) {
     >
       <View style={styles.face}>
         <Dial target={target} isDone={isDone} />
-        <Text variant="caption" aria-live="polite" center>
+        <LiveText variant="caption" center>
           {isDone ? t.complete : t.tapHelp}
-        </Text>
+        </LiveText>
       </View>
     </Pressable>
   );
 }
 
-/**
- * The one part that draws again at each tap.
- * @param {Props} props
- */
+/** @param {Props} props */
 function Dial({ target, isDone }) {
   const colors = useColors();
   const t = useStringsOf(tasbihStrings);
-  const { number } = useStrings();
-  const count = useSession((session) => session.count) ?? 0;
   const { width, height } = useWindowDimensions();
-  const size = Math.max(Math.min(width - 88, height - 380, 360), 150);
-  const fontSize = Math.round(size / (count < 1000 ? 4 : 6));
-  const star = useMemo(
-    () => (
-      <Svg viewBox="0 0 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>
+  // The phrase and the controls keep their room, which grows with the text.
+  const size = Math.max(Math.min(width - 88, height - 260 - 120 * useFontScale(), 360), 150);
+  return (
+    <Ring target={target} size={size}>
+      <Svg aria-hidden viewBox="0 0 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Path d={STAR} fill="none" stroke={colors.ornament} strokeWidth={0.5} />
         <Path d={INNER_STAR} fill={isDone ? colors.accent : colors.paper} stroke={colors.ornament} strokeWidth={0.2} />
       </Svg>
-    ),
-    [colors, isDone],
-  );
-  return (
-    <ProgressRing fraction={count / target} size={size} thickness={8}>
-      {star}
-      <Text
-        testID="tasbih-count"
-        aria-live="polite"
-        variant="strong"
-        color={isDone ? 'onAccent' : 'accent'}
-        center
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: 1.3 * fontSize }}
-      >
-        {number(count)}
-      </Text>
+      <Count size={size} isDone={isDone} />
       <Text color={isDone ? 'onAccent' : 'muted'} center maxFontSizeMultiplier={1.3}>
         {t.outOf(target)}
       </Text>
-    </ProgressRing>
+    </Ring>
+  );
+}
+
+// Only the next two draw again at a tap.
+
+/** @param {import('react').PropsWithChildren<{ target: number, size: number }>} props */
+function Ring({ target, ...props }) {
+  const fraction = useSession((session) => Math.min(session.count / target, 1)) ?? 0;
+  return <ProgressRing fraction={fraction} thickness={8} {...props} />;
+}
+
+/** @param {{ size: number, isDone: boolean }} props */
+function Count({ size, isDone }) {
+  const { number } = useStrings();
+  const count = useSession((session) => session.count) ?? 0;
+  const fontSize = Math.round(size / (count < 1000 ? 4 : 6));
+  return (
+    <LiveText
+      testID="tasbih-count"
+      variant="strong"
+      color={isDone ? 'onAccent' : 'accent'}
+      center
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: 1.3 * fontSize }}
+    >
+      {number(count)}
+    </LiveText>
   );
 }
 

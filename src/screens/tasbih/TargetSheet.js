@@ -21,6 +21,7 @@ export function TargetSheet({ target, warning, onChoose, onClose }) {
       <Segments
         label={t.chooseTarget}
         options={Object.fromEntries(USUAL_TARGETS.map((usual) => [usual, number(usual)]))}
+        spoken={Object.fromEntries(USUAL_TARGETS.map((usual) => [usual, t.target(usual)]))}
         value={String(target)}
         onChange={(usual) => onChoose({ target: Number(usual) })}
       />

@@ -1,15 +1,16 @@
 import { PagedRecords } from '../../components/PagedRecords';
 import { RecordRow } from '../../components/RecordRow';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { listCompleteSessions, TASBIH } from '../../utils/data/tasbih';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
+import { useDateAndTime } from '../../utils/hooks/useDateAndTime';
 import { tasbihStrings } from '../../utils/i18n/tasbih';
 
 export function TasbihHistoryScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
+  const dateAndTime = useDateAndTime();
   return (
     <Screen title={t.history} onBack={navigation.goBack}>
       <PagedRecords
@@ -18,11 +19,12 @@ export function TasbihHistoryScreen() {
         empty={{ icon: 'history', title: t.noHistory, help: t.noHistoryHelp }}
       >
         {(session) => (
-          <RecordRow testID="tasbih-session" title={session.phrase} time={session.updatedAt}>
-            <Text variant="strong" color="accent">
-              {t.progress(session)}
-            </Text>
-          </RecordRow>
+          <RecordRow
+            testID="tasbih-session"
+            title={session.phrase}
+            amount={t.progress(session)}
+            detail={dateAndTime(session.updatedAt)}
+          />
         )}
       </PagedRecords>
     </Screen>

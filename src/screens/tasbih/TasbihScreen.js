@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../../components/Button';
@@ -15,6 +15,7 @@ import { useQuery } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
 import { tasbihStrings } from '../../utils/i18n/tasbih';
+import { keepFocus } from '../../utils/platform/focusKeeper';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { createTasbih } from '../../utils/services/tasbih';
 import { EVERYTHING } from '../../utils/services/userData';
@@ -42,7 +43,7 @@ export function TasbihScreen() {
   );
 }
 
-function Counter() {
+const Counter = memo(function Counter() {
   const t = useStringsOf(tasbihStrings);
   const tasbih = useService(createTasbih);
   const { bottom } = useSafeAreaInsets();
@@ -52,7 +53,14 @@ function Counter() {
   const target = useSession((session) => session.target) ?? 0;
   const isDone = useSession(isComplete) ?? false;
   const isBegun = useSession((session) => session.count > 0);
+  // The offer opens the catalog, which must not hold up the count.
+  const isOffering = useDeferredValue(isDone, false) && isDone;
   const close = () => setSheet(null);
+  // Both at once, so that the focus can leave the disabled button as the sheet goes.
+  function reset() {
+    tasbih.restart();
+    close();
+  }
   const choice = {
     warning: isBegun ? t.changeRestarts : undefined,
     onClose: close,
@@ -75,8 +83,8 @@ function Counter() {
         <Icon name="chevron-down" color="gold" />
       </Touchable>
       <TapArea target={target} isDone={isDone} />
-      <View style={styles.offer}>{isDone && <GardenOffer />}</View>
-      <View style={styles.controls}>
+      <View style={styles.offer}>{isOffering && <GardenOffer phrase={phrase} />}</View>
+      <View ref={keepFocus} style={styles.controls}>
         <IconButton icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />
         <Button kind="outlined" grow label={t.target(target)} onPress={() => setSheet('target')} />
         <IconButton icon="restore" label={t.reset} disabled={!isBegun} onPress={() => setSheet('reset')} />
@@ -88,13 +96,13 @@ function Counter() {
           question={t.resetQuestion}
           warning={isDone ? t.resetKeeps : t.resetDrops}
           confirm={t.resetConfirm}
-          onConfirm={tasbih.restart}
+          onConfirm={reset}
           onClose={close}
         />
       )}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   counter: { ...column, flexGrow: 1, paddingHorizontal: space.lg },

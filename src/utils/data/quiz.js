@@ -9,10 +9,10 @@ export const QUIZ = 'quiz';
 
 const ATTEMPT_COLUMNS =
   'id, surah, from_ayah AS "from", to_ayah AS "to", mode, total, correct, created_at AS createdAt';
+const NEWEST_ATTEMPTS = `SELECT ${ATTEMPT_COLUMNS} FROM quiz_attempt ORDER BY created_at DESC, id DESC`;
 
 /** @type {(db: Database, limit: number) => Promise<Attempt[]>} Newest first. */
-export const listAttempts = (db, limit) =>
-  db.getAllAsync(`SELECT ${ATTEMPT_COLUMNS} FROM quiz_attempt ORDER BY created_at DESC, id DESC LIMIT ?`, [limit]);
+export const listAttempts = (db, limit) => db.getAllAsync(`${NEWEST_ATTEMPTS} LIMIT ?`, [limit]);
 
 /** @type {(db: Database, id: string) => Promise<{ attempt: Attempt, mistakes: Asked[] } | null>} */
 export async function readAttempt(db, id) {
@@ -63,17 +63,18 @@ export async function recordRightAnswer(db, asked, now) {
 }
 
 /**
- * The count stops once it is more than one review holds.
- * @type {(db: Database, today: string) => Promise<{ due: number, nextDay: string | null }>}
+ * What the setup shows: the last test, and the review. The count stops once it is more than one review holds.
+ * @type {(db: Database, today: string) => Promise<{ latest?: Attempt, due: number, nextDay: string | null }>}
  */
-export async function readReviewState(db, today) {
-  /** @type {{ due: number, nextDay: string | null }[]} */
-  const [state] = await db.getAllAsync(
-    `SELECT (SELECT count(*) FROM (SELECT 1 FROM quiz_review WHERE due_on <= ? LIMIT ?)) AS due,
-            (SELECT min(due_on) FROM quiz_review) AS nextDay`,
+export async function readOverview(db, today) {
+  /** @type {(Attempt & { due: number, nextDay: string | null })[]} */
+  const [{ due, nextDay, ...latest }] = await db.getAllAsync(
+    `SELECT * FROM (SELECT count(*) AS due FROM (SELECT 1 FROM quiz_review WHERE due_on <= ? LIMIT ?))
+     JOIN (SELECT min(due_on) AS nextDay FROM quiz_review)
+     LEFT JOIN (${NEWEST_ATTEMPTS} LIMIT 1)`,
     [today, QUESTION_COUNTS.max + 1],
   );
-  return state;
+  return { latest: latest.id === null ? undefined : latest, due, nextDay };
 }
 
 /**

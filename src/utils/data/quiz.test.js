@@ -5,7 +5,7 @@ import {
   listAttempts,
   listDueMistakes,
   readAttempt,
-  readReviewState,
+  readOverview,
   recordMistake,
   recordRightAnswer,
   saveAttempt,
@@ -27,7 +27,7 @@ test('a mistake returns at once, then at growing intervals, and at last retires'
   while (today) {
     expect(await run(listDueMistakes, today)).toEqual([ASKED]);
     await run(recordRightAnswer, ASKED, noon(today));
-    const { due, nextDay } = await run(readReviewState, today);
+    const { due, nextDay } = await run(readOverview, today);
     expect(due).toBe(0);
     if (nextDay) waits.push(daysBetween(today, nextDay));
     today = nextDay;
@@ -38,10 +38,10 @@ test('a mistake returns at once, then at growing intervals, and at last retires'
 test('a right answer before the day changes nothing, and a wrong one starts again', async () => {
   await run(recordMistake, ASKED, noon('2027-03-01'));
   for (const day of ['2027-03-01', '2027-03-02', '2027-03-03']) await run(recordRightAnswer, ASKED, noon(day));
-  expect(await run(readReviewState, '2027-03-03')).toEqual({ due: 0, nextDay: '2027-03-05' });
+  expect(await run(readOverview, '2027-03-03')).toEqual({ due: 0, nextDay: '2027-03-05' });
   await run(recordMistake, ASKED, noon('2027-03-03'));
   await run(recordRightAnswer, ASKED, noon('2027-03-03'));
-  expect(await run(readReviewState, '2027-03-03')).toEqual({ due: 0, nextDay: '2027-03-04' });
+  expect(await run(readOverview, '2027-03-03')).toEqual({ due: 0, nextDay: '2027-03-04' });
 });
 
 test('a review takes the 30 oldest mistakes, an ayah once', async () => {
@@ -59,6 +59,7 @@ test('an attempt comes back with its mistakes, and the history is newest first',
   await run(saveAttempt, { ...attempt, id: 'b', correct: 5, createdAt: 2 }, []);
   expect(await run(readAttempt, 'a')).toEqual({ attempt, mistakes: [ASKED] });
   expect((await run(listAttempts, 9)).map(({ id }) => id)).toEqual(['b', 'a']);
+  expect((await run(readOverview, '2027-03-01')).latest).toEqual({ ...attempt, id: 'b', correct: 5, createdAt: 2 });
   expect(await run(readAttempt, 'c')).toBeNull();
 });
 

@@ -8,6 +8,8 @@ import { localDate, toHijri } from './hijri.js';
 /** The published table, less a year at each end so that no offset leaves it. */
 export const YEARS = { min: 1356, max: 1499 };
 
+/** The table has a month of 28 days, in 1364. */
+const SHORTEST_MONTH = 28;
 const RAMADAN = 9;
 const WHITE_DAYS = [13, 14, 15];
 const OCCASIONS = /** @type {const} */ ([
@@ -39,11 +41,12 @@ const occasionOn = (month, day) =>
  */
 export function daysOfMonth({ year, month }, offsetDays) {
   const first = hijriToGregorian({ year, month, day: 1 });
-  return Array.from({ length: 31 }, (_, index) => ({
+  const days = Array.from({ length: 31 }, (_, index) => ({
     day: index + 1,
     date: new Date(first.year, first.month - 1, first.day - offsetDays + index, 12),
     occasion: occasionOn(month, index + 1),
-  })).filter(({ date }) => toHijri(localDate(date), offsetDays)?.month === month);
+  }));
+  return days.filter(({ day, date }) => day <= SHORTEST_MONTH || toHijri(localDate(date), offsetDays)?.month === month);
 }
 
 /**

@@ -40,15 +40,15 @@ export function totalRewards(acts, units) {
 }
 
 /**
- * The entry that a tasbih session amounts to, if its phrase is one of the acts.
+ * The act that a tasbih phrase is, if any.
  * @param {Act[]} acts
- * @param {Pick<import('./tasbih.js').Session, 'id' | 'phrase' | 'count'>} session
+ * @param {string} phrase
  */
-export function entryForSession(acts, { id, phrase, count }) {
+export function actOfPhrase(acts, phrase) {
   const key = phraseKey(phrase);
   for (const act of acts) {
     const match = Object.keys(act.phrases).find((known) => phraseKey(known) === key);
-    if (match) return { id, actId: act.id, units: count * act.phrases[match] };
+    if (match) return { actId: act.id, unitsPerSaying: act.phrases[match] };
   }
   return null;
 }

@@ -3,15 +3,23 @@ import { shuffled, WHOLE_AYAH } from './quiz.js';
 import { getSurah } from './quran.js';
 
 /** @typedef {import('./quiz.js').Item} Item */
-/** @typedef {{ text: string, key: string }} Choice */
+/** @typedef {import('./quran.js').AyahRef & { from: number }} Origin Where a choice is printed. `from` counts words from 0. */
+/** @typedef {{ text: string, key: string, origin: Origin }} Choice */
 /** @typedef {{ ayahs: string[], keys: string[], keyWords: string[][] }} Source A surah as printed, and as compared. */
+/** @typedef {Source & { surah: number }} NumberedSource */
 /**
- * The prompt runs from ayah `shownFrom` up to the one asked. `answer` is a place in `choices`.
- * @typedef {import('./quiz.js').Asked & { shownFrom: number, choices: string[], answer: number }} Question
+ * The prompt runs from ayah `shownFrom` up to the one asked. `answer` is a place in `choices` and `origins`.
+ * @typedef {import('./quiz.js').Asked & { shownFrom: number, choices: string[], origins: Origin[], answer: number }} Question
  */
 
 const DISTRACTORS = 3;
 const SHORTEST_WORTHY_WORD = 3;
+
+/** What `openingWords` puts where it has cut an ayah. */
+export const CUT = '\u00a0…';
+
+/** @param {string} choice */
+export const isCut = (choice) => choice.endsWith(CUT);
 
 /** Pause marks, the hizb and sajda signs, and the space of two words that are printed as one. */
 const SIGNS = /[\u06d6-\u06dc\u06de\u06e4\u06e9\u00a0]/;
@@ -64,14 +72,14 @@ function pickLikest(candidates, toChoice, count, answer, random) {
   const shorter = Math.floor(random() * (count + 1));
   const room = { shorter, longer: count - shorter };
   const width = widthOf(answer) + random();
-  /** @type {Map<string, string>[]} */
+  /** @type {Map<string, Choice>[]} */
   const [picked, spare] = [new Map(), new Map()];
   for (const candidate of [...candidates].sort((a, b) => b.likeness - a.likeness)) {
     if (picked.size === count) break;
     const choice = toChoice(candidate);
     if (!choice || picked.has(choice.key) || spare.has(choice.key)) continue;
     const side = widthOf(choice.text) + random() < width ? 'shorter' : 'longer';
-    (room[side] > 0 ? picked : spare).set(choice.key, choice.text);
+    (room[side] > 0 ? picked : spare).set(choice.key, choice);
     room[side] -= 1;
   }
   return [...picked.values(), ...spare.values()].slice(0, count);
@@ -96,7 +104,7 @@ function contextDepth(keys, index, rivals, least) {
 
 /**
  * Choices are the openings of ayahs, all cut to about a line.
- * @param {Source[]} sources The surah, then any that it borrows from.
+ * @param {NumberedSource[]} sources The surah, then any that it borrows from.
  * @param {number} index
  * @param {() => number} random
  */
@@ -104,27 +112,29 @@ function askAyah([own, ...neighbours], index, random) {
   const answer = openingWords(own.ayahs[index]);
   const answerKey = keyOf(answer);
   const [prompt, whole] = own.keys.slice(index - 1);
-  /** @param {Source} source */
-  const candidatesIn = ({ ayahs, keys }) =>
+  /** @param {NumberedSource} source */
+  const candidatesIn = ({ surah, ayahs, keys }) =>
     keys.flatMap((key, place) => {
       if (key === prompt) return [];
       // Memory slips to an ayah that starts alike, follows a like ending, or lies close by.
       const alike = sharedStart(key, answerKey) + sharedEnd(keys[place - 1] ?? '', prompt);
-      return { ayah: ayahs[place], likeness: Math.sqrt(alike) + 2 / (1 + Math.abs(place - index)) + random() };
+      const likeness = Math.sqrt(alike) + 2 / (1 + Math.abs(place - index)) + random();
+      return { surah, place, ayah: ayahs[place], likeness };
     });
-  /** @param {{ ayah: string }} candidate */
-  function toChoice({ ayah }) {
+  /** @param {{ surah: number, place: number, ayah: string }} candidate */
+  function toChoice({ surah, place, ayah }) {
     const text = openingWords(ayah);
     const key = keyOf(text);
     // An opening that the right ayah shares would be right too.
-    return `${whole} `.startsWith(`${key} `) || key.startsWith(`${answerKey} `) ? null : { text, key };
+    if (`${whole} `.startsWith(`${key} `) || key.startsWith(`${answerKey} `)) return null;
+    return { text, key, origin: { surah, ayah: place + 1, from: 0 } };
   }
   const distractors = pickLikest(candidatesIn(own), toChoice, DISTRACTORS, answer, random);
   const missing = DISTRACTORS - distractors.length;
   const borrowed = pickLikest(neighbours.flatMap(candidatesIn), toChoice, missing, answer, random);
   const rivals = own.keys.flatMap((key, place) => (key === whole ? [] : place));
   const depth = contextDepth(own.keys, index, rivals, 1);
-  return { word: WHOLE_AYAH, depth, choices: [answer, ...distractors, ...borrowed] };
+  return { word: WHOLE_AYAH, depth, answer, distractors: [...distractors, ...borrowed] };
 }
 
 /**
@@ -142,12 +152,12 @@ function chooseGap(words, wordKeys, random) {
 }
 
 /**
- * @param {Source} source
+ * @param {NumberedSource} source
  * @param {number} index
  * @param {number | null} word
  * @param {() => number} random
  */
-function askWord({ ayahs, keys, keyWords }, index, word, random) {
+function askWord({ surah, ayahs, keys, keyWords }, index, word, random) {
   const words = ayahs[index].split(' ');
   const wordKeys = keyWords[index];
   const gap = word !== null && word <= words.length ? word - 1 : chooseGap(words, wordKeys, random);
@@ -174,11 +184,11 @@ function askWord({ ayahs, keys, keyWords }, index, word, random) {
   /** @param {{ key: string, place: number, at: number }} candidate */
   function toChoice({ key, place, at }) {
     const text = ayahs[place].split(' ')[at];
-    return SIGNS.test(text) ? null : { text, key };
+    return SIGNS.test(text) ? null : { text, key, origin: { surah, ayah: place + 1, from: at } };
   }
   const distractors = pickLikest([...candidates.values()], toChoice, DISTRACTORS, words[gap], random);
   const depth = contextDepth(keys, index, rivals, words.length === 1 ? 1 : 0);
-  return { word: gap + 1, depth, choices: [words[gap], ...distractors] };
+  return { word: gap + 1, depth, answer: words[gap], distractors };
 }
 
 /** @type {WeakMap<string[], Source>} */
@@ -206,14 +216,22 @@ export function prepareSurah(ayahs) {
  */
 export function createExaminer(texts, random) {
   /** @param {number} surah */
-  const sourceOf = (surah) => prepareSurah(texts[surah]);
+  const sourceOf = (surah) => ({ ...prepareSurah(texts[surah]), surah });
   return ({ surah, ayah, word }) => {
     const asked =
       word === WHOLE_AYAH
         ? askAyah(surahsNeededFor(surah).map(sourceOf), ayah - 1, random)
         : askWord(sourceOf(surah), ayah - 1, word, random);
-    const choices = shuffled(asked.choices, random);
-    const answer = choices.indexOf(asked.choices[0]);
-    return { surah, ayah, word: asked.word, shownFrom: ayah - asked.depth, choices, answer };
+    const right = { text: asked.answer, origin: { surah, ayah, from: Math.max(asked.word - 1, 0) } };
+    const offered = shuffled([right, ...asked.distractors], random);
+    return {
+      surah,
+      ayah,
+      word: asked.word,
+      shownFrom: ayah - asked.depth,
+      choices: offered.map(({ text }) => text),
+      origins: offered.map(({ origin }) => origin),
+      answer: offered.indexOf(right),
+    };
   };
 }

@@ -2,13 +2,14 @@ import { createHash } from 'node:crypto';
 import Database from 'better-sqlite3';
 import * as fc from 'fast-check';
 import { readReference, referenceTest } from '../../../test/reference';
+import { readPlainText } from '../data/ayahs';
+import { quizStrings } from '../i18n/quiz';
 import { drawItems, rangeProblem, WHOLE_AYAH } from './quiz';
 import { createExaminer, surahsNeededFor } from './quizQuestions';
 import { SURAHS } from './quran';
 
-const read = new Database('content/quran.db', { readonly: true })
-  .prepare("SELECT text FROM ayah WHERE encoding = 'kingFahd' AND surah = ? ORDER BY ayah")
-  .pluck();
+const db = new Database('content/quran.db', { readonly: true });
+const read = db.prepare("SELECT text FROM ayah WHERE encoding = 'kingFahd' AND surah = ? ORDER BY ayah").pluck();
 const TEXTS = Object.fromEntries(SURAHS.map(({ number }) => [number, read.all(number)]));
 const PAUSE_MARK = /[\u06d6-\u06dc]/;
 
@@ -135,6 +136,32 @@ describe('the missing word', () => {
     expect(everyday.size).toBeGreaterThan(15_000);
     const spell = (word) => everyday.get(word) ?? word;
     expect(failing('missingWord', ({ choices }) => new Set(choices.map(spell)).size === 4)).toEqual([]);
+  });
+});
+
+describe.each(['nextAyah', 'missingWord'])('hearing the choices of %s', (mode) => {
+  let speak;
+  beforeAll(async () => {
+    const plainText = await readPlainText({ getAllAsync: (sql) => db.prepare(sql).all() });
+    speak = ({ choices, origins }) =>
+      choices.map((text, place) => quizStrings('arabic').spokenChoice(text, origins[place], plainText));
+  });
+
+  test('each is printed where its origin says', () => {
+    const isAt = (choice, { surah, ayah, from }) =>
+      `${TEXTS[surah][ayah - 1].split(' ').slice(from).join(' ')} `.startsWith(`${choice.replace('\u00a0…', '')} `);
+    expect(
+      failing(mode, ({ choices, origins }) => choices.every((choice, place) => isAt(choice, origins[place]))),
+    ).toEqual([]);
+  });
+
+  test('no two sound alike, and one that was cut says so', () => {
+    const isSound = (question) => {
+      const spoken = speak(question);
+      const saysCut = (words, place) => words.endsWith('إلى آخر الآية') === question.choices[place].endsWith('…');
+      return new Set(spoken).size === 4 && spoken.every(saysCut) && /^[ء-ي ،]+$/.test(spoken[question.answer]);
+    };
+    expect(failing(mode, isSound)).toEqual([]);
   });
 });
 

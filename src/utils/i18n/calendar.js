@@ -19,6 +19,8 @@ const OCCASIONS = {
   whiteDays: 'الأيام البيض',
 };
 
+export const SHORT_WEEKDAYS = 'أحد،اثنين،ثلاثاء،أربعاء،خميس،جمعة،سبت'.split('،');
+
 export const calendarStrings = defineStrings((n) => {
   const gregorian = (/** @type {Day} */ { date }) =>
     `${WEEKDAYS[date.getDay()]} ${n(date.getDate())} ${GREGORIAN_MONTHS[date.getMonth()]}`;
@@ -29,11 +31,10 @@ export const calendarStrings = defineStrings((n) => {
     previous: 'الشهر السابق',
     next: 'الشهر التالي',
     occasions: OCCASIONS,
-    weekdays: 'أحد،اثنين،ثلاثاء،أربعاء،خميس،جمعة،سبت'.split('،'),
     month: (/** @type {import('../domain/calendar.js').HijriMonth} */ { year, month }) =>
-      `${HIJRI_MONTHS[month - 1]} ${n(year)} هـ`,
+      `${HIJRI_MONTHS[month - 1]} ${n(year)}\u00a0هـ`,
     /** @type {(first: Day, last: Day) => string} */
-    gregorianMonths: (first, last) => `${[...new Set([first, last].map(monthAndYear))].join(' – ')} م`,
+    gregorianMonths: (first, last) => `${[...new Set([first, last].map(monthAndYear))].join(' – ')}\u00a0م`,
     /** @type {(first: Day, last: Day) => string} */
     span: (first, last) => (first === last ? gregorian(first) : `من ${gregorian(first)} إلى ${gregorian(last)}`),
     /** @type {(day: Day, month: number, isToday: boolean) => string} */

@@ -1,11 +1,10 @@
 import { dateOf, weekdayOf } from '../domain/dayKeys.js';
 import { MAX_DEEDS, MAX_TITLE_LENGTH } from '../domain/deeds.js';
+import { SHORT_WEEKDAYS } from './calendar.js';
 import { GREGORIAN_MONTHS, WEEKDAYS } from './dates.js';
 import { defineStrings } from './defineStrings.js';
 import { plural } from './plural.js';
 import { stringsFor } from './strings.js';
-
-const SHORT_WEEKDAYS = 'أحد،اثنين،ثلاثاء،أربعاء،خميس،جمعة،سبت'.split('،');
 
 /** @template T @typedef {(value: T) => string} Of */
 
@@ -16,9 +15,12 @@ export const deedsStrings = defineStrings((n, digits) => {
   const date = (day) => stringsFor(digits).home.gregorian(dateOf(day));
   /** @type {Of<string>} */
   const weekday = (day) => WEEKDAYS[weekdayOf(day)];
+  /** @type {Of<number | null>} */
+  const plan = (target) => (target === null ? 'نعم أو لا' : `الهدف اليومي: ${n(target)}`);
 
   return {
     title: 'محاسبة النفس',
+    period: 'المدة المعروضة',
     views: { day: 'اليوم', week: 'الأسبوع' },
     earlier: { day: 'اليوم السابق', week: 'الأسبوع السابق' },
     later: { day: 'اليوم التالي', week: 'الأسبوع التالي' },
@@ -38,9 +40,11 @@ export const deedsStrings = defineStrings((n, digits) => {
       done === total ? 'أتممت أعمالك كلها' : `أتممت ${n(done)} من ${n(total)}`,
     dayResult: 'حصيلة اليوم',
     average: 'متوسط الأسبوع',
+    chart: 'نسبة كل يوم من الأسبوع',
     chartHelp: 'المس يومًا لتراه أو تصححه.',
     daySummary: (/** @type {string} */ day, /** @type {number | null} */ value) =>
       `${weekday(day)} ${date(day)}: ${value === null ? 'لا أعمال' : percent(value)}`,
+    dayToCome: (/** @type {string} */ day) => `${weekday(day)} ${date(day)}: لم يأتِ بعد`,
     daysDone: (/** @type {number} */ done, /** @type {number} */ total) => `الأيام التامة: ${n(done)} من ${n(total)}`,
 
     empty: 'لا توجد أعمال بعد',
@@ -64,16 +68,22 @@ export const deedsStrings = defineStrings((n, digits) => {
     kind: 'نوع العمل',
     kinds: { bool: 'نعم أو لا', number: 'عدد' },
     target: 'الهدف اليومي',
-    plan: (/** @type {number | null} */ target) => (target === null ? 'نعم أو لا' : `الهدف اليومي: ${n(target)}`),
+    plan,
+    editNamed: (/** @type {import('../domain/deeds.js').Deed} */ { title, target }) => `عدّل: ${title}، ${plan(target)}`,
     fromToday: 'يسري التعديل من اليوم، وتبقى الأيام الماضية كما هي.',
     discardQuestion: 'لم تُحفظ تعديلاتك. هل تتركها؟',
+    order: 'رتّب',
+    ordered: 'تم',
+    orderHelp: 'تظهر أعمالك كل يوم بهذا الترتيب.',
+    /** @type {(title: string, place: number, total: number) => string} */
+    moved: (title, place, total) => `صار ترتيب «${title}» ${n(place)} من ${n(total)}.`,
     moveUp: (/** @type {string} */ title) => `قدّم: ${title}`,
     moveDown: (/** @type {string} */ title) => `أخّر: ${title}`,
     archived: 'الأعمال المؤرشفة',
     archive: 'انقله إلى الأرشيف',
     restore: 'أعده من الأرشيف',
     remove: 'احذف العمل',
-    removeQuestion: 'حذف العمل نهائيًا؟',
+    removeQuestion: 'هل تحذف العمل نهائيًا؟',
     removeWarning: (/** @type {string} */ title, /** @type {number} */ days) =>
       `سيُحذف «${title}» ${plural(days, {
         zero: 'ولم تسجّل فيه شيئًا',

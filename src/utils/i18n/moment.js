@@ -8,6 +8,6 @@ export const momentStrings = defineStrings((n, digits) => ({
     const date = stringsFor(digits).home.hijri(toHijri(localDate(moment), hijriOffset));
     const hours = moment.getHours();
     const minutes = String(moment.getMinutes()).padStart(2, '0');
-    return `${date}، ${n(hours % 12 || 12)}:${n(minutes)} ${hours < 12 ? 'ص' : 'م'}`;
+    return `${date}، ${n(hours % 12 || 12)}:${n(minutes)}\u00a0${hours < 12 ? 'ص' : 'م'}`;
   },
 }));

@@ -1,12 +1,12 @@
 import { REWARDS } from '../domain/paradise.js';
 import { defineStrings } from './defineStrings.js';
-import { plural } from './plural.js';
+import { countingIn } from './plural.js';
 
 /** @typedef {import('../domain/paradise.js').Act} Act */
 /** @typedef {import('../domain/paradise.js').Reward} Reward */
 /** @typedef {import('../domain/paradise.js').Totals} Totals */
 
-/** Each noun's forms: one, two, few, many and other. */
+/** @type {Record<Reward | Act['unit'], [one: string, two: string, few: string, many: string, other: string]>} */
 const NOUNS = {
   tree: ['شجرة واحدة', 'شجرتان', 'أشجار', 'شجرة', 'شجرة'],
   treasure: ['كنز واحد', 'كنزان', 'كنوز', 'كنزًا', 'كنز'],
@@ -19,18 +19,7 @@ const NOUNS = {
 
 export const paradiseStrings = defineStrings((n) => {
   /** @type {(count: number, noun: keyof typeof NOUNS) => string} */
-  function amount(count, noun) {
-    const [one, two, few, many, other] = NOUNS[noun];
-    const number = n(count);
-    return plural(count, {
-      zero: `لا ${few}`,
-      one,
-      two,
-      few: `${number} ${few}`,
-      many: `${number} ${many}`,
-      other: `${number} ${other}`,
-    });
-  }
+  const amount = (count, noun) => countingIn(n)(...NOUNS[noun])(count);
 
   return {
     title: 'ابنِ جنتك',

@@ -1,30 +1,19 @@
 import { QUESTION_COUNTS } from '../domain/quiz.js';
+import { isCut } from '../domain/quizQuestions.js';
 import { defineStrings } from './defineStrings.js';
-import { momentStrings } from './moment.js';
-import { plural } from './plural.js';
+import { countingIn, plural } from './plural.js';
 
 /** @typedef {import('../domain/quiz.js').Attempt} Attempt */
 
 const MODES = { nextAyah: 'الآية التالية', missingWord: 'الكلمة الناقصة' };
 
-export const quizStrings = defineStrings((n, digits) => {
-  /** @param {number} count */
-  const questions = (count) =>
-    plural(count, {
-      zero: 'لا أسئلة',
-      one: 'سؤال واحد',
-      two: 'سؤالان',
-      few: `${n(count)} أسئلة`,
-      many: `${n(count)} سؤالًا`,
-      other: `${n(count)} سؤال`,
-    });
-  /** @param {Attempt} attempt */
-  const scope = ({ mode, from, to }) =>
-    `${MODES[mode]}، ${from === to ? `الآية ${n(from)}` : `الآيات من ${n(from)} إلى ${n(to)}`}`;
+export const quizStrings = defineStrings((n) => {
+  const questions = countingIn(n)('سؤال واحد', 'سؤالان', 'أسئلة', 'سؤالًا', 'سؤال');
 
   return {
     title: 'اختبار الحفظ',
     changeSurah: 'غيّر',
+    changeNamed: (/** @type {string} */ surah) => `غيّر السورة: ${surah}`,
     chooseSurah: 'اختر السورة',
     from: 'من الآية',
     to: 'إلى الآية',
@@ -56,16 +45,29 @@ export const quizStrings = defineStrings((n, digits) => {
     nothingToReview: 'ما تخطئ فيه يعود إليك هنا حتى يثبت',
 
     progress: (/** @type {number} */ number, /** @type {number} */ total) => `السؤال ${n(number)} من ${n(total)}`,
-    whichAyah: 'ما الآية التالية؟',
+    whichAyah: 'بِمَ تبدأ الآية التالية؟',
     whichWord: 'ما الكلمة الناقصة؟',
-    gap: 'كلمة ناقصة',
+    /** @type {(before: string, after: string) => string} The commas make a voice pause around the gap. */
+    withGap: (before, after) => [before, 'كلمة ناقصة', after].filter(Boolean).join('، '),
+    /** @type {(ayah: string, word: string) => string} */
+    withAnswer: (ayah, word) => `${ayah}. الكلمة المطلوبة: ${word}`,
+    /**
+     * @param {string} choice
+     * @param {import('../domain/quizQuestions.js').Origin} origin
+     * @param {import('../data/ayahs.js').PlainText} [plainText]
+     */
+    spokenChoice(choice, origin, plainText) {
+      // The second word of «بعد ما» has no plain text of its own, since the everyday spelling joins the two.
+      const words = plainText?.(origin, origin.from, origin.from + choice.split(' ').length) || choice;
+      return isCut(choice) ? `${words}، إلى آخر الآية` : words;
+    },
     right: 'إجابة صحيحة',
     wrong: 'إجابة غير صحيحة',
     rightAyah: 'الصواب',
     openInReader: 'افتح في المصحف',
     next: 'السؤال التالي',
     finish: 'اعرض النتيجة',
-    leaveQuestion: 'إنهاء الاختبار الآن؟',
+    leaveQuestion: 'هل تنهي الاختبار الآن؟',
     leaveWarning: 'لن تُحفظ نتيجته في السجل، وتبقى أخطاؤك فيه محفوظة للمراجعة.',
     leave: 'أنهِ الاختبار',
 
@@ -78,7 +80,8 @@ export const quizStrings = defineStrings((n, digits) => {
     history: 'الاختبارات السابقة',
     noHistory: 'لا توجد اختبارات بعد',
     noHistoryHelp: 'أكمل اختبارًا لتُحفظ نتيجته هنا.',
-    attemptFacts: (/** @type {Attempt} */ attempt, /** @type {number} */ hijriOffset) =>
-      `${scope(attempt)}\n${momentStrings(digits).dateAndTime(new Date(attempt.createdAt), hijriOffset)}`,
+    /** @type {(attempt: Attempt, when: string) => string} */
+    attemptFacts: ({ mode, from, to }, when) =>
+      `${MODES[mode]}، ${from === to ? `الآية ${n(from)}` : `الآيات من ${n(from)} إلى ${n(to)}`}\n${when}`,
   };
 });

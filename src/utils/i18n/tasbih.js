@@ -23,11 +23,11 @@ export const tasbihStrings = defineStrings((n) => ({
   complete: 'بلغت هدفك، ولك أن تواصل',
   undo: 'أنقص واحدة',
   reset: 'ابدأ من الصفر',
-  resetQuestion: 'البدء من الصفر؟',
+  resetQuestion: 'هل تبدأ من الصفر؟',
   resetKeeps: 'اكتملت هذه الجلسة وستبقى في السجل.',
   resetDrops: 'لم تبلغ هدفك بعد، فلن تظهر هذه الجلسة في السجل.',
   resetConfirm: 'صفّر العدّاد',
-  changeRestarts: 'التغيير يبدأ جلسة جديدة من الصفر.',
+  changeRestarts: 'إن غيّرته بدأ العدّ من الصفر.',
 
   changePhrase: (/** @type {string} */ phrase) => `غيّر الذكر: ${phrase}`,
   choosePhrase: 'اختر الذكر',

@@ -19,21 +19,26 @@ export const times = (count, make) => Array.from({ length: count }, (_, index) =
  * @param {number} scale
  */
 function relative(d, scale) {
-  let pen = [0, 0];
-  let start = pen;
-  return d.replace(/([MLQCZ])([^MLQCZ]*)/g, (_, /** @type {string} */ command, /** @type {string} */ text) => {
-    const numbers =
-      command === 'Z'
-        ? []
-        : text
-            .trim()
-            .split(' ')
-            .map((number) => rounded(Number(number) * scale));
-    const steps = numbers.map((number, index) => rounded(number - pen[index % 2]));
-    pen = command === 'Z' ? start : numbers.slice(-2);
-    if (command === 'M') start = pen;
-    return command.toLowerCase() + steps.join(' ');
-  });
+  // The whole garden passes through this loop before its first paint, so it makes no arrays. It counts in tenths.
+  let [x, y, startX, startY, nextX, nextY] = [0, 0, 0, 0, 0, 0];
+  let command = '';
+  let outline = '';
+  const tokens = d.match(/[MLQCZ]|[^MLQCZ ]+/g) ?? [];
+  for (let at = 0; at < tokens.length; at += 1) {
+    if (tokens[at] >= 'A') {
+      command = tokens[at].toLowerCase();
+      outline += command;
+      x = nextX = command === 'z' ? startX : nextX;
+      y = nextY = command === 'z' ? startY : nextY;
+      continue;
+    }
+    if (tokens[at - 1] < 'A') outline += ' ';
+    nextX = Math.round(Number(tokens[at]) * scale * 10);
+    nextY = Math.round(Number(tokens[(at += 1)]) * scale * 10);
+    outline += `${(nextX - x) / 10} ${(nextY - y) / 10}`;
+    if (command === 'm') [startX, startY] = [nextX, nextY];
+  }
+  return outline;
 }
 
 /**

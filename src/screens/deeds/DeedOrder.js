@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { LiveText, Text } from '../../components/Text';
+import { row, space, themedStyles } from '../../components/theme';
+import { DEEDS, moveDeed } from '../../utils/data/deeds';
+import { useServices, useStringsOf } from '../../utils/hooks/services';
+import { deedsStrings } from '../../utils/i18n/deeds';
+
+/** @param {{ deeds: import('../../utils/domain/deeds').Deed[] }} props */
+export function DeedOrder({ deeds }) {
+  const styles = useStyles();
+  const { user, now, reportFailedSave } = useServices();
+  const t = useStringsOf(deedsStrings);
+  const [outcome, setOutcome] = useState(t.orderHelp);
+  /** @type {(index: number, step: 1 | -1) => { disabled: boolean, onPress: () => void }} */
+  const moves = (index, step) => ({
+    disabled: !deeds[index + step],
+    onPress: () =>
+      user
+        .write(DEEDS, (db) => moveDeed(db, deeds[index].id, step, now()))
+        .then(() => setOutcome(t.moved(deeds[index].title, index + step + 1, deeds.length)), reportFailedSave),
+  });
+  return (
+    <View>
+      {deeds.map(({ id, title }, index) => (
+        <View key={id} style={styles.deed}>
+          <Text style={styles.title}>{title}</Text>
+          <IconButton icon="arrow-up" label={t.moveUp(title)} {...moves(index, -1)} />
+          <IconButton icon="arrow-down" label={t.moveDown(title)} {...moves(index, 1)} />
+        </View>
+      ))}
+      <LiveText variant="caption" style={styles.outcome}>
+        {outcome}
+      </LiveText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  deed: { ...row, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  title: { flex: 1 },
+  outcome: { paddingTop: space.md },
+}));

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { QURAN_LINE_HEIGHT, QuranText } from '../../components/QuranText';
+import { Text } from '../../components/Text';
+import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { CUT, isCut } from '../../utils/domain/quizQuestions';
+import { useSetting, useStringsOf } from '../../utils/hooks/services';
+import { usePlainText } from '../../utils/hooks/usePlainText';
+import { quizStrings } from '../../utils/i18n/quiz';
+
+const OPENING_SCALE = 0.8;
+
+/**
+ * @param {{
+ *   text: string, origin: import('../../utils/domain/quizQuestions').Origin, isWord: boolean,
+ *   state: 'open' | 'right' | 'wrong' | 'passed', onPress: () => void,
+ * }} props
+ */
+export function Choice({ text, origin, isWord, state, onPress }) {
+  const styles = useStyles();
+  const t = useStringsOf(quizStrings);
+  const size = Math.round(useSetting('fontSize') * (isWord ? 1 : OPENING_SCALE));
+  const spoken = t.spokenChoice(text, origin, usePlainText());
+  const verdict = (state === 'right' || state === 'wrong') && state;
+  const line = { lineHeight: size * QURAN_LINE_HEIGHT };
+  return (
+    <Touchable
+      testID="quiz-choice"
+      aria-label={verdict ? `${t[verdict]}: ${spoken}` : spoken}
+      // Not `disabled`, which would fade the ayah and drop the keyboard's focus.
+      onPress={() => state === 'open' && onPress()}
+      style={[styles.choice, isWord && styles.cell, verdict && styles[verdict]]}
+    >
+      <Text center={isWord} style={[line, styles.text]}>
+        <QuranText
+          text={text.replace(CUT, '')}
+          size={size}
+          color={state === 'open' || state === 'right' ? 'ink' : 'muted'}
+        />
+        {/* The Qur'an's font has no ellipsis, and the sign is no part of the ayah. */}
+        {isCut(text) && (
+          <Text variant="strong" color="gold" style={[line, { fontSize: size }]}>
+            {CUT}
+          </Text>
+        )}
+      </Text>
+      <View style={styles.mark}>
+        {state === 'right' && <Icon name="check-circle" size={20} />}
+        {state === 'wrong' && <Icon name="close-circle" size={20} color="danger" />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  choice: {
+    ...row,
+    paddingStart: space.md,
+    paddingEnd: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS,
+  },
+  // Two to a row, unless a word needs more: a word is never broken.
+  cell: { flexGrow: 1, minWidth: '48%' },
+  text: { flexGrow: 1, flexShrink: 1 },
+  mark: { width: 20 },
+  right: { borderColor: colors.accent, backgroundColor: colors.tint },
+  wrong: { borderColor: colors.danger },
+}));

@@ -1,0 +1,1 @@
+export { Circle, Path } from 'react-native-svg';
