@@ -86,7 +86,9 @@ const Counter = memo(function Counter() {
       <View style={styles.offer}>{isOffering && <GardenOffer phrase={phrase} />}</View>
       <View ref={keepFocus} style={styles.controls}>
         <IconButton icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />
-        <Button kind="outlined" grow label={t.target(target)} onPress={() => setSheet('target')} />
+        <View style={styles.target}>
+          <Button kind="outlined" label={t.target(target)} onPress={() => setSheet('target')} />
+        </View>
         <IconButton icon="restore" label={t.reset} disabled={!isBegun} onPress={() => setSheet('reset')} />
       </View>
       {sheet === 'phrase' && <PhraseSheet phrase={phrase} draft={draft} onDraft={setDraft} {...choice} />}
@@ -110,5 +112,6 @@ const styles = StyleSheet.create({
   words: { flexShrink: 1 },
   // Its room is kept, so that nothing moves under the thumb when the offer comes.
   offer: { ...centered, minHeight: 64 },
-  controls: { ...row, gap: space.lg },
+  controls: { ...row, gap: space.xs },
+  target: { flex: 1 },
 });
