@@ -1,5 +1,5 @@
-import { expectAccessible, tabTo } from './access.js';
-import { button, expect, tab, test } from './app.js';
+import { doubleTextSize, expectAccessible, tabTo } from './access.js';
+import { ayah, button, expect, tab, test } from './app.js';
 
 test('the page for a wrong link is accessible', async ({ page }) => {
   await page.goto('/nowhere');
@@ -29,4 +29,25 @@ test('the keyboard reaches a tab, flips a switch, and stays inside a sheet until
   }
   await page.keyboard.press('Escape');
   await expect(opener).toBeFocused();
+});
+
+test('the focus follows a page that opens, returns to its opener, and never enters a covered tab', async ({ page }) => {
+  await page.goto('/quran');
+  await tab(page, 'أنا').click();
+  await tabTo(page, button(page, 'الخصوصية'));
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'الخصوصية' })).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'الخصوصية')).toBeFocused();
+  for (let presses = 0; presses < 40; presses += 1) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+});
+
+test("text follows the browser's font size", async ({ page }) => {
+  await doubleTextSize(page);
+  await page.goto('/quran/2');
+  await expect(ayah(page, '2:1')).toHaveCSS('font-size', '52px');
 });

@@ -1,4 +1,5 @@
 import { createIconSet } from '@react-native-vector-icons/common';
+import { memo } from 'react';
 import glyphs from '../../content/icons';
 import { useColors } from './theme';
 
@@ -6,7 +7,8 @@ import { useColors } from './theme';
 
 const Glyph = createIconSet(glyphs, { postScriptName: 'MaterialDesignIcons', fontFileName: 'MaterialDesignIcons.ttf' });
 
-/** @param {{ name: IconName, color?: import('./theme/tokens').Color, size?: number }} props */
-export function Icon({ name, color = 'accent', size = 24 }) {
+/** @typedef {{ name: IconName, color?: import('./theme/tokens').Color, size?: number }} Props */
+
+export const Icon = memo(function Icon(/** @type {Props} */ { name, color = 'accent', size = 24 }) {
   return <Glyph aria-hidden name={name} size={size} color={useColors()[color]} />;
-}
+});

@@ -1,31 +1,43 @@
-import { LegendList } from '@legendapp/list/react-native';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { listProps } from '../utils/platform/shell';
 import { column, space } from './theme';
+
+/** The least that a title bar and its controls take from the window. */
+const BARS_HEIGHT = 120;
+const SCREENS_KEPT = 5;
+/** Few enough to draw within a frame. */
+const ROWS_AT_A_TIME = 2;
 
 /**
  * A list that draws only the rows near the screen, in a readable column. `rowHeight` is an estimate.
  * @template {{ id: string }} Item
- * @param {{ items: Item[], Row: import('react').ComponentType<{ item: Item }>, rowHeight: number }} props
+ * @param {{
+ *   items: Item[], Row: import('react').ComponentType<{ item: Item }>, rowHeight: number, onEndReached?: () => void,
+ * }} props
  */
-export function List({ items, Row, rowHeight }) {
+export function List({ items, Row, rowHeight, onEndReached }) {
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const renderItem = useCallback((/** @type {{ item: Item }} */ { item }) => <Cell Row={Row} item={item} />, [Row]);
   return (
-    <LegendList
+    <FlatList
       data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => (
-        <View style={styles.row}>
-          <Row item={item} />
-        </View>
-      )}
-      estimatedItemSize={rowHeight}
-      recycleItems={false}
-      {...listProps}
+      renderItem={renderItem}
+      initialNumToRender={Math.ceil((height - BARS_HEIGHT) / rowHeight)}
+      maxToRenderPerBatch={ROWS_AT_A_TIME}
+      updateCellsBatchingPeriod={16}
+      windowSize={SCREENS_KEPT}
+      onEndReached={onEndReached}
+      keyboardShouldPersistTaps="handled"
       style={styles.list}
-      contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom + space.lg }}
+      contentContainerStyle={[styles.rows, { paddingBottom: bottom + space.lg }]}
     />
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, row: { ...column, paddingHorizontal: space.lg } });
+const Cell = memo(function Cell(/** @type {{ Row: import('react').ComponentType<any>, item: object }} */ props) {
+  return <props.Row item={props.item} />;
+});
+
+const styles = StyleSheet.create({ list: { flex: 1 }, rows: { ...column, paddingHorizontal: space.lg } });

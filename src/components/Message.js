@@ -1,11 +1,16 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useStrings } from '../utils/hooks/services';
+import { useSpokenOnPhones } from '../utils/hooks/useSpoken';
 import { retry } from '../utils/platform/instance';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Star } from './Star';
 import { Text } from './Text';
 import { centered, space, useColors } from './theme';
+
+/** A shorter wait shows nothing, rather than a spinner that blinks. */
+const NOTICEABLE_MS = 300;
 
 /**
  * An empty or failed state: what happened, and what to do next.
@@ -15,6 +20,7 @@ import { centered, space, useColors } from './theme';
  * }} props `inline` is for a parent that scrolls by itself.
  */
 export function Message({ icon, title, help, action, inline }) {
+  useSpokenOnPhones(title);
   const content = (
     <View style={styles.message}>
       <Star size={68}>
@@ -41,11 +47,14 @@ export function Failure({ onRetry, ...props }) {
 }
 
 export function Loading() {
-  return (
-    <View style={styles.fill}>
-      <ActivityIndicator color={useColors().ornament} aria-label={useStrings().loading} />
-    </View>
-  );
+  const { ornament } = useColors();
+  const t = useStrings();
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), NOTICEABLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <View style={styles.fill}>{isSlow && <ActivityIndicator color={ornament} aria-label={t.loading} />}</View>;
 }
 
 const styles = StyleSheet.create({

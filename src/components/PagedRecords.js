@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useQuery } from '../utils/hooks/queries';
 import { useServices } from '../utils/hooks/services';
+import { List } from './List';
 import { Loaded } from './Loaded';
 import { Message } from './Message';
-import { column, space } from './theme';
 
 const FIRST_PAGE = 30;
+const ROW_HEIGHT = 70;
 
 /**
  * A history of any length, newest first. Older records are read as the end comes near.
@@ -19,7 +18,6 @@ const FIRST_PAGE = 30;
  */
 export function PagedRecords({ topic, read, empty, children }) {
   const { user } = useServices();
-  const { bottom } = useSafeAreaInsets();
   const [limit, setLimit] = useState(FIRST_PAGE);
   // One key for every limit keeps the rows, and the place among them, while more load.
   const query = useQuery(
@@ -35,15 +33,13 @@ export function PagedRecords({ topic, read, empty, children }) {
     <Loaded query={query}>
       {(items) => {
         if (items.length === 0) return <Message {...empty} />;
-        return (
-          <FlatList
-            data={items}
-            renderItem={({ item }) => <>{children(item)}</>}
-            onEndReached={items.length === limit ? readMore : undefined}
-            contentContainerStyle={[column, { paddingHorizontal: space.lg, paddingBottom: bottom + space.lg }]}
-          />
-        );
+        const rows = items.map((item) => ({ id: item.id, draw: () => children(item) }));
+        const onEndReached = items.length === limit ? readMore : undefined;
+        return <List items={rows} Row={Row} rowHeight={ROW_HEIGHT} onEndReached={onEndReached} />;
       }}
     </Loaded>
   );
 }
+
+/** @param {{ item: { id: string, draw: () => import('react').ReactNode } }} props */
+const Row = ({ item }) => item.draw();

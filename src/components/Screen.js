@@ -1,6 +1,8 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../utils/hooks/services';
+import { usePageFocus } from '../utils/hooks/usePageFocus';
+import { pageProps, scrollerProps } from '../utils/platform/access';
 import { IconButton } from './Button';
 import { Heading, Text } from './Text';
 import { column, row, space, themedStyles } from './theme';
@@ -15,14 +17,22 @@ export function Screen({ title, subtitle, onBack, actions, scrolls, children }) 
   const styles = useStyles();
   const t = useStrings();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { page, heading } = usePageFocus();
   const content = [styles.content, { paddingBottom: bottom + space.lg }];
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingHorizontal: Math.max(left, right) }]}>
+    <View
+      {...pageProps}
+      ref={page}
+      onAccessibilityEscape={onBack}
+      style={[styles.screen, { paddingTop: top, paddingHorizontal: Math.max(left, right) }]}
+    >
       {title !== undefined && (
         <View style={[styles.bar, onBack ? styles.ruled : styles.tabTitle]}>
           {onBack && <IconButton icon="arrow-right" label={t.back} onPress={onBack} />}
           <View style={styles.titles}>
-            <Heading variant={onBack ? 'title' : 'display'}>{title}</Heading>
+            <Heading ref={heading} variant={onBack ? 'title' : 'display'}>
+              {title}
+            </Heading>
             {subtitle && (
               <Text variant="caption" style={styles.subtitle}>
                 {subtitle}
@@ -34,6 +44,7 @@ export function Screen({ title, subtitle, onBack, actions, scrolls, children }) 
       )}
       {scrolls ? (
         <ScrollView
+          {...scrollerProps}
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets
           contentContainerStyle={content}

@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, children, undimmed }) {
           onPress={onClose}
           style={[StyleSheet.absoluteFill, !undimmed && styles.scrim]}
         />
-        <View style={styles.sheet}>
+        <View onAccessibilityEscape={onClose} style={styles.sheet}>
           <View style={styles.bar}>
             <Heading style={styles.title}>{title}</Heading>
             <IconButton icon="close" color="muted" label={t.close} onPress={onClose} />

@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { useAlert, useLive } from '../utils/hooks/useSpoken';
 import { scaleText } from '../utils/platform/access';
 import { rightToLeft } from '../utils/platform/shell';
-import { TYPE, useColors } from './theme';
+import { themedStyles, TYPE } from './theme';
 
 /** @typedef {import('./theme/tokens').Color} Color */
 
@@ -12,10 +12,10 @@ const USUAL_COLORS = { display: 'accent', title: 'accent', label: 'muted', capti
 /** @type {Partial<Record<keyof typeof TYPE, number>>} Type that is large already grows less, as the system's does. */
 const LARGEST_SCALES = { display: 1.3, title: 1.6 };
 
-/** @param {import('react-native').TextProps & { variant?: keyof typeof TYPE, color?: Color, center?: boolean }} props */
+/** @param {import('react').ComponentPropsWithRef<typeof NativeText> & { variant?: keyof typeof TYPE, color?: Color, center?: boolean }} props */
 export function Text({ variant = 'body', color = USUAL_COLORS[variant] ?? 'ink', center, style, ...rest }) {
   const props = { maxFontSizeMultiplier: LARGEST_SCALES[variant], ...rest };
-  const ink = { color: useColors()[color] };
+  const ink = useInks()[color];
   const whole = [styles[variant], center ? styles.center : styles.start, ink, style];
   return <NativeText {...props} style={scaleText(whole, props)} />;
 }
@@ -36,3 +36,8 @@ const styles = StyleSheet.create({
   start: { writingDirection: 'rtl', textAlign: rightToLeft.textStart },
   center: { writingDirection: 'rtl', textAlign: 'center' },
 });
+
+// Registered styles cost a browser less than inline ones.
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -8,6 +8,7 @@ import { LaunchProblem } from '../screens/launch/LaunchProblem';
 import { ServicesContext, useSetting } from '../utils/hooks/services';
 import { afterLaunch, initialMetrics, paintShell, rightToLeft } from '../utils/platform/shell';
 import { useSystemScheme } from '../utils/platform/system';
+import { FaultBoundary } from './FaultBoundary';
 import { RootStack } from './RootStack';
 
 /** Background work waits this long, so that the first screen has the device to itself. */
@@ -46,7 +47,7 @@ function Themed({ children }) {
   return (
     <SchemeContext value={scheme}>
       <View {...rightToLeft.viewProps} style={styles.root}>
-        {children}
+        <FaultBoundary>{children}</FaultBoundary>
         <NoticeBar />
       </View>
     </SchemeContext>

@@ -1,22 +1,21 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { NotFound } from '../components/NotFound';
 import { useColors } from '../components/theme';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { useStrings } from '../utils/hooks/services';
-import { later, preloadScreens } from './later';
+import { later } from './later';
 import { linking } from './linking';
 import { LINKS } from './links';
+import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
-import { withAds } from './withAds';
+import { useWarmUp } from './useWarmUp';
 
 /** @type {ReturnType<typeof createStackNavigator<import('../utils/hooks/routes').Routes>>} */
 const Stack = createStackNavigator();
 
-const LAYOUT = withAds({ isAboveTabs: false });
-/** Once the first screen is painted, and before a finger can reach another. */
-const PRELOAD_AFTER_MS = 400;
+const LAYOUT = screenLayout({ isAboveTabs: false });
 const NAMES = /** @type {(keyof typeof LINKS)[]} */ (Object.keys(LINKS));
 
 /** @type {(name: keyof typeof LINKS) => import('react').ComponentType<any>} */
@@ -28,10 +27,7 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 export function RootStack() {
   const colors = useColors();
   const { appName } = useStrings();
-  useEffect(() => {
-    const timer = setTimeout(preloadScreens, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useWarmUp();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } }),
     [colors],

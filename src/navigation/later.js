@@ -1,7 +1,7 @@
 import * as screens from './laterScreens';
 
 /** A phone maps its bytecode from disk, so there is nothing to fetch. */
-export function preloadScreens() {}
+export async function preloadScreens() {}
 
 /** @type {(name: keyof typeof screens) => import('react').ComponentType<any>} */
 export const later = (name) => Reflect.get(screens, name);

@@ -13,9 +13,9 @@ const screens = createStore(
   }),
 );
 
-export function preloadScreens() {
+export async function preloadScreens() {
   if (screens.get().value) return;
-  import('./laterScreens').then(
+  await import('./laterScreens').then(
     (value) => screens.set({ ...screens.get(), value }),
     (error) => screens.set({ ...screens.get(), error }),
   );
@@ -27,6 +27,6 @@ const standIns = {};
 /** @type {typeof import('./later').later} */
 export const later = (name) =>
   (standIns[name] ??= function LaterScreen(props) {
-    useEffect(preloadScreens, []);
+    useEffect(() => void preloadScreens(), []);
     return <Loaded query={useStore(screens)}>{({ [name]: Screen }) => <Screen {...props} />}</Loaded>;
   });

@@ -24,6 +24,14 @@ export function useLive(message) {
  * @param {string} message
  */
 export function useAlert(message) {
-  useEffect(() => speakAlert(message), [message]);
+  useSpokenOnPhones(message);
   return ALERT;
+}
+
+/** @param {string} message What a browser says by itself, for its role. */
+export function useSpokenOnPhones(message) {
+  const navigation = use(NavigationContext);
+  useEffect(() => {
+    if (navigation?.isFocused() ?? true) speakAlert(message);
+  }, [message, navigation]);
 }

@@ -27,3 +27,20 @@ export const scaleText = (style) => style;
 
 /** @type {(props: Pick<import('react-native').PressableProps, 'role' | 'disabled'>) => object | undefined} */
 export const keyboardProps = () => undefined;
+
+/** iOS gives a tab no trait, and so would not say that it can be pressed. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+export const pageProps = {};
+
+/** Props for a page that scrolls. */
+export const scrollerProps = {};
+
+/**
+ * Follows the focus within a page, and returns what to call each time the page comes to the front.
+ * @param {import('react-native').View} _page
+ * @returns {(title: import('react-native').Text | null) => void}
+ */
+export const keepFocusIn = (_page) => (title) => {
+  if (title) AccessibilityInfo.sendAccessibilityEvent(title, 'focus');
+};

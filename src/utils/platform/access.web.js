@@ -30,3 +30,29 @@ const spacePresses = {
 /** @type {typeof import('./access').keyboardProps} The space bar presses only buttons by itself. */
 export const keyboardProps = ({ role = 'button', disabled }) =>
   role === 'button' || disabled ? undefined : spacePresses;
+
+export const TAB_ROLE = 'tab';
+
+/** index.html hides a covered tab by this mark. The navigator only puts it underneath. */
+export const pageProps = { dataSet: { page: '' } };
+
+/** The arrow keys scroll only what can take the focus. */
+export const scrollerProps = { tabIndex: 0 };
+
+/** @type {(page: HTMLElement) => (title: HTMLElement | null) => void} */
+export function keepFocusIn(page) {
+  /** @type {EventTarget | null} */
+  let last = null;
+  page.addEventListener('focusin', ({ target }) => (last = target));
+  return (title) =>
+    // Once it is painted, so that moving the focus forces no layout.
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        const focused = document.activeElement;
+        const isLost = focused === document.body || !focused?.checkVisibility({ visibilityProperty: true });
+        if (!isLost || !navigator.userActivation.hasBeenActive) return;
+        title?.setAttribute('tabindex', '-1');
+        (last instanceof HTMLElement && last.isConnected ? last : title)?.focus({ preventScroll: true });
+      }),
+    );
+}

@@ -1,13 +1,24 @@
-import { useState } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../components/theme';
+import { allowsAds } from '../utils/domain/adPolicy';
 import { usePlayback } from '../utils/hooks/player';
 import { useService, useServices, useStore } from '../utils/hooks/services';
 import { Banner } from '../utils/platform/ads';
 import { createAds, isAudioOn } from '../utils/services/ads';
 
+/** @param {{ place: import('../utils/domain/adPolicy').Place, isAboveTabs: boolean }} props */
+export function Ads({ place, isAboveTabs }) {
+  const ads = useService(createAds);
+  const { bottom } = useSafeAreaInsets();
+  useFocusEffect(useCallback(() => ads.visit(place), [ads, place]));
+  return useIsFocused() && allowsAds(place) ? <AdBanner bottomInset={isAboveTabs ? 0 : bottom} /> : null;
+}
+
 /** @param {{ bottomInset: number }} props */
-export function AdBanner({ bottomInset }) {
+function AdBanner({ bottomInset }) {
   const styles = useStyles();
   const { country } = useServices();
   const { isGiven } = useStore(useService(createAds).consent);

@@ -1,0 +1,33 @@
+import { NavigationContext } from '@react-navigation/native';
+import { Component, use } from 'react';
+import { Failure } from '../components/Message';
+import { Screen } from '../components/Screen';
+import { useStringsOf } from '../utils/hooks/services';
+import { faultStrings } from '../utils/i18n/fault';
+
+/**
+ * Shows a way back, and a second try, in place of whatever throws while it is drawn.
+ * @extends {Component<import('react').PropsWithChildren, { hasFailed: boolean }>}
+ */
+export class FaultBoundary extends Component {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  render() {
+    return this.state.hasFailed ? <Fault onRetry={() => this.setState({ hasFailed: false })} /> : this.props.children;
+  }
+}
+
+/** @param {{ onRetry: () => void }} props */
+function Fault({ onRetry }) {
+  const navigation = use(NavigationContext);
+  const t = useStringsOf(faultStrings);
+  return (
+    <Screen title={t.title} onBack={navigation?.canGoBack() ? navigation.goBack : undefined}>
+      <Failure title={t.failed} help={t.help} onRetry={onRetry} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, press } from '../../test/screens';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { IndexScreen } from '../screens/quran/IndexScreen';
+
+jest.mock('../screens/calendar/CalendarScreen');
+jest.mock('../screens/quran/IndexScreen');
+
+const FAILED = 'تعذّر عرض هذه الصفحة';
+const fail = () => {
+  throw new Error('A fault while drawing');
+};
+
+beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+
+test('a screen that throws shows a way back', async () => {
+  CalendarScreen.mockImplementation(fail);
+  await openApp('calendar');
+  expect(screen.getByText(FAILED)).toBeOnTheScreen();
+  await press('رجوع');
+  expect(screen.getByTestId('hijri-date')).toBeOnTheScreen();
+});
+
+test('a tab that throws keeps the other tabs, and can be tried again', async () => {
+  IndexScreen.mockImplementation(fail);
+  await openApp('quran');
+  expect(screen.getByText(FAILED)).toBeOnTheScreen();
+  expect(screen.getByLabelText('الرئيسية')).toBeOnTheScreen();
+  IndexScreen.mockImplementation(jest.requireActual('../screens/quran/IndexScreen').IndexScreen);
+  await press('أعد المحاولة');
+  expect(screen.getByText('القرآن الكريم')).toBeOnTheScreen();
+});

@@ -1,0 +1,72 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { MiniPlayer } from '../components/MiniPlayer';
+import { Text } from '../components/Text';
+import { centered, column, space, themedStyles } from '../components/theme';
+import { Touchable } from '../components/Touchable';
+import { useStrings } from '../utils/hooks/services';
+import { TAB_ROLE } from '../utils/platform/access';
+
+/** @typedef {keyof import('../utils/hooks/routes').TabRoutes} TabName */
+/** @typedef {import('@react-navigation/bottom-tabs').BottomTabBarProps['navigation']} Navigation */
+
+/** Each tab's string, icon and icon when chosen. */
+const TABS = /** @type {const} */ ({
+  Home: ['home', 'home-outline', 'home'],
+  Index: ['quran', 'book-open-page-variant-outline', 'book-open-page-variant'],
+  Listen: ['listen', 'headphones', 'headphones'],
+  Watch: ['watch', 'play-box-outline', 'play-box'],
+  Me: ['me', 'account-outline', 'account'],
+});
+/** Five labels fit a 320-point screen up to this scale. */
+const LARGEST_LABEL_SCALE = 1.35;
+
+/** The navigator's own bar draws every icon twice, and all of them again at each step of navigation. */
+export const TabBar = memo(function TabBar(/** @type {{ chosen: string, navigation: Navigation }} */ props) {
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  return (
+    <>
+      <MiniPlayer />
+      <View style={[styles.bar, { paddingBottom: bottom, paddingHorizontal: Math.max(left, right) }]}>
+        <View role="tablist" style={styles.tabs}>
+          {
+            /** @type {TabName[]} */ (Object.keys(TABS)).map((name) => (
+              <Tab key={name} name={name} isChosen={name === props.chosen} navigation={props.navigation} />
+            ))
+          }
+        </View>
+      </View>
+    </>
+  );
+});
+
+const Tab = memo(function Tab(
+  /** @type {{ name: TabName, isChosen: boolean, navigation: Navigation }} */ { name, isChosen, navigation },
+) {
+  const [key, icon, chosenIcon] = TABS[name];
+  const title = useStrings().tabs[key];
+  const color = isChosen ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-label={title}
+      aria-selected={isChosen}
+      onPress={() => navigation.navigate(name)}
+      style={useStyles().tab}
+    >
+      <Icon name={isChosen ? chosenIcon : icon} color={color} />
+      <Text variant={isChosen ? 'label' : 'caption'} color={color} center maxFontSizeMultiplier={LARGEST_LABEL_SCALE}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
+  tabs: { ...column, flexDirection: 'row' },
+  tab: { ...centered, flex: 1, gap: 2, paddingTop: space.sm, paddingBottom: 5 },
+}));
