@@ -15,7 +15,12 @@ export function RecordRow({ title, amount, detail, action, ...props }) {
   const Row = props.onPress ? Touchable : View;
   // With nothing to press, the keyboard could not otherwise scroll the list.
   const record = (
-    <Row {...props} accessible tabIndex={action ? -1 : 0} style={[styles.record, action ? styles.grow : styles.ruled]}>
+    <Row
+      {...props}
+      accessible
+      tabIndex={action ? undefined : 0}
+      style={[styles.record, action ? styles.grow : styles.ruled]}
+    >
       <Text style={styles.title}>{title}</Text>
       <Text variant="strong" color="accent">
         {amount}

@@ -8,7 +8,7 @@ import { Setup } from './Setup';
 export function QuizScreen() {
   const { quran, random } = useServices();
   const [draft, setDraft] = useState(/** @type {import('./SetupForm').Draft | null} */ (null));
-  const [run, setRun] = useState(/** @type {import('./QuizRun').Run | 'ended' | null} */ (null));
+  const [run, setRun] = useState(/** @type {import('./QuizRun').Run | null} */ (null));
 
   /** @type {import('./Setup').Start} */
   async function start(items, scope) {
@@ -18,9 +18,9 @@ export function QuizScreen() {
     const ask = createExaminer(texts, random);
     const first = ask(items[0]);
     // A second tap on "start" must not swap the test under its first question.
-    setRun((running) => (running && running !== 'ended' ? running : { items, scope, texts, ask, first }));
+    setRun((running) => running ?? { items, scope, texts, ask, first });
   }
 
-  if (run && run !== 'ended') return <QuizRun run={run} onEnd={() => setRun('ended')} />;
-  return <Setup draft={draft} isAfterTest={run === 'ended'} onChange={setDraft} onStart={start} />;
+  if (run) return <QuizRun run={run} onEnd={() => setRun(null)} />;
+  return <Setup draft={draft} onChange={setDraft} onStart={start} />;
 }

@@ -14,8 +14,8 @@ import { firstDraft, SetupForm } from './SetupForm';
 /** @typedef {import('./SetupForm').Draft} Draft */
 /** @typedef {(items: import('../../utils/domain/quiz').Item[], scope?: import('../../utils/domain/quiz').Scope) => Promise<void>} Start */
 
-/** @param {{ draft: Draft | null, isAfterTest: boolean, onChange: (draft: Draft) => void, onStart: Start }} props */
-export function Setup({ draft, isAfterTest, onChange, onStart }) {
+/** @param {{ draft: Draft | null, onChange: (draft: Draft) => void, onStart: Start }} props */
+export function Setup({ draft, onChange, onStart }) {
   const navigation = useAppNavigation();
   const { user, place, notice, random } = useServices();
   const shared = useStrings();
@@ -41,7 +41,6 @@ export function Setup({ draft, isAfterTest, onChange, onStart }) {
           <>
             <SetupForm
               draft={draft ?? firstDraft(latest, place.get()?.surah, shared.number)}
-              takesFocus={isAfterTest}
               onChange={onChange}
               onStart={(scope, count) => onStart(drawItems(scope, count, random), scope).catch(reportFailure)}
             />

@@ -15,7 +15,6 @@ import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { usePlainText } from '../../utils/hooks/usePlainText';
 import { useSurahText } from '../../utils/hooks/useSurahText';
 import { quizStrings } from '../../utils/i18n/quiz';
-import { takeFocus } from '../../utils/platform/focusKeeper';
 import { SurahSheet } from './SurahSheet';
 
 /** @typedef {import('../../utils/domain/quiz').Scope} Scope */
@@ -38,13 +37,8 @@ export function firstDraft(last, reading, n) {
   return { surah, mode, from: n(from), to: n(to), count: n(wasCapped ? Math.max(total, USUAL_COUNT) : total) };
 }
 
-/**
- * @param {{
- *   draft: Draft, takesFocus: boolean, onChange: (draft: Draft) => void,
- *   onStart: (scope: Scope, count: number) => void,
- * }} props
- */
-export function SetupForm({ draft, takesFocus, onChange, onStart }) {
+/** @param {{ draft: Draft, onChange: (draft: Draft) => void, onStart: (scope: Scope, count: number) => void }} props */
+export function SetupForm({ draft, onChange, onStart }) {
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
   const [isChoosing, setChoosing] = useState(false);
@@ -71,7 +65,6 @@ export function SetupForm({ draft, takesFocus, onChange, onStart }) {
   return (
     <View style={styles.form}>
       <ListRow
-        {...(takesFocus && { ref: takeFocus })}
         testID="quiz-surah"
         aria-label={t.changeNamed(shared.surahTitle(surah))}
         variant="title"
