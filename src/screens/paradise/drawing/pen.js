@@ -19,7 +19,7 @@ export const times = (count, make) => Array.from({ length: count }, (_, index) =
  * @param {number} scale
  */
 function relative(d, scale) {
-  // The whole garden passes through this loop before its first paint, so it makes no arrays. It counts in tenths.
+  // The whole garden passes through this loop before its first paint. It counts in tenths.
   let [x, y, startX, startY, nextX, nextY] = [0, 0, 0, 0, 0, 0];
   let command = '';
   let outline = '';
