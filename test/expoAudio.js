@@ -1,4 +1,5 @@
-// A stand-in for expo-audio that reports as its Android source does. Time passes only when a test says so.
+// A stand-in for expo-audio, with the habits of its Kotlin and Swift. Time passes only when a test says so.
+import { Platform } from 'react-native';
 
 const TICK_SEC = 0.2;
 
@@ -11,6 +12,9 @@ class AudioPlayer {
   listeners = [];
   speed = 1;
   wantsSound = false;
+  isWaiting = false;
+  /** Android's. A player without it is told of no call. */
+  hasFocus = false;
   lockScreen = null;
   isReleased = false;
 
@@ -19,17 +23,23 @@ class AudioPlayer {
   }
 
   get isSounding() {
-    return this.wantsSound && this.duration > 0 && this.position < this.duration;
+    return this.wantsSound && !this.isWaiting && this.duration > 0 && this.position < this.duration;
+  }
+  get playing() {
+    return this.isSounding;
   }
   get currentTime() {
     return this.position;
   }
   get paused() {
-    return !this.isSounding;
+    return Platform.OS === 'ios' ? !this.wantsSound : !this.isSounding;
   }
   get currentStatus() {
-    const { position: currentTime, duration, isSounding: playing } = this;
-    return { currentTime, duration, playing, isBuffering: duration === 0, didJustFinish: false, error: null };
+    const { position: currentTime, duration, isWaiting } = this;
+    // While it waits, Android reports what it means to do.
+    const playing = this.isSounding || (isWaiting && this.wantsSound && Platform.OS === 'android');
+    const isBuffering = isWaiting || duration === 0;
+    return { currentTime, duration, playing, isBuffering, didJustFinish: false, error: null };
   }
 
   addListener = (_name, listener) => this.listeners.push(listener);
@@ -51,16 +61,18 @@ class AudioPlayer {
   }
   play() {
     if (speaker.refusesSound) throw new Error('The audio session could not be activated');
-    this.wantsSound = true;
-    this.emit();
+    this.hasFocus = true;
+    this.playFromLockScreen();
   }
   pause() {
     const wasSounding = this.isSounding;
-    this.wantsSound = false;
+    Object.assign(this, { wantsSound: false, hasFocus: false });
     if (wasSounding) this.emit();
   }
   async seekTo(seconds) {
     this.position = seconds;
+    if (this.isSounding && Platform.OS === 'android') this.waitForBytes(true);
+    this.isWaiting = false;
     await this.emit();
     if (this.duration > 0 && seconds >= this.duration) Promise.resolve().then(() => this.emit({ didJustFinish: true }));
   }
@@ -70,6 +82,27 @@ class AudioPlayer {
   clearLockScreenControls = () => (this.lockScreen = null);
   remove() {}
   release = () => (this.isReleased = true);
+
+  playFromLockScreen() {
+    if (this.wantsSound) return undefined;
+    this.wantsSound = true;
+    return this.emit();
+  }
+  waitForBytes(isWaiting) {
+    this.isWaiting = isWaiting;
+    this.hasFocus &&= !isWaiting;
+    return this.emit();
+  }
+  /** Resolves when the call has begun, with the function that ends it. */
+  async receiveCall() {
+    if (Platform.OS === 'android' && !this.hasFocus) return () => {};
+    this.wantsSound = false;
+    await this.emit();
+    return () => {
+      if (Platform.OS === 'ios') this.speed = 1;
+      return this.playFromLockScreen();
+    };
+  }
 
   /** One report's worth of sound. */
   tick() {

@@ -1,10 +1,15 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking, View } from 'react-native';
+import { Linking, NativeModules, View } from 'react-native';
 import { App } from '../src/navigation/App';
 import { launch } from './phone';
 
 // Jest lays nothing out, and a list stays hidden until its rows have a size.
 View.prototype.measure.mockImplementation((report) => report(0, 0, 390, 100, 0, 0));
+
+// A phone reports where an animation ended. Without that, Android's screens would never fade in.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation((_id, _node, { toValue }, onEnd) =>
+  setTimeout(() => onEnd({ finished: true, value: toValue }), 16),
+);
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2025, 2, 29, 23, 59) }));
 afterEach(() => jest.useRealTimers());

@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import { isAtEnd } from '../domain/playback';
 import { startSound } from './startSound';
 
@@ -23,21 +24,43 @@ import { startSound } from './startSound';
 /** Reports come from the native player, so they keep coming while JavaScript's timers are frozen. */
 const REPORT_MS = 200;
 
+// Lock-screen controls need `doNotMix`.
+const setMode = () =>
+  setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' }).catch(
+    () => {},
+  );
+
 /**
  * One file at a time, with the same reports on both phones and in a browser.
  * @param {(report: Report) => void} onReport Hears of a file once it has loaded, or failed to.
  */
 export function createAudio(onReport) {
-  // Lock-screen controls need `doNotMix`.
-  const modeIsSet = setAudioModeAsync({
-    playsInSilentMode: true,
-    shouldPlayInBackground: true,
-    interruptionMode: 'doNotMix',
-  }).catch(() => {});
+  const modeIsSet = setMode();
   /** @type {import('expo-audio').AudioPlayer | undefined} */
   let player;
   /** @type {File} */
   let file = { seeks: 0 };
+  let speed = 1;
+  let wasSounding = false;
+
+  /** @param {number} wanted A browser keeps the voice's pitch only at the `high` quality. */
+  function setSpeed(wanted) {
+    speed = wanted;
+    player?.setPlaybackRate(speed, 'high');
+  }
+
+  /** @param {Status} event Restores what the library forgets when the sound goes on by itself. */
+  function afterSilence({ playing, isBuffering }) {
+    const isSounding = playing && !isBuffering;
+    const hasResumed = isSounding && !wasSounding;
+    wasSounding = isSounding;
+    if (!hasResumed) return;
+    // After a call, iOS goes on at the usual speed.
+    if (Platform.OS === 'ios') setSpeed(speed);
+    // Android gives up the audio focus at every seek, wait and pause, and only `play` takes it again.
+    // Without it, a call does not pause the recitation and other apps play over it.
+    if (Platform.OS === 'android' && player?.playing) player.play();
+  }
 
   /** @param {Pick<Status, 'error' | 'didJustFinish' | 'playing'> & Partial<Status>} event */
   function report(event) {
@@ -87,13 +110,15 @@ export function createAudio(onReport) {
         }
         // Otherwise iOS gives up the session, and suspends the app, while the next track loads.
         player = createAudioPlayer({ uri }, { updateInterval: REPORT_MS, keepAudioSessionActive: true });
+        player.addListener('playbackStatusUpdate', afterSilence);
         player.addListener('playbackStatusUpdate', report);
         player.setActiveForLockScreen(true, metadata, { showSeekBackward: true, showSeekForward: true });
       }),
     /** Rejects if the system allows no sound now, as during a call. */
     async play() {
       const asked = Object.assign(file, { wantsSound: true, isStarting: true });
-      await modeIsSet;
+      // On iOS a video shares the session, and leaves it mixing with other apps.
+      await (Platform.OS === 'ios' ? setMode() : modeIsSet);
       if (player && asked === file && file.wantsSound) await startSound(player);
       asked.isStarting = false;
     },
@@ -115,8 +140,7 @@ export function createAudio(onReport) {
       file.endedInSeek = false;
       report({ error: null, playing: false, didJustFinish });
     },
-    /** @param {number} speed A browser keeps the voice's pitch only at the `high` quality. */
-    setSpeed: (speed) => player?.setPlaybackRate(speed, 'high'),
+    setSpeed,
     unload() {
       player?.removeAllListeners('playbackStatusUpdate');
       player?.pause();
@@ -124,6 +148,7 @@ export function createAudio(onReport) {
       player?.remove();
       player?.release();
       player = undefined;
+      wasSounding = false;
     },
   };
 }

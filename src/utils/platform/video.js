@@ -1,6 +1,7 @@
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { Platform, StatusBar, StyleSheet } from 'react-native';
 import Video from 'react-native-video';
+import { watchForeground } from './system';
 
 /** @typedef {{ pause: () => void }} VideoControl */
 
@@ -14,7 +15,10 @@ import Video from 'react-native-video';
  */
 export function VideoSurface({ ref, url, startAt, onPlay, onWaiting, onPosition, onError }) {
   const video = useRef(/** @type {import('react-native-video').VideoRef | null} */ (null));
-  useImperativeHandle(ref, () => ({ pause: () => video.current?.pause() }), []);
+  const pause = () => video.current?.pause();
+  useImperativeHandle(ref, () => ({ pause }), []);
+  // On returning to the app, Android would start even a video that the user had paused.
+  useEffect(() => watchForeground((isInFront) => !isInFront && Platform.OS === 'android' && pause()), []);
   const source = useMemo(() => ({ uri: url, startPosition: Math.round(startAt * 1000) }), [url, startAt]);
 
   const hasLoaded = useRef(false);
@@ -43,6 +47,9 @@ export function VideoSurface({ ref, url, startAt, onPlay, onWaiting, onPosition,
         onBuffer={({ isBuffering }) => onWaiting(isBuffering)}
         onProgress={({ currentTime }) => onPosition(currentTime)}
         onPlaybackStateChanged={({ isPlaying }) => isPlaying && onPlay()}
+        // Android only reports a call or unplugged headphones, and plays on.
+        onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || pause()}
+        onAudioBecomingNoisy={pause}
         onError={onError}
         style={StyleSheet.absoluteFill}
       />

@@ -1,0 +1,51 @@
+import { Platform } from 'react-native';
+import { speaker } from '../../../test/expoAudio';
+import { createAudio } from './audio';
+
+const flush = () => new Promise(setImmediate);
+let audio;
+let state;
+
+beforeEach(async () => {
+  audio = createAudio((report) => (state = report.state));
+  await audio.load('file:///a.mp3', { title: 'a', artist: 'b' });
+  audio.setSpeed(1.5);
+  await audio.play();
+  await flush();
+});
+
+test.each([
+  ['it began', async () => {}],
+  ['a seek', () => audio.seek(30)],
+  ['a wait for bytes', () => speaker.player.waitForBytes(true).then(() => speaker.player.waitForBytes(false))],
+  ['a start from the lock screen', () => (audio.pause(), speaker.player.playFromLockScreen())],
+])('after %s, a call pauses the sound, which then goes on at its speed', async (_, happen) => {
+  await happen();
+  await flush();
+  const hangUp = await speaker.player.receiveCall();
+  expect([state, speaker.player.isSounding]).toEqual(['paused', false]);
+  await hangUp();
+  expect([state, speaker.player.speed]).toEqual(['playing', 1.5]);
+});
+
+test('a late report of sound does not undo a pause', async () => {
+  await speaker.player.waitForBytes(true);
+  speaker.player.waitForBytes(false);
+  audio.pause();
+  await flush();
+  expect([state, speaker.player.isSounding]).toEqual(['paused', false]);
+});
+
+test('a wait for bytes is no pause', async () => {
+  await speaker.player.waitForBytes(true);
+  expect(state).toBe('waiting');
+});
+
+if (Platform.OS === 'ios') {
+  test('the lock screen gets its controls back after a video has made the session mix', async () => {
+    audio.pause();
+    speaker.mode = { interruptionMode: 'mixWithOthers' };
+    await audio.play();
+    expect(speaker.mode.interruptionMode).toBe('doNotMix');
+  });
+}
