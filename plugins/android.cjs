@@ -1,15 +1,18 @@
-const { appendFileSync } = require('node:fs');
+const { appendFileSync, copyFileSync } = require('node:fs');
 const path = require('node:path');
 const {
   AndroidConfig,
   withAppBuildGradle,
   withDangerousMod,
+  withMainApplication,
   withPlugins,
   withStringsXml,
 } = require('expo/config-plugins');
 const { replaceOnce } = require('./replaceOnce.cjs');
 
 /** @typedef {import('expo/config-plugins').ConfigPlugin} Plugin */
+
+const SIGNING = 'signing.gradle';
 
 /** @type {Plugin} `name` stays Latin for the projects' folders; the launcher shows the Arabic one. */
 const withArabicName = (config) =>
@@ -19,14 +22,27 @@ const withArabicName = (config) =>
     return mod;
   });
 
-/** @type {Plugin} The template signs releases with a debug key that anyone has. */
-const withUnsignedRelease = (config) =>
-  withAppBuildGradle(config, (mod) => {
+/** @type {Plugin} expo-localization makes this call too, but at a first launch the root view may be measured before. */
+const withRightToLeft = (config) =>
+  withMainApplication(config, (mod) => {
     mod.modResults.contents = replaceOnce(
+      mod.modResults.contents,
+      /( *)super\.onCreate\(\)\n/,
+      '$&$1com.facebook.react.modules.i18nmanager.I18nUtil.instance.forceRTL(this, true)\n',
+    );
+    return mod;
+  });
+
+/** @type {Plugin} The template signs releases with a debug key that anyone has. */
+const withOwnersKey = (config) =>
+  withAppBuildGradle(config, (mod) => {
+    copyFileSync(path.join(__dirname, SIGNING), path.join(path.dirname(mod.modResults.path), SIGNING));
+    const unsigned = replaceOnce(
       mod.modResults.contents,
       /(release \{\n)(?: *\/\/.*\n)* *signingConfig signingConfigs\.debug\n/,
       '$1',
     );
+    mod.modResults.contents = `${unsigned}\napply from: '${SIGNING}'\n`;
     return mod;
   });
 
@@ -42,4 +58,4 @@ const withConsentKept = (config) =>
   ]);
 
 /** @type {Plugin} */
-module.exports = (config) => withPlugins(config, [withArabicName, withUnsignedRelease, withConsentKept]);
+module.exports = (config) => withPlugins(config, [withArabicName, withRightToLeft, withOwnersKey, withConsentKept]);

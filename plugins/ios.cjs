@@ -1,5 +1,7 @@
-const { withAppDelegate } = require('expo/config-plugins');
+const { IOSConfig, withAppDelegate, withPlugins, withXcodeProject } = require('expo/config-plugins');
 const { replaceOnce } = require('./replaceOnce.cjs');
+
+/** @typedef {import('expo/config-plugins').ConfigPlugin} Plugin */
 
 const KEEP_OUT_OF_BACKUPS = `
     // Personal data stays on the device, so the databases are left out of iCloud backups.
@@ -12,8 +14,11 @@ const KEEP_OUT_OF_BACKUPS = `
 
 `;
 
-/** @type {import('expo/config-plugins').ConfigPlugin} */
-module.exports = (config) =>
+/** Apple's codes for: room for a download, the app's own files, measuring time, and the app's own settings. */
+const API_REASONS = { DiskSpace: 'E174.1', FileTimestamp: 'C617.1', SystemBootTime: '35F9.1', UserDefaults: 'CA92.1' };
+
+/** @type {Plugin} */
+const withoutBackups = (config) =>
   withAppDelegate(config, (mod) => {
     mod.modResults.contents = replaceOnce(
       mod.modResults.contents,
@@ -22,3 +27,20 @@ module.exports = (config) =>
     );
     return mod;
   });
+
+/** @type {Plugin} `ios.privacyManifests` would give the file random ids, so that each generation differed. */
+const withPrivacyManifest = (config) =>
+  withXcodeProject(config, (mod) => {
+    let ids = 0;
+    mod.modResults.generateUuid = () => String(++ids).padStart(24, 'A');
+    IOSConfig.PrivacyInfo.setPrivacyInfo(mod, {
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([api, reason]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${api}`,
+        NSPrivacyAccessedAPITypeReasons: [reason],
+      })),
+    });
+    return mod;
+  });
+
+/** @type {Plugin} */
+module.exports = (config) => withPlugins(config, [withoutBackups, withPrivacyManifest]);

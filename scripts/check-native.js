@@ -1,15 +1,32 @@
-// Runs the steps of a phone build that need no SDK, and checks that every native library is in them.
+// Runs the steps of a phone build that need no SDK: generating the projects, autolinking and codegen.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { runExpo } from './lib/expo.js';
 import { readManifest } from './lib/manifest.js';
 
 /** @param {string[]} args */
 const node = (...args) => execFileSync(process.execPath, args, { encoding: 'utf8', maxBuffer: 2 ** 26 });
 /** @param {string[]} args */
 const autolink = (...args) => JSON.parse(node('node_modules/expo/bin/autolinking', ...args, '--json'));
+
+/** The committed files that regenerating would change. It works on a copy, to spare a developer's builds. */
+function staleFiles() {
+  const copy = mkdtempSync(path.join(tmpdir(), 'projects-'));
+  for (const input of ['app.json', 'package.json', 'assets', 'plugins'])
+    cpSync(input, path.join(copy, input), { recursive: true });
+  symlinkSync(path.resolve('node_modules'), path.join(copy, 'node_modules'), 'junction');
+  runExpo(['prebuild', copy, '--no-install']);
+  const status = ['--no-optional-locks', '--work-tree', copy, 'status', '--porcelain', '-uall', 'android', 'ios'];
+  const changes = execFileSync('git', status, { encoding: 'utf8' });
+  rmSync(copy, { recursive: true });
+  return changes.split('\n').filter(Boolean);
+}
+
+assert.deepEqual(staleFiles(), [], 'Run `npm run generate:native`, and commit android/ and ios/');
+console.log('android/ and ios/ are what app.json and the plugins generate');
 
 const libraries = Object.keys(readManifest('.').dependencies).filter((name) => name !== 'react-native');
 const codegenOf = (/** @type {string} */ name) => readManifest(`node_modules/${name}`).codegenConfig;

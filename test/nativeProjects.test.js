@@ -7,6 +7,9 @@ test('the Android project has the name, forces right to left, and asks only for 
   const strings = read('android/app/src/main/res/values/strings.xml');
   expect(strings).toMatch('"app_name">رفيق المسلم<');
   expect(strings).toMatch(/"ExpoLocalization_forcesRTL"[^>]*>true</);
+  expect(read('android/app/src/main/java/app/muslimqurancompanion/MainApplication.kt')).toMatch(
+    /super.onCreate\(\)\s+\S+I18nUtil.instance.forceRTL\(this, true\)\n/,
+  );
 
   const manifest = read('android/app/src/main/AndroidManifest.xml');
   expect(
@@ -26,7 +29,16 @@ test('the Android project has the name, forces right to left, and asks only for 
 
   const gradle = read('android/app/build.gradle');
   expect(gradle).toMatch(`versionName "${version}"`);
-  expect(gradle.slice(gradle.indexOf('release {'))).not.toMatch('signingConfigs.debug');
+});
+
+test("an Android release is signed by the owner's settings alone, and a debug build by the debug key", () => {
+  const gradle = read('android/app/build.gradle');
+  expect(gradle.match(/\w+ \{\s+signingConfig .*|signingConfig .*/g)).toEqual([
+    expect.stringMatching(/^debug \{\s+signingConfig signingConfigs.debug$/),
+  ]);
+  expect(gradle).toMatch(/\napply from: 'signing.gradle'\n$/);
+  expect(read('android/app/signing.gradle')).toBe(read('plugins/signing.gradle'));
+  expect(read('android/gradle.properties')).not.toMatch('RELEASE_');
 });
 
 test('the iOS project has the name, forces right to left, and asks only for what it uses', () => {
@@ -34,8 +46,25 @@ test('the iOS project has the name, forces right to left, and asks only for what
   expect(plist).toMatch('<key>CFBundleDisplayName</key><string>رفيق المسلم</string>');
   expect(plist).toMatch(`<key>CFBundleShortVersionString</key><string>${version}</string>`);
   expect(plist).toMatch('<key>ExpoLocalization_forcesRTL</key><true/>');
-  expect(plist.match(/\w+UsageDescription/g)).toEqual(['NSLocationWhenInUseUsageDescription']);
+  // The App Store wants a sentence for each call that a library links. Only the second is ever made.
+  expect(plist.match(/\w+UsageDescription/g)).toEqual([
+    'NSLocationAlwaysAndWhenInUseUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSMicrophoneUsageDescription',
+  ]);
   expect(plist).toMatch('<key>GADDelayAppMeasurementInit</key><true/>');
   expect(plist).toMatch('<key>UIBackgroundModes</key><array><string>audio</string></array>');
   expect(read('ios/MuslimQuranCompanion/AppDelegate.swift')).toMatch('isExcludedFromBackup = true');
+});
+
+test('the iOS app carries a privacy manifest with a reason for each API that Apple asks about', () => {
+  const manifest = read('ios/MuslimQuranCompanion/PrivacyInfo.xcprivacy').replace(/>\s+</g, '><');
+  expect(manifest).toMatch('<key>NSPrivacyTracking</key><false/>');
+  expect(manifest.match(/(?<=APICategory)\w+/g)).toEqual([
+    'DiskSpace',
+    'FileTimestamp',
+    'SystemBootTime',
+    'UserDefaults',
+  ]);
+  expect(read('ios/MuslimQuranCompanion.xcodeproj/project.pbxproj')).toMatch('PrivacyInfo.xcprivacy in Resources');
 });
