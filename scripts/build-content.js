@@ -11,7 +11,7 @@ import { buildQuran } from './content/quran.js';
 import { MANIFEST, MANIFEST_FILE, PACKAGE_FILES, readVerified, SOURCES, sourcesOf } from './content/sources.js';
 import { unlessFresh, withImports } from './content/stamp.js';
 import { textParts } from './content/texts/index.js';
-import { InputError } from './lib/inputError.js';
+import { exitWith, InputError } from './lib/inputError.js';
 
 /** @typedef {import('./content/database.js').Part} Part */
 
@@ -109,7 +109,4 @@ async function buildContent({ offline, release, out = 'content' }) {
 const { values } = parseArgs({
   options: { offline: { type: 'boolean' }, release: { type: 'boolean' }, out: { type: 'string' } },
 });
-await buildContent(values).catch((error) => {
-  console.error(error instanceof InputError ? error.message : error);
-  process.exit(1);
-});
+await buildContent(values).catch(exitWith);

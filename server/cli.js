@@ -2,7 +2,7 @@
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { setFlagsFromString } from 'node:v8';
-import { InputError } from '../scripts/lib/inputError.js';
+import { exitWith, InputError } from '../scripts/lib/inputError.js';
 import { s3Store } from './s3Store.js';
 import { folderStore } from './store.js';
 
@@ -65,8 +65,4 @@ async function run() {
   });
 }
 
-await run().catch((error) => {
-  // The system's own errors, such as a missing file or a port in use, explain themselves.
-  console.error(error instanceof InputError || error.code ? error.message : error);
-  process.exitCode = 1;
-});
+await run().catch(exitWith);

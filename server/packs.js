@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import Database from 'better-sqlite3';
 
 /**
  * @typedef {'catalog' | 'library'} DatabaseName
@@ -15,7 +16,17 @@ export async function readPack(store) {
   return json && JSON.parse(json.toString());
 }
 
-/** @param {DatabaseName} name */
+/** @type {<T>(bytes: Buffer, task: (db: Database.Database) => T) => T} */
+export function withDatabase(bytes, task) {
+  const db = new Database(bytes);
+  try {
+    return task(db);
+  } finally {
+    db.close();
+  }
+}
+
+/** @param {DatabaseName | 'quran'} name */
 export const readBundled = (name) => readFile(new URL(`../content/${name}.db`, import.meta.url));
 
 /**

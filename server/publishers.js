@@ -1,6 +1,5 @@
 import { unescape } from 'node:querystring';
-import Database from 'better-sqlite3';
-import { readCatalog, readPack } from './packs.js';
+import { readCatalog, readPack, withDatabase } from './packs.js';
 
 const ADDRESSES = `
   SELECT url FROM track
@@ -11,11 +10,9 @@ const ADDRESSES = `
 
 /** @param {Buffer} catalog */
 function addressesByKey(catalog) {
-  const db = new Database(catalog);
   const urls = /** @type {string[]} */ (
-    db.prepare(`SELECT * FROM (${ADDRESSES}) WHERE url LIKE 'http%'`).pluck().all()
+    withDatabase(catalog, (db) => db.prepare(`SELECT * FROM (${ADDRESSES}) WHERE url LIKE 'http%'`).pluck().all())
   );
-  db.close();
   return new Map(urls.map((url) => [unescape(url.replace(/^\w+:\/\/|[?#].*/g, '')), url]));
 }
 

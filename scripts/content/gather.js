@@ -19,6 +19,13 @@ import { verify } from './sources.js';
 
 const PROGRESS_STEP = 20;
 
+/** @type {(file: string, content: string | Buffer) => void} A build that is killed leaves no half in the cache. */
+export function writeWhole(file, content) {
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(`${file}.part`, content);
+  renameSync(`${file}.part`, file);
+}
+
 /**
  * @param {string} url
  * @param {number} patience
@@ -74,10 +81,7 @@ async function downloadToCache(entry, url, { cache, patience = 20_000 }) {
   // No hash guards a live list, and a network's sign-in page also answers 200.
   if (entry.live) JSON.parse(bytes.toString());
   else verify(bytes, entry, `It came from ${url}.`);
-  const file = path.join(cache, entry.file);
-  mkdirSync(path.dirname(file), { recursive: true });
-  writeFileSync(`${file}.part`, bytes);
-  renameSync(`${file}.part`, file);
+  writeWhole(path.join(cache, entry.file), bytes);
   return bytes;
 }
 

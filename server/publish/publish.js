@@ -1,25 +1,14 @@
-import Database from 'better-sqlite3';
 import { seal } from '../../scripts/content/edition.js';
 import { importIslamHouse } from '../../scripts/content/media/islamHouse.js';
 import { writeRecordings } from '../../scripts/content/media/tables.js';
 import { sha256 } from '../../scripts/content/sha256.js';
-import { PACK_KEY, readBundled, readCatalog, readPack } from '../packs.js';
+import { InputError } from '../../scripts/lib/inputError.js';
+import { PACK_KEY, readBundled, readCatalog, readPack, withDatabase } from '../packs.js';
 import { folderStore } from '../store.js';
 import { readRecordings } from './recordings.js';
-import { InputError } from '../../scripts/lib/inputError.js';
 
 /** @typedef {import('../../scripts/content/media/tables.js').Recording} Recording */
 /** @typedef {import('../store.js').Store} Store */
-
-/** @type {<T>(bytes: Buffer, task: (db: Database.Database) => T) => T} */
-function withDatabase(bytes, task) {
-  const db = new Database(bytes);
-  try {
-    return task(db);
-  } finally {
-    db.close();
-  }
-}
 
 /** @param {Buffer} catalog */
 const recordingIds = (catalog) =>

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import Database from 'better-sqlite3';
 import { sha256 } from '../../scripts/content/sha256.js';
 import { InputError } from '../../scripts/lib/inputError.js';
@@ -22,7 +21,7 @@ const QUERIES = { catalog: [ITEMS, TRACKS, VIDEOS], library: [ITEMS] };
 
 /** @returns {Promise<Document[]>} */
 async function readAyahs() {
-  const db = new Database(await readFile(new URL('../../content/quran.db', import.meta.url)));
+  const db = new Database(await readBundled('quran'));
   const content = /** @type {any} */ ({ getAllAsync: async (/** @type {string} */ sql) => db.prepare(sql).all() });
   const { ayahStarts, spellings, text } = await readWordsOfAyahs(content);
   const rows = /** @type {{ id: string, uthmani: string }[]} */ (

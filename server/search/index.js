@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { InputError } from '../../scripts/lib/inputError.js';
+import { exitWith } from '../../scripts/lib/inputError.js';
 import { readDocuments } from './documents.js';
 import { rebuild } from './rebuild.js';
 import { connect } from './service.js';
@@ -18,7 +18,4 @@ async function run() {
   return console.log(`${service.alias} now serves ${index}, with ${total} documents.`);
 }
 
-await run().catch((error) => {
-  console.error(error instanceof InputError || error.code ? error.message : error);
-  process.exitCode = 1;
-});
+await run().catch(exitWith);

@@ -19,7 +19,7 @@ export class Refusal extends InputError {
  * Never quotes the address, which may hold a password.
  * @param {string | undefined} address
  */
-export function parseAddress(address = '') {
+function parseAddress(address = '') {
   const url = URL.canParse(address) ? new URL(address) : null;
   const alias = url?.pathname.replace(/\/$/, '').split('/').pop() ?? '';
   if (!url || !ALIAS.test(alias)) {

@@ -1,6 +1,7 @@
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { InputError } from '../../lib/inputError.js';
+import { writeWhole } from '../gather.js';
 import { sha256 } from '../sha256.js';
 import { importIslamHouse, islamHouseSettings } from './islamHouse.js';
 import { VIDEO_TABLE, writeRecordings } from './tables.js';
@@ -18,9 +19,7 @@ export async function gatherIslamHouse({ cache, offline, release, log }) {
   try {
     if (offline) throw new InputError('IslamHouse is not downloaded, and this build is offline');
     const json = JSON.stringify(await importIslamHouse(settings));
-    mkdirSync(path.dirname(file), { recursive: true });
-    writeFileSync(`${file}.part`, json);
-    renameSync(`${file}.part`, file);
+    writeWhole(file, json);
     return json;
   } catch (error) {
     if (release || !(error instanceof InputError)) throw error;

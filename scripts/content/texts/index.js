@@ -8,7 +8,7 @@ import { writeCategories } from './tables.js';
 import { importTafsir } from './tafsir.js';
 
 /** @type {{ database: 'catalog' | 'library', source: string, run: import('./tables.js').Importer }[]} In reading order. */
-export const IMPORTERS = [
+const IMPORTERS = [
   { database: 'catalog', source: DHIKR, run: importDailyDhikr },
   { database: 'catalog', source: 'fortress/', run: importFortressDhikr },
   { database: 'catalog', source: 'fortress/', run: importFortress },

@@ -46,7 +46,7 @@ export const TEXT_TABLES = {
  * @param {Category} category
  * @returns {Item[]}
  */
-export const itemsOf = ({ items = [], children = [] }) => [...items, ...children.flatMap(itemsOf)];
+const itemsOf = ({ items = [], children = [] }) => [...items, ...children.flatMap(itemsOf)];
 
 /**
  * Adds categories and their items after those already written.
