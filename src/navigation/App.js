@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { NoticeBar } from '../components/NoticeBar';
 import { SchemeContext } from '../components/theme';
@@ -7,7 +7,7 @@ import { PALETTES } from '../components/theme/tokens';
 import { LaunchProblem } from '../screens/launch/LaunchProblem';
 import { ServicesContext, useSetting } from '../utils/hooks/services';
 import { afterLaunch, initialMetrics, paintShell, rightToLeft } from '../utils/platform/shell';
-import { useSystemScheme } from '../utils/platform/system';
+import { keyboardAvoidance, useSystemScheme } from '../utils/platform/system';
 import { FaultBoundary } from './FaultBoundary';
 import { RootStack } from './RootStack';
 
@@ -46,10 +46,10 @@ function Themed({ children }) {
   useEffect(afterLaunch, []);
   return (
     <SchemeContext value={scheme}>
-      <View {...rightToLeft.viewProps} style={styles.root}>
+      <KeyboardAvoidingView behavior={keyboardAvoidance} {...rightToLeft.viewProps} style={styles.root}>
         <FaultBoundary>{children}</FaultBoundary>
         <NoticeBar />
-      </View>
+      </KeyboardAvoidingView>
     </SchemeContext>
   );
 }

@@ -2,7 +2,8 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';
 import { speakAlert, speakChange } from '../platform/access';
 
-const LIVE = /** @type {const} */ ({ 'aria-live': 'polite' });
+// On Android, only a View knows `aria-live`.
+const LIVE = /** @type {const} */ ({ accessibilityLiveRegion: 'polite' });
 const ALERT = /** @type {const} */ ({ role: 'alert' });
 
 /**

@@ -1,6 +1,9 @@
-import { AppState, Linking, Vibration } from 'react-native';
+import { AppState, Linking, Platform, Vibration } from 'react-native';
 
 export { useColorScheme as useSystemScheme } from 'react-native';
+
+/** Edge to edge, Android no longer makes room for its keyboard. iOS's scroll views and a browser do. */
+export const keyboardAvoidance = Platform.OS === 'android' ? 'padding' : undefined;
 
 export const getLaunchLink = () => Linking.getInitialURL();
 
