@@ -10,7 +10,7 @@ const refuseWrites = (user, isRefusing) => user.read((db) => db.execAsync(`PRAGM
 
 /** iOS is told to say a change, and Android says that of a live region by itself. */
 function expectSaid(text) {
-  expect(screen.getByText(text).props['aria-live']).toBe('polite');
+  expect(screen.getByText(text).props.accessibilityLiveRegion).toBe('polite');
   if (Platform.OS === 'ios') expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(text);
 }
 
