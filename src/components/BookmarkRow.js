@@ -7,14 +7,19 @@ import { Text } from './Text';
 import { row, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-/** @param {{ bookmark: import('../utils/data/bookmarks').Bookmark, trailing?: import('react').ReactNode, canOpen?: () => boolean, hidesAyah?: boolean }} props */
-export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAyah }) {
+/**
+ * @param {{
+ *   bookmark: import('../utils/data/bookmarks').Bookmark, trailing?: import('react').ReactNode,
+ *   canOpen?: () => boolean, hidesAyah?: boolean, ref?: import('react').Ref<View>,
+ * }} props
+ */
+export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAyah, ref }) {
   const styles = useStyles();
   const t = useStrings();
   const openReader = useOpenReader();
   return (
     <View style={styles.row}>
-      <Touchable onPress={() => canOpen() && openReader(bookmark, { visit: true })} style={styles.body}>
+      <Touchable {...{ ref }} onPress={() => canOpen() && openReader(bookmark, { visit: true })} style={styles.body}>
         <View style={styles.heading}>
           <Icon name="bookmark" size={18} color="ornament" />
           <Text variant="strong" color="accent" style={styles.reference}>

@@ -1,4 +1,5 @@
 import { toArabicDigits } from '../utils/domain/arabic';
+import { BASMALA, FIRST_AYAH } from '../utils/domain/quran';
 import { useStrings } from '../utils/hooks/services';
 import { usePlainText } from '../utils/hooks/usePlainText';
 import { Spoken } from '../utils/platform/Spoken';
@@ -47,4 +48,9 @@ export function Ayah({ at, ...props }) {
   const t = useStrings();
   const plainText = usePlainText();
   return <QuranText {...props} number={at.ayah} spoken={plainText && t.spokenAyah(at.ayah, plainText(at))} />;
+}
+
+/** @param {Omit<Parameters<typeof QuranText>[0], 'text'>} props Its screen asks for the plain text, once painted. */
+export function Basmala(props) {
+  return <QuranText {...props} text={BASMALA} spoken={usePlainText(false)?.(FIRST_AYAH)} center />;
 }

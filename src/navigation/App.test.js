@@ -91,7 +91,7 @@ test.each([
   ['quran', 'القرآن الكريم'],
   ['bookmarks', 'لا توجد علامات بعد'],
   ['me', 'تعديل التاريخ الهجري'],
-  ['sources', 'tanzil.net'],
+  ['sources', 'افتح tanzil.net'],
   ['quran/2/999', 'آيات سورة البقرة من ١ إلى ٢٨٦.'],
   ['nowhere', 'لم نجد هذه الصفحة'],
 ])('the link %s shows %s', async (link, text) => {

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { List } from '../../components/List';
 import { NoBookmarks } from '../../components/NoBookmarks';
@@ -5,20 +6,28 @@ import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStore, useStrings } from '../../utils/hooks/services';
 import { RemovableBookmark } from './RemovableBookmark';
+import { RemovalFocus, useRemovalFocus } from './removalFocus';
 
 export function BookmarksScreen() {
   const navigation = useAppNavigation();
   const t = useStrings();
   const { status, items } = useStore(useServices().bookmarks);
+  const focus = useRemovalFocus();
   return (
     <Screen title={t.bookmarks.title} onBack={navigation.goBack}>
-      {items.length === 0 ? (
-        <NoBookmarks status={status} />
-      ) : (
-        <GestureHandlerRootView>
-          <List items={items} Row={RemovableBookmark} rowHeight={100} />
-        </GestureHandlerRootView>
-      )}
+      <View ref={focus.refOf('page')} collapsable={false} style={styles.page}>
+        {items.length === 0 ? (
+          <NoBookmarks status={status} />
+        ) : (
+          <GestureHandlerRootView>
+            <RemovalFocus value={focus}>
+              <List items={items} Row={RemovableBookmark} rowHeight={110} />
+            </RemovalFocus>
+          </GestureHandlerRootView>
+        )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

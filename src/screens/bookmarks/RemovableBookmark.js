@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { use, useRef } from 'react';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { BookmarkRow } from '../../components/BookmarkRow';
@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { row, space, themedStyles } from '../../components/theme';
 import { useRemoveBookmark } from '../../utils/hooks/bookmarks';
 import { useServices, useStrings } from '../../utils/hooks/services';
+import { RemovalFocus } from './removalFocus';
 
 const SWIPE_TO_REMOVE = 110;
 
@@ -16,6 +17,7 @@ export function RemovableBookmark({ item: bookmark }) {
   const t = useStrings();
   const { reportFailedSave } = useServices();
   const removeBookmark = useRemoveBookmark();
+  const focus = use(RemovalFocus);
   const swipeable = useRef(/** @type {Swipeable | null} */ (null));
   // A browser ends a drag with a click, which must not open the ayah.
   const isSwiping = useRef(false);
@@ -46,6 +48,7 @@ export function RemovableBookmark({ item: bookmark }) {
       onSwipeableWillOpen={remove}
     >
       <BookmarkRow
+        ref={focus?.refOf(bookmark.id)}
         bookmark={bookmark}
         canOpen={() => !isSwiping.current}
         trailing={
@@ -53,7 +56,10 @@ export function RemovableBookmark({ item: bookmark }) {
             icon="trash-can-outline"
             color="muted"
             label={t.bookmarks.removeAt(t.reference(bookmark))}
-            onPress={remove}
+            onPress={() => {
+              focus?.leave(bookmark.id);
+              remove();
+            }}
           />
         }
       />

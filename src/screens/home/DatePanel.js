@@ -20,7 +20,7 @@ export function DatePanel() {
   const hijri = toHijri(date, useSetting('hijriOffset'));
   return (
     <View style={styles.binding}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <Pattern id="lattice" width={TILE} height={TILE} patternUnits="userSpaceOnUse">
             <Path d={LATTICE} fill="none" stroke={colors.gilt} strokeOpacity={0.13} />
@@ -28,11 +28,11 @@ export function DatePanel() {
         </Defs>
         <Rect width="100%" height="100%" fill="url(#lattice)" />
       </Svg>
-      <View style={styles.frame}>
+      <View accessible style={styles.frame}>
         <Text variant="strong" color="gilt" center>
           {t.home.weekday(today)}
         </Text>
-        <Text testID="hijri-date" variant="display" color="onBinding" center>
+        <Text testID="hijri-date" role="heading" variant="display" color="onBinding" center>
           {t.home.hijri(hijri)}
         </Text>
         <Text color="onBinding" center>

@@ -2,6 +2,7 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { space } from '../../components/theme';
+import { useReadAhead } from '../../utils/hooks/useReadAhead';
 import { AdhkarNow } from './AdhkarNow';
 import { ContinueListening } from './ContinueListening';
 import { ContinueReading } from './ContinueReading';
@@ -11,6 +12,7 @@ import { SearchBar } from './SearchBar';
 import { SectionGrid } from './SectionGrid';
 
 export function HomeScreen() {
+  useReadAhead();
   // The top of the page is painted first.
   const isSettled = useDeferredValue(true, false);
   return (

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Star } from '../../components/Star';
 import { Text } from '../../components/Text';
@@ -6,6 +6,7 @@ import { space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStrings } from '../../utils/hooks/services';
+import { useFontScale } from '../../utils/platform/access';
 
 const BOOKS = /** @type {const} */ ([
   ['dhikr', 'weather-sunset'],
@@ -46,7 +47,7 @@ export function SectionGrid() {
 
 /** @param {{ icon: import('../../components/Icon').IconName, label: string, onPress: () => void }} props */
 function Tile({ icon, label, onPress }) {
-  const width = useWindowDimensions().fontScale > LARGE_TEXT ? '50%' : '33.3%';
+  const width = useFontScale() > LARGE_TEXT ? '50%' : '33.3%';
   return (
     <Touchable onPress={onPress} style={[styles.tile, { width }]}>
       <Star size={60}>

@@ -1,12 +1,16 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { OnlineSearchRow } from '../../components/OnlineSearchRow';
 import { Screen } from '../../components/Screen';
+import { Heading, Text } from '../../components/Text';
+import { space } from '../../components/theme';
 import { UpdateRow } from '../../components/UpdateRow';
 import { WifiOnlyRow } from '../../components/WifiOnlyRow';
 import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useServices, useStore, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useReadAhead } from '../../utils/hooks/useReadAhead';
 import { downloadStrings } from '../../utils/i18n/downloads';
 import { ClearDataSheet } from './ClearDataSheet';
 import { Preferences } from './Preferences';
@@ -15,16 +19,20 @@ import { RegionRow } from './RegionRow';
 export function MeScreen() {
   const t = useStrings();
   const [isClearing, setClearing] = useState(false);
+  useReadAhead();
   return (
     <Screen title={t.tabs.me} scrolls>
       <LinkRow to="Favourites" title={t.favourite.title} icon="heart-outline" />
-      <LinkRow to="Bookmarks" title={t.bookmarks.title} icon="bookmark-multiple-outline" />
+      <BookmarksRow />
       <LinkRow to="Downloads" title={useStringsOf(downloadStrings).title} icon="download-outline" />
+      <Heading style={styles.group}>{t.me.groups.display}</Heading>
       <Preferences />
       <RegionRow />
+      <Heading style={styles.group}>{t.me.groups.network}</Heading>
       <WifiOnlyRow />
       <OnlineSearchRow />
       <UpdateRow />
+      <Heading style={styles.group}>{t.me.groups.data}</Heading>
       <LinkRow to="Backup" title={t.me.backup} icon="backup-restore" />
       <LinkRow to="Privacy" title={t.me.privacyPage} icon="shield-lock-outline" />
       <LinkRow to="Sources" title={t.me.sources} icon="text-box-check-outline" />
@@ -40,20 +48,35 @@ export function MeScreen() {
   );
 }
 
+/** Counting them also has them read by the time they are opened. */
+function BookmarksRow() {
+  const t = useStrings();
+  const { length } = useStore(useServices().bookmarks).items;
+  return <LinkRow to="Bookmarks" title={t.bookmarks.title} icon="bookmark-multiple-outline" count={length} />;
+}
+
 /**
  * @param {{
  *   to: 'Favourites' | 'Bookmarks' | 'Downloads' | 'Backup' | 'Privacy' | 'Sources',
- *   title: string, icon: import('../../components/Icon').IconName,
+ *   title: string, icon: import('../../components/Icon').IconName, count?: number,
  * }} props
  */
-function LinkRow({ to, title, icon }) {
+function LinkRow({ to, title, icon, count }) {
+  const t = useStrings();
   const navigation = useAppNavigation();
   return (
     <ListRow
       title={title}
       leading={<Icon name={icon} />}
-      trailing={<Icon name="chevron-left" color="muted" />}
+      trailing={
+        <>
+          {count ? <Text color="muted">{t.number(count)}</Text> : null}
+          <Icon name="chevron-left" color="muted" />
+        </>
+      }
       onPress={() => navigation.navigate(to)}
     />
   );
 }
+
+const styles = StyleSheet.create({ group: { marginTop: space.xl } });

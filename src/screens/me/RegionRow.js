@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/Button';
 import { useServices, useSetting, useStringsOf } from '../../utils/hooks/services';
 import { useWeekStart } from '../../utils/hooks/useWeekStart';
 import { regionStrings } from '../../utils/i18n/region';
 import { locateCountry } from '../../utils/platform/location';
+import { Preference } from './Preference';
 
 export function RegionRow() {
   const { changeCountry, notice } = useServices();
@@ -13,6 +13,8 @@ export function RegionRow() {
   const [isBusy, setBusy] = useState(false);
 
   async function locate() {
+    // Not `disabled`, which would drop the focus.
+    if (isBusy) return;
     setBusy(true);
     const country = await locateCountry().catch(() => null);
     setBusy(false);
@@ -21,16 +23,12 @@ export function RegionRow() {
   }
 
   return (
-    <ListRow
-      title={t.title}
-      detail={t.summary(isLocated, useWeekStart())}
-      disabled={isBusy}
-      onPress={isLocated ? () => changeCountry(null) : locate}
-      trailing={
-        <Text variant="strong" color="accent">
-          {isLocated ? t.forget : t.locate}
-        </Text>
-      }
-    />
+    <Preference label={t.title} detail={t.summary(isLocated, useWeekStart())}>
+      {isLocated ? (
+        <Button kind="outlined" label={t.forget} onPress={() => changeCountry(null)} />
+      ) : (
+        <Button kind="outlined" label={isBusy ? t.locating : t.locate} onPress={locate} />
+      )}
+    </Preference>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import credits from '../../../content/credits';
 import licences from '../../../content/licences';
@@ -13,15 +13,18 @@ import { useServices, useStrings, useStringsOf } from '../../utils/hooks/service
 import { creditStrings } from '../../utils/i18n/credits';
 import { openLink } from '../../utils/platform/system';
 
+const FIRST_PAINTED = 4;
+
 export function SourcesScreen() {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const t = useStrings();
   const [isOpen, setOpen] = useState(false);
+  const shownCount = useDeferredValue(credits.length, FIRST_PAINTED);
   const chevron = <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="muted" />;
   return (
     <Screen title={t.me.sources} onBack={navigation.goBack} scrolls>
-      {credits.map((source) => (
+      {credits.slice(0, shownCount).map((source) => (
         <Credit key={source.id} source={source} />
       ))}
       <ListRow title={t.me.libraries} aria-expanded={isOpen} trailing={chevron} onPress={() => setOpen(!isOpen)} />
@@ -44,9 +47,10 @@ function Credit({ source: { title, credit, terms, commercial, site, installed } 
     <View style={styles.credit}>
       <Heading>{title}</Heading>
       {!installed && <Text color="danger">{t.notInstalled}</Text>}
-      <Text>{credit}</Text>
+      {/* The mark keeps a package's @ on its left. */}
+      <Text>{credit.replaceAll('@', '\u200e@')}</Text>
       <Text variant="caption">{`${terms} ${commercial ? t.commercial : t.notCommercial}`}</Text>
-      {site && <Button kind="outlined" icon="open-in-new" label={site} onPress={openSite} />}
+      {site && <Button kind="outlined" icon="open-in-new" label={t.open(site)} onPress={openSite} />}
     </View>
   );
 }

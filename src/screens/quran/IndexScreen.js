@@ -7,8 +7,12 @@ import { Segments } from '../../components/Segments';
 import { column, space } from '../../components/theme';
 import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
 import { useStrings } from '../../utils/hooks/services';
+import { useReadAhead } from '../../utils/hooks/useReadAhead';
+import { useFontScale } from '../../utils/platform/access';
 import { GoToSheet } from './GoToSheet';
 import { JuzList, SurahList } from './lists';
+
+const LARGE_TEXT = 1.2;
 
 export function IndexScreen() {
   const navigation = useAppNavigation();
@@ -17,12 +21,15 @@ export function IndexScreen() {
   const [list, setList] = useState(/** @type {'surahs' | 'juzs'} */ ('surahs'));
   const [filter, setFilter] = useState('');
   const [isGoToOpen, setGoToOpen] = useState(false);
+  const isCrowded = useFontScale() > LARGE_TEXT;
+  const goTo = { label: t.goTo.short, onPress: () => setGoToOpen(true) };
+  useReadAhead();
   return (
     <Screen
       title={t.index.title}
       actions={
         <>
-          <Button kind="plain" label={t.goTo.short} onPress={() => setGoToOpen(true)} />
+          {isCrowded ? <IconButton icon="book-arrow-left-outline" {...goTo} /> : <Button kind="plain" {...goTo} />}
           <IconButton
             icon="bookmark-multiple-outline"
             label={t.bookmarks.title}

@@ -1,13 +1,18 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Message } from '../../components/Message';
 import { NumberStar } from '../../components/Star';
-import { Text } from '../../components/Text';
+import { LiveText, Text } from '../../components/Text';
+import { column, space } from '../../components/theme';
 import { JUZ_STARTS, pageOf } from '../../utils/domain/quran';
 import { filterSurahs } from '../../utils/domain/surahFilter';
 import { useOpenReader } from '../../utils/hooks/routes';
 import { useStrings } from '../../utils/hooks/services';
+import { useFontScale } from '../../utils/platform/access';
+
+const LARGE_TEXT = 1.4;
 
 /** @param {{ filter: string }} props */
 export function SurahList({ filter }) {
@@ -24,8 +29,15 @@ export function SurahList({ filter }) {
     [filter, t],
   );
   if (entries.length === 0) return <Message icon="magnify" title={t.index.noMatch} help={t.index.noMatchHelp} />;
-  // A new filter starts from the top, where its best match is.
-  return <List key={filter} items={entries} Row={IndexRow} rowHeight={79} />;
+  return (
+    <>
+      <LiveText variant="caption" style={[styles.count, filter === '' && styles.silent]}>
+        {filter === '' ? '' : t.index.matches(entries.length)}
+      </LiveText>
+      {/* A new filter starts from the top, where its best match is. */}
+      <List key={filter} items={entries} Row={IndexRow} rowHeight={79} />
+    </>
+  );
 }
 
 export function JuzList() {
@@ -42,17 +54,22 @@ export function JuzList() {
  *   item: { id: string, number: number, title: string, detail: string, start: import('../../utils/domain/quran').AyahRef },
  * }} props
  */
-function IndexRow({ item: { id, number, start, ...texts } }) {
+function IndexRow({ item: { id, number, start, title, detail } }) {
   const t = useStrings();
   const openReader = useOpenReader();
+  const page = t.page(pageOf(start));
+  const isCrowded = useFontScale() > LARGE_TEXT;
   return (
     <ListRow
-      {...texts}
+      title={title}
+      detail={isCrowded ? `${detail}، ${page}` : detail}
       testID={id}
       variant="title"
       leading={<NumberStar number={number} />}
-      trailing={<Text variant="caption">{t.page(pageOf(start))}</Text>}
+      trailing={!isCrowded && <Text variant="caption">{page}</Text>}
       onPress={() => openReader(start)}
     />
   );
 }
+
+const styles = StyleSheet.create({ count: { ...column, paddingHorizontal: space.lg }, silent: { height: 0 } });

@@ -62,11 +62,8 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
         testID="reciter"
         title={speaker}
         leading={<Icon name="account-voice" />}
-        trailing={
-          <Text variant="label" color="accent">
-            {t.changeReciter}
-          </Text>
-        }
+        detail={t.changeReciter}
+        trailing={<Icon name="chevron-left" color="muted" />}
         onPress={() => setChoosing(true)}
       />
       <View style={styles.buttons}>

@@ -1,25 +1,33 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { QURAN_LINE_HEIGHT } from '../../components/QuranText';
 import { column, space } from '../../components/theme';
-import { buildReaderRows, openingRowIndex } from '../../utils/domain/readerRows';
+import { buildReaderRows, meanLines, openingRowIndex } from '../../utils/domain/readerRows';
 import { usePlayback } from '../../utils/hooks/player';
+import { useStore } from '../../utils/hooks/services';
+import { usePlainText } from '../../utils/hooks/usePlainText';
+import { useFontScale } from '../../utils/platform/access';
 import { createStore } from '../../utils/services/store';
 import { AyahRow } from './AyahRow';
 import { FollowRecitation } from './FollowRecitation';
 import { JuzMark, PageMark } from './marks';
 import { SurahEnd } from './SurahEnd';
 import { SurahHeading } from './SurahHeading';
+import { useReach } from './useReach';
 
 /** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+
+const MARGINS = 2 * (space.sm + space.lg);
 
 /**
  * @param {{
  *   openAt: AyahRef, ayahs: string[], size: number,
  *   onScrollTo: (ref: AyahRef) => void, onJump: (ref: AyahRef) => void, onOpenAyah: (ref: AyahRef) => void,
- * }} props `openAt` counts at the first render only.
+ *   onTurn: (ref: AyahRef) => void, headingRef: import('react').Ref<any>, keepFocus: () => void,
+ * }} props `openAt` counts at the first render only. `onTurn` is the jump from the surah's end.
  */
-export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }) {
+export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOpenAyah, headingRef, keepFocus }) {
   const list = useRef(/** @type {import('@legendapp/list/react-native').LegendListRef | null} */ (null));
   const isPlaced = useRef(false);
   const [{ surah, ayah: openingAyah }] = useState(openAt);
@@ -27,16 +35,25 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }
   const [scrolls] = useState(() => createStore(0));
   const [hasLanded, setLanded] = useState(false);
   const isReciting = usePlayback((playback) => playback?.track.kind === 'recitation');
+  const reach = useReach(list, rows, openingAyah);
+  const pinned = useStore(reach.pinned);
+  // Not before the page is at rest: the first paint has no time for it.
+  usePlainText(pinned !== undefined);
+  const { width, height } = useWindowDimensions();
+  const em = size * useFontScale();
 
   // The title bar follows every ayah that passes; the list must not render again with it.
   const ayahList = useMemo(() => {
     const openingIndex = openingRowIndex(rows, openingAyah);
+    const line = em * QURAN_LINE_HEIGHT;
+    const page = { ems: (Math.min(width, column.maxWidth) - MARGINS) / em, lines: height / line };
 
     async function place() {
       // The first scroll lands on estimated heights; this one, on measured ones.
       if (openingIndex > 0) await list.current?.scrollToIndex({ index: openingIndex, animated: false });
       isPlaced.current = true;
       setLanded(true);
+      reach.onMove(openingAyah);
     }
 
     function reportTopAyah() {
@@ -46,6 +63,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }
       let index = Math.max(start ?? 0, 0);
       while (index + 1 < rows.length && positionAtIndex(index + 1) <= scroll + size) index += 1;
       onScrollTo({ surah, ayah: rows[index].place });
+      reach.onMove(rows[index].place);
       scrolls.set(scroll);
     }
 
@@ -57,30 +75,60 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onOpenAyah }
         getItemType={(row) => row.kind}
         renderItem={({ item: { kind, number } }) => (
           <View style={styles.row}>
-            {kind === 'heading' && <SurahHeading surah={surah} size={size} />}
+            {kind === 'heading' && <SurahHeading surah={surah} size={size} ref={headingRef} />}
             {kind === 'juz' && <JuzMark number={number} />}
             {kind === 'ayah' && (
-              <AyahRow at={{ surah, ayah: number }} text={ayahs[number - 1]} size={size} onOpen={onOpenAyah} />
+              <AyahRow
+                at={{ surah, ayah: number }}
+                text={ayahs[number - 1]}
+                size={size}
+                reach={reach}
+                onOpen={onOpenAyah}
+              />
             )}
             {kind === 'page' && <PageMark number={number} />}
-            {kind === 'end' && <SurahEnd surah={surah} onJump={onJump} />}
+            {kind === 'end' && <SurahEnd surah={surah} onTurn={onTurn} />}
           </View>
         )}
         recycleItems
-        estimatedItemSize={size * 4}
+        estimatedItemSize={meanLines(ayahs, openingAyah, page) * line + space.sm}
+        alwaysRender={pinned}
         initialScrollIndex={openingIndex || undefined}
         onLoad={place}
         onScroll={reportTopAyah}
         style={styles.list}
       />
     );
-  }, [surah, rows, ayahs, size, openingAyah, scrolls, onScrollTo, onJump, onOpenAyah]);
+  }, [
+    surah,
+    rows,
+    ayahs,
+    size,
+    em,
+    width,
+    height,
+    openingAyah,
+    scrolls,
+    pinned,
+    reach,
+    onScrollTo,
+    onTurn,
+    onOpenAyah,
+    headingRef,
+  ]);
 
   return (
     <View style={styles.list}>
       {ayahList}
       {isReciting && hasLanded && (
-        <FollowRecitation surah={surah} rows={rows} list={list} scrolls={scrolls} onJump={onJump} />
+        <FollowRecitation
+          surah={surah}
+          rows={rows}
+          list={list}
+          scrolls={scrolls}
+          onJump={onJump}
+          keepFocus={keepFocus}
+        />
       )}
     </View>
   );

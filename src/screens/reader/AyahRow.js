@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { QuranText } from '../../components/QuranText';
@@ -8,18 +8,25 @@ import { isSajda } from '../../utils/domain/quran';
 import { useBookmarkAt } from '../../utils/hooks/bookmarks';
 import { usePlayback } from '../../utils/hooks/player';
 import { useStrings } from '../../utils/hooks/services';
+import { usePlainText } from '../../utils/hooks/usePlainText';
+import { skippedByTab } from '../../utils/platform/focusOrder';
 import { SajdaMark } from './marks';
 import { useVeilOver } from './veil';
 
 /** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
 
-/** @param {{ at: AyahRef, text: string, size: number, onOpen: (ref: AyahRef) => void }} props */
-export function AyahRow({ at, text, size, onOpen }) {
+/** @param {{ at: AyahRef, text: string, size: number, reach: import('./useReach').Reach, onOpen: (ref: AyahRef) => void }} props */
+export function AyahRow({ at, text, size, reach, onOpen }) {
   const styles = useStyles();
   const t = useStrings();
   const isMarked = useBookmarkAt(at) !== undefined;
   const isRecited = usePlayback((playback) => playback?.track.surah === at.surah && playback.ayah === at.ayah);
   const veil = useVeilOver(at);
+  const isPassed = useSyncExternalStore(reach.top.subscribe, () => at.ayah < reach.top.get());
+  // The list asks for it.
+  const plainText = usePlainText(false);
+  const states = [isMarked && t.bookmarks.marked, isRecited && t.reader.recited, isSajda(at) && t.reader.sajda];
+  const label = veil?.isHidden ? t.reader.hiddenAyah(at.ayah) : t.spokenAyah(at.ayah, plainText?.(at) ?? text, states);
   const wasHeld = useRef(false);
   function hold() {
     wasHeld.current = true;
@@ -32,8 +39,12 @@ export function AyahRow({ at, text, size, onOpen }) {
       onTouchStart={() => (wasHeld.current = false)}
       // A browser would follow the lifted finger with a click on the sheet that has just opened.
       onTouchEnd={(event) => wasHeld.current && event.preventDefault()}
-      aria-label={veil?.isHidden ? t.reader.hiddenAyah(at.ayah) : undefined}
-      accessibilityHint={veil ? undefined : t.reader.ayahHint}
+      onPointerDown={() => reach.onTouch(at.ayah)}
+      onFocus={() => reach.onFocus(at.ayah)}
+      // Tab enters the page at the ayah on top, and the title bar is never far behind it.
+      {...(isPassed && skippedByTab)}
+      aria-label={label}
+      accessibilityHint={veil ? t.reader.veiledHint : t.reader.ayahHint}
       aria-current={isRecited || undefined}
       style={[styles.ayah, (isMarked || isRecited) && styles.marked]}
     >
@@ -44,11 +55,12 @@ export function AyahRow({ at, text, size, onOpen }) {
         number={at.ayah}
         size={size}
         isHidden={veil?.isHidden}
+        aria-hidden
         center
       />
       {isSajda(at) && <SajdaMark />}
       {isMarked && (
-        <View role="img" aria-label={t.bookmarks.marked} style={styles.ribbon}>
+        <View style={styles.ribbon}>
           <Icon name="bookmark" size={18} color="gold" />
         </View>
       )}

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AyahExcerpt } from '../../components/AyahExcerpt';
 import { Button } from '../../components/Button';
+import { DiscardQuestion } from '../../components/DiscardQuestion';
 import { ErrorText } from '../../components/Field';
 import { Sheet } from '../../components/Sheet';
 import { Tafsir } from '../../components/Tafsir';
@@ -10,9 +11,10 @@ import { space } from '../../components/theme';
 import { cleanNote } from '../../utils/domain/note';
 import { useBookmarkAt, useRemoveBookmark } from '../../utils/hooks/bookmarks';
 import { useServices, useStrings } from '../../utils/hooks/services';
+import { moveFocus } from '../../utils/platform/focusOrder';
 import { copyText, shareText } from '../../utils/platform/sharing';
 import { AyahAudio } from './AyahAudio';
-import { DiscardQuestion, NoteForm } from './NoteForm';
+import { NoteForm } from './NoteForm';
 import { RepeatForm } from './RepeatForm';
 
 /** @param {{ ayah: import('../../utils/domain/quran').AyahRef, onClose: () => void }} props */
@@ -55,10 +57,10 @@ export function AyahSheet({ ayah, onClose }) {
   }
 
   const hasUnsavedNote = (step === 'note' || step === 'discard') && cleanNote(draft) !== savedNote;
+  const isAtActions = step === 'actions' && !repeated;
   return (
     <Sheet title={t.reference(ayah)} onClose={hasUnsavedNote ? () => setStep('discard') : onClose}>
-      {repeated && <RepeatForm ayah={ayah} recitation={repeated} onDone={onClose} />}
-      {step === 'actions' && !repeated && (
+      {isAtActions ? (
         <>
           <AyahExcerpt at={ayah} size={22} />
           {savedNote !== '' && <Text color="muted">{savedNote}</Text>}
@@ -84,13 +86,28 @@ export function AyahSheet({ ayah, onClose }) {
           )}
           <AyahAudio ayah={ayah} onRepeat={setRepeated} onDone={onClose} />
         </>
+      ) : (
+        // The button that led here has gone.
+        <View key={step} ref={moveFocus} collapsable={false} style={styles.step}>
+          {repeated && <RepeatForm ayah={ayah} recitation={repeated} onDone={onClose} />}
+          {step === 'tafsir' && <AyahExcerpt at={ayah} size={22} />}
+          {step === 'tafsir' && <Tafsir at={ayah} />}
+          {step === 'note' && <NoteForm note={draft} onChange={setDraft} onSave={save} />}
+          {step === 'discard' && (
+            <DiscardQuestion
+              question={t.bookmarks.discardQuestion}
+              onKeep={() => setStep('note')}
+              onDiscard={onClose}
+            />
+          )}
+        </View>
       )}
-      {step === 'tafsir' && <Tafsir at={ayah} />}
-      {step === 'note' && <NoteForm note={draft} onChange={setDraft} onSave={save} />}
-      {step === 'discard' && <DiscardQuestion onKeep={() => setStep('note')} onDiscard={onClose} />}
       {error !== '' && <ErrorText>{error}</ErrorText>}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  step: { gap: space.md },
+});

@@ -24,9 +24,10 @@ const COMFORTABLE = 0.85;
  *   surah: number, rows: import('../../utils/domain/readerRows').ReaderRow[],
  *   list: import('react').RefObject<import('@legendapp/list/react-native').LegendListRef | null>,
  *   scrolls: import('../../utils/services/store').Readable<unknown>, onJump: (ref: AyahRef) => void,
+ *   keepFocus: () => void,
  * }} props
  */
-export function FollowRecitation({ surah, rows, list, scrolls, onJump }) {
+export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus }) {
   const { now } = useServices();
   const t = useStringsOf(playerStrings);
   const recitedSurah = usePlayback((playback) => playback?.track.surah);
@@ -93,7 +94,14 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump }) {
   if (!isAway || recitedSurah !== surah || ayah === 0) return null;
   return (
     <View style={{ position: 'absolute', bottom: space.md, alignSelf: 'center' }}>
-      <Button icon="volume-high" label={t.returnToRecited} onPress={bringIntoView} />
+      <Button
+        icon="volume-high"
+        label={t.returnToRecited}
+        onPress={() => {
+          keepFocus();
+          bringIntoView();
+        }}
+      />
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
-import { Text } from '../../components/Text';
 import { MAX_NOTE_LENGTH, noteLength } from '../../utils/domain/note';
 import { useStrings } from '../../utils/hooks/services';
 
@@ -23,18 +22,6 @@ export function NoteForm({ note, onChange, onSave }) {
         error={isTooLong ? t.bookmarks.noteTooLong(length) : undefined}
       />
       <Button label={t.bookmarks.save} disabled={isTooLong} onPress={onSave} />
-    </>
-  );
-}
-
-/** @param {{ onKeep: () => void, onDiscard: () => void }} props */
-export function DiscardQuestion({ onKeep, onDiscard }) {
-  const t = useStrings();
-  return (
-    <>
-      <Text role="alert">{t.bookmarks.discardQuestion}</Text>
-      <Button label={t.bookmarks.keepWriting} onPress={onKeep} />
-      <Button kind="danger" label={t.bookmarks.discard} onPress={onDiscard} />
     </>
   );
 }

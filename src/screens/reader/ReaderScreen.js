@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FontSizeButton } from '../../components/FontSizeButton';
 import { Failure, Loading } from '../../components/Message';
@@ -11,6 +11,8 @@ import { parseAyahRef } from '../../utils/domain/quran';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useSetting, useStrings } from '../../utils/hooks/services';
 import { useSurahText } from '../../utils/hooks/useSurahText';
+import { useFontScale } from '../../utils/platform/access';
+import { moveFocus } from '../../utils/platform/focusOrder';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { AyahList } from './AyahList';
 import { AyahSheet } from './AyahSheet';
@@ -32,13 +34,31 @@ function Reader({ address, isVisit }) {
   const navigation = useAppNavigation();
   const t = useStrings();
   const size = useSetting('fontSize');
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { top, jumps, onJump, onScrollTo } = useReaderPosition(address, isVisit);
   const { ayahs, failed, reload } = useSurahText(top.surah);
   const [openAyah, setOpenAyah] = useState(/** @type {typeof address | null} */ (null));
   const { notice } = useServices();
   const [veil, toggleVeil] = useVeil();
   useFocusEffect(keepScreenAwake);
+
+  // The bars' buttons go away when pressed, and leave the focus with the page. The next surah's heading takes it.
+  const page = useRef(/** @type {View | null} */ (null));
+  const keepFocus = () => moveFocus(page.current);
+  const isTurning = useRef(false);
+  const onTurn = useCallback(
+    (/** @type {typeof address} */ ref) => {
+      isTurning.current = true;
+      onJump(ref);
+    },
+    [onJump],
+  );
+  const headingRef = useCallback((/** @type {View | null} */ heading) => {
+    if (!heading || !isTurning.current) return;
+    isTurning.current = false;
+    moveFocus(heading);
+  }, []);
 
   // After a jump, or a change to every row's height, the list starts afresh at the ayah on top.
   const listKey = [jumps, size, width, fontScale].join();
@@ -59,23 +79,30 @@ function Reader({ address, isVisit }) {
   return (
     <Screen title={t.surahTitle(top.surah)} subtitle={t.position(top)} onBack={navigation.goBack} actions={actions}>
       {ayahs && (
-        <VeilContext value={veil}>
-          <AyahList
-            key={listKey}
-            ayahs={ayahs}
-            size={size}
-            openAt={top}
-            onScrollTo={onScrollTo}
-            onJump={onJump}
-            onOpenAyah={setOpenAyah}
-          />
-        </VeilContext>
+        <View ref={page} collapsable={false} style={styles.page}>
+          <VeilContext value={veil}>
+            <AyahList
+              key={listKey}
+              ayahs={ayahs}
+              size={size}
+              openAt={top}
+              onScrollTo={onScrollTo}
+              onJump={onJump}
+              onTurn={onTurn}
+              headingRef={headingRef}
+              keepFocus={keepFocus}
+              onOpenAyah={setOpenAyah}
+            />
+          </VeilContext>
+        </View>
       )}
       {!ayahs && !failed && <Loading />}
       {failed && <Failure title={t.reader.failed} help={t.reader.failedHelp} onRetry={reload} />}
-      {isVisit && <VisitBar />}
+      {isVisit && <VisitBar keepFocus={keepFocus} />}
       <MiniPlayer />
       {openAyah && <AyahSheet ayah={openAyah} onClose={() => setOpenAyah(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

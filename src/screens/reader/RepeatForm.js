@@ -67,4 +67,4 @@ function Count({ label, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ count: { ...row, gap: space.md }, label: { flex: 1 } });
+const styles = StyleSheet.create({ count: { ...row, flexWrap: 'wrap', gap: space.md }, label: { flexGrow: 1 } });

@@ -9,16 +9,16 @@ const TITLE_BAR_AND_A_LINE = 100;
 
 /**
  * The way on. It is as high as the screen, so that the last ayah can reach the top.
- * @param {{ surah: number, onJump: (ref: import('../../utils/domain/quran').AyahRef) => void }} props
+ * @param {{ surah: number, onTurn: (ref: import('../../utils/domain/quran').AyahRef) => void }} props
  */
-export function SurahEnd({ surah, onJump }) {
+export function SurahEnd({ surah, onTurn }) {
   const t = useStrings();
   const minHeight = useWindowDimensions().height - TITLE_BAR_AND_A_LINE;
   const next = (surah % SURAHS.length) + 1;
   const label = next > surah ? t.reader.next(next) : t.reader.startAgain;
   return (
     <View style={{ minHeight, padding: space.lg, paddingTop: space.xxl }}>
-      <Button kind="outlined" label={label} onPress={() => onJump({ surah: next, ayah: 1 })} />
+      <Button kind="outlined" label={label} onPress={() => onTurn({ surah: next, ayah: 1 })} />
     </View>
   );
 }

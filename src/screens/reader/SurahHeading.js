@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { QuranText } from '../../components/QuranText';
+import { Basmala } from '../../components/QuranText';
 import { Heading, Text } from '../../components/Text';
 import { centered, space, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
-import { BASMALA, getSurah, hasBasmalaHeading } from '../../utils/domain/quran';
+import { getSurah, hasBasmalaHeading } from '../../utils/domain/quran';
 import { useStrings } from '../../utils/hooks/services';
 
 const WIDTH = 360;
@@ -19,27 +19,27 @@ const flankingStars = (radius) => starPath(35, 36, radius) + starPath(WIDTH - 35
 const ROSETTES = flankingStars(23) + flankingStars(15);
 const JEWELS = flankingStars(7) + [66, WIDTH - 66].flatMap((x) => [starPath(x, 16, 4), starPath(x, 56, 4)]).join('');
 
-/** @param {{ surah: number, size: number }} props */
-export function SurahHeading({ surah, size }) {
+/** @param {{ surah: number, size: number, ref: import('react').Ref<any> }} props */
+export function SurahHeading({ surah, size, ref }) {
   const colors = useColors();
   const t = useStrings();
   return (
     <View style={styles.heading}>
       <View style={styles.band}>
-        <Svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Svg aria-hidden viewBox={`0 0 ${WIDTH} ${HEIGHT}`} width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Path d={BAND} fill={colors.binding} stroke={colors.ornament} strokeWidth={1.5} />
           <Path d={RULE + ROSETTES} fill="none" stroke={colors.gilt} strokeWidth={0.8} />
           <Path d={JEWELS} fill={colors.gilt} />
           <Path d={CARTOUCHE} fill={colors.surface} stroke={colors.gilt} strokeWidth={1.5} />
         </Svg>
-        <Heading center maxFontSizeMultiplier={1.2}>
+        <Heading {...{ ref }} center maxFontSizeMultiplier={1.2}>
           {t.surahTitle(surah)}
         </Heading>
       </View>
       <Text variant="caption" color="gold" center>
         {t.surahFacts(getSurah(surah))}
       </Text>
-      {hasBasmalaHeading(surah) && <QuranText testID="basmala" text={BASMALA} size={size} color="accent" center />}
+      {hasBasmalaHeading(surah) && <Basmala testID="basmala" size={size} color="accent" />}
     </View>
   );
 }

@@ -7,8 +7,11 @@ import { usePlayback } from '../../utils/hooks/player';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStrings } from '../../utils/hooks/services';
 
-/** Says that this is a visit, and offers to make it the reading place. */
-export function VisitBar() {
+/**
+ * Says that this is a visit, and offers to make it the reading place.
+ * @param {{ keepFocus: () => void }} props
+ */
+export function VisitBar({ keepFocus }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { notice } = useServices();
@@ -17,6 +20,7 @@ export function VisitBar() {
   const isAtFoot = usePlayback((playback) => playback === null);
 
   function continueHere() {
+    keepFocus();
     navigation.setParams({ visit: undefined });
     notice.set({ message: t.reader.placeMoved });
   }
@@ -24,7 +28,7 @@ export function VisitBar() {
   return (
     <View style={[styles.bar, isAtFoot && { paddingBottom: bottom }]}>
       <View style={styles.content}>
-        <Text variant="caption" style={styles.message}>
+        <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.message}>
           {t.reader.visiting}
         </Text>
         <Button kind="plain" label={t.reader.continueHere} onPress={continueHere} />

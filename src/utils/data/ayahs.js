@@ -51,27 +51,27 @@ export async function readSurah(db, surah, encoding) {
     const plainText = await readPlainText(db);
     return Array.from({ length: getSurah(surah).ayahCount }, (_, at) => plainText({ surah, ayah: at + 1 }));
   }
-  /** @type {{ text: string }[]} */
-  const rows = await db.getAllAsync('SELECT text FROM ayah WHERE encoding = ? AND surah = ? ORDER BY ayah', [
-    encoding,
-    surah,
-  ]);
-  if (rows.length !== getSurah(surah).ayahCount) throw new Error(`Surah ${surah} is not whole`);
-  return rows.map((row) => row.text);
+  return readAyahs(db, encoding, surah, surah);
 }
 
 /**
- * Every ayah as it is displayed. They come as one row, since a browser is slow to pass many.
+ * Every ayah as it is displayed.
  * @param {Database} db
  */
-export async function readAllAyahs(db) {
-  /** @type {{ texts: string }[]} */
+export const readAllAyahs = (db) => readAyahs(db, 'kingFahd', 1, SURAHS.length);
+
+/**
+ * The ayahs come as one row, since a browser is slow to pass many.
+ * @type {(db: Database, encoding: Encoding, firstSurah: number, lastSurah: number) => Promise<string[]>}
+ */
+async function readAyahs(db, encoding, firstSurah, lastSurah) {
+  /** @type {{ texts: string | null }[]} */
   const [{ texts }] = await db.getAllAsync(
     `SELECT group_concat(text, char(10)) AS texts
-     FROM (SELECT text FROM ayah WHERE encoding = 'kingFahd' ORDER BY surah, ayah)`,
-    [],
+     FROM (SELECT text FROM ayah WHERE encoding = ? AND surah BETWEEN ? AND ? ORDER BY surah, ayah)`,
+    [encoding, firstSurah, lastSurah],
   );
-  const ayahs = texts.split('\n');
-  if (ayahs.length !== firstAyahOf(SURAHS.length + 1)) throw new Error("The Qur'an is not whole");
+  const ayahs = texts?.split('\n') ?? [];
+  if (ayahs.length !== firstAyahOf(lastSurah + 1) - firstAyahOf(firstSurah)) throw new Error('Ayahs are missing');
   return ayahs;
 }

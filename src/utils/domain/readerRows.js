@@ -36,3 +36,39 @@ export function buildReaderRows(surah) {
  * @param {number} ayah
  */
 export const openingRowIndex = (rows, ayah) => rows.findIndex((row) => row.place === ayah && row.kind !== 'page');
+
+/**
+ * The rows around a run of them, as far as the nearest on each side that can take the focus.
+ * @param {ReaderRow[]} rows
+ * @param {number} first
+ * @param {number} last
+ */
+export function rowsBeside(rows, first, last) {
+  /** @type {(index: number, step: number) => number[]} */
+  function walk(index, step) {
+    if (!rows[index]) return [];
+    return rows[index].kind === 'ayah' ? [index] : [index, ...walk(index + step, step)];
+  }
+  return [...walk(first - 1, -1), ...walk(last + 1, 1)];
+}
+
+/** A letter's width in the King Fahd font, with its marks, as a share of the font size. */
+const WIDTH_PER_CHARACTER = 0.21;
+
+/**
+ * The mean number of lines in the ayahs that fill a page, from one on. The list draws as many rows as this
+ * says will fit, and shaping Qur'an text is most of what opening a surah costs.
+ * @param {string[]} ayahs
+ * @param {number} ayah
+ * @param {{ ems: number, lines: number }} page Its width as a multiple of the font size, and its height.
+ */
+export function meanLines(ayahs, ayah, page) {
+  let lines = 0;
+  let count = 0;
+  for (const text of ayahs.slice(ayah - 1)) {
+    lines += Math.ceil((text.length * WIDTH_PER_CHARACTER) / page.ems);
+    count += 1;
+    if (lines >= page.lines) break;
+  }
+  return Math.min(lines, page.lines) / count;
+}

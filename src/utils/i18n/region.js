@@ -7,6 +7,7 @@ export const regionStrings = defineStrings(() => ({
   summary: (isLocated, weekStart) =>
     `${isLocated ? 'من موقعك' : 'من إعدادات جهازك'}، وأول الأسبوع ${WEEKDAYS[weekStart]}`,
   locate: 'استعمل موقعي',
+  locating: 'جارٍ تحديد موقعك',
   forget: 'انسَ موقعي',
   failed: 'لم نعرف موقعك، فبقيت المنطقة من إعدادات جهازك.',
 }));

@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH } from '../domain/note.js';
 import { getSurah, juzOf, PAGE_STARTS, pageOf, SURAHS } from '../domain/quran.js';
 import { GREGORIAN_MONTHS, HIJRI_MONTHS, WEEKDAYS } from './dates.js';
 import { defineStrings } from './defineStrings.js';
-import { plural } from './plural.js';
+import { countingIn } from './plural.js';
 
 /** @typedef {import('../domain/quran.js').AyahRef} AyahRef */
 /** @typedef {import('../domain/quran.js').Surah} Surah */
@@ -10,16 +10,8 @@ import { plural } from './plural.js';
 
 /** @param {(number: number | string) => string} n Writes a number in the chosen digits. */
 function createStrings(n) {
-  /** @param {number} count */
-  const ayahs = (count) =>
-    plural(count, {
-      zero: 'لا آيات',
-      one: 'آية واحدة',
-      two: 'آيتان',
-      few: `${n(count)} آيات`,
-      many: `${n(count)} آية`,
-      other: `${n(count)} آية`,
-    });
+  const counting = countingIn(n);
+  const ayahs = counting('آية واحدة', 'آيتان', 'آيات', 'آية', 'آية');
   /** @param {number} number */
   const surahTitle = (number) => `سورة ${getSurah(number).name}`;
 
@@ -59,7 +51,8 @@ function createStrings(n) {
     juz: (/** @type {number} */ number) => `الجزء ${n(number)}`,
     page: (/** @type {number} */ number) => `صفحة ${n(number)}`,
     reference: (/** @type {AyahRef} */ ref) => `${surahTitle(ref.surah)}، الآية ${n(ref.ayah)}`,
-    spokenAyah: (/** @type {number} */ ayah, /** @type {string} */ text) => `الآية ${n(ayah)}: ${text}`,
+    /** @type {(ayah: number, text: string, states?: (string | false)[]) => string} */
+    spokenAyah: (ayah, text, states = []) => `${[`الآية ${n(ayah)}`, ...states.filter(Boolean)].join('، ')}: ${text}`,
     position: (/** @type {AyahRef} */ ref) => `الجزء ${n(juzOf(ref))}، صفحة ${n(pageOf(ref))}`,
     quotation: (/** @type {string} */ text, /** @type {AyahRef} */ ref) =>
       `﴿${text}﴾ [${getSurah(ref.surah).name}: ${n(ref.ayah)}]`,
@@ -81,9 +74,9 @@ function createStrings(n) {
     home: {
       weekday: (/** @type {Date} */ date) => WEEKDAYS[date.getDay()],
       hijri: (/** @type {CalendarDate | null} */ date) =>
-        date ? `${n(date.day)} ${HIJRI_MONTHS[date.month - 1]} ${n(date.year)} هـ` : 'تحقّق من تاريخ جهازك',
+        date ? `${n(date.day)} ${HIJRI_MONTHS[date.month - 1]} ${n(date.year)}\u00a0هـ` : 'تحقّق من تاريخ جهازك',
       gregorian: (/** @type {CalendarDate} */ date) =>
-        `${n(date.day)} ${GREGORIAN_MONTHS[date.month - 1]} ${n(date.year)} م`,
+        `${n(date.day)} ${GREGORIAN_MONTHS[date.month - 1]} ${n(date.year)}\u00a0م`,
       search: 'ابحث في القرآن والكتب',
       adhkar: { morning: 'أذكار الصباح', evening: 'أذكار المساء' },
       practices: {
@@ -96,13 +89,14 @@ function createStrings(n) {
       continueReading: 'تابع القراءة',
       startReading: 'ابدأ القراءة',
       latestBookmarks: 'أحدث العلامات',
-      allBookmarks: 'عرض الكل',
+      allBookmarks: 'كل العلامات',
     },
     index: {
       title: 'القرآن الكريم',
       surahs: 'السور',
       juzs: 'الأجزاء',
       filter: 'اسم السورة أو رقمها',
+      matches: counting('سورة واحدة', 'سورتان', 'سور', 'سورة', 'سورة'),
       noMatch: 'لا توجد سورة بهذا الاسم أو الرقم',
       noMatchHelp: `اكتب جزءًا من اسمها، أو رقمها من ${n(1)} إلى ${n(SURAHS.length)}.`,
     },
@@ -128,6 +122,8 @@ function createStrings(n) {
       failed: 'تعذّر فتح المصحف',
       failedHelp: 'تأكد من وجود مساحة فارغة في جهازك. علاماتك لم تتغير.',
       ayahHint: 'يفتح خيارات الآية',
+      veiledHint: 'المس مطوّلًا لتفتح خيارات الآية',
+      recited: 'تُتلى الآن',
       hideAll: 'أخفِ الآيات للتسميع',
       showAll: 'أظهر الآيات',
       hiddenHelp: 'اقرأ من حفظك، ثم المس الآية لتظهر.',
@@ -163,6 +159,7 @@ function createStrings(n) {
       keepWriting: 'تابع الكتابة',
     },
     me: {
+      groups: { display: 'العرض والتاريخ', network: 'الاتصال', data: 'البيانات والحقوق' },
       fontSize: 'حجم الخط',
       smaller: 'صغّر الخط',
       larger: 'كبّر الخط',

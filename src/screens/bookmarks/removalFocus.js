@@ -1,0 +1,29 @@
+import { createContext, useMemo } from 'react';
+import { useServices } from '../../utils/hooks/services';
+import { moveFocus } from '../../utils/platform/focusOrder';
+
+/** @typedef {import('react-native').View} View */
+
+/** Hands the focus of a bookmark that is going to its neighbour, or after the last one to the page. */
+export function useRemovalFocus() {
+  const { bookmarks } = useServices();
+  return useMemo(() => {
+    /** @type {Map<string, View | null>} */
+    const views = new Map();
+    return {
+      /** @type {(id: string) => import('react').RefCallback<View>} */
+      refOf: (id) => (view) => {
+        views.set(id, view);
+        return () => void views.delete(id);
+      },
+      /** @param {string} id */
+      leave(id) {
+        const ids = bookmarks.get().items.map((bookmark) => bookmark.id);
+        const at = ids.indexOf(id);
+        moveFocus(views.get(ids[at + 1]) ?? views.get(ids[at - 1]) ?? views.get('page'));
+      },
+    };
+  }, [bookmarks]);
+}
+
+export const RemovalFocus = createContext(/** @type {ReturnType<typeof useRemovalFocus> | null} */ (null));

@@ -1,0 +1,15 @@
+import { AccessibilityInfo } from 'react-native';
+
+// A view that has only just been rendered is not yet known to the system.
+const MOUNTED_MS = 100;
+
+/**
+ * Takes the screen reader, or a browser's keyboard, to a view. For when the control that had it goes away.
+ * @param {import('react-native').HostInstance | null | undefined} view
+ */
+export function moveFocus(view) {
+  if (view) setTimeout(() => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'), MOUNTED_MS);
+}
+
+/** Props for a control that Tab passes over. On Android, `tabIndex` would take TalkBack's click away too. */
+export const skippedByTab = {};
