@@ -43,7 +43,7 @@ test('check 3: a bookmark with a note appears, and disappears when deleted', asy
   await page.getByRole('textbox').fill('review');
   await button(page, 'احفظ العلامة').click();
   await button(page, 'رجوع').click();
-  await button(page, 'عرض الكل').click();
+  await button(page, 'كل العلامات').click();
 
   await expect(button(page, /سورة يس، الآية ١٢.*review/)).toBeVisible();
   await button(page, 'احذف علامة سورة يس، الآية ١٢').click();

@@ -124,3 +124,13 @@ test("the browser's back button leaves the Reader in one step, however far it wa
   await page.goForward();
   await expectOnTop(page, '2:8');
 });
+
+test('the focus coming back to an ayah does not move the text', async ({ page }) => {
+  await page.goto('/quran/2/20');
+  await expectOnTop(page, '2:20');
+  await ayah(page, '2:21').click();
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+  await page.keyboard.press('Escape');
+  await expect(button(page, /^الآية ٢١/)).toBeFocused();
+  await expectOnTop(page, '2:20');
+});

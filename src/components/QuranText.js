@@ -14,14 +14,14 @@ export const QURAN_LINE_HEIGHT = 2;
  * ayah ornament, and commas into black dots, so it is for ayahs alone.
  * @param {Omit<Parameters<typeof Text>[0], 'children'> & {
  *   text: string, number?: number, size: number, isHidden?: boolean, spoken?: string,
- * }} props A hidden text keeps its lines, so nothing moves when it is shown.
+ * }} props A hidden text is not spoken, and keeps its lines, so nothing moves when it is shown.
  */
 export function QuranText({ text, number, size, isHidden, spoken, style, ...props }) {
   const { line } = useColors();
   const type = { fontFamily: 'Hafs', fontSize: size, lineHeight: size * QURAN_LINE_HEIGHT };
   return (
     <Spoken as={spoken}>
-      <Text {...props} style={[type, style]}>
+      <Text {...props} aria-hidden={isHidden} style={[type, style]}>
         {isHidden ? (
           <Text style={[type, { color: 'transparent', backgroundColor: line }]} selectable={false}>
             {text}

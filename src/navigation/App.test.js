@@ -87,6 +87,28 @@ test('a link opened over the Reader moves it', async () => {
   expect(place.get()).toMatchObject({ surah: 18, ayah: 10 });
 });
 
+test('an ayah is spoken as its number, its state and its plain text', async () => {
+  const { bookmarks, quran } = await openApp('quran/112');
+  await act(() => bookmarks.save({ surah: 112, ayah: 2 }, ''));
+  const plain = quran.plainText.get()({ surah: 112, ayah: 2 });
+  expect(plain).toMatch(/^[ء-ي ]+$/);
+  expect(screen.getByRole('button', { name: `الآية ٢، عليها علامة: ${plain}` })).toBeOnTheScreen();
+
+  await press('أخفِ الآيات للتسميع');
+  expect(screen.queryByLabelText(new RegExp(plain))).toBeNull();
+  await press('أظهر الآية ٢');
+  expect(screen.getByLabelText(new RegExp(plain))).toBeOnTheScreen();
+});
+
+test('once the index has been idle, a surah opens with no read', async () => {
+  const { content } = await openApp('quran');
+  const read = jest.spyOn(content, 'read');
+  fireEvent.press(screen.getByTestId('surah-4'));
+  await layOutLists();
+  expect(screen.getByTestId('ayah-4-1')).toBeOnTheScreen();
+  expect(read).not.toHaveBeenCalled();
+});
+
 test.each([
   ['quran', 'القرآن الكريم'],
   ['bookmarks', 'لا توجد علامات بعد'],

@@ -1,4 +1,4 @@
-import { use, useRef } from 'react';
+import { memo, use, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { BookmarkRow } from '../../components/BookmarkRow';
@@ -11,8 +11,11 @@ import { RemovalFocus } from './removalFocus';
 
 const SWIPE_TO_REMOVE = 110;
 
+/** Every change reads all the bookmarks anew, but only a changed note needs drawing again. */
+export const RemovableBookmark = memo(Row, (a, b) => a.item.id === b.item.id && a.item.note === b.item.note);
+
 /** @param {{ item: import('../../utils/data/bookmarks').Bookmark }} props */
-export function RemovableBookmark({ item: bookmark }) {
+function Row({ item: bookmark }) {
   const styles = useStyles();
   const t = useStrings();
   const { reportFailedSave } = useServices();
@@ -20,17 +23,18 @@ export function RemovableBookmark({ item: bookmark }) {
   const focus = use(RemovalFocus);
   const swipeable = useRef(/** @type {Swipeable | null} */ (null));
   // A browser ends a drag with a click, which must not open the ayah.
-  const isSwiping = useRef(false);
+  const [isSwiping, setSwiping] = useState(false);
 
   const remove = () =>
     removeBookmark(bookmark).catch(() => {
       swipeable.current?.close();
       reportFailedSave();
     });
+  const bin = isSwiping && <Icon name="trash-can-outline" color="paper" />;
   const renderUnderlay = () => (
     <View style={styles.underlay}>
-      <Icon name="trash-can-outline" color="paper" />
-      <Icon name="trash-can-outline" color="paper" />
+      {bin}
+      {bin}
     </View>
   );
 
@@ -43,14 +47,14 @@ export function RemovableBookmark({ item: bookmark }) {
       renderRightActions={renderUnderlay}
       leftThreshold={SWIPE_TO_REMOVE}
       rightThreshold={SWIPE_TO_REMOVE}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableWillOpen={remove}
     >
       <BookmarkRow
         ref={focus?.refOf(bookmark.id)}
         bookmark={bookmark}
-        canOpen={() => !isSwiping.current}
+        canOpen={() => !isSwiping}
         trailing={
           <IconButton
             icon="trash-can-outline"

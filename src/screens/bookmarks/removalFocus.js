@@ -20,6 +20,7 @@ export function useRemovalFocus() {
       leave(id) {
         const ids = bookmarks.get().items.map((bookmark) => bookmark.id);
         const at = ids.indexOf(id);
+        views.delete(id);
         moveFocus(views.get(ids[at + 1]) ?? views.get(ids[at - 1]) ?? views.get('page'));
       },
     };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -18,7 +18,8 @@ import { RegionRow } from './RegionRow';
 
 export function MeScreen() {
   const t = useStrings();
-  const [isClearing, setClearing] = useState(false);
+  // The top of the page is painted first.
+  const isSettled = useDeferredValue(true, false);
   useReadAhead();
   return (
     <Screen title={t.tabs.me} scrolls>
@@ -27,6 +28,16 @@ export function MeScreen() {
       <LinkRow to="Downloads" title={useStringsOf(downloadStrings).title} icon="download-outline" />
       <Heading style={styles.group}>{t.me.groups.display}</Heading>
       <Preferences />
+      {isSettled && <LowerRows />}
+    </Screen>
+  );
+}
+
+function LowerRows() {
+  const t = useStrings();
+  const [isClearing, setClearing] = useState(false);
+  return (
+    <>
       <RegionRow />
       <Heading style={styles.group}>{t.me.groups.network}</Heading>
       <WifiOnlyRow />
@@ -44,7 +55,7 @@ export function MeScreen() {
         onPress={() => setClearing(true)}
       />
       {isClearing && <ClearDataSheet onClose={() => setClearing(false)} />}
-    </Screen>
+    </>
   );
 }
 

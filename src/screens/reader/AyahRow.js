@@ -39,8 +39,7 @@ export function AyahRow({ at, text, size, reach, onOpen }) {
       onTouchStart={() => (wasHeld.current = false)}
       // A browser would follow the lifted finger with a click on the sheet that has just opened.
       onTouchEnd={(event) => wasHeld.current && event.preventDefault()}
-      onPointerDown={() => reach.onTouch(at.ayah)}
-      onFocus={() => reach.onFocus(at.ayah)}
+      onFocus={(event) => reach.onFocus(at.ayah, event.target)}
       // Tab enters the page at the ayah on top, and the title bar is never far behind it.
       {...(isPassed && skippedByTab)}
       aria-label={label}
@@ -55,7 +54,6 @@ export function AyahRow({ at, text, size, reach, onOpen }) {
         number={at.ayah}
         size={size}
         isHidden={veil?.isHidden}
-        aria-hidden
         center
       />
       {isSajda(at) && <SajdaMark />}

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { openingRowIndex, rowsBeside } from '../../utils/domain/readerRows';
+import { hasKeyboardFocus } from '../../utils/platform/focusOrder';
 import { createStore } from '../../utils/services/store';
 
 const AT_REST_MS = 150;
@@ -19,6 +20,8 @@ function createReach(list, rows, openingAyah) {
   /** @type {ReturnType<typeof setTimeout>} */
   let timer;
   let focusedAyah = 0;
+  /** @type {unknown} */
+  let focusedView;
 
   /** @param {number[]} others */
   function pin(others) {
@@ -30,13 +33,12 @@ function createReach(list, rows, openingAyah) {
   return {
     top,
     pinned,
-    /** @param {number} ayah The focus that follows a touch, or comes back from a sheet, must not move the page. */
-    onTouch(ayah) {
-      focusedAyah = ayah;
-    },
-    /** @param {number} ayah */
-    onFocus(ayah) {
-      if (ayah === focusedAyah) return;
+    /** @type {(ayah: number, view: unknown) => void} */
+    onFocus(ayah, view) {
+      // The focus that follows a touch, or comes back from a sheet or another window, must not move the page.
+      const isBack = view === focusedView;
+      focusedView = view;
+      if (isBack || !hasKeyboardFocus(view)) return;
       focusedAyah = ayah;
       top.set(ayah);
       pin([]);

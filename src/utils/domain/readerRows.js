@@ -53,7 +53,7 @@ export function rowsBeside(rows, first, last) {
 }
 
 /** A letter's width in the King Fahd font, with its marks, as a share of the font size. */
-const WIDTH_PER_CHARACTER = 0.21;
+const WIDTH_PER_CHARACTER = 0.2;
 
 /**
  * The mean number of lines in the ayahs that fill a page, from one on. The list draws as many rows as this

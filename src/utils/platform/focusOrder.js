@@ -13,3 +13,6 @@ export function moveFocus(view) {
 
 /** Props for a control that Tab passes over. On Android, `tabIndex` would take TalkBack's click away too. */
 export const skippedByTab = {};
+
+/** @type {(view: unknown) => boolean} A phone scrolls to what its keyboard reaches by itself. */
+export const hasKeyboardFocus = () => false;

@@ -9,3 +9,6 @@ export function moveFocus(element) {
 }
 
 export const skippedByTab = { tabIndex: -1 };
+
+/** @param {Element} element */
+export const hasKeyboardFocus = (element) => element.matches(':focus-visible');

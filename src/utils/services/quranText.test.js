@@ -52,6 +52,13 @@ referenceTest("every ayah for copying has Tanzil's letters and vowels", async ()
   );
 });
 
+test('read all at once, each surah is the same', async () => {
+  const { quran } = await launch();
+  await quran.loadAll();
+  expect(SURAHS.map(({ number }) => quran.peek(number).length)).toEqual(SURAHS.map(({ ayahCount }) => ayahCount));
+  expect(SURAHS.flatMap(({ number }) => quran.peek(number))).toEqual(SOURCE);
+});
+
 test('the text is installed once', async () => {
   await (await launch()).quran.load(1);
   await (await launch()).quran.load(2);

@@ -1,0 +1,168 @@
+import { doubleTextSize, expectAccessible, tabTo } from './access.js';
+import { addBookmark, ayah, button, expect, expectOnTop, storeSettings, test } from './app.js';
+
+const focused = (page) => page.locator(':focus');
+const spokenAyah = (page, number) => button(page, new RegExp(`^الآية ${number}[:،]`));
+const PLAIN_TEXT = /: [ء-ي ]+$/;
+
+async function choose(page, control) {
+  await tabTo(page, control);
+  await page.keyboard.press('Enter');
+}
+
+test('Home, the index, Me and the pages under them are accessible before any use', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByTestId('continue-reading')).toHaveAccessibleName(/صفحة ١ [ء-ي ]+ابدأ القراءة$/);
+  await expectAccessible(page);
+
+  await page.goto('/me');
+  await expect(button(page, 'الخصوصية')).toBeAttached();
+  await expectAccessible(page);
+  for (const [name, text] of [
+    ['العلامات', 'لا توجد علامات بعد'],
+    ['الخصوصية', 'ما يبقى في جهازك'],
+    ['المصادر والتراخيص', 'تراخيص الخطوط'],
+  ]) {
+    await button(page, name).click();
+    await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'رجوع').click();
+  }
+});
+
+test('the keyboard filters the index, which says how many it found, and goes to an ayah', async ({ page }) => {
+  await page.goto('/quran');
+  await tabTo(page, page.getByRole('textbox'));
+  await page.keyboard.insertText('الان');
+  await expect(page.locator('[aria-live]')).toHaveText('٦ سور');
+  await expectAccessible(page);
+
+  await choose(page, button(page, 'انتقل إلى'));
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+  await tabTo(page, page.getByRole('dialog').getByLabel('اسم السورة أو رقمها'));
+  await page.keyboard.insertText('18');
+  await page.keyboard.press('Tab');
+  await page.keyboard.insertText('10');
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
+  await expectOnTop(page, '18:10');
+});
+
+test('Tab walks ayahs taller than the screen, saves the place, and goes on to the next surah', async ({ page }) => {
+  await storeSettings(page, { fontSize: 40 });
+  await page.goto('/quran/2/281');
+  await expectOnTop(page, '2:281');
+  await tabTo(page, button(page, 'حجم الخط'));
+  for (const number of ['٢٨١', '٢٨٢', '٢٨٣', '٢٨٤', '٢٨٥', '٢٨٦']) {
+    await expect(spokenAyah(page, number)).toHaveAccessibleName(PLAIN_TEXT);
+    await page.keyboard.press('Tab');
+    await expect(spokenAyah(page, number)).toBeFocused();
+  }
+  await expect.poll(() => page.evaluate(() => JSON.parse(localStorage.readingPlace).ayah)).toBe(286);
+  await expectOnTop(page, '2:286');
+
+  await choose(page, button(page, 'السورة التالية'));
+  await expect(focused(page)).toHaveText('سورة آل عمران');
+  await page.keyboard.press('Tab');
+  await expect(spokenAyah(page, '١')).toBeFocused();
+  await expectAccessible(page);
+});
+
+test("a screen reader's cursor finds the ayahs on both sides of the longest", async ({ page }) => {
+  await storeSettings(page, { fontSize: 40 });
+  await page.goto('/quran/2/282');
+  await expectOnTop(page, '2:282');
+  await page.mouse.move(195, 400);
+  await page.mouse.wheel(0, 1000);
+  await expect.poll(async () => (await ayah(page, '2:282').boundingBox()).y).toBeLessThan(-900);
+  await expect(page.getByTestId(/^ayah-/)).toContainText([/٢٨١$/, /٢٨٢$/, /٢٨٣$/]);
+});
+
+test("the keyboard bookmarks an ayah, whose name then says so, and the sheet's steps keep the focus", async ({
+  page,
+}) => {
+  await page.goto('/quran/112');
+  const sheet = page.getByRole('dialog');
+  await choose(page, spokenAyah(page, '٢'));
+  await expect(button(sheet, 'استمع من هنا')).toBeEnabled();
+  await expectAccessible(page);
+  await choose(page, button(sheet, 'ضع علامة'));
+  await expect(sheet.locator(':focus')).toContainText('ملاحظة');
+  await page.keyboard.press('Tab');
+  await page.keyboard.insertText('مراجعة');
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await expect(sheet.locator(':focus')).toContainText('لم تُحفظ ملاحظتك');
+  await choose(page, button(sheet, 'تابع الكتابة'));
+  await choose(page, button(sheet, 'احفظ العلامة'));
+  await expect(focused(page)).toHaveAccessibleName(/^الآية ٢، عليها علامة: [ء-ي ]+$/);
+
+  for (const [name, text] of [
+    ['كرّر للحفظ', 'من الآية'],
+    [/^التفسير$/, 'تفسير الآية ٢'],
+  ]) {
+    await page.keyboard.press('Enter');
+    await expect(sheet.locator(':focus')).toHaveCount(1);
+    await expect(button(sheet, name)).toBeEnabled();
+    await choose(page, button(sheet, name));
+    await expect(sheet.locator(':focus')).toContainText(text);
+    await expectAccessible(page);
+    await page.keyboard.press('Escape');
+    await expect(spokenAyah(page, '٢')).toBeFocused();
+  }
+});
+
+test('a hidden ayah is not spoken until it is shown', async ({ page }) => {
+  await page.goto('/quran/112?visit=1');
+  await expect(spokenAyah(page, '٢')).toHaveAccessibleName(PLAIN_TEXT);
+  const [, words] = (await spokenAyah(page, '٢').getAttribute('aria-label')).split(': ');
+  await choose(page, button(page, 'أخفِ الآيات'));
+  await expect(button(page, 'أظهر الآية ٢')).toBeVisible();
+  expect(await page.locator('body').ariaSnapshot()).not.toContain(words);
+  expect(await button(page, 'أظهر الآية ٢').ariaSnapshot()).toBe('- button "أظهر الآية ٢"');
+
+  await expectAccessible(page);
+  await choose(page, button(page, 'أظهر الآية ٢'));
+  await expect(focused(page)).toHaveAccessibleName(`الآية ٢: ${words}`);
+
+  await choose(page, button(page, 'تابع من هنا'));
+  await expect(focused(page)).toHaveCount(1);
+  await button(page, 'حجم الخط').click();
+  await expectAccessible(page);
+});
+
+test('deleting a bookmark passes the focus to its neighbour, and the last one to the page', async ({ page }) => {
+  await addBookmark(page, '112:1', 'الأولى');
+  await addBookmark(page, '112:2', 'الثانية');
+  await page.goto('/');
+  await expect(button(page, 'الثانية')).toBeVisible();
+  await expectAccessible(page);
+  await choose(page, button(page, 'كل العلامات'));
+  const bin = (number) => button(page, `احذف علامة سورة الإخلاص، الآية ${number}`);
+  await expect(bin('٢')).toBeVisible();
+  await expectAccessible(page);
+  await choose(page, bin('٢'));
+  await expect(focused(page)).toHaveAccessibleName(/^سورة الإخلاص، الآية ١ [ء-ي ]+ الأولى$/);
+  await choose(page, bin('١'));
+  await expect(focused(page)).toContainText('لا توجد علامات بعد');
+});
+
+test('the message in a second tab is accessible', async ({ page, context }) => {
+  await page.goto('/');
+  await expect(page.getByTestId('hijri-date')).toBeVisible();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('التطبيق مفتوح في تبويب آخر')).toBeVisible();
+  await expectAccessible(second);
+});
+
+test('at 200% text on a narrow screen, titles and settings keep their words whole', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await doubleTextSize(page);
+  const linesOf = (text) =>
+    page.getByText(text, { exact: true }).evaluate((e) => e.offsetHeight / parseFloat(getComputedStyle(e).lineHeight));
+  await page.goto('/quran');
+  expect(await linesOf('القرآن الكريم')).toBeCloseTo(1, 1);
+  await page.goto('/me');
+  expect(await linesOf('المنطقة')).toBeCloseTo(1, 1);
+});
