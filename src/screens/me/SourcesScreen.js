@@ -47,8 +47,7 @@ function Credit({ source: { title, credit, terms, commercial, site, installed } 
     <View style={styles.credit}>
       <Heading>{title}</Heading>
       {!installed && <Text color="danger">{t.notInstalled}</Text>}
-      {/* The mark keeps a package's @ on its left. */}
-      <Text>{credit.replaceAll('@', '\u200e@')}</Text>
+      <Text>{credit}</Text>
       <Text variant="caption">{`${terms} ${commercial ? t.commercial : t.notCommercial}`}</Text>
       {site && <Button kind="outlined" icon="open-in-new" label={t.open(site)} onPress={openSite} />}
     </View>

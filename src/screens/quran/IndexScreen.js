@@ -45,7 +45,14 @@ export function IndexScreen() {
           value={list}
           onChange={setList}
         />
-        {list === 'surahs' && <FilterBox label={t.index.filter} value={filter} onChange={setFilter} />}
+        {list === 'surahs' && (
+          <FilterBox
+            label={t.index.filter}
+            placeholder={isCrowded ? t.index.shortFilter : t.index.filter}
+            value={filter}
+            onChange={setFilter}
+          />
+        )}
       </View>
       {list === 'surahs' ? <SurahList filter={filter} /> : <JuzList />}
       {isGoToOpen && <GoToSheet onGo={openReader} onClose={() => setGoToOpen(false)} />}

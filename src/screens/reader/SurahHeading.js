@@ -32,7 +32,7 @@ export function SurahHeading({ surah, size, ref }) {
           <Path d={JEWELS} fill={colors.gilt} />
           <Path d={CARTOUCHE} fill={colors.surface} stroke={colors.gilt} strokeWidth={1.5} />
         </Svg>
-        <Heading {...{ ref }} center maxFontSizeMultiplier={1.2}>
+        <Heading ref={ref} center maxFontSizeMultiplier={1.2}>
           {t.surahTitle(surah)}
         </Heading>
       </View>

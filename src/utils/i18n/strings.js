@@ -49,7 +49,7 @@ function createStrings(n) {
     surahTitle,
     surahFacts: (/** @type {Surah} */ surah) => `${surah.meccan ? 'مكية' : 'مدنية'}، ${ayahs(surah.ayahCount)}`,
     juz: (/** @type {number} */ number) => `الجزء ${n(number)}`,
-    page: (/** @type {number} */ number) => `صفحة ${n(number)}`,
+    page: (/** @type {number} */ number) => `صفحة\u00a0${n(number)}`,
     reference: (/** @type {AyahRef} */ ref) => `${surahTitle(ref.surah)}، الآية ${n(ref.ayah)}`,
     /** @type {(ayah: number, text: string, states?: (string | false)[]) => string} */
     spokenAyah: (ayah, text, states = []) => `${[`الآية ${n(ayah)}`, ...states.filter(Boolean)].join('، ')}: ${text}`,
@@ -96,6 +96,7 @@ function createStrings(n) {
       surahs: 'السور',
       juzs: 'الأجزاء',
       filter: 'اسم السورة أو رقمها',
+      shortFilter: 'اسم السورة',
       matches: counting('سورة واحدة', 'سورتان', 'سور', 'سورة', 'سورة'),
       noMatch: 'لا توجد سورة بهذا الاسم أو الرقم',
       noMatchHelp: `اكتب جزءًا من اسمها، أو رقمها من ${n(1)} إلى ${n(SURAHS.length)}.`,
