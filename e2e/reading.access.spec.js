@@ -60,6 +60,8 @@ test('Tab walks ayahs taller than the screen, saves the place, and goes on to th
   }
   await expect.poll(() => page.evaluate(() => JSON.parse(localStorage.readingPlace).ayah)).toBe(286);
   await expectOnTop(page, '2:286');
+  await page.keyboard.press('Shift+Tab');
+  await expect(button(page, 'حجم الخط')).toBeFocused();
 
   await choose(page, button(page, 'السورة التالية'));
   await expect(focused(page)).toHaveText('سورة آل عمران');
