@@ -19,6 +19,13 @@ config.cacheVersion += bundled.sort().join();
 
 config.resolver.assetExts.push('wasm');
 
+// expo-sqlite's browser worker gets two of its own modules through a file that repairs them.
+const REPAIRED = ['./wa-sqlite/AccessHandlePoolVFS', './wa-sqlite/sqlite-api'];
+config.resolver.resolveRequest = (context, name, platform) =>
+  REPAIRED.includes(name)
+    ? { type: 'sourceFile', filePath: require.resolve('./src/utils/platform/sqliteRepairs.web.js') }
+    : context.resolveRequest(context, name, platform);
+
 // A module runs at its first use, so launch pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -1,11 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { addBookmark, button, expect, shownText, test } from './app.js';
-
-async function importFile(page, text) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'اختر ملف النسخة').click();
-  await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
-}
+import { exportFile, importFile } from './storage.js';
 
 test('a backup brings bookmarks and counts back after clearing, and a spoilt one is refused', async ({ page }) => {
   await addBookmark(page, '18:10', 'ملاحظتي');
@@ -14,9 +8,7 @@ test('a backup brings bookmarks and counts back after clearing, and a spoilt one
   await expect(page.getByTestId('tasbih-count')).toHaveText('٣');
   await page.goto('/me');
   await button(page, 'النسخ الاحتياطي').click();
-  const download = page.waitForEvent('download');
-  await button(page, 'صدّر بياناتي').click();
-  const file = readFileSync(await (await download).path(), 'utf8');
+  const file = await exportFile(page);
 
   await button(page, 'رجوع').click();
   await button(page, 'امسح كل بياناتي').click();

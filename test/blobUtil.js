@@ -1,5 +1,6 @@
 // Stands in for react-native-blob-util's native module, under the library's own JavaScript. It uses real files and real
 // HTTP, and keeps the habits of the library's Java and Objective-C that the adapter has to live with.
+import { createHash } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
@@ -27,6 +28,7 @@ export const disk = {
   excludedFromBackup: new Set(),
   documents,
   freeBytes: () => (disk.capacity === Infinity ? 64e9 : Math.max(disk.capacity - usedBytes(), 0)),
+  keepIn: (path) => (constants.DocumentDir = path),
   /** As iOS does at an update. */
   moveDocuments() {
     const moved = newContainer();
@@ -150,6 +152,7 @@ const native = {
   writeFile: async (path, _encoding, text) => writeWhole(path, Buffer.from(text)),
   readFile: async (path, encoding) =>
     encoding === 'ascii' ? [...Int8Array.from(fs.readFileSync(path))] : fs.readFileSync(path, 'utf8'),
+  hash: async (path, algorithm) => createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
   excludeFromBackupKey: async (url) => disk.excludedFromBackup.add(url),
 };
 

@@ -10,6 +10,8 @@ const connections = new Map();
 
 export const pathOf = (name) => path.join((folder ??= mkdtempSync(path.join(tmpdir(), 'sqlite-'))), name);
 
+export const keepDatabasesIn = (path) => (folder = path);
+
 export function closeAll() {
   connections.forEach((db) => db.close());
   connections.clear();

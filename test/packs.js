@@ -26,6 +26,13 @@ export const addVideos = (count) => `
   WITH RECURSIVE number(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM number WHERE n < ${count})
   INSERT INTO video SELECT 'video:' || n, 'teaching', 'درس ' || n, 'درس' || n, 'متحدث', '/media/video.mp4', NULL, n, n FROM number`;
 
+/** SQL after which the library has only this many empty items, in a small file. @param {number} count */
+export const addItems = (count) => `
+  DELETE FROM item; DELETE FROM item_index;
+  WITH RECURSIVE number(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM number WHERE n < ${count})
+  INSERT INTO item (id, section, category_id, title, body) SELECT n, 'fiqh', '', '', '' FROM number;
+  VACUUM`;
+
 /**
  * Offers databases as a pack on a server from mediaServer.js, which can be told to misbehave. One without bytes is
  * listed but not served.

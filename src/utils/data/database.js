@@ -15,8 +15,9 @@
  * @param {() => Promise<T>} task
  */
 export async function inTransaction(db, task) {
-  await db.execAsync('BEGIN');
   try {
+    // Inside the try, so that a transaction whose rollback failed is ended by the next one.
+    await db.execAsync('BEGIN');
     const result = await task();
     await db.execAsync('COMMIT');
     return result;

@@ -1,10 +1,13 @@
+import { isDiskFull } from '../domain/diskFull.js';
+
 /** @typedef {import('./database.js').Database} Database */
 
 /** @type {(db: Database) => Promise<import('../domain/pack.js').Edition | null>} Null for a file too damaged to say. */
 export const readEdition = (db) =>
   db.getAllAsync('SELECT version, schema, pack FROM edition', []).then(
     ([edition]) => /** @type {any} */ (edition) ?? null,
-    () => null,
+    // Rolling back a killed swap can need room, and the file is whole once it has.
+    (error) => (isDiskFull(error) ? Promise.reject(error) : null),
   );
 
 /** @type {(db: Database) => Promise<boolean>} Reads every page. An empty file passes. */

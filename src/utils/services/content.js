@@ -1,5 +1,6 @@
 import editions from '../../../content/editions';
 import { isSound, readEdition } from '../data/edition';
+import { isDiskFull } from '../domain/diskFull';
 import { createConnection } from './connection';
 import { createQueue } from './queue';
 
@@ -33,9 +34,16 @@ function createContentDatabase(sqlite, name, announce) {
     const losesPack = Boolean(held?.pack);
     held = null;
     await connection.deleteFile();
-    await sqlite.install(name);
+    try {
+      await sqlite.install(name);
+    } catch (error) {
+      // Half a copy would keep the last of the space from the user's own data.
+      await connection.deleteFile().catch(() => {});
+      throw error;
+    } finally {
+      if (losesPack) announce();
+    }
     isFresh = true;
-    if (losesPack) announce();
     if (!(await identify())) throw new Error(`${name}.db is not edition ${bundled.version}`);
   }
 
@@ -49,7 +57,7 @@ function createContentDatabase(sqlite, name, announce) {
           return await task(db);
         } catch (error) {
           // A pack cannot be had again offline, so it is given up only when it is proved damaged.
-          if (held?.pack ? await isSound(db) : isFresh) throw error;
+          if (isDiskFull(error) || (held?.pack ? await isSound(db) : isFresh)) throw error;
           await install();
           return task(await connection.get());
         }
@@ -72,8 +80,9 @@ function createContentDatabase(sqlite, name, announce) {
 /**
  * The databases that ship with the app. Each is copied into place at its first use, unless a pack has replaced it.
  * @param {import('./index').Device['sqlite']} sqlite
+ * @param {() => void} onDiskFull
  */
-export function createContent(sqlite) {
+export function createContent(sqlite, onDiskFull) {
   /** @type {Set<(name: ContentName) => void>} */
   const watchers = new Set();
   const open = (/** @type {ContentName} */ name) =>
@@ -84,7 +93,11 @@ export function createContent(sqlite) {
      * Tasks on one database take turns, so a task must not wait for another.
      * @type {<T>(name: ContentName, task: (db: Database) => Promise<T>) => Promise<T>}
      */
-    read: (name, task) => databases[name].read(task),
+    read: (name, task) =>
+      databases[name].read(task).catch((error) => {
+        if (isDiskFull(error)) onDiskFull();
+        throw error;
+      }),
     /** @type {(name: ContentName) => Promise<Edition>} What a read would find. It installs nothing. */
     edition: (name) => databases[name].edition(),
     /**

@@ -1,12 +1,16 @@
+import { isDiskFull } from '../domain/diskFull';
 import { restoreReadingPlace } from '../domain/readingPlace';
 import { digitsIn } from '../domain/region';
 import { restoreSettings } from '../domain/settings';
+import { DISK_FULL } from '../i18n/storage';
 import { stringsFor } from '../i18n/strings';
 import { deleteDocumentCopies } from '../platform/documents';
+import { watchForeground } from '../platform/system';
 import { hasBackend } from './backend';
 import { createBookmarks } from './bookmarks';
 import { createContent } from './content';
 import { createDownloads } from './downloads';
+import { createImportedSettings } from './importedSettings';
 import { createPlayer } from './player';
 import { createQuranText } from './quranText';
 import { createStore } from './store';
@@ -37,8 +41,9 @@ import { createUserData } from './userData';
 export function createServices(device) {
   const launch = createStore(/** @type {LaunchStatus} */ ('starting'));
   const notice = createStore(/** @type {Notice | null} */ (null));
-  /** @type {() => void} */
-  const reportFailedSave = () => notice.set({ message: stringsFor(settings.get().digits).saveFailed });
+  /** @type {(error?: unknown) => void} */
+  const reportFailedSave = (error) =>
+    notice.set({ message: isDiskFull(error) ? DISK_FULL.save : stringsFor(settings.get().digits).saveFailed });
   const settings = createStoredValue(
     device.storage,
     'settings',
@@ -46,14 +51,10 @@ export function createServices(device) {
     reportFailedSave,
   );
   const place = createStoredValue(device.storage, 'readingPlace', restoreReadingPlace, reportFailedSave);
-  const lastInterstitial = createStoredValue(
-    device.storage,
-    'lastInterstitial',
-    (time) => Number(time) || 0,
-    () => {},
-  );
-  const content = createContent(device.sqlite);
-  const user = createUserData(device);
+  const lastInterstitial = createStoredValue(device.storage, 'lastInterstitial', (time) => Number(time) || 0);
+  const content = createContent(device.sqlite, () => notice.set({ message: DISK_FULL.open }));
+  const user = createUserData(device, reportFailedSave);
+  const importedSettings = createImportedSettings(device, { user, settings, place });
   const quran = createQuranText(content);
   const bookmarks = createBookmarks(user, device);
   /** @type {Map<unknown, any>} */
@@ -65,6 +66,8 @@ export function createServices(device) {
     // A head start for the Reader, which asks again and shows any failure. Home waits for no database.
     linkedSurah?.then((surah) => (surah ? quran.load(surah) : null)).catch(() => {});
     await Promise.all([settings.load(), place.load()]);
+    // A database that cannot be opened must not keep the user from the Qur'an.
+    await importedSettings.settle().catch(() => {});
   }
 
   const services = {
@@ -73,6 +76,7 @@ export function createServices(device) {
     settings,
     place,
     lastInterstitial,
+    importedSettings,
     content,
     user,
     quran,
@@ -105,6 +109,8 @@ export function createServices(device) {
     resume() {
       get(createDownloads).load();
       if (hasBackend()) get(createUpdates).start();
+      // Whoever makes room on a full disk leaves the app to do so.
+      watchForeground(() => [settings, place, features.get(createTasbih)].forEach((kept) => kept?.catchUp()));
     },
     /** @returns {Promise<void>} */
     async clearAllData() {
@@ -114,7 +120,7 @@ export function createServices(device) {
       deleteDocumentCopies();
       // A waiting "undo" would bring a bookmark back.
       notice.set(null);
-      await Promise.all([user.clear(), place.clear(), settings.clear(), lastInterstitial.clear()]);
+      await Promise.all([user.clear(), place.clear(), settings.clear(), lastInterstitial.clear(), importedSettings.clear()]);
       await bookmarks.load();
     },
   };

@@ -1,15 +1,30 @@
 import { createStore } from './store';
 
 /**
+ * @template T
+ * @typedef {ReturnType<typeof createStoredValue<T>>} StoredValue
+ */
+
+/**
  * A JSON value kept under one key, and held in memory for instant reads.
  * @template T
  * @param {import('./index').Device['storage']} storage
  * @param {string} key
  * @param {(stored: unknown) => T} restore Makes a valid value of whatever was stored.
- * @param {() => void} onSaveFailed
+ * @param {(error: unknown) => void} [onSaveFailed]
  */
 export function createStoredValue(storage, key, restore, onSaveFailed) {
   const store = createStore(restore(null));
+  let isBehind = false;
+
+  function write() {
+    isBehind = false;
+    return storage.setItem(key, JSON.stringify(store.get())).catch((error) => {
+      isBehind = true;
+      throw error;
+    });
+  }
+
   return {
     get: store.get,
     subscribe: store.subscribe,
@@ -23,9 +38,14 @@ export function createStoredValue(storage, key, restore, onSaveFailed) {
     /** @param {T} value */
     save(value) {
       store.set(value);
-      return storage.setItem(key, JSON.stringify(value)).catch(onSaveFailed);
+      return write().catch((error) => onSaveFailed?.(error));
+    },
+    /** Quietly tries again, if the last save failed. */
+    async catchUp() {
+      if (isBehind) await write().catch(() => {});
     },
     async clear() {
+      isBehind = false;
       await storage.removeItem(key);
       store.set(restore(null));
     },

@@ -20,7 +20,7 @@ const restoreSessions = (stored) => (Array.isArray(stored) ? stored.filter(isSes
 export function createTasbih({ user, now, newId, reportFailedSave }) {
   const current = createStore(/** @type {Session | null} */ (null));
   // A failure to note a tap matters only if the database fails too, and that is reported.
-  const unsaved = createStoredValue(device.storage, 'unsavedTasbih', restoreSessions, () => {});
+  const unsaved = createStoredValue(device.storage, 'unsavedTasbih', restoreSessions);
   /** @type {Promise<void> | undefined} */
   let saving;
   /** @type {Promise<void> | undefined} */
@@ -50,8 +50,11 @@ export function createTasbih({ user, now, newId, reportFailedSave }) {
 
   async function load() {
     await (recovered ??= unsaved.load());
-    await flush();
+    // On a full disk the counter still opens, at the taps that the database lacks.
+    await flush().catch(reportFailedSave);
     const stored = await user.read(findCurrentSession);
+    const noted = unsaved.get().at(-1);
+    const latest = noted && noted.startedAt >= (stored?.startedAt ?? 0) ? noted : stored;
     const startedAt = now().getTime();
     const first = {
       id: newId(),
@@ -62,7 +65,7 @@ export function createTasbih({ user, now, newId, reportFailedSave }) {
       updatedAt: startedAt,
     };
     // A tap during the read is newer than what was read.
-    if (!current.get()) current.set(stored ?? first);
+    if (!current.get()) current.set(latest ?? first);
     return true;
   }
 
@@ -77,6 +80,10 @@ export function createTasbih({ user, now, newId, reportFailedSave }) {
     current,
     load,
     restart,
+    /** The sessions that the database does not have yet, after `load`. */
+    unsaved: unsaved.get,
+    /** Quietly tries again, if a save failed. */
+    catchUp: () => flush().catch(unsaved.catchUp),
     /** For "clear all my data", before the database goes. */
     forgetUnsaved: unsaved.clear,
     tap() {

@@ -32,7 +32,7 @@ export function createUpdates(services, { storage = device.storage, ...options }
   const network = services.get(createNetwork);
   const packs = createPacks(services, options);
   // A record that was not saved costs one more question to the backend, and no download.
-  const record = createStoredValue(storage, 'contentUpdates', restoreUpdateRecord, () => {});
+  const record = createStoredValue(storage, 'contentUpdates', restoreUpdateRecord);
   const status = createStore(/** @type {UpdateStatus} */ ({ state: 'idle', catalogVersion: null, fraction: 0 }));
   const loaded = Promise.all([record.load(), network.known]);
   const inTurn = createQueue();

@@ -3,7 +3,7 @@ import { runInThisContext } from 'node:vm';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Database from 'better-sqlite3';
 import editions from '../../../content/editions';
-import { disk, getNativeModule } from '../../../test/blobUtil';
+import { disk } from '../../../test/blobUtil';
 import { eventually, sleep } from '../../../test/downloads';
 import {
   backupDatabaseAsync,
@@ -14,7 +14,7 @@ import {
 } from '../../../test/expoSqlite';
 import { serveMedia } from '../../../test/mediaServer';
 import { connectTo, forgetListeners } from '../../../test/netInfo';
-import { addVideos, offerPack, packedDatabase, sha256 } from '../../../test/packs';
+import { addItems, addVideos, offerPack, packedDatabase, sha256 } from '../../../test/packs';
 import { launch } from '../../../test/phone';
 import { referenceTest } from '../../../test/reference';
 import { listFavourites } from '../data/favourites';
@@ -30,14 +30,9 @@ import { createUpdates } from './updates';
 const DAY_MS = 86_400_000;
 // Jest's `fetch` is a stub, and Node's lies outside the sandbox.
 const nodeFetch = runInThisContext('fetch');
-getNativeModule().hash = async (path) => sha256(fs.readFileSync(path));
 
-const withItems = (count) =>
-  `DELETE FROM item; DELETE FROM item_index;
-  INSERT INTO item (id, section, category_id, title, body) SELECT value, 'fiqh', '', '', '' FROM json_each('[${[...Array(count).keys()]}]');
-  VACUUM`;
 /** Pack N has N videos and N library items, so its content says which it is. */
-const packOf = (n) => [packedDatabase('catalog', n, addVideos(n)), packedDatabase('library', n, withItems(n))];
+const packOf = (n) => [packedDatabase('catalog', n, addVideos(n)), packedDatabase('library', n, addItems(n))];
 const PACKS = { 1: packOf(1), 2: packOf(2), 3: packOf(3) };
 const [CATALOG, LIBRARY] = PACKS[3];
 const LIBRARY_PATH = '/media/packs/3/library.db';
@@ -168,7 +163,7 @@ test('without a backend nothing is asked or stored', async () => {
 const withLibrary = (change) => () => offer(3, [CATALOG, { ...LIBRARY, ...change }]);
 const withFault = (path, fault) => () => (offer(3), server.misbehave(path, fault));
 const overwritten = (bytes, start, end) => Buffer.from(bytes).fill(7, start, end);
-const libraryAfter = (sql) => packedDatabase('library', 3, `${withItems(3)}; ${sql}`);
+const libraryAfter = (sql) => packedDatabase('library', 3, `${addItems(3)}; ${sql}`);
 const promised = { size: LIBRARY.bytes.length, sha256: sha256(LIBRARY.bytes) };
 const half = LIBRARY.bytes.subarray(0, LIBRARY.bytes.length / 2);
 

@@ -1,5 +1,6 @@
 import { inTransaction } from '../data/database';
 import { migrate } from '../data/migrations';
+import { isDiskFull } from '../domain/diskFull';
 import { createConnection } from './connection';
 import { createQueue } from './queue';
 
@@ -11,13 +12,15 @@ export const EVERYTHING = '*';
 /**
  * The one way to the user's database. Tasks take turns, so a task must not wait for another.
  * @param {import('./index').Device} device
+ * @param {(error: unknown) => void} onDiskFull Called once, until a write succeeds again.
  */
-export function createUserData({ sqlite, protectStorage }) {
+export function createUserData({ sqlite, protectStorage }, onDiskFull) {
   const connection = createConnection(sqlite, 'user.db');
   const inTurn = createQueue();
   /** @type {Set<{ topic: string, listener: () => void }>} */
   const watchers = new Set();
   let isMigrated = false;
+  let isFull = false;
 
   async function open() {
     const db = await connection.get();
@@ -26,22 +29,31 @@ export function createUserData({ sqlite, protectStorage }) {
     return db;
   }
 
+  /** @type {<T>(task: (db: Database) => Promise<T>) => Promise<T>} */
+  const withDatabase = (task) =>
+    inTurn(() => open().then(task)).catch((error) => {
+      if (!isFull && isDiskFull(error)) {
+        isFull = true;
+        onDiskFull(error);
+      }
+      throw error;
+    });
+
   /** @param {string} changed */
   function announce(changed) {
     watchers.forEach(({ topic, listener }) => (changed === EVERYTHING || changed === topic) && listener());
   }
 
   return {
-    /** @type {<T>(task: (db: Database) => Promise<T>) => Promise<T>} */
-    read: (task) => inTurn(async () => task(await open())),
+    read: withDatabase,
     /**
      * Runs a task as one transaction, then tells the topic's watchers.
      * @type {<T>(topic: string, task: (db: Database) => Promise<T>) => Promise<T>}
      */
     write: (topic, task) =>
-      inTurn(async () => {
-        const db = await open();
+      withDatabase(async (db) => {
         const result = await inTransaction(db, () => task(db));
+        isFull = false;
         protectStorage();
         announce(topic);
         return result;

@@ -1,0 +1,38 @@
+import { readFileSync } from 'node:fs';
+import { chromium } from '@playwright/test';
+import { chromiumOptions, PHONE_VIEWPORT } from '../scripts/lib/chromium.js';
+import { writeBackup } from '../src/utils/domain/backupFile.js';
+import { sha256 } from '../test/packs.js';
+import { button, test as base } from './app.js';
+
+/** A profile on disk. Playwright's usual one is private, and Chromium keeps its files in memory, with other code. */
+export const test = base.extend({
+  async diskPage({ baseURL }, provide) {
+    const options = { ...chromiumOptions, baseURL, viewport: PHONE_VIEWPORT, serviceWorkers: 'block' };
+    const context = await chromium.launchPersistentContext('', options);
+    await provide(await context.newPage());
+    await context.close();
+  },
+});
+
+export async function importFile(page, text) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'اختر ملف النسخة').click();
+  await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+}
+
+export async function exportFile(page) {
+  const download = page.waitForEvent('download');
+  await button(page, 'صدّر بياناتي').click();
+  return readFileSync(await (await download).path(), 'utf8');
+}
+
+export const exportedData = async (page) => JSON.parse(await exportFile(page)).data;
+
+/** A backup of this many tasbih sessions, whose rows all change with `count`. */
+export function backupOf(sessions, count) {
+  const row = { phrase: 'تسبيح', target: 33, count, updated_at: count };
+  const rows = Array.from({ length: sessions }, (_, index) => ({ id: `session-${index}`, started_at: index, ...row }));
+  const [settings, readingPlace] = [{}, { surah: 2, ayah: count, updatedAt: 2 ** 42 + count }];
+  return writeBackup({ format: 4, exportedAt: 0, settings, readingPlace, tables: { tasbih_session: rows } }, sha256);
+}

@@ -1,0 +1,8 @@
+// What the services import from React Native and from the modules that store nothing.
+module.exports = {
+  Platform: { OS: process.env.PHONE_OS },
+  AppState: { addEventListener: () => ({ remove() {} }) },
+  Vibration: { vibrate() {} },
+  getCountry: () => 'EG',
+  async loadFonts() {},
+};
