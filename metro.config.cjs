@@ -19,10 +19,9 @@ config.cacheVersion += bundled.sort().join();
 
 config.resolver.assetExts.push('wasm');
 
-// expo-sqlite's browser worker gets two of its own modules through a file that repairs them.
-const REPAIRED = ['./wa-sqlite/AccessHandlePoolVFS', './wa-sqlite/sqlite-api'];
+// expo-sqlite's browser worker gets SQLite's API through a file that repairs it.
 config.resolver.resolveRequest = (context, name, platform) =>
-  REPAIRED.includes(name)
+  name === './wa-sqlite/sqlite-api'
     ? { type: 'sourceFile', filePath: require.resolve('./src/utils/platform/sqliteRepairs.web.js') }
     : context.resolveRequest(context, name, platform);
 

@@ -24,7 +24,10 @@ function stopWriting(file, fatalWrite) {
 async function crashDuring(page, file, fatalWrite, work) {
   await page.route(/worker-\w+\.js/, async (route) => {
     const script = await (await route.fetch()).text();
-    await route.fulfill({ contentType: 'text/javascript', body: `(${stopWriting})('${file}', ${fatalWrite});${script}` });
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: `(${stopWriting})('${file}', ${fatalWrite});${script}`,
+    });
   });
   const session = await page.context().newCDPSession(page);
   await Promise.all([page.waitForEvent('console', (message) => message.text() === 'stopped'), work()]);
@@ -79,14 +82,23 @@ test('a crash in the middle of a commit is rolled back, and what was saved befor
 
 test('crashes while two databases are installed stop neither a save nor their next use', async ({ diskPage }) => {
   let page = diskPage;
-  await addBookmark(page, '112:1');
-  page = await crashDuring(page, 'catalog.db', 100, () => page.goto('/listen'));
-  page = await crashDuring(page, 'library.db', 100, () => page.goto('/library/bukhari'));
+  page = await crashDuring(page, 'catalog.db', 20, () => page.goto('/listen'));
+  page = await crashDuring(page, 'library.db', 20, () => page.goto('/library/bukhari'));
   expect(await journalsLeft(page)).toMatchObject({ catalog: 'hot', library: 'hot' });
 
   await addBookmark(page, '112:2');
   await page.goto('/listen/recitation:31');
   await expect(page.getByTestId('recitation:31:1')).toBeVisible();
   await page.goto('/library/bukhari');
-  await expect(shownText(page, /بدء الوحي/)).toBeVisible();
+  await expect(shownText(page, 'كتاب الإيمان')).toBeVisible();
+});
+
+test('a crash in the middle of a swap is finished at the next launch', async ({ diskPage, offerUpdate }) => {
+  await diskPage.goto('/listen/recitation:31');
+  await expect(diskPage.getByTestId('recitation:31:1')).toBeVisible();
+  await offerUpdate();
+  const page = await crashDuring(diskPage, 'catalog.db', 20, () => diskPage.goto('/me'));
+  expect((await journalsLeft(page)).catalog).toBe('hot');
+  await page.goto('/watch');
+  await expect(shownText(page, 'درس 3')).toBeVisible();
 });

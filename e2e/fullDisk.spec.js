@@ -50,16 +50,43 @@ test('taps on a full disk say so, and are saved once there is room', async ({ di
   await expect(page.getByTestId('tasbih-count')).toHaveText('٤');
 });
 
-test("the Qur'an that does not fit says so, and opens once there is room", async ({ diskPage: page }) => {
+test('a first visit on a full disk says so, and a retry opens the Reader', async ({ diskPage: page }) => {
   await page.goto('/metadata.json');
-  const makeRoom = await leaveRoom(page, 2_500_000);
-  await page.goto('/quran');
-  await page.getByTestId('surah-1').click();
+  const makeRoom = await leaveRoom(page, 1_000_000);
+  await page.goto('/quran/1');
+  await expect(shownText(page, 'لأن مساحة التخزين ممتلئة')).toBeVisible();
+  await makeRoom();
+  await button(page, 'أعد المحاولة').click();
+  await expect(ayah(page, '1:1')).toBeVisible();
+});
+
+test('a library that does not fit says so, and opens once there is room', async ({ diskPage: page }) => {
+  await addBookmark(page, '112:1');
+  await page.goto('/metadata.json');
+  const makeRoom = await leaveRoom(page, 12_000_000);
+  await page.goto('/');
+  await button(page, 'صحيح البخاري').click();
   await expect(shownText(page, 'تعذّر الفتح لأن مساحة التخزين ممتلئة')).toBeVisible();
   await makeRoom();
   await button(page, 'رجوع').click();
-  await page.getByTestId('surah-1').click();
-  await expect(ayah(page, '1:1')).toBeVisible();
+  await button(page, 'صحيح البخاري').click();
+  await expect(shownText(page, 'كتاب الإيمان')).toBeVisible();
+});
+
+test('an update that does not fit says so, and is applied once there is room', async ({
+  diskPage: page,
+  offerUpdate,
+}) => {
+  await page.goto('/listen/recitation:31');
+  await expect(page.getByTestId('recitation:31:1')).toBeVisible();
+  const makeRoom = await leaveRoom(page, 1_000_000);
+  await offerUpdate();
+  await page.goto('/me');
+  const row = button(page, /تحديث المحتوى/);
+  await expect(row).toContainText(/مساحة/);
+  await makeRoom();
+  await row.click();
+  await expect(row).toContainText('اكتمل التحديث');
 });
 
 test('a setting that did not fit says so, and is saved once there is room', async ({ page }) => {

@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { chromiumOptions, PHONE_VIEWPORT } from '../scripts/lib/chromium.js';
+import editions from '../content/editions.js';
 import { writeBackup } from '../src/utils/domain/backupFile.js';
-import { sha256 } from '../test/packs.js';
+import { serveMedia } from '../test/mediaServer.js';
+import { addVideos, offerPack, packedDatabase, sha256 } from '../test/packs.js';
 import { button, test as base } from './app.js';
+import { nameBackend } from './backend.js';
 
 /** A profile on disk. Playwright's usual one is private, and Chromium keeps its files in memory, with other code. */
 export const test = base.extend({
@@ -12,6 +15,14 @@ export const test = base.extend({
     const context = await chromium.launchPersistentContext('', options);
     await provide(await context.newPage());
     await context.close();
+  },
+  /** Returns the function that gives the app a backend, whose pack has three videos. */
+  async offerUpdate({ diskPage }, provide) {
+    const backend = await serveMedia();
+    const catalog = packedDatabase('catalog', 1, `${addVideos(3)}; UPDATE track SET title = title || '.'`);
+    offerPack(backend, 1, [catalog, { name: 'library', edition: editions.library.version }]);
+    await provide(() => nameBackend(diskPage.context(), backend.url));
+    backend.close();
   },
 });
 

@@ -84,11 +84,13 @@ async function statesOf(job, original) {
 }
 
 /** Everything confirmed is there, and what was under way is there whole or not at all. */
-const isOldOrNew = (states) => (confirmed, [found]) => {
-  const [old, next] = states.slice(confirmed.length);
-  if (!isDeepStrictEqual(found, next)) assert.deepEqual(found, old);
-  return isDeepStrictEqual(found, old) ? 'undone' : 'done but not confirmed';
-};
+const isOldOrNew =
+  (states) =>
+  (confirmed, [found]) => {
+    const [old, next] = states.slice(confirmed.length);
+    if (!isDeepStrictEqual(found, next)) assert.deepEqual(found, old);
+    return isDeepStrictEqual(found, old) ? 'undone' : 'done but not confirmed';
+  };
 
 /** What a kill left on the disk, read without letting SQLite repair it. */
 function tracesOn(phone) {

@@ -44,7 +44,7 @@ export function countSteps(fatalStep) {
   // Counted in bytes, since the network cuts a download differently each time.
   let received = 0;
   fs.writeSync = (file, bytes) => {
-    for (let at = 0; at < bytes.length; ) {
+    for (let at = 0; at < bytes.length;) {
       const piece = bytes.subarray(at, at + DOWNLOAD_STEP_BYTES - (received % DOWNLOAD_STEP_BYTES));
       at += writeSync(file, piece);
       received += piece.length;

@@ -1,6 +1,5 @@
 // Each kind of work that gets killed. `run` confirms each thing that the app would show as done, and `look` says what
 // the user would find.
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { readTables } from '../../src/utils/data/backup';
@@ -13,8 +12,7 @@ import { createFavourites } from '../../src/utils/services/favourites';
 import { createTasbih } from '../../src/utils/services/tasbih';
 import { createUpdates } from '../../src/utils/services/updates';
 import { pathOf } from '../expoSqlite';
-
-const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
+import { sha256 } from '../packs';
 
 async function lookAtUserData({ get, user, settings, place }) {
   await get(createTasbih).load();
@@ -63,8 +61,11 @@ const migration = {
 const restore = {
   look: lookAtUserData,
   async run({ get, user }, { backup }, confirm) {
-    // As for a large backup, pages reach the file long before the commit.
-    await user.read((db) => db.execAsync('PRAGMA cache_size = 5'));
+    // With a tiny cache, pages reach the file before the commit, as those of a very large backup do.
+    await user.read(async (db) => {
+      const { execAsync } = db;
+      db.execAsync = (sql) => execAsync(sql.replace(/cache_size = -\d+/, 'cache_size = 5'));
+    });
     const text = readFileSync(backup, 'utf8');
     const backups = get(createBackup);
     await confirm(await backups.restore(await backups.open({ size: text.length, text: async () => text })));

@@ -59,7 +59,13 @@ export function BackupScreen() {
         help={t.importHelp}
         button={{ label: t.import, icon: 'tray-arrow-down', kind: 'outlined' }}
         run={importFile}
-        explain={(error) => (error instanceof BackupRefused ? t.refused[error.reason] : isDiskFull(error) ? DISK_FULL.import : t.importFailed)}
+        explain={(error) =>
+          error instanceof BackupRefused
+            ? t.refused[error.reason]
+            : isDiskFull(error)
+              ? DISK_FULL.import
+              : t.importFailed
+        }
       />
     </Screen>
   );

@@ -1,12 +1,17 @@
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/quran.js').AyahRef & { id: string, note: string, createdAt: number }} Bookmark */
 
+const BOOKMARKS = 'SELECT id, surah, ayah, note, created_at AS createdAt FROM bookmark';
+
 /**
  * @param {Database} db
  * @returns {Promise<Bookmark[]>} Newest first.
  */
-export const listBookmarks = (db) =>
-  db.getAllAsync('SELECT id, surah, ayah, note, created_at AS createdAt FROM bookmark ORDER BY created_at DESC', []);
+export const listBookmarks = (db) => db.getAllAsync(`${BOOKMARKS} ORDER BY created_at DESC`, []);
+
+/** @type {(db: Database, ref: import('../domain/quran.js').AyahRef) => Promise<Bookmark | undefined>} */
+export const findBookmark = async (db, { surah, ayah }) =>
+  /** @type {Bookmark[]} */ (await db.getAllAsync(`${BOOKMARKS} WHERE surah = ? AND ayah = ?`, [surah, ayah]))[0];
 
 /**
  * An ayah has one bookmark, so this replaces any that it had.

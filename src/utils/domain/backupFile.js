@@ -23,10 +23,13 @@ export class BackupRefused extends Error {
 }
 
 /** @type {(key: string, value: any) => unknown} */
-const withSortedKeys = (_key, value) =>
-  value && typeof value === 'object' && !Array.isArray(value)
-    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
-    : value;
+function withSortedKeys(_key, value) {
+  if (!value || typeof value !== 'object' || Array.isArray(value)) return value;
+  /** @type {Record<string, unknown>} */
+  const sorted = {};
+  for (const key of Object.keys(value).sort()) sorted[key] = value[key];
+  return sorted;
+}
 
 /**
  * Covers the data, not its layout, so that an editor may indent it or reorder its keys.

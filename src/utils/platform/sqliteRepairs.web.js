@@ -1,6 +1,6 @@
-// Runs in expo-sqlite's worker, in place of the two modules that it wraps: see metro.config.cjs.
+// Runs in expo-sqlite's worker, in place of the module that it wraps: see metro.config.cjs.
 // @ts-expect-error The library has no types for its worker's modules.
-import { AccessHandlePoolVFS as Pool } from '../../../node_modules/expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS';
+import { AccessHandlePoolVFS } from '../../../node_modules/expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS';
 // @ts-expect-error
 import { Factory as createApi } from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api';
 
@@ -12,7 +12,7 @@ const [SQLITE_OK, SQLITE_IOERR, SQLITE_FULL] = [0, 10, 13];
 const SPARE_FILES = 2;
 
 /** @type {Record<string, any>} */
-const calls = Pool.prototype;
+const calls = AccessHandlePoolVFS.prototype;
 // A browser throws at its quota. Thrown through SQLite, that abandons a commit half way, with no rollback.
 for (const name of ['jWrite', 'jTruncate', 'jSync']) {
   const call = calls[name];
@@ -26,20 +26,25 @@ for (const name of ['jWrite', 'jTruncate', 'jSync']) {
   };
 }
 
-export const AccessHandlePoolVFS = {
-  /** A crash leaves a journal in the pool until its database is next used, and with no spare file nothing is saved. */
-  async create(/** @type {unknown[]} */ ...args) {
-    const pool = await Pool.create(...args);
-    await pool.addCapacity(pool.getSize() + SPARE_FILES - pool.getCapacity()).catch(() => {});
-    return pool;
-  },
-};
-
 /** @param {unknown} module */
 export function Factory(module) {
   const api = createApi(module);
-  const { finalize } = api;
-  // After a failed statement, the worker's "Error finalizing statement" would take the place of the cause.
-  api.finalize = (/** @type {number} */ statement) => finalize(statement).then(() => SQLITE_OK);
-  return api;
+  const { finalize, open_v2: open, vfs_register: register } = api;
+  /** @type {any} */
+  let pool;
+  return Object.assign(api, {
+    /** @type {(files: unknown, isDefault: boolean) => number} */
+    vfs_register(files, isDefault) {
+      if (isDefault) pool = files;
+      return register(files, isDefault);
+    },
+    /** A crash leaves a journal in the pool until its database is next used, and with no spare file nothing is saved. */
+    async open_v2(/** @type {unknown[]} */ ...args) {
+      const db = await open(...args);
+      await pool.addCapacity(pool.getSize() + SPARE_FILES - pool.getCapacity()).catch(() => {});
+      return db;
+    },
+    /** After a failed statement, the worker's "Error finalizing statement" would take the place of the cause. */
+    finalize: (/** @type {number} */ statement) => finalize(statement).then(() => SQLITE_OK),
+  });
 }

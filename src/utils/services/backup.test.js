@@ -174,6 +174,13 @@ test('an import keeps what the device has, and the later of two versions', async
   expect(services.place.get()).toMatchObject({ surah: 2, ayah: 5 });
 });
 
+test('a table of many statements imports whole', async () => {
+  const rows = Array.from({ length: 20_001 }, (_, index) => ({ id: `${index}`, act_id: 'a', units: 1, created_at: 1 }));
+  const services = await launch();
+  await importInto(services, await writeBackup({ format: 4, tables: { paradise_entry: rows } }, sha256));
+  expect((await services.user.read(readTables)).paradise_entry).toEqual(rows);
+});
+
 test('the file that 0.4.0 exports imports whole', async () => {
   const file = readFileSync('test/fixtures/format-4/backup.json', 'utf8');
   const { tables, settings, readingPlace } = JSON.parse(file).data;

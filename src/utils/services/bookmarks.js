@@ -1,4 +1,4 @@
-import { deleteBookmark, listBookmarks, putBookmark } from '../data/bookmarks';
+import { deleteBookmark, findBookmark, listBookmarks, putBookmark } from '../data/bookmarks';
 import { cleanNote } from '../domain/note';
 import { isSameAyah } from '../domain/quran';
 import { NewerFormatError } from '../data/migrations';
@@ -20,9 +20,6 @@ export function createBookmarks(user, { now, newId }) {
   /** @type {Promise<void> | undefined} */
   let latestLoad;
 
-  /** @type {(items: Bookmark[], ref: AyahRef) => Bookmark | undefined} */
-  const findIn = (items, ref) => items.find((item) => isSameAyah(item, ref));
-
   // A failure shows in the status.
   const load = () =>
     (latestLoad = user.read(listBookmarks).then(
@@ -35,11 +32,11 @@ export function createBookmarks(user, { now, newId }) {
   const change = (task) => user.write(TOPIC, task).then(() => latestLoad);
 
   /** @type {(ref: AyahRef, make: (stored?: Bookmark) => Bookmark) => Promise<void>} */
-  const put = (ref, make) => change(async (db) => putBookmark(db, make(findIn(await listBookmarks(db), ref))));
+  const put = (ref, make) => change(async (db) => putBookmark(db, make(await findBookmark(db, ref))));
 
   return {
     get: store.get,
-    find: (/** @type {AyahRef} */ ref) => findIn(store.get().items, ref),
+    find: (/** @type {AyahRef} */ ref) => store.get().items.find((item) => isSameAyah(item, ref)),
     /** @param {() => void} listener The first one starts the loading, so that launch never waits for it. */
     subscribe(listener) {
       if (!latestLoad) load();

@@ -120,7 +120,13 @@ export function createServices(device) {
       deleteDocumentCopies();
       // A waiting "undo" would bring a bookmark back.
       notice.set(null);
-      await Promise.all([user.clear(), place.clear(), settings.clear(), lastInterstitial.clear(), importedSettings.clear()]);
+      await Promise.all([
+        user.clear(),
+        place.clear(),
+        settings.clear(),
+        lastInterstitial.clear(),
+        importedSettings.clear(),
+      ]);
       await bookmarks.load();
     },
   };
