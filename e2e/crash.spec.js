@@ -100,5 +100,5 @@ test('a crash in the middle of a swap is finished at the next launch', async ({ 
   const page = await crashDuring(diskPage, 'catalog.db', 20, () => diskPage.goto('/me'));
   expect((await journalsLeft(page)).catalog).toBe('hot');
   await page.goto('/watch');
-  await expect(shownText(page, 'درس 3')).toBeVisible();
+  await expect(shownText(page, 'درس ٣')).toBeVisible();
 });
