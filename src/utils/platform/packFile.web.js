@@ -8,5 +8,5 @@ export async function sha256OfFile(address) {
   return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
-/** @type {typeof import('./packFile').openDatabaseFile} In memory, since SQLite's pool of files has none to spare. */
+/** @type {typeof import('./packFile').openDatabaseFile} In memory, since SQLite reads only its own pool of files. */
 export const openDatabaseFile = async (address) => deserializeDatabaseAsync(await bytesAt(address));
