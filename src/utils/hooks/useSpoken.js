@@ -2,7 +2,8 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';
 import { speakAlert, speakChange } from '../platform/access';
 
-const LIVE = /** @type {const} */ ({ 'aria-live': 'polite' });
+// On Android, only a View knows `aria-live`.
+const LIVE = /** @type {const} */ ({ accessibilityLiveRegion: 'polite' });
 const ALERT = /** @type {const} */ ({ role: 'alert' });
 
 /**
@@ -24,6 +25,14 @@ export function useLive(message) {
  * @param {string} message
  */
 export function useAlert(message) {
-  useEffect(() => speakAlert(message), [message]);
+  useSpokenOnPhones(message);
   return ALERT;
+}
+
+/** @param {string} message What a browser says by itself, for its role. */
+export function useSpokenOnPhones(message) {
+  const navigation = use(NavigationContext);
+  useEffect(() => {
+    if (navigation?.isFocused() ?? true) speakAlert(message);
+  }, [message, navigation]);
 }
