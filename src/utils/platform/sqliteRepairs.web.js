@@ -13,7 +13,7 @@ const SPARE_FILES = 2;
 
 /** @type {Record<string, any>} */
 const calls = AccessHandlePoolVFS.prototype;
-// A browser throws at its quota. Thrown through SQLite, that abandons a commit half way, with no rollback.
+// A browser throws at its quota. Thrown through SQLite, that would skip its own clean-up.
 for (const name of ['jWrite', 'jTruncate', 'jSync']) {
   const call = calls[name];
   calls[name] = function (/** @type {unknown[]} */ ...args) {
