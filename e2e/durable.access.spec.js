@@ -3,6 +3,8 @@ import { button, expect, test } from './app.js';
 import { backupOf } from './storage.js';
 
 test('a backup is exported, refused and imported by keyboard, and each outcome is announced', async ({ page }) => {
+  // Playwright starts catching pickers only a moment after its first listener, and a key press is quicker.
+  page.on('filechooser', () => {});
   await page.goto('/backup');
   const [exporter, importer] = [button(page, 'صدّر بياناتي'), button(page, 'اختر ملف النسخة')];
   await expect(exporter).toBeVisible();
