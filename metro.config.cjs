@@ -19,6 +19,12 @@ config.cacheVersion += bundled.sort().join();
 
 config.resolver.assetExts.push('wasm');
 
+// expo-sqlite's browser worker gets SQLite's API through a file that repairs it.
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === './wa-sqlite/sqlite-api'
+    ? { type: 'sourceFile', filePath: require.resolve('./src/utils/platform/sqliteRepairs.web.js') }
+    : context.resolveRequest(context, name, platform);
+
 // A module runs at its first use, so launch pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
