@@ -69,9 +69,6 @@
         outline: 2px solid #96762f;
         outline-offset: -2px;
       }
-      [role='heading']:focus-visible {
-        outline: none;
-      }
       /* A covered tab is not painted or reached by the keyboard, but keeps its layout for the way back. */
       [aria-hidden='true'] [data-page] {
         content-visibility: hidden;

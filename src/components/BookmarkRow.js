@@ -19,7 +19,7 @@ export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAya
   const openReader = useOpenReader();
   return (
     <View style={styles.row}>
-      <Touchable {...{ ref }} onPress={() => canOpen() && openReader(bookmark, { visit: true })} style={styles.body}>
+      <Touchable ref={ref} onPress={() => canOpen() && openReader(bookmark, { visit: true })} style={styles.body}>
         <View style={styles.heading}>
           <Icon name="bookmark" size={18} color="ornament" />
           <Text variant="strong" color="accent" style={styles.reference}>

@@ -7,12 +7,23 @@ import { Text } from './Text';
 
 /**
  * Asks before something that cannot be undone. It closes once that is done, or else says that it failed.
+ * @param {{ question: string } & Parameters<typeof Confirmation>[0]} props
+ */
+export function ConfirmSheet({ question, ...props }) {
+  return (
+    <Sheet title={question} onClose={props.onClose}>
+      <Confirmation {...props} />
+    </Sheet>
+  );
+}
+
+/**
+ * The same, for a sheet that is open already: iOS drops a sheet that opens while another is closing.
  * @param {import('react').PropsWithChildren<{
- *   question: string, warning: string, confirm: string, failure?: string,
- *   onConfirm: () => unknown, onClose: () => void,
+ *   warning: string, confirm: string, failure?: string, onConfirm: () => unknown, onClose: () => void,
  * }>} props Children are gentler choices.
  */
-export function ConfirmSheet({ question, warning, confirm, failure, onConfirm, onClose, children }) {
+export function Confirmation({ warning, confirm, failure, onConfirm, onClose, children }) {
   const t = useStrings();
   const [failed, setFailed] = useState(false);
   async function proceed() {
@@ -24,12 +35,12 @@ export function ConfirmSheet({ question, warning, confirm, failure, onConfirm, o
     }
   }
   return (
-    <Sheet title={question} onClose={onClose}>
+    <>
       <Text>{warning}</Text>
       {failed && <ErrorText>{failure ?? t.saveFailed}</ErrorText>}
       {children}
       <Button kind="danger" label={confirm} onPress={proceed} />
       <Button label={t.cancel} onPress={onClose} />
-    </Sheet>
+    </>
   );
 }

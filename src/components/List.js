@@ -36,8 +36,14 @@ export function List({ items, Row, rowHeight, onEndReached }) {
   );
 }
 
-const Cell = memo(function Cell(/** @type {{ Row: import('react').ComponentType<any>, item: object }} */ props) {
-  return <props.Row item={props.item} />;
-});
+/** @typedef {{ Row: import('react').ComponentType<any>, item: Record<string, unknown> }} CellProps */
+
+// A query makes every record anew, but only one that differs is drawn again.
+const Cell = memo(
+  function Cell(/** @type {CellProps} */ { Row, item }) {
+    return <Row item={item} />;
+  },
+  (a, b) => a.Row === b.Row && Object.keys({ ...a.item, ...b.item }).every((key) => a.item[key] === b.item[key]),
+);
 
 const styles = StyleSheet.create({ list: { flex: 1 }, rows: { ...column, paddingHorizontal: space.lg } });

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices, useStore } from '../utils/hooks/services';
+import { watchUndoKey } from '../utils/platform/access';
 import { AlertText, Text } from './Text';
 import { centered, column, RADIUS, row, space, TARGET, themedStyles } from './theme';
 import { Touchable } from './Touchable';
@@ -22,6 +23,9 @@ export function NoticeBar() {
     const timer = setTimeout(() => notice.set(null), shown.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [notice, shown]);
+
+  // The button comes after a whole list in the order of Tab.
+  useEffect(() => (shown?.action ? watchUndoKey(shown.action.run) : undefined), [shown]);
 
   if (!shown) return null;
   const { message, action } = shown;

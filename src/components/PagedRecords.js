@@ -6,17 +6,16 @@ import { Loaded } from './Loaded';
 import { Message } from './Message';
 
 const FIRST_PAGE = 30;
-const ROW_HEIGHT = 70;
 
 /**
  * A history of any length, newest first. Older records are read as the end comes near.
  * @template {{ id: string }} Item
  * @param {{
  *   topic: string, read: (db: import('../utils/data/database').Database, limit: number) => Promise<Item[]>,
- *   empty: Parameters<typeof Message>[0], children: (item: Item) => import('react').ReactNode,
+ *   empty: Parameters<typeof Message>[0], Row: import('react').ComponentType<{ item: Item }>, rowHeight: number,
  * }} props
  */
-export function PagedRecords({ topic, read, empty, children }) {
+export function PagedRecords({ topic, read, empty, ...list }) {
   const { user } = useServices();
   const [limit, setLimit] = useState(FIRST_PAGE);
   // One key for every limit keeps the rows, and the place among them, while more load.
@@ -31,15 +30,13 @@ export function PagedRecords({ topic, read, empty, children }) {
   }
   return (
     <Loaded query={query}>
-      {(items) => {
-        if (items.length === 0) return <Message {...empty} />;
-        const rows = items.map((item) => ({ id: item.id, draw: () => children(item) }));
-        const onEndReached = items.length === limit ? readMore : undefined;
-        return <List items={rows} Row={Row} rowHeight={ROW_HEIGHT} onEndReached={onEndReached} />;
-      }}
+      {(items) =>
+        items.length === 0 ? (
+          <Message {...empty} />
+        ) : (
+          <List {...list} items={items} onEndReached={items.length === limit ? readMore : undefined} />
+        )
+      }
     </Loaded>
   );
 }
-
-/** @param {{ item: { id: string, draw: () => import('react').ReactNode } }} props */
-const Row = ({ item }) => item.draw();

@@ -34,7 +34,7 @@ export function Screen({ title, subtitle, onBack, actions, scrolls, children }) 
               {title}
             </Heading>
             {subtitle && (
-              <Text variant="caption" style={styles.subtitle}>
+              <Text variant="caption" maxFontSizeMultiplier={1.4} style={styles.subtitle}>
                 {subtitle}
               </Text>
             )}

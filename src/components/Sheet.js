@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../utils/hooks/services';
+import { keepFocus, useFocusReturn } from '../utils/platform/focus';
 import { IconButton } from './Button';
 import { Heading } from './Text';
 import { column, row, space, themedStyles } from './theme';
@@ -15,6 +16,7 @@ export function Sheet({ title, onClose, children, undimmed }) {
   const styles = useStyles();
   const t = useStrings();
   const { top, bottom } = useSafeAreaInsets();
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -32,7 +34,7 @@ export function Sheet({ title, onClose, children, undimmed }) {
           onPress={onClose}
           style={[StyleSheet.absoluteFill, !undimmed && styles.scrim]}
         />
-        <View onAccessibilityEscape={onClose} style={styles.sheet}>
+        <View ref={keepFocus} onAccessibilityEscape={onClose} style={styles.sheet}>
           <View style={styles.bar}>
             <Heading style={styles.title}>{title}</Heading>
             <IconButton icon="close" color="muted" label={t.close} onPress={onClose} />

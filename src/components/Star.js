@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { useStrings } from '../utils/hooks/services';
+import { Path } from '../utils/platform/shapes';
 import { Text } from './Text';
 import { starPath } from './theme/star';
 import { centered, useColors } from './theme';

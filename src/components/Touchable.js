@@ -6,6 +6,7 @@ import { TARGET } from './theme';
  * Whatever can be tapped: large enough for a thumb, and visibly pressed.
  * @param {Omit<import('react-native').PressableProps, 'style'> & {
  *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
+ *   ref?: import('react').Ref<import('react-native').View>,
  * }} props
  */
 export function Touchable({ style, ...props }) {

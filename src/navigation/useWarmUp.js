@@ -5,16 +5,16 @@ import { preloadScreens } from './later';
 /** Once the first screen is painted, and before a finger can reach another. */
 const WARM_UP_AFTER_MS = 400;
 
-/** Gets the other screens' code and databases ready. A failure shows on the screen that needs them. */
+/** Gets the other screens' code and databases ready. */
 export function useWarmUp() {
-  const { content } = useServices();
+  const { warmUp } = useServices();
   useEffect(() => {
     const timer = setTimeout(() => {
       preloadScreens();
-      Promise.all([content.edition('catalog'), content.edition('library')]).catch(() => {});
+      warmUp();
     }, WARM_UP_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [content]);
+  }, [warmUp]);
 }
 
 /** Turns true soon after the first paint, in a render that gives way to any touch. */

@@ -1,4 +1,4 @@
-import { memo, use, useRef, useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { BookmarkRow } from '../../components/BookmarkRow';
@@ -11,11 +11,8 @@ import { RemovalFocus } from './removalFocus';
 
 const SWIPE_TO_REMOVE = 110;
 
-/** Every change reads all the bookmarks anew, but only a changed note needs drawing again. */
-export const RemovableBookmark = memo(Row, (a, b) => a.item.id === b.item.id && a.item.note === b.item.note);
-
 /** @param {{ item: import('../../utils/data/bookmarks').Bookmark }} props */
-function Row({ item: bookmark }) {
+export function RemovableBookmark({ item: bookmark }) {
   const styles = useStyles();
   const t = useStrings();
   const { reportFailedSave } = useServices();
@@ -26,9 +23,9 @@ function Row({ item: bookmark }) {
   const [isSwiping, setSwiping] = useState(false);
 
   const remove = () =>
-    removeBookmark(bookmark).catch(() => {
+    removeBookmark(bookmark).catch((error) => {
       swipeable.current?.close();
-      reportFailedSave();
+      reportFailedSave(error);
     });
   const bin = isSwiping && <Icon name="trash-can-outline" color="paper" />;
   const renderUnderlay = () => (

@@ -1,6 +1,6 @@
 import { createContext, useMemo } from 'react';
 import { useServices } from '../../utils/hooks/services';
-import { moveFocus } from '../../utils/platform/focusOrder';
+import { moveFocus } from '../../utils/platform/focus';
 
 /** @typedef {import('react-native').View} View */
 

@@ -13,7 +13,7 @@ import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services
 import { useLive } from '../../utils/hooks/useSpoken';
 import { useToday } from '../../utils/hooks/useToday';
 import { calendarStrings } from '../../utils/i18n/calendar';
-import { takeFocus } from '../../utils/platform/focusKeeper';
+import { moveFocus } from '../../utils/platform/focus';
 import { DayMark, MonthGrid } from './MonthGrid';
 
 export function CalendarScreen() {
@@ -26,7 +26,7 @@ export function CalendarScreen() {
   const title = useRef(/** @type {View | null} */ (null));
   function backToToday() {
     setMonthsAway(0);
-    takeFocus(title.current);
+    moveFocus(title.current);
   }
   return (
     <Screen

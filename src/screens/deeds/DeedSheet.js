@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Confirmation } from '../../components/ConfirmSheet';
 import { DiscardQuestion } from '../../components/DiscardQuestion';
 import { ErrorText, Field } from '../../components/Field';
 import { NumberField, numberIn } from '../../components/NumberField';
@@ -13,7 +13,6 @@ import { countRecordedDays, DEEDS, deleteDeed, saveDeed } from '../../utils/data
 import { cleanTitle, TARGETS, titleProblem } from '../../utils/domain/deeds';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
-import { keepFocus, useFocusReturn } from '../../utils/platform/focusKeeper';
 
 /** @typedef {import('../../utils/domain/deeds').Deed} Deed */
 
@@ -34,7 +33,6 @@ export function DeedSheet({ deed, onClose }) {
   const [failed, setFailed] = useState(false);
   const [isDiscarding, setDiscarding] = useState(false);
   const [removal, setRemoval] = useState(/** @type {{ days: number } | null} */ (null));
-  useFocusReturn();
 
   const isNew = deed.title === '';
   const problem = titleProblem(title);
@@ -58,70 +56,68 @@ export function DeedSheet({ deed, onClose }) {
 
   if (removal) {
     return (
-      <ConfirmSheet
-        question={t.removeQuestion}
-        warning={t.removeWarning(deed.title, removal.days)}
-        confirm={t.removeConfirm}
-        onConfirm={() => user.write(DEEDS, (db) => deleteDeed(db, deed.id)).then(onClose)}
-        onClose={() => setRemoval(null)}
-      >
-        {!deed.archived && (
-          <>
-            <Text color="muted">{t.archiveHelp}</Text>
-            <Button kind="outlined" label={t.archive} onPress={() => store({ ...deed, archived: true })} />
-          </>
-        )}
-      </ConfirmSheet>
+      <Sheet title={t.removeQuestion} onClose={() => setRemoval(null)}>
+        <Confirmation
+          warning={t.removeWarning(deed.title, removal.days)}
+          confirm={t.removeConfirm}
+          onConfirm={() => user.write(DEEDS, (db) => deleteDeed(db, deed.id)).then(onClose)}
+          onClose={() => setRemoval(null)}
+        >
+          {!deed.archived && (
+            <>
+              <Text color="muted">{t.archiveHelp}</Text>
+              <Button kind="outlined" label={t.archive} onPress={() => store({ ...deed, archived: true })} />
+            </>
+          )}
+        </Confirmation>
+      </Sheet>
     );
   }
   return (
     <Sheet title={isNew ? t.newDeed : t.edit} onClose={isChanged ? () => setDiscarding(true) : onClose}>
-      <View ref={keepFocus} style={styles.form}>
-        {isDiscarding ? (
-          <DiscardQuestion question={t.discardQuestion} onKeep={() => setDiscarding(false)} onDiscard={onClose} />
-        ) : (
-          <>
-            <Field
-              autoFocus={isNew}
-              label={t.name}
-              hint={isNew ? t.nameExample : undefined}
-              error={problem && (wasSubmitted || problem === 'tooLong') ? t.titleProblems[problem] : undefined}
-              value={title}
-              onChangeText={setTitle}
+      {isDiscarding ? (
+        <DiscardQuestion question={t.discardQuestion} onKeep={() => setDiscarding(false)} onDiscard={onClose} />
+      ) : (
+        <>
+          <Field
+            autoFocus={isNew}
+            label={t.name}
+            hint={isNew ? t.nameExample : undefined}
+            error={problem && (wasSubmitted || problem === 'tooLong') ? t.titleProblems[problem] : undefined}
+            value={title}
+            onChangeText={setTitle}
+            onSubmitEditing={submit}
+          />
+          <Segments label={t.kind} options={t.kinds} value={kind} onChange={setKind} />
+          {kind === 'number' && (
+            <NumberField
+              label={t.target}
+              range={TARGETS}
+              value={typedTarget}
+              onChangeText={setTypedTarget}
               onSubmitEditing={submit}
             />
-            <Segments label={t.kind} options={t.kinds} value={kind} onChange={setKind} />
-            {kind === 'number' && (
-              <NumberField
-                label={t.target}
-                range={TARGETS}
-                value={typedTarget}
-                onChangeText={setTypedTarget}
-                onSubmitEditing={submit}
+          )}
+          {!isNew && <Text variant="caption">{t.fromToday}</Text>}
+          {failed && <ErrorText>{shared.saveFailed}</ErrorText>}
+          <Button label={shared.save} onPress={submit} />
+          {!isNew && (
+            <View style={styles.pair}>
+              <Button
+                grow
+                kind="outlined"
+                label={deed.archived ? t.restore : t.archive}
+                onPress={() => save(!deed.archived)}
               />
-            )}
-            {!isNew && <Text variant="caption">{t.fromToday}</Text>}
-            {failed && <ErrorText>{shared.saveFailed}</ErrorText>}
-            <Button label={shared.save} onPress={submit} />
-            {!isNew && (
-              <View style={styles.pair}>
-                <Button
-                  grow
-                  kind="outlined"
-                  label={deed.archived ? t.restore : t.archive}
-                  onPress={() => save(!deed.archived)}
-                />
-                <Button grow kind="danger" label={t.remove} onPress={askToRemove} />
-              </View>
-            )}
-          </>
-        )}
-      </View>
+              <Button grow kind="danger" label={t.remove} onPress={askToRemove} />
+            </View>
+          )}
+        </>
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: space.md },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 });

@@ -16,7 +16,6 @@ import { useLive } from '../../utils/hooks/useSpoken';
 import { useTodayKey } from '../../utils/hooks/useTodayKey';
 import { useWeekStart } from '../../utils/hooks/useWeekStart';
 import { deedsStrings } from '../../utils/i18n/deeds';
-import { keepFocus } from '../../utils/platform/focusKeeper';
 import { AddDeed } from './AddDeed';
 import { DayView } from './DayView';
 import { DeedSheet } from './DeedSheet';
@@ -55,7 +54,7 @@ export function DeedsScreen() {
       actions={<IconButton icon="playlist-edit" label={t.manage} onPress={() => navigation.navigate('ManageDeeds')} />}
       scrolls
     >
-      <View ref={keepFocus} style={styles.page}>
+      <View style={styles.page}>
         {!isEmpty && (
           <>
             <Segments label={t.period} options={t.views} value={view} onChange={setView} />

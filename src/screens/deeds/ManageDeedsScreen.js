@@ -11,7 +11,6 @@ import { useUserData } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
-import { keepFocus } from '../../utils/platform/focusKeeper';
 import { AddDeed } from './AddDeed';
 import { DeedOrder } from './DeedOrder';
 import { DeedSheet } from './DeedSheet';
@@ -42,7 +41,7 @@ export function ManageDeedsScreen() {
     >
       <Loaded query={query} inline>
         {(deeds) => (
-          <View ref={keepFocus} style={styles.page}>
+          <View style={styles.page}>
             {isOrdering ? (
               <DeedOrder deeds={active} />
             ) : (

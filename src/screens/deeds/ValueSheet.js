@@ -7,7 +7,6 @@ import { DEEDS, setEntry } from '../../utils/data/deeds';
 import { VALUES } from '../../utils/domain/deeds';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
-import { useFocusReturn } from '../../utils/platform/focusKeeper';
 
 /** @param {{ deed: import('../../utils/domain/deeds').DeedOnDay, day: string, onClose: () => void }} props */
 export function ValueSheet({ deed, day, onClose }) {
@@ -16,7 +15,6 @@ export function ValueSheet({ deed, day, onClose }) {
   const t = useStringsOf(deedsStrings);
   const [typed, setTyped] = useState(shared.number(deed.value));
   const [failed, setFailed] = useState(false);
-  useFocusReturn();
   const value = numberIn(typed, VALUES);
   function save() {
     if (value !== null)

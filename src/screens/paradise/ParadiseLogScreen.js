@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { createContext, use } from 'react';
 import { IconButton } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { PagedRecords } from '../../components/PagedRecords';
@@ -10,7 +10,8 @@ import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { useDateAndTime } from '../../utils/hooks/useDateAndTime';
 import { paradiseStrings } from '../../utils/i18n/paradise';
-import { keepFocus } from '../../utils/platform/focusKeeper';
+
+const Acts = createContext(/** @type {import('../../utils/domain/paradise').Act[]} */ ([]));
 
 export function ParadiseLogScreen() {
   const navigation = useAppNavigation();
@@ -20,26 +21,25 @@ export function ParadiseLogScreen() {
     <Screen title={t.log} onBack={navigation.goBack}>
       <Loaded query={catalog}>
         {(acts) => (
-          <View ref={keepFocus} style={styles.log}>
+          <Acts value={acts}>
             <PagedRecords
               topic={PARADISE}
               read={listEntries}
               empty={{ icon: 'sprout', title: t.noEntries, help: t.noEntriesHelp }}
-            >
-              {(entry) => <EntryRow entry={entry} act={acts.find(({ id }) => id === entry.actId)} />}
-            </PagedRecords>
-          </View>
+              Row={EntryRow}
+              rowHeight={70}
+            />
+          </Acts>
         )}
       </Loaded>
     </Screen>
   );
 }
 
-/**
- * @param {{ entry: import('../../utils/data/paradise').Entry, act?: import('../../utils/domain/paradise').Act }} props
- *   A backup can name an act that this catalog lacks.
- */
-function EntryRow({ entry, act }) {
+/** @param {{ item: import('../../utils/data/paradise').Entry }} props */
+function EntryRow({ item: entry }) {
+  // A backup can name an act that this catalog lacks.
+  const act = use(Acts).find(({ id }) => id === entry.actId);
   const t = useStringsOf(paradiseStrings);
   const { undo } = useStrings();
   const { user, notice, reportFailedSave } = useServices();
@@ -71,5 +71,3 @@ function EntryRow({ entry, act }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ log: { flex: 1 } });

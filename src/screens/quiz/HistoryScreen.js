@@ -9,26 +9,33 @@ import { quizStrings } from '../../utils/i18n/quiz';
 
 export function HistoryScreen() {
   const navigation = useAppNavigation();
-  const shared = useStrings();
   const t = useStringsOf(quizStrings);
-  const dateAndTime = useDateAndTime();
   return (
     <Screen title={t.history} onBack={navigation.goBack}>
       <PagedRecords
         topic={QUIZ}
         read={listAttempts}
         empty={{ icon: 'history', title: t.noHistory, help: t.noHistoryHelp }}
-      >
-        {(attempt) => (
-          <RecordRow
-            testID="quiz-attempt"
-            title={shared.surahTitle(attempt.surah)}
-            detail={t.attemptFacts(attempt, dateAndTime(attempt.createdAt))}
-            amount={t.score(attempt.correct, attempt.total)}
-            onPress={() => navigation.navigate('QuizAttempt', { id: attempt.id })}
-          />
-        )}
-      </PagedRecords>
+        Row={AttemptRow}
+        rowHeight={90}
+      />
     </Screen>
+  );
+}
+
+/** @param {{ item: Awaited<ReturnType<typeof listAttempts>>[number] }} props */
+function AttemptRow({ item: attempt }) {
+  const navigation = useAppNavigation();
+  const shared = useStrings();
+  const t = useStringsOf(quizStrings);
+  const dateAndTime = useDateAndTime();
+  return (
+    <RecordRow
+      testID="quiz-attempt"
+      title={shared.surahTitle(attempt.surah)}
+      detail={t.attemptFacts(attempt, dateAndTime(attempt.createdAt))}
+      amount={t.score(attempt.correct, attempt.total)}
+      onPress={() => navigation.navigate('QuizAttempt', { id: attempt.id })}
+    />
   );
 }

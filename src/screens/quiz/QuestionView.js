@@ -6,7 +6,7 @@ import { column, space, themedStyles } from '../../components/theme';
 import { WHOLE_AYAH } from '../../utils/domain/quiz';
 import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { quizStrings } from '../../utils/i18n/quiz';
-import { takeFocus } from '../../utils/platform/focusKeeper';
+import { moveFocus } from '../../utils/platform/focus';
 import { AskedAyah } from './AskedAyah';
 import { Choice } from './Choice';
 import { ReaderLink } from './ReaderLink';
@@ -34,7 +34,7 @@ export function QuestionView({ question, ayahs, chosen, onChoose }) {
 
   return (
     <ScrollView ref={scroller} contentContainerStyle={styles.content}>
-      <View ref={takeFocus} accessible style={styles.panel} testID="quiz-prompt">
+      <View ref={moveFocus} accessible style={styles.panel} testID="quiz-prompt">
         <Text variant="label" color="gold">
           {shared.reference({ surah, ayah: isWord ? ayah : ayah - 1 })}
         </Text>

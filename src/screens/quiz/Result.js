@@ -7,7 +7,7 @@ import { space, themedStyles } from '../../components/theme';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { useSurahText } from '../../utils/hooks/useSurahText';
 import { quizStrings } from '../../utils/i18n/quiz';
-import { takeFocus } from '../../utils/platform/focusKeeper';
+import { moveFocus } from '../../utils/platform/focus';
 import { AskedAyah } from './AskedAyah';
 import { ReaderLink } from './ReaderLink';
 
@@ -27,7 +27,7 @@ export function Result({ correct, total, mistakes, isFresh, children }) {
   return (
     <>
       <View style={styles.summary}>
-        <View ref={isFresh ? takeFocus : null} accessible style={styles.ring}>
+        <View ref={isFresh ? moveFocus : null} accessible style={styles.ring}>
           <ProgressRing fraction={correct / total} size={168} thickness={6}>
             <Score testID="quiz-score" variant="display" center allowFontScaling={false}>
               {t.score(correct, total)}

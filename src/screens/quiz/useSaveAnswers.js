@@ -6,7 +6,7 @@ import { useServices, useStrings } from '../../utils/hooks/services';
 
 /** Returns a function that runs writes. Those that fail are tried again with the next ones, or on request. */
 export function useSaveAnswers() {
-  const { user, notice } = useServices();
+  const { user, notice, reportFailedSave } = useServices();
   const t = useStrings();
   const unsaved = useRef(/** @type {Task[]} */ ([]));
 
@@ -21,9 +21,9 @@ export function useSaveAnswers() {
       .write(QUIZ, async (db) => {
         for (const task of tasks) await task(db);
       })
-      .catch(() => {
+      .catch((error) => {
         unsaved.current.push(...tasks);
-        notice.set({ message: t.saveFailed, action: { label: t.retry, run: retry } });
+        reportFailedSave(error, { label: t.retry, run: retry });
       });
   }
   return save;

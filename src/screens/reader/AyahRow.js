@@ -9,7 +9,7 @@ import { useBookmarkAt } from '../../utils/hooks/bookmarks';
 import { usePlayback } from '../../utils/hooks/player';
 import { useStrings } from '../../utils/hooks/services';
 import { usePlainText } from '../../utils/hooks/usePlainText';
-import { skippedByTab } from '../../utils/platform/focusOrder';
+import { skippedByTab } from '../../utils/platform/focus';
 import { SajdaMark } from './marks';
 import { useVeilOver } from './veil';
 

@@ -11,7 +11,7 @@ import { space } from '../../components/theme';
 import { cleanNote } from '../../utils/domain/note';
 import { useBookmarkAt, useRemoveBookmark } from '../../utils/hooks/bookmarks';
 import { useServices, useStrings } from '../../utils/hooks/services';
-import { moveFocus } from '../../utils/platform/focusOrder';
+import { moveFocus } from '../../utils/platform/focus';
 import { copyText, shareText } from '../../utils/platform/sharing';
 import { AyahAudio } from './AyahAudio';
 import { NoteForm } from './NoteForm';

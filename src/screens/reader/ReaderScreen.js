@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useSetting, useStrings } from '../../utils/hooks/services';
 import { useSurahText } from '../../utils/hooks/useSurahText';
 import { useFontScale } from '../../utils/platform/access';
-import { moveFocus } from '../../utils/platform/focusOrder';
+import { moveFocus } from '../../utils/platform/focus';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { AyahList } from './AyahList';
 import { AyahSheet } from './AyahSheet';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { openingRowIndex, rowsBeside } from '../../utils/domain/readerRows';
-import { hasKeyboardFocus } from '../../utils/platform/focusOrder';
+import { hasKeyboardFocus } from '../../utils/platform/focus';
 import { createStore } from '../../utils/services/store';
 
 const AT_REST_MS = 150;

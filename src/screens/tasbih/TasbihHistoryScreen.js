@@ -10,23 +10,29 @@ import { tasbihStrings } from '../../utils/i18n/tasbih';
 export function TasbihHistoryScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
-  const dateAndTime = useDateAndTime();
   return (
     <Screen title={t.history} onBack={navigation.goBack}>
       <PagedRecords
         topic={TASBIH}
         read={listCompleteSessions}
         empty={{ icon: 'history', title: t.noHistory, help: t.noHistoryHelp }}
-      >
-        {(session) => (
-          <RecordRow
-            testID="tasbih-session"
-            title={session.phrase}
-            amount={t.progress(session)}
-            detail={dateAndTime(session.updatedAt)}
-          />
-        )}
-      </PagedRecords>
+        Row={SessionRow}
+        rowHeight={70}
+      />
     </Screen>
+  );
+}
+
+/** @param {{ item: import('../../utils/domain/tasbih').Session }} props */
+function SessionRow({ item: session }) {
+  const t = useStringsOf(tasbihStrings);
+  const dateAndTime = useDateAndTime();
+  return (
+    <RecordRow
+      testID="tasbih-session"
+      title={session.phrase}
+      amount={t.progress(session)}
+      detail={dateAndTime(session.updatedAt)}
+    />
   );
 }

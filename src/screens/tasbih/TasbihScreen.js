@@ -15,7 +15,6 @@ import { useQuery } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
 import { tasbihStrings } from '../../utils/i18n/tasbih';
-import { keepFocus } from '../../utils/platform/focusKeeper';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { createTasbih } from '../../utils/services/tasbih';
 import { EVERYTHING } from '../../utils/services/userData';
@@ -84,7 +83,7 @@ const Counter = memo(function Counter() {
       </Touchable>
       <TapArea target={target} isDone={isDone} />
       <View style={styles.offer}>{isOffering && <GardenOffer phrase={phrase} />}</View>
-      <View ref={keepFocus} style={styles.controls}>
+      <View style={styles.controls}>
         <IconButton icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />
         <View style={styles.target}>
           <Button kind="outlined" label={t.target(target)} onPress={() => setSheet('target')} />

@@ -36,11 +36,5 @@ export const pageProps = {};
 /** Props for a page that scrolls. */
 export const scrollerProps = {};
 
-/**
- * Follows the focus within a page, and returns what to call each time the page comes to the front.
- * @param {import('react-native').View} _page
- * @returns {(title: import('react-native').Text | null) => void}
- */
-export const keepFocusIn = (_page) => (title) => {
-  if (title) AccessibilityInfo.sendAccessibilityEvent(title, 'focus');
-};
+/** @type {(action: () => void) => () => void} Calls an action at a keyboard's shortcut for undo, until stopped. */
+export const watchUndoKey = () => () => {};

@@ -39,20 +39,11 @@ export const pageProps = { dataSet: { page: '' } };
 /** The arrow keys scroll only what can take the focus. */
 export const scrollerProps = { tabIndex: 0 };
 
-/** @type {(page: HTMLElement) => (title: HTMLElement | null) => void} */
-export function keepFocusIn(page) {
-  /** @type {EventTarget | null} */
-  let last = null;
-  page.addEventListener('focusin', ({ target }) => (last = target));
-  return (title) =>
-    // Once it is painted, so that moving the focus forces no layout.
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        const focused = document.activeElement;
-        const isLost = focused === document.body || !focused?.checkVisibility({ visibilityProperty: true });
-        if (!isLost || !navigator.userActivation.hasBeenActive) return;
-        title?.setAttribute('tabindex', '-1');
-        (last instanceof HTMLElement && last.isConnected ? last : title)?.focus({ preventScroll: true });
-      }),
-    );
+/** @type {typeof import('./access').watchUndoKey} */
+export function watchUndoKey(action) {
+  // The key's place, since an Arabic layout gives it another letter. A field has its own undo.
+  const listen = (/** @type {KeyboardEvent} */ { code, ctrlKey, metaKey }) =>
+    code === 'KeyZ' && (ctrlKey || metaKey) && !document.activeElement?.matches('input, textarea') && action();
+  addEventListener('keydown', listen);
+  return () => removeEventListener('keydown', listen);
 }

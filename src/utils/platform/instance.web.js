@@ -19,5 +19,8 @@ export async function claimStorage(onBusy) {
  */
 export const retry = () => location.reload();
 
+/** @type {Promise<boolean> | undefined} */
+let protection;
+
 /** Asks the browser not to evict the user's data when it is short of space. */
-export const protectStorage = () => void navigator.storage.persist();
+export const protectStorage = () => void (protection ??= navigator.storage.persist());

@@ -41,9 +41,9 @@ import { createUserData } from './userData';
 export function createServices(device) {
   const launch = createStore(/** @type {LaunchStatus} */ ('starting'));
   const notice = createStore(/** @type {Notice | null} */ (null));
-  /** @type {(error?: unknown) => void} */
-  const reportFailedSave = (error) =>
-    notice.set({ message: isDiskFull(error) ? DISK_FULL.save : stringsFor(settings.get().digits).saveFailed });
+  /** @type {(error?: unknown, action?: Notice['action']) => void} */
+  const reportFailedSave = (error, action) =>
+    notice.set({ message: isDiskFull(error) ? DISK_FULL.save : stringsFor(settings.get().digits).saveFailed, action });
   const settings = createStoredValue(
     device.storage,
     'settings',
@@ -104,6 +104,10 @@ export function createServices(device) {
       const old = settings.get();
       const isUsual = old.digits === digitsIn(old.country ?? device.country());
       return settings.save({ ...old, country, digits: isUsual ? digitsIn(country ?? device.country()) : old.digits });
+    },
+    /** Opens what the next screen may need. A failure shows on that screen. @returns {void} */
+    warmUp() {
+      Promise.all([content.edition('catalog'), content.edition('library'), get(createTasbih).load()]).catch(() => {});
     },
     /** Carries on with what the last launch left unfinished. @returns {void} */
     resume() {

@@ -16,3 +16,15 @@ export const skippedByTab = {};
 
 /** @type {(view: unknown) => boolean} A phone scrolls to what its keyboard reaches by itself. */
 export const hasKeyboardFocus = () => false;
+
+/**
+ * Looks after the focus inside a page or a sheet. A phone's screen reader moves to a neighbour by itself.
+ * @type {(area: import('react-native').View | null) => void}
+ */
+export const keepFocus = () => {};
+
+/** @type {(page: import('react-native').View, title: import('react-native').Text | null) => void} For a page that comes to the front. */
+export const enterPage = (_page, title) => moveFocus(title);
+
+/** Gives the focus back to what opened a sheet, as a phone does by itself. */
+export function useFocusReturn() {}
