@@ -31,19 +31,16 @@ export async function readLatestPosition(db) {
   return rows[0] ?? null;
 }
 
-/**
- * All that a track needs before it sounds, in one query.
- * @type {(db: Database, trackId: string) => Promise<Progress & { speed: number }>}
- */
-export async function readStartingPoint(db, trackId) {
-  /** @type {(Progress & { speed: string | null })[]} */
+/** @type {(db: Database) => Promise<{ positions: (Progress & { trackId: string })[], speed: number }>} In one query. */
+export async function readRemembered(db) {
+  /** @type {{ positions: string, speed: string | null }[]} */
   const [row] = await db.getAllAsync(
-    `SELECT ifnull(position_sec, 0) AS position, ifnull(duration_sec, 0) AS duration,
-       (SELECT value FROM player_preference WHERE name = 'speed') AS speed
-     FROM (SELECT 1) LEFT JOIN playback_position ON track_id = ?`,
-    [trackId],
+    `SELECT (SELECT value FROM player_preference WHERE name = 'speed') AS speed,
+       json_group_array(json_object('trackId', track_id, 'position', position_sec, 'duration', duration_sec)) AS positions
+     FROM playback_position`,
+    [],
   );
-  return { ...row, speed: SPEEDS.find((speed) => String(speed) === row.speed) ?? 1 };
+  return { positions: JSON.parse(row.positions), speed: SPEEDS.find((speed) => String(speed) === row.speed) ?? 1 };
 }
 
 /** @type {(db: Database, name: Preference, value: string) => Promise<unknown>} */

@@ -1,9 +1,11 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { createNowPlaying } from '../services/nowPlaying';
 import { createPlayer } from '../services/player';
 import { useService, useServices } from './services';
 
 /** @typedef {import('../services/nowPlaying').Playback} Playback */
+
+const AFTER_OPENING_MS = 250;
 
 /**
  * Renders again only when the selected value changes, and never on a tick.
@@ -37,4 +39,13 @@ export function useProgress() {
 export function useLazyPlayer() {
   const services = useServices();
   return () => services.get(createPlayer);
+}
+
+/** For a list of tracks: makes the player once the screen has opened, so that the first tap is as quick as any other. */
+export function useWarmPlayer() {
+  const { get } = useServices();
+  useEffect(() => {
+    const timer = setTimeout(() => get(createPlayer), AFTER_OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [get]);
 }

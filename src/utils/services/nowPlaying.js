@@ -17,7 +17,7 @@ import { createStore } from './store';
  */
 
 // A short wait is not drawn: a spinner would only flash, and drawing it would hold up the sound.
-const UNSEEN_WAIT_MS = 100;
+const UNSEEN_WAIT_MS = 50;
 
 /** The player's state. It is apart from the player, so that none of that runs until something is played. */
 export function createNowPlaying() {
@@ -31,9 +31,18 @@ export function createNowPlaying() {
     timer = undefined;
     shown.set(playback.get());
   }
-  playback.subscribe(() =>
-    playback.get()?.status === 'loading' ? (timer ??= setTimeout(show, UNSEEN_WAIT_MS)) : show(),
-  );
+  playback.subscribe(() => {
+    const status = playback.get()?.status;
+    if (status === 'loading') {
+      timer ??= setTimeout(show, UNSEEN_WAIT_MS);
+    } else if (status === 'playing' && timer) {
+      // The sound is starting in this very turn, and goes first.
+      clearTimeout(timer);
+      timer = setTimeout(show);
+    } else {
+      show();
+    }
+  });
 
   return {
     playback,
@@ -41,6 +50,12 @@ export function createNowPlaying() {
     shown,
     /** The only store that changes with every tick. */
     progress: createStore({ position: 0, duration: 0 }),
+    /** @param {Partial<Playback>} change */
+    update(change) {
+      const last = playback.get();
+      const keys = /** @type {(keyof Playback)[]} */ (Object.keys(change));
+      if (last && keys.some((key) => change[key] !== last[key])) playback.set({ ...last, ...change });
+    },
   };
 }
 

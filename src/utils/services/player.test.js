@@ -2,11 +2,12 @@ import * as fc from 'fast-check';
 import { createAudioPlayer, speaker } from '../../../test/expoAudio';
 import { connectTo } from '../../../test/netInfo';
 import { launch } from '../../../test/phone';
-import { readLatestPosition, readPreference } from '../data/playback';
+import { POSITIONS, putPosition, readLatestPosition, readPreference } from '../data/playback';
 import { createDownloads } from './downloads';
 import { createNowPlaying } from './nowPlaying';
 import { createPlayer } from './player';
 import { createTimings } from './timings';
+import { EVERYTHING } from './userData';
 
 const recitation = (surah) => ({
   id: `recitation:1:${surah}`,
@@ -73,6 +74,15 @@ describe('playing', () => {
       shouldPlayInBackground: true,
       interruptionMode: 'doNotMix',
     });
+  });
+
+  test('a stream is asked for within the tap, and sounds while the database is busy', async () => {
+    const { player, services } = await open();
+    services.user.read(() => new Promise(() => {}));
+    player.play(first);
+    expect(speaker.player.uri).toBe(first.url);
+    await settle();
+    expect(speaker.player.isSounding).toBe(true);
   });
 
   test('it goes on to the next track on the same native player, and stops after the last', async () => {
@@ -176,6 +186,31 @@ describe('the position', () => {
     expect(speaker.player).toMatchObject({ position: resumedAt, isSounding: true });
   });
 
+  test('is kept to by a tap that comes before it has been read', async () => {
+    const services = await launch();
+    await services.get(createDownloads).load();
+    await services.user.write(POSITIONS, (db) => putPosition(db, first.id, { position: 30, duration: 60 }, 1));
+    services.get(createPlayer).play(first);
+    expect(speaker.player).toMatchObject({ uri: first.url, wantsSound: false });
+    await settle();
+    expect(speaker.player).toMatchObject({ position: 30, isSounding: true });
+  });
+
+  test('follows another track, an import and clearing', async () => {
+    const { play, services } = await open();
+    await play(first);
+    await listen(22);
+    await play(second);
+    await play(first);
+    expect(speaker.player.position).toBe(22);
+    await services.user.write(EVERYTHING, (db) => putPosition(db, third.id, { position: 30, duration: 60 }, 1));
+    await play(third);
+    expect(speaker.player.position).toBe(30);
+    await services.clearAllData();
+    await play(first);
+    expect(speaker.player.position).toBe(0);
+  });
+
   test('is not saved after stop, so cleared data stays cleared', async () => {
     const { play, player, services, saved, state } = await open();
     await play(first);
@@ -210,16 +245,88 @@ describe('failures', () => {
     expect(state()).toMatchObject({ track: first, status: 'playing' });
     await listen(61);
     expect(state()).toMatchObject({ track: second, status: 'offline' });
+    connectTo('wifi');
+    await settle();
+    expect(speaker.player).toMatchObject({ uri: second.url, isSounding: true });
   });
 
-  test('a retry goes on from where the stream broke', async () => {
-    const { play, player, state } = await open();
-    await play(first);
+  /** Four seconds of sound, and then an error. */
+  async function breakOff({ play }, network = 'wifi', cue = {}) {
+    await play(first, cue);
     await listen(4);
+    connectTo(network);
     await speaker.player.emit({ error: 'Source error' });
-    expect(state().status).toBe('failed');
-    await player.resume();
+    await settle();
+  }
+
+  test('a stream that breaks is taken up again by itself, on the same native player', async () => {
+    const app = await open();
+    await breakOff(app);
+    expect(app.state().status).toBe('playing');
     expect(speaker.player).toMatchObject({ position: 4, isSounding: true });
+    expect(createAudioPlayer).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['the button', ({ player }) => player.resume()],
+    ['the lock screen', () => speaker.player.play()],
+    ['a change of network', () => connectTo('cellular')],
+  ])('one that breaks again at once has failed, and %s goes on from there', async (_, retry) => {
+    const app = await open();
+    await breakOff(app);
+    await speaker.player.emit({ error: 'Source error' });
+    await settle();
+    expect([app.state().status, speaker.player.isSounding]).toEqual(['failed', false]);
+    retry(app);
+    await settle();
+    expect([app.state().status, speaker.player.position]).toEqual(['playing', 4]);
+  });
+
+  test.each([
+    ['goes on after four minutes', 4, () => {}, 'playing'],
+    ['stays silent after six minutes', 6, () => {}, 'offline'],
+    ['stays silent once a video has asked for a pause', 1, (player) => player.pause(), 'offline'],
+    ['stays silent once it is closed', 1, (player) => player.stop(), undefined],
+  ])('when the network returns, it %s', async (_, minutes, meanwhile, status) => {
+    const app = await open();
+    await breakOff(app, 'none');
+    expect(app.state().status).toBe('offline');
+    meanwhile(app.player);
+    clock += minutes * 60_000;
+    connectTo('cellular');
+    await settle();
+    expect(app.state()?.status).toBe(status);
+    expect(speaker.player).toMatchObject({ position: 4, isSounding: status === 'playing' });
+  });
+
+  test('a returning network wakes nobody whose sleep timer has run out', async () => {
+    const app = await open();
+    await app.play(first);
+    app.player.setSleep(15);
+    clock += 14 * 60_000;
+    await breakOff(app, 'none');
+    clock += 2 * 60_000;
+    connectTo('wifi');
+    await settle();
+    expect(speaker.player.isSounding).toBe(false);
+  });
+
+  test('a repeat that breaks keeps its round', async () => {
+    const app = await open();
+    await breakOff(app, 'none', { repeat: { from: 2, to: 2, times: 3 } });
+    connectTo('wifi');
+    await settle();
+    expect([app.state().repeat.round, speaker.player.position]).toEqual([2, 20]);
+  });
+
+  test('a stream that stops arriving is shown to be waiting', async () => {
+    const { play, state } = await open();
+    await play(first);
+    await listen(2);
+    jest.advanceTimersByTime(2000);
+    expect(state().status).toBe('loading');
+    await listen(1);
+    expect(state().status).toBe('playing');
   });
 
   test('a file that fails to load keeps its saved position', async () => {
@@ -234,7 +341,7 @@ describe('failures', () => {
     expect(state().status).toBe('failed');
     delete speaker.files[first.url];
     await player.resume();
-    await settle();
+    await listen(0.2);
     expect(await saved()).toMatchObject({ trackId: first.id, position: 30 });
   });
 
@@ -362,6 +469,8 @@ test('whatever is pressed, and however fast, what is shown is what sounds', asyn
     () => player.seek(59.7),
     () => speaker.player?.tick(),
     () => speaker.player?.pause(),
+    () => connectTo('none'),
+    () => connectTo('wifi'),
   ];
   const steps = fc.array(fc.tuple(fc.nat(actions.length - 1), fc.constantFrom(0, 1, 3, 10, 200)), { maxLength: 25 });
   await fc.assert(
