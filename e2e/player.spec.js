@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { ayah, button, expect, killAndReopen, recitationPath, shownText, test, timingsPath, touch } from './media.js';
 
 const SHURAIM = 31;
@@ -221,12 +222,12 @@ test.describe('the full player', () => {
     await button(page, 'تقدّم ١٠ ثوانٍ').click();
     await button(page, 'ارجع ١٠ ثوانٍ').click();
     await expectAt(10);
-    await expect(slider(page)).toHaveAttribute('aria-valuetext', '٠:١٠ من ٠:٣٧');
+    await expect(slider(page)).toHaveAttribute('aria-valuetext', 'بعد ١٠ ثوانٍ، من ٣٧ ثانية');
   });
 
   test('speed keeps the pitch, repeat-one starts again, and the system is told the title', async ({ page }) => {
     await openPlayer(page);
-    await page.getByRole('radio', { name: '١٫٥×' }).click();
+    await page.getByRole('radio', { name: 'سرعة ١٫٥' }).click();
     await page.getByRole('switch', { name: 'تكرار المقطع' }).click();
     await slider(page).press('End');
     await exactly(page, 'شغّل').click();
@@ -291,4 +292,50 @@ test('a failed stream offers a retry', async ({ page, media }) => {
   await button(page, 'أغلق المشغّل').click();
   await expect(page.getByTestId('mini-player')).toHaveCount(0);
   await expectSound(page, { paused: true });
+});
+
+test.describe('on a failing network', () => {
+  const PATH = recitationPath('shuraim', 1);
+  const miniPlayer = (page) => page.getByTestId('mini-player').filter({ visible: true });
+
+  /** A long file, of which the first seconds arrive. */
+  async function playUntilSilent(page, media) {
+    const file = readFileSync(`../shared/data/media${PATH}`);
+    media.put(PATH, Buffer.concat(Array(20).fill(file)));
+    media.misbehave(PATH, { holdAt: file.length });
+    await page.clock.install();
+    await page.goto('/listen/recitation:31');
+    await button(page, /^شغّل: سورة الفاتحة/).click();
+    await expect.poll(() => time(page)).toBeGreaterThan(0);
+    await page.evaluate(() => (window.sound.playbackRate = 16));
+    await expect(exactly(page, 'أوقف مؤقتًا')).toHaveAttribute('aria-busy', 'true', { timeout: 30_000 });
+    const stoppedAt = await time(page);
+    expect(stoppedAt).toBeGreaterThan(5);
+    return stoppedAt;
+  }
+
+  async function expectToGoOn(page, stoppedAt) {
+    await expect.poll(() => time(page)).toBeGreaterThan(stoppedAt + 0.5);
+    await expectSound(page, { paused: false, speed: 1 });
+    expect(await page.evaluate(() => window.sound.played.start(0))).toBeLessThanOrEqual(stoppedAt);
+  }
+
+  test('a stream that stalls shows the wait, and reconnects by itself', async ({ page, media }) => {
+    const stoppedAt = await playUntilSilent(page, media);
+    media.misbehave(PATH, {});
+    await page.clock.fastForward(20_000);
+    await expectToGoOn(page, stoppedAt);
+    expect(await page.evaluate(() => window.sound.played.start(0))).toBeGreaterThan(5);
+  });
+
+  test('in a tunnel it says that it is offline, and goes on after it', async ({ page, context, media }) => {
+    const stoppedAt = await playUntilSilent(page, media);
+    await context.setOffline(true);
+    await page.clock.fastForward(20_000);
+    await expect(miniPlayer(page)).toContainText('غير متاح دون اتصال');
+    media.misbehave(PATH, {});
+    await context.setOffline(false);
+    await expectToGoOn(page, stoppedAt);
+    await expect(miniPlayer(page)).toContainText('سعود الشريم');
+  });
 });

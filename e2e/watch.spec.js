@@ -7,7 +7,7 @@ const SERMON = 'talk.mp3,تسجيل عن زهرة الربيع,sermon,خطيب �
 
 const segment = (page, name) => page.getByRole('radio', { name });
 const updateRow = (page) => page.getByTestId('content-update');
-const videoRow = (page) => button(page, /^شاهد: تفتّح زهرة الربيع، متحدث تجريبي، المدة ٠:٠٥/);
+const videoRow = (page) => button(page, /^شاهد: تفتّح زهرة الربيع، متحدث تجريبي، في ٥ ثوانٍ/);
 const sermonRow = (page) => button(page, /^شغّل: تسجيل عن زهرة الربيع/);
 const group = (page, type) => page.getByTestId(`group-${type}`);
 const audioState = (page) =>

@@ -41,9 +41,7 @@ export function DownloadButton({ track, doneIcon = 'check-circle' }) {
       <Touchable aria-label={label(track.title)} onPress={onPress} style={centered}>
         {icon}
       </Touchable>
-      {isAsking && download && (
-        <RemoveDownloadsSheet title={track.title} downloads={[download]} onClose={() => setIsAsking(false)} />
-      )}
+      {isAsking && download && <RemoveDownloadsSheet downloads={[download]} onClose={() => setIsAsking(false)} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useLazyPlayer, useProgress } from '../utils/hooks/player';
 import { useAppNavigation } from '../utils/hooks/routes';
 import { useStringsOf } from '../utils/hooks/services';
 import { playerStrings } from '../utils/i18n/player';
+import { hasFailed } from '../utils/services/nowPlaying';
 import { IconButton } from './Button';
 import { ErrorText } from './Field';
 import { PlayPause } from './PlayPause';
@@ -20,6 +21,7 @@ export function MiniPlayerBar({ playback: { track, status, repeat } }) {
   const player = useLazyPlayer();
   const { bottom } = useSafeAreaInsets();
   const isAtFoot = useRoute().name !== 'Tabs';
+  const detail = hasFailed(status) ? t[status] : repeat ? t.repeat.round(repeat) : track.speaker;
 
   function close() {
     player().pause();
@@ -30,15 +32,19 @@ export function MiniPlayerBar({ playback: { track, status, repeat } }) {
     <View testID="mini-player" style={[styles.bar, isAtFoot && { paddingBottom: bottom }]}>
       <ProgressLine />
       <View style={styles.content}>
-        <Touchable aria-label={t.open(track)} onPress={() => navigation.navigate('Player')} style={styles.titles}>
+        <Touchable
+          aria-label={t.open(track, detail)}
+          onPress={() => navigation.navigate('Player')}
+          style={styles.titles}
+        >
           <Text variant="strong" numberOfLines={1}>
             {t.titleOf(track)}
           </Text>
-          {status === 'failed' || status === 'offline' ? (
-            <ErrorText>{t[status]}</ErrorText>
+          {hasFailed(status) ? (
+            <ErrorText>{detail}</ErrorText>
           ) : (
             <Text variant="caption" numberOfLines={1}>
-              {repeat ? t.repeat.round(repeat) : track.speaker}
+              {detail}
             </Text>
           )}
         </Touchable>

@@ -1,7 +1,7 @@
 import { usePlayback, useLazyPlayer } from '../utils/hooks/player';
 import { useStrings, useStringsOf } from '../utils/hooks/services';
 import { playerStrings } from '../utils/i18n/player';
-import { wantsSound } from '../utils/services/nowPlaying';
+import { hasFailed, wantsSound } from '../utils/services/nowPlaying';
 import { Button } from './Button';
 import { ErrorText } from './Field';
 
@@ -14,14 +14,16 @@ export function PlayButton({ track }) {
   const { retry } = useStrings();
   const player = useLazyPlayer();
   const status = usePlayback((playback) => (playback?.track.id === track.id ? playback.status : undefined));
-  const problem = (status === 'failed' || status === 'offline') && t[status];
-
-  if (wantsSound(status))
-    return <Button kind="outlined" icon="pause" label={t.pause} onPress={() => player().pause()} />;
+  const isOn = wantsSound(status);
   return (
     <>
-      <Button kind="outlined" icon="play" label={problem ? retry : t.listen} onPress={() => player().play(track)} />
-      {problem && <ErrorText>{problem}</ErrorText>}
+      <Button
+        kind="outlined"
+        icon={isOn ? 'pause' : 'play'}
+        label={isOn ? t.pause : hasFailed(status) ? retry : t.listen}
+        onPress={() => (isOn ? player().pause() : player().play(track))}
+      />
+      {hasFailed(status) && <ErrorText>{t[status]}</ErrorText>}
     </>
   );
 }

@@ -17,8 +17,9 @@ import { Sheet } from './Sheet';
 /** @typedef {import('../utils/domain/track').Collection} Collection */
 /** @typedef {{ chosenId?: string, onChoose: (recording: Collection) => void }} Choice */
 
-/** A sheet draws every row that it is given. */
-const PAGE = 25;
+/** A sheet draws every row that it is given, so it opens with a screenful. */
+const FIRST_PAGE = 12;
+const PAGE = 30;
 
 /**
  * A sheet to choose among the recordings that have a surah. The caller closes it after a choice.
@@ -54,7 +55,7 @@ export function ReciterPicker({ surah, onClose, ...choice }) {
 /** @param {Choice & { recordings: Collection[] }} props */
 function Choices({ recordings, chosenId, onChoose }) {
   const t = useStringsOf(listenStrings);
-  const [count, setCount] = useState(PAGE);
+  const [count, setCount] = useState(FIRST_PAGE);
   if (recordings.length === 0) return <Message inline icon="magnify" title={t.noMatch} help={t.noMatchHelp} />;
   return (
     <>
@@ -68,7 +69,9 @@ function Choices({ recordings, chosenId, onChoose }) {
           onPress={() => onChoose(recording)}
         />
       ))}
-      {count < recordings.length && <Button kind="plain" label={t.allReciters} onPress={() => setCount(Infinity)} />}
+      {count < recordings.length && (
+        <Button kind="plain" label={t.moreReciters} onPress={() => setCount(count + PAGE)} />
+      )}
     </>
   );
 }

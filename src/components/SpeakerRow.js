@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOpenSpeaker } from '../utils/hooks/listen';
 import { useStringsOf } from '../utils/hooks/services';
 import { listenStrings } from '../utils/i18n/listen';
@@ -13,28 +13,32 @@ import { RADIUS } from './theme';
 export function SpeakerRow({ item: speaker }) {
   const t = useStringsOf(listenStrings);
   const open = useOpenSpeaker();
+  const { photoUrl } = speaker.collections[0];
+  const facts = t.speakerFacts(speaker.collections);
+  const initial = (
+    <Star>
+      <Text variant="strong" color="accent" center maxFontSizeMultiplier={1.2}>
+        {speaker.name[0]}
+      </Text>
+    </Star>
+  );
   return (
     <ListRow
       testID={speaker.id}
+      aria-label={[speaker.name, facts, speaker.isFavourite && t.favourite].filter(Boolean).join('، ')}
       variant="title"
       title={speaker.name}
-      detail={t.speakerFacts(speaker.collections)}
+      detail={facts}
       leading={
-        <Picture url={speaker.collections[0].photoUrl} style={styles.photo}>
-          <Star>
-            <Text aria-hidden variant="strong" color="accent" center maxFontSizeMultiplier={1.2}>
-              {speaker.name[0]}
-            </Text>
-          </Star>
-        </Picture>
-      }
-      trailing={
-        speaker.isFavourite && (
-          <View role="img" aria-label={t.favourite}>
-            <Icon name="heart" size={20} />
-          </View>
+        photoUrl ? (
+          <Picture url={photoUrl} style={styles.photo}>
+            {initial}
+          </Picture>
+        ) : (
+          initial
         )
       }
+      trailing={speaker.isFavourite && <Icon name="heart" size={20} />}
       onPress={() => open(speaker)}
     />
   );

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useDownload, useDownloadStatus } from '../utils/hooks/downloads';
 import { useLazyPlayer, useTrackState } from '../utils/hooks/player';
-import { useService, useStore, useStrings, useStringsOf } from '../utils/hooks/services';
+import { useService, useStore, useStringsOf } from '../utils/hooks/services';
 import { playerStrings } from '../utils/i18n/player';
 import { createNetwork } from '../utils/services/network';
 import { DownloadButton } from './DownloadButton';
@@ -19,7 +19,6 @@ import { Touchable } from './Touchable';
  */
 export function TrackRow({ track, queue, showsSpeaker, action }) {
   const styles = useStyles();
-  const { number } = useStrings();
   const t = useStringsOf(playerStrings);
   const player = useLazyPlayer();
   const state = useTrackState(track.id);
@@ -29,25 +28,26 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
 
   const isSounding = state === 'playing' || state === 'loading';
   const isRecitation = track.kind === 'recitation';
-  const title = number(track.title);
-  const detail = [
-    showsSpeaker && track.speaker,
-    track.durationSec && t.clock(track.durationSec),
-    isOutOfReach ? t.offline : status,
-  ]
-    .filter(Boolean)
-    .join('، ');
+  const title = t.titleOf(track);
+  /** @param {(seconds: number) => string} length */
+  const details = (length) =>
+    [
+      showsSpeaker && track.speaker,
+      track.durationSec && length(track.durationSec),
+      isOutOfReach ? t.offline : status,
+    ].filter(Boolean);
+  const detail = details(t.clock).join('، ');
   return (
     <View testID={track.id} style={[styles.row, state !== 'idle' && styles.current]}>
       <Touchable
-        aria-label={[`${isSounding ? t.pause : t.play}: ${title}`, detail].filter(Boolean).join('، ')}
+        aria-label={[`${isSounding ? t.pause : t.play}: ${title}`, ...details(t.spokenDuration)].join('، ')}
         onPress={() => (isSounding ? player().pause() : player().play(track, { queue }))}
         style={styles.body}
       >
         <Star>
           {isRecitation && track.surah && state === 'idle' && !isOutOfReach ? (
             <Text variant="label" color="accent" center maxFontSizeMultiplier={1.2}>
-              {number(track.surah)}
+              {t.number(track.surah)}
             </Text>
           ) : (
             <Icon

@@ -1,5 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 import { useService, useStore, useStringsOf } from '../utils/hooks/services';
+import { useLive } from '../utils/hooks/useSpoken';
 import { updateStrings } from '../utils/i18n/updates';
 import { hasBackend } from '../utils/services/backend';
 import { createUpdates } from '../utils/services/updates';
@@ -18,7 +19,7 @@ function Row() {
   const { state, catalogVersion, fraction } = useStore(updates.status);
   const isBusy = state === 'checking' || state === 'downloading' || state === 'applying';
   return (
-    <View aria-live="polite">
+    <View {...useLive(t.states[state])}>
       <ListRow
         testID="content-update"
         title={t.title}

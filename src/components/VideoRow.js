@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 import { useAppNavigation } from '../utils/hooks/routes';
 import { useService, useStore, useStrings, useStringsOf } from '../utils/hooks/services';
+import { playerStrings } from '../utils/i18n/player';
 import { watchStrings } from '../utils/i18n/watch';
+import { useFontScale } from '../utils/platform/access';
 import { createNetwork } from '../utils/services/network';
 import { FavouriteButton } from './FavouriteButton';
 import { Icon } from './Icon';
@@ -12,6 +14,8 @@ import { RADIUS, row, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 export const VIDEO_ROW_HEIGHT = 97;
+/** With less room than this at the usual text size, the title goes under the picture. */
+const TEXTS_WIDTH = 100;
 
 /** @param {{ item: import('../utils/data/videos').Video, action?: import('react').ReactNode }} props */
 export function VideoRow({ item: video, action = <FavouriteButton type="video" id={video.id} /> }) {
@@ -19,11 +23,14 @@ export function VideoRow({ item: video, action = <FavouriteButton type="video" i
   const navigation = useAppNavigation();
   const { number } = useStrings();
   const t = useStringsOf(watchStrings);
+  const { clock, spokenDuration } = useStringsOf(playerStrings);
   const { isOnline } = useStore(useService(createNetwork));
   return (
     <View testID={video.id} style={styles.row}>
       <Touchable
-        aria-label={t.label(video)}
+        aria-label={[t.open(video.title), video.speaker, video.durationSec && spokenDuration(video.durationSec)]
+          .filter(Boolean)
+          .join('، ')}
         onPress={() => navigation.navigate('Video', { id: video.id })}
         style={styles.body}
       >
@@ -36,11 +43,11 @@ export function VideoRow({ item: video, action = <FavouriteButton type="video" i
           </Picture>
           {video.durationSec ? (
             <Text variant="label" color="onBinding" maxFontSizeMultiplier={1.4} style={styles.duration}>
-              {t.duration(video.durationSec)}
+              {clock(video.durationSec)}
             </Text>
           ) : null}
         </View>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: TEXTS_WIDTH * useFontScale() }]}>
           <Text color={isOnline ? 'ink' : 'muted'}>{number(video.title)}</Text>
           {video.speaker ? <Text variant="caption">{video.speaker}</Text> : null}
         </View>
@@ -52,7 +59,7 @@ export function VideoRow({ item: video, action = <FavouriteButton type="video" i
 
 const useStyles = themedStyles((colors) => ({
   row: { ...row, borderBottomWidth: 1, borderColor: colors.line },
-  body: { ...row, flex: 1, gap: space.md, paddingVertical: space.md },
+  body: { ...row, flex: 1, flexWrap: 'wrap', gap: space.md, paddingVertical: space.md },
   thumbnail: { width: 120, height: 72, borderRadius: RADIUS, backgroundColor: colors.tint },
   duration: {
     position: 'absolute',
@@ -63,5 +70,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomEndRadius: RADIUS,
     backgroundColor: colors.binding,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 }));

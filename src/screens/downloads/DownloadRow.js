@@ -6,7 +6,6 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { isPending } from '../../utils/domain/download';
 import { useDownloadStatus } from '../../utils/hooks/downloads';
 import { useLazyPlayer, useTrackState } from '../../utils/hooks/player';
 import { useService, useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
@@ -47,12 +46,7 @@ export const DownloadRow = memo(
     const texts = (
       <View style={styles.texts}>
         <Text variant={trackState === 'idle' ? 'body' : 'strong'}>{number(track.title)}</Text>
-        {/* Only the outcome is read out: progress changes too often. */}
-        <Text
-          variant="caption"
-          color={state === 'failed' ? 'danger' : 'muted'}
-          aria-live={isPending(download) ? 'off' : 'polite'}
-        >
+        <Text variant="caption" color={state === 'failed' ? 'danger' : 'muted'}>
           {status}
         </Text>
       </View>
@@ -61,7 +55,7 @@ export const DownloadRow = memo(
       <View style={styles.row} testID={`download-${id}`}>
         {state === 'done' ? (
           <Touchable
-            aria-label={(isSounding ? t.pause : t.play)(track.title)}
+            aria-label={`${(isSounding ? t.pause : t.play)(track)}، ${status}`}
             onPress={isSounding ? () => player().pause() : play}
             style={styles.main}
           >

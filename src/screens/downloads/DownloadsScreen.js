@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { column, space } from '../../components/theme';
 import { WifiOnlyRow } from '../../components/WifiOnlyRow';
 import { summarise } from '../../utils/domain/download';
+import { useWarmPlayer } from '../../utils/hooks/player';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useService, useStore, useStringsOf } from '../../utils/hooks/services';
 import { downloadStrings } from '../../utils/i18n/downloads';
@@ -56,6 +57,7 @@ export function DownloadsScreen() {
 
 /** @param {{ groups: Group[] }} props */
 function Groups({ groups }) {
+  useWarmPlayer();
   const [chosen, setChosen] = useState(/** @type {Record<string, boolean>} */ ({}));
   /** @type {Item[]} */
   const items = [{ id: 'setting', kind: 'setting' }];

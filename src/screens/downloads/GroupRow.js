@@ -4,10 +4,10 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RemoveDownloadsSheet } from '../../components/RemoveDownloadsSheet';
-import { Text } from '../../components/Text';
+import { LiveText, Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { readCollection } from '../../utils/data/audioCatalog';
+import { readCollectionTitle } from '../../utils/data/audioCatalog';
 import { fractionOf, isPending, summarise } from '../../utils/domain/download';
 import { useObstacle } from '../../utils/hooks/downloads';
 import { useContent } from '../../utils/hooks/queries';
@@ -23,7 +23,7 @@ export function GroupRow({ group: { id, title, downloads }, isOpen, onToggle }) 
   const t = useStringsOf(downloadStrings);
   const obstacle = useObstacle();
   // Tells two recordings by one reciter apart. The row does without it if the catalog has none.
-  const edition = useContent('catalog', readCollection, id).value?.title;
+  const edition = useContent('catalog', readCollectionTitle, id).value;
   const summary = summarise(downloads);
   const waiting = downloads.find(({ state, problem }) => state === 'queued' && (obstacle || problem === 'space'));
   const fraction = downloads.reduce((sum, download) => sum + fractionOf(download), 0) / summary.count;
@@ -33,7 +33,11 @@ export function GroupRow({ group: { id, title, downloads }, isOpen, onToggle }) 
         <View style={styles.texts}>
           <Text variant="title">{title}</Text>
           {edition && <Text variant="caption">{edition}</Text>}
-          <Text variant="caption">{t.summary(summary)}</Text>
+          <View style={styles.facts}>
+            {/* The size changes too often to be read out. */}
+            <LiveText variant="caption">{t.summary(summary)}</LiveText>
+            {summary.bytes > 0 && <Text variant="caption">{`(${t.size(summary.bytes)})`}</Text>}
+          </View>
           {!isOpen && waiting && (
             <Text variant="caption" color="gold">
               {t.status(waiting, obstacle)}
@@ -63,14 +67,16 @@ export function GroupActions({ group: { title, downloads } }) {
   const [isAsking, setIsAsking] = useState(false);
   const failed = downloads.filter(({ state }) => state === 'failed').map(({ track }) => track);
   const pending = downloads.filter(isPending).map(({ id }) => id);
+  /** @type {(icon: import('../../components/Icon').IconName, label: string, onPress: () => void) => import('react').ReactNode} */
+  const action = (icon, label, onPress) => (
+    <Button kind="plain" icon={icon} label={label} aria-label={t.forGroup(label, title)} onPress={onPress} />
+  );
   return (
     <View style={styles.actions}>
-      {failed.length > 0 && <Button kind="plain" icon="refresh" label={t.retryAll} onPress={() => enqueue(failed)} />}
-      {pending.length > 0 && (
-        <Button kind="plain" icon="close" label={t.cancelAll} onPress={() => remove(pending).catch(reportFailedSave)} />
-      )}
-      <Button kind="plain" icon="trash-can-outline" label={t.removeAll} onPress={() => setIsAsking(true)} />
-      {isAsking && <RemoveDownloadsSheet title={title} downloads={downloads} onClose={() => setIsAsking(false)} />}
+      {failed.length > 0 && action('refresh', t.retryAll, () => enqueue(failed))}
+      {pending.length > 0 && action('close', t.cancelAll, () => remove(pending).catch(reportFailedSave))}
+      {action('trash-can-outline', t.removeAll, () => setIsAsking(true))}
+      {isAsking && <RemoveDownloadsSheet downloads={downloads} onClose={() => setIsAsking(false)} />}
     </View>
   );
 }
@@ -79,6 +85,7 @@ const useStyles = themedStyles((colors) => ({
   group: { marginTop: space.sm, borderBottomWidth: 1, borderColor: colors.ornament },
   heading: { ...row, paddingVertical: space.sm },
   texts: { flex: 1 },
+  facts: { ...row, flexWrap: 'wrap', columnGap: space.sm },
   chevron: { padding: space.md },
   actions: { ...row, flexWrap: 'wrap', borderBottomWidth: 1, borderColor: colors.line },
 }));

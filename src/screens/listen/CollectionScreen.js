@@ -2,22 +2,32 @@ import { readCollection } from '../../utils/data/audioCatalog';
 import { useContent } from '../../utils/hooks/queries';
 import { useStringsOf } from '../../utils/hooks/services';
 import { listenStrings } from '../../utils/i18n/listen';
+import { useFontScale } from '../../utils/platform/access';
 import { CatalogScreen } from './CatalogScreen';
 import { TrackList } from './lists';
+
+/** Past this, the subtitle scrolls with the list instead of standing over it. */
+const LARGEST_SUBTITLE_SCALE = 1.4;
 
 /** @param {{ route: { params: { id: string } } }} props */
 export function CollectionScreen({ route }) {
   const t = useStringsOf(listenStrings);
   const query = useContent('catalog', readCollection, route.params.id);
   const found = query.value;
+  const isLarge = useFontScale() > LARGEST_SUBTITLE_SCALE;
   // A recording is known by its reciter, and a series by its title.
-  const heading =
-    found?.kind === 'recitation'
-      ? { title: found.speaker, subtitle: found.title, reciterId: found.speakerId }
-      : { title: found?.title, subtitle: found?.speaker };
+  const isRecording = found?.kind === 'recitation';
+  const [title, subtitle] = isRecording ? [found.speaker, found.title] : [found?.title, found?.speaker];
   return (
-    <CatalogScreen query={query} {...heading}>
-      {(collection) => <TrackList tracks={collection.tracks} title={t.extent(collection)} />}
+    <CatalogScreen
+      query={query}
+      title={title}
+      subtitle={isLarge ? undefined : subtitle}
+      reciterId={isRecording ? found.speakerId : undefined}
+    >
+      {(collection) => (
+        <TrackList tracks={collection.tracks} title={`${isLarge ? `${subtitle}، ` : ''}${t.extent(collection)}`} />
+      )}
     </CatalogScreen>
   );
 }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { Message } from '../../components/Message';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { column, space } from '../../components/theme';
-import { listCollections, readCollection } from '../../utils/data/audioCatalog';
+import { readSegment } from '../../utils/data/audioCatalog';
 import { useFavouriteReciters } from '../../utils/hooks/listen';
 import { useContent } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
@@ -17,17 +17,12 @@ import { CollectionList, SpeakerList, TrackList } from './lists';
 
 /** @typedef {import('../../utils/domain/track').TrackKind} Segment */
 
-/** The five names need this much at the usual text size. With less room they scroll, and no word is broken. */
-const SEGMENTS_WIDTH = 288;
-
 export function ListenScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(listenStrings);
   const [segment, setSegment] = useState(/** @type {Segment} */ ('recitation'));
   const contents = useContent('catalog', readSegment, segment);
   const favourites = useFavouriteReciters();
-  const { width, fontScale } = useWindowDimensions();
-  const segmentsWidth = Math.max(Math.min(width, column.maxWidth) - 2 * space.lg, SEGMENTS_WIDTH * fontScale);
   return (
     <Screen
       title={t.title}
@@ -41,11 +36,7 @@ export function ListenScreen() {
       }
     >
       <View style={styles.segments}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <View style={{ width: segmentsWidth }}>
-            <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
-          </View>
-        </ScrollView>
+        <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
       </View>
       <Loaded query={contents}>
         {(value) =>
@@ -54,15 +45,6 @@ export function ListenScreen() {
       </Loaded>
     </Screen>
   );
-}
-
-/**
- * @param {import('../../utils/data/database').Database} db
- * @param {Segment} segment
- */
-async function readSegment(db, segment) {
-  const collections = await listCollections(db, segment);
-  return { collections, only: collections.length === 1 ? await readCollection(db, collections[0].id) : null };
 }
 
 /**

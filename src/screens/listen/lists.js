@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DownloadAllButton } from '../../components/DownloadButton';
 import { FilterBox } from '../../components/FilterBox';
@@ -7,11 +7,12 @@ import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Loading, Message } from '../../components/Message';
 import { SpeakerRow } from '../../components/SpeakerRow';
-import { Text } from '../../components/Text';
+import { AlertText, Text } from '../../components/Text';
 import { column, row, space } from '../../components/theme';
 import { TrackRow } from '../../components/TrackRow';
 import { filterByWords, filterSpeakers, filterTracks, putFirst } from '../../utils/domain/audioFilter';
 import { groupBySpeaker } from '../../utils/domain/track';
+import { useWarmPlayer } from '../../utils/hooks/player';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { listenStrings } from '../../utils/i18n/listen';
@@ -22,45 +23,65 @@ const FITS_ON_SCREEN = 7;
 
 /**
  * @template {{ id: string }} Item
- * @param {Omit<Parameters<typeof List<Item>>[0], 'items'> & {
+ * @param {{
  *   label: string, find: (filter: string) => Item[], title?: string, action?: import('react').ReactNode,
+ *   Row: import('react').ComponentType<{ item: Item }>, rowHeight: number,
  * }} props `find` gives every item for an empty filter.
  */
-function FilteredList({ label, find, title, action, ...list }) {
+function FilteredList({ label, find, title, action, Row, rowHeight }) {
   const t = useStringsOf(listenStrings);
   const [filter, setFilter] = useState('');
-  const items = find(filter);
+  const found = find(filter);
+  // The title scrolls away with the rows, which large text would otherwise leave no room for.
+  const items = title && filter === '' ? [{ id: 'summary', summary: { title, action } }, ...found] : found;
+  const AnyRow = useMemo(
+    () =>
+      /** @param {{ item: (typeof items)[number] }} props */
+      function AnyRow({ item }) {
+        return 'summary' in item ? <Summary {...item.summary} /> : <Row item={item} />;
+      },
+    [Row],
+  );
   return (
     <>
       <View style={styles.controls}>
-        {(filter !== '' || items.length > FITS_ON_SCREEN) && (
+        {(filter !== '' || found.length > FITS_ON_SCREEN) && (
           <FilterBox label={label} value={filter} onChange={setFilter} />
         )}
-        {title && (
-          <View style={styles.summary}>
-            <Text variant="label" color="gold" style={styles.title}>
-              {title}
-            </Text>
-            {filter === '' && action}
-          </View>
+        {filter !== '' && found.length > 0 && (
+          <AlertText variant="label" color="gold">
+            {t.matches(found.length)}
+          </AlertText>
         )}
       </View>
-      {items.length === 0 ? (
+      {found.length === 0 ? (
         <Message icon="magnify" title={t.noMatch} help={t.noMatchHelp} />
       ) : (
         // A new filter starts from the top, where its best match is.
-        <List key={filter} items={items} {...list} />
+        <List key={filter} items={items} Row={AnyRow} rowHeight={rowHeight} />
       )}
     </>
   );
 }
 
+/** @param {{ title: string, action?: import('react').ReactNode }} props */
+const Summary = ({ title, action }) => (
+  <View style={styles.summary}>
+    <Text variant="label" color="gold" style={styles.title}>
+      {title}
+    </Text>
+    {action}
+  </View>
+);
+
 /** @param {{ collections: Collection[], favourites?: string[], label?: string }} props It waits for the favourites, which come first. */
 export function SpeakerList({ collections, favourites, label }) {
   const t = useStringsOf(listenStrings);
+  const ordered = useMemo(() => {
+    const speakers = groupBySpeaker(collections).map((one) => ({ ...one, isFavourite: favourites?.includes(one.id) }));
+    return putFirst(speakers, (speaker) => Boolean(speaker.isFavourite));
+  }, [collections, favourites]);
   if (!favourites) return <Loading />;
-  const speakers = groupBySpeaker(collections).map((one) => ({ ...one, isFavourite: favourites.includes(one.id) }));
-  const ordered = putFirst(speakers, (speaker) => speaker.isFavourite);
   const find = (/** @type {string} */ filter) => filterSpeakers(ordered, filter);
   return <FilteredList label={label ?? t.reciterFilter} find={find} Row={SpeakerRow} rowHeight={79} />;
 }
@@ -91,6 +112,7 @@ function CollectionRow({ item }) {
 export function TrackList({ tracks, title }) {
   const t = useStringsOf(listenStrings);
   const surahFilter = useStrings().index.filter;
+  useWarmPlayer();
   // The queue is the whole collection, whatever the filter leaves.
   const find = (/** @type {string} */ filter) =>
     filterTracks(tracks, filter).map((track) => ({ id: track.id, track, queue: tracks }));
@@ -111,6 +133,6 @@ const QueuedTrackRow = ({ item: { track, queue } }) => <TrackRow track={track} q
 
 const styles = StyleSheet.create({
   controls: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
-  summary: { ...row, flexWrap: 'wrap', columnGap: space.sm },
+  summary: { ...row, flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.xs },
   title: { flexGrow: 1, flexShrink: 1 },
 });

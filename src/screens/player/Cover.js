@@ -1,11 +1,16 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { QuranText } from '../../components/QuranText';
+import { Ayah } from '../../components/QuranText';
 import { Star } from '../../components/Star';
 import { Text } from '../../components/Text';
 import { centered, RADIUS, space, themedStyles } from '../../components/theme';
-import { useSetting, useStrings } from '../../utils/hooks/services';
+import { useSetting, useStringsOf } from '../../utils/hooks/services';
 import { useSurahText } from '../../utils/hooks/useSurahText';
+import { playerStrings } from '../../utils/i18n/player';
+import { useFontScale } from '../../utils/platform/access';
+
+const LEAST_HEIGHT = 172;
 
 /**
  * The ayah being recited, where timings say which it is, or else an emblem.
@@ -13,12 +18,12 @@ import { useSurahText } from '../../utils/hooks/useSurahText';
  */
 export function Cover({ playback: { track, ayah } }) {
   const styles = useStyles();
-  const t = useStrings();
+  const t = useStringsOf(playerStrings);
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { minHeight: LEAST_HEIGHT * Math.sqrt(Math.max(useFontScale(), 1)) }]}>
       <View style={styles.page}>
         {track.surah && ayah > 0 ? (
-          <RecitedAyah key={ayah} surah={track.surah} ayah={ayah} />
+          <RecitedAyah surah={track.surah} ayah={ayah} />
         ) : (
           <View aria-hidden style={styles.content}>
             <Star size={140}>
@@ -40,11 +45,22 @@ export function Cover({ playback: { track, ayah } }) {
 /** @param {import('../../utils/domain/quran').AyahRef} ref */
 function RecitedAyah({ surah, ayah }) {
   const styles = useStyles();
+  const t = useStringsOf(playerStrings);
   const size = useSetting('fontSize');
+  const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [ayah]);
   const text = useSurahText(surah).ayahs?.[ayah - 1];
   return (
-    <ScrollView nestedScrollEnabled style={styles.scroller} contentContainerStyle={styles.content}>
-      {text && <QuranText testID="recited-ayah" text={text} number={ayah} size={size} center />}
+    <ScrollView
+      ref={scroller}
+      nestedScrollEnabled
+      role="region"
+      aria-label={t.recitedAyah}
+      tabIndex={0}
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      {text && <Ayah testID="recited-ayah" at={{ surah, ayah }} text={text} size={size} center />}
     </ScrollView>
   );
 }
@@ -52,7 +68,6 @@ function RecitedAyah({ surah, ayah }) {
 const useStyles = themedStyles((colors) => ({
   frame: {
     flexGrow: 1,
-    minHeight: 172,
     padding: 3,
     borderWidth: 1,
     borderColor: colors.ornament,

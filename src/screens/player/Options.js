@@ -14,6 +14,9 @@ import { createPlayer } from '../../utils/services/player';
 
 /** @typedef {import('../../utils/services/nowPlaying').Playback} Playback */
 
+/** Two decimals, since an object would put the key "1" first. @param {(speed: number) => string} name */
+const nameSpeeds = (name) => Object.fromEntries(SPEEDS.map((speed) => [speed.toFixed(2), name(speed)]));
+
 /** Speed, repeat and the sleep timer. @param {{ playback: Playback }} props */
 export function Options({ playback: { speed, repeatsTrack, sleepAt } }) {
   const styles = useStyles();
@@ -33,8 +36,8 @@ export function Options({ playback: { speed, repeatsTrack, sleepAt } }) {
     <View style={styles.options}>
       <Segments
         label={t.speed}
-        // Two decimals, since an object would put the key "1" first.
-        options={Object.fromEntries(SPEEDS.map((option) => [option.toFixed(2), t.speedOf(option)]))}
+        options={nameSpeeds(t.speedOf)}
+        spoken={nameSpeeds(t.spokenSpeed)}
         value={speed.toFixed(2)}
         onChange={(option) => player.setSpeed(Number(option))}
       />
@@ -100,10 +103,10 @@ function useMinutesUntil(time) {
 
 const useStyles = themedStyles((colors) => ({
   options: { gap: space.md },
-  pair: { flexDirection: 'row', gap: space.md },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   option: {
     ...centered,
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     gap: space.sm,
     padding: space.sm,

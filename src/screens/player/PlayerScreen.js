@@ -11,13 +11,19 @@ import { column, row, space } from '../../components/theme';
 import { useLazyPlayer, usePlayback } from '../../utils/hooks/player';
 import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
+import { useLive } from '../../utils/hooks/useSpoken';
 import { playerStrings } from '../../utils/i18n/player';
+import { useFontScale } from '../../utils/platform/access';
+import { hasFailed } from '../../utils/services/nowPlaying';
 import { ContinueListening } from '../home/ContinueListening';
 import { ChangeReciter } from './ChangeReciter';
 import { Cover } from './Cover';
 import { Options } from './Options';
 import { SeekBar } from './SeekBar';
 import { Transport } from './Transport';
+
+/** With less room than this at the usual text size, the buttons go under the titles. */
+const TITLES_WIDTH = 136;
 
 export function PlayerScreen() {
   const navigation = useAppNavigation();
@@ -43,6 +49,8 @@ function Player({ playback }) {
   const { bottom } = useSafeAreaInsets();
   const { track, status, ayah, repeat } = playback;
   const { surah } = track;
+  const live = useLive(`${t.titleOf(track)}، ${track.speaker}`);
+  const fontScale = useFontScale();
 
   const actions = surah && (
     <IconButton
@@ -55,16 +63,18 @@ function Player({ playback }) {
     <Screen title={t.title} onBack={navigation.goBack} actions={actions}>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
         <Cover playback={playback} />
-        <View style={row}>
-          <View aria-live="polite" style={styles.grow}>
+        <View style={styles.about}>
+          <View {...live} style={[styles.titles, { flexBasis: TITLES_WIDTH * fontScale }]}>
             <Heading>{t.titleOf(track)}</Heading>
             <Text color="muted">{track.speaker}</Text>
           </View>
-          {track.kind === 'recitation' && surah && <ChangeReciter playback={playback} surah={surah} />}
-          <DownloadButton track={track} />
-          <FavouriteButton type="track" id={track.id} />
+          <View style={row}>
+            {track.kind === 'recitation' && surah && <ChangeReciter playback={playback} surah={surah} />}
+            <DownloadButton track={track} />
+            <FavouriteButton type="track" id={track.id} />
+          </View>
         </View>
-        {(status === 'failed' || status === 'offline') && <ErrorText>{t[status]}</ErrorText>}
+        {hasFailed(status) && <ErrorText>{t[status]}</ErrorText>}
         {repeat && (
           <View style={row}>
             <Text variant="label" color="gold" style={styles.grow}>
@@ -85,5 +95,7 @@ function Player({ playback }) {
 
 const styles = StyleSheet.create({
   content: { ...column, flexGrow: 1, gap: space.lg, padding: space.lg },
+  about: { ...row, flexWrap: 'wrap' },
+  titles: { flexGrow: 1, flexShrink: 1 },
   grow: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { SKIP_SEC } from '../../utils/domain/playback';
 import { useProgress } from '../../utils/hooks/player';
 import { useService, useStringsOf } from '../../utils/hooks/services';
 import { playerStrings } from '../../utils/i18n/player';
+import { createNowPlaying } from '../../utils/services/nowPlaying';
 import { createPlayer } from '../../utils/services/player';
 
 /** @typedef {import('react-native').GestureResponderEvent} Touch */
@@ -33,6 +34,17 @@ export function SeekBar() {
   const [dragged, setDragged] = useState(/** @type {number | null} */ (null));
   const frame = useRef({ left: 0, width: 1 });
   const position = dragged ?? played;
+  // A screen reader says each new value of a focused slider, so under the keyboard's focus only a move gives one.
+  const [held, setHeld] = useState(/** @type {number | null} */ (null));
+  const spoken = Math.min(held ?? played, duration);
+  const { progress } = useService(createNowPlaying);
+
+  /** @param {number} seconds */
+  function seek(seconds) {
+    player.seek(seconds);
+    if (held !== null) setHeld(Math.floor(progress.get().position));
+  }
+  const skip = (/** @type {number} */ seconds) => seek(progress.get().position + seconds);
 
   /** @param {Touch} touch */
   function secondsAt({ nativeEvent: { pageX } }) {
@@ -49,7 +61,7 @@ export function SeekBar() {
   }
   /** @param {Touch} touch */
   function release(touch) {
-    player.seek(secondsAt(touch));
+    seek(secondsAt(touch));
     setDragged(null);
   }
   /** @param {{ nativeEvent: { key: string }, preventDefault: () => void }} event */
@@ -57,26 +69,27 @@ export function SeekBar() {
     const seconds = KEY_SKIPS[event.nativeEvent.key];
     if (!seconds) return;
     event.preventDefault();
-    player.skip(seconds);
+    skip(seconds);
   }
 
   return (
     <View>
       <View
         accessible
-        role="slider"
+        // iOS makes nothing of role="slider". This is a slider everywhere.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={t.position}
         aria-disabled={duration === 0}
         aria-valuemin={0}
         aria-valuemax={duration}
-        aria-valuenow={Math.floor(position)}
-        aria-valuetext={t.progress({ position, duration })}
+        aria-valuenow={spoken}
+        aria-valuetext={t.spokenProgress({ position: spoken, duration })}
         accessibilityActions={SCREEN_READER_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          player.skip(nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC)
-        }
+        onAccessibilityAction={({ nativeEvent }) => skip(nativeEvent.actionName === 'increment' ? SKIP_SEC : -SKIP_SEC)}
         {...{ onKeyDown }}
+        onFocus={() => setHeld(played)}
+        onBlur={() => setHeld(null)}
         onLayout={({ nativeEvent }) => (frame.current.width = nativeEvent.layout.width)}
         onStartShouldSetResponder={() => duration > 0}
         onResponderGrant={grab}

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { centered, row } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { neighbour, SKIP_SEC } from '../../utils/domain/playback';
-import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useService, useStringsOf } from '../../utils/hooks/services';
 import { playerStrings } from '../../utils/i18n/player';
 import { createPlayer } from '../../utils/services/player';
 
@@ -37,7 +37,7 @@ function Skip({ seconds, label }) {
         <Icon name="chevron-double-right" />
       </View>
       <Text variant="label" color="accent" center style={styles.seconds}>
-        {useStrings().number(SKIP_SEC)}
+        {useStringsOf(playerStrings).number(SKIP_SEC)}
       </Text>
     </Touchable>
   );

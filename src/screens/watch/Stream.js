@@ -48,7 +48,7 @@ function Attempt({ url, startAt, onFail }) {
   }, [isWaiting]);
 
   // One sound at a time, also when the lock screen starts the audio again.
-  const pauseAudio = () => void (wantsSound(playback.get()?.status) && player().pause());
+  const pauseAudio = () => void (playback.get() && player().pause());
   const onOpen = useEffectEvent(pauseAudio);
   useEffect(() => {
     onOpen();

@@ -6,7 +6,7 @@ import { Loaded } from '../../components/Loaded';
 import { Loading, Message } from '../../components/Message';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
-import { Text } from '../../components/Text';
+import { AlertText } from '../../components/Text';
 import { column, row, space } from '../../components/theme';
 import { VIDEO_ROW_HEIGHT, VideoRow } from '../../components/VideoRow';
 import { listVideos } from '../../utils/data/videos';
@@ -29,11 +29,11 @@ export function WatchScreen() {
       <View style={styles.controls}>
         <Segments label={t.title} options={t.segments} value={section} onChange={setSection} />
         {!isOnline && (
-          <View role="status" style={styles.note}>
+          <View style={styles.note}>
             <Icon name="cloud-off-outline" color="muted" size={20} />
-            <Text variant="caption" style={styles.noteText}>
+            <AlertText variant="caption" style={styles.noteText}>
               {t.offlineNote}
-            </Text>
+            </AlertText>
           </View>
         )}
       </View>

@@ -1,11 +1,12 @@
 import { getSurah } from '../domain/quran.js';
-import { groupBySpeaker, recitationTrackId } from '../domain/track.js';
+import { groupBySpeaker, recitationTrackId, recordingIdOf } from '../domain/track.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('./database.js').SqlValue} SqlValue */
 /** @typedef {import('../domain/track.js').Track} Track */
 /** @typedef {import('../domain/track.js').Collection} Collection */
 /** @typedef {Collection & { folderUrl: string, timingsUrl?: string, surahs: number[] }} Recording */
+/** @typedef {Collection & { tracks: Track[] }} FullCollection */
 
 const COLLECTIONS = 'collection c JOIN speaker s ON s.id = c.speaker_id';
 const COLLECTION = `'id', c.id, 'kind', c.kind, 'speakerId', s.id, 'speaker', s.name, 'title', c.title,
@@ -13,6 +14,11 @@ const COLLECTION = `'id', c.id, 'kind', c.kind, 'speakerId', s.id, 'speaker', s.
 const RECORDING = `${COLLECTION}, 'folderUrl', c.folder_url, 'timingsUrl', c.timings_url, 'surahs', json(c.surahs)`;
 const TRACK = `'id', t.id, 'kind', c.kind, 'collectionId', c.id, 'title', t.title, 'speaker', s.name, 'url', t.url,
   'surah', t.surah, 'sizeBytes', t.size_bytes, 'durationSec', t.duration_sec`;
+
+const WITH_TRACKS = `${RECORDING}, 'tracks', json((
+  SELECT json_group_array(json(track)) FROM (
+    SELECT json_patch('{}', json_object(${TRACK})) AS track FROM track t WHERE t.collection_id = c.id ORDER BY t.position)))`;
+const IS_LISTED = 'c.kind = ? AND c.position NOT NULL';
 
 /**
  * All the rows come as one JSON text, which a browser's worker passes far faster. Null fields are left out.
@@ -58,7 +64,32 @@ const recitationOf = (recording, surah) => ({
 });
 
 /** @type {(db: Database, kind: import('../domain/track.js').TrackKind) => Promise<Collection[]>} */
-export const listCollections = (db, kind) => selectCollections(db, 'c.kind = ? AND c.position NOT NULL', [kind]);
+export const listCollections = (db, kind) => selectCollections(db, IS_LISTED, [kind]);
+
+/** @type {(found: Recording & { tracks: Track[] }) => FullCollection} */
+function withTracks(found) {
+  const { folderUrl, timingsUrl, surahs, ...collection } = found;
+  return folderUrl ? { ...collection, tracks: surahs.map((surah) => recitationOf(found, surah)) } : collection;
+}
+
+/**
+ * A kind's collections, and the tracks too if there is only one.
+ * @param {Database} db
+ * @param {import('../domain/track.js').TrackKind} kind
+ * @returns {Promise<{ collections: Collection[], only?: FullCollection }>}
+ */
+export async function readSegment(db, kind) {
+  const ifAlone = `json(iif(count(*) OVER () = 1, json_object(${WITH_TRACKS}), NULL))`;
+  /** @type {(Collection & { whole?: Recording & { tracks: Track[] } })[]} */
+  const collections = await select(
+    db,
+    `${COLLECTION}, 'whole', ${ifAlone}`,
+    `${COLLECTIONS} WHERE ${IS_LISTED} ORDER BY c.position`,
+    [kind],
+  );
+  const whole = collections[0]?.whole;
+  return { collections, only: whole && withTracks(whole) };
+}
 
 /**
  * @param {Database} db
@@ -81,21 +112,25 @@ export const listRecordings = (db, surah) =>
     ? listCollections(db, 'recitation')
     : selectCollections(db, '? IN (SELECT value FROM json_each(c.surahs))', [surah]);
 
-/**
- * @param {Database} db
- * @param {string} id
- * @returns {Promise<(Collection & { tracks: Track[] }) | null>}
- */
-export async function readCollection(db, id) {
-  /** @type {Recording[]} */
-  const [found] = await select(db, RECORDING, `${COLLECTIONS} WHERE c.id = ?`, [id]);
-  if (!found) return null;
-  const { folderUrl, timingsUrl, surahs, ...collection } = found;
-  const tracks = folderUrl
-    ? surahs.map((surah) => recitationOf(found, surah))
-    : await selectTracks(db, 'c.id = ?', [id]);
-  return { ...collection, tracks };
+/** @type {(db: Database, id: string, params: SqlValue[]) => Promise<FullCollection | null>} `id` is SQL. */
+async function selectFullCollection(db, id, params) {
+  /** @type {(Recording & { tracks: Track[] })[]} */
+  const [found] = await select(db, WITH_TRACKS, `${COLLECTIONS} WHERE c.id = ${id}`, params);
+  return found ? withTracks(found) : null;
 }
+
+/** @type {(db: Database, id: string) => Promise<FullCollection | null>} */
+export const readCollection = (db, id) => selectFullCollection(db, '?', [id]);
+
+/** @type {(db: Database, trackId: string) => Promise<FullCollection | null>} The one that would hold the track. */
+export const readCollectionOf = (db, trackId) =>
+  selectFullCollection(db, 'ifnull((SELECT collection_id FROM track WHERE id = ?), ?)', [
+    trackId,
+    recordingIdOf(trackId),
+  ]);
+
+/** @type {(db: Database, id: string) => Promise<string | null>} */
+export const readCollectionTitle = async (db, id) => (await selectCollections(db, 'c.id = ?', [id]))[0]?.title ?? null;
 
 /**
  * @param {Database} db
@@ -105,21 +140,17 @@ export async function readCollection(db, id) {
 export async function readTracks(db, ids) {
   const asked = [JSON.stringify(ids)];
   const stored = await selectTracks(db, 't.id IN (SELECT value FROM json_each(?))', asked);
-  const recordingIds = ids.map((id) => id.replace(/:\d+$/, ''));
   /** @type {Recording[]} */
   const recordings = await select(
     db,
     RECORDING,
     `${COLLECTIONS} WHERE c.surahs NOT NULL AND c.id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(recordingIds)],
+    [JSON.stringify(ids.map(recordingIdOf))],
   );
   const derived = recordings.flatMap((recording) => recording.surahs.map((surah) => recitationOf(recording, surah)));
   const byId = new Map([...stored, ...derived].map((track) => [track.id, track]));
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
-
-/** @type {(db: Database, id: string) => Promise<Track | null>} */
-export const readTrack = async (db, id) => (await readTracks(db, [id]))[0] ?? null;
 
 /**
  * The track that explains an ayah, or null where the series has a gap.

@@ -9,6 +9,7 @@ import { parseQuery } from '../domain/search/query';
 import { DEFAULT_RECORDING_ID, groupBySpeaker } from '../domain/track';
 import { parseTimings } from '../domain/timings';
 import * as catalog from './audioCatalog';
+import { readQueued } from './queues';
 import { createAudioSource } from './searchAudio';
 
 const file = new Database('content/catalog.db', { readonly: true });
@@ -101,7 +102,7 @@ referenceTest("a supplication with another's address gets its chapter's recordin
   expect((await catalog.trackOfItem(db, 'fortress:149')).url).toMatch(/Doors_051\.mp3$/);
   // That chapter has seven other items, so the text offers no play button.
   expect(await catalog.trackOfItem(db, 'fortress:72')).toBeNull();
-  expect((await catalog.readTrack(db, 'supplication:fortress:72')).title).toContain('الباب كاملًا');
+  expect((await readQueued(db, 'supplication:fortress:72')).track.title).toContain('الباب كاملًا');
 });
 
 referenceTest('every text with audio has a track at that address, which can be found again by its id', async () => {
@@ -163,9 +164,22 @@ describe('finding', () => {
   });
 });
 
+referenceTest('a segment, and a track with its queue, each take one query', async () => {
+  const counted = { getAllAsync: jest.fn(db.getAllAsync) };
+  const tafsir = await catalog.readSegment(counted, 'tafsir');
+  const recitations = await catalog.readSegment(counted, 'recitation');
+  const queued = await readQueued(counted, 'tafsir:1:11');
+  expect(counted.getAllAsync).toHaveBeenCalledTimes(3);
+  expect(tafsir.only.tracks).toHaveLength(307);
+  expect(tafsir.only.tracks).toEqual(await catalog.readTracks(db, idsOf(tafsir.only.tracks)));
+  expect(queued).toMatchObject({ track: { id: 'tafsir:1:11' }, queue: tafsir.only.tracks });
+  expect(recitations).toEqual({ collections: await catalog.listRecordings(db), only: undefined });
+});
+
 test('an unknown id is null', async () => {
   expect(await catalog.readCollection(db, 'recitation:0')).toBeNull();
   for (const id of ['', 'recitation:31', 'recitation:31:115', 'recitation:31:01', 'tafsir:1:0']) {
-    expect(await catalog.readTrack(db, id)).toBeNull();
+    expect(await readQueued(db, id)).toBeNull();
+    expect(await catalog.readTracks(db, [id])).toEqual([]);
   }
 });

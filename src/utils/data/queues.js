@@ -1,5 +1,5 @@
 import { DEFAULT_RECORDING_ID, recitationTrackId } from '../domain/track.js';
-import { readCollection, readTrack } from './audioCatalog.js';
+import { readCollection, readCollectionOf } from './audioCatalog.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/track.js').Track} Track */
@@ -10,7 +10,11 @@ export const queueOf = async (db, track) =>
   track && { track, queue: (await readCollection(db, track.collectionId))?.tracks ?? [track] };
 
 /** @type {(db: Database, trackId: string) => Promise<Queued | null>} */
-export const readQueued = async (db, trackId) => queueOf(db, await readTrack(db, trackId));
+export async function readQueued(db, trackId) {
+  const queue = (await readCollectionOf(db, trackId))?.tracks ?? [];
+  const track = queue.find(({ id }) => id === trackId);
+  return track ? { track, queue } : null;
+}
 
 /**
  * A surah in the chosen recording, or in the default one if that lacks it.

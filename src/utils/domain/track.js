@@ -50,3 +50,6 @@ export const DEFAULT_RECORDING_ID = 'recitation:118';
 
 /** @type {(recordingId: string, surah: number) => string} */
 export const recitationTrackId = (recordingId, surah) => `${recordingId}:${surah}`;
+
+/** @param {string} trackId A recitation's. */
+export const recordingIdOf = (trackId) => trackId.replace(/:\d+$/, '');

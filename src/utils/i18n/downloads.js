@@ -1,9 +1,10 @@
 import { defineStrings } from './defineStrings.js';
-import { plural } from './plural.js';
+import { countingIn } from './plural.js';
 
 /** @typedef {import('../domain/download.js').Download} Download */
 /** @typedef {import('../domain/download.js').Obstacle} Obstacle */
 /** @typedef {import('../domain/download.js').Problem} Problem */
+/** @typedef {import('../domain/track.js').Track} Track */
 
 /** @type {Record<Problem, string>} */
 const PROBLEMS = {
@@ -30,16 +31,7 @@ export const downloadStrings = defineStrings((n, digits) => {
     return `${digits === 'arabic' ? rounded.replace('.', '٫') : rounded}\u00a0${unit}`;
   }
 
-  /** @param {number} count */
-  const files = (count) =>
-    plural(count, {
-      zero: 'لا ملفات',
-      one: 'ملف واحد',
-      two: 'ملفان',
-      few: `${n(count)} ملفات`,
-      many: `${n(count)} ملفًا`,
-      other: `${n(count)} ملف`,
-    });
+  const files = countingIn(n)('ملف واحد', 'ملفان', 'ملفات', 'ملفًا', 'ملف');
 
   return {
     title: 'التنزيلات',
@@ -63,18 +55,19 @@ export const downloadStrings = defineStrings((n, digits) => {
       if (!problem) return 'في انتظار دوره';
       return state === 'queued' && problem !== 'space' ? `${PROBLEMS[problem]}، وستُعاد المحاولة` : PROBLEMS[problem];
     },
-    /** @param {{ count: number, done: number, bytes: number }} summary */
-    summary: ({ count, done, bytes }) =>
-      `${done === count ? files(count) : `اكتمل ${n(done)} من ${n(count)}`}${bytes > 0 ? `، بحجم ${size(bytes)}` : ''}`,
+    size,
+    /** @param {{ count: number, done: number }} summary */
+    summary: ({ count, done }) => (done === count ? files(count) : `اكتمل ${n(done)} من ${n(count)}`),
     failedCount: (/** @type {number} */ count) => `تعذّر تنزيل ${n(count)} منها`,
     download: (/** @type {string} */ title) => `نزّل ${n(title)}`,
     cancel: (/** @type {string} */ title) => `ألغِ تنزيل ${n(title)}`,
     retry: (/** @type {string} */ title) => `أعد تنزيل ${n(title)}`,
     remove: (/** @type {string} */ title) => `احذف تنزيل ${n(title)}`,
-    play: (/** @type {string} */ title) => `شغّل ${n(title)}`,
-    pause: (/** @type {string} */ title) => `أوقف ${n(title)} مؤقتًا`,
+    play: (/** @type {Track} */ { title, speaker }) => `شغّل ${n(title)}، ${speaker}`,
+    pause: (/** @type {Track} */ { title, speaker }) => `أوقف ${n(title)} مؤقتًا، ${speaker}`,
     progress: (/** @type {string} */ title) => `تقدّم تنزيل ${n(title)}`,
     removeQuestion: (/** @type {string} */ title) => `حذف تنزيل ${n(title)}؟`,
+    removeAllQuestion: (/** @type {string} */ speaker) => `حذف تنزيلات ${speaker}؟`,
     removeWarning: (/** @type {number} */ bytes) =>
       `سيُحذف ما نُزّل على هذا الجهاز (${size(bytes)})، ويبقى الاستماع عبر الإنترنت متاحًا.`,
     removeConfirm: 'احذف',
@@ -82,6 +75,8 @@ export const downloadStrings = defineStrings((n, digits) => {
     removeAll: 'احذف الكل',
     retryAll: 'أعد المحاولة',
     cancelAll: 'ألغِ الباقي',
+    /** @type {(action: string, title: string) => string} */
+    forGroup: (action, title) => `${action}: ${n(title)}`,
     downloadAll: 'نزّل الكل',
     allDone: 'اكتمل التنزيل',
     allQuestion: 'تنزيل الكل؟',

@@ -1,44 +1,26 @@
 import { SURAHS } from '../domain/quran.js';
 import { defineStrings } from './defineStrings.js';
-import { plural } from './plural.js';
+import { countingIn } from './plural.js';
 
 /** @typedef {import('../domain/track.js').Collection} Collection */
 
 export const listenStrings = defineStrings((n) => {
+  const counting = countingIn(n);
+  const tracks = counting('مقطع واحد', 'مقطعان', 'مقاطع', 'مقطعًا', 'مقطع');
+  const surahs = counting('سورة واحدة', 'سورتان', 'سور', 'سورة', 'سورة');
+  const moreRecordings = counting('تسجيل آخر', 'تسجيلان آخران', 'تسجيلات أخرى', 'تسجيلًا آخر', 'تسجيل آخر');
+
   /** @param {Pick<Collection, 'kind' | 'trackCount'>} collection */
   function extent({ kind, trackCount: count }) {
-    if (kind !== 'recitation') {
-      return plural(count, {
-        zero: 'لا مقاطع',
-        one: 'مقطع واحد',
-        two: 'مقطعان',
-        few: `${n(count)} مقاطع`,
-        many: `${n(count)} مقطعًا`,
-        other: `${n(count)} مقطع`,
-      });
-    }
-    if (count === SURAHS.length) return 'المصحف كاملًا';
-    return plural(count, {
-      zero: 'لا سور',
-      one: 'سورة واحدة',
-      two: 'سورتان',
-      few: `${n(count)} سور`,
-      many: `${n(count)} سورة`,
-      other: `${n(count)} سورة`,
-    });
+    if (kind !== 'recitation') return tracks(count);
+    return count === SURAHS.length ? 'المصحف كاملًا' : surahs(count);
   }
 
   return {
     extent,
     speakerFacts: (/** @type {Collection[]} */ [first, ...others]) =>
-      `${first.title}، ${plural(others.length, {
-        zero: extent(first),
-        one: 'وتسجيل آخر',
-        two: 'وتسجيلان آخران',
-        few: `و${n(others.length)} تسجيلات أخرى`,
-        many: `و${n(others.length)} تسجيلًا آخر`,
-        other: `و${n(others.length)} تسجيل آخر`,
-      })}`,
+      `${first.title}، ${others.length > 0 ? `و${moreRecordings(others.length)}` : extent(first)}`,
+    matches: counting('نتيجة واحدة', 'نتيجتان', 'نتائج', 'نتيجة', 'نتيجة'),
     title: 'استمع',
     segments: {
       recitation: 'التلاوات',
@@ -59,7 +41,7 @@ export const listenStrings = defineStrings((n) => {
     },
     titleFilter: 'ابحث في العناوين',
     chosen: (/** @type {Collection} */ { title }) => `اختيارك الحالي: ${title}`,
-    allReciters: 'اعرض بقية القرّاء',
+    moreReciters: 'اعرض مزيدًا من القرّاء',
     favouriteKinds: { texts: 'النصوص', audio: 'الصوتيات' },
     groups: { reciter: 'القرّاء', track: 'الصوتيات' },
     noFavourites: 'لا قرّاء ولا مقاطع في المفضلة بعد',

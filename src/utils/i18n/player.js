@@ -1,23 +1,26 @@
 import { formatClock } from '../domain/playback.js';
 import { defineStrings } from './defineStrings.js';
-import { plural } from './plural.js';
+import { countingIn } from './plural.js';
 
 /** @typedef {import('../domain/track.js').Track} Track */
 /** @typedef {import('../services/nowPlaying.js').AyahRepeat} AyahRepeat */
 
 export const playerStrings = defineStrings((n, digits) => {
-  /** After a preposition. @param {number} count */
-  const minutes = (count) =>
-    plural(count, {
-      zero: 'أقل من دقيقة',
-      one: 'دقيقة',
-      two: 'دقيقتين',
-      few: `${n(count)} دقائق`,
-      many: `${n(count)} دقيقة`,
-      other: `${n(count)} دقيقة`,
-    });
-  /** @param {number} seconds */
-  const clock = (seconds) => n(formatClock(seconds));
+  const counting = countingIn(n);
+  // As they are after a preposition.
+  const hours = counting('ساعة', 'ساعتين', 'ساعات', 'ساعة', 'ساعة');
+  const minutes = counting('دقيقة', 'دقيقتين', 'دقائق', 'دقيقة', 'دقيقة');
+  const seconds = counting('ثانية', 'ثانيتين', 'ثوانٍ', 'ثانية', 'ثانية');
+  /** A speech engine reads ٣:٠٧ as a time of day. @param {number} time */
+  const spokenLength = (time) =>
+    [hours, minutes, seconds]
+      .map((unit, place) => ({ unit, count: Math.floor(time / 60 ** (2 - place)) % (place === 0 ? Infinity : 60) }))
+      .flatMap(({ unit, count }) => (count > 0 ? unit(count) : []))
+      .join(' و');
+  /** @param {number} speed */
+  const decimal = (speed) => n(speed).replace('.', digits === 'arabic' ? '٫' : '.');
+  /** @param {number} time */
+  const clock = (time) => n(formatClock(time));
   /** @param {Pick<AyahRepeat, 'from' | 'to'>} range */
   const ayahs = ({ from, to }) => (from === to ? `الآية ${n(from)}` : `الآيات من ${n(from)} إلى ${n(to)}`);
 
@@ -28,10 +31,12 @@ export const playerStrings = defineStrings((n, digits) => {
     pause: 'أوقف مؤقتًا',
     next: 'المقطع التالي',
     previous: 'المقطع السابق',
-    back: (/** @type {number} */ seconds) => `ارجع ${n(seconds)} ثوانٍ`,
-    forward: (/** @type {number} */ seconds) => `تقدّم ${n(seconds)} ثوانٍ`,
+    back: (/** @type {number} */ count) => `ارجع ${seconds(count)}`,
+    forward: (/** @type {number} */ count) => `تقدّم ${seconds(count)}`,
+    number: n,
     titleOf: (/** @type {Track} */ track) => n(track.title),
-    open: (/** @type {Track} */ track) => `افتح المشغّل: ${n(track.title)}`,
+    /** @type {(track: Track, detail: string) => string} */
+    open: (track, detail) => `افتح المشغّل: ${n(track.title)}، ${detail}`,
     close: 'أغلق المشغّل',
     offline: 'غير متاح دون اتصال',
     failed: 'تعذّر تشغيل هذا المقطع',
@@ -45,13 +50,20 @@ export const playerStrings = defineStrings((n, digits) => {
     clock,
     progress: (/** @type {import('../domain/playback.js').Progress} */ { position, duration }) =>
       `${clock(position)} من ${clock(duration)}`,
+    spokenProgress: (/** @type {import('../domain/playback.js').Progress} */ { position, duration }) =>
+      duration === 0
+        ? 'لم يُحمَّل المقطع بعد'
+        : `${position < 1 ? 'في البداية' : `بعد ${spokenLength(position)}`}، من ${spokenLength(duration)}`,
+    spokenDuration: (/** @type {number} */ time) => `في ${spokenLength(time)}`,
     speed: 'السرعة',
-    speedOf: (/** @type {number} */ speed) => `${n(speed).replace('.', digits === 'arabic' ? '٫' : '.')}×`,
+    speedOf: (/** @type {number} */ speed) => `${decimal(speed)}×`,
+    spokenSpeed: (/** @type {number} */ speed) => (speed === 1 ? 'السرعة العادية' : `سرعة ${decimal(speed)}`),
     repeatTrack: 'تكرار المقطع',
     sleep: 'مؤقّت النوم',
     sleepAfter: (/** @type {number} */ count) => `بعد ${minutes(count)}`,
     sleepAtTrackEnd: 'عند نهاية المقطع',
     cancelSleep: 'ألغِ المؤقّت',
+    recitedAyah: 'الآية المتلوّة',
     openInReader: 'تابع في المصحف',
 
     playFromHere: 'استمع من هنا',

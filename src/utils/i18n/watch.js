@@ -1,14 +1,10 @@
-import { formatClock } from '../domain/playback.js';
 import { defineStrings } from './defineStrings.js';
 
 export const watchStrings = defineStrings((n) => ({
   title: 'شاهد',
   segments: { teaching: 'التعليم', advice: 'النصائح', lesson: 'الدروس' },
   videos: 'المرئيات',
-  duration: (/** @type {number} */ seconds) => n(formatClock(seconds)),
-  /** @param {import('../data/videos.js').Video} video */
-  label: ({ title, speaker, durationSec }) =>
-    [`شاهد: ${n(title)}`, speaker, durationSec && `المدة ${n(formatClock(durationSec))}`].filter(Boolean).join('، '),
+  open: (/** @type {string} */ title) => `شاهد: ${n(title)}`,
   empty: 'لا توجد مرئيات في هذا القسم بعد',
   emptyHelp: 'تظهر المرئيات هنا حين تُنشر في تحديث للمحتوى.',
   emptyForGoodHelp: 'لا يضم هذا الإصدار من التطبيق مرئيات لهذا القسم.',

@@ -17,7 +17,7 @@ import { createStore } from './store';
  */
 
 // A short wait is not drawn: a spinner would only flash, and drawing it would hold up the sound.
-const UNSEEN_WAIT_MS = 50;
+const UNSEEN_WAIT_MS = 30;
 
 /** The player's state. It is apart from the player, so that none of that runs until something is played. */
 export function createNowPlaying() {
@@ -61,3 +61,6 @@ export function createNowPlaying() {
 
 /** @param {Playback['status'] | undefined} status */
 export const wantsSound = (status) => status === 'loading' || status === 'playing';
+
+/** @type {(status: Playback['status'] | undefined) => status is 'failed' | 'offline'} */
+export const hasFailed = (status) => status === 'failed' || status === 'offline';

@@ -4,7 +4,7 @@ import { createAudio } from '../platform/audio';
 import { mediaAddress } from './backend';
 import { createDownloads } from './downloads';
 import { createNetwork } from './network';
-import { createNowPlaying, wantsSound } from './nowPlaying';
+import { createNowPlaying, hasFailed, wantsSound } from './nowPlaying';
 import { createPlayerMemory } from './playerMemory';
 import { createTimings } from './timings';
 
@@ -29,7 +29,7 @@ const RESUME_WITHIN_MS = 5 * 60_000;
  * moving on from it. Work that was waiting gives up when it finds another run in its place.
  * @param {Cue} cue
  */
-const newRun = (cue) => ({ cue, isCued: false, isOver: false, savedAt: 0, heard: 0 });
+const newRun = (cue) => ({ cue, isCued: false, isOver: false, hasAskedForTimings: false, savedAt: 0, heard: 0 });
 
 /**
  * Gets one file to sound from the right place, keeps that place, and comes back to it when the stream breaks.
@@ -41,7 +41,6 @@ export function createDeck({ get, notice, settings, now }, onReport) {
   const downloads = get(createDownloads);
   const network = get(createNetwork);
   const memory = get(createPlayerMemory);
-  const recitations = get(createTimings);
   const audio = createAudio(hear);
   let run = newRun({});
   let requests = 0;
@@ -52,7 +51,6 @@ export function createDeck({ get, notice, settings, now }, onReport) {
 
   const strings = () => playerStrings(settings.get().digits);
   const isOn = () => wantsSound(playback.get()?.status);
-  const hasFailed = () => ['failed', 'offline'].includes(playback.get()?.status ?? '');
 
   network.subscribe(() => network.get().isOnline && now().getTime() < resumeBy && retry());
 
@@ -91,11 +89,9 @@ export function createDeck({ get, notice, settings, now }, onReport) {
     const mine = run;
     const { cue } = run;
     watchForStall();
-    const timed = loaded.then((duration) => recitations.fitting(track, duration));
-    timed.then((timings) => run === mine && update({ timings }));
     if (memory.reading()) await memory.reading();
     const ayah = cue.repeat?.from ?? cue.ayah;
-    const timings = ayah ? await timed : null;
+    const timings = ayah ? await findTimings(track, await loaded, mine) : null;
     const seconds = ayah ? (timings?.[ayah - 1].start ?? 0) : (cue.seconds ?? memory.resumePoint(track));
     // iOS may drop a seek in a file that has not loaded.
     const duration = seconds > 0 ? await loaded : 0;
@@ -111,6 +107,14 @@ export function createDeck({ get, notice, settings, now }, onReport) {
     }
     mine.isCued = true;
     if (isOn()) sound();
+  }
+
+  /** @type {(track: Track, duration: number, mine: typeof run) => Promise<import('../domain/timings').Timings | null>} */
+  async function findTimings(track, duration, mine) {
+    mine.hasAskedForTimings = true;
+    const timings = await get(createTimings).fitting(track, duration);
+    if (run === mine) update({ timings });
+    return timings;
   }
 
   function sound() {
@@ -144,8 +148,9 @@ export function createDeck({ get, notice, settings, now }, onReport) {
   /** @param {Report} report */
   function hear(report) {
     const { state, position, duration } = report;
-    if (!playback.get() || run.isOver) return;
-    if (hasFailed()) {
+    const last = playback.get();
+    if (!last || run.isOver) return;
+    if (hasFailed(last.status)) {
       // The lock screen's play button is a retry.
       if (state !== 'playing') return;
       audio.pause();
@@ -157,6 +162,8 @@ export function createDeck({ get, notice, settings, now }, onReport) {
       if (advance !== 0) watchForStall();
       run.heard += Math.max(advance, 0);
       show({ position, duration });
+      // Neither of these holds up the first sound.
+      if (position > 0 && !run.hasAskedForTimings) findTimings(last.track, duration, run);
       if (advance !== 0 && Math.abs(now().getTime() - run.savedAt) >= SAVE_EVERY_MS) savePosition();
       onReport(report);
     }
