@@ -88,12 +88,16 @@ test('Downloads is accessible when empty, and with every state of a file', async
   await checkSheet(page, button(page, 'احذف الكل'), 'حذف تنزيلات سعود الشريم؟');
 });
 
-test('at 200% on a small phone, the surahs have the screen once the list is scrolled', async ({ page }) => {
+test('at 200% on a small phone, the list has room and the pause button needs no scrolling', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await doubleTextSize(page);
   await page.goto('/listen/recitation:31');
   await page.getByTestId('recitation:31:1').evaluate((row) => row.scrollIntoView());
   await expect(page.getByTestId('recitation:31:5')).toBeInViewport({ ratio: 0.99 });
+  await button(page, 'شغّل: سورة الفاتحة').click();
+  await button(page, 'افتح المشغّل').click();
+  await expect(page.getByRole('slider')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'أوقف مؤقتًا', exact: true }).last()).toBeInViewport({ ratio: 0.99 });
 });
 
 withBackend('Watch and its player are accessible, empty, full and offline', async ({ page, context, backend }) => {

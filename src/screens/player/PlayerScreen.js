@@ -22,6 +22,9 @@ import { Options } from './Options';
 import { SeekBar } from './SeekBar';
 import { Transport } from './Transport';
 
+/** @typedef {import('../../utils/services/nowPlaying').Playback} Playback */
+
+const LARGE_TEXT_SCALE = 1.4;
 /** With less room than this at the usual text size, the buttons go under the titles. */
 const TITLES_WIDTH = 136;
 
@@ -40,7 +43,7 @@ export function PlayerScreen() {
   );
 }
 
-/** @param {{ playback: import('../../utils/services/nowPlaying').Playback }} props */
+/** @param {{ playback: Playback }} props */
 function Player({ playback }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(playerStrings);
@@ -49,8 +52,7 @@ function Player({ playback }) {
   const { bottom } = useSafeAreaInsets();
   const { track, status, ayah, repeat } = playback;
   const { surah } = track;
-  const live = useLive(`${t.titleOf(track)}، ${track.speaker}`);
-  const fontScale = useFontScale();
+  const isLarge = useFontScale() > LARGE_TEXT_SCALE;
 
   const actions = surah && (
     <IconButton
@@ -63,17 +65,7 @@ function Player({ playback }) {
     <Screen title={t.title} onBack={navigation.goBack} actions={actions}>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
         <Cover playback={playback} />
-        <View style={styles.about}>
-          <View {...live} style={[styles.titles, { flexBasis: TITLES_WIDTH * fontScale }]}>
-            <Heading>{t.titleOf(track)}</Heading>
-            <Text color="muted">{track.speaker}</Text>
-          </View>
-          <View style={row}>
-            {track.kind === 'recitation' && surah && <ChangeReciter playback={playback} surah={surah} />}
-            <DownloadButton track={track} />
-            <FavouriteButton type="track" id={track.id} />
-          </View>
-        </View>
+        {!isLarge && <About playback={playback} />}
         {hasFailed(status) && <ErrorText>{t[status]}</ErrorText>}
         {repeat && (
           <View style={row}>
@@ -87,9 +79,31 @@ function Player({ playback }) {
           <SeekBar />
           <Transport playback={playback} />
         </View>
+        {/* Large titles would push the pause button off a small screen. */}
+        {isLarge && <About playback={playback} />}
         <Options playback={playback} />
       </ScrollView>
     </Screen>
+  );
+}
+
+/** @param {{ playback: Playback }} props */
+function About({ playback }) {
+  const { track } = playback;
+  const title = useStringsOf(playerStrings).titleOf(track);
+  const live = useLive(`${title}، ${track.speaker}`);
+  return (
+    <View style={styles.about}>
+      <View {...live} style={[styles.titles, { flexBasis: TITLES_WIDTH * useFontScale() }]}>
+        <Heading>{title}</Heading>
+        <Text color="muted">{track.speaker}</Text>
+      </View>
+      <View style={row}>
+        {track.kind === 'recitation' && track.surah && <ChangeReciter playback={playback} surah={track.surah} />}
+        <DownloadButton track={track} />
+        <FavouriteButton type="track" id={track.id} />
+      </View>
+    </View>
   );
 }
 
