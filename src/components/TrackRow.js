@@ -72,7 +72,7 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
 
 const useStyles = themedStyles((colors) => ({
   row: { ...row, borderBottomWidth: 1, borderColor: colors.line },
-  current: { backgroundColor: colors.tint },
+  current: { backgroundColor: colors.tint, marginHorizontal: -space.sm, paddingHorizontal: space.sm },
   body: { ...row, flex: 1, gap: space.md, paddingVertical: space.sm },
   texts: { flex: 1 },
 }));

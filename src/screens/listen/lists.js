@@ -7,7 +7,7 @@ import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Loading, Message } from '../../components/Message';
 import { SpeakerRow } from '../../components/SpeakerRow';
-import { AlertText, Text } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { column, row, space } from '../../components/theme';
 import { TrackRow } from '../../components/TrackRow';
 import { filterByWords, filterSpeakers, filterTracks, putFirst } from '../../utils/domain/audioFilter';
@@ -15,6 +15,7 @@ import { groupBySpeaker } from '../../utils/domain/track';
 import { useWarmPlayer } from '../../utils/hooks/player';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useLive } from '../../utils/hooks/useSpoken';
 import { listenStrings } from '../../utils/i18n/listen';
 
 /** @typedef {import('../../utils/domain/track').Collection} Collection */
@@ -32,6 +33,7 @@ function FilteredList({ label, find, title, action, Row, rowHeight }) {
   const t = useStringsOf(listenStrings);
   const [filter, setFilter] = useState('');
   const found = find(filter);
+  const matches = filter !== '' && found.length > 0 ? t.matches(found.length) : '';
   // The title scrolls away with the rows, which large text would otherwise leave no room for.
   const items = title && filter === '' ? [{ id: 'summary', summary: { title, action } }, ...found] : found;
   const AnyRow = useMemo(
@@ -48,11 +50,13 @@ function FilteredList({ label, find, title, action, Row, rowHeight }) {
         {(filter !== '' || found.length > FITS_ON_SCREEN) && (
           <FilterBox label={label} value={filter} onChange={setFilter} />
         )}
-        {filter !== '' && found.length > 0 && (
-          <AlertText variant="label" color="gold">
-            {t.matches(found.length)}
-          </AlertText>
-        )}
+        <View {...useLive(matches)}>
+          {matches !== '' && (
+            <Text variant="label" color="gold" style={styles.matches}>
+              {matches}
+            </Text>
+          )}
+        </View>
       </View>
       {found.length === 0 ? (
         <Message icon="magnify" title={t.noMatch} help={t.noMatchHelp} />
@@ -132,7 +136,8 @@ export function TrackList({ tracks, title }) {
 const QueuedTrackRow = ({ item: { track, queue } }) => <TrackRow track={track} queue={queue} />;
 
 const styles = StyleSheet.create({
-  controls: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  controls: { ...column, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   summary: { ...row, flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.xs },
+  matches: { marginTop: space.sm },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -32,11 +32,15 @@ export function VideoScreen({ route }) {
           <IconButton icon="arrow-right" label={back} onPress={navigation.goBack} />
           <View style={styles.fill}>
             {video && (
-              <Heading variant="strong" numberOfLines={isSideways ? 1 : undefined}>
+              <Heading variant="strong" numberOfLines={isSideways ? 1 : 2}>
                 {number(video.title)}
               </Heading>
             )}
-            {video?.speaker && !isSideways ? <Text variant="caption">{video.speaker}</Text> : null}
+            {video?.speaker && !isSideways ? (
+              <Text variant="caption" numberOfLines={1}>
+                {video.speaker}
+              </Text>
+            ) : null}
           </View>
           {video && <FavouriteButton type="video" id={video.id} />}
         </View>

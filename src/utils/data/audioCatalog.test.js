@@ -164,6 +164,10 @@ describe('finding', () => {
   });
 });
 
+referenceTest('reciters whose names begin with the filter come first', async () => {
+  expect(filterSpeakers(await listReciters(), 'محمد')[0].name).toMatch(/^محمد /);
+});
+
 referenceTest('a segment, and a track with its queue, each take one query', async () => {
   const counted = { getAllAsync: jest.fn(db.getAllAsync) };
   const tafsir = await catalog.readSegment(counted, 'tafsir');

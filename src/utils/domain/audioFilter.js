@@ -17,7 +17,7 @@ export function queryWords(text) {
 }
 
 /**
- * Keeps the order, except that items with the words side by side come first.
+ * Keeps the order, except that items that begin with the words come first, and then those with them side by side.
  * @template T
  * @param {T[]} items
  * @param {string} text
@@ -29,7 +29,9 @@ export function filterByWords(items, text, textOf) {
   const found = items
     .map((item) => ({ item, key: searchKey(textOf(item)) }))
     .filter(({ key }) => words.every((word) => key.includes(word)));
-  return putFirst(found, ({ key }) => key.includes(words.join(''))).map(({ item }) => item);
+  const phrase = words.join('');
+  const together = putFirst(found, ({ key }) => key.includes(phrase));
+  return putFirst(together, ({ key }) => key.startsWith(phrase)).map(({ item }) => item);
 }
 
 /** @type {<T>(items: T[], isFirst: (item: T) => boolean) => T[]} */
