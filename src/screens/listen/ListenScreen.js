@@ -21,8 +21,6 @@ export function ListenScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(listenStrings);
   const [segment, setSegment] = useState(/** @type {Segment} */ ('recitation'));
-  const contents = useContent('catalog', readSegment, segment);
-  const favourites = useFavouriteReciters();
   return (
     <Screen
       title={t.title}
@@ -38,12 +36,19 @@ export function ListenScreen() {
       <View style={styles.segments}>
         <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
       </View>
-      <Loaded query={contents}>
-        {(value) =>
-          segment === 'sermon' ? <Sermons {...value} /> : <SegmentList {...value} favourites={favourites} />
-        }
-      </Loaded>
+      <Contents segment={segment} />
     </Screen>
+  );
+}
+
+/** Apart from the screen, so that its answers render no title bar again. @param {{ segment: Segment }} props */
+function Contents({ segment }) {
+  const contents = useContent('catalog', readSegment, segment);
+  const favourites = useFavouriteReciters();
+  return (
+    <Loaded query={contents}>
+      {(value) => (segment === 'sermon' ? <Sermons {...value} /> : <SegmentList {...value} favourites={favourites} />)}
+    </Loaded>
   );
 }
 
