@@ -12,11 +12,10 @@ export const playerStrings = defineStrings((n, digits) => {
   const minutes = counting('دقيقة', 'دقيقتين', 'دقائق', 'دقيقة', 'دقيقة');
   const seconds = counting('ثانية', 'ثانيتين', 'ثوانٍ', 'ثانية', 'ثانية');
   /** A speech engine reads ٣:٠٧ as a time of day. @param {number} time */
-  const spokenLength = (time) =>
-    [hours, minutes, seconds]
-      .map((unit, place) => ({ unit, count: Math.floor(time / 60 ** (2 - place)) % (place === 0 ? Infinity : 60) }))
-      .flatMap(({ unit, count }) => (count > 0 ? unit(count) : []))
-      .join(' و');
+  function spokenLength(time) {
+    const counts = [time / 3600, (time / 60) % 60, time % 60].map(Math.floor);
+    return [hours, minutes, seconds].flatMap((unit, at) => (counts[at] > 0 ? unit(counts[at]) : [])).join(' و');
+  }
   /** @param {number} speed */
   const decimal = (speed) => n(speed).replace('.', digits === 'arabic' ? '٫' : '.');
   /** @param {number} time */

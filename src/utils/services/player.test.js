@@ -311,6 +311,15 @@ describe('failures', () => {
     expect(speaker.player.isSounding).toBe(false);
   });
 
+  test('a repeat that always breaks at one place does not loop', async () => {
+    const app = await open();
+    await breakOff(app, 'wifi', { repeat: { from: 3, to: 3, times: 3 } });
+    expect(speaker.player).toMatchObject({ position: 24, isSounding: true });
+    await listen(4);
+    await speaker.player.emit({ error: 'Source error' });
+    expect(app.state().status).toBe('failed');
+  });
+
   test('a repeat that breaks keeps its round', async () => {
     const app = await open();
     await breakOff(app, 'none', { repeat: { from: 2, to: 2, times: 3 } });

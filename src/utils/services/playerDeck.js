@@ -19,8 +19,8 @@ const SAVE_EVERY_MS = 5000;
 // Reports are at most half a second apart, so this is a wait for bytes.
 const HESITATION_MS = 2000;
 const STALL_MS = 20_000;
-// A stream that broke after this much sound is worth a new connection. One that breaks sooner would only loop.
-const WORTH_RECONNECTING_SEC = 1;
+// A stream that breaks again this near to its last break would only loop if it were reconnected.
+const SAME_PLACE_SEC = 1;
 // A longer silence is not broken unasked: the listener has turned to something else.
 const RESUME_WITHIN_MS = 5 * 60_000;
 
@@ -29,7 +29,7 @@ const RESUME_WITHIN_MS = 5 * 60_000;
  * moving on from it. Work that was waiting gives up when it finds another run in its place.
  * @param {Cue} cue
  */
-const newRun = (cue) => ({ cue, isCued: false, isOver: false, hasAskedForTimings: false, savedAt: 0, heard: 0 });
+const newRun = (cue) => ({ cue, isCued: false, isOver: false, hasAskedForTimings: false, savedAt: 0 });
 
 /**
  * Gets one file to sound from the right place, keeps that place, and comes back to it when the stream breaks.
@@ -44,6 +44,7 @@ export function createDeck({ get, notice, settings, now }, onReport) {
   const audio = createAudio(hear);
   let run = newRun({});
   let requests = 0;
+  let brokeAt = 0;
   /** Until when a returning network starts the sound again. */
   let resumeBy = 0;
   /** @type {ReturnType<typeof setTimeout>[]} */
@@ -77,6 +78,7 @@ export function createDeck({ get, notice, settings, now }, onReport) {
     run = newRun(cue);
     resumeBy = 0;
     const kept = { speed: 1, repeatsTrack: false, sleepAt: null, ...playback.get() };
+    if (track !== kept.track) brokeAt = 0;
     // A retry leaves the seek bar where it is.
     if (track !== kept.track || !cue.seconds) progress.set({ position: 0, duration: 0 });
     playback.set({ ...kept, track, queue, status: 'loading', timings: null, ayah: 0, repeat: null });
@@ -158,13 +160,12 @@ export function createDeck({ get, notice, settings, now }, onReport) {
     } else if (state === 'failed') {
       fail();
     } else if (run.isCued) {
-      const advance = state === 'playing' ? position - progress.get().position : 0;
-      if (advance !== 0) watchForStall();
-      run.heard += Math.max(advance, 0);
+      const hasMoved = state === 'playing' && position !== progress.get().position;
+      if (hasMoved) watchForStall();
       show({ position, duration });
       // Neither of these holds up the first sound.
       if (position > 0 && !run.hasAskedForTimings) findTimings(last.track, duration, run);
-      if (advance !== 0 && Math.abs(now().getTime() - run.savedAt) >= SAVE_EVERY_MS) savePosition();
+      if (hasMoved && Math.abs(now().getTime() - run.savedAt) >= SAVE_EVERY_MS) savePosition();
       onReport(report);
     }
   }
@@ -184,9 +185,11 @@ export function createDeck({ get, notice, settings, now }, onReport) {
     const { position, duration } = progress.get();
     const { isOnline } = network.get();
     const wasOn = isOn();
-    const isWorthReconnecting = wasOn && isOnline && run.heard >= WORTH_RECONNECTING_SEC;
+    const isMidway = run.isCued && duration > 0;
+    const isWorthReconnecting = wasOn && isOnline && isMidway && Math.abs(position - brokeAt) >= SAME_PLACE_SEC;
+    if (isMidway) brokeAt = position;
     savePosition();
-    run = newRun(run.isCued && duration > 0 ? (repeat ? { repeat } : { seconds: position }) : run.cue);
+    run = newRun(isMidway ? (repeat ? { repeat } : { seconds: position }) : run.cue);
     audio.pause();
     if (wasOn) resumeBy = Math.min(now().getTime() + RESUME_WITHIN_MS, Number(sleepAt) || Infinity);
     if (isWorthReconnecting) retry();
