@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
-import { Loading, Message } from '../../components/Message';
+import { Message } from '../../components/Message';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { AlertText } from '../../components/Text';
@@ -60,9 +60,10 @@ function Section({ section }) {
       {(videos) =>
         videos.length > 0 ? (
           <List
-            items={videos.length < limit ? videos : [...videos, { id: `after ${limit}`, readMore }]}
-            Row={Row}
+            items={videos}
+            Row={VideoRow}
             rowHeight={VIDEO_ROW_HEIGHT}
+            onEndReached={videos.length === limit ? readMore : undefined}
           />
         ) : (
           <Message icon="play-box-outline" title={t.empty} help={hasBackend() ? t.emptyHelp : t.emptyForGoodHelp} />
@@ -70,16 +71,6 @@ function Section({ section }) {
       }
     </Loaded>
   );
-}
-
-/** @param {{ item: import('../../utils/data/videos').Video | { id: string, readMore: () => void } }} props */
-const Row = ({ item }) => ('readMore' in item ? <End onReached={item.readMore} /> : <VideoRow item={item} />);
-
-/** @param {{ onReached: () => void }} props */
-function End({ onReached }) {
-  const onShown = useEffectEvent(onReached);
-  useEffect(() => onShown(), []);
-  return <Loading />;
 }
 
 const styles = StyleSheet.create({
