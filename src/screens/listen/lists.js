@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DownloadAllButton } from '../../components/DownloadButton';
 import { FilterBox } from '../../components/FilterBox';
@@ -19,6 +19,7 @@ import { useLive } from '../../utils/hooks/useSpoken';
 import { listenStrings } from '../../utils/i18n/listen';
 
 /** @typedef {import('../../utils/domain/track').Collection} Collection */
+/** @typedef {{ id: string, Row: import('react').ComponentType<{ item: any }>, value: unknown }} Entry */
 
 const FITS_ON_SCREEN = 7;
 
@@ -34,16 +35,10 @@ function FilteredList({ label, find, title, action, Row, rowHeight }) {
   const [filter, setFilter] = useState('');
   const found = find(filter);
   const matches = filter !== '' && found.length > 0 ? t.matches(found.length) : '';
+  /** @type {Entry[]} */
+  const items = found.map((value) => ({ id: value.id, Row, value }));
   // The title scrolls away with the rows, which large text would otherwise leave no room for.
-  const items = title && filter === '' ? [{ id: 'summary', summary: { title, action } }, ...found] : found;
-  const AnyRow = useMemo(
-    () =>
-      /** @param {{ item: (typeof items)[number] }} props */
-      function AnyRow({ item }) {
-        return 'summary' in item ? <Summary {...item.summary} /> : <Row item={item} />;
-      },
-    [Row],
-  );
+  if (title && filter === '') items.unshift({ id: 'summary', Row: Summary, value: { title, action } });
   return (
     <>
       <View style={styles.controls}>
@@ -62,14 +57,17 @@ function FilteredList({ label, find, title, action, Row, rowHeight }) {
         <Message icon="magnify" title={t.noMatch} help={t.noMatchHelp} />
       ) : (
         // A new filter starts from the top, where its best match is.
-        <List key={filter} items={items} Row={AnyRow} rowHeight={rowHeight} />
+        <List key={filter} items={items} Row={EntryRow} rowHeight={rowHeight} />
       )}
     </>
   );
 }
 
-/** @param {{ title: string, action?: import('react').ReactNode }} props */
-const Summary = ({ title, action }) => (
+/** @param {{ item: Entry }} props */
+const EntryRow = ({ item: { Row, value } }) => <Row item={value} />;
+
+/** @param {{ item: { title: string, action?: import('react').ReactNode } }} props */
+const Summary = ({ item: { title, action } }) => (
   <View style={styles.summary}>
     <Text variant="label" color="gold" style={styles.title}>
       {title}
@@ -81,11 +79,9 @@ const Summary = ({ title, action }) => (
 /** @param {{ collections: Collection[], favourites?: string[], label?: string }} props It waits for the favourites, which come first. */
 export function SpeakerList({ collections, favourites, label }) {
   const t = useStringsOf(listenStrings);
-  const ordered = useMemo(() => {
-    const speakers = groupBySpeaker(collections).map((one) => ({ ...one, isFavourite: favourites?.includes(one.id) }));
-    return putFirst(speakers, (speaker) => Boolean(speaker.isFavourite));
-  }, [collections, favourites]);
   if (!favourites) return <Loading />;
+  const speakers = groupBySpeaker(collections).map((one) => ({ ...one, isFavourite: favourites.includes(one.id) }));
+  const ordered = putFirst(speakers, (speaker) => speaker.isFavourite);
   const find = (/** @type {string} */ filter) => filterSpeakers(ordered, filter);
   return <FilteredList label={label ?? t.reciterFilter} find={find} Row={SpeakerRow} rowHeight={79} />;
 }
