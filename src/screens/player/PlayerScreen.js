@@ -11,13 +11,22 @@ import { column, row, space } from '../../components/theme';
 import { useLazyPlayer, usePlayback } from '../../utils/hooks/player';
 import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
+import { useLive } from '../../utils/hooks/useSpoken';
 import { playerStrings } from '../../utils/i18n/player';
+import { useFontScale } from '../../utils/platform/access';
+import { hasFailed } from '../../utils/services/nowPlaying';
 import { ContinueListening } from '../home/ContinueListening';
 import { ChangeReciter } from './ChangeReciter';
 import { Cover } from './Cover';
 import { Options } from './Options';
 import { SeekBar } from './SeekBar';
 import { Transport } from './Transport';
+
+/** @typedef {import('../../utils/services/nowPlaying').Playback} Playback */
+
+const LARGE_TEXT_SCALE = 1.4;
+/** With less room than this at the usual text size, the buttons go under the titles. */
+const TITLES_WIDTH = 136;
 
 export function PlayerScreen() {
   const navigation = useAppNavigation();
@@ -34,7 +43,7 @@ export function PlayerScreen() {
   );
 }
 
-/** @param {{ playback: import('../../utils/services/nowPlaying').Playback }} props */
+/** @param {{ playback: Playback }} props */
 function Player({ playback }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(playerStrings);
@@ -43,6 +52,7 @@ function Player({ playback }) {
   const { bottom } = useSafeAreaInsets();
   const { track, status, ayah, repeat } = playback;
   const { surah } = track;
+  const isLarge = useFontScale() > LARGE_TEXT_SCALE;
 
   const actions = surah && (
     <IconButton
@@ -55,16 +65,8 @@ function Player({ playback }) {
     <Screen title={t.title} onBack={navigation.goBack} actions={actions}>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
         <Cover playback={playback} />
-        <View style={row}>
-          <View aria-live="polite" style={styles.grow}>
-            <Heading>{t.titleOf(track)}</Heading>
-            <Text color="muted">{track.speaker}</Text>
-          </View>
-          {track.kind === 'recitation' && surah && <ChangeReciter playback={playback} surah={surah} />}
-          <DownloadButton track={track} />
-          <FavouriteButton type="track" id={track.id} />
-        </View>
-        {(status === 'failed' || status === 'offline') && <ErrorText>{t[status]}</ErrorText>}
+        {!isLarge && <About playback={playback} />}
+        {hasFailed(status) && <ErrorText>{t[status]}</ErrorText>}
         {repeat && (
           <View style={row}>
             <Text variant="label" color="gold" style={styles.grow}>
@@ -77,13 +79,37 @@ function Player({ playback }) {
           <SeekBar />
           <Transport playback={playback} />
         </View>
+        {/* Large titles would push the pause button off a small screen. */}
+        {isLarge && <About playback={playback} />}
         <Options playback={playback} />
       </ScrollView>
     </Screen>
   );
 }
 
+/** @param {{ playback: Playback }} props */
+function About({ playback }) {
+  const { track } = playback;
+  const title = useStringsOf(playerStrings).titleOf(track);
+  const live = useLive(`${title}، ${track.speaker}`);
+  return (
+    <View style={styles.about}>
+      <View {...live} style={[styles.titles, { flexBasis: TITLES_WIDTH * useFontScale() }]}>
+        <Heading>{title}</Heading>
+        <Text color="muted">{track.speaker}</Text>
+      </View>
+      <View style={row}>
+        {track.kind === 'recitation' && track.surah && <ChangeReciter playback={playback} surah={track.surah} />}
+        <DownloadButton track={track} />
+        <FavouriteButton type="track" id={track.id} />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   content: { ...column, flexGrow: 1, gap: space.lg, padding: space.lg },
+  about: { ...row, flexWrap: 'wrap' },
+  titles: { flexGrow: 1, flexShrink: 1 },
   grow: { flex: 1 },
 });
