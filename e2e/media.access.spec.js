@@ -85,7 +85,18 @@ test('Downloads is accessible when empty, and with every state of a file', async
   await page.goto('/downloads');
   await expect(page.locator('[aria-live=polite]', { hasText: 'اكتمل ١ من ٣' })).toBeVisible();
   await expectAccessible(page);
-  await checkSheet(page, button(page, 'احذف الكل'), 'حذف تنزيلات سعود الشريم؟');
+  await checkSheet(page, button(page, 'احذف الكل: سعود الشريم'), 'حذف تنزيلات سعود الشريم؟');
+
+  // The focus outlives a row, a closed player and a deletion.
+  const focused = page.locator('[data-page] :focus, [data-page]:focus');
+  await press(page, button(page, 'ألغِ تنزيل سورة آل عمران'));
+  await expect(focused).toHaveCount(1);
+  await press(page, button(page, 'شغّل سورة الفاتحة'));
+  await press(page, button(page, 'أغلق المشغّل'));
+  await expect(focused).toHaveCount(1);
+  await press(page, button(page, 'احذف الكل'));
+  await press(page, page.getByRole('button', { name: 'احذف', exact: true }));
+  await expect(focused).toHaveCount(1);
 });
 
 test('at 200% on a small phone, the list has room and the pause button needs no scrolling', async ({ page }) => {

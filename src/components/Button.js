@@ -21,7 +21,7 @@ const LABEL_COLORS = /** @type {const} */ ({
 export function Button({ label, icon, kind = 'filled', grow, ...props }) {
   const styles = useStyles();
   return (
-    <Touchable {...props} aria-label={label} style={[styles.button, styles[kind], grow && styles.grow]}>
+    <Touchable aria-label={label} {...props} style={[styles.button, styles[kind], grow && styles.grow]}>
       {icon && <Icon name={icon} size={20} color={LABEL_COLORS[kind]} />}
       <Text variant="strong" color={LABEL_COLORS[kind]} center style={styles.label}>
         {label}

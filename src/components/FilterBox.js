@@ -18,7 +18,7 @@ export function FilterBox({ label, value, onChange, ...props }) {
         autoCorrect={false}
         returnKeyType="search"
         {...props}
-        style={styles.input}
+        style={[styles.input, value !== '' && styles.withClear]}
       />
       <View style={styles.magnifier}>
         <Icon name="magnify" color="muted" />
@@ -34,7 +34,8 @@ export function FilterBox({ label, value, onChange, ...props }) {
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
-  input: { paddingHorizontal: TARGET },
+  input: { paddingStart: TARGET },
+  withClear: { paddingEnd: TARGET },
   magnifier: { position: 'absolute', start: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', end: 0 },
 });

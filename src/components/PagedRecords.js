@@ -1,42 +1,20 @@
-import { useState } from 'react';
-import { useQuery } from '../utils/hooks/queries';
 import { useServices } from '../utils/hooks/services';
-import { List } from './List';
-import { Loaded } from './Loaded';
-import { Message } from './Message';
-
-const FIRST_PAGE = 30;
+import { PagedList } from './PagedList';
 
 /**
- * A history of any length, newest first. Older records are read as the end comes near.
+ * A history of any length from the user's database.
  * @template {{ id: string }} Item
- * @param {{
+ * @param {import('./PagedList').Look<Item> & {
  *   topic: string, read: (db: import('../utils/data/database').Database, limit: number) => Promise<Item[]>,
- *   empty: Parameters<typeof Message>[0], Row: import('react').ComponentType<{ item: Item }>, rowHeight: number,
  * }} props
  */
-export function PagedRecords({ topic, read, empty, ...list }) {
+export function PagedRecords({ topic, read, ...look }) {
   const { user } = useServices();
-  const [limit, setLimit] = useState(FIRST_PAGE);
-  // One key for every limit keeps the rows, and the place among them, while more load.
-  const query = useQuery(
-    topic,
-    () => user.read((db) => read(db, limit)),
-    (reload) => user.watch(topic, reload),
-  );
-  function readMore() {
-    setLimit(2 * limit);
-    query.reload();
-  }
   return (
-    <Loaded query={query}>
-      {(items) =>
-        items.length === 0 ? (
-          <Message {...empty} />
-        ) : (
-          <List {...list} items={items} onEndReached={items.length === limit ? readMore : undefined} />
-        )
-      }
-    </Loaded>
+    <PagedList
+      {...look}
+      load={(limit) => user.read((db) => read(db, limit))}
+      watch={(reload) => user.watch(topic, reload)}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
+import { useWasShown } from '../utils/hooks/useWasShown';
 import { mediaAddress } from '../utils/services/backend';
 import { centered } from './theme';
 
@@ -12,9 +13,13 @@ export function Picture({ url, style, children }) {
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {children}
-      {url ? <Image source={{ uri: mediaAddress(url) }} resizeMethod="resize" style={StyleSheet.absoluteFill} /> : null}
+      {url ? <Fetched url={url} /> : null}
     </View>
   );
 }
+
+/** @param {{ url: string }} props No server is asked for the pictures of a tab that the user has not opened. */
+const Fetched = ({ url }) =>
+  useWasShown() && <Image source={{ uri: mediaAddress(url) }} resizeMethod="resize" style={StyleSheet.absoluteFill} />;
 
 const styles = StyleSheet.create({ frame: { ...centered, overflow: 'hidden' } });

@@ -37,6 +37,6 @@ export function Segments({ label, options, spoken, value, onChange }) {
 
 const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.tint, borderRadius: RADIUS },
-  segment: { ...centered, flexGrow: 1, padding: space.xs, borderRadius: RADIUS },
+  segment: { ...centered, flexGrow: 1, paddingVertical: space.xs, paddingHorizontal: space.sm, borderRadius: RADIUS },
   chosen: { backgroundColor: colors.accent },
 }));

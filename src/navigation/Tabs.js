@@ -1,8 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect, useState } from 'react';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
-import { useAppNavigation } from '../utils/hooks/routes';
+import { useWasShown } from '../utils/hooks/useWasShown';
 import { later } from './later';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
@@ -12,22 +11,12 @@ import { useIsWarm } from './useWarmUp';
 const Tab = createBottomTabNavigator();
 
 const LAYOUT = screenLayout({ isAboveTabs: true });
-/** Its pictures come from the network, which nobody may ask before the user does. */
-const ONLY_WHEN_OPENED = { lazy: true };
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 const drawBar = ({ state, navigation }) => <TabBar chosen={state.routes[state.index].name} navigation={navigation} />;
 
-export function Tabs() {
-  const navigation = useAppNavigation();
-  // Under a screen that a link opened, the tabs cost nothing until they are first shown.
-  const [wasShown, setWasShown] = useState(navigation.isFocused);
-  useEffect(
-    () => (wasShown ? undefined : navigation.addListener('focus', () => setWasShown(true))),
-    [navigation, wasShown],
-  );
-  return wasShown ? <ShownTabs /> : null;
-}
+/** Under a screen that a link opened, the tabs cost nothing until they are first shown. */
+export const Tabs = () => (useWasShown() ? <ShownTabs /> : null);
 
 function ShownTabs() {
   const lazy = !useIsWarm();
@@ -36,7 +25,7 @@ function ShownTabs() {
       <Tab.Screen name="Home" getComponent={() => HomeScreen} />
       <Tab.Screen name="Index" getComponent={() => IndexScreen} />
       <Tab.Screen name="Listen" getComponent={() => later('Listen')} />
-      <Tab.Screen name="Watch" getComponent={() => later('Watch')} options={ONLY_WHEN_OPENED} />
+      <Tab.Screen name="Watch" getComponent={() => later('Watch')} />
       <Tab.Screen name="Me" getComponent={() => later('Me')} />
     </Tab.Navigator>
   );

@@ -43,7 +43,7 @@ test('check 12: Home has a banner, and the Reader and the player have no ad', as
   expect(banner()).not.toBeNull();
   fireEvent.press(screen.getByText('مقطع'));
   await settle(10 * MINUTE);
-  expect(screen.getByRole('slider')).toBeVisible();
+  expect(screen.getByRole('adjustable')).toBeVisible();
   expect(banner()).toBeNull();
   expect(google.shown).toBe(0);
 });

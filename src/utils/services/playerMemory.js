@@ -43,8 +43,8 @@ export function createPlayerMemory({ user, now, reportFailedSave }) {
 
   /** @type {(track: Track, ...args: Parameters<typeof user.write>) => void} A full disk is mentioned once a track. */
   function write({ id }, topic, task) {
-    user.write(topic, task).catch(() => {
-      if (warnedOf !== id) reportFailedSave();
+    user.write(topic, task).catch((error) => {
+      if (warnedOf !== id) reportFailedSave(error);
       warnedOf = id;
     });
   }
