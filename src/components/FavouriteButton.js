@@ -3,11 +3,14 @@ import { useService, useStrings } from '../utils/hooks/services';
 import { createFavourites } from '../utils/services/favourites';
 import { IconButton } from './Button';
 
-/** @param {{ type: import('../utils/data/favourites').FavouriteType, id: string }} props */
-export function FavouriteButton({ type, id }) {
+/** @param {{ type: import('../utils/data/favourites').FavouriteType, id: string, name?: string }} props `name` tells it from other hearts. */
+export function FavouriteButton({ type, id, name }) {
   const favourites = useService(createFavourites);
   const t = useStrings().favourite;
   const isOn = useSyncExternalStore(favourites.subscribe, () => favourites.has(type, id));
   const toggle = () => favourites.set(type, id, !isOn);
-  return <IconButton icon={isOn ? 'heart' : 'heart-outline'} label={isOn ? t.remove : t.add} onPress={toggle} />;
+  const action = isOn ? t.remove : t.add;
+  return (
+    <IconButton icon={isOn ? 'heart' : 'heart-outline'} label={name ? `${action}: ${name}` : action} onPress={toggle} />
+  );
 }

@@ -1,33 +1,21 @@
 import { View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { List } from '../../components/List';
-import { Loaded } from '../../components/Loaded';
-import { Message } from '../../components/Message';
 import { Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { FAVOURITES, listFavourites } from '../../utils/data/favourites';
 import { openingWords } from '../../utils/domain/arabic';
-import { previewOf } from '../../utils/domain/library';
+import { previewOf, SECTIONS } from '../../utils/domain/library';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
 import { useSummaries } from '../../utils/hooks/useSummaries';
 import { libraryStrings } from '../../utils/i18n/library';
-import { useRemoveFavourite } from './useRemoveFavourite';
+import { FavouriteList } from './FavouriteList';
+import { RemoveFavourite } from './RemoveFavourite';
 
 export function FavouriteTexts() {
   const t = useStringsOf(libraryStrings).favourites;
-  return (
-    <Loaded query={useSummaries(FAVOURITES, (db) => listFavourites(db, 'content'))}>
-      {(items) =>
-        items.length > 0 ? (
-          <List items={items} Row={FavouriteText} rowHeight={100} />
-        ) : (
-          <Message icon="heart-outline" title={t.empty} help={t.emptyHelp} />
-        )
-      }
-    </Loaded>
-  );
+  const query = useSummaries(FAVOURITES, (db) => listFavourites(db, 'content'));
+  return <FavouriteList query={query} Row={FavouriteText} rowHeight={100} empty={t} />;
 }
 
 /** @param {{ item: import('../../utils/data/library').Summary }} props */
@@ -35,9 +23,11 @@ function FavouriteText({ item }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const t = useStringsOf(libraryStrings);
-  const remove = useRemoveFavourite();
   const { id, section } = item;
   const title = openingWords(item.title);
+  const preview = previewOf(item.opening);
+  // The adhkar of a chapter all bear its name.
+  const name = SECTIONS[section].isRecited ? preview : title;
   return (
     <View style={styles.row}>
       <Touchable testID={id} onPress={() => navigation.navigate('LibraryItem', { section, id })} style={styles.body}>
@@ -45,9 +35,9 @@ function FavouriteText({ item }) {
           {t.origin(item)}
         </Text>
         <Text variant="strong">{title}</Text>
-        <Text color="muted">{previewOf(item.opening)}</Text>
+        <Text color="muted">{preview}</Text>
       </Touchable>
-      <IconButton icon="heart" label={t.favourites.remove(title)} onPress={() => remove('content', id)} />
+      <RemoveFavourite type="content" id={id} name={name} />
     </View>
   );
 }

@@ -1,15 +1,11 @@
-import { IconButton } from '../../components/Button';
-import { List } from '../../components/List';
-import { Loaded } from '../../components/Loaded';
-import { Message } from '../../components/Message';
 import { VIDEO_ROW_HEIGHT, VideoRow } from '../../components/VideoRow';
 import { FAVOURITES, listFavourites } from '../../utils/data/favourites';
 import { readVideos } from '../../utils/data/videos';
 import { useContentQuery } from '../../utils/hooks/queries';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
 import { watchStrings } from '../../utils/i18n/watch';
-import { useRemoveFavourite } from './useRemoveFavourite';
+import { FavouriteList } from './FavouriteList';
+import { RemoveFavourite } from './RemoveFavourite';
 
 /** Newest first. One that a pack has removed is left out and stays stored, since a later pack may bring it back. */
 export function FavouriteVideos() {
@@ -20,22 +16,17 @@ export function FavouriteVideos() {
     return content.read('catalog', (db) => readVideos(db, ids));
   }
   return (
-    <Loaded query={useContentQuery(FAVOURITES, load, FAVOURITES)}>
-      {(items) =>
-        items.length > 0 ? (
-          <List items={items} Row={Row} rowHeight={VIDEO_ROW_HEIGHT} />
-        ) : (
-          <Message icon="heart-outline" title={t.noFavourites} help={t.noFavouritesHelp} />
-        )
-      }
-    </Loaded>
+    <FavouriteList
+      query={useContentQuery(FAVOURITES, load, FAVOURITES)}
+      Row={Row}
+      rowHeight={VIDEO_ROW_HEIGHT}
+      empty={t}
+    />
   );
 }
 
 /** @param {{ item: import('../../utils/data/videos').Video }} props */
 function Row({ item }) {
-  const t = useStringsOf(libraryStrings).favourites;
-  const remove = useRemoveFavourite();
-  const heart = <IconButton icon="heart" label={t.remove(item.title)} onPress={() => remove('video', item.id)} />;
+  const heart = <RemoveFavourite type="video" id={item.id} name={item.title} />;
   return <VideoRow item={item} action={heart} />;
 }

@@ -1,32 +1,53 @@
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useProseType } from '../../components/Prose';
 import { column, space } from '../../components/theme';
-import { offsetAt, positionAt } from '../../utils/domain/library';
-import { useSetting } from '../../utils/hooks/services';
+import { offsetAt, positionAt, screenfulEnd } from '../../utils/domain/library';
+import { useFontScale } from '../../utils/platform/access';
 
-const FIRST_BLOCKS = 3;
-const MORE_BLOCKS = 6;
 const PAUSE_MS = 100;
+const MARGIN = space.lg + space.xs;
+const BARS_HEIGHT = 120;
+/** Of the font size, for vowelled Naskh. Bare text is wider, so a guess errs towards drawing more. */
+const CHARACTER_WIDTH = 0.21;
+
+/**
+ * @typedef {object} Block
+ * @property {import('react').ReactNode} content
+ * @property {number} length How many characters of prose it has.
+ * @property {number} extra The least height of whatever else it has.
+ */
 
 /**
  * @typedef {object} Props
- * @property {import('react').ReactNode[]} blocks
- * @property {number} openAt In blocks, with a fraction. It counts at the first render only.
+ * @property {string} label
+ * @property {Block[]} blocks
+ * @property {number} [openAt] In blocks, with a fraction. It counts at the first render only.
  * @property {(position: number) => void} [onScrollTo]
+ * @property {boolean} [autoFocus]
  */
 
 /**
  * A long page that opens at a position, and keeps it when the text's size changes.
  * @param {Props} props
  */
-export function Blocks({ blocks, openAt, onScrollTo }) {
-  const { width, fontScale } = useWindowDimensions();
-  const layout = [useSetting('fontSize'), width, fontScale].join();
-  const position = useRef(Math.min(openAt, blocks.length - 1));
+export function Blocks({ openAt = 0, onScrollTo, autoFocus, ...props }) {
+  const { width, height } = useWindowDimensions();
+  const scale = useFontScale();
+  const { fontSize, lineHeight } = useProseType();
+  const perLine = (Math.min(width, column.maxWidth) - 2 * MARGIN) / (fontSize * scale * CHARACTER_WIDTH);
+  const guesses = props.blocks.map(({ length, extra }) => Math.ceil(length / perLine) * lineHeight * scale + extra);
+  const position = useRef(Math.min(openAt, guesses.length - 1));
+  const view = useRef(/** @type {ScrollView | null} */ (null));
+  useEffect(() => {
+    if (autoFocus) view.current?.getNativeScrollRef()?.focus();
+  }, [autoFocus]);
   return (
     <Scroller
-      key={layout}
-      blocks={blocks}
+      key={[fontSize, width, scale].join()}
+      {...props}
+      view={view}
+      fillFrom={(start) => screenfulEnd(guesses, start, height - BARS_HEIGHT)}
       getPosition={() => position.current}
       onScrollTo={(next) => {
         position.current = next;
@@ -36,20 +57,24 @@ export function Blocks({ blocks, openAt, onScrollTo }) {
   );
 }
 
-/** @param {Pick<Required<Props>, 'blocks' | 'onScrollTo'> & { getPosition: () => number }} props */
-function Scroller({ blocks, getPosition, onScrollTo }) {
-  const view = useRef(/** @type {ScrollView | null} */ (null));
+/**
+ * @param {Pick<Required<Props>, 'label' | 'blocks' | 'onScrollTo'> & {
+ *   view: import('react').RefObject<ScrollView | null>, fillFrom: (start: number) => number, getPosition: () => number,
+ * }} props
+ */
+function Scroller({ label, blocks, view, fillFrom, getPosition, onScrollTo }) {
   const heights = useRef(/** @type {number[]} */ ([]));
   const [openAt] = useState(getPosition);
   const [isPlaced, setPlaced] = useState(openAt === 0);
 
-  // Shaping vowelled Naskh is slow, so what lies below the screen follows in small steps.
-  const [drawn, setDrawn] = useState(Math.floor(openAt) + (isPlaced ? FIRST_BLOCKS : 2 * MORE_BLOCKS));
+  // Shaping vowelled Naskh is slow, so what lies below the screen follows a screenful at a time.
+  const [drawn, setDrawn] = useState(() => (isPlaced ? fillFrom(0) : fillFrom(fillFrom(Math.ceil(openAt)))));
+  const next = fillFrom(drawn);
   useEffect(() => {
-    if (drawn >= blocks.length) return undefined;
-    const timer = setTimeout(() => setDrawn(drawn + MORE_BLOCKS), PAUSE_MS);
+    if (next === drawn) return undefined;
+    const timer = setTimeout(() => startTransition(() => setDrawn(next)), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [drawn, blocks.length]);
+  }, [drawn, next]);
 
   /** @type {(index: number, height: number) => void} */
   function measure(index, height) {
@@ -65,6 +90,8 @@ function Scroller({ blocks, getPosition, onScrollTo }) {
     <ScrollView
       ref={view}
       tabIndex={0}
+      role="region"
+      aria-label={label}
       testID="library-page"
       scrollEventThrottle={100}
       // A browser sends one last event after the page has been turned.
@@ -73,9 +100,9 @@ function Scroller({ blocks, getPosition, onScrollTo }) {
       }
       contentContainerStyle={[styles.content, !isPlaced && styles.hidden]}
     >
-      {blocks.slice(0, drawn).map((block, index) => (
+      {blocks.slice(0, drawn).map(({ content }, index) => (
         <View key={index} onLayout={({ nativeEvent }) => measure(index, nativeEvent.layout.height)}>
-          {block}
+          {content}
         </View>
       ))}
     </ScrollView>
@@ -83,6 +110,6 @@ function Scroller({ blocks, getPosition, onScrollTo }) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...column, paddingHorizontal: space.lg + space.xs, paddingBottom: space.xxl },
+  content: { ...column, paddingHorizontal: MARGIN, paddingBottom: space.xxl },
   hidden: { opacity: 0 },
 });

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { FilterBox } from '../../components/FilterBox';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
@@ -8,6 +8,7 @@ import { Message } from '../../components/Message';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { column, space } from '../../components/theme';
+import { UnseenStatus } from '../../components/UnseenStatus';
 import { readContents } from '../../utils/data/library';
 import { openingWords } from '../../utils/domain/arabic';
 import { createFilter, SECTIONS } from '../../utils/domain/library';
@@ -19,6 +20,7 @@ import { EntryRow } from './EntryRow';
 import { GoToHadith } from './GoToHadith';
 import { Missing } from './Missing';
 import { ResumeReading } from './ResumeReading';
+import { useHasRoom } from './useHasRoom';
 
 /** @typedef {import('../../utils/domain/library').Section} Section */
 
@@ -32,22 +34,15 @@ const LONGEST_TITLE = 32;
  */
 export function Contents({ section, category }) {
   const navigation = useAppNavigation();
-  const { goTo } = useStrings();
   const t = useStringsOf(libraryStrings);
   const query = useContent(SECTIONS[section].database, readContents, section, category);
-  const [isGoToOpen, setGoToOpen] = useState(false);
   const trail = query.value?.trail ?? [];
   const [own, parent] = [t.sections[section], ...trail.map(({ name }) => name)].reverse();
   // Some of Bukhari's chapter names run to a paragraph.
   const [title, subtitle] = own.length > LONGEST_TITLE ? [parent, openingWords(own)] : [own, parent];
   const canGoTo = section === 'bukhari' && query.value?.entries.length !== 0;
   return (
-    <Screen
-      title={title}
-      subtitle={subtitle}
-      onBack={navigation.goBack}
-      actions={canGoTo && <Button kind="plain" label={goTo.short} onPress={() => setGoToOpen(true)} />}
-    >
+    <Screen title={title} subtitle={subtitle} onBack={navigation.goBack} actions={canGoTo && <GoToButton />}>
       <Loaded query={query}>
         {({ entries }) => {
           if (entries.length > 0) return <Entries section={section} trail={trail} entries={entries} />;
@@ -55,23 +50,38 @@ export function Contents({ section, category }) {
           return <Message icon="book-off-outline" title={t.notInstalled} help={t.notInstalledHelp} />;
         }}
       </Loaded>
-      {isGoToOpen && <GoToHadith onClose={() => setGoToOpen(false)} />}
     </Screen>
+  );
+}
+
+function GoToButton() {
+  const label = useStrings().goTo.short;
+  const [isOpen, setOpen] = useState(false);
+  const open = () => setOpen(true);
+  return (
+    <>
+      {useHasRoom() ? (
+        <Button kind="plain" label={label} onPress={open} />
+      ) : (
+        <IconButton icon="dialpad" label={label} onPress={open} />
+      )}
+      {isOpen && <GoToHadith onClose={() => setOpen(false)} />}
+    </>
   );
 }
 
 /** @param {{ section: Section } & Awaited<ReturnType<typeof readContents>>} props */
 function Entries({ section, trail, entries }) {
   const t = useStringsOf(libraryStrings);
+  const navigation = useAppNavigation();
+  const hasRoom = useHasRoom();
   const [typed, setTyped] = useState('');
   const filter = useDeferredValue(typed);
   const find = useMemo(() => createFilter(entries.map((entry) => ({ ...entry, section }))), [entries, section]);
-  const list = useMemo(() => {
-    const found = find(filter);
-    if (found.length === 0) return <Message icon="magnify" title={t.noMatch} help={t.noMatchHelp} />;
-    // A new filter starts from the top, where its best match is.
-    return <List key={filter} items={found} Row={EntryRow} rowHeight={57} />;
-  }, [find, filter, t]);
+  const found = useMemo(() => find(filter), [find, filter]);
+  // A new filter starts from the top, where its best match is.
+  const list = useMemo(() => <List key={filter} items={found} Row={EntryRow} rowHeight={57} />, [filter, found]);
+  const searchTexts = { label: t.searchTexts, onPress: () => navigation.navigate('Search', { q: typed }) };
   const note = trail.at(-1)?.note;
   const bookDepth = SECTIONS[section].hasWorks ? 1 : 0;
   return (
@@ -84,11 +94,18 @@ function Entries({ section, trail, entries }) {
         )}
         {entries.length > MOST_UNFILTERED && (
           <View style={styles.spaced}>
-            <FilterBox label={t.filter} value={typed} onChange={setTyped} maxLength={MOST_TYPED} />
+            <FilterBox
+              label={t.filter}
+              placeholder={hasRoom ? t.filter : t.search}
+              value={typed}
+              onChange={setTyped}
+              maxLength={MOST_TYPED}
+            />
+            <UnseenStatus>{filter && t.matches(found.length)}</UnseenStatus>
           </View>
         )}
       </View>
-      {list}
+      {found.length > 0 ? list : <Message icon="magnify" title={t.noMatch} help={t.noMatchHelp} action={searchTexts} />}
       {trail.length <= bookDepth && typed === '' && <ResumeReading section={section} work={trail[0]?.id} />}
     </>
   );

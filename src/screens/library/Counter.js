@@ -9,22 +9,26 @@ import { addTaps, DHIKR_COUNTS, readCounts, uncountOne } from '../../utils/data/
 import { dayKey } from '../../utils/domain/hijri';
 import { useUserData } from '../../utils/hooks/queries';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { useToday } from '../../utils/hooks/useToday';
+import { useLive } from '../../utils/hooks/useSpoken';
+import { useTodayKey } from '../../utils/hooks/useTodayKey';
 import { libraryStrings } from '../../utils/i18n/library';
 import { vibrate } from '../../utils/platform/system';
+import { useHasRoom } from './useHasRoom';
 
-export const useTodaysCounts = () => useUserData(DHIKR_COUNTS, readCounts, dayKey(useToday()));
+export const useTodaysCounts = () => useUserData(DHIKR_COUNTS, readCounts, useTodayKey());
 
 /**
  * A tap adds to what is stored, so speed loses none, and the number that shows has been saved.
- * @param {{ id: string, count: number, target: number }} props
+ * @param {{ id: string, count: number, target: number, name?: string }} props
  */
-export function Counter({ id, count, target }) {
+export function Counter({ id, count, target, name }) {
   const styles = useStyles();
   const { user, now, reportFailedSave } = useServices();
   const t = useStringsOf(libraryStrings);
   const shown = Math.min(count, target);
   const isDone = shown === target;
+  const progress = t.session.counter(shown, target);
+  const hasRoom = useHasRoom();
   const color = isDone ? 'onAccent' : 'accent';
 
   // Taps that come while a write waits its turn join it, so that a slow disk builds no backlog.
@@ -54,21 +58,25 @@ export function Counter({ id, count, target }) {
     <View style={styles.counter}>
       <Touchable
         testID={`count-${id}`}
-        aria-label={t.session.counter(shown, target)}
-        aria-live="polite"
+        aria-label={t.named(progress, name)}
+        {...useLive(progress)}
         onPress={add}
         style={styles.button}
       >
         <View style={[styles.fill, { width: `${(100 * shown) / target}%` }, isDone && styles.done]} />
         <Icon name={isDone ? 'check' : 'gesture-tap'} color={color} />
-        <Text color={color} style={styles.times}>
-          {isDone ? t.session.done : t.session.times(target)}
-        </Text>
+        {hasRoom && <Text color={color}>{isDone ? t.session.done : t.session.times(target)}</Text>}
         <Text variant="strong" color={color} style={styles.number}>
           {t.outOf(shown, target)}
         </Text>
       </Touchable>
-      <IconButton icon="undo" color="muted" label={t.session.undo} disabled={count === 0} onPress={undo} />
+      <IconButton
+        icon="undo"
+        color="muted"
+        label={t.named(t.session.undo, name)}
+        disabled={count === 0}
+        onPress={undo}
+      />
     </View>
   );
 }
@@ -89,6 +97,5 @@ const useStyles = themedStyles((colors) => ({
   },
   fill: { position: 'absolute', top: 0, bottom: 0, start: 0, backgroundColor: colors.tint },
   done: { backgroundColor: colors.accent },
-  times: { flex: 1 },
-  number: { flexShrink: 1, fontSize: 20, lineHeight: 32 },
+  number: { flexShrink: 1, marginStart: 'auto', fontSize: 20, lineHeight: 32 },
 }));

@@ -7,11 +7,11 @@ import { useServices, useStrings, useStringsOf } from '../../utils/hooks/service
 import { libraryStrings } from '../../utils/i18n/library';
 import { copyText, shareText } from '../../utils/platform/sharing';
 
-/** @param {{ item: import('../../utils/data/library').Item }} props */
-export function ItemActions({ item }) {
+/** @param {{ item: import('../../utils/data/library').Item, name?: string }} props */
+export function ItemActions({ item, name }) {
   const { notice } = useServices();
   const t = useStrings().reader;
-  const { origin } = useStringsOf(libraryStrings);
+  const { origin, named } = useStringsOf(libraryStrings);
   /** @param {typeof shareText} send */
   const quote = (send) =>
     send(quotationOf(item, origin(item))).then(
@@ -20,9 +20,9 @@ export function ItemActions({ item }) {
     );
   return (
     <View style={row}>
-      <FavouriteButton type="content" id={item.id} />
-      <IconButton icon="content-copy" label={t.copy} onPress={() => quote(copyText)} />
-      <IconButton icon="share-variant-outline" label={t.share} onPress={() => quote(shareText)} />
+      <FavouriteButton type="content" id={item.id} name={name} />
+      <IconButton icon="content-copy" label={named(t.copy, name)} onPress={() => quote(copyText)} />
+      <IconButton icon="share-variant-outline" label={named(t.share, name)} onPress={() => quote(shareText)} />
     </View>
   );
 }

@@ -6,14 +6,14 @@ import { useContent } from '../../utils/hooks/queries';
 
 /**
  * A play button, if the text has a recording. Where the text expects one, its room is kept so that nothing jumps.
- * @param {{ item: { id: string, hasAudio?: number } }} props
+ * @param {{ item: { id: string, hasAudio?: number }, style?: import('react-native').ViewStyle }} props
  */
-export function ItemAudio({ item }) {
+export function ItemAudio({ item, style }) {
   const track = useContent('catalog', trackOfItem, item.id).value;
   if (!track && !item.hasAudio) return null;
-  return <View style={styles.audio}>{track && <PlayButton track={track} />}</View>;
+  return <View style={[styles.audio, style]}>{track && <PlayButton track={track} />}</View>;
 }
 
 const styles = StyleSheet.create({
-  audio: { alignItems: 'flex-start', gap: space.xs, minHeight: TARGET, marginVertical: space.sm },
+  audio: { alignItems: 'flex-start', gap: space.xs, minHeight: TARGET },
 });

@@ -3,19 +3,21 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/Button';
+import { FontSizeButton } from '../../components/FontSizeButton';
 import { Loaded } from '../../components/Loaded';
 import { NotFound } from '../../components/NotFound';
 import { Screen } from '../../components/Screen';
 import { column, row, space, themedStyles } from '../../components/theme';
+import { UnseenStatus } from '../../components/UnseenStatus';
 import { listBookPlaces } from '../../utils/data/bookPlaces';
 import { readPage } from '../../utils/data/library';
+import { openingWords } from '../../utils/domain/arabic';
 import { parseSection, SECTIONS } from '../../utils/domain/library';
 import { useContentQuery } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
-import { FontSizeButton } from '../../components/FontSizeButton';
 import { ItemActions } from './ItemActions';
 import { ItemText } from './ItemText';
 import { Missing } from './Missing';
@@ -82,6 +84,7 @@ function Toolbar({ page: { item, previous, next } }) {
       <IconButton icon="chevron-right" label={t.previous} {...turningTo(previous)} />
       <ItemActions item={item} />
       <IconButton icon="chevron-left" label={t.next} {...turningTo(next)} />
+      <UnseenStatus>{t.named(t.origin(item), openingWords(item.title))}</UnseenStatus>
     </View>
   );
 }

@@ -17,6 +17,7 @@ import { useSavePlace } from './useSavePlace';
 /** @typedef {import('../../utils/data/library').Page} Page */
 
 const LONGEST_HEADING = 120;
+const TITLE_HEIGHT = 60;
 
 /** @param {{ page: Page, openAt: number, isReading: boolean }} props */
 export function ItemText({ page, openAt, isReading }) {
@@ -25,27 +26,37 @@ export function ItemText({ page, openAt, isReading }) {
   const { item } = page;
   const onScrollTo = useSavePlace(isReading ? item : null, openAt);
   const blocks = [
-    <View key="head">
-      <Title page={page} />
-      <ItemAudio item={item} />
-      {item.lead ? (
+    {
+      length: item.title.length + (item.lead?.length ?? 0),
+      extra: TITLE_HEIGHT,
+      content: (
         <>
-          <View style={styles.question}>
-            <Label>{t.question}</Label>
-            <Prose selectable>{item.lead}</Prose>
-          </View>
-          <Label>{t.answer}</Label>
+          <Title page={page} />
+          <ItemAudio item={item} style={styles.audio} />
+          {item.lead ? (
+            <>
+              <View style={styles.question}>
+                <Label>{t.question}</Label>
+                <Prose selectable>{item.lead}</Prose>
+              </View>
+              <Label>{t.answer}</Label>
+            </>
+          ) : null}
         </>
-      ) : null}
-    </View>,
-    ...paragraphsOf(item.body).map((paragraph, index) => (
-      <Prose key={index} selectable style={styles.paragraph}>
-        {paragraph}
-      </Prose>
-    )),
-    <Ending key="end" page={page} />,
+      ),
+    },
+    ...paragraphsOf(item.body).map((paragraph) => ({
+      length: paragraph.length,
+      extra: 0,
+      content: (
+        <Prose selectable style={styles.paragraph}>
+          {paragraph}
+        </Prose>
+      ),
+    })),
+    { length: 0, extra: 0, content: <Ending page={page} /> },
   ];
-  return <Blocks blocks={blocks} openAt={openAt} onScrollTo={onScrollTo} />;
+  return <Blocks label={t.book(item)} blocks={blocks} openAt={openAt} onScrollTo={onScrollTo} />;
 }
 
 /** @param {{ children: string }} props */
@@ -153,6 +164,7 @@ const useStyles = themedStyles((colors) => ({
     borderStartWidth: 2,
     borderColor: colors.ornament,
   },
+  audio: { marginBottom: space.lg },
   paragraph: { marginBottom: space.md },
   ending: { gap: space.md },
   source: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },

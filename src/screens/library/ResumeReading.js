@@ -10,6 +10,7 @@ import { sectionOf, SECTIONS } from '../../utils/domain/library';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { useSummaries } from '../../utils/hooks/useSummaries';
 import { libraryStrings } from '../../utils/i18n/library';
+import { useHasRoom } from './useHasRoom';
 import { useOpenText } from './useOpenText';
 
 /**
@@ -23,6 +24,7 @@ export function ResumeReading({ section, work }) {
   const { home } = useStrings();
   const t = useStringsOf(libraryStrings);
   const { openCategory, readItem } = useOpenText(section);
+  const hasRoom = useHasRoom();
   const item = useSummaries(BOOK_PLACES, async (db) =>
     (await listBookPlaces(db))
       .filter(({ book, id }) => (work ? book === work : sectionOf(id) === section))
@@ -30,17 +32,20 @@ export function ResumeReading({ section, work }) {
   ).value?.[0];
   if (!item) return null;
   const chapter = SECTIONS[section].isRecited ? item.trail.at(-1) : undefined;
+  const where = `${home.continueReading}: ${t.origin(item)}`;
+  const title = openingWords(chapter?.name ?? item.title);
   return (
     <Touchable
       testID="resume-book"
+      aria-label={`${where}، ${title}`}
       onPress={() => (chapter ? openCategory(chapter.id) : readItem(item.id))}
       style={[styles.bar, { paddingBottom: bottom + space.md }]}
     >
       <View style={styles.texts}>
         <Text variant="label" color="gilt">
-          {`${home.continueReading}: ${t.origin(item)}`}
+          {hasRoom ? where : home.continueReading}
         </Text>
-        <Text color="onBinding">{openingWords(chapter?.name ?? item.title)}</Text>
+        {hasRoom && <Text color="onBinding">{title}</Text>}
       </View>
       <Icon name="book-open-page-variant-outline" color="gilt" />
     </Touchable>

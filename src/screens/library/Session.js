@@ -1,15 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { FontSizeButton } from '../../components/FontSizeButton';
 import { Loaded } from '../../components/Loaded';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Prose } from '../../components/Prose';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { column, row, space, themedStyles } from '../../components/theme';
+import { LiveText } from '../../components/Text';
+import { column, row, space, TARGET } from '../../components/theme';
 import { DHIKR_COUNTS, resetCounts } from '../../utils/data/dhikrCounts';
 import { readChapter } from '../../utils/data/library';
 import { sessionProgress } from '../../utils/domain/library';
@@ -19,10 +19,8 @@ import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { Blocks } from './Blocks';
-import { Counter, useTodaysCounts } from './Counter';
-import { FontSizeButton } from '../../components/FontSizeButton';
-import { ItemActions } from './ItemActions';
-import { ItemAudio } from './ItemAudio';
+import { useTodaysCounts } from './Counter';
+import { Dhikr, sizeOfDhikr } from './Dhikr';
 import { Missing } from './Missing';
 import { useSavePlace } from './useSavePlace';
 
@@ -46,38 +44,52 @@ export function Session({ section, category }) {
           if (items.length === 0) return <Missing />;
           // The adhkar can be read even if the counts cannot; a tap then says that it was not saved.
           const readable = counts.error ? { ...counts, value: {} } : counts;
-          return <Loaded query={readable}>{(today) => <Recitation items={items} counts={today} />}</Loaded>;
+          return (
+            <Loaded query={readable}>{(today) => <Recitation title={title} items={items} counts={today} />}</Loaded>
+          );
         }}
       </Loaded>
     </Screen>
   );
 }
 
-/** @param {{ items: Item[], counts: Record<string, number> }} props */
-function Recitation({ items, counts }) {
-  const styles = useStyles();
+/** @param {{ title: string, items: Item[], counts: Record<string, number> }} props */
+function Recitation({ title, items, counts }) {
   const { user } = useServices();
   const t = useStringsOf(libraryStrings).session;
   const { bottom } = useSafeAreaInsets();
   const [isResetting, setResetting] = useState(false);
   const { done, total, isBegun, resumeAt } = sessionProgress(items, counts);
   useSavePlace(items[0].section === 'fortress' ? items[0] : null, 0);
+  // What was finished earlier today is left out, so that going on costs no more than beginning.
+  const [firstStart] = useState(resumeAt);
+  const [start, setStart] = useState(resumeAt);
+  if (start > 0 && !isBegun) setStart(0);
+  const earlier = {
+    length: 0,
+    extra: TARGET,
+    content: <Button kind="plain" icon="chevron-up" label={t.earlier} onPress={() => setStart(0)} />,
+  };
+  const blocks = items.map((item, index) => ({
+    ...sizeOfDhikr(item),
+    content: <Dhikr item={item} rank={index + 1} count={counts[item.id] ?? 0} />,
+  }));
   const ids = items.map(({ id }) => id);
   return (
     <>
       <Blocks
-        openAt={resumeAt}
-        blocks={items.map((item) => (
-          <Dhikr key={item.id} item={item} count={counts[item.id] ?? 0} />
-        ))}
+        key={start}
+        label={title}
+        blocks={start > 0 ? [earlier, ...blocks.slice(start)] : blocks}
+        autoFocus={start !== firstStart}
       />
       {total > 0 && (
         <View style={[column, { paddingBottom: bottom }]}>
           <ProgressBar fraction={done / total} label={t.progress} />
           <View style={styles.status}>
-            <Text role="status" aria-live="polite" variant="strong" color="accent" style={styles.grow}>
+            <LiveText role="status" variant="strong" color="accent" style={styles.grow}>
               {t.status(done, total)}
-            </Text>
+            </LiveText>
             <IconButton icon="restart" label={t.reset} disabled={!isBegun} onPress={() => setResetting(true)} />
           </View>
         </View>
@@ -95,41 +107,7 @@ function Recitation({ items, counts }) {
   );
 }
 
-const Dhikr = memo(function Dhikr(/** @type {{ item: Item, count: number }} */ { item, count }) {
-  const styles = useStyles();
-  const t = useStringsOf(libraryStrings);
-  const [isSourceShown, setSourceShown] = useState(false);
-  return (
-    <View testID={item.id} style={styles.dhikr}>
-      <Prose selectable>{item.body}</Prose>
-      {item.repeat ? <Counter id={item.id} count={count} target={item.repeat} /> : null}
-      {item.remark ? (
-        <Prose small color="gold">
-          {item.remark}
-        </Prose>
-      ) : null}
-      <ItemAudio item={item} />
-      <View style={styles.actions}>
-        <ItemActions item={item} />
-        <Button
-          kind="plain"
-          icon={isSourceShown ? 'chevron-up' : 'chevron-down'}
-          label={t.source}
-          onPress={() => setSourceShown(!isSourceShown)}
-        />
-      </View>
-      {isSourceShown && (
-        <Prose small color="muted" aria-live="polite">
-          {item.source ?? t.origin(item)}
-        </Prose>
-      )}
-    </View>
-  );
-});
-
-const useStyles = themedStyles((colors) => ({
-  dhikr: { paddingTop: space.lg, paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.line },
-  actions: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', marginHorizontal: -space.sm },
+const styles = StyleSheet.create({
   status: { ...row, paddingStart: space.lg, paddingEnd: space.xs },
   grow: { flex: 1 },
-}));
+});

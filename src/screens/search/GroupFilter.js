@@ -7,13 +7,13 @@ import { searchStrings } from '../../utils/i18n/search';
 import { listProps } from '../../utils/platform/shell';
 
 /**
- * Each group with its total, to show one alone. It also announces the total of them all.
+ * Each group with its total, to show one alone.
  * @param {{
  *   groups: { type: string, total: number }[], chosen: string | null, isFinal: boolean,
- *   onChoose: (type: string | null) => void,
+ *   onChoose: (type: string | null) => void, onDrawn: (type: string | null, option: View | null) => void,
  * }} props
  */
-export function GroupFilter({ groups, chosen, isFinal, onChoose }) {
+export function GroupFilter({ groups, chosen, isFinal, onChoose, onDrawn }) {
   const styles = useStyles();
   const { number } = useStrings();
   const t = useStringsOf(searchStrings);
@@ -27,6 +27,7 @@ export function GroupFilter({ groups, chosen, isFinal, onChoose }) {
           {[...all, ...options].map(({ type, name, total }) => (
             <Touchable
               key={type ?? 'all'}
+              {...{ ref: (/** @type {View | null} */ option) => void onDrawn(type, option) }}
               role="radio"
               aria-checked={type === chosen}
               aria-label={t.filterLabel(name, total)}
@@ -41,9 +42,6 @@ export function GroupFilter({ groups, chosen, isFinal, onChoose }) {
           ))}
         </View>
       </ScrollView>
-      <Text role="status" aria-live="polite" style={styles.spoken}>
-        {isFinal ? t.results(sum) : ''}
-      </Text>
     </View>
   );
 }
@@ -60,5 +58,4 @@ const useStyles = themedStyles((colors) => ({
     borderColor: 'transparent',
   },
   chosen: { borderColor: colors.accent },
-  spoken: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', color: 'transparent' },
 }));

@@ -1,7 +1,8 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { LiveText } from '../../components/Text';
 import { column, row, space, TARGET, themedStyles } from '../../components/theme';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { onlineSearchStrings } from '../../utils/i18n/onlineSearch';
@@ -22,14 +23,20 @@ export function OnlineNote({ status, onAsk }) {
   const styles = useStyles();
   const t = useStringsOf(onlineSearchStrings);
   const { retry } = useStrings();
+  const note = useRef(/** @type {View | null} */ (null));
+  function ask() {
+    // The button is about to go.
+    note.current?.focus();
+    onAsk();
+  }
   return (
-    <View style={styles.note}>
+    <View ref={note} tabIndex={-1} style={styles.note}>
       <Icon name={ICONS[status]} size={20} color="muted" />
-      <Text testID="online-note" variant="caption" aria-live="polite" style={styles.text}>
+      <LiveText testID="online-note" variant="caption" style={styles.text}>
         {t.status[status]}
-      </Text>
-      {status === 'idle' && <Button kind="plain" label={t.ask} onPress={onAsk} />}
-      {status === 'failed' && <Button kind="plain" label={retry} onPress={onAsk} />}
+      </LiveText>
+      {status === 'idle' && <Button kind="plain" label={t.ask} onPress={ask} />}
+      {status === 'failed' && <Button kind="plain" label={retry} onPress={ask} />}
     </View>
   );
 }
@@ -38,11 +45,12 @@ const useStyles = themedStyles((colors) => ({
   note: {
     ...column,
     ...row,
-    gap: space.sm,
+    flexWrap: 'wrap',
+    columnGap: space.sm,
     minHeight: TARGET,
     paddingStart: space.lg,
     paddingEnd: space.sm,
     backgroundColor: colors.tint,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexBasis: '40%' },
 }));

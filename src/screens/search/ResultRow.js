@@ -1,13 +1,15 @@
 import { memo } from 'react';
 import { QURAN_LINE_HEIGHT, QuranText } from '../../components/QuranText';
+import { SpeakerRow } from '../../components/SpeakerRow';
 import { Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { TrackRow } from '../../components/TrackRow';
 import { VideoRow } from '../../components/VideoRow';
 import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { usePlainText } from '../../utils/hooks/usePlainText';
 import { libraryStrings } from '../../utils/i18n/library';
-import { AudioRow } from './AudioRow';
 
 const AYAH_SIZE = 21;
 
@@ -15,19 +17,27 @@ export const ResultRow = memo(
   /** @param {{ result: import('../../utils/data/search').Result }} props */
   function ResultRow({ result }) {
     if ('video' in result) return <VideoRow item={result.video} />;
-    if ('track' in result || 'reciter' in result) return <AudioRow result={result} />;
+    if ('track' in result) return <TrackRow track={result.track} showsSpeaker />;
+    if ('reciter' in result) return <SpeakerRow item={result.reciter} />;
     return 'ref' in result ? <AyahRow result={result} /> : <ItemRow result={result} />;
   },
 );
 
 /** @param {{ result: import('../../utils/data/search').AyahResult }} props */
-function AyahRow({ result: { id, ref, excerpt } }) {
+function AyahRow({ result: { id, ref, excerpt, start, end } }) {
   const styles = useStyles();
   const openReader = useOpenReader();
+  const reference = useStrings().reference(ref);
+  const plainText = usePlainText();
   return (
-    <Touchable testID={`result-${id}`} onPress={() => openReader(ref, { visit: true })} style={styles.row}>
+    <Touchable
+      testID={`result-${id}`}
+      aria-label={plainText && `${reference}: ${plainText(ref, start, end)}`}
+      onPress={() => openReader(ref, { visit: true })}
+      style={styles.row}
+    >
       <Text variant="label" color="gold">
-        {useStrings().reference(ref)}
+        {reference}
       </Text>
       <Text style={styles.ayah}>
         {excerpt.map(({ text, isMatch }, at) => (

@@ -1,68 +1,93 @@
-import { memo, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
-import { Failure, Loading } from '../../components/Message';
-import { Heading, Text } from '../../components/Text';
-import { column, row, space } from '../../components/theme';
+import { Failure } from '../../components/Message';
+import { Text } from '../../components/Text';
+import { column, space } from '../../components/theme';
+import { UnseenStatus } from '../../components/UnseenStatus';
 import { useOpenReader } from '../../utils/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { searchStrings } from '../../utils/i18n/search';
 import { listProps } from '../../utils/platform/shell';
-import { PREVIEW_SIZE } from '../../utils/services/search';
 import { Advice } from './Advice';
 import { GroupFilter } from './GroupFilter';
+import { GroupHeading } from './GroupHeading';
 import { ResultRow } from './ResultRow';
 import { useMerged } from './useMerged';
 import { useOutcome } from './useOutcome';
-import { usePages } from './usePages';
+import { WholeGroup } from './WholeGroup';
 
 /** @typedef {import('../../utils/services/onlineSearch').ShownGroup} ShownGroup */
-/** @typedef {{ id: string, content: import('react').ReactNode }} Line */
-
-const ROW_HEIGHT = 130;
-
-/** @param {{ item: Line }} props */
-const Row = ({ item }) => item.content;
 
 /** @param {{ query: import('../../utils/data/search').Searchable, hits?: import('./useMerged').Hits }} props */
 export function Results({ query, hits }) {
   const t = useStringsOf(searchStrings);
   const { outcome: local, retry } = useOutcome(query);
   const outcome = useMerged(local, local?.query === query ? hits : undefined);
-  const [chosenType, choose] = useState(/** @type {string | null} */ (null));
-  if (!outcome) return <Loading />;
-
-  const { groups, pending, failed } = outcome;
-  const surah = outcome.query.kind === 'words' ? outcome.query.surah : undefined;
-  if (groups.length === 0 && pending.length === 0 && failed.length === 0 && !surah) {
-    return <Advice title={t.nothing} help={t.nothingHelp} />;
-  }
-
-  const lead = surah ? <SurahShortcut surah={surah} /> : null;
-  const failure = failed.length > 0 && <Failure inline title={t.failed} help={t.failedHelp(failed)} onRetry={retry} />;
-  const isFinal = pending.length === 0;
-  const chosen = groups.length === 1 && isFinal ? groups[0] : groups.find(({ type }) => type === chosenType);
+  const total = outcome?.groups.reduce((sum, group) => sum + group.total, 0) ?? 0;
   return (
     <>
-      <GroupFilter groups={groups} chosen={chosen?.type ?? null} isFinal={isFinal} onChoose={choose} />
-      {chosen ? (
-        <WholeGroup key={`${chosen.type} ${chosen.serial}`} group={chosen} lead={lead} failure={failure} />
-      ) : (
-        <Overview query={outcome.query}>
-          {lead}
-          {groups.map((group) => (
-            <Preview key={group.type} group={group} onChoose={choose} />
-          ))}
-          {failure || (!isFinal && <Searching />)}
-        </Overview>
-      )}
+      <UnseenStatus>{outcome?.pending.length === 0 ? t.results(total) : ''}</UnseenStatus>
+      {outcome && <Groups outcome={outcome} onRetry={retry} />}
     </>
   );
 }
+
+const Groups = memo(
+  /** @param {{ outcome: NonNullable<ReturnType<typeof useMerged>>, onRetry: () => void }} props */
+  function Groups({ outcome: { query, groups, pending, failed }, onRetry }) {
+    const t = useStringsOf(searchStrings);
+    const [chosenType, choose] = useState(/** @type {string | null} */ (null));
+    const [options] = useState(() => /** @type {Map<string | null, import('react-native').View | null>} */ (new Map()));
+    const showAll = useCallback(
+      (/** @type {string} */ type) => {
+        // The button that was pressed is about to go.
+        options.get(type)?.focus();
+        choose(type);
+      },
+      [options],
+    );
+
+    const isFinal = pending.length === 0;
+    const lead = query.kind === 'words' && query.surah ? <SurahShortcut surah={query.surah} /> : null;
+    const failure = failed.length > 0 && (
+      <Failure inline title={t.failed} help={t.failedHelp(failed)} onRetry={onRetry} />
+    );
+    if (groups.length === 0 && isFinal && !lead && !failure) return <Advice title={t.nothing} help={t.nothingHelp} />;
+
+    const chosen =
+      groups.find(({ type }) => type === chosenType) ?? (groups.length === 1 && isFinal ? groups[0] : null);
+    return (
+      <>
+        <GroupFilter
+          groups={groups}
+          chosen={chosen?.type ?? null}
+          isFinal={isFinal}
+          onChoose={choose}
+          onDrawn={(type, option) => options.set(type, option)}
+        />
+        {chosen ? (
+          <WholeGroup key={`${chosen.type} ${chosen.serial}`} group={chosen} lead={lead} failure={failure} />
+        ) : (
+          <Overview query={query}>
+            {lead}
+            {groups.map((group) => (
+              <Preview key={group.type} group={group} onShowAll={showAll} />
+            ))}
+            {failure ||
+              (!isFinal && (
+                <Text variant="caption" center style={styles.searching}>
+                  {t.searching}
+                </Text>
+              ))}
+          </Overview>
+        )}
+      </>
+    );
+  },
+);
 
 /**
  * Its few rows change a group at a time. A list would measure them all again for every query.
@@ -88,11 +113,11 @@ function Overview({ query, children }) {
 }
 
 const Preview = memo(
-  /** @param {{ group: ShownGroup, onChoose: (type: string) => void }} props */
-  function Preview({ group, onChoose }) {
+  /** @param {{ group: ShownGroup, onShowAll: (type: string) => void }} props */
+  function Preview({ group, onShowAll }) {
     return (
       <>
-        <GroupHeading group={group} onShowAll={() => onChoose(group.type)} />
+        <GroupHeading group={group} onShowAll={() => onShowAll(group.type)} />
         {group.preview.map((result) => (
           <ResultRow key={result.id} result={result} />
         ))}
@@ -100,42 +125,6 @@ const Preview = memo(
     );
   },
 );
-
-/** @param {{ group: ShownGroup, lead: import('react').ReactNode, failure: import('react').ReactNode }} props */
-function WholeGroup({ group, lead, failure }) {
-  const shared = useStrings();
-  const t = useStringsOf(searchStrings);
-  const { results, isLoading, error, loadMore } = usePages(group);
-  const more = error ? (
-    <Failure inline title={t.failed} help={shared.loadFailedHelp} onRetry={loadMore} />
-  ) : (
-    <View style={styles.note}>
-      <Button kind="outlined" label={t.more(results.length, group.total)} disabled={isLoading} onPress={loadMore} />
-    </View>
-  );
-  const lines = [
-    { id: 'lead', content: lead },
-    { id: 'heading', content: <GroupHeading group={group} /> },
-    ...results.map((result) => ({ id: result.id, content: <ResultRow result={result} /> })),
-    { id: 'more', content: results.length < group.total && more },
-    { id: 'failure', content: failure },
-  ];
-  return <List items={lines.filter(({ content }) => content)} Row={Row} rowHeight={ROW_HEIGHT} />;
-}
-
-/** @param {{ group: ShownGroup, onShowAll?: () => void }} props */
-function GroupHeading({ group, onShowAll }) {
-  const t = useStringsOf(searchStrings);
-  return (
-    <View testID={`group-${group.type}`} style={styles.heading}>
-      <View style={styles.titles}>
-        <Heading>{t.groups[group.type]}</Heading>
-        <Text variant="caption">{(group.isCorrected ? t.corrected : t.results)(group.total)}</Text>
-      </View>
-      {onShowAll && group.total > PREVIEW_SIZE && <Button kind="plain" label={t.showAll} onPress={onShowAll} />}
-    </View>
-  );
-}
 
 /** @param {{ surah: number }} props */
 function SurahShortcut({ surah }) {
@@ -152,20 +141,7 @@ function SurahShortcut({ surah }) {
   );
 }
 
-function Searching() {
-  return (
-    <View style={styles.note}>
-      <Loading />
-      <Text variant="caption" center>
-        {useStringsOf(searchStrings).searching}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   overview: { ...column, paddingHorizontal: space.lg },
-  heading: { ...row, minHeight: 60, paddingTop: space.md },
-  titles: { ...row, flex: 1, flexWrap: 'wrap', columnGap: space.md },
-  note: { gap: space.sm, paddingVertical: space.xl },
+  searching: { paddingVertical: space.xl },
 });

@@ -1,6 +1,7 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { FilterBox } from '../../components/FilterBox';
 import { MiniPlayer } from '../../components/MiniPlayer';
 import { Screen } from '../../components/Screen';
 import { column, row, space } from '../../components/theme';
@@ -8,11 +9,11 @@ import { parseQuery } from '../../utils/domain/search/query';
 import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
 import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { searchStrings } from '../../utils/i18n/search';
+import { useFontScale } from '../../utils/platform/access';
 import { createSearch } from '../../utils/services/search';
 import { Advice } from './Advice';
 import { OnlineNote } from './OnlineNote';
 import { Results } from './Results';
-import { SearchBox } from './SearchBox';
 import { useLinkedText } from './useLinkedText';
 import { useOnlineSearch } from './useOnlineSearch';
 
@@ -21,31 +22,35 @@ export function SearchScreen({ route }) {
   const navigation = useAppNavigation();
   const openReader = useOpenReader();
   const { back } = useStrings();
+  const t = useStringsOf(searchStrings);
   const search = useService(createSearch);
   useEffect(() => void search.prepare(), [search]);
 
-  const { text, setText, arrivals } = useLinkedText(String(route.params?.q ?? ''));
-  const query = useMemo(() => parseQuery(text), [text]);
-  const online = useOnlineSearch(text);
-
-  /** @param {string} typed */
-  function submit(typed) {
-    const submitted = parseQuery(typed);
-    if (submitted.kind === 'reference') openReader(submitted.ref, { visit: true });
-    setText(typed);
-    online.ask(typed);
-  }
+  const { text, setText } = useLinkedText(String(route.params?.q ?? ''));
+  const [startsEmpty] = useState(text === '');
+  const asked = text.trim();
+  const query = useMemo(() => parseQuery(asked), [asked]);
+  const online = useOnlineSearch(query);
+  const submit = () => (query.kind === 'reference' ? openReader(query.ref, { visit: true }) : online.ask());
 
   return (
     <Screen>
       <View style={styles.bar}>
         <IconButton icon="arrow-right" label={back} onPress={navigation.goBack} />
         <View style={styles.box}>
-          <SearchBox key={arrivals} firstText={text} onAsk={setText} onSubmit={submit} />
+          <FilterBox
+            label={t.box}
+            placeholder={useFontScale() > 1 ? t.shortBox : t.box}
+            value={text}
+            onChange={setText}
+            onSubmitEditing={submit}
+            autoFocus={startsEmpty}
+            autoCapitalize="none"
+          />
         </View>
       </View>
       {online.isOn && (query.kind === 'words' || online.status === 'offline') && (
-        <OnlineNote status={online.status} onAsk={() => online.ask(text)} />
+        <OnlineNote status={online.status} onAsk={online.ask} />
       )}
       {query.kind === 'words' || query.kind === 'reference' ? (
         <Results query={query} hits={online.hits} />
@@ -74,6 +79,6 @@ function Unsearchable({ query }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { ...column, ...row, minHeight: 66, paddingStart: space.xs, paddingEnd: space.lg },
+  bar: { ...column, ...row, minHeight: 66, paddingVertical: space.xs, paddingStart: space.xs, paddingEnd: space.lg },
   box: { flex: 1 },
 });

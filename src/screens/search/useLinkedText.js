@@ -12,11 +12,10 @@ const IDLE_MS = 800;
 export function useLinkedText(linked) {
   const navigation = useAppNavigation();
   const [text, setText] = useState(linked);
-  const [link, setLink] = useState({ seen: linked, written: linked, arrivals: 0 });
+  const [link, setLink] = useState({ seen: linked, written: linked });
   if (linked !== link.seen) {
-    const isEcho = linked === link.written;
-    setLink({ seen: linked, written: linked, arrivals: link.arrivals + Number(!isEcho) });
-    if (!isEcho) setText(linked);
+    setLink({ seen: linked, written: linked });
+    if (linked !== link.written) setText(linked);
   }
 
   useEffect(() => {
@@ -28,6 +27,5 @@ export function useLinkedText(linked) {
     return () => clearTimeout(timer);
   }, [navigation, text, linked]);
 
-  /** `arrivals` counts the links that have come from outside. */
-  return { text, setText, arrivals: link.arrivals };
+  return { text, setText };
 }

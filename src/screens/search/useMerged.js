@@ -13,17 +13,19 @@ import { addHits } from '../../utils/services/onlineSearch';
  */
 export function useMerged(outcome, hits) {
   const { content } = useServices();
-  const [merged, setMerged] = useState(/** @type {{ outcome: Answer, hits: Hits, groups: Groups } | null} */ (null));
+  const [merged, setMerged] = useState(
+    /** @type {{ outcome: Answer, hits: Hits, shown: Omit<Answer, 'groups'> & { groups: Groups } } | null} */ (null),
+  );
 
   useEffect(() => {
     if (!hits || outcome?.query.kind !== 'words' || outcome.pending.length > 0) return undefined;
     let isCurrent = true;
     addHits(content.read, outcome.query.words, outcome.groups, hits).then(
-      (groups) => isCurrent && setMerged({ outcome, hits, groups }),
+      (groups) => isCurrent && setMerged({ outcome, hits, shown: { ...outcome, groups } }),
     );
     return () => {
       isCurrent = false;
     };
   }, [content, outcome, hits]);
-  return merged?.outcome === outcome && merged.hits === hits ? { ...merged.outcome, groups: merged.groups } : outcome;
+  return merged?.outcome === outcome && merged.hits === hits ? merged.shown : outcome;
 }

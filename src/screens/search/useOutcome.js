@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 import { useService, useServices } from '../../utils/hooks/services';
 import { createSearch } from '../../utils/services/search';
 
@@ -14,7 +14,8 @@ export function useOutcome(query) {
   const [outcome, setOutcome] = useState(/** @type {Answer | null} */ (null));
   const [tries, setTries] = useState(0);
   const { content } = useServices();
-  useEffect(() => content.watch(() => setTries((count) => count + 1)), [content]);
+  const retry = useCallback(() => setTries((count) => count + 1), []);
+  useEffect(() => content.watch(retry), [content, retry]);
 
   useEffect(
     () =>
@@ -29,5 +30,5 @@ export function useOutcome(query) {
       ),
     [search, query, tries],
   );
-  return { outcome, retry: () => setTries((count) => count + 1) };
+  return { outcome, retry };
 }

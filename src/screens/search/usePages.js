@@ -15,8 +15,7 @@ export function usePages(group) {
   const loaded = [...earlier, ...(page.value ?? [])];
   return {
     results: loaded.length > 0 ? loaded : group.preview,
-    isLoading: !page.value && !page.error,
-    error: page.error,
-    loadMore: page.value ? () => setEarlier(loaded) : page.reload,
+    page,
+    loadMore: () => page.value && setEarlier(loaded),
   };
 }

@@ -104,6 +104,24 @@ export const readChapter = (db, section, category) =>
 export const readSummaries = (db, ids) =>
   readJson(db, listOf(SUMMARY, 'item WHERE id IN (SELECT value FROM json_each(?))'), [JSON.stringify(ids)]);
 
+/** What search looks through, besides the title. */
+export const SEARCHED_TEXT = "coalesce(lead || ' ', '') || body";
+
+/**
+ * Items in the order given, each with its whole text.
+ * @type {(db: Database, column: 'doc' | 'id', values: (number | string)[]) => Promise<{ item: Summary, text: string }[]>}
+ */
+export const readSearched = (db, column, values) =>
+  readJson(
+    db,
+    listOf(
+      `'item', json_object(${SUMMARY}), 'text', ${SEARCHED_TEXT}`,
+      `(SELECT key AS place, value FROM json_each(?)) JOIN item ON ${column} = value`,
+      'place',
+    ),
+    [JSON.stringify(values)],
+  );
+
 /**
  * An item with its neighbours in its book, and its rank among its chapter's items.
  * @typedef {{ item: Item, previous?: string, next?: string, rank: number, chapterSize: number, span: Span | null }} Page

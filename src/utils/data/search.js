@@ -10,7 +10,7 @@ import { createVideoSource } from './videos.js';
 /** @typedef {() => Promise<boolean>} Turn Lets other work run, and says whether the query is still wanted. */
 
 /** @typedef {{ type: string, id: string, title: string }} Hit */
-/** @typedef {{ id: string, excerpt: Run[], ref: import('../domain/quran.js').AyahRef }} AyahResult */
+/** @typedef {{ id: string, excerpt: Run[], start: number, end: number, ref: import('../domain/quran.js').AyahRef }} AyahResult */
 /** @typedef {{ id: string, excerpt: Run[], title: Run[], item: import('./library.js').Summary }} ItemResult */
 /** @typedef {AyahResult | ItemResult | import('./searchAudio.js').AudioResult | import('./videos.js').VideoResult} Result */
 

@@ -66,20 +66,23 @@ export function createAudioSource(read) {
       const words = queryWords(text);
       if (words.join('').length < SHORTEST_QUERY) return [];
       const reciters = await loadReciters();
-      const tracks = await read('catalog', async (db) => [
-        ...(await readTracks(db, recitationIds(reciters, text))),
-        ...(await findTracks(db, words)),
-      ]);
+      const named = wanted('reciter') ? filterSpeakers(reciters, text) : [];
+      const tracks = wanted('track')
+        ? await read('catalog', async (db) => [
+            ...(await readTracks(db, recitationIds(reciters, text))),
+            ...(await findTracks(db, words)),
+          ])
+        : [];
       return [
         groupOf(
           'reciter',
-          filterSpeakers(reciters, text).map((reciter) => ({ id: reciter.id, reciter })),
+          named.map((reciter) => ({ id: reciter.id, reciter })),
         ),
         groupOf(
           'track',
           tracks.map((track) => ({ id: track.id, track })),
         ),
-      ].filter(({ type, total }) => wanted(type) && total > 0);
+      ].filter(({ total }) => total > 0);
     },
   };
 }

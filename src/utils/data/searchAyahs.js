@@ -14,13 +14,12 @@ import { keep } from './keep.js';
  * @returns {Promise<AyahIndex>}
  */
 async function readIndex(db) {
-  /** @type {{ keys: string, word_of_key: Uint8Array, shown_at: Uint8Array }[]} */
-  const [row] = await db.getAllAsync('SELECT keys, word_of_key, shown_at FROM ayah_index', []);
+  /** @type {{ keys: string, word_of_key: Uint8Array }[]} */
+  const [row] = await db.getAllAsync('SELECT keys, word_of_key FROM ayah_index', []);
   return {
     ...(await readWordsOfAyahs(db)),
     keys: row.keys.split(' '),
     wordOfKey: new Uint16Array(new Uint8Array(row.word_of_key).buffer),
-    shownAt: row.shown_at,
   };
 }
 
@@ -79,7 +78,7 @@ export function createAyahSource(read) {
             const texts = await loadTexts();
             return matches.slice(start, end).map((match) => ({
               ...identify(match),
-              excerpt: excerptAyah(texts[match.ayah], shownWords(index, match)),
+              ...excerptAyah(texts[match.ayah], shownWords(index, match)),
             }));
           },
         },

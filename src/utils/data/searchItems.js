@@ -1,14 +1,15 @@
 import { SECTIONS } from '../domain/library.js';
 import { createMarker } from '../domain/search/excerpts.js';
-import { matchItems } from '../domain/search/itemMatches.js';
+import { matchItems, rankMatches } from '../domain/search/itemMatches.js';
 import { COST } from '../domain/search/readings.js';
 import { unpackTotals } from '../domain/search/varints.js';
 import { keep } from './keep.js';
-import { readSummaries } from './library.js';
+import { readSearched, SEARCHED_TEXT } from './library.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/search/itemMatches.js').ItemIndex} ItemIndex */
 /** @typedef {import('../domain/search/itemMatches.js').ItemMatch} ItemMatch */
+/** @typedef {import('../domain/search/query.js').TypedWord} TypedWord */
 /** @typedef {import('../domain/search/excerpts.js').Marker} Marker */
 
 // Looking for a phrase means reading texts. These are in the index's units of size.
@@ -45,8 +46,6 @@ const readItems = (db, columns, matches) =>
     JSON.stringify(matches.map(({ doc }) => doc)),
   ]);
 
-const TEXT = "coalesce(lead || ' ', '') || body";
-
 /**
  * @param {import('./search.js').Read} read
  * @param {'catalog' | 'library'} database
@@ -76,13 +75,17 @@ export function createItemSource(read, database) {
       }
       const batch = matches.slice(start, next);
       /** @type {{ text: string }[]} */
-      const rows = await load(`${inTitle ? 'title' : TEXT} AS text`, batch);
+      const rows = await load(`${inTitle ? 'title' : SEARCHED_TEXT} AS text`, batch);
       batch.forEach((match, at) => marker.holdsPhrase(rows[at].text) && phrases.add(match));
     }
-    /** @param {ItemMatch} match */
-    const tier = (match) => (match.inTitle ? 0 : 2) + (phrases.has(match) ? 0 : 1);
-    return [0, 1, 2, 3].flatMap((wanted) => matches.filter((match) => tier(match) === wanted));
+    /** @type {ItemMatch[][]} */
+    const tiers = [[], [], [], []];
+    for (const match of matches) tiers[(match.inTitle ? 0 : 2) + (phrases.has(match) ? 0 : 1)].push(match);
+    return tiers.flat();
   }
+
+  /** @type {WeakMap<TypedWord[], ReturnType<typeof matchItems> & { marker?: Marker }>} Sections may be asked one by one. */
+  const matched = new WeakMap();
 
   return {
     types,
@@ -91,18 +94,16 @@ export function createItemSource(read, database) {
       if (query.kind === 'reference') return [];
       const index = await loadIndex();
       if (!(await turn())) return [];
-      const { matches, phrase, readings } = matchItems(index, query.words);
-      if (matches.length === 0) return [];
-      const marker = createMarker(index.keys, phrase, readings);
-      /** @param {ItemMatch} match */
-      const rank = ({ doc, cost, inTitle }) =>
-        cost * 256 + (inTitle ? index.titleLengths[doc] : 2 ** 24 + index.sizes[doc]);
+      /** @type {NonNullable<ReturnType<typeof matched.get>>} */
+      const found = matched.get(query.words) ?? matchItems(index, query.words);
+      matched.set(query.words, found);
+      const { matches, phrase, readings } = found;
 
       const groups = [];
       for (const type of types.filter(wanted)) {
-        const section = index.sections.indexOf(type);
-        const own = matches.filter(({ doc }) => index.sectionOf[doc] === section).sort((a, b) => rank(a) - rank(b));
+        const own = rankMatches(index, matches[index.sections.indexOf(type)] ?? []);
         if (own.length === 0) continue;
+        const marker = (found.marker ??= createMarker(index.keys, phrase, readings));
         const ranked = phrase.words.length > 1 && own.length > 1 ? await phrasesFirst(index, own, marker, turn) : own;
         groups.push({
           type,
@@ -111,19 +112,13 @@ export function createItemSource(read, database) {
           list: () => load('section AS type, item.id, title', ranked),
           /** @type {import('./search.js').Group['page']} */
           async page(start, end) {
-            /** @type {{ id: string, text: string }[]} */
-            const rows = await load(`item.id, ${TEXT} AS text`, ranked.slice(start, end));
-            const summaries = await read(database, (db) =>
-              readSummaries(
-                db,
-                rows.map(({ id }) => id),
-              ),
-            );
-            return rows.flatMap(({ id, text }) =>
-              summaries
-                .filter((item) => item.id === id)
-                .map((item) => ({ id, item, title: marker.excerpt(item.title), excerpt: marker.excerpt(text) })),
-            );
+            const docs = ranked.slice(start, end).map(({ doc }) => doc);
+            return (await read(database, (db) => readSearched(db, 'doc', docs))).map(({ item, text }) => ({
+              id: item.id,
+              item,
+              title: marker.excerpt(item.title),
+              excerpt: marker.excerpt(text),
+            }));
           },
         });
       }

@@ -3,7 +3,7 @@ import { parseAyahRef } from '../domain/quran.js';
 import { createStemMarker } from '../domain/search/stems.js';
 import { readTracks } from './audioCatalog.js';
 import { firstAyahOf, readAllAyahs } from './ayahs.js';
-import { readSummaries } from './library.js';
+import { readSearched, readSummaries } from './library.js';
 import { HITS_PER_TYPE } from './searchService.js';
 import { readVideos } from './videos.js';
 
@@ -19,7 +19,7 @@ async function findAyahs(read, ids, marker) {
     const [surah, ayah] = id.split(':');
     const { ref } = parseAyahRef(surah, ayah);
     if (!ref || id !== `${ref.surah}:${ref.ayah}`) return [];
-    return async () => ({ id, ref, excerpt: marker.ayah(texts[firstAyahOf(ref.surah) + ref.ayah - 1]) });
+    return async () => ({ id, ref, ...marker.ayah(texts[firstAyahOf(ref.surah) + ref.ayah - 1]) });
   });
 }
 
@@ -30,10 +30,7 @@ async function findItems(read, section, ids, marker) {
   return ids
     .flatMap((id) => summaries.filter((item) => item.id === id && item.section === section))
     .map((item) => async () => {
-      /** @type {{ text: string }[]} */
-      const [{ text }] = await read(database, (db) =>
-        db.getAllAsync("SELECT coalesce(lead || ' ', '') || body AS text FROM item WHERE id = ?", [item.id]),
-      );
+      const [{ text }] = await read(database, (db) => readSearched(db, 'id', [item.id]));
       return { id: item.id, item, title: marker.prose(item.title), excerpt: marker.prose(text) };
     });
 }

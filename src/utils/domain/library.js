@@ -122,6 +122,16 @@ export function positionAt(heights, offset) {
 }
 
 /**
+ * Where the blocks from `start` on have filled a screen.
+ * @type {(heights: number[], start: number, screen: number) => number}
+ */
+export function screenfulEnd(heights, start, screen) {
+  let end = start;
+  for (let filled = 0; filled < screen && end < heights.length; end += 1) filled += heights[end];
+  return end;
+}
+
+/**
  * An item as it is copied or shared.
  * @type {(item: import('../data/library.js').Item, origin: string) => string}
  */

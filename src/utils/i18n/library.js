@@ -32,13 +32,18 @@ export const libraryStrings = defineStrings((n, digits) => {
       tafsir: topics,
     },
     outOf,
+    /** @type {(action: string, name?: string) => string} A control's label, where a page has many like it. */
+    named: (action, name) => (name ? `${action}: ${name}` : action),
     notInstalled: 'هذا القسم غير مثبّت',
     notInstalledHelp: 'لم تُضمَّن كتبه في هذه النسخة من التطبيق. بقية الأقسام تعمل كالمعتاد.',
     missing: 'لم نجد هذا النص',
     missingHelp: 'قد يكون في الرابط خطأ، أو لم يُضمَّن النص في هذه النسخة من التطبيق.',
     filter: 'ابحث في العناوين',
+    search: 'ابحث',
+    matches: counted('عنوان واحد', 'عنوانان', 'عناوين', 'عنوانًا', 'عنوان'),
     noMatch: 'لا يوجد عنوان بهذه الكلمات',
-    noMatchHelp: 'جرّب كلمة أقصر، أو ابحث في النصوص كلها من الصفحة الرئيسية.',
+    noMatchHelp: 'جرّب كلمة أقصر، أو ابحث عنها داخل النصوص.',
+    searchTexts: 'ابحث في النصوص كلها',
     previous: 'السابق',
     next: 'التالي',
     question: 'السؤال',
@@ -58,6 +63,8 @@ export const libraryStrings = defineStrings((n, digits) => {
       absent: 'ليس في هذه النسخة حديث بهذا الرقم.',
     },
     session: {
+      name: (/** @type {number} */ rank) => `الذكر ${n(rank)}`,
+      earlier: 'اعرض الباب من أوله',
       /** @type {(count: number, target: number) => string} */
       counter: (count, target) => `${count < target ? 'عُدّ' : 'تمّ'}، ${outOf(count, target)}`,
       undo: 'أنقص واحدة',
@@ -67,8 +74,8 @@ export const libraryStrings = defineStrings((n, digits) => {
       /** @type {(done: number, total: number) => string} */
       status: (done, total) => (done < total ? `أتممت ${outOf(done, total)}` : 'أتممتها اليوم، تقبّل الله منك'),
       reset: 'ابدأ العدّ من جديد',
-      resetQuestion: 'تبدأ العدّ من جديد؟',
-      resetWarning: 'تعود عدّادات هذا الباب إلى الصفر. وهي تعود إليه وحدها كل يوم.',
+      resetQuestion: 'هل تبدأ العدّ من جديد؟',
+      resetWarning: 'ستعود عدّادات هذا الباب إلى الصفر. ولا تحتاج إلى ذلك كل يوم، فهي تُصفَّر وحدها عند منتصف الليل.',
       resetConfirm: 'صفّر العدّادات',
     },
     tafsir: {
@@ -85,10 +92,9 @@ export const libraryStrings = defineStrings((n, digits) => {
     },
     favourites: {
       title: favourite.title,
-      empty: 'لا شيء في المفضلة بعد',
-      emptyHelp: 'المس القلب عند أي ذكر أو حديث أو فتوى لتجده هنا.',
+      noFavourites: 'لا شيء في المفضلة بعد',
+      noFavouritesHelp: 'اضغط رمز القلب عند أي ذكر أو حديث أو فتوى لتجده هنا.',
       removed: 'أُزيل من المفضلة',
-      remove: (/** @type {string} */ title) => `أزل من المفضلة: ${title}`,
     },
   };
 });

@@ -2,7 +2,7 @@ import { MAX_QUERY_LENGTH } from '../domain/search/query.js';
 import { defineStrings } from './defineStrings.js';
 import { libraryStrings } from './library.js';
 import { listenStrings } from './listen.js';
-import { plural } from './plural.js';
+import { countingIn } from './plural.js';
 import { watchStrings } from './watch.js';
 
 export const searchStrings = defineStrings((n, digits) => {
@@ -13,29 +13,20 @@ export const searchStrings = defineStrings((n, digits) => {
     ...listenStrings(digits).groups,
     video: watchStrings(digits).videos,
   };
-  /** @param {number} count */
-  const results = (count) =>
-    plural(count, {
-      zero: 'لا نتائج',
-      one: 'نتيجة واحدة',
-      two: 'نتيجتان',
-      few: `${n(count)} نتائج`,
-      many: `${n(count)} نتيجة`,
-      other: `${n(count)} نتيجة`,
-    });
+  const results = countingIn(n)('نتيجة واحدة', 'نتيجتان', 'نتائج', 'نتيجة', 'نتيجة');
 
   return {
     groups,
     results,
     box: 'ابحث في القرآن والكتب',
+    shortBox: libraryStrings(digits).search,
     filter: 'أقسام النتائج',
     all: 'الكل',
     /** @type {(name: string, count: number) => string} */
     filterLabel: (name, count) => `${name}، ${results(count)}`,
     corrected: (/** @type {number} */ count) => `${results(count)} بهجاء قريب`,
     showAll: 'عرض الكل',
-    /** @type {(shown: number, total: number) => string} */
-    more: (shown, total) => `اعرض المزيد (${n(shown)} من ${n(total)})`,
+    showAllOf: (/** @type {string} */ name) => `عرض الكل: ${name}`,
     openSurah: 'افتح السورة من أولها',
     searching: 'جارٍ البحث في الكتب',
     failed: 'تعذّر البحث',

@@ -1,8 +1,8 @@
 import { createSources, doubtfulLast, isDoubtful } from '../data/search';
 
 export const PREVIEW_SIZE = 3;
-/** Fast typing asks nothing until it slackens. */
-export const TYPING_PAUSE_MS = 100;
+/** A query's first group is shown at once. The rest wait this long, in case another key is coming. */
+const TYPING_PAUSE_MS = 250;
 const LONGEST_TURN_MS = 8;
 
 /** @param {number} ms */
@@ -24,18 +24,12 @@ export function createSearch({ content }) {
   // Their indexes are of the content before an update.
   content.watch(() => (sources = createSources(content.read)));
   const types = sources.flatMap((source) => source.types);
-  let heldUntil = 0;
   let groupCount = 0;
 
   return {
     /** Gets ready while the first word is typed. A source that fails here is tried again by the first query. */
     async prepare() {
       for (const source of sources) await source.prepare().catch(() => {});
-    },
-
-    /** A keystroke has all but certainly made the running query stale, so it waits to be dropped. */
-    noteKeystroke() {
-      heldUntil = performance.now() + 2 * TYPING_PAUSE_MS;
     },
 
     /**
@@ -45,15 +39,16 @@ export function createSearch({ content }) {
      * @returns {() => void} Drops whatever work is left.
      */
     start(query, report) {
-      heldUntil = 0;
       let isWanted = true;
       let rested = performance.now();
+      const typingEnds = rested + TYPING_PAUSE_MS;
+      /** @param {number} ms */
+      async function rest(ms) {
+        await sleep(ms);
+        rested = performance.now();
+      }
       async function turn() {
-        while (isWanted && performance.now() < heldUntil) await sleep(heldUntil - performance.now());
-        if (performance.now() - rested > LONGEST_TURN_MS) {
-          await sleep(0);
-          rested = performance.now();
-        }
+        if (performance.now() - rested > LONGEST_TURN_MS) await rest(0);
         return isWanted;
       }
 
@@ -61,29 +56,42 @@ export function createSearch({ content }) {
       const groups = [];
       /** @type {string[]} */
       const failed = [];
-
-      /** @param {string} answered The last type that has. */
-      async function reportUpTo(answered) {
-        const pending = types.slice(types.indexOf(answered) + 1);
+      let pending = types;
+      function publish() {
         const shown = groups.filter((group) => pending.length === 0 || !isDoubtful(group, query));
-        if (await turn()) report({ groups: doubtfulLast(shown, query), pending, failed: [...failed] });
+        if (isWanted) report({ groups: doubtfulLast(shown, query), pending, failed: [...failed] });
+      }
+
+      /** @type {(source: import('../data/search').Source, type: string) => Promise<ShownGroup | undefined>} */
+      async function findGroup(source, type) {
+        // A source that is still installing must not leave the last query's results standing.
+        const late = setTimeout(publish, TYPING_PAUSE_MS);
+        try {
+          const [group] = await source.find(query, (other) => other === type, turn);
+          if (!group || !isWanted) return undefined;
+          return { ...group, serial: (groupCount += 1), preview: await group.page(0, PREVIEW_SIZE) };
+        } catch {
+          failed.push(...source.types.filter((other) => pending.includes(other)));
+          return undefined;
+        } finally {
+          clearTimeout(late);
+        }
       }
 
       async function run() {
         for (const source of sources) {
-          if (!isWanted) return;
-          const lastType = source.types[source.types.length - 1];
-          try {
-            for (const group of await source.find(query, () => true, turn)) {
-              if (!(await turn())) return;
-              groups.push({ ...group, serial: (groupCount += 1), preview: await group.page(0, PREVIEW_SIZE) });
-              if (group.type !== lastType) await reportUpTo(group.type);
+          for (const type of source.types) {
+            if (!(await turn())) return;
+            const group = failed.includes(type) ? undefined : await findGroup(source, type);
+            pending = pending.slice(1);
+            if (group) groups.push(group);
+            if (group && !isDoubtful(group, query) && pending.length > 0) {
+              publish();
+              await rest(Math.max(typingEnds - performance.now(), 0));
             }
-          } catch {
-            failed.push(...source.types);
           }
-          await reportUpTo(lastType);
         }
+        publish();
       }
 
       run();

@@ -73,11 +73,27 @@ test('a dropped query reports nothing and reads nothing more', async () => {
   expect(read).toHaveBeenCalledTimes(readsAlone);
 });
 
-test('a query held by a keystroke goes on if nothing replaces it', async () => {
-  const search = (await launch()).get(createSearch);
+test('a query that is replaced once its first group shows has read no book', async () => {
+  const { content } = await launch();
+  const read = jest.fn(content.read);
+  const search = createSearch({ content: { ...content, read } });
+  await search.prepare();
+  read.mockClear();
+  jest.useFakeTimers();
   const query = start(search, 'الصبر');
-  search.noteKeystroke();
-  expect(typesOf(await query.done())).toContain('ayah');
+  await jest.advanceTimersByTimeAsync(200);
+  query.stop();
+  await jest.advanceTimersByTimeAsync(1000);
+  jest.useRealTimers();
+  expect(query.reports.map(typesOf)).toEqual([['ayah']]);
+  expect(read).not.toHaveBeenCalled();
+});
+
+test('a query with no results yet is reported while the library installs, so that the last one does not stand', async () => {
+  const search = await launchWith(() => new Promise(() => {}));
+  const { groups, pending } = await start(search, 'ظظظظظظظظ').until(({ pending }) => pending[0] === 'bukhari');
+  expect(groups).toEqual([]);
+  expect(pending).toContain('tafsir');
 });
 
 test("guesses at one word's typo wait for the real matches, and come after them", async () => {

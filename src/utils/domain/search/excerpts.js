@@ -8,6 +8,7 @@ const EXCERPT_WORDS = 18;
 /** More than an excerpt's worth of characters. Some chapters have 70,000. */
 const REACH = 600;
 const WHOLE_AYAH_WORDS = 24;
+const DENIAL = /^[وف]?(الا|لا|ما|لم|لن|ليس|غير)$/;
 const PAUSE = /[\u06d6-\u06d8\u06da]/;
 
 /** @type {Record<string, string>} What a key's letter may be in a text. */
@@ -43,7 +44,8 @@ function toRuns(words, start, end, matches) {
 }
 
 /**
- * An ayah with its matches marked. A long one is cut, but only at the mushaf's own pause marks.
+ * An ayah with its matches marked. A long one is cut, but only at the mushaf's own pause marks, to the
+ * words from `start` up to `end`.
  * @param {string} text
  * @param {number[]} marked Places among its words, rising.
  */
@@ -56,7 +58,16 @@ export function excerptAyah(text, marked) {
     while (start > 0 && !PAUSE.test(words[start - 1])) start -= 1;
     while (end < words.length && !PAUSE.test(words[end - 1])) end += 1;
   }
-  return toRuns(words, start, end, (_, at) => marked.includes(at));
+  return { excerpt: toRuns(words, start, end, (_, at) => marked.includes(at)), start, end };
+}
+
+/**
+ * Whether a cut between two words would part a denial from its object or its exception.
+ * @type {(before: string, after: string) => boolean}
+ */
+function partsDenial(before, after) {
+  const [last, next] = [splitWords(before).pop(), splitWords(after)[0]].map((word = '') => keyOf(word));
+  return DENIAL.test(last) || next === 'الا';
 }
 
 /**
@@ -105,12 +116,20 @@ export function createMarker(keys, phrase, readings) {
       const quoted = phrase.words.length > 1 ? inOrder.exec(text) : null;
       const index = quoted ? quoted.index : locate(text);
       /** @param {number} end */
-      const wordsUpTo = (end) => text.slice(Math.max(0, index - REACH), end).split(/\s+/);
+      const wordsUpTo = (end) =>
+        text
+          .slice(Math.max(0, index - REACH), end)
+          .trimStart()
+          .split(/\s+/);
       const first = wordsUpTo(index).length - 1;
       const last = quoted ? wordsUpTo(index + quoted[0].length).length - 1 : Infinity;
-      const words = wordsUpTo(index + REACH);
-      const start = first <= WORDS_BEFORE + 2 ? 0 : first - WORDS_BEFORE;
-      const end = Math.min(words.length, start + EXCERPT_WORDS);
+      const words = wordsUpTo(index + REACH).filter(Boolean);
+      // The last word may be only the start of one. It is never shown, so that an ellipsis is.
+      const most = words.length - Number(index + REACH < text.length);
+      let start = first <= WORDS_BEFORE + 2 ? 0 : first - WORDS_BEFORE;
+      let end = Math.min(most, start + EXCERPT_WORDS);
+      while (start > 0 && partsDenial(words[start - 1], words[start])) start -= 1;
+      while (end > 0 && end < most && partsDenial(words[end - 1], words[end])) end += 1;
       return toRuns(words, start, end, (word, at) => (!quoted || (at >= first && at <= last)) && isFound(word));
     },
   };

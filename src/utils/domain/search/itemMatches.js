@@ -30,9 +30,9 @@ const COMPOUND_START = /^[وفبل]?(عبد|ابو)(?=ال)/;
  * @param {ItemIndex} index
  * @param {Reading[]} readings
  * @param {number} length The number of letters in the phrase.
- * @returns {ItemMatch[]}
+ * @returns {ItemMatch[][]} For each of the index's sections; none at all if nothing matches.
  */
-function matchAll({ starts, postings, sectionOf }, readings, length) {
+function matchAll({ starts, postings, sections, sectionOf }, readings, length) {
   const size = sectionOf.length;
   const docs = new Uint32Array(2 * size);
   /** @type {(Uint16Array | undefined)[]} By letters read: each doc's cost plus one, and then each title's. 0 is no match. */
@@ -53,24 +53,43 @@ function matchAll({ starts, postings, sectionOf }, readings, length) {
   }
 
   const costs = reached[length];
-  const matches = [];
-  for (let doc = 0; costs && doc < size; doc += 1) {
+  if (!costs) return [];
+  const matches = sections.map(() => /** @type {ItemMatch[]} */ ([]));
+  for (let doc = 0; doc < size; doc += 1) {
     if (costs[doc] === 0) continue;
     const inTitle = costs[doc + size] !== 0;
-    matches.push({ doc, cost: costs[inTitle ? doc + size : doc] - 1, inTitle });
+    matches[sectionOf[doc]].push({ doc, cost: costs[inTitle ? doc + size : doc] - 1, inTitle });
   }
   return matches;
+}
+
+/**
+ * Titles first, then closer spellings, then shorter texts. Equals keep their order.
+ * @param {ItemIndex} index
+ * @param {ItemMatch[]} matches
+ */
+export function rankMatches({ titleLengths, sizes }, matches) {
+  // Thousands of matches share a few ranks, and Hermes is slow to sort with a comparison.
+  /** @type {Map<number, ItemMatch[]>} */
+  const byRank = new Map();
+  for (const match of matches) {
+    const rank = match.cost * 256 + (match.inTitle ? titleLengths[match.doc] : 2 ** 24 + sizes[match.doc]);
+    const equals = byRank.get(rank);
+    if (equals) equals.push(match);
+    else byRank.set(rank, [match]);
+  }
+  return [...byRank].sort((a, b) => a[0] - b[0]).flatMap(([, equals]) => equals);
 }
 
 /** @param {string} key */
 const isWorthCompleting = (key) => key.length >= 3 && key.replace(/^[وفب]?(ال|لل)/, '').length >= 2;
 
 /**
- * The items that hold every word of a query, in no order, and the readings that found them.
+ * The items that hold every word of a query, by section, and the readings that found them.
  * @param {ItemIndex} index
  * @param {import('./query.js').TypedWord[]} typed
  * @param {boolean} [mayShorten]
- * @returns {{ matches: ItemMatch[], phrase: Phrase, readings: Reading[] }}
+ * @returns {{ matches: ItemMatch[][], phrase: Phrase, readings: Reading[] }}
  */
 export function matchItems(index, typed, mayShorten = true) {
   // Every word is also sought behind و, so a و typed apart adds nothing.

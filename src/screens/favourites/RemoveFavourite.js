@@ -1,0 +1,37 @@
+import { createContext, use } from 'react';
+import { IconButton } from '../../components/Button';
+import { addFavourite, FAVOURITES, removeFavourite } from '../../utils/data/favourites';
+import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { libraryStrings } from '../../utils/i18n/library';
+
+/** What takes the focus from a row that is about to go. */
+export const FocusHolder = createContext(
+  /** @type {{ current: import('react-native').View | null }} */ ({ current: null }),
+);
+
+/**
+ * Removes a favourite, and offers to put it back where it was.
+ * @param {{ type: import('../../utils/data/favourites').FavouriteType, id: string, name: string }} props
+ */
+export function RemoveFavourite({ type, id, name }) {
+  const { user, notice, reportFailedSave } = useServices();
+  const { undo, favourite } = useStrings();
+  const t = useStringsOf(libraryStrings);
+  const holder = use(FocusHolder);
+
+  /** @param {number} createdAt */
+  const restore = (createdAt) =>
+    user
+      .write(FAVOURITES, (db) => addFavourite(db, type, id, createdAt))
+      .then(() => notice.set(null), reportFailedSave);
+
+  async function remove() {
+    const createdAt = await user.write(FAVOURITES, (db) => removeFavourite(db, type, id));
+    if (createdAt === undefined) return;
+    holder.current?.focus();
+    notice.set({ message: t.favourites.removed, action: { label: undo, run: () => restore(createdAt) } });
+  }
+  return (
+    <IconButton icon="heart" label={t.named(favourite.remove, name)} onPress={() => remove().catch(reportFailedSave)} />
+  );
+}

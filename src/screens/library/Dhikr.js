@@ -1,0 +1,84 @@
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Prose } from '../../components/Prose';
+import { Text } from '../../components/Text';
+import { row, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { useStringsOf } from '../../utils/hooks/services';
+import { libraryStrings } from '../../utils/i18n/library';
+import { Counter } from './Counter';
+import { ItemActions } from './ItemActions';
+import { ItemAudio } from './ItemAudio';
+
+/** @typedef {import('../../utils/data/library').Item} Item */
+
+const ACTIONS_HEIGHT = 72;
+const COUNTER_HEIGHT = 80;
+
+/** @param {Item} item */
+export const sizeOfDhikr = ({ body, remark, repeat }) => ({
+  length: body.length + (remark?.length ?? 0),
+  extra: ACTIONS_HEIGHT + (repeat ? COUNTER_HEIGHT : 0),
+});
+
+export const Dhikr = memo(
+  /** @param {{ item: Item, rank: number, count: number }} props */
+  function Dhikr({ item, rank, count }) {
+    const styles = useStyles();
+    const name = useStringsOf(libraryStrings).session.name(rank);
+    return (
+      <View testID={item.id} role="group" aria-label={name} style={styles.dhikr}>
+        <Prose selectable>{item.body}</Prose>
+        {item.repeat ? <Counter id={item.id} name={name} count={count} target={item.repeat} /> : null}
+        <Notes item={item} name={name} />
+      </View>
+    );
+  },
+);
+
+const Notes = memo(
+  /** @param {{ item: Item, name: string }} props */
+  function Notes({ item, name }) {
+    const styles = useStyles();
+    const t = useStringsOf(libraryStrings);
+    const [isSourceShown, setSourceShown] = useState(false);
+    return (
+      <>
+        {item.remark ? (
+          <Prose small color="gold" style={styles.remark}>
+            {item.remark}
+          </Prose>
+        ) : null}
+        <View style={styles.actions}>
+          <ItemActions item={item} name={name} />
+          <Touchable
+            aria-label={t.named(t.source, name)}
+            aria-expanded={isSourceShown}
+            onPress={() => setSourceShown(!isSourceShown)}
+            style={styles.source}
+          >
+            <Text variant="strong" color="accent">
+              {t.source}
+            </Text>
+            <Icon name={isSourceShown ? 'chevron-up' : 'chevron-down'} size={20} />
+          </Touchable>
+          <ItemAudio item={item} style={styles.audio} />
+        </View>
+        {isSourceShown && (
+          <Prose small color="muted">
+            {item.source ?? t.origin(item)}
+          </Prose>
+        )}
+      </>
+    );
+  },
+);
+
+const useStyles = themedStyles((colors) => ({
+  dhikr: { paddingTop: space.lg, paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  remark: { marginBottom: space.xs },
+  actions: { ...row, flexWrap: 'wrap', marginStart: -space.md },
+  source: { ...row, paddingHorizontal: space.sm },
+  audio: { flexShrink: 1, marginStart: 'auto' },
+}));

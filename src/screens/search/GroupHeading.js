@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { Heading, Text } from '../../components/Text';
+import { centered, row, space } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { useStringsOf } from '../../utils/hooks/services';
+import { searchStrings } from '../../utils/i18n/search';
+import { PREVIEW_SIZE } from '../../utils/services/search';
+
+/** @param {{ group: import('../../utils/services/onlineSearch').ShownGroup, onShowAll?: () => void }} props */
+export function GroupHeading({ group: { type, total, isCorrected }, onShowAll }) {
+  const t = useStringsOf(searchStrings);
+  return (
+    <View testID={`group-${type}`} style={styles.heading}>
+      <Heading style={styles.name}>{t.groups[type]}</Heading>
+      <Text variant="caption" style={styles.total}>
+        {(isCorrected ? t.corrected : t.results)(total)}
+      </Text>
+      {onShowAll && total > PREVIEW_SIZE && (
+        <Touchable aria-label={t.showAllOf(t.groups[type])} onPress={onShowAll} style={centered}>
+          <Text variant="strong" color="accent">
+            {t.showAll}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    ...row,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.md,
+    minHeight: 60,
+    paddingTop: space.md,
+  },
+  name: { flexShrink: 1 },
+  total: { flexGrow: 1, flexShrink: 1 },
+});

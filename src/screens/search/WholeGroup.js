@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { List } from '../../components/List';
+import { Failure, Loading } from '../../components/Message';
+import { space } from '../../components/theme';
+import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { searchStrings } from '../../utils/i18n/search';
+import { GroupHeading } from './GroupHeading';
+import { ResultRow } from './ResultRow';
+import { usePages } from './usePages';
+
+/** @typedef {import('react').ReactNode} ReactNode */
+
+const ROW_HEIGHT = 130;
+
+/** @param {{ item: { id: string, content: ReactNode } }} props */
+const Row = ({ item }) => item.content;
+
+/** @param {{ group: import('../../utils/services/onlineSearch').ShownGroup, lead: ReactNode, failure: ReactNode }} props */
+export function WholeGroup({ group, lead, failure }) {
+  const shared = useStrings();
+  const t = useStringsOf(searchStrings);
+  const { results, page, loadMore } = usePages(group);
+  const more = page.error ? (
+    <Failure inline title={t.failed} help={shared.loadFailedHelp} onRetry={page.reload} />
+  ) : (
+    <More onNear={loadMore} />
+  );
+  const lines = [
+    { id: 'lead', content: lead },
+    { id: 'heading', content: <GroupHeading group={group} /> },
+    ...results.map((result) => ({ id: result.id, content: <ResultRow result={result} /> })),
+    { id: `after ${results.length} of ${group.total}`, content: results.length < group.total && more },
+    { id: 'failure', content: failure },
+  ];
+  return <List items={lines.filter(({ content }) => content)} Row={Row} rowHeight={ROW_HEIGHT} />;
+}
+
+/**
+ * The list draws this row only when the screen comes near it.
+ * @param {{ onNear: () => void }} props
+ */
+function More({ onNear }) {
+  const arrive = useEffectEvent(onNear);
+  useEffect(() => void arrive(), []);
+  return (
+    <View style={styles.more}>
+      <Loading />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ more: { paddingVertical: space.xl } });
