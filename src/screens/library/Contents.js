@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { FilterBox } from '../../components/FilterBox';
@@ -14,8 +14,9 @@ import { openingWords } from '../../utils/domain/arabic';
 import { createFilter, SECTIONS } from '../../utils/domain/library';
 import { useContent } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
+import { createAdhkar } from '../../utils/services/adhkar';
 import { EntryRow } from './EntryRow';
 import { GoToHadith } from './GoToHadith';
 import { Missing } from './Missing';
@@ -82,6 +83,16 @@ function Entries({ section, trail, entries }) {
   // A new filter starts from the top, where its best match is.
   const list = useMemo(() => <List key={filter} items={found} Row={EntryRow} rowHeight={57} />, [filter, found]);
   const searchTexts = { label: t.searchTexts, onPress: () => navigation.navigate('Search', { q: typed }) };
+  const services = useServices();
+  useEffect(() => {
+    if (section !== 'dhikr') return;
+    // A failure shows when the chapter is opened.
+    for (const { id } of entries)
+      services
+        .get(createAdhkar)
+        .loadChapter(section, id)
+        .catch(() => {});
+  }, [services, section, entries]);
   const note = trail.at(-1)?.note;
   const bookDepth = SECTIONS[section].hasWorks ? 1 : 0;
   return (

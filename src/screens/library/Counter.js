@@ -5,17 +5,22 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { addTaps, DHIKR_COUNTS, readCounts, uncountOne } from '../../utils/data/dhikrCounts';
+import { addTaps, DHIKR_COUNTS, uncountOne } from '../../utils/data/dhikrCounts';
 import { dayKey } from '../../utils/domain/hijri';
-import { useUserData } from '../../utils/hooks/queries';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
+import { useService, useServices, useStore, useStringsOf } from '../../utils/hooks/services';
 import { useLive } from '../../utils/hooks/useSpoken';
 import { useTodayKey } from '../../utils/hooks/useTodayKey';
 import { libraryStrings } from '../../utils/i18n/library';
 import { vibrate } from '../../utils/platform/system';
+import { createAdhkar } from '../../utils/services/adhkar';
 import { useHasRoom } from './useHasRoom';
 
-export const useTodaysCounts = () => useUserData(DHIKR_COUNTS, readCounts, useTodayKey());
+/** Null until they have been read. */
+export function useTodaysCounts() {
+  const today = useTodayKey();
+  const counts = useStore(useService(createAdhkar).counts);
+  return counts && (counts[today] ?? {});
+}
 
 /**
  * A tap adds to what is stored, so speed loses none, and the number that shows has been saved.

@@ -148,7 +148,7 @@ function Ending({ page: { item, span } }) {
 
 /** @param {{ id: string, target: number }} props */
 function OwnCounter(props) {
-  return <Counter {...props} count={useTodaysCounts().value?.[props.id] ?? 0} />;
+  return <Counter {...props} count={useTodaysCounts()?.[props.id] ?? 0} />;
 }
 
 const useStyles = themedStyles((colors) => ({

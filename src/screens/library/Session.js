@@ -11,13 +11,13 @@ import { Screen } from '../../components/Screen';
 import { LiveText } from '../../components/Text';
 import { column, row, space, TARGET } from '../../components/theme';
 import { DHIKR_COUNTS, resetCounts } from '../../utils/data/dhikrCounts';
-import { readChapter } from '../../utils/data/library';
 import { sessionProgress } from '../../utils/domain/library';
-import { useContent } from '../../utils/hooks/queries';
+import { useContentQuery } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
+import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { createAdhkar } from '../../utils/services/adhkar';
 import { Blocks } from './Blocks';
 import { useTodaysCounts } from './Counter';
 import { Dhikr, sizeOfDhikr } from './Dhikr';
@@ -33,21 +33,16 @@ import { useSavePlace } from './useSavePlace';
 export function Session({ section, category }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(libraryStrings);
-  const chapter = useContent('catalog', readChapter, section, category);
+  const adhkar = useService(createAdhkar);
+  const query = useContentQuery(category, () => adhkar.loadChapter(section, category));
+  const items = query.value ?? adhkar.keptChapter(section, category);
   const counts = useTodaysCounts();
-  const title = chapter.value?.[0]?.trail.at(-1)?.name ?? t.sections[section];
+  const title = items?.[0]?.trail.at(-1)?.name ?? t.sections[section];
   useFocusEffect(keepScreenAwake);
   return (
     <Screen title={title} onBack={navigation.goBack} actions={<FontSizeButton />}>
-      <Loaded query={chapter}>
-        {(items) => {
-          if (items.length === 0) return <Missing />;
-          // The adhkar can be read even if the counts cannot; a tap then says that it was not saved.
-          const readable = counts.error ? { ...counts, value: {} } : counts;
-          return (
-            <Loaded query={readable}>{(today) => <Recitation title={title} items={items} counts={today} />}</Loaded>
-          );
-        }}
+      <Loaded query={{ ...query, value: items && counts ? { items, counts } : undefined }}>
+        {(loaded) => (loaded.items.length > 0 ? <Recitation title={title} {...loaded} /> : <Missing />)}
       </Loaded>
     </Screen>
   );

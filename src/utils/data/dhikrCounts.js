@@ -2,15 +2,15 @@
 
 export const DHIKR_COUNTS = 'dhikrCounts';
 
-/**
- * An item keeps only its latest day's count, which on any other day is 0.
- * @type {(db: Database, day: string) => Promise<Record<string, number>>}
- */
-export async function readCounts(db, day) {
+/** @typedef {Record<string, Record<string, number>>} DhikrCounts By day, then by item. An item keeps only its latest day. */
+
+/** @type {(db: Database) => Promise<DhikrCounts>} */
+export async function readCounts(db) {
   /** @type {{ counts: string }[]} */
   const [{ counts }] = await db.getAllAsync(
-    'SELECT json_group_object(item_id, count) AS counts FROM dhikr_count WHERE day = ?',
-    [day],
+    `SELECT json_group_object(day, json(items)) AS counts
+    FROM (SELECT day, json_group_object(item_id, count) AS items FROM dhikr_count GROUP BY day)`,
+    [],
   );
   return JSON.parse(counts);
 }

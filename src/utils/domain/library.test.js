@@ -7,6 +7,7 @@ import {
   positionAt,
   quotationOf,
   sectionOf,
+  screenfulEnd,
   sessionProgress,
   shortcutOf,
   splitQuotations,
@@ -91,4 +92,8 @@ test('a quotation always names where it is from', () => {
   const item = { section: 'fatwa', title: 'T', lead: 'Q', body: 'A', source: 'S', link: 'L' };
   expect(quotationOf(item, 'O')).toBe('T\n\nQ\n\nA\n\nS\nL');
   expect(quotationOf({ section: 'fortress', title: 'T', body: 'B', source: null }, 'O')).toBe('B\n\nO');
+});
+
+test('a screenful ends with the block that fills the screen, or with the page', () => {
+  expect([0, 2, 3, 4].map((start) => screenfulEnd([300, 500, 900, 100], start, 700))).toEqual([2, 3, 4, 4]);
 });

@@ -61,16 +61,34 @@ function toSteps({ spellings, wordOfKey }, phrase, readings) {
 }
 
 /**
+ * For each place in the phrase's letters, the least that the rest can cost, whatever the words' order in the Qur'an.
+ * @param {ReturnType<typeof toSteps>} steps
+ * @param {number} length
+ */
+function leastCosts(steps, length) {
+  const least = Array.from({ length: length + 1 }, (_, from) => (from === length ? 0 : Infinity));
+  for (let from = length - 1; from >= 0; from -= 1) {
+    steps[from]?.forEach((next) =>
+      next.forEach(({ to, cost }) => (least[from] = Math.min(least[from], cost + least[to]))),
+    );
+  }
+  return least;
+}
+
+/**
  * @param {AyahIndex} index
  * @param {ReturnType<typeof toSteps>} steps
  * @param {number} length The number of letters in the phrase.
  * @returns {AyahMatch[]}
  */
 function matchInOrder({ spellings, text, ayahStarts }, steps, length) {
+  // Each pass over the Qur'an's words is costly without a JIT, so none is made that cannot succeed.
+  const least = leastCosts(steps, length);
+  if (least[0] >= 2 * COST.typo) return [];
   let best = { cost: Infinity, end: 0 };
   /** @type {(place: number, from: number, cost: number) => void} */
   const walk = (place, from, cost) => {
-    if (cost >= 2 * COST.typo || cost >= best.cost) return;
+    if (cost + least[from] >= Math.min(2 * COST.typo, best.cost)) return;
     if (from === length) best = { cost, end: place };
     else for (const step of steps[from]?.get(text[place]) ?? []) walk(place + 1, step.to, cost + step.cost);
   };
@@ -82,7 +100,7 @@ function matchInOrder({ spellings, text, ayahStarts }, steps, length) {
   /** @type {Map<number, AyahMatch>} */
   const across = new Map();
   let first = 0;
-  for (let start = 0; start < text.length; start += 1) {
+  for (let start = 0, end = text.length; start < end; start += 1) {
     if (opens[text[start]] === 0) continue;
     best.cost = Infinity;
     walk(start, 0, 0);
@@ -111,6 +129,7 @@ function matchAnywhere({ spellings, keys, wordOfKey, text, ayahStarts }, phrase)
   if (words.length < 2 || words.length > 8) return [];
   const reader = createReader(keys, phrase, { anyPrefix: true });
   reader.dropPrefixes();
+  if (new Set(reader.readings.map(({ from }) => from)).size < words.length) return [];
   /** For each word of the Qur'an, a bit for each typed word that it answers. */
   const typedAs = new Uint8Array(spellings.length);
   for (const { from, entry } of reader.readings) {
@@ -119,10 +138,11 @@ function matchAnywhere({ spellings, keys, wordOfKey, text, ayahStarts }, phrase)
   const matches = [];
   for (let ayah = 0; ayah < ayahStarts.length - 1; ayah += 1) {
     let found = 0;
-    for (let place = ayahStarts[ayah]; place < ayahStarts[ayah + 1]; place += 1) found |= typedAs[text[place]];
+    const end = ayahStarts[ayah + 1];
+    for (let place = ayahStarts[ayah]; place < end; place += 1) found |= typedAs[text[place]];
     if (found !== (1 << words.length) - 1) continue;
     const places = [];
-    for (let place = ayahStarts[ayah]; place < ayahStarts[ayah + 1]; place += 1) {
+    for (let place = ayahStarts[ayah]; place < end; place += 1) {
       if (typedAs[text[place]]) places.push(place);
     }
     matches.push({ ayah, cost: COST.scattered + places[places.length - 1] - places[0], places });

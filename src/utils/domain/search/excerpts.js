@@ -124,12 +124,12 @@ export function createMarker(keys, phrase, readings) {
       const first = wordsUpTo(index).length - 1;
       const last = quoted ? wordsUpTo(index + quoted[0].length).length - 1 : Infinity;
       const words = wordsUpTo(index + REACH).filter(Boolean);
-      // The last word may be only the start of one. It is never shown, so that an ellipsis is.
-      const most = words.length - Number(index + REACH < text.length);
-      let start = first <= WORDS_BEFORE + 2 ? 0 : first - WORDS_BEFORE;
+      // Where the text goes on, the outermost word may be only part of one, so an ellipsis always stands for it.
+      const [least, most] = [Number(index > REACH), words.length - Number(index + REACH < text.length)];
+      let start = first <= WORDS_BEFORE + 2 ? least : first - WORDS_BEFORE;
       let end = Math.min(most, start + EXCERPT_WORDS);
-      while (start > 0 && partsDenial(words[start - 1], words[start])) start -= 1;
-      while (end > 0 && end < most && partsDenial(words[end - 1], words[end])) end += 1;
+      while (start > least && partsDenial(words[start - 1], words[start])) start -= 1;
+      while (end > start && end < most && partsDenial(words[end - 1], words[end])) end += 1;
       return toRuns(words, start, end, (word, at) => (!quoted || (at >= first && at <= last)) && isFound(word));
     },
   };
