@@ -5,6 +5,7 @@ import { AccessibilityInfo, Linking, Platform, Share, Vibration } from 'react-na
 import { openDatabaseAsync } from '../../test/expoSqlite';
 import { launch } from '../../test/phone';
 import { layOutLists, settle } from '../../test/screens';
+import { List } from '../components/List';
 import { Tafsir } from '../components/Tafsir';
 import { addFavourite, FAVOURITES, listFavourites } from '../utils/data/favourites';
 import { ServicesContext } from '../utils/hooks/services';
@@ -236,6 +237,15 @@ test('favourites list the newest first, skip what is gone, and undo a removal in
   await press('تراجع');
   expect(listed()).toEqual(['عنوان bukhari:1:2', 'عنوان dhikr:b']);
   expect(await user.read((db) => listFavourites(db, 'content'))).toContain('fatwa:gone');
+});
+
+test.each([3, 12])('favourites are all listed though the newest %i are gone', async (gone) => {
+  const { user } = await open('me');
+  const ids = [...Array.from({ length: gone }, (_, at) => `fatwa:${at}`), ...ITEMS.map(([id]) => id)];
+  for (const [at, id] of ids.entries()) await user.write(FAVOURITES, (db) => addFavourite(db, 'content', id, 99 - at));
+  await open('favourites');
+  const { items } = screen.UNSAFE_getByType(List).props;
+  expect(items.map(({ id }) => id)).toEqual(ids.slice(gone));
 });
 
 test('the tafsir names the ayahs that it covers and its source, or says that it is missing', async () => {

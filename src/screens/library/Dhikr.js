@@ -15,6 +15,7 @@ import { ItemAudio } from './ItemAudio';
 
 const ACTIONS_HEIGHT = 72;
 const COUNTER_HEIGHT = 80;
+const PLAY_WIDTH = 104;
 
 /** @param {Item} item */
 export const sizeOfDhikr = ({ body, remark, repeat }) => ({
@@ -80,5 +81,5 @@ const useStyles = themedStyles((colors) => ({
   remark: { marginBottom: space.xs },
   actions: { ...row, flexWrap: 'wrap', marginStart: -space.md },
   source: { ...row, paddingHorizontal: space.sm },
-  audio: { flexShrink: 1, marginStart: 'auto' },
+  audio: { flexShrink: 1, minWidth: PLAY_WIDTH, marginStart: 'auto' },
 }));

@@ -1,7 +1,11 @@
+import { useEffect, useEffectEvent, useState } from 'react';
 import { readSummaries } from '../data/library';
 import { sectionOf, SECTIONS } from '../domain/library';
 import { useContentQuery } from './queries';
 import { useServices } from './services';
+
+/** A screenful, which is shown before the rest are read. */
+const FIRST_READ = 10;
 
 /**
  * The library items whose ids the user's database holds, in that order, again after each write to the topic.
@@ -11,18 +15,34 @@ import { useServices } from './services';
  */
 export function useSummaries(topic, listIds) {
   const { user, content } = useServices();
-  async function load() {
-    const ids = await user.read(listIds);
+  const [known] = useState(() => /** @type {Map<string, import('../data/library').Summary | null>} */ (new Map()));
+  useEffect(() => content.watch(() => known.clear()), [content, known]);
+
+  /** @param {string[]} ids */
+  async function find(ids) {
     const found = await Promise.all(
       /** @type {const} */ (['catalog', 'library']).map((name) => {
-        const held = ids.filter((id) => databaseOf(id) === name);
-        return held.length > 0 ? content.read(name, (db) => readSummaries(db, held)) : [];
+        const unread = ids.filter((id) => !known.has(id) && databaseOf(id) === name);
+        return unread.length > 0 ? content.read(name, (db) => readSummaries(db, unread)) : [];
       }),
     );
-    const byId = new Map(found.flat().map((item) => [item.id, item]));
-    return ids.flatMap((id) => byId.get(id) ?? []);
+    for (const id of ids) known.set(id, known.get(id) ?? null);
+    for (const item of found.flat()) known.set(item.id, item);
+    return ids.flatMap((id) => known.get(id) ?? []);
   }
-  return useContentQuery(topic, load, topic);
+
+  async function load() {
+    const ids = await user.read(listIds);
+    const first = known.size === 0 && ids.length > FIRST_READ ? await find(ids.slice(0, FIRST_READ)) : [];
+    return first.length > 0 ? { items: first, isPart: true } : { items: await find(ids), isPart: false };
+  }
+
+  const query = useContentQuery(topic, load, topic);
+  const readRest = useEffectEvent(query.reload);
+  useEffect(() => {
+    if (query.value?.isPart) readRest();
+  }, [query.value]);
+  return { ...query, value: query.value?.items };
 }
 
 /** @param {string} id */
