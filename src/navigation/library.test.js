@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking, Platform, Share, Vibration } from 'react-native';
 import { openDatabaseAsync } from '../../test/expoSqlite';
 import { launch } from '../../test/phone';
-import { layOutLists, settle } from '../../test/screens';
+import { settle } from '../../test/screens';
 import { List } from '../components/List';
 import { Tafsir } from '../components/Tafsir';
 import { addFavourite, FAVOURITES, listFavourites } from '../utils/data/favourites';
@@ -71,7 +71,6 @@ async function open(link, items = ITEMS) {
   await fill(services, items);
   render(<App services={services} />);
   await settle();
-  await layOutLists();
   return services;
 }
 
@@ -83,7 +82,6 @@ async function press(target, times = 1) {
   const element = target.props ? target : button(target);
   for (let done = 0; done < times; done += 1) fireEvent.press(element);
   await settle();
-  await layOutLists();
 }
 
 describe('a session', () => {

@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List } from '../../components/List';
 import { Failure, Loading } from '../../components/Message';
@@ -24,29 +23,19 @@ export function WholeGroup({ group, lead, failure }) {
   const more = page.error ? (
     <Failure inline title={t.failed} help={shared.loadFailedHelp} onRetry={page.reload} />
   ) : (
-    <More onNear={loadMore} />
+    <View style={styles.more}>
+      <Loading />
+    </View>
   );
   const lines = [
     { id: 'lead', content: lead },
     { id: 'heading', content: <GroupHeading group={group} /> },
     ...results.map((result) => ({ id: result.id, content: <ResultRow result={result} /> })),
-    { id: `after ${results.length} of ${group.total}`, content: results.length < group.total && more },
+    { id: 'more', content: results.length < group.total && more },
     { id: 'failure', content: failure },
   ];
-  return <List items={lines.filter(({ content }) => content)} Row={Row} rowHeight={ROW_HEIGHT} />;
-}
-
-/**
- * The list draws this row only when the screen comes near it.
- * @param {{ onNear: () => void }} props
- */
-function More({ onNear }) {
-  const arrive = useEffectEvent(onNear);
-  useEffect(() => void arrive(), []);
   return (
-    <View style={styles.more}>
-      <Loading />
-    </View>
+    <List items={lines.filter(({ content }) => content)} Row={Row} rowHeight={ROW_HEIGHT} onEndReached={loadMore} />
   );
 }
 

@@ -16,6 +16,6 @@ export function usePages(group) {
   return {
     results: loaded.length > 0 ? loaded : group.preview,
     page,
-    loadMore: () => page.value && setEarlier(loaded),
+    loadMore: page.value && end < group.total ? () => setEarlier(loaded) : undefined,
   };
 }
