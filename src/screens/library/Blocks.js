@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { memo, startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useProseType } from '../../components/Prose';
 import { column, space } from '../../components/theme';
@@ -76,15 +76,17 @@ function Scroller({ label, blocks, view, fillFrom, getPosition, onScrollTo }) {
     return () => clearTimeout(timer);
   }, [drawn, next]);
 
-  /** @type {(index: number, height: number) => void} */
-  function measure(index, height) {
-    // A browser reports no height for a screen that another covers.
-    if (height > 0) heights.current[index] = height;
-    const y = isPlaced ? NaN : offsetAt(heights.current, openAt);
-    if (Number.isNaN(y)) return;
-    view.current?.scrollTo({ y, animated: false });
-    setPlaced(true);
-  }
+  const measure = useCallback(
+    (/** @type {number} */ index, /** @type {number} */ height) => {
+      // A browser reports no height for a screen that another covers.
+      if (height > 0) heights.current[index] = height;
+      const y = isPlaced ? NaN : offsetAt(heights.current, openAt);
+      if (Number.isNaN(y)) return;
+      view.current?.scrollTo({ y, animated: false });
+      setPlaced(true);
+    },
+    [isPlaced, openAt, view],
+  );
 
   return (
     <ScrollView
@@ -101,13 +103,18 @@ function Scroller({ label, blocks, view, fillFrom, getPosition, onScrollTo }) {
       contentContainerStyle={[styles.content, !isPlaced && styles.hidden]}
     >
       {blocks.slice(0, drawn).map(({ content }, index) => (
-        <View key={index} onLayout={({ nativeEvent }) => measure(index, nativeEvent.layout.height)}>
-          {content}
-        </View>
+        <Measured key={index} index={index} content={content} onHeight={measure} />
       ))}
     </ScrollView>
   );
 }
+
+const Measured = memo(
+  /** @param {{ index: number, content: Block['content'], onHeight: (index: number, height: number) => void }} props */
+  function Measured({ index, content, onHeight }) {
+    return <View onLayout={({ nativeEvent }) => onHeight(index, nativeEvent.layout.height)}>{content}</View>;
+  },
+);
 
 const styles = StyleSheet.create({
   content: { ...column, paddingHorizontal: MARGIN, paddingBottom: space.xxl },

@@ -13,26 +13,30 @@ import { ItemAudio } from './ItemAudio';
 
 /** @typedef {import('../../utils/data/library').Item} Item */
 
-const ACTIONS_HEIGHT = 72;
+const ACTIONS_HEIGHT = 56;
 const COUNTER_HEIGHT = 80;
 const PLAY_WIDTH = 104;
 
-/** @param {Item} item */
-export const sizeOfDhikr = ({ body, remark, repeat }) => ({
-  length: body.length + (remark?.length ?? 0),
-  extra: ACTIONS_HEIGHT + (repeat ? COUNTER_HEIGHT : 0),
-});
+/**
+ * A dhikr with its counter, and then its notes, which the first screenful may do without.
+ * @type {(item: Item, name: string, count: number) => import('./Blocks').Block[]}
+ */
+export const blocksOfDhikr = (item, name, count) => [
+  {
+    length: item.body.length,
+    extra: space.lg + (item.repeat ? COUNTER_HEIGHT : 0),
+    content: <Dhikr item={item} name={name} count={count} />,
+  },
+  { length: item.remark?.length ?? 0, extra: ACTIONS_HEIGHT, content: <Notes item={item} name={name} /> },
+];
 
-export const Dhikr = memo(
-  /** @param {{ item: Item, rank: number, count: number }} props */
-  function Dhikr({ item, rank, count }) {
-    const styles = useStyles();
-    const name = useStringsOf(libraryStrings).session.name(rank);
+const Dhikr = memo(
+  /** @param {{ item: Item, name: string, count: number }} props */
+  function Dhikr({ item, name, count }) {
     return (
-      <View testID={item.id} role="group" aria-label={name} style={styles.dhikr}>
+      <View testID={item.id} style={useStyles().dhikr}>
         <Prose selectable>{item.body}</Prose>
         {item.repeat ? <Counter id={item.id} name={name} count={count} target={item.repeat} /> : null}
-        <Notes item={item} name={name} />
       </View>
     );
   },
@@ -45,7 +49,7 @@ const Notes = memo(
     const t = useStringsOf(libraryStrings);
     const [isSourceShown, setSourceShown] = useState(false);
     return (
-      <>
+      <View role="group" aria-label={name} style={styles.notes}>
         {item.remark ? (
           <Prose small color="gold" style={styles.remark}>
             {item.remark}
@@ -71,13 +75,14 @@ const Notes = memo(
             {item.source ?? t.origin(item)}
           </Prose>
         )}
-      </>
+      </View>
     );
   },
 );
 
 const useStyles = themedStyles((colors) => ({
-  dhikr: { paddingTop: space.lg, paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  dhikr: { paddingTop: space.lg },
+  notes: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.line },
   remark: { marginBottom: space.xs },
   actions: { ...row, flexWrap: 'wrap', marginStart: -space.md },
   source: { ...row, paddingHorizontal: space.sm },

@@ -20,7 +20,7 @@ import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { createAdhkar } from '../../utils/services/adhkar';
 import { Blocks } from './Blocks';
 import { useTodaysCounts } from './Counter';
-import { Dhikr, sizeOfDhikr } from './Dhikr';
+import { blocksOfDhikr } from './Dhikr';
 import { Missing } from './Missing';
 import { useSavePlace } from './useSavePlace';
 
@@ -65,17 +65,17 @@ function Recitation({ title, items, counts }) {
     extra: TARGET,
     content: <Button kind="plain" icon="chevron-up" label={t.earlier} onPress={() => setStart(0)} />,
   };
-  const blocks = items.map((item, index) => ({
-    ...sizeOfDhikr(item),
-    content: <Dhikr item={item} rank={index + 1} count={counts[item.id] ?? 0} />,
-  }));
+  const blocks = items
+    .map((item, index) => blocksOfDhikr(item, t.name(index + 1), counts[item.id] ?? 0))
+    .slice(start)
+    .flat();
   const ids = items.map(({ id }) => id);
   return (
     <>
       <Blocks
         key={start}
         label={title}
-        blocks={start > 0 ? [earlier, ...blocks.slice(start)] : blocks}
+        blocks={start > 0 ? [earlier, ...blocks] : blocks}
         autoFocus={start !== firstStart}
       />
       {total > 0 && (
