@@ -1,9 +1,9 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Prose } from '../../components/Prose';
 import { Text } from '../../components/Text';
-import { row, space, themedStyles } from '../../components/theme';
+import { row, space, TARGET, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
@@ -48,6 +48,8 @@ const Notes = memo(
     const styles = useStyles();
     const t = useStringsOf(libraryStrings);
     const [isSourceShown, setSourceShown] = useState(false);
+    // The text and its counter are painted first. The row keeps its room meanwhile.
+    const hasButtons = useDeferredValue(true, false);
     return (
       <View role="group" aria-label={name} style={styles.notes}>
         {item.remark ? (
@@ -56,19 +58,23 @@ const Notes = memo(
           </Prose>
         ) : null}
         <View style={styles.actions}>
-          <ItemActions item={item} name={name} />
-          <Touchable
-            aria-label={t.named(t.source, name)}
-            aria-expanded={isSourceShown}
-            onPress={() => setSourceShown(!isSourceShown)}
-            style={styles.source}
-          >
-            <Text variant="strong" color="accent">
-              {t.source}
-            </Text>
-            <Icon name={isSourceShown ? 'chevron-up' : 'chevron-down'} size={20} />
-          </Touchable>
-          <ItemAudio item={item} style={styles.audio} />
+          {hasButtons && (
+            <>
+              <ItemActions item={item} name={name} />
+              <Touchable
+                aria-label={t.named(t.source, name)}
+                aria-expanded={isSourceShown}
+                onPress={() => setSourceShown(!isSourceShown)}
+                style={styles.source}
+              >
+                <Text variant="strong" color="accent">
+                  {t.source}
+                </Text>
+                <Icon name={isSourceShown ? 'chevron-up' : 'chevron-down'} size={20} />
+              </Touchable>
+              <ItemAudio item={item} style={styles.audio} />
+            </>
+          )}
         </View>
         {isSourceShown && (
           <Prose small color="muted">
@@ -84,7 +90,7 @@ const useStyles = themedStyles((colors) => ({
   dhikr: { paddingTop: space.lg },
   notes: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.line },
   remark: { marginBottom: space.xs },
-  actions: { ...row, flexWrap: 'wrap', marginStart: -space.md },
+  actions: { ...row, flexWrap: 'wrap', minHeight: TARGET, marginStart: -space.md },
   source: { ...row, paddingHorizontal: space.sm },
   audio: { flexShrink: 1, minWidth: PLAY_WIDTH, marginStart: 'auto' },
 }));
