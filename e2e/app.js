@@ -17,6 +17,11 @@ export const test = base.extend({
   async context({ context }, provide) {
     const faults = [];
     context.on('weberror', (error) => faults.push(error.error().message));
+    // React logs what a screen threw, which the app then survives.
+    context.on(
+      'console',
+      (log) => log.type() === 'error' && /\n +at .*_expo/.test(log.text()) && faults.push(log.text()),
+    );
     context.on('request', (request) => LOOPBACK.test(request.url()) || faults.push(request.url()));
     await provide(context);
     expect(faults).toEqual([]);

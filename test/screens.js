@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, NativeModules, View } from 'react-native';
 import { App } from '../src/navigation/App';
+import { FaultBoundary } from '../src/navigation/FaultBoundary';
 import { launch } from './phone';
 
 // Jest lays nothing out, and a list stays hidden until its rows have a size.
@@ -13,6 +14,10 @@ NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation((_id, _
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2025, 2, 29, 23, 59) }));
 afterEach(() => jest.useRealTimers());
+
+// The app survives a screen that throws, but a test must not.
+export const faults = jest.spyOn(FaultBoundary, 'getDerivedStateFromError');
+afterEach(() => expect(faults.mock.calls.splice(0)).toEqual([]));
 
 export const settle = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
 

@@ -18,7 +18,7 @@ export const VIDEO_ROW_HEIGHT = 97;
 const TEXTS_WIDTH = 100;
 
 /** @param {{ item: import('../utils/data/videos').Video, action?: import('react').ReactNode }} props */
-export function VideoRow({ item: video, action = <FavouriteButton type="video" id={video.id} /> }) {
+export function VideoRow({ item: video, action }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { number } = useStrings();
@@ -52,7 +52,7 @@ export function VideoRow({ item: video, action = <FavouriteButton type="video" i
           {video.speaker ? <Text variant="caption">{video.speaker}</Text> : null}
         </View>
       </Touchable>
-      {action}
+      {action ?? <FavouriteButton type="video" id={video.id} name={number(video.title)} />}
     </View>
   );
 }

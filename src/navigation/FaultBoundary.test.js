@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, press } from '../../test/screens';
+import { faults, openApp, press } from '../../test/screens';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
 
@@ -19,6 +19,7 @@ test('a screen that throws shows a way back', async () => {
   expect(screen.getByText(FAILED)).toBeOnTheScreen();
   await press('رجوع');
   expect(screen.getByTestId('hijri-date')).toBeOnTheScreen();
+  faults.mockClear();
 });
 
 test('a tab that throws keeps the other tabs, and can be tried again', async () => {
@@ -29,4 +30,5 @@ test('a tab that throws keeps the other tabs, and can be tried again', async () 
   IndexScreen.mockImplementation(jest.requireActual('../screens/quran/IndexScreen').IndexScreen);
   await press('أعد المحاولة');
   expect(screen.getByText('القرآن الكريم')).toBeOnTheScreen();
+  faults.mockClear();
 });

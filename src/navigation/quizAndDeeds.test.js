@@ -49,6 +49,7 @@ test('a deed that could not be saved stays in its form', async () => {
 test('a screen reader is taken to the question, hears its gap, and hears the verdict', async () => {
   AccessibilityInfo.sendAccessibilityEvent.mockClear();
   await startOneQuestion();
+  await settle();
   expect(AccessibilityInfo.sendAccessibilityEvent.mock.calls.map(([view]) => view.props.testID)).toContain(
     'quiz-prompt',
   );

@@ -72,7 +72,7 @@ const Notes = memo(
                 </Text>
                 <Icon name={isSourceShown ? 'chevron-up' : 'chevron-down'} size={20} />
               </Touchable>
-              <ItemAudio item={item} style={styles.audio} />
+              <ItemAudio item={item} name={name} style={styles.audio} />
             </>
           )}
         </View>

@@ -6,12 +6,12 @@ import { useContent } from '../../utils/hooks/queries';
 
 /**
  * A play button, if the text has a recording. Where the text expects one, its room is kept so that nothing jumps.
- * @param {{ item: { id: string, hasAudio?: number }, style?: import('react-native').ViewStyle }} props
+ * @param {{ item: { id: string, hasAudio?: number }, name?: string, style?: import('react-native').ViewStyle }} props
  */
-export function ItemAudio({ item, style }) {
+export function ItemAudio({ item, name, style }) {
   const track = useContent('catalog', trackOfItem, item.id).value;
   if (!track && !item.hasAudio) return null;
-  return <View style={[styles.audio, style]}>{track && <PlayButton track={track} />}</View>;
+  return <View style={[styles.audio, style]}>{track && <PlayButton track={track} name={name} />}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -11,6 +11,7 @@ import { createPlayer } from '../../utils/services/player';
 
 jest.mock('react-native-video/lib/specs/NativeVideoManager', () => ({ setPlayerPauseStateCmd: jest.fn() }));
 jest.mock('../../utils/services/updates', () => ({ createUpdates: () => ({ start() {} }) }));
+jest.mock('../../components/UpdateRow', () => ({ UpdateRow: () => null }));
 
 const TRACK = {
   id: 'sermon:1',

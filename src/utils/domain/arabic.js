@@ -54,7 +54,12 @@ export function openingWords(text) {
     .map((word) => /[\u06d6-\u06d8\u06da]/.test(word))
     .lastIndexOf(true);
   if (count < words.length && pause !== -1) count = pause + 1;
-  // A cut after «لا», or on either side of «إلا», would leave a denial without its object or its exception.
-  while (DENIAL.test(fold(words[count - 1] ?? '')) || fold(words[count] ?? '') === 'الا') count += 1;
+  while (partsDenial(fold(words[count - 1] ?? ''), fold(words[count] ?? ''))) count += 1;
   return count >= words.length ? text : `${words.slice(0, count).join(' ')}\u00a0…`;
 }
+
+/**
+ * A cut after «لا», or on either side of «إلا», would leave a denial without its object or its exception.
+ * @type {(before: string, after: string) => boolean} Both are folded words.
+ */
+export const partsDenial = (before, after) => DENIAL.test(before) || after === 'الا';

@@ -1,3 +1,4 @@
+import { partsDenial } from '../arabic.js';
 import { keyOf, LETTERS, MARKS, splitWords } from './words.js';
 
 /** @typedef {{ text: string, isMatch: boolean }} Run */
@@ -8,7 +9,6 @@ const EXCERPT_WORDS = 18;
 /** More than an excerpt's worth of characters. Some chapters have 70,000. */
 const REACH = 600;
 const WHOLE_AYAH_WORDS = 24;
-const DENIAL = /^[وف]?(الا|لا|ما|لم|لن|ليس|غير)$/;
 const PAUSE = /[\u06d6-\u06d8\u06da]/;
 
 /** @type {Record<string, string>} What a key's letter may be in a text. */
@@ -61,13 +61,10 @@ export function excerptAyah(text, marked) {
   return { excerpt: toRuns(words, start, end, (_, at) => marked.includes(at)), start, end };
 }
 
-/**
- * Whether a cut between two words would part a denial from its object or its exception.
- * @type {(before: string, after: string) => boolean}
- */
-function partsDenial(before, after) {
+/** @type {(before: string, after: string) => boolean} */
+function isBadCut(before, after) {
   const [last, next] = [splitWords(before).pop(), splitWords(after)[0]].map((word = '') => keyOf(word));
-  return DENIAL.test(last) || next === 'الا';
+  return partsDenial(last, next);
 }
 
 /**
@@ -128,8 +125,8 @@ export function createMarker(keys, phrase, readings) {
       const [least, most] = [Number(index > REACH), words.length - Number(index + REACH < text.length)];
       let start = first <= WORDS_BEFORE + 2 ? least : first - WORDS_BEFORE;
       let end = Math.min(most, start + EXCERPT_WORDS);
-      while (start > least && partsDenial(words[start - 1], words[start])) start -= 1;
-      while (end > start && end < most && partsDenial(words[end - 1], words[end])) end += 1;
+      while (start > least && isBadCut(words[start - 1], words[start])) start -= 1;
+      while (end > start && end < most && isBadCut(words[end - 1], words[end])) end += 1;
       return toRuns(words, start, end, (word, at) => (!quoted || (at >= first && at <= last)) && isFound(word));
     },
   };
