@@ -5,7 +5,7 @@ import { column, space } from './theme';
 
 /** The least that a title bar and its controls take from the window. */
 const BARS_HEIGHT = 120;
-const SCREENS_KEPT = 5;
+const SCREENS_KEPT = 3;
 /** Few enough to draw within a frame. */
 const ROWS_AT_A_TIME = 2;
 

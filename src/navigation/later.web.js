@@ -9,16 +9,19 @@ const screens = createStore(
   /** @type {import('../utils/hooks/queries').Query<Screens>} */ ({
     value: undefined,
     error: null,
-    reload: preloadScreens,
+    reload: fetchScreens,
   }),
 );
 
-export async function preloadScreens() {
-  if (screens.get().value) return;
-  await import('./laterScreens').then(
-    (value) => screens.set({ ...screens.get(), value }),
-    (error) => screens.set({ ...screens.get(), error }),
-  );
+/** Gives nothing after a failure, which shows on the screen that is opened. */
+export async function fetchScreens() {
+  if (!screens.get().value) {
+    await import('./laterScreens').then(
+      (value) => screens.set({ ...screens.get(), value }),
+      (error) => screens.set({ ...screens.get(), error }),
+    );
+  }
+  return screens.get().value;
 }
 
 /** @type {Partial<Record<keyof Screens, import('react').ComponentType<any>>>} */
@@ -27,6 +30,6 @@ const standIns = {};
 /** @type {typeof import('./later').later} */
 export const later = (name) =>
   (standIns[name] ??= function LaterScreen(props) {
-    useEffect(() => void preloadScreens(), []);
+    useEffect(() => void fetchScreens(), []);
     return <Loaded query={useStore(screens)}>{({ [name]: Screen }) => <Screen {...props} />}</Loaded>;
   });

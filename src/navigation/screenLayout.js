@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import { use, useDeferredValue } from 'react';
+import { SchemeContext } from '../components/theme';
 import { hasAds } from '../utils/platform/ads';
 import { Ads } from './Ads';
 import { FaultBoundary } from './FaultBoundary';
@@ -12,8 +15,15 @@ export const screenLayout = ({ isAboveTabs }) =>
   function layout(/** @type {Layout} */ { route, children }) {
     return (
       <FaultBoundary>
-        {children}
+        {isAboveTabs ? <RecolouredInTurn>{children}</RecolouredInTurn> : children}
         {hasAds && route.name !== 'Tabs' && <Ads place={route} isAboveTabs={isAboveTabs} />}
       </FaultBoundary>
     );
   };
+
+/** @param {import('react').PropsWithChildren} props A new theme reaches the covered tabs after the one in front. */
+function RecolouredInTurn({ children }) {
+  const scheme = use(SchemeContext);
+  const lagging = useDeferredValue(scheme);
+  return <SchemeContext value={useNavigation().isFocused() ? scheme : lagging}>{children}</SchemeContext>;
+}

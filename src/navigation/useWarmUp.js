@@ -1,6 +1,9 @@
 import { startTransition, useEffect, useState } from 'react';
+import { AyahList } from '../screens/reader/AyahList';
+import { AyahSheet } from '../screens/reader/AyahSheet';
+import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { useServices } from '../utils/hooks/services';
-import { preloadScreens } from './later';
+import { fetchScreens } from './later';
 
 /** Once the first screen is painted, and before a finger can reach another. */
 const WARM_UP_AFTER_MS = 400;
@@ -9,9 +12,18 @@ const WARM_UP_AFTER_MS = 400;
 export function useWarmUp() {
   const { warmUp } = useServices();
   useEffect(() => {
-    const timer = setTimeout(() => {
-      preloadScreens();
+    let timer = setTimeout(async () => {
       warmUp();
+      const screens = (await fetchScreens()) ?? {};
+      // A module runs when its name is first read. One runs at a time, so that no touch waits for them all.
+      const reads = [
+        ...[() => ReaderScreen, () => AyahList, () => AyahSheet],
+        ...Object.keys(screens).map((name) => () => Reflect.get(screens, name)),
+      ];
+      (function readNext() {
+        reads.shift()?.();
+        if (reads.length > 0) timer = setTimeout(readNext);
+      })();
     }, WARM_UP_AFTER_MS);
     return () => clearTimeout(timer);
   }, [warmUp]);
@@ -22,7 +34,7 @@ export function useIsWarm() {
   const [isWarm, setWarm] = useState(false);
   useEffect(() => {
     const warm = () => startTransition(() => setWarm(true));
-    const timer = setTimeout(() => preloadScreens().then(warm), WARM_UP_AFTER_MS);
+    const timer = setTimeout(() => fetchScreens().then(warm), WARM_UP_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
   return isWarm;

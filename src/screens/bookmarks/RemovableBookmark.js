@@ -1,4 +1,4 @@
-import { use, useRef, useState } from 'react';
+import { use, useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { BookmarkRow } from '../../components/BookmarkRow';
@@ -21,6 +21,8 @@ export function RemovableBookmark({ item: bookmark }) {
   const swipeable = useRef(/** @type {Swipeable | null} */ (null));
   // A browser ends a drag with a click, which must not open the ayah.
   const [isSwiping, setSwiping] = useState(false);
+  // Swipeable costs more than the row, so it follows the first paint.
+  const canSwipe = useDeferredValue(true, false);
 
   const remove = () =>
     removeBookmark(bookmark).catch((error) => {
@@ -35,20 +37,7 @@ export function RemovableBookmark({ item: bookmark }) {
     </View>
   );
 
-  return (
-    <Swipeable
-      ref={swipeable}
-      containerStyle={styles.unmirrored}
-      childrenContainerStyle={styles.mirrored}
-      renderLeftActions={renderUnderlay}
-      renderRightActions={renderUnderlay}
-      leftThreshold={SWIPE_TO_REMOVE}
-      rightThreshold={SWIPE_TO_REMOVE}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableClose={() => setSwiping(false)}
-      onSwipeableWillOpen={remove}
-    >
-      <BookmarkRow
+  const body = (<BookmarkRow
         ref={focus?.refOf(bookmark.id)}
         bookmark={bookmark}
         canOpen={() => !isSwiping}
@@ -63,7 +52,22 @@ export function RemovableBookmark({ item: bookmark }) {
             }}
           />
         }
-      />
+      />);
+  if (!canSwipe) return body;
+  return (
+    <Swipeable
+      ref={swipeable}
+      containerStyle={styles.unmirrored}
+      childrenContainerStyle={styles.mirrored}
+      renderLeftActions={renderUnderlay}
+      renderRightActions={renderUnderlay}
+      leftThreshold={SWIPE_TO_REMOVE}
+      rightThreshold={SWIPE_TO_REMOVE}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
+      onSwipeableWillOpen={remove}
+    >
+      {body}
     </Swipeable>
   );
 }

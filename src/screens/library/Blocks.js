@@ -5,7 +5,7 @@ import { column, space } from '../../components/theme';
 import { offsetAt, positionAt, screenfulEnd } from '../../utils/domain/library';
 import { useFontScale } from '../../utils/platform/access';
 
-const PAUSE_MS = 100;
+const PAUSE_MS = 30;
 const MARGIN = space.lg + space.xs;
 const BARS_HEIGHT = 120;
 /** Of the font size, for vowelled Naskh. Bare text is wider, so a guess errs towards drawing more. */
@@ -67,11 +67,11 @@ function Scroller({ label, blocks, view, fillFrom, getPosition, onScrollTo }) {
   const [openAt] = useState(getPosition);
   const [isPlaced, setPlaced] = useState(openAt === 0);
 
-  // Shaping vowelled Naskh is slow, so what lies below the screen follows a screenful at a time.
+  // Shaping vowelled Naskh is slow, so what lies below the screen follows a block at a time.
   const [drawn, setDrawn] = useState(() => (isPlaced ? fillFrom(0) : fillFrom(fillFrom(Math.ceil(openAt)))));
-  const next = fillFrom(drawn);
+  const next = Math.min(drawn + 1, blocks.length);
   useEffect(() => {
-    if (next === drawn) return undefined;
+    if (next <= drawn) return undefined;
     const timer = setTimeout(() => startTransition(() => setDrawn(next)), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [drawn, next]);
