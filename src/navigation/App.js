@@ -2,7 +2,7 @@ import { startTransition, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { NoticeBar } from '../components/NoticeBar';
-import { SchemeContext } from '../components/theme';
+import { noteSchemeInUse, SchemeContext } from '../components/theme';
 import { PALETTES } from '../components/theme/tokens';
 import { LaunchProblem } from '../screens/launch/LaunchProblem';
 import { ServicesContext, useSetting } from '../utils/hooks/services';
@@ -31,7 +31,10 @@ export function App({ services }) {
   return (
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialMetrics}>
-        <Themed>{status === 'ready' ? <RootStack /> : <LaunchProblem status={status} />}</Themed>
+        {/* Outside the theme: in a browser, drawing the view that sets the direction draws every other again. */}
+        <KeyboardAvoidingView behavior={keyboardAvoidance} {...rightToLeft.viewProps} style={styles.root}>
+          <Themed>{status === 'ready' ? <RootStack /> : <LaunchProblem status={status} />}</Themed>
+        </KeyboardAvoidingView>
       </SafeAreaProvider>
     </ServicesContext>
   );
@@ -43,13 +46,12 @@ function Themed({ children }) {
   const systemScheme = useSystemScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   useEffect(() => paintShell(scheme, PALETTES[scheme].paper), [scheme]);
+  useEffect(() => noteSchemeInUse(scheme), [scheme]);
   useEffect(afterLaunch, []);
   return (
     <SchemeContext value={scheme}>
-      <KeyboardAvoidingView behavior={keyboardAvoidance} {...rightToLeft.viewProps} style={styles.root}>
-        <FaultBoundary>{children}</FaultBoundary>
-        <NoticeBar />
-      </KeyboardAvoidingView>
+      <FaultBoundary>{children}</FaultBoundary>
+      <NoticeBar />
     </SchemeContext>
   );
 }

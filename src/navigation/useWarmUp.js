@@ -8,25 +8,28 @@ import { fetchScreens } from './later';
 /** Once the first screen is painted, and before a finger can reach another. */
 const WARM_UP_AFTER_MS = 400;
 
-/** Gets the other screens' code and databases ready. */
+/** Gets the other screens ready: their code, and what those that Home leads to first show. */
 export function useWarmUp() {
-  const { warmUp } = useServices();
+  const services = useServices();
   useEffect(() => {
-    let timer = setTimeout(async () => {
-      warmUp();
+    let isWanted = true;
+    const pause = (ms = 0) => new Promise((resume) => setTimeout(resume, ms));
+    (async () => {
+      await pause(WARM_UP_AFTER_MS);
       const screens = (await fetchScreens()) ?? {};
       // A module runs when its name is first read. One runs at a time, so that no touch waits for them all.
       const reads = [
         ...[() => ReaderScreen, () => AyahList, () => AyahSheet],
         ...Object.keys(screens).map((name) => () => Reflect.get(screens, name)),
       ];
-      (function readNext() {
-        reads.shift()?.();
-        if (reads.length > 0) timer = setTimeout(readNext);
-      })();
-    }, WARM_UP_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [warmUp]);
+      for (const read of reads) {
+        if (!isWanted) return;
+        read().readAhead?.(services);
+        await pause();
+      }
+    })();
+    return () => void (isWanted = false);
+  }, [services]);
 }
 
 /** Turns true soon after the first paint, in a render that gives way to any touch. */

@@ -6,6 +6,11 @@ export { centered, column, RADIUS, row, space, TARGET, TYPE } from './tokens';
 
 export const SchemeContext = createContext(/** @type {keyof typeof PALETTES} */ ('light'));
 
+/** @type {keyof typeof PALETTES | undefined} */
+let schemeInUse;
+/** @param {keyof typeof PALETTES} scheme */
+export const noteSchemeInUse = (scheme) => void (schemeInUse = scheme);
+
 export const useColors = () => PALETTES[use(SchemeContext)];
 
 /**
@@ -17,8 +22,11 @@ export const useColors = () => PALETTES[use(SchemeContext)];
 export function themedStyles(define) {
   /** @type {Partial<Record<keyof typeof PALETTES, Styles>>} */
   const sheets = {};
+  const sheetFor = (/** @type {keyof typeof PALETTES} */ scheme) =>
+    (sheets[scheme] ??= StyleSheet.create(define(PALETTES[scheme])));
+  // A browser restyles at every new rule, so a module that is readied ahead of its screen adds its rules then.
+  if (schemeInUse) sheetFor(schemeInUse);
   return function useStyles() {
-    const scheme = use(SchemeContext);
-    return (sheets[scheme] ??= StyleSheet.create(define(PALETTES[scheme])));
+    return sheetFor(use(SchemeContext));
   };
 }

@@ -37,22 +37,24 @@ export function RemovableBookmark({ item: bookmark }) {
     </View>
   );
 
-  const body = (<BookmarkRow
-        ref={focus?.refOf(bookmark.id)}
-        bookmark={bookmark}
-        canOpen={() => !isSwiping}
-        trailing={
-          <IconButton
-            icon="trash-can-outline"
-            color="muted"
-            label={t.bookmarks.removeAt(t.reference(bookmark))}
-            onPress={() => {
-              focus?.leave(bookmark.id);
-              remove();
-            }}
-          />
-        }
-      />);
+  const body = (
+    <BookmarkRow
+      ref={focus?.refOf(bookmark.id)}
+      bookmark={bookmark}
+      canOpen={() => !isSwiping}
+      trailing={
+        <IconButton
+          icon="trash-can-outline"
+          color="muted"
+          label={t.bookmarks.removeAt(t.reference(bookmark))}
+          onPress={() => {
+            focus?.leave(bookmark.id);
+            remove();
+          }}
+        />
+      }
+    />
+  );
   if (!canSwipe) return body;
   return (
     <Swipeable

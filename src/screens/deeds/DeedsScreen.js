@@ -9,6 +9,8 @@ import { row, space } from '../../components/theme';
 import { DEEDS, readDeedRecords } from '../../utils/data/deeds';
 import { addDays, weekOf } from '../../utils/domain/dayKeys';
 import { deedsOn } from '../../utils/domain/deeds';
+import { dayKey } from '../../utils/domain/hijri';
+import { weekStartIn } from '../../utils/domain/region';
 import { useUserData } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
@@ -16,6 +18,7 @@ import { useLive } from '../../utils/hooks/useSpoken';
 import { useTodayKey } from '../../utils/hooks/useTodayKey';
 import { useWeekStart } from '../../utils/hooks/useWeekStart';
 import { deedsStrings } from '../../utils/i18n/deeds';
+import { createAnswers } from '../../utils/services/answers';
 import { AddDeed } from './AddDeed';
 import { DayView } from './DayView';
 import { DeedSheet } from './DeedSheet';
@@ -103,5 +106,11 @@ export function DeedsScreen() {
     </Screen>
   );
 }
+
+/** @param {import('../../utils/services').Services} services */
+DeedsScreen.readAhead = ({ get, now, country }) => {
+  const week = weekOf(dayKey(now()), weekStartIn(country()));
+  get(createAnswers).readAhead('user', readDeedRecords, week[0], week[6]);
+};
 
 const styles = StyleSheet.create({ page: { gap: space.md, paddingTop: space.lg }, period: { flex: 1 } });

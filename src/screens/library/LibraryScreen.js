@@ -1,5 +1,7 @@
 import { NotFound } from '../../components/NotFound';
+import { readContents } from '../../utils/data/library';
 import { parseSection, SECTIONS } from '../../utils/domain/library';
+import { createAnswers } from '../../utils/services/answers';
 import { Contents } from './Contents';
 import { Session } from './Session';
 
@@ -16,3 +18,10 @@ export function LibraryScreen({ route: { params } }) {
     <Contents key={key} section={section} category={category} />
   );
 }
+
+/** @param {import('../../utils/services').Services} services */
+LibraryScreen.readAhead = ({ get }) => {
+  for (const section of /** @type {(keyof typeof SECTIONS)[]} */ (Object.keys(SECTIONS))) {
+    if (section !== 'tafsir') get(createAnswers).readAhead(SECTIONS[section].database, readContents, section, null);
+  }
+};

@@ -17,6 +17,7 @@ import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { paradiseStrings } from '../../utils/i18n/paradise';
+import { createAnswers } from '../../utils/services/answers';
 import { ActSheet } from './ActSheet';
 import { Garden } from './Garden';
 import { REWARD_ICONS, RewardTotals } from './RewardTotals';
@@ -43,6 +44,12 @@ export function ParadiseScreen() {
     </Screen>
   );
 }
+
+/** @param {import('../../utils/services').Services} services */
+ParadiseScreen.readAhead = ({ get }) => {
+  get(createAnswers).readAhead('catalog', listActs);
+  get(createAnswers).readAhead('user', sumUnits);
+};
 
 /** @param {{ acts: Act[], units: import('../../utils/domain/paradise').UnitsByAct }} props */
 function GardenAndActs({ acts, units }) {

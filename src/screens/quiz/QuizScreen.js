@@ -1,6 +1,9 @@
 import { useState } from 'react';
+import { readOverview } from '../../utils/data/quiz';
+import { dayKey } from '../../utils/domain/hijri';
 import { createExaminer, surahsNeededFor } from '../../utils/domain/quizQuestions';
 import { useServices } from '../../utils/hooks/services';
+import { createAnswers } from '../../utils/services/answers';
 import { QuizRun } from './QuizRun';
 import { Setup } from './Setup';
 
@@ -24,3 +27,6 @@ export function QuizScreen() {
   if (run) return <QuizRun run={run} onEnd={() => setRun(null)} />;
   return <Setup draft={draft} onChange={setDraft} onStart={start} />;
 }
+
+/** @param {import('../../utils/services').Services} services */
+QuizScreen.readAhead = ({ get, now }) => get(createAnswers).readAhead('user', readOverview, dayKey(now()));

@@ -42,6 +42,12 @@ export function TasbihScreen() {
   );
 }
 
+/** @param {import('../../utils/services').Services} services */
+TasbihScreen.readAhead = ({ get }) =>
+  get(createTasbih)
+    .load()
+    .catch(() => {});
+
 const Counter = memo(function Counter() {
   const t = useStringsOf(tasbihStrings);
   const tasbih = useService(createTasbih);

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useServices } from './services';
+import { createAnswers } from '../services/answers';
+import { useService, useServices } from './services';
 
 /** @typedef {import('../data/database').Database} Database */
 
@@ -15,16 +16,23 @@ import { useServices } from './services';
  * @param {string} key
  * @param {() => Promise<T>} load Gives null, never undefined, for "nothing".
  * @param {(reload: () => void) => () => void} [watch]
+ * @param {() => T | undefined} [peek] The value, where it is known without loading.
  * @returns {Query<T>}
  */
-export function useQuery(key, load, watch) {
-  const [outcome, setOutcome] = useState(/** @type {{ key: string, value?: T, error?: unknown } | null} */ (null));
+export function useQuery(key, load, watch, peek) {
+  /** @type {() => { key: string, value?: T, error?: unknown }} */
+  const known = () => ({ key, value: peek?.() });
+  const [outcome, setOutcome] = useState(known);
+  const settled = outcome.key === key ? outcome : known();
+  if (settled !== outcome) setOutcome(settled);
   const [reloads, setReloads] = useState(0);
   const reload = () => setReloads((count) => count + 1);
+  const isKnown = useEffectEvent(() => settled.value !== undefined && settled.value === peek?.());
   const startLoading = useEffectEvent(load);
   const startWatching = useEffectEvent(() => watch?.(reload));
 
   useEffect(() => {
+    if (isKnown()) return undefined;
     let isCurrent = true;
     startLoading().then(
       (value) => isCurrent && setOutcome({ key, value }),
@@ -36,8 +44,7 @@ export function useQuery(key, load, watch) {
   }, [key, reloads]);
   useEffect(() => startWatching(), [key]);
 
-  const settled = outcome?.key === key ? outcome : null;
-  return { value: settled?.value, error: settled?.error, reload };
+  return { value: settled.value, error: settled.error, reload };
 }
 
 /**
@@ -65,11 +72,7 @@ export function useContentQuery(key, load, topic) {
  */
 export function useContent(name, read, ...args) {
   const { content } = useServices();
-  return useQuery(
-    JSON.stringify([name, args]),
-    () => content.read(name, (db) => read(db, ...args)),
-    (reload) => content.watch((changed) => changed === name && reload()),
-  );
+  return useAnswer(name, read, args, (reload) => content.watch((changed) => changed === name && reload()));
 }
 
 /**
@@ -82,9 +85,23 @@ export function useContent(name, read, ...args) {
  */
 export function useUserData(topic, read, ...args) {
   const { user } = useServices();
+  return useAnswer('user', read, args, (reload) => user.watch(topic, reload));
+}
+
+/**
+ * @template T
+ * @param {import('../services/answers').Source} source
+ * @param {(db: Database, ...args: any) => Promise<T>} read
+ * @param {unknown[]} args
+ * @param {(reload: () => void) => () => void} watch
+ * @returns {Query<T>}
+ */
+function useAnswer(source, read, args, watch) {
+  const { ask, peek } = useService(createAnswers);
   return useQuery(
-    JSON.stringify([topic, args]),
-    () => user.read((db) => read(db, ...args)),
-    (reload) => user.watch(topic, reload),
+    JSON.stringify([source, args]),
+    () => ask(source, read, args),
+    watch,
+    () => peek(source, read, args),
   );
 }

@@ -62,6 +62,7 @@ function createContentDatabase(sqlite, name, announce) {
           return task(await connection.get());
         }
       }),
+    isInstalled: () => inTurn(async () => Boolean(await identify())),
     edition: () => inTurn(async () => (await identify()) ?? { ...bundled, pack: 0 }),
     /** @type {(source: Database, version: string) => Promise<void>} */
     replace: (source, version) =>
@@ -85,8 +86,12 @@ function createContentDatabase(sqlite, name, announce) {
 export function createContent(sqlite, onDiskFull) {
   /** @type {Set<(name: ContentName) => void>} */
   const watchers = new Set();
+  let revision = 0;
   const open = (/** @type {ContentName} */ name) =>
-    createContentDatabase(sqlite, name, () => watchers.forEach((listener) => listener(name)));
+    createContentDatabase(sqlite, name, () => {
+      revision += 1;
+      watchers.forEach((listener) => listener(name));
+    });
   const databases = { quran: open('quran'), catalog: open('catalog'), library: open('library') };
   return {
     /**
@@ -98,6 +103,10 @@ export function createContent(sqlite, onDiskFull) {
         if (isDiskFull(error)) onDiskFull();
         throw error;
       }),
+    /** Changes when a pack comes or is lost. */
+    revision: () => revision,
+    /** @type {(name: ContentName) => Promise<boolean>} */
+    isInstalled: (name) => databases[name].isInstalled(),
     /** @type {(name: ContentName) => Promise<Edition>} What a read would find. It installs nothing. */
     edition: (name) => databases[name].edition(),
     /**

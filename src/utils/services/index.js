@@ -105,10 +105,6 @@ export function createServices(device) {
       const isUsual = old.digits === digitsIn(old.country ?? device.country());
       return settings.save({ ...old, country, digits: isUsual ? digitsIn(country ?? device.country()) : old.digits });
     },
-    /** Opens what the next screen may need. A failure shows on that screen. @returns {void} */
-    warmUp() {
-      Promise.all([content.edition('catalog'), content.edition('library'), get(createTasbih).load()]).catch(() => {});
-    },
     /** Carries on with what the last launch left unfinished. @returns {void} */
     resume() {
       get(createDownloads).load();

@@ -21,6 +21,7 @@ export function createUserData({ sqlite, protectStorage }, onDiskFull) {
   const watchers = new Set();
   let isMigrated = false;
   let isFull = false;
+  let revision = 0;
 
   async function open() {
     const db = await connection.get();
@@ -41,11 +42,14 @@ export function createUserData({ sqlite, protectStorage }, onDiskFull) {
 
   /** @param {string} changed */
   function announce(changed) {
+    revision += 1;
     watchers.forEach(({ topic, listener }) => (changed === EVERYTHING || changed === topic) && listener());
   }
 
   return {
     read: withDatabase,
+    /** Changes with every write. */
+    revision: () => revision,
     /**
      * Runs a task as one transaction, then tells the topic's watchers.
      * @type {<T>(topic: string, task: (db: Database) => Promise<T>) => Promise<T>}
