@@ -5,7 +5,9 @@ import { column, space } from './theme';
 
 /** The least that a title bar and its controls take from the window. */
 const BARS_HEIGHT = 120;
-const SCREENS_KEPT = 3;
+/** With fewer, a brisk flick reaches the last drawn row, and the list then draws within the scroll event. */
+const SCREENS_KEPT = 5;
+const FRAME_MS = 16;
 /** Few enough to draw within a frame. */
 const ROWS_AT_A_TIME = 2;
 
@@ -26,7 +28,7 @@ export function List({ items, Row, rowHeight, onEndReached }) {
       renderItem={renderItem}
       initialNumToRender={Math.ceil((height - BARS_HEIGHT) / rowHeight)}
       maxToRenderPerBatch={ROWS_AT_A_TIME}
-      updateCellsBatchingPeriod={16}
+      updateCellsBatchingPeriod={FRAME_MS}
       windowSize={SCREENS_KEPT}
       onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
