@@ -68,3 +68,12 @@ test("an ayah's sheet edits and deletes its bookmark", async ({ page }) => {
   await button(page, 'احذف العلامة').click();
   await expect(page.getByLabel('عليها علامة')).toHaveCount(0);
 });
+
+test('Ctrl+Z undoes a deletion', async ({ page }) => {
+  await addBookmark(page, '2:255');
+  await page.goto('/bookmarks');
+  await button(page, /^احذف علامة/).click();
+  await expect(row(page)).toHaveCount(0);
+  await page.keyboard.press('Control+z');
+  await expect(row(page)).toBeVisible();
+});

@@ -198,3 +198,16 @@ test('a kill while a whole pack is swapped in loses nothing, and the list then s
     await expect(reopened.getByTestId('video:120')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
 });
+
+test('Watch is drawn ahead of its use, but fetches no picture until it is opened', async ({ page, backend }) => {
+  await backend.publish(VIDEO.replace('advice', 'teaching'));
+  const pictures = [];
+  page.on('request', (request) => request.url().includes('picture') && pictures.push(request.url()));
+  await page.goto('/');
+  await expect(page.getByTestId(/^video:/)).toHaveCount(1);
+  await page.waitForTimeout(500);
+  expect(pictures).toEqual([]);
+  await tab(page, 'شاهد').click();
+  await expect(videoRow(page).locator('img')).toHaveJSProperty('naturalWidth', 1024);
+  expect(pictures).not.toEqual([]);
+});

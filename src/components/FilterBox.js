@@ -5,6 +5,9 @@ import { Icon } from './Icon';
 import { space, TARGET } from './theme';
 import { useStrings } from '../utils/hooks/services';
 
+/** A placeholder cannot wrap, and fits a 320-point screen up to this scale. */
+const LARGEST_SCALE = 1.7;
+
 /** @param {Omit<import('react-native').TextInputProps, 'onChange'> & { label: string, onChange: (text: string) => void }} props */
 export function FilterBox({ label, value, onChange, ...props }) {
   const t = useStrings();
@@ -17,6 +20,7 @@ export function FilterBox({ label, value, onChange, ...props }) {
         onChangeText={onChange}
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={LARGEST_SCALE}
         {...props}
         style={[styles.input, value !== '' && styles.withClear]}
       />

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../utils/hooks/services';
@@ -16,6 +17,13 @@ export function Sheet({ title, onClose, children, undimmed }) {
   const styles = useStyles();
   const t = useStrings();
   const { top, bottom } = useSafeAreaInsets();
+  const body = useRef(/** @type {ScrollView | null} */ (null));
+  const shownTitle = useRef(title);
+  useEffect(() => {
+    // A new title is a new step, which is read from its start.
+    if (shownTitle.current !== title) body.current?.scrollTo({ y: 0, animated: false });
+    shownTitle.current = title;
+  }, [title]);
   useFocusReturn();
   return (
     <Modal
@@ -40,6 +48,7 @@ export function Sheet({ title, onClose, children, undimmed }) {
             <IconButton icon="close" color="muted" label={t.close} onPress={onClose} />
           </View>
           <ScrollView
+            ref={body}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
           >

@@ -1,8 +1,8 @@
 /** @typedef {{ name: string, params?: object }} Place A screen, as the navigator names it. */
 /** @typedef {Partial<Record<'banner' | 'interstitial', string>>} AdUnits */
 
-export const INTERSTITIAL_GAP_MS = 5 * 60_000;
-export const LAUNCH_QUIET_MS = 60_000;
+const INTERSTITIAL_GAP_MS = 5 * 60_000;
+const LAUNCH_QUIET_MS = 60_000;
 
 /** Ads are allowed by list, so a new screen has none. None of these shows an ayah or a dhikr. */
 const WITH_ADS = ['Home', 'Listen', 'Watch', 'Library'];

@@ -10,7 +10,7 @@ export const WHOLE_AYAH = 0;
 export const QUESTION_COUNTS = { min: 5, max: 30 };
 
 /** The days until a mistake returns, after each right answer in a row. One more right answer retires it. */
-export const REVIEW_INTERVALS = [1, 3, 7, 14, 30];
+const REVIEW_INTERVALS = [1, 3, 7, 14, 30];
 
 /**
  * An ayah is asked once, since a second question would show the first one's answer.

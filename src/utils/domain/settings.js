@@ -3,8 +3,8 @@ import { digitsIn } from './region.js';
 
 export const FONT_SIZES = { min: 18, max: 40, step: 2 };
 export const HIJRI_OFFSETS = { min: -2, max: 2, step: 1 };
-export const THEMES = /** @type {const} */ (['system', 'light', 'dark']);
-export const DIGITS = /** @type {const} */ (['arabic', 'western']);
+const THEMES = /** @type {const} */ (['system', 'light', 'dark']);
+const DIGITS = /** @type {const} */ (['arabic', 'western']);
 
 /**
  * @typedef {object} Settings

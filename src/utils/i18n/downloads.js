@@ -66,8 +66,8 @@ export const downloadStrings = defineStrings((n, digits) => {
     play: (/** @type {Track} */ { title, speaker }) => `شغّل ${n(title)}، ${speaker}`,
     pause: (/** @type {Track} */ { title, speaker }) => `أوقف ${n(title)} مؤقتًا، ${speaker}`,
     progress: (/** @type {string} */ title) => `تقدّم تنزيل ${n(title)}`,
-    removeQuestion: (/** @type {string} */ title) => `حذف تنزيل ${n(title)}؟`,
-    removeAllQuestion: (/** @type {string} */ speaker) => `حذف تنزيلات ${speaker}؟`,
+    removeQuestion: (/** @type {string} */ title) => `هل تحذف تنزيل ${n(title)}؟`,
+    removeAllQuestion: (/** @type {string} */ speaker) => `هل تحذف تنزيلات ${speaker}؟`,
     removeWarning: (/** @type {number} */ bytes) =>
       `سيُحذف ما نُزّل على هذا الجهاز (${size(bytes)})، ويبقى الاستماع عبر الإنترنت متاحًا.`,
     removeConfirm: 'احذف',
@@ -79,7 +79,7 @@ export const downloadStrings = defineStrings((n, digits) => {
     forGroup: (action, title) => `${action}: ${n(title)}`,
     downloadAll: 'نزّل الكل',
     allDone: 'اكتمل التنزيل',
-    allQuestion: 'تنزيل الكل؟',
+    allQuestion: 'هل تنزّل الكل؟',
     /** @type {(count: number, isRecitation: boolean) => string} */
     allWarning: (count, isRecitation) =>
       `سيُنزَّل ${files(count)}${isRecitation ? '، وقد يتجاوز حجم المصحف الكامل غيغابايت' : ''}. يمكنك الإلغاء في أي وقت.`,
