@@ -202,7 +202,11 @@ test('a kill while a whole pack is swapped in loses nothing, and the list then s
 test('Watch is drawn ahead of its use, but fetches no picture until it is opened', async ({ page, backend }) => {
   await backend.publish(VIDEO.replace('advice', 'teaching'));
   const pictures = [];
-  page.on('request', (request) => request.url().includes('picture') && pictures.push(request.url()));
+  page.on(
+    'request',
+    (request) =>
+      request.resourceType() === 'image' && request.url().startsWith(backend.url) && pictures.push(request.url()),
+  );
   await page.goto('/');
   await expect(page.getByTestId(/^video:/)).toHaveCount(1);
   await page.waitForTimeout(500);
