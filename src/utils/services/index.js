@@ -11,6 +11,7 @@ import { createBookmarks } from './bookmarks';
 import { createContent } from './content';
 import { createDownloads } from './downloads';
 import { createImportedSettings } from './importedSettings';
+import { createLog, logError, logged } from './log';
 import { createPlayer } from './player';
 import { createQuranText } from './quranText';
 import { createStore } from './store';
@@ -39,11 +40,14 @@ import { createUserData } from './userData';
 
 /** @param {Device} device */
 export function createServices(device) {
+  const log = createLog(device);
   const launch = createStore(/** @type {LaunchStatus} */ ('starting'));
   const notice = createStore(/** @type {Notice | null} */ (null));
   /** @type {(error?: unknown, action?: Notice['action']) => void} */
-  const reportFailedSave = (error, action) =>
+  const reportFailedSave = (error, action) => {
+    logError('save', error);
     notice.set({ message: isDiskFull(error) ? DISK_FULL.save : stringsFor(settings.get().digits).saveFailed, action });
+  };
   const settings = createStoredValue(
     device.storage,
     'settings',
@@ -64,14 +68,15 @@ export function createServices(device) {
   async function openStorage(linkedSurah) {
     await device.claimStorage(() => settings.load().then(() => launch.set('otherTab')));
     // A head start for the Reader, which asks again and shows any failure. Home waits for no database.
-    linkedSurah?.then((surah) => (surah ? quran.load(surah) : null)).catch(() => {});
+    linkedSurah?.then((surah) => (surah ? quran.load(surah) : null)).catch(logged('read a linked surah'));
     await Promise.all([settings.load(), place.load()]);
     // A database that cannot be opened must not keep the user from the Qur'an.
-    await importedSettings.settle().catch(() => {});
+    await importedSettings.settle().catch(logged('finish an import'));
   }
 
   const services = {
     launch,
+    log,
     notice,
     settings,
     place,
@@ -90,7 +95,10 @@ export function createServices(device) {
     start: (linkedSurah) =>
       Promise.all([openStorage(linkedSurah), device.loadFonts()]).then(
         () => launch.set('ready'),
-        () => launch.set('failed'),
+        (error) => {
+          logError('launch', error);
+          launch.set('failed');
+        },
       ),
     /** @param {import('../domain/quran').AyahRef} ref */
     savePlace: ({ surah, ayah }) => place.save({ surah, ayah, updatedAt: device.now().getTime() }),
@@ -126,6 +134,7 @@ export function createServices(device) {
         settings.clear(),
         lastInterstitial.clear(),
         importedSettings.clear(),
+        log.clear(),
       ]);
       await bookmarks.load();
     },
