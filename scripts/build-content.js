@@ -3,6 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { unclearedBesideAds } from './content/adGate.js';
 import { buildDatabase, buildFromParts } from './content/database.js';
+import { decode } from './content/decode.js';
 import { gather } from './content/gather.js';
 import { pickIcons } from './content/icons.js';
 import { collectLicences } from './content/licences.js';
@@ -69,7 +70,7 @@ async function buildContent({ offline, release, out = 'content' }) {
   const read = (/** @type {string} */ file) => {
     const bytes = files.get(file);
     if (!bytes) throw new Error(`A part reads ${file}, which is not among its sources.`);
-    return new TextDecoder().decode(bytes);
+    return decode(file, bytes);
   };
 
   const code = withImports(['scripts/build-content.js', ...partFiles.map((file) => `scripts/content/parts/${file}`)]);

@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { decode } from '../scripts/content/decode.js';
 
 const FOLDER = '../shared/data/reference';
 const isAvailable = existsSync(FOLDER) || Boolean(process.env.CI);
@@ -11,7 +12,7 @@ export const referenceTest = isAvailable ? test : test.skip;
 export const readReference = (name) => readFileSync(`${FOLDER}/${name}`, 'utf8').replace(/^\ufeff/, '');
 
 /** A file that the content build imports, by its path in the mirror. */
-export const readSource = (name) => readReference(`../sources/${name}`);
+export const readSource = (name) => decode(name, readFileSync(`${FOLDER}/../sources/${name}`));
 
 /** The attributes of each `<tag>` in Tanzil's metadata. */
 export const tanzilElements = (tag) =>

@@ -65,7 +65,7 @@ function divide(key, [first, ...others]) {
  * @param {string[]} plain
  * @param {string} text
  */
-function locate(plain, text) {
+export function locate(plain, text) {
   const uthmani = text.split(' ').flatMap((shown, at) => splitWords(shown).map((word) => ({ word, at })));
   const words = uthmani.map(({ word }) => word);
   let p = 0;

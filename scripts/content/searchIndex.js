@@ -1,3 +1,4 @@
+import { GAP } from '../../src/utils/domain/markedText.js';
 import { SIZE_UNIT } from '../../src/utils/domain/search/itemMatches.js';
 import { packNumbers } from '../../src/utils/domain/search/varints.js';
 import { keyOf, splitWords } from '../../src/utils/domain/search/words.js';
@@ -38,7 +39,7 @@ export function indexItems(db) {
   for (const { doc, section, title, lead, body } of items) {
     // A passage of tafsir is titled with its surah's name, which says nothing of the passage.
     const titleWords = section === 'tafsir' ? [] : splitWords(title);
-    const text = `${lead ?? ''} ${body}`;
+    const text = `${lead ?? ''} ${body}`.replaceAll(GAP, '');
     sizes[doc] = Math.min(Math.ceil(text.length / SIZE_UNIT), 255);
     sectionOf[doc] = sections.indexOf(section);
     titleLengths[doc] = Math.min(titleWords.length, 255);

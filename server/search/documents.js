@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { sha256 } from '../../scripts/content/sha256.js';
 import { InputError } from '../../scripts/lib/inputError.js';
 import { readWordsOfAyahs } from '../../src/utils/data/ayahs.js';
+import { GAP } from '../../src/utils/domain/markedText.js';
 import { PACKED, parsePack } from '../../src/utils/domain/pack.js';
 import { spell, splitWords } from '../../src/utils/domain/search/words.js';
 import { readBundled } from '../packs.js';
@@ -12,7 +13,7 @@ const DOWNLOAD_TIMEOUT_MS = 600_000;
 
 // A passage of tafsir is titled with its surah's name, which says nothing of the passage.
 const ITEMS = `SELECT section AS type, id, iif(section = 'tafsir', '', title) AS title,
-  coalesce(lead || ' ', '') || body AS body FROM item`;
+  replace(coalesce(lead || ' ', '') || body, '${GAP}', '') AS body FROM item`;
 // A collection without a position only holds the recordings of texts, which are found as texts.
 const TRACKS = `SELECT 'track' AS type, t.id, t.title, s.name AS body
   FROM track t JOIN collection c ON c.id = t.collection_id JOIN speaker s ON s.id = c.speaker_id WHERE c.position NOT NULL`;

@@ -1,3 +1,4 @@
+import { openingWords } from '../../../src/utils/domain/arabic.js';
 import { range, skeleton, tidy } from './text.js';
 
 /**
@@ -16,6 +17,31 @@ const clean = (text) => tidy(text.replace(STRAY_CHARACTERS, '')).replaceAll(': "
 function numbersIn(reference) {
   const numbers = (reference.match(/\d+/g) ?? []).map(Number);
   return /\d-\d/.test(reference) ? range(numbers[0], numbers[1]) : numbers;
+}
+
+/**
+ * The source sets reported words between straight quotes. Where one of a pair is lost, no pair can be trusted.
+ * @param {string} body
+ * @returns {import('../../../src/utils/domain/markedText.js').Mark[]}
+ */
+function sayingsIn(body) {
+  if (body.split('"').length % 2 === 0) return [];
+  return [...body.matchAll(/"[^"]*"/g)].map(({ index, 0: words }) => ({
+    kind: 'saying',
+    start: index,
+    end: index + words.length,
+  }));
+}
+
+/**
+ * A hadith's first words are its chain, so the first of its reported words follow them.
+ * @param {string} body
+ */
+function firstWordsOf(body) {
+  const opening = (/** @type {string} */ text) => openingWords(text.replace(/\s+/g, ' ').trim());
+  const [saying] = sayingsIn(body);
+  if (!saying) return opening(body);
+  return `${opening(body.slice(0, saying.start))} «${opening(body.slice(saying.start + 1, saying.end - 1))}»`;
 }
 
 /** @type {import('./tables.js').Importer} */
@@ -39,6 +65,8 @@ export function importBukhari(read, drop) {
       .sort((a, b) => a.chapterNumber - b.chapterNumber)
       .flatMap(({ chapterNumber, chapterName, hadiths }) => {
         const name = tidy(chapterName.arabic ?? '').replaceAll('\n', ' ') || book;
+        // Al-Bukhari left some chapters with no title but the word "chapter".
+        const isUntitled = skeleton(name) === 'باب';
         const items = hadiths
           .filter((row) => row.inBookHadithNumber)
           .sort(
@@ -46,16 +74,19 @@ export function importBukhari(read, drop) {
           )
           .map((row) => ({
             id: `bukhari:${bookNumber}:${row.inBookHadithNumber}`,
-            // Al-Bukhari left some chapters with no title but the word "chapter".
-            title: skeleton(name) === 'باب' ? book : name,
+            title: isUntitled ? book : name,
             body: clean(row.arabic),
             source: `صحيح البخاري، ${book}`,
             number: row.hadithNumber,
             hadithNumbers: covered.get(row.hadithNumber) ?? [row.hadithNumber],
-          }));
-        if (items.length > 0) return { id: `bukhari:${bookNumber}:chapter:${chapterNumber}`, name, items };
-        drop('chapter with no hadith', `${bookNumber}:${chapterNumber}`);
-        return [];
+          }))
+          .map((item) => ({ ...item, marks: { body: sayingsIn(item.body) } }));
+        if (items.length === 0) {
+          drop('chapter with no hadith', `${bookNumber}:${chapterNumber}`);
+          return [];
+        }
+        const note = isUntitled ? firstWordsOf(items[0].body) : undefined;
+        return { id: `bukhari:${bookNumber}:chapter:${chapterNumber}`, name, note, items };
       });
     return { id: `bukhari:${bookNumber}`, name: book, children };
   });

@@ -1,3 +1,4 @@
+import { HEADINGS } from './fatwaHeadings.js';
 import { GAP, keyOf, skeleton, tidy } from './text.js';
 
 /** @typedef {{ title: string, question: string, answer: string, link: string, audio: string, categories: string[] }} Row */
@@ -61,4 +62,16 @@ export function importFatwas(read, drop) {
   return [...subjects]
     .sort(([a], [b]) => (sortKey(a) < sortKey(b) ? -1 : 1))
     .map(([name, items]) => ({ id: `fatwa:subject:${keyOf(name)}`, name, items }));
+}
+
+/** @type {import('./tables.js').Importer} */
+export function importFatwasUnderHeadings(read, drop) {
+  const subjects = importFatwas(read, drop);
+  const stray = subjects.find(({ name }) => !HEADINGS.some((heading) => heading.subjects.includes(name)));
+  if (stray) throw new Error(`The subject ${stray.name} is under no heading in fatwaHeadings.js.`);
+  return HEADINGS.map((heading) => ({
+    id: `fatwa:heading:${heading.key}`,
+    name: heading.name,
+    children: subjects.filter(({ name }) => heading.subjects.includes(name)),
+  }));
 }

@@ -1,13 +1,14 @@
 import Database from 'better-sqlite3';
-import { readSource, referenceTest } from '../../../test/reference.js';
+import { readReference, readSource, referenceTest } from '../../../test/reference.js';
 import { sha256 } from '../sha256.js';
 import { DHIKR } from './dhikr.js';
 import { IBN_SIRIN, NABULSI } from './dream.js';
 import { FATWAS } from './fatwa.js';
+import { HEADINGS } from './fatwaHeadings.js';
 import { ABU_SHUJA, UMDA } from './fiqh.js';
 import { textParts } from './index.js';
 import { TEXT_TABLES } from './tables.js';
-import { range } from './text.js';
+import { GAP, range, skeleton } from './text.js';
 
 function importAll(read) {
   const db = new Database(':memory:').exec(TEXT_TABLES.library);
@@ -29,12 +30,12 @@ const json = (file) => JSON.parse(readSource(file));
 /** How many rows of a source were dropped, by reason. */
 const droppedFrom = (source) =>
   built()
-    .dropped.filter(([from]) => from === source)
+    .dropped.filter(([from, reason]) => from === source && !reason.startsWith('quotation'))
     .reduce((counts, [, reason]) => ({ ...counts, [reason]: (counts[reason] ?? 0) + 1 }), {});
 
 /** Every Arabic letter, vowel and ligature, in order. */
 const letters = (text) =>
-  (text ?? '').replace(/[^\u0621-\u063a\u0641-\u065f\u0670-\u06ed\ufb50-\ufd3d\ufd40-\ufefc]/g, '');
+  (text ?? '').replaceAll(GAP, '').replace(/[^\u0621-\u063a\u0641-\u065f\u0670-\u06ed\ufb50-\ufd3d\ufd40-\ufefc]/g, '');
 
 /** An OpenITI file's text without its headings. */
 const bodyOf = (file) =>
@@ -175,6 +176,41 @@ describe('Bukhari', () => {
       ),
     ).toHaveLength(311);
   });
+
+  referenceTest('a record knows the whole range that it covers', () => {
+    const ranges = rows(`SELECT min(covered.number) AS first, max(covered.number) AS last, count(*) AS count,
+      item.number, last_number FROM hadith_number AS covered JOIN item ON id = item_id GROUP BY id`);
+    expect(
+      ranges.filter(
+        ({ first, last, count, ...row }) =>
+          first !== row.number || last !== row.last_number || count !== last - first + 1,
+      ),
+    ).toEqual([]);
+    expect(column("SELECT last_number FROM item WHERE section = 'bukhari' AND number = 4433")).toEqual([4434]);
+  });
+
+  referenceTest('reported words are set apart wherever their quotes pair up', () => {
+    const sayingsOf = ({ body, marks }) =>
+      (JSON.parse(marks)?.body ?? [])
+        .filter(({ kind }) => kind === 'saying')
+        .map(({ start, end }) => body.slice(start, end));
+    expect(sayingsOf(item('bukhari:1:1')).map(skeleton)).toEqual([expect.stringMatching(/^انماالاعمالبالنيات/)]);
+    expect(
+      items('bukhari')
+        .flatMap(sayingsOf)
+        .filter((words) => !/^"[^"]*"$/.test(words)),
+    ).toEqual([]);
+    expect(items('bukhari').filter((row) => row.body.includes('"') && sayingsOf(row).length === 0)).toHaveLength(10);
+  });
+
+  referenceTest('each of the 85 chapters titled only «باب» shows its first words', () => {
+    const untitled =
+      rows(`SELECT name, note, (SELECT body FROM item WHERE category_id = category.id ORDER BY doc) AS body
+      FROM category WHERE id LIKE 'bukhari:%:chapter:%'`).filter(({ name }) => skeleton(name) === 'باب');
+    expect(untitled).toHaveLength(85);
+    for (const { note, body } of untitled) expect(note.slice(0, 20)).toBe(body.slice(0, 20));
+    expect(skeleton(untitled[0].note)).toContain('صلصلهالجرس');
+  });
 });
 
 describe('fiqh', () => {
@@ -241,25 +277,137 @@ describe('fatwas', () => {
       const expected = [row.title, question.replace(/^\s*السؤال\s*:/, ''), answer.replace(/^\s*الجواب\s*:/, '')];
       expect([title, lead, body].map(letters)).toEqual(expected.map(letters));
       expect(audio_url ?? 'undefined').toBe(audio);
-      expect([title, lead, body].join().split('[…]')).toHaveLength(expected.join().split(/\p{Co}/u).length);
+      expect([title, lead, body].join().split(GAP)).toHaveLength(expected.join().split(/\p{Co}/u).length);
     }
     expect(droppedFrom(FATWAS)).toEqual({ 'repeats a link': 308, 'empty answer': 4, 'subject left with no fatwa': 2 });
-    expect(tops('fatwa')).toHaveLength(181 - 2);
+  });
+
+  referenceTest('the 179 subjects are under 13 headings, each once', () => {
+    const subjects = column("SELECT name FROM category WHERE parent_id LIKE 'fatwa:heading:%' ORDER BY name");
+    expect(tops('fatwa')).toHaveLength(13);
+    expect(subjects).toHaveLength(181 - 2);
+    expect(subjects).toEqual(HEADINGS.flatMap((heading) => heading.subjects).sort());
+    expect(children('fatwa:heading:purity')).toContain('التيمم');
   });
 });
 
-referenceTest('al-Muyassar gives each of the 6,236 ayahs the letters of its source, stored once', () => {
-  const source = range(1, 114).flatMap((surah) => json(`tafsir/${surah}.json`).ayahs.sort((a, b) => a.ayah - b.ayah));
-  const found = rows('SELECT surah, ayah, body FROM tafsir_ayah JOIN item ON id = item_id ORDER BY surah, ayah');
-  expect(found).toHaveLength(6236);
-  expect(found.map(({ surah, ayah, body }) => [surah, ayah, letters(body)].join())).toEqual(
-    source.map(({ surah, ayah, text }) => [surah, ayah, letters(text)].join()),
-  );
-  expect(column('SELECT item_id FROM tafsir_ayah WHERE surah = 103')).toEqual([
-    'tafsir:103:1',
-    'tafsir:103:1',
-    'tafsir:103:3',
-  ]);
+describe('al-Muyassar', () => {
+  const body = (reference) => item(`tafsir:${reference}`).body;
+  const passageOf = (surah, ayah) =>
+    column(
+      'SELECT ayah FROM tafsir_ayah WHERE (surah, first) = (SELECT surah, first FROM tafsir_ayah WHERE surah = ? AND ayah = ?)',
+      surah,
+      ayah,
+    );
+
+  referenceTest("gives each of the 6,236 ayahs the letters of its source's line", () => {
+    const source = range(1, 8)
+      .map((file) => readSource(`muyassar/${file}.lzma`))
+      .join('');
+    expect([/<span class='aya'>/g, /[\ufe70-\ufefc]/g].map((defect) => source.match(defect).length)).toEqual([47, 28]);
+    const lines = source
+      .replace(/[\ufe70-\ufefc]/g, (form) => form.normalize('NFKC'))
+      .trimEnd()
+      .split('\n');
+    const found = rows('SELECT surah, ayah, id, body FROM tafsir_ayah JOIN item ON id = item_id ORDER BY surah, ayah');
+    expect(found).toHaveLength(6236);
+    expect(found.map((row) => letters(row.body))).toEqual(lines.map(letters));
+    // So every id that a release has ever given to a passage is still an item's.
+    expect(found.filter(({ surah, ayah, id }) => id !== `tafsir:${surah}:${ayah}`)).toEqual([]);
+  });
+
+  referenceTest('is the corrected edition, with its spacing evened out', () => {
+    expect(body('6:115')).toMatch(/العليم/);
+    expect(body('6:115') + body('3:3')).not.toMatch(/الحليم|علبه/);
+    expect(body('14:2')).toContain('له ما في السموات وما في الأرض');
+    expect(items('tafsir').filter((row) => /[.؟]\p{L}|[",]/u.test(row.body))).toEqual([]);
+  });
+
+  referenceTest('a passage is the ayahs that one sentence runs across', () => {
+    expect([passageOf(55, 1), passageOf(14, 2), passageOf(2, 255), passageOf(28, 34)]).toEqual([
+      [1, 2],
+      [1, 2],
+      [255],
+      [33, 34],
+    ]);
+    expect(passageOf(70, 25)).toEqual(range(19, 30));
+  });
+
+  referenceTest('says where its source is damaged, and names only words that are there', () => {
+    const damaged = items('tafsir').filter(({ remark }) => remark);
+    expect(damaged.map(({ id }) => id.slice(7))).toEqual(['10:93', '38:1', '43:78', '55:31', '74:13', '74:23', '82:2']);
+    for (const row of damaged.filter(({ id }) => id !== 'tafsir:38:1')) {
+      expect(skeleton(row.body)).toContain(skeleton(row.remark.match(/«(.*)»/)[1]));
+    }
+  });
+});
+
+describe('quotations', () => {
+  const BOOKS = ['bukhari', 'fiqh', 'fatwa', 'dream:nabulsi', 'dream:ibn-sirin', 'tafsir'];
+  /** A chapter's title counts once, though each of its hadiths bears it. */
+  const quotationsIn = (book) => [
+    ...new Map(
+      items(book).flatMap((row) =>
+        Object.entries(JSON.parse(row.marks) ?? {}).flatMap(([field, marks]) =>
+          marks
+            .filter(({ kind }) => kind !== 'saying')
+            .map((mark) => [
+              [field === 'title' ? row.category_id + row.title : row.id, field, mark.start].join(),
+              { ...mark, id: row.id, words: row[field].slice(mark.start, mark.end) },
+            ]),
+        ),
+      ),
+    ).values(),
+  ];
+
+  referenceTest('each book has these that match, and these that differ', () => {
+    const counts = (book) =>
+      ['quran', 'differs'].map((kind) => quotationsIn(book).filter((one) => one.kind === kind).length);
+    expect(Object.fromEntries(BOOKS.map((book) => [book, counts(book)]))).toEqual({
+      bukhari: [1548, 126],
+      fiqh: [20, 0],
+      fatwa: [618, 3],
+      'dream:nabulsi': [228, 21],
+      'dream:ibn-sirin': [430, 33],
+      tafsir: [46, 0],
+    });
+  });
+
+  referenceTest("whatever is drawn as Qur'an is a piece of the King Fahd reference, with the book's consonants", () => {
+    const reference = JSON.parse(readReference('kfgqpc-hafsData_v18.json'));
+    const texts = new Map(reference.map(({ sora, aya_no, aya_text }) => [`${sora}:${aya_no}`, aya_text]));
+    const unspaced = (text) => text.replace(/[\s\u0640٠-٩۞۩]/g, '');
+    const consonants = (text) =>
+      skeleton(text)
+        .replace(/[اويء]/g, '')
+        .replaceAll('ت', 'ه')
+        .replace(/(.)\1+/g, '$1');
+    const wrong = BOOKS.flatMap(quotationsIn).filter(({ kind, words, shown, places: [{ surah, first, last }] }) => {
+      if (kind !== 'quran') return false;
+      const ayahs = range(first, last).map((ayah) => texts.get(`${surah}:${ayah}`));
+      return !unspaced(ayahs.join('')).includes(unspaced(shown)) || consonants(shown) !== consonants(words);
+    });
+    expect(wrong).toEqual([]);
+  });
+
+  referenceTest.each([
+    ['dream:nabulsi', 'بجزع النخلة', 19, 25],
+    ['dream:nabulsi', 'نصر من الله لله', 61, 13],
+    ['dream:ibn-sirin', 'إن الله يحب كل مختال', 31, 18],
+    ['bukhari', 'وظنوا أنهم قد كذبوا', 12, 110],
+  ])('%s keeps «%s» as its own words, beside %i:%i', (book, words, surah, first) => {
+    const found = quotationsIn(book).filter((one) => skeleton(one.words).includes(skeleton(words)));
+    expect(found).toContainEqual(expect.objectContaining({ kind: 'differs', places: [{ surah, first, last: first }] }));
+  });
+
+  referenceTest("an editor's words in Bukhari's braces are not Qur'an, and no book keeps the Qur'an's brackets", () => {
+    const marked = quotationsIn('bukhari').map(({ words }) => skeleton(words));
+    expect(
+      ['المدينة', 'الجنة', 'عن أبيه', 'سنة الفجر', 'قال'].map(skeleton).filter((words) => marked.includes(words)),
+    ).toEqual([]);
+    expect(BOOKS.flatMap(items).filter(({ title, lead, body }) => /[{}﴿﴾]/.test(title + lead + body))).toEqual([]);
+    expect(column("SELECT id FROM category WHERE name || ifnull(note, '') GLOB '*[{}]*'")).toEqual([]);
+  });
 });
 
 referenceTest('no text holds markup, English, an invisible mark or a presentation form', () => {
@@ -290,6 +438,7 @@ describe('favourites and counters stay on their items', () => {
   referenceTest('when every list in a source, and the chapters of a book, are reversed', () => {
     const reverse = (_, value) => (Array.isArray(value) && typeof value[0] === 'object' ? value.reverse() : value);
     const readReversed = (file) => {
+      if (file.endsWith('.lzma')) return readSource(file);
       if (file.endsWith('.json')) return JSON.stringify(JSON.parse(readSource(file), reverse));
       const [opening, introduction, ...books] = readSource(file).split(
         file === UMDA ? /(?=^### \| كتاب|^### \| مقدمة)/m : /(?=^### \|)/m,
@@ -306,6 +455,8 @@ describe('favourites and counters stay on their items', () => {
     // Users store these ids. If this fails, keep the old ids or migrate the user's tables.
     const ids = column('SELECT id FROM item UNION ALL SELECT id FROM category ORDER BY id');
     expect(new Set(ids).size).toBe(ids.length);
-    expect(sha256(ids.join()).slice(0, 16)).toBe('99243897971b7dc6');
+    // The tafsir's own test holds its ids, and nobody stores a heading of the fatwas.
+    const stored = ids.filter((id) => !/^(tafsir:\d+:|fatwa:heading:)/.test(id));
+    expect(sha256(stored.join()).slice(0, 16)).toBe('f2c108075b55d85f');
   });
 });

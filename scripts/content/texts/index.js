@@ -1,9 +1,11 @@
 import { importBukhari } from './bukhari.js';
 import { DHIKR, importDailyDhikr, importFortressDhikr } from './dhikr.js';
 import { IBN_SIRIN, importIbnSirin, importNabulsi, NABULSI } from './dream.js';
-import { FATWAS, importFatwas } from './fatwa.js';
+import { FATWAS, importFatwasUnderHeadings } from './fatwa.js';
 import { ABU_SHUJA, importAbuShuja, importUmda, UMDA } from './fiqh.js';
 import { importFortress } from './fortress.js';
+import { BRACES, BRACES_OR_ROUND, BRACES_OR_CITED, ORNATE } from './quotations/conventions.js';
+import { withQuotations } from './quotations/index.js';
 import { writeCategories } from './tables.js';
 import { importTafsir } from './tafsir.js';
 
@@ -12,13 +14,13 @@ const IMPORTERS = [
   { database: 'catalog', source: DHIKR, run: importDailyDhikr },
   { database: 'catalog', source: 'fortress/', run: importFortressDhikr },
   { database: 'catalog', source: 'fortress/', run: importFortress },
-  { database: 'library', source: 'bukhari/', run: importBukhari },
-  { database: 'library', source: UMDA, run: importUmda },
-  { database: 'library', source: ABU_SHUJA, run: importAbuShuja },
-  { database: 'library', source: FATWAS, run: importFatwas },
-  { database: 'library', source: NABULSI, run: importNabulsi },
-  { database: 'library', source: IBN_SIRIN, run: importIbnSirin },
-  { database: 'library', source: 'tafsir/', run: importTafsir },
+  { database: 'library', source: 'bukhari/', run: withQuotations(importBukhari, BRACES) },
+  { database: 'library', source: UMDA, run: withQuotations(importUmda, BRACES) },
+  { database: 'library', source: ABU_SHUJA, run: withQuotations(importAbuShuja, BRACES) },
+  { database: 'library', source: FATWAS, run: withQuotations(importFatwasUnderHeadings, BRACES_OR_CITED) },
+  { database: 'library', source: NABULSI, run: withQuotations(importNabulsi, BRACES) },
+  { database: 'library', source: IBN_SIRIN, run: withQuotations(importIbnSirin, BRACES_OR_ROUND) },
+  { database: 'library', source: 'muyassar/', run: withQuotations(importTafsir, ORNATE) },
 ];
 
 /**

@@ -4,14 +4,15 @@
  * @property {string} title
  * @property {string} body Paragraphs are split by a line feed.
  * @property {string} [lead] A fatwa's question.
- * @property {string} [remark] A dhikr's virtue.
+ * @property {string} [remark] A dhikr's virtue, or a note on damage in the source.
  * @property {string} [source]
  * @property {string} [link]
  * @property {number} [repeat]
  * @property {string} [audioUrl]
  * @property {number} [number]
  * @property {number[]} [hadithNumbers] Every number that the record covers.
- * @property {{ surah: number, ayah: number }[]} [ayahs] Every ayah that the text explains.
+ * @property {{ surah: number, ayah: number, first: number }} [explains] An ayah, and the first ayah of its passage.
+ * @property {import('../../../src/utils/domain/markedText.js').ItemMarks} [marks]
  *
  * @typedef {{ id: string, name: string, note?: string, children?: Category[], items?: Item[] }} Category
  *
@@ -27,7 +28,7 @@ const SHARED_TABLES = `
   CREATE TABLE item (
     doc INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, section TEXT NOT NULL, category_id TEXT NOT NULL,
     title TEXT NOT NULL, lead TEXT, body TEXT NOT NULL, remark TEXT, source TEXT, link TEXT,
-    repeat INTEGER, audio_url TEXT, number INTEGER
+    repeat INTEGER, audio_url TEXT, number INTEGER, last_number INTEGER, marks TEXT
   );
   CREATE INDEX item_by_category ON item (category_id, doc);`;
 
@@ -38,7 +39,8 @@ export const TEXT_TABLES = {
       number INTEGER NOT NULL, item_id TEXT NOT NULL, PRIMARY KEY (number, item_id)
     ) WITHOUT ROWID;
     CREATE TABLE tafsir_ayah (
-      surah INTEGER NOT NULL, ayah INTEGER NOT NULL, item_id TEXT NOT NULL, PRIMARY KEY (surah, ayah)
+      surah INTEGER NOT NULL, ayah INTEGER NOT NULL, first INTEGER NOT NULL, item_id TEXT NOT NULL,
+      PRIMARY KEY (surah, ayah)
     ) WITHOUT ROWID;`,
 };
 
@@ -72,10 +74,12 @@ export function writeCategories(db, categories, parentId = null) {
       itemsOf(category).length,
     );
     for (const item of category.items ?? []) {
-      const { id, title, lead, body, remark, source, link, repeat, audioUrl, number } = item;
-      insert('item', null, id, section, category.id, title, lead, body, remark, source, link, repeat, audioUrl, number);
-      item.hadithNumbers?.forEach((covered) => insert('hadith_number', covered, id));
-      item.ayahs?.forEach(({ surah, ayah }) => insert('tafsir_ayah', surah, ayah, id));
+      const { id, title, lead, body, remark, source, link, repeat, audioUrl, number, hadithNumbers, explains } = item;
+      const texts = [title, lead, body, remark, source, link];
+      const marks = Object.values(item.marks ?? {}).flat().length > 0 ? JSON.stringify(item.marks) : null;
+      insert('item', null, id, section, category.id, ...texts, repeat, audioUrl, number, hadithNumbers?.at(-1), marks);
+      hadithNumbers?.forEach((covered) => insert('hadith_number', covered, id));
+      if (explains) insert('tafsir_ayah', explains.surah, explains.ayah, explains.first, id);
     }
     writeCategories(db, category.children ?? [], category.id);
   }

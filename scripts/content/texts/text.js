@@ -1,8 +1,8 @@
 import { fold } from '../../../src/utils/domain/arabic.js';
+import { GAP } from '../../../src/utils/domain/markedText.js';
 import { sha256 } from '../sha256.js';
 
-/** Stands where a source has a glyph of unknown meaning. */
-export const GAP = '[…]';
+export { GAP };
 
 /**
  * Evens out spacing and removes invisible marks. It changes no letter or vowel.
@@ -50,7 +50,10 @@ export const skeleton = (text) => fold(text).replace(/\P{L}/gu, '');
  * @param {string[]} texts
  */
 export const keyOf = (...texts) =>
-  sha256(texts.map((text) => text.replace(/[^\u0621-\u063a\u0641-\u064a]/g, '')).join('/')).slice(0, 10);
+  sha256(texts.map((text) => text.replaceAll(GAP, '').replace(/[^\u0621-\u063a\u0641-\u064a]/g, '')).join('/')).slice(
+    0,
+    10,
+  );
 
 /** @param {number} first @param {number} last */
 export const range = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
