@@ -1,5 +1,10 @@
-import { splitQuotations } from '../utils/domain/library';
+import { Fragment, useState } from 'react';
+import { GAP, piecesOf, spokenQuran } from '../utils/domain/markedText';
 import { useSetting } from '../utils/hooks/services';
+import { nestedTextProps } from '../utils/platform/access';
+import { CompareLink, QuotedQuran } from './Quotation';
+import { QuotationSheet } from './QuotationSheet';
+import { QURAN_LINE_HEIGHT } from './QuranText';
 import { Text } from './Text';
 
 // Amiri's letters look as large as the King Fahd font's at this share of the size.
@@ -7,6 +12,9 @@ const SCALE = 0.82;
 const SMALL_SCALE = 0.68;
 const SMALLEST = 15;
 const LINE_HEIGHT = 1.95;
+/** Of the prose's size. Quoted Qur'an is a little under the Reader's, so that its lines stay near their neighbours. */
+const QURAN_SCALE = 1.08;
+const ASIDE_SCALE = 0.66;
 
 /** @param {boolean} [small] */
 export function useProseType(small) {
@@ -15,23 +23,62 @@ export function useProseType(small) {
 }
 
 /**
- * Long text other than the Qur'an's, in a Naskh face that follows the font size. Quoted ayahs take the accent colour.
- * @param {Parameters<typeof Text>[0] & { small?: boolean }} props `small` is for notes under a text.
+ * Long text other than the Qur'an's, in a Naskh face that follows the font size. Only its marks can make words look
+ * like Qur'an.
+ * @param {Omit<Parameters<typeof Text>[0], 'children'> & {
+ *   children: string, marks?: import('../utils/domain/markedText').Mark[], small?: boolean, bold?: boolean,
+ * }} props `small` is for notes under a text.
  */
-export function Prose({ small, style, children, ...props }) {
-  const type = useProseType(small);
-  /** @type {(part: string, index: number) => import('react').ReactNode} */
-  const draw = (part, index) =>
-    index % 2 === 0 ? (
-      part
-    ) : (
-      <Text key={index} color="accent" style={type}>
+export function Prose({ small, bold, marks, style, children, ...props }) {
+  const usual = useProseType(small);
+  const pieces = piecesOf(children, marks);
+  const [opened, setOpened] = useState(/** @type {(typeof pieces)[number] | null} */ (null));
+  const isQuran = (/** @type {(typeof pieces)[number]} */ { quotation }) => quotation?.kind === 'quran';
+  const hasQuran = pieces.some(isQuran);
+  const quranSize = Math.round(usual.fontSize * QURAN_SCALE);
+  const type = { ...usual, ...(hasQuran && { lineHeight: quranSize * QURAN_LINE_HEIGHT }) };
+  const boldType = { ...type, fontFamily: 'Title' };
+  const aside = { ...type, fontFamily: 'Sans', fontSize: Math.round(type.fontSize * ASIDE_SCALE) };
+
+  /** @param {string} text */
+  const withGaps = (text) =>
+    text.split(GAP).map((part, index) => (
+      <Fragment key={index}>
+        {index > 0 && (
+          <Text color="muted" style={aside}>
+            {GAP}
+          </Text>
+        )}
         {part}
-      </Text>
+      </Fragment>
+    ));
+
+  /** @param {(typeof pieces)[number]} piece */
+  function draw(piece) {
+    const { text, quotation, isSaying } = piece;
+    const openSheet = () => setOpened(piece);
+    if (quotation?.kind === 'quran') {
+      return <QuotedQuran words={text} quotation={quotation} size={quranSize} style={type} onChoose={openSheet} />;
+    }
+    return (
+      <>
+        {isSaying ? <Text style={boldType}>{withGaps(text)}</Text> : withGaps(text)}
+        {quotation && <CompareLink quotation={quotation} style={aside} onPress={openSheet} />}
+      </>
     );
+  }
+
+  const spoken = hasQuran && pieces.map((piece) => (isQuran(piece) ? spokenQuran(piece.text) : piece.text)).join('');
   return (
-    <Text {...props} style={[type, style]}>
-      {typeof children === 'string' ? splitQuotations(children).map(draw) : children}
-    </Text>
+    <>
+      <Text {...(spoken && nestedTextProps(spoken))} {...props} style={[bold ? boldType : type, style]}>
+        {pieces.map((piece, index) => (
+          <Fragment key={index}>{draw(piece)}</Fragment>
+        ))}
+      </Text>
+      {opened?.quotation && (
+        <QuotationSheet words={opened.text} quotation={opened.quotation} onClose={() => setOpened(null)} />
+      )}
+    </>
   );
 }

@@ -101,10 +101,14 @@ test('a failed load leaves no gap, and skips the interstitial', async () => {
   expect([banner(), google.shown]).toEqual([null, 0]);
 });
 
-test.each(['quran/2', 'tasbih', 'quiz', 'library/dhikr?category=dhikr:morning'])(
-  'a session at %s never calls the ad library',
-  async (link) => {
-    await openWithAds(link);
-    expect([google.calls, banner()]).toEqual([[], null]);
-  },
-);
+test.each([
+  'quran/2',
+  'tasbih',
+  'quiz',
+  'library/dhikr?category=dhikr:morning',
+  'library/bukhari?filtering=1',
+  'tafsir/2/255',
+])('a session at %s never calls the ad library', async (link) => {
+  await openWithAds(link);
+  expect([google.calls, banner()]).toEqual([[], null]);
+});

@@ -2,6 +2,7 @@
 export { MeScreen as Me } from '../screens/me/MeScreen';
 export { LibraryScreen as Library } from '../screens/library/LibraryScreen';
 export { ItemScreen as LibraryItem } from '../screens/library/ItemScreen';
+export { TafsirScreen as Tafsir } from '../screens/tafsir/TafsirScreen';
 export { FavouritesScreen as Favourites } from '../screens/favourites/FavouritesScreen';
 export { BookmarksScreen as Bookmarks } from '../screens/bookmarks/BookmarksScreen';
 export { SourcesScreen as Sources } from '../screens/me/SourcesScreen';

@@ -2,13 +2,12 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking, Platform, Share, Vibration } from 'react-native';
+import { passageAt } from '../../scripts/content/texts/quotations';
 import { openDatabaseAsync } from '../../test/expoSqlite';
 import { launch } from '../../test/phone';
 import { settle } from '../../test/screens';
 import { List } from '../components/List';
-import { Tafsir } from '../components/Tafsir';
 import { addFavourite, FAVOURITES, listFavourites } from '../utils/data/favourites';
-import { ServicesContext } from '../utils/hooks/services';
 import { App } from './App';
 
 beforeEach(() => jest.setSystemTime(new Date(2027, 0, 5, 23, 50)));
@@ -21,7 +20,7 @@ const CATEGORIES = [
   ['bukhari:c2', 'bukhari:b', 'الباب الثاني', 1],
   ['fiqh:w1', null, 'المتن الأول', 2],
   ['fiqh:w2', null, 'المتن الثاني', 2],
-  ['tafsir:2', null, 'البقرة', 1],
+  ['tafsir:2', null, 'البقرة', 3],
 ];
 // id, category, repeat, number
 const ITEMS = [
@@ -35,6 +34,8 @@ const ITEMS = [
   ['fiqh:ج', 'fiqh:w2'],
   ['fiqh:د', 'fiqh:w2'],
   ['tafsir:2:3', 'tafsir:2'],
+  ['tafsir:2:4', 'tafsir:2'],
+  ['tafsir:2:5', 'tafsir:2'],
 ];
 
 async function fill({ content }, items) {
@@ -59,16 +60,19 @@ async function fill({ content }, items) {
     await db.execAsync(`DELETE FROM hadith_number; DELETE FROM tafsir_ayah;
       INSERT INTO hadith_number (number, item_id)
       VALUES (1, 'bukhari:1:1'), (2, 'bukhari:1:1'), (3, 'bukhari:1:2'), (3, 'bukhari:1:3');
-      INSERT INTO tafsir_ayah (surah, ayah, item_id) VALUES (2, 3, 'tafsir:2:3'), (2, 4, 'tafsir:2:3')`);
+      UPDATE item SET last_number = (SELECT max(number) FROM hadith_number WHERE item_id = id);
+      INSERT INTO tafsir_ayah (surah, ayah, first, item_id)
+      VALUES (2, 3, 3, 'tafsir:2:3'), (2, 4, 3, 'tafsir:2:4'), (2, 5, 5, 'tafsir:2:5')`);
   });
 }
 
 /** A launch at a link, as after a kill. */
-async function open(link, items = ITEMS) {
+async function open(link, items = ITEMS, change = '') {
   if (!screen.isDetached) screen.unmount();
   Linking.getInitialURL.mockResolvedValue(`qurancompanion://${link}`);
   const services = await launch();
   await fill(services, items);
+  await services.content.read('library', (db) => db.execAsync(change));
   render(<App services={services} />);
   await settle();
   return services;
@@ -190,6 +194,7 @@ test('go to number opens the covering record, offers a choice of several, and re
   expect(screen.getAllByRole('button', { name: /عنوان bukhari/ })).toHaveLength(2);
   await goTo(' ۲ ');
   shown('نص bukhari:1:1');
+  shown('الحديث ١–٢');
 });
 
 test('each work keeps its own place, which a visit leaves alone', async () => {
@@ -209,9 +214,9 @@ test('each work keeps its own place, which a visit leaves alone', async () => {
   shown('نص fiqh:ب');
 });
 
-test('copy and share send the text with its source', async () => {
+test('copy and share send a hadith with its source and its numbers', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
-  const message = 'عنوان bukhari:1:1\n\nنص bukhari:1:1\n\nمرجع';
+  const message = 'عنوان bukhari:1:1\n\nنص bukhari:1:1\n\nمرجع، الحديث ١–٢';
   await open('library/bukhari/bukhari:1:1');
   await press('نسخ');
   await press('مشاركة');
@@ -246,17 +251,104 @@ test.each([3, 12])('favourites are all listed though the newest %i are gone', as
   expect(items.map(({ id }) => id)).toEqual(ids.slice(gone));
 });
 
-test('the tafsir names the ayahs that it covers and its source, or says that it is missing', async () => {
-  const services = await launch();
-  await fill(services, ITEMS);
-  render(
-    <ServicesContext value={services}>
-      <Tafsir at={{ surah: 2, ayah: 4 }} />
-      <Tafsir at={{ surah: 2, ayah: 5 }} />
-    </ServicesContext>,
-  );
+describe('the tafsir', () => {
+  const text = () => screen.getByTestId('tafsir-text');
+
+  test('shows a whole passage under all its ayahs, and turns a passage at a time', async () => {
+    await open('tafsir/2/4');
+    shown('تفسير الآيتين ٣ و٤ من سورة البقرة');
+    expect(text()).toHaveTextContent('نص tafsir:2:3 نص tafsir:2:4');
+    expect(screen.getAllByTestId(/^tafsir-ayah-/)).toHaveLength(2);
+    expect(button('السابق')).toBeDisabled();
+    await press('التالي', 2);
+    expect(text()).toHaveTextContent('نص tafsir:2:5');
+    expect(button('التالي')).toBeDisabled();
+    await press('السابق');
+    await press('نسخ');
+    expect(Clipboard.setString).toHaveBeenLastCalledWith(
+      'تفسير الآيتين ٣ و٤ من سورة البقرة\n\nنص tafsir:2:3 نص tafsir:2:4\n\nمرجع',
+    );
+  });
+
+  test('gives once a text that the source repeats, and a note on damage from any of its ayahs', async () => {
+    await open(
+      'tafsir/2/3',
+      ITEMS,
+      "UPDATE item SET body = 'مكرر'; UPDATE item SET remark = 'تنبيه' WHERE id = 'tafsir:2:4'",
+    );
+    expect(text()).toHaveTextContent('مكرر');
+    shown('تنبيه');
+  });
+
+  test("opens from a stored favourite, which stays one, and offers the ayah's actions", async () => {
+    const { user } = await open('me');
+    await user.write(FAVOURITES, (db) => addFavourite(db, 'content', 'tafsir:2:4', 1));
+    await open('favourites');
+    await press(/التفسير الميسر، الآية ٤/);
+    expect(button('أزل من المفضلة')).toBeOnTheScreen();
+    await press('خيارات الآية');
+    shown('سورة البقرة، الآية ٤');
+    expect(button('ضع علامة')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^التفسير$/ })).toBeNull();
+  });
+});
+
+describe('a text with marks', () => {
+  const openWith = ({ text, marks }) =>
+    open(
+      'library/bukhari/bukhari:1:1',
+      ITEMS,
+      `UPDATE item SET body = '${text}', marks = '${JSON.stringify({ body: marks })}'`,
+    );
+
+  test("draws a passage given by reference in the mushaf's font, copies it for other fonts, and opens it", async () => {
+    const passage = passageAt('112:1-4');
+    await openWith(passage);
+    expect(screen.getByText(`﴿${passage.marks[0].shown}﴾`)).toHaveStyle({ fontFamily: 'Hafs' });
+    expect(screen.getByLabelText(/^قل هو الله أحد الله الصمد[^،]*$/)).toBeOnTheScreen();
+    await press('نسخ');
+    expect(Clipboard.setString.mock.lastCall[0]).toContain(`﴿${passage.marks[0].copied}﴾`);
+    await press(screen.getByTestId('quoted-quran'));
+    shown('موضع قراءتك لم يتغير');
+    expect(screen.getByTestId('ayah-112-1')).toBeOnTheScreen();
+  });
+
+  test('leaves words that differ as they are, and shows the ayah beside them', async () => {
+    await openWith({
+      text: 'قبل «كلمات» بعد',
+      marks: [{ kind: 'differs', start: 4, end: 11, places: [{ surah: 19, first: 25, last: 25 }] }],
+    });
+    expect(screen.queryByTestId('quoted-quran')).toBeNull();
+    await press(screen.getByRole('link', { name: 'قارن بالآية' }));
+    ['«كلمات»', 'الآية ٢٥ من سورة مريم'].forEach(shown);
+  });
+
+  test('offers each place of words that the mushaf has twice', async () => {
+    const places = [58, 161].map((first, at) => ({ surah: [2, 7][at], first, last: first }));
+    await openWith({ text: '«كلمات»', marks: [{ kind: 'quran', start: 0, end: 7, places, shown: 'كلمات' }] });
+    await press(screen.getByTestId('quoted-quran'));
+    ['الآية ٥٨ من سورة البقرة', 'الآية ١٦١ من سورة الأعراف'].forEach(shown);
+  });
+
+  test('sets a saying in bold', async () => {
+    await openWith({ text: 'سند "متن"', marks: [{ kind: 'saying', start: 4, end: 9 }] });
+    expect(screen.getByText('"متن"')).toHaveStyle({ fontFamily: 'Title' });
+  });
+});
+
+test('the filter finds titles at every level below its list, and says where each is', async () => {
+  const many = 'UPDATE category SET item_count = 20';
+  await open('library/fiqh', ITEMS, many);
+  fireEvent.changeText(screen.getByLabelText('ابحث في العناوين'), 'fiqh:د');
   await settle();
-  ['تفسير الآيتين ٣ و٤ من سورة البقرة', 'نص tafsir:2:3', 'مرجع', /التفسير غير مثبّت/].forEach(shown);
+  expect(screen.getByTestId('fiqh:د')).toHaveTextContent(/^المتن الثاني/);
+  await press(/عنوان fiqh:د/);
+  shown('نص fiqh:د');
+
+  await open('library/bukhari', ITEMS, many);
+  fireEvent.changeText(screen.getByLabelText('ابحث في العناوين'), '2');
+  await settle();
+  expect(screen.getAllByTestId(/^bukhari:/).map(({ props }) => props.testID)).toEqual(['bukhari:c1']);
 });
 
 test.each([
@@ -265,7 +357,10 @@ test.each([
   ['library/fiqh?category=bukhari:b', 'لم نجد هذا النص'],
   ['library/dhikr?category=none', 'لم نجد هذا النص'],
   ['library/fiqh/bukhari:1:1', 'لم نجد هذا النص'],
-  ['library/tafsir/tafsir:2:3', 'افتح الآية في المصحف'],
+  ['library/tafsir/tafsir:2:3', 'تفسير الآيتين ٣ و٤ من سورة البقرة'],
+  ['tafsir/2/6', 'التفسير غير مثبّت في هذه النسخة من التطبيق.'],
+  ['tafsir/2/287', 'لم نجد هذه الآية'],
+  ['library/tafsir/other', 'لم نجد هذه الآية'],
   ['favourites', 'لا شيء في المفضلة بعد'],
 ])('the link %s shows %s', async (link, text) => {
   await open(link);

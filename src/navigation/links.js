@@ -4,6 +4,7 @@ export const LINKS = {
   LibraryItem: 'library/:section/:id',
   Favourites: 'favourites',
   Reader: 'quran/:surah/:ayah?',
+  Tafsir: 'tafsir/:surah/:ayah?',
   Bookmarks: 'bookmarks',
   Sources: 'sources',
   Search: 'search',

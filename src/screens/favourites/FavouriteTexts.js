@@ -5,9 +5,9 @@ import { Touchable } from '../../components/Touchable';
 import { FAVOURITES, listFavourites } from '../../utils/data/favourites';
 import { openingWords } from '../../utils/domain/arabic';
 import { previewOf, SECTIONS } from '../../utils/domain/library';
-import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
 import { useSummaries } from '../../utils/hooks/useSummaries';
+import { useVisitItem } from '../../utils/hooks/useVisitItem';
 import { libraryStrings } from '../../utils/i18n/library';
 import { FavouriteList } from './FavouriteList';
 import { RemoveFavourite } from './RemoveFavourite';
@@ -21,7 +21,7 @@ export function FavouriteTexts() {
 /** @param {{ item: import('../../utils/data/library').Summary }} props */
 function FavouriteText({ item }) {
   const styles = useStyles();
-  const navigation = useAppNavigation();
+  const visit = useVisitItem();
   const t = useStringsOf(libraryStrings);
   const { id, section } = item;
   const title = openingWords(item.title);
@@ -30,7 +30,7 @@ function FavouriteText({ item }) {
   const name = SECTIONS[section].isRecited ? preview : title;
   return (
     <View style={styles.row}>
-      <Touchable testID={id} onPress={() => navigation.navigate('LibraryItem', { section, id })} style={styles.body}>
+      <Touchable testID={id} onPress={() => visit(item)} style={styles.body}>
         <Text variant="label" color="gold">
           {t.origin(item)}
         </Text>

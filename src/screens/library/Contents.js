@@ -11,7 +11,7 @@ import { column, space } from '../../components/theme';
 import { UnseenStatus } from '../../components/UnseenStatus';
 import { readContents } from '../../utils/data/library';
 import { openingWords } from '../../utils/domain/arabic';
-import { createFilter, SECTIONS } from '../../utils/domain/library';
+import { SECTIONS } from '../../utils/domain/library';
 import { useContent } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
@@ -22,6 +22,7 @@ import { GoToHadith } from './GoToHadith';
 import { Missing } from './Missing';
 import { ResumeReading } from './ResumeReading';
 import { useHasRoom } from './useHasRoom';
+import { useTitleFilter } from './useTitleFilter';
 
 /** @typedef {import('../../utils/domain/library').Section} Section */
 
@@ -78,7 +79,7 @@ function Entries({ section, trail, entries }) {
   const hasRoom = useHasRoom();
   const [typed, setTyped] = useState('');
   const filter = useDeferredValue(typed);
-  const find = useMemo(() => createFilter(entries.map((entry) => ({ ...entry, section }))), [entries, section]);
+  const { find, deeper, begin } = useTitleFilter(section, trail.at(-1)?.id ?? null, entries);
   const found = useMemo(() => find(filter), [find, filter]);
   // A new filter starts from the top, where its best match is.
   const list = useMemo(() => <List key={filter} items={found} Row={EntryRow} rowHeight={57} />, [filter, found]);
@@ -93,7 +94,8 @@ function Entries({ section, trail, entries }) {
         .loadChapter(section, id)
         .catch(() => {});
   }, [services, section, entries]);
-  const note = trail.at(-1)?.note;
+  const note = trail.at(-1)?.note ?? t.bylines[section];
+  const titleCount = entries.reduce((count, { itemCount }) => count + (section === 'dhikr' ? 1 : (itemCount ?? 1)), 0);
   const bookDepth = SECTIONS[section].hasWorks ? 1 : 0;
   return (
     <>
@@ -103,20 +105,30 @@ function Entries({ section, trail, entries }) {
             {note}
           </Text>
         )}
-        {entries.length > MOST_UNFILTERED && (
+        {titleCount > MOST_UNFILTERED && (
           <View style={styles.spaced}>
             <FilterBox
               label={t.filter}
               placeholder={hasRoom ? t.filter : t.search}
               value={typed}
-              onChange={setTyped}
+              onChange={(text) => {
+                begin();
+                setTyped(text);
+              }}
+              onFocus={begin}
               maxLength={MOST_TYPED}
             />
-            <UnseenStatus>{filter && t.matches(found.length)}</UnseenStatus>
+            <UnseenStatus>{filter && deeper.value ? t.matches(found.length) : ''}</UnseenStatus>
           </View>
         )}
       </View>
-      {found.length > 0 ? list : <Message icon="magnify" title={t.noMatch} help={t.noMatchHelp} action={searchTexts} />}
+      {found.length > 0 ? (
+        list
+      ) : (
+        <Loaded query={deeper}>
+          {() => <Message icon="magnify" title={t.noMatch} help={t.noMatchHelp} action={searchTexts} />}
+        </Loaded>
+      )}
       {trail.length <= bookDepth && typed === '' && <ResumeReading section={section} work={trail[0]?.id} />}
     </>
   );

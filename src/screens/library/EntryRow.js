@@ -12,7 +12,7 @@ import { useOpenText } from './useOpenText';
 export function EntryRow({ item: entry }) {
   const styles = useStyles();
   const t = useStringsOf(libraryStrings);
-  const { id, section, name, note, itemCount, numbers } = entry;
+  const { id, section, name, note, itemCount, numbers, within } = entry;
   const { openCategory, readItem } = useOpenText(section);
   const hasRoom = useHasRoom();
   const shortcut = shortcutOf(section, entry);
@@ -27,6 +27,11 @@ export function EntryRow({ item: entry }) {
       style={[styles.entry, hasRoom && styles.row]}
     >
       <View style={hasRoom && styles.texts}>
+        {within ? (
+          <Text variant="caption" color="gold">
+            {within}
+          </Text>
+        ) : null}
         {/* A chapter's hadiths all bear its name. */}
         <Text style={styles.name}>{isItem && hadiths ? hadiths : name}</Text>
         {note ? <Text variant="caption">{isItem ? previewOf(note) : note}</Text> : null}

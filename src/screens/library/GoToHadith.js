@@ -55,13 +55,13 @@ export function GoToHadith({ onClose }) {
         }}
       />
       {records ? (
-        records.map(({ id, title, opening }) => (
+        records.map((record) => (
           <ListRow
-            key={id}
-            testID={id}
-            title={openingWords(title)}
-            detail={previewOf(opening)}
-            onPress={() => open(id)}
+            key={record.id}
+            testID={record.id}
+            title={openingWords(record.title)}
+            detail={`${t.of(record)}: ${previewOf(record.opening)}`}
+            onPress={() => open(record.id)}
           />
         ))
       ) : (

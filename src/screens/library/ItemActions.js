@@ -11,10 +11,10 @@ import { copyText, shareText } from '../../utils/platform/sharing';
 export function ItemActions({ item, name }) {
   const { notice } = useServices();
   const t = useStrings().reader;
-  const { origin, named } = useStringsOf(libraryStrings);
+  const { citation, named } = useStringsOf(libraryStrings);
   /** @param {typeof shareText} send */
   const quote = (send) =>
-    send(quotationOf(item, origin(item))).then(
+    send(quotationOf(item, citation(item))).then(
       (how) => how === 'copied' && notice.set({ message: t.copied }),
       () => notice.set({ message: t.copyFailed }),
     );

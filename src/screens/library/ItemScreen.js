@@ -1,32 +1,36 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../components/Button';
+import { useEffect } from 'react';
 import { FontSizeButton } from '../../components/FontSizeButton';
 import { Loaded } from '../../components/Loaded';
 import { NotFound } from '../../components/NotFound';
 import { Screen } from '../../components/Screen';
-import { column, row, space, themedStyles } from '../../components/theme';
-import { UnseenStatus } from '../../components/UnseenStatus';
 import { listBookPlaces } from '../../utils/data/bookPlaces';
 import { readPage } from '../../utils/data/library';
 import { openingWords } from '../../utils/domain/arabic';
-import { parseSection, SECTIONS } from '../../utils/domain/library';
+import { ayahOfTafsir, parseSection, SECTIONS } from '../../utils/domain/library';
 import { useContentQuery } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
-import { ItemActions } from './ItemActions';
 import { ItemText } from './ItemText';
 import { Missing } from './Missing';
+import { PageBar } from './PageBar';
+import { useShownPage } from './useShownPage';
 
 /** @param {{ route: { params: import('../../utils/hooks/routes').Routes['LibraryItem'] } }} props */
 export function ItemScreen({ route: { params } }) {
   const section = parseSection(params.section);
   if (!section) return <NotFound />;
+  if (section === 'tafsir') return <ToTafsir id={params.id} />;
   return <Book key={section} section={section} id={params.id} isReading={Boolean(params.reading)} />;
+}
+
+/** @param {{ id: string }} props The tafsir has a page of its own. */
+function ToTafsir({ id }) {
+  const navigation = useAppNavigation();
+  useEffect(() => navigation.replace('Tafsir', ayahOfTafsir(id)), [navigation, id]);
+  return null;
 }
 
 /** @param {{ section: import('../../utils/domain/library').Section, id: string, isReading: boolean }} props */
@@ -44,15 +48,14 @@ function Book({ section, id, isReading }) {
     ]);
     return page && { ...page, openAt: places.find((place) => place.id === id)?.position ?? 0 };
   });
-  // The page that is being left stays until the next has loaded, so nothing blinks and its buttons keep the focus.
-  const [page, setPage] = useState(query.value);
-  if (query.value !== page && (query.value !== undefined || query.error)) setPage(query.value);
+  const page = useShownPage(query);
+  /** @param {string} [other] */
+  const turnTo = (other) => (other ? () => navigation.setParams({ id: other }) : undefined);
 
-  const number = section === 'bukhari' && page?.item.number;
   return (
     <Screen
       title={page ? t.book(page.item) : t.sections[section]}
-      subtitle={number ? t.hadith.numbers(number, number) : undefined}
+      subtitle={page ? t.hadith.of(page.item) : undefined}
       onBack={navigation.goBack}
       actions={<FontSizeButton />}
     >
@@ -61,7 +64,12 @@ function Book({ section, id, isReading }) {
           shown ? (
             <>
               <ItemText key={shown.item.id} page={shown} openAt={shown.openAt} isReading={isReading} />
-              <Toolbar page={shown} />
+              <PageBar
+                item={shown.item}
+                status={t.named(t.origin(shown.item), openingWords(shown.item.title))}
+                onPrevious={turnTo(shown.previous)}
+                onNext={turnTo(shown.next)}
+              />
             </>
           ) : (
             <Missing />
@@ -71,31 +79,3 @@ function Book({ section, id, isReading }) {
     </Screen>
   );
 }
-
-/** @param {{ page: import('../../utils/data/library').Page }} props */
-function Toolbar({ page: { item, previous, next } }) {
-  const styles = useStyles();
-  const navigation = useAppNavigation();
-  const t = useStringsOf(libraryStrings);
-  /** @param {string} [id] */
-  const turningTo = (id) => ({ disabled: !id, onPress: () => navigation.setParams({ id }) });
-  return (
-    <View style={[styles.toolbar, { paddingBottom: useSafeAreaInsets().bottom + space.xs }]}>
-      <IconButton icon="chevron-right" label={t.previous} {...turningTo(previous)} />
-      <ItemActions item={item} />
-      <IconButton icon="chevron-left" label={t.next} {...turningTo(next)} />
-      <UnseenStatus>{t.named(t.origin(item), openingWords(item.title))}</UnseenStatus>
-    </View>
-  );
-}
-
-const useStyles = themedStyles((colors) => ({
-  toolbar: {
-    ...column,
-    ...row,
-    justifyContent: 'space-between',
-    padding: space.xs,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
-}));

@@ -3,8 +3,8 @@ import { Button } from '../../components/Button';
 import { Prose } from '../../components/Prose';
 import { Heading, Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
-import { paragraphsOf, SECTIONS } from '../../utils/domain/library';
-import { useOpenReader } from '../../utils/hooks/routes';
+import { SECTIONS } from '../../utils/domain/library';
+import { paragraphsOf } from '../../utils/domain/markedText';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { openLink } from '../../utils/platform/system';
@@ -37,7 +37,9 @@ export function ItemText({ page, openAt, isReading }) {
             <>
               <View style={styles.question}>
                 <Label>{t.question}</Label>
-                <Prose selectable>{item.lead}</Prose>
+                <Prose selectable marks={item.marks?.lead}>
+                  {item.lead}
+                </Prose>
               </View>
               <Label>{t.answer}</Label>
             </>
@@ -45,12 +47,12 @@ export function ItemText({ page, openAt, isReading }) {
         </>
       ),
     },
-    ...paragraphsOf(item.body).map((paragraph) => ({
-      length: paragraph.length,
+    ...paragraphsOf(item.body, item.marks?.body).map(({ text, marks }) => ({
+      length: text.length,
       extra: 0,
       content: (
-        <Prose selectable style={styles.paragraph}>
-          {paragraph}
+        <Prose selectable marks={marks} style={styles.paragraph}>
+          {text}
         </Prose>
       ),
     })),
@@ -63,7 +65,7 @@ export function ItemText({ page, openAt, isReading }) {
 const Label = (props) => <Text role="heading" variant="label" color="gold" {...props} />;
 
 /** @param {{ page: Page }} props */
-function Title({ page: { item, span, rank, chapterSize } }) {
+function Title({ page: { item, rank, chapterSize } }) {
   const styles = useStyles();
   const t = useStringsOf(libraryStrings);
   // The title bar names a work, so its line gives the school or the attribution.
@@ -77,12 +79,18 @@ function Title({ page: { item, span, rank, chapterSize } }) {
           {line}
         </Text>
       ))}
-      {item.title.length > LONGEST_HEADING ? (
-        <Prose role="heading" color="accent" center>
+      {item.title.length > LONGEST_HEADING || item.marks?.title ? (
+        <Prose
+          role="heading"
+          marks={item.marks?.title}
+          color={item.marks?.title ? 'ink' : 'accent'}
+          bold={item.title.length <= LONGEST_HEADING}
+          center
+        >
           {item.title}
         </Prose>
       ) : (
-        <Heading center>{span ? t.tafsir.span(span) : item.title}</Heading>
+        <Heading center>{item.title}</Heading>
       )}
       <View style={styles.ornament}>
         <View style={styles.rule} />
@@ -102,9 +110,8 @@ function Title({ page: { item, span, rank, chapterSize } }) {
 }
 
 /** @param {{ page: Page }} props */
-function Ending({ page: { item, span } }) {
-  const { id, section, trail, repeat, remark, source, link } = item;
-  const openReader = useOpenReader();
+function Ending({ page: { item } }) {
+  const { id, section, trail, repeat, remark, link } = item;
   const styles = useStyles();
   const { notice } = useServices();
   const t = useStringsOf(libraryStrings);
@@ -120,7 +127,7 @@ function Ending({ page: { item, span } }) {
       <View style={styles.source}>
         <Label>{t.source}</Label>
         <Prose small selectable color="muted">
-          {source ?? t.origin(item)}
+          {t.citation(item)}
         </Prose>
       </View>
       {link ? (
@@ -133,14 +140,6 @@ function Ending({ page: { item, span } }) {
       ) : null}
       {SECTIONS[section].isRecited && (
         <Button kind="outlined" label={t.wholeChapter} onPress={() => openCategory(trail[trail.length - 1].id)} />
-      )}
-      {span && (
-        <Button
-          kind="outlined"
-          icon="book-open-page-variant-outline"
-          label={t.tafsir.openAyah}
-          onPress={() => openReader({ surah: span.surah, ayah: span.first }, { visit: true })}
-        />
       )}
     </View>
   );

@@ -5,11 +5,11 @@ import { Button } from '../../components/Button';
 import { DiscardQuestion } from '../../components/DiscardQuestion';
 import { ErrorText } from '../../components/Field';
 import { Sheet } from '../../components/Sheet';
-import { Tafsir } from '../../components/Tafsir';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { cleanNote } from '../../utils/domain/note';
 import { useBookmarkAt, useRemoveBookmark } from '../../utils/hooks/bookmarks';
+import { readerParams, useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStrings } from '../../utils/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
 import { copyText, shareText } from '../../utils/platform/sharing';
@@ -17,13 +17,14 @@ import { AyahAudio } from './AyahAudio';
 import { NoteForm } from './NoteForm';
 import { RepeatForm } from './RepeatForm';
 
-/** @param {{ ayah: import('../../utils/domain/quran').AyahRef, onClose: () => void }} props */
-export function AyahSheet({ ayah, onClose }) {
+/** @param {{ ayah: import('../../utils/domain/quran').AyahRef, isOverTafsir?: boolean, onClose: () => void }} props */
+export function AyahSheet({ ayah, isOverTafsir, onClose }) {
+  const navigation = useAppNavigation();
   const { bookmarks, notice, quran } = useServices();
   const t = useStrings();
   const bookmark = useBookmarkAt(ayah);
   const removeBookmark = useRemoveBookmark();
-  const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard' | 'tafsir'} */ ('actions'));
+  const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard'} */ ('actions'));
   const [repeated, setRepeated] = useState(/** @type {import('../../utils/data/queues').Queued | null} */ (null));
   const [draft, setDraft] = useState('');
   const [error, setError] = useState('');
@@ -48,6 +49,10 @@ export function AyahSheet({ ayah, onClose }) {
   const share = () => closeAfter(quote(shareText), t.reader.copyFailed);
   const announceSaved = () => notice.set({ message: t.bookmarks.saved });
   const save = () => closeAfter(bookmarks.save(ayah, draft).then(announceSaved), t.saveFailed);
+  function openTafsir() {
+    onClose();
+    navigation.navigate('Tafsir', readerParams(ayah));
+  }
   async function writeNote() {
     // Saving would replace a note that had not loaded yet, unseen.
     await bookmarks.load();
@@ -66,13 +71,9 @@ export function AyahSheet({ ayah, onClose }) {
           {savedNote !== '' && <Text color="muted">{savedNote}</Text>}
           <Button icon="bookmark-outline" label={bookmark ? t.bookmarks.edit : t.bookmarks.add} onPress={writeNote} />
           <View style={styles.pair}>
-            <Button
-              grow
-              kind="outlined"
-              icon="book-open-outline"
-              label={t.reader.tafsir}
-              onPress={() => setStep('tafsir')}
-            />
+            {!isOverTafsir && (
+              <Button grow kind="outlined" icon="book-open-outline" label={t.reader.tafsir} onPress={openTafsir} />
+            )}
             <Button grow kind="outlined" icon="content-copy" label={t.reader.copy} onPress={copy} />
             <Button grow kind="outlined" icon="share-variant-outline" label={t.reader.share} onPress={share} />
           </View>
@@ -90,8 +91,6 @@ export function AyahSheet({ ayah, onClose }) {
         // The button that led here has gone.
         <View key={step} ref={moveFocus} collapsable={false} style={styles.step}>
           {repeated && <RepeatForm ayah={ayah} recitation={repeated} onDone={onClose} />}
-          {step === 'tafsir' && <AyahExcerpt at={ayah} size={22} />}
-          {step === 'tafsir' && <Tafsir at={ayah} />}
           {step === 'note' && <NoteForm note={draft} onChange={setDraft} onSave={save} />}
           {step === 'discard' && (
             <DiscardQuestion

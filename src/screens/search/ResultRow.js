@@ -6,9 +6,10 @@ import { space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { TrackRow } from '../../components/TrackRow';
 import { VideoRow } from '../../components/VideoRow';
-import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
+import { useOpenReader } from '../../utils/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
 import { usePlainText } from '../../utils/hooks/usePlainText';
+import { useVisitItem } from '../../utils/hooks/useVisitItem';
 import { libraryStrings } from '../../utils/i18n/library';
 
 const AYAH_SIZE = 21;
@@ -51,18 +52,14 @@ function AyahRow({ result: { id, ref, excerpt, start, end } }) {
 /** @param {{ result: import('../../utils/data/search').ItemResult }} props */
 function ItemRow({ result: { id, item, title, excerpt } }) {
   const styles = useStyles();
-  const navigation = useAppNavigation();
+  const visit = useVisitItem();
   const { reference } = useStrings();
   const t = useStringsOf(libraryStrings);
   const { section } = item;
   const [, surah, ayah] = id.split(':').map(Number);
   const origin = section === 'tafsir' ? reference({ surah, ayah }) : t.origin(item);
   return (
-    <Touchable
-      testID={`result-${id}`}
-      onPress={() => navigation.navigate('LibraryItem', { section, id })}
-      style={styles.row}
-    >
+    <Touchable testID={`result-${id}`} onPress={() => visit(item)} style={styles.row}>
       {origin !== t.sections[section] && (
         <Text variant="label" color="gold">
           {origin}

@@ -8,11 +8,13 @@ const LAUNCH_QUIET_MS = 60_000;
 const WITH_ADS = ['Home', 'Listen', 'Watch', 'Library'];
 
 /**
- * Inside a book's category come texts, and a dhikr's session.
+ * Inside a book's category come texts and a dhikr's session, and its filter finds titles that quote ayahs.
  * @param {Place | undefined} place
  */
 export const allowsAds = (place) =>
-  place !== undefined && WITH_ADS.includes(place.name) && !(place.params && Reflect.get(place.params, 'category'));
+  place !== undefined &&
+  WITH_ADS.includes(place.name) &&
+  !['category', 'filtering'].some((name) => Reflect.get(place.params ?? {}, name));
 
 /**
  * @param {{

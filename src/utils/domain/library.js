@@ -1,4 +1,5 @@
 import { fold, openingWords, parseWholeNumber } from './arabic.js';
+import { copyOf } from './markedText.js';
 
 /**
  * @typedef {object} SectionRules
@@ -27,6 +28,12 @@ export const parseSection = (text) => (Object.keys(SECTIONS).includes(text) ? /*
 /** @param {string} id */
 export const sectionOf = (id) => parseSection(id.split(':')[0]);
 
+/** @param {string} id An item of tafsir's. */
+export function ayahOfTafsir(id) {
+  const [, surah = '', ayah = ''] = id.split(':');
+  return { surah, ayah };
+}
+
 /**
  * What a reading place is kept for, and what "next" never leaves.
  * @param {{ section: Section, trail: { id: string }[] }} item
@@ -34,17 +41,7 @@ export const sectionOf = (id) => parseSection(id.split(':')[0]);
 export const bookOf = ({ section, trail }) => (SECTIONS[section].hasWorks ? trail[0].id : section);
 
 /** @param {string} text */
-export const paragraphsOf = (text) => text.split('\n').filter((paragraph) => paragraph.trim() !== '');
-
-/** @param {string} text */
 export const previewOf = (text) => openingWords(text.replace(/\s+/g, ' '));
-
-/**
- * Cuts a text around the Qur'an that it quotes in ornate brackets. Bukhari's braces hold other words too.
- * @param {string} text
- * @returns {string[]} The quotations are at the odd indexes.
- */
-export const splitQuotations = (text) => text.split(/(﴿[^﴿﴾]*﴾)/);
 
 /** @param {string} text */
 const withoutArticle = (text) => text.replace(/^ال(?=..)/, '');
@@ -53,10 +50,12 @@ const withoutArticle = (text) => text.replace(/^ال(?=..)/, '');
  * Returns a function that finds the entries with a typed number, or with every typed word in their name.
  * A name that is just what was typed comes first.
  * @template {{ name: string, numbers: (number | null)[] }} Entry `numbers` are its first and last.
- * @param {Entry[]} entries
+ * @param {Entry[]} listed
+ * @param {Entry[]} [deeper] Found too, after the listed ones, but not shown until something is typed.
  * @returns {(typed: string) => Entry[]}
  */
-export function createFilter(entries) {
+export function createFilter(listed, deeper = []) {
+  const entries = [...listed, ...deeper];
   /** @type {string[] | undefined} */
   let folded;
   return (typed) => {
@@ -65,7 +64,7 @@ export function createFilter(entries) {
       return entries.filter(({ numbers: [first, last] }) => first && last && first <= number && number <= last);
     }
     const words = [...new Set(typed.split(/\s/).map(fold).map(withoutArticle))].filter(Boolean);
-    if (words.length === 0) return entries;
+    if (words.length === 0) return listed;
     const names = (folded ??= entries.map(({ name }) => fold(name)));
     const whole = withoutArticle(fold(typed));
     const isExact = names.map((name) => withoutArticle(name) === whole);
@@ -133,11 +132,11 @@ export function screenfulEnd(heights, start, screen) {
 
 /**
  * An item as it is copied or shared.
- * @type {(item: import('../data/library.js').Item, origin: string) => string}
+ * @type {(item: import('../data/library.js').Item, citation: string) => string}
  */
-export function quotationOf({ section, title, lead, body, remark, source, link }, origin) {
+export function quotationOf({ section, title, lead, body, marks, remark, link }, citation) {
   const heading = SECTIONS[section].isRecited ? null : title;
-  return [heading, lead, body, remark, [source ?? origin, link].filter(Boolean).join('\n')]
+  return [heading, lead, copyOf(body, marks?.body), remark, [citation, link].filter(Boolean).join('\n')]
     .filter(Boolean)
     .join('\n\n');
 }

@@ -6,10 +6,11 @@ import { useNavigation } from '@react-navigation/native';
  * A link's parameters arrive as text that nothing has checked.
  * @typedef {object} Routes
  * @property {import('@react-navigation/native').NavigatorScreenParams<TabRoutes>} Tabs
- * @property {{ section: string, category?: string }} Library
+ * @property {{ section: string, category?: string, filtering?: string }} Library
  * @property {{ section: string, id: string, reading?: string }} LibraryItem Only `reading` moves the book's place.
  * @property {undefined} Favourites
  * @property {{ surah: string, ayah?: string, visit?: string }} Reader
+ * @property {{ surah: string, ayah?: string }} Tafsir
  * @property {undefined} Bookmarks
  * @property {undefined} Sources
  * @property {{ q?: string } | undefined} Search

@@ -1,10 +1,11 @@
-import { SECTIONS } from '../domain/library.js';
+import { ayahOfTafsir, SECTIONS } from '../domain/library.js';
 import { getSurah } from '../domain/quran.js';
 import { defineStrings } from './defineStrings.js';
 import { countingIn } from './plural.js';
 import { stringsFor } from './strings.js';
 
 /** @typedef {import('../data/library.js').Summary} Summary */
+/** @typedef {import('../domain/markedText.js').Span} Span */
 
 export const libraryStrings = defineStrings((n, digits) => {
   const { sections, favourite } = stringsFor(digits);
@@ -15,13 +16,32 @@ export const libraryStrings = defineStrings((n, digits) => {
   const topics = counted('موضوع واحد', 'موضوعان', 'موضوعات', 'موضوعًا', 'موضوع');
   /** @type {(part: number, whole: number) => string} */
   const outOf = (part, whole) => `${n(part)} من ${n(whole)}`;
+  /** @type {(first: number, last: number) => string} */
+  const numbers = (first, last) => `الحديث ${n(first)}${first === last ? '' : `–${n(last)}`}`;
+  /** @param {Summary} item */
+  const hadithNumbers = ({ section, number, lastNumber }) =>
+    section === 'bukhari' && number ? numbers(number, lastNumber ?? number) : undefined;
+  /** @param {Summary} item */
+  const placeInBook = (item) =>
+    item.section === 'tafsir' ? `الآية ${n(ayahOfTafsir(item.id).ayah)}` : hadithNumbers(item);
+  /** @type {(...parts: (string | undefined)[]) => string} */
+  const listed = (...parts) => parts.filter(Boolean).join('، ');
+  /** @type {(span: Span, two: string) => string} `two` is the dual, in its sentence's case. */
+  function ayahs({ surah, first, last }, two) {
+    const name = `من سورة ${getSurah(surah).name}`;
+    if (first === last) return `الآية ${n(first)} ${name}`;
+    return last === first + 1 ? `${two} ${n(first)} و${n(last)} ${name}` : `الآيات ${n(first)}–${n(last)} ${name}`;
+  }
 
   return {
     sections,
     book,
     /** @param {Summary} item */
-    origin: (item) =>
-      item.section === 'bukhari' && item.number ? `${book(item)}، الحديث ${n(item.number)}` : book(item),
+    origin: (item) => listed(book(item), placeInBook(item)),
+    /** @param {import('../data/library.js').Item} item */
+    citation: (item) => listed(item.source ?? book(item), hadithNumbers(item)),
+    /** @type {Partial<Record<Summary['section'], string>>} For a section that is one author's and does not bear his name. */
+    bylines: { fatwa: 'فتاوى الشيخ عبد العزيز بن باز' },
     itemCount: {
       dhikr: adhkar,
       fortress: adhkar,
@@ -53,8 +73,8 @@ export const libraryStrings = defineStrings((n, digits) => {
     linkFailed: 'تعذّر فتح الرابط على هذا الجهاز.',
     wholeChapter: 'افتح الباب كاملًا',
     hadith: {
-      /** @type {(first: number, last: number) => string} */
-      numbers: (first, last) => `الحديث ${n(first)}${first === last ? '' : `–${n(last)}`}`,
+      numbers,
+      of: hadithNumbers,
       /** @type {(rank: number, size: number) => string} */
       inChapter: (rank, size) => `${outOf(rank, size)} في الباب`,
       goTo: 'انتقل إلى حديث برقمه',
@@ -78,17 +98,20 @@ export const libraryStrings = defineStrings((n, digits) => {
       resetWarning: 'ستعود عدّادات هذا الباب إلى الصفر. ولا تحتاج إلى ذلك كل يوم، فهي تُصفَّر وحدها عند منتصف الليل.',
       resetConfirm: 'صفّر العدّادات',
     },
+    quotation: {
+      /** @param {Span} span */
+      place: (span) => ayahs(span, 'الآيتان'),
+      compare: 'قارن بالآية',
+      inBook: 'في الكتاب',
+      differs: 'لا يطابق هذا نصَّ المصحف برواية حفص. قد يكون اختصارًا، أو رسمًا آخر، أو قراءة أخرى، أو خطأ في الطباعة.',
+      several: 'مواضع هذا النص في المصحف',
+    },
     tafsir: {
-      /** @param {import('../data/library.js').Span} span */
-      span({ surah, first, last }) {
-        const name = `من سورة ${getSurah(surah).name}`;
-        if (first === last) return `تفسير الآية ${n(first)} ${name}`;
-        return last === first + 1
-          ? `تفسير الآيتين ${n(first)} و${n(last)} ${name}`
-          : `تفسير الآيات ${n(first)}–${n(last)} ${name}`;
-      },
+      /** @param {Span} span */
+      span: (span) => `تفسير ${ayahs(span, 'الآيتين')}`,
       notInstalled: 'التفسير غير مثبّت في هذه النسخة من التطبيق.',
       openAyah: 'افتح الآية في المصحف',
+      ayahActions: 'خيارات الآية',
     },
     favourites: {
       title: favourite.title,

@@ -31,6 +31,9 @@ export const keyboardProps = () => undefined;
 /** iOS gives a tab no trait, and so would not say that it can be pressed. */
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+/** @type {(label: string) => object} A phone reads nested texts as one, by the outermost's label. */
+export const nestedTextProps = (label) => ({ 'aria-label': label });
+
 export const pageProps = {};
 
 /** Props for a page that scrolls. */

@@ -33,6 +33,9 @@ export const keyboardProps = ({ role = 'button', disabled }) =>
 
 export const TAB_ROLE = 'tab';
 
+/** @type {typeof import('./access').nestedTextProps} A browser reads each inner link by its own label. */
+export const nestedTextProps = () => ({});
+
 /** index.html hides a covered tab by this mark. The navigator only puts it underneath. */
 export const pageProps = { dataSet: { page: '' } };
 

@@ -1,0 +1,123 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Prose } from '../../components/Prose';
+import { QuranText } from '../../components/QuranText';
+import { Text } from '../../components/Text';
+import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { ayahsIn } from '../../utils/domain/markedText';
+import { useOpenReader } from '../../utils/hooks/routes';
+import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { usePlainText } from '../../utils/hooks/usePlainText';
+import { libraryStrings } from '../../utils/i18n/library';
+import { Blocks } from '../library/Blocks';
+
+/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/data/library').Item} Item */
+
+/**
+ * @typedef {object} Props
+ * @property {AyahRef} at
+ * @property {import('../../utils/domain/markedText').Span} span
+ * @property {string[]} ayahs Its surah's.
+ * @property {Item | null} item null where the build has no tafsir.
+ * @property {(ayah: AyahRef) => void} onOpenAyah
+ */
+
+/** @param {Props} props */
+export function TafsirText({ item, ...props }) {
+  const t = useStringsOf(libraryStrings);
+  // No length is given, so that the tafsir is drawn with its ayahs, however long they are.
+  const blocks = [<Ayahs key="ayahs" {...props} />, <Commentary key="commentary" item={item} />];
+  return <Blocks label={t.sections.tafsir} blocks={blocks.map((content) => ({ length: 0, extra: 0, content }))} />;
+}
+
+/** @param {Omit<Props, 'item'>} props */
+function Ayahs({ at, span, ayahs, onOpenAyah }) {
+  const styles = useStyles();
+  const { spokenAyah, reader } = useStrings();
+  const t = useStringsOf(libraryStrings).tafsir;
+  const size = useSetting('fontSize');
+  const plainText = usePlainText();
+  const openReader = useOpenReader();
+  return (
+    <View style={styles.ayahs}>
+      {ayahsIn(span).map((ref) => (
+        <Touchable
+          key={ref.ayah}
+          aria-label={spokenAyah(ref.ayah, plainText?.(ref) ?? ayahs[ref.ayah - 1])}
+          accessibilityHint={reader.ayahHint}
+          onPress={() => onOpenAyah(ref)}
+          style={[styles.ayah, span.first < span.last && ref.ayah === at.ayah && styles.asked]}
+        >
+          <QuranText
+            testID={`tafsir-ayah-${ref.surah}-${ref.ayah}`}
+            text={ayahs[ref.ayah - 1]}
+            number={ref.ayah}
+            size={size}
+            center
+          />
+        </Touchable>
+      ))}
+      <View style={styles.actions}>
+        <Button kind="plain" icon="dots-horizontal" label={t.ayahActions} onPress={() => onOpenAyah(at)} />
+        <Button
+          kind="plain"
+          icon="book-open-page-variant-outline"
+          label={t.openAyah}
+          onPress={() => openReader(at, { visit: true })}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** @param {{ item: Item | null }} props */
+function Commentary({ item }) {
+  const styles = useStyles();
+  const t = useStringsOf(libraryStrings);
+  if (!item) return <Text color="muted">{t.tafsir.notInstalled}</Text>;
+  return (
+    <View style={styles.commentary}>
+      <Text role="heading" variant="label" color="gold">
+        {item.title}
+      </Text>
+      {item.remark ? (
+        <View testID="tafsir-damage" style={styles.damage}>
+          <Icon name="alert-circle-outline" size={20} color="gold" />
+          <Text variant="caption" color="ink" style={styles.grow}>
+            {item.remark}
+          </Text>
+        </View>
+      ) : null}
+      <Prose testID="tafsir-text" selectable marks={item.marks?.body}>
+        {item.body}
+      </Prose>
+      <Text role="heading" variant="label" color="gold" style={styles.source}>
+        {t.source}
+      </Text>
+      <Prose small selectable color="muted">
+        {t.citation(item)}
+      </Prose>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  ayahs: { paddingTop: space.md, marginBottom: space.lg, borderBottomWidth: 1, borderColor: colors.ornament },
+  ayah: { justifyContent: 'center', paddingVertical: space.xs, borderRadius: RADIUS },
+  asked: { backgroundColor: colors.tint },
+  actions: { ...row, flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm, paddingVertical: space.xs },
+  commentary: { gap: space.xs },
+  damage: {
+    ...row,
+    gap: space.sm,
+    padding: space.md,
+    backgroundColor: colors.surface,
+    borderStartWidth: 2,
+    borderColor: colors.ornament,
+  },
+  grow: { flex: 1 },
+  source: { marginTop: space.md, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+}));
