@@ -1,6 +1,5 @@
-import { useLinkProps } from '@react-navigation/native';
 import { spokenQuran } from '../utils/domain/markedText';
-import { readerParams, useOpenReader } from '../utils/hooks/routes';
+import { useOpenReader } from '../utils/hooks/routes';
 import { useStringsOf } from '../utils/hooks/services';
 import { libraryStrings } from '../utils/i18n/library';
 import { Text } from './Text';
@@ -12,14 +11,13 @@ import { Text } from './Text';
  * Props for words inside a text that lead to an ayah. With an address, a browser lets the keyboard reach them.
  * @type {(quotation: Quotation, open: () => void) => object}
  */
-function useAyahLink({ places: [{ surah, first }] }, open) {
-  const { href } = useLinkProps({ screen: 'Reader', params: { ...readerParams({ surah, ayah: first }), visit: '1' } });
+function ayahLink({ places: [{ surah, first }] }, open) {
   /** @param {import('react-native').GestureResponderEvent} [event] */
   function onPress(event) {
     event?.preventDefault();
     open();
   }
-  return { role: 'link', href, onPress };
+  return { role: 'link', href: `/quran/${surah}/${first}?visit=1`, onPress };
 }
 
 /**
@@ -44,7 +42,7 @@ export function QuotedQuran({ words, quotation, size, style, onChoose }) {
   return (
     <Text
       testID="quoted-quran"
-      {...useAyahLink(quotation, open)}
+      {...ayahLink(quotation, open)}
       aria-label={label}
       color="accent"
       style={[style, { fontFamily: 'Hafs', fontSize: size }]}
@@ -65,7 +63,7 @@ export function CompareLink({ quotation, style, onPress }) {
   return (
     <>
       {' '}
-      <Text {...useAyahLink(quotation, onPress)} color="gold" style={[style, { textDecorationLine: 'underline' }]}>
+      <Text {...ayahLink(quotation, onPress)} color="gold" style={[style, { textDecorationLine: 'underline' }]}>
         {compare}
       </Text>
     </>
