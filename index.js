@@ -2,11 +2,13 @@ import { registerRootComponent } from 'expo';
 import { App } from './src/navigation/App';
 import { linkedSurah } from './src/navigation/linking';
 import { device } from './src/utils/platform/device';
-import { beforeLaunch } from './src/utils/platform/shell';
+import { beforeLaunch, watchUncaughtErrors } from './src/utils/platform/shell';
 import { createServices } from './src/utils/services';
+import { logged } from './src/utils/services/log';
 
 beforeLaunch();
 const services = createServices(device);
+watchUncaughtErrors(logged('uncaught'));
 services.start(linkedSurah());
 
 registerRootComponent(() => <App services={services} />);

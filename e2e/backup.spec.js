@@ -1,5 +1,5 @@
 import { addBookmark, button, expect, shownText, test } from './app.js';
-import { exportFile, importFile } from './storage.js';
+import { chooseFile, exportFile, importFile } from './storage.js';
 
 test('a backup brings bookmarks and counts back after clearing, and a spoilt one is refused', async ({ page }) => {
   await addBookmark(page, '18:10', 'ملاحظتي');
@@ -15,10 +15,11 @@ test('a backup brings bookmarks and counts back after clearing, and a spoilt one
   await button(page, 'امسح نهائيًا').click();
   await expect(shownText(page, 'مُسحت كل بياناتك')).toBeVisible();
   await button(page, 'النسخ الاحتياطي').click();
-  await importFile(page, file.slice(0, -9));
+  await chooseFile(page, file.slice(0, -9));
   await expect(shownText(page, 'الملف تالف')).toBeVisible();
   await importFile(page, `\ufeff${JSON.stringify(JSON.parse(file), null, 2)}\r\n`);
   await expect(shownText(page, 'استُعيدت نسخة')).toBeVisible();
+  await button(page, 'تم').click();
 
   await button(page, 'رجوع').click();
   await button(page, 'العلامات').click();

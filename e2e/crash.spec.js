@@ -59,6 +59,7 @@ test('a crash in the middle of a commit is rolled back, and what was saved befor
   async function importWhole(count) {
     await importFile(page, await backupOf(SESSIONS, count));
     await expect(shownText(page, 'استُعيدت نسخة')).toBeVisible();
+    await button(page, 'تم').click();
     return exportedData(page);
   }
   await addBookmark(page, '2:255', 'باقية');

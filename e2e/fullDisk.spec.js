@@ -18,6 +18,7 @@ async function importsOnceThereIsRoom(page) {
   const file = await backupOf(60_000, 5);
   await importFile(page, file);
   await expect(shownText(page, 'لا تتسع للنسخة')).toBeVisible();
+  await button(page, 'إلغاء').click();
   expect(await exportedData(page)).toEqual({ ...before, exportedAt: expect.any(Number) });
 
   await makeRoom();

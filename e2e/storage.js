@@ -26,10 +26,16 @@ export const test = base.extend({
   },
 });
 
-export async function importFile(page, text) {
+export async function chooseFile(page, text) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'اختر ملف النسخة').click();
   await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+}
+
+/** Imports a file with the suggested choices. */
+export async function importFile(page, text) {
+  await chooseFile(page, text);
+  await button(page, 'استعد هذه النسخة').click();
 }
 
 export async function exportFile(page) {

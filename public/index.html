@@ -69,9 +69,12 @@
         outline: 2px solid #96762f;
         outline-offset: -2px;
       }
-      /* A covered tab is not painted or reached by the keyboard, but keeps its layout for the way back. */
+      /* A covered screen is not painted or reached by the keyboard, but keeps its layout for the way back. */
       [aria-hidden='true'] [data-page] {
         content-visibility: hidden;
+      }
+      [aria-hidden='true'] [data-bar] {
+        visibility: hidden;
       }
     </style>
   </head>

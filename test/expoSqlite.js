@@ -24,7 +24,7 @@ export function eraseAll() {
 }
 
 export async function openDatabaseAsync(name, _options, directory) {
-  const file = directory ? fileURLToPath(`${directory}/${name}`) : pathOf(name);
+  const file = name === ':memory:' ? name : directory ? fileURLToPath(`${directory}/${name}`) : pathOf(name);
   const db = connections.get(name) ?? new Database(file);
   connections.set(name, db);
   return {

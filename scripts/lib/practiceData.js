@@ -13,12 +13,12 @@ const DAILY_UNITS = { 'four-words': 99, hawqala: 33, 'twelve-rakahs': 1, ikhlas:
 export function practiceDatabase(days) {
   const db = new Database(':memory:');
   db.exec(`${MIGRATIONS.join(';')}; PRAGMA user_version = ${MIGRATIONS.length}`);
-  const addSession = db.prepare('INSERT INTO tasbih_session VALUES (?, ?, 33, 33, ?, ?)');
+  const addSession = db.prepare('INSERT INTO tasbih_session VALUES (?, ?, 33, 33, ?, ?, ?)');
   const addEntry = db.prepare('INSERT INTO paradise_entry VALUES (?, ?, ?, ?)');
   for (let day = 0; day < days; day += 1) {
     Object.entries(DAILY_UNITS).forEach(([actId, units], index) => {
       const time = FIRST_NOON + day * DAY_MS + index * 60_000;
-      addSession.run(crypto.randomUUID(), PHRASES[index], time, time);
+      addSession.run(crypto.randomUUID(), PHRASES[index], time, time, time);
       addEntry.run(crypto.randomUUID(), actId, units, time);
     });
   }

@@ -15,7 +15,7 @@ const LABEL_COLORS = /** @type {const} */ ({
 /**
  * @param {{
  *   label: string, onPress: () => void, icon?: IconName, kind?: keyof typeof LABEL_COLORS,
- *   disabled?: boolean, grow?: boolean,
+ *   disabled?: boolean, grow?: boolean, 'aria-label'?: string,
  * }} props
  */
 export function Button({ label, icon, kind = 'filled', grow, ...props }) {
@@ -32,7 +32,7 @@ export function Button({ label, icon, kind = 'filled', grow, ...props }) {
 
 /**
  * @param {{
- *   label: string, icon: IconName, onPress: () => void, disabled?: boolean,
+ *   label: string, icon: IconName, onPress: () => void, disabled?: boolean, repeats?: boolean,
  *   color?: import('./theme/tokens').Color,
  * }} props
  */

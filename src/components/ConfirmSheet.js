@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useStrings } from '../utils/hooks/services';
+import { logError } from '../utils/services/log';
 import { Button } from './Button';
 import { ErrorText } from './Field';
 import { Sheet } from './Sheet';
@@ -30,7 +31,8 @@ export function Confirmation({ warning, confirm, failure, onConfirm, onClose, ch
     try {
       await onConfirm();
       onClose();
-    } catch {
+    } catch (error) {
+      logError('confirm', error);
       setFailed(true);
     }
   }

@@ -1,63 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useServices, useStore } from '../utils/hooks/services';
+import { useServices, useStore, useStrings } from '../utils/hooks/services';
 import { watchUndoKey } from '../utils/platform/access';
 import { AlertText, Text } from './Text';
-import { centered, column, RADIUS, row, space, TARGET, themedStyles } from './theme';
+import { centered, column, row, space, TARGET, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 10_000;
-const CLEAR_OF_BOTTOM_BARS = 76;
 
-/** The latest passing message, with its action, such as undo. */
-export function NoticeBar() {
+function useNotices() {
+  const { notice, undo } = useServices();
+  return { passing: useStore(notice), deletions: useStore(undo) };
+}
+
+/**
+ * The latest passing message, and the deletions that can be undone. They take their own room at the foot of the
+ * screen in front, so they cover nothing.
+ * @param {{ bottomInset: number }} props
+ */
+export function NoticeBar({ bottomInset }) {
+  const notices = useNotices();
+  return (notices.passing || notices.deletions.length > 0) && <Notices {...notices} bottomInset={bottomInset} />;
+}
+
+/** @param {ReturnType<typeof useNotices> & { bottomInset: number }} props */
+function Notices({ passing, deletions, bottomInset }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const { notice } = useServices();
-  const shown = useStore(notice);
-
-  useEffect(() => {
-    if (!shown) return undefined;
-    const timer = setTimeout(() => notice.set(null), shown.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [notice, shown]);
-
-  // The button comes after a whole list in the order of Tab.
-  useEffect(() => (shown?.action ? watchUndoKey(shown.action.run) : undefined), [shown]);
-
-  if (!shown) return null;
-  const { message, action } = shown;
+  const t = useStrings();
+  const { undo } = useServices();
+  const latest = deletions.at(-1);
+  if (!useIsFocused()) return null;
   return (
-    <View style={[styles.frame, { bottom: bottom + CLEAR_OF_BOTTOM_BARS }]}>
-      <View style={styles.notice}>
-        <AlertText color="onBinding" style={styles.message}>
-          {message}
-        </AlertText>
-        {action && (
-          <Touchable style={centered} onPress={action.run}>
-            <Text variant="strong" color="gilt">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </View>
+    <View testID="notices" style={[styles.bar, { paddingBottom: bottomInset }]}>
+      {passing && <Notice {...passing} />}
+      {latest && (
+        <Notice
+          message={t.deleted(latest.message, deletions.length - 1)}
+          action={{ label: t.undo, run: undo.undoLatest }}
+        />
+      )}
     </View>
   );
 }
 
+/** @param {import('../utils/services').Notice} props */
+function Notice({ message, action }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.notice}>
+      <AlertText color="onBinding" style={styles.message}>
+        {message}
+      </AlertText>
+      {action && (
+        <Touchable style={centered} onPress={action.run}>
+          <Text variant="strong" color="gilt">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+/** Ends the notices in their time, whichever screen shows them. The app has one, and it draws nothing. */
+export function NoticeTimers() {
+  const { notice, undo } = useServices();
+  const { passing, deletions } = useNotices();
+
+  useEffect(() => {
+    if (!passing) return undefined;
+    const timer = setTimeout(() => notice.set(null), passing.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice, passing]);
+
+  // Only the latest deletion is shown, so each change gives those behind it their time again.
+  useEffect(() => {
+    if (deletions.length === 0) return undefined;
+    const timer = setTimeout(undo.forget, SHOWN_WITH_ACTION_MS);
+    return () => clearTimeout(timer);
+  }, [undo, deletions]);
+
+  // The button comes after a whole list in the order of Tab.
+  const action = deletions.length > 0 ? undo.undoLatest : passing?.action?.run;
+  useEffect(() => action && watchUndoKey(action), [action]);
+  return null;
+}
+
 const useStyles = themedStyles((colors) => ({
-  frame: { position: 'absolute', start: space.lg, end: space.lg, pointerEvents: 'box-none' },
-  notice: {
-    ...column,
-    ...row,
-    minHeight: TARGET,
-    paddingHorizontal: space.lg,
-    backgroundColor: colors.binding,
-    borderWidth: 1,
-    borderColor: colors.ornament,
-    borderRadius: RADIUS,
-  },
+  bar: { backgroundColor: colors.binding, borderTopWidth: 1, borderColor: colors.ornament },
+  notice: { ...column, ...row, gap: space.md, minHeight: TARGET, paddingHorizontal: space.lg },
   message: { flex: 1, paddingVertical: space.sm },
 }));

@@ -1,23 +1,31 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../utils/hooks/services';
+import { useFootInset } from '../utils/hooks/useFootInset';
 import { usePageFocus } from '../utils/hooks/usePageFocus';
 import { pageProps, scrollerProps } from '../utils/platform/access';
 import { IconButton } from './Button';
+import { MiniPlayer } from './MiniPlayer';
+import { NoticeBar } from './NoticeBar';
 import { Heading, Text } from './Text';
 import { column, row, space, themedStyles } from './theme';
 
 /**
- * A page clear of the status bar and notches, with a title bar if it has a title.
+ * A page clear of the status bar and notches, with a title bar if it has a title. Its foot holds the notices, then its
+ * own `footer`, which so never moves for one, then the mini-player.
  * @param {import('react').PropsWithChildren<{
  *   title?: string, subtitle?: string, onBack?: () => void, actions?: import('react').ReactNode, scrolls?: boolean,
+ *   footer?: import('react').ReactNode, isPlayer?: boolean,
  * }>} props
  */
-export function Screen({ title, subtitle, onBack, actions, scrolls, children }) {
+export function Screen({ title, subtitle, onBack, actions, scrolls, footer, isPlayer, children }) {
   const styles = useStyles();
   const t = useStrings();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { page, heading } = usePageFocus();
+  const navigator = use(NavigationContext)?.getState().type;
   const content = [styles.content, { paddingBottom: bottom + space.lg }];
   return (
     <View
@@ -54,7 +62,21 @@ export function Screen({ title, subtitle, onBack, actions, scrolls, children }) 
       ) : (
         children
       )}
+      {navigator && <Foot isAboveTabs={navigator === 'tab'} footer={footer} isPlayer={isPlayer} />}
     </View>
+  );
+}
+
+/** @param {{ isAboveTabs: boolean, footer: import('react').ReactNode, isPlayer?: boolean }} props */
+function Foot({ isAboveTabs, footer, isPlayer }) {
+  const { bottom } = useSafeAreaInsets();
+  const inset = useFootInset();
+  return (
+    <>
+      <NoticeBar bottomInset={isAboveTabs || footer ? 0 : isPlayer ? bottom : inset} />
+      {footer}
+      {!isAboveTabs && !isPlayer && <MiniPlayer />}
+    </>
   );
 }
 

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../utils/hooks/services';
 import { keepFocus, useFocusReturn } from '../utils/platform/focus';
+import { takeTap } from '../utils/services/taps';
 import { IconButton } from './Button';
 import { Heading } from './Text';
 import { column, row, space, themedStyles } from './theme';
@@ -39,7 +40,7 @@ export function Sheet({ title, onClose, children, undimmed }) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(event) => takeTap(event) && onClose()}
           style={[StyleSheet.absoluteFill, !undimmed && styles.scrim]}
         />
         <View ref={keepFocus} onAccessibilityEscape={onClose} style={styles.sheet}>

@@ -14,6 +14,7 @@ export function Stepper({ value, shown, range, lessLabel, moreLabel, onChange })
   return (
     <View style={styles.stepper}>
       <IconButton
+        repeats
         icon="minus"
         label={lessLabel}
         disabled={value <= range.min}
@@ -23,6 +24,7 @@ export function Stepper({ value, shown, range, lessLabel, moreLabel, onChange })
         {shown}
       </LiveText>
       <IconButton
+        repeats
         icon="plus"
         label={moreLabel}
         disabled={value >= range.max}

@@ -1,20 +1,22 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { keyboardProps } from '../utils/platform/access';
+import { takeTap } from '../utils/services/taps';
 import { TARGET } from './theme';
 
 /**
- * Whatever can be tapped: large enough for a thumb, and visibly pressed.
+ * Whatever can be tapped: large enough for a thumb, visibly pressed, and acting once at a double tap.
  * @param {Omit<import('react-native').PressableProps, 'style'> & {
  *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
- *   ref?: import('react').Ref<import('react-native').View>,
- * }} props
+ *   ref?: import('react').Ref<import('react-native').View>, repeats?: boolean,
+ * }} props `repeats` is for a counter or a stepper, which takes every tap.
  */
-export function Touchable({ style, ...props }) {
+export function Touchable({ style, repeats, onPress, ...props }) {
   return (
     <Pressable
       role="button"
       {...keyboardProps(props)}
       {...props}
+      onPress={(event) => takeTap(event, repeats) && onPress?.(event)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { NoticeBar } from '../components/NoticeBar';
+import { NoticeTimers } from '../components/NoticeBar';
 import { noteSchemeInUse, SchemeContext } from '../components/theme';
 import { PALETTES } from '../components/theme/tokens';
 import { LaunchProblem } from '../screens/launch/LaunchProblem';
@@ -51,7 +51,7 @@ function Themed({ children }) {
   return (
     <SchemeContext value={scheme}>
       <FaultBoundary>{children}</FaultBoundary>
-      <NoticeBar />
+      <NoticeTimers />
     </SchemeContext>
   );
 }

@@ -1,9 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
 import { Component, use } from 'react';
+import { CopyDetails } from '../components/CopyDetails';
 import { Failure } from '../components/Message';
 import { Screen } from '../components/Screen';
 import { useStringsOf } from '../utils/hooks/services';
 import { faultStrings } from '../utils/i18n/fault';
+import { logError } from '../utils/services/log';
 
 /**
  * Shows a way back, and a second try, in place of whatever throws while it is drawn.
@@ -16,6 +18,11 @@ export class FaultBoundary extends Component {
     return { hasFailed: true };
   }
 
+  /** @param {unknown} error */
+  componentDidCatch(error) {
+    logError('draw a screen', error);
+  }
+
   render() {
     return this.state.hasFailed ? <Fault onRetry={() => this.setState({ hasFailed: false })} /> : this.props.children;
   }
@@ -26,8 +33,9 @@ function Fault({ onRetry }) {
   const navigation = use(NavigationContext);
   const t = useStringsOf(faultStrings);
   return (
-    <Screen title={t.title} onBack={navigation?.canGoBack() ? navigation.goBack : undefined}>
-      <Failure title={t.failed} help={t.help} onRetry={onRetry} />
+    <Screen scrolls title={t.title} onBack={navigation?.canGoBack() ? navigation.goBack : undefined}>
+      <Failure inline title={t.failed} help={t.help} onRetry={onRetry} />
+      <CopyDetails />
     </Screen>
   );
 }

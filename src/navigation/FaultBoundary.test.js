@@ -1,3 +1,4 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import { screen } from '@testing-library/react-native';
 import { faults, openApp, press } from '../../test/screens';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
@@ -13,10 +14,12 @@ const fail = () => {
 
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
 
-test('a screen that throws shows a way back', async () => {
+test('a screen that throws shows a way back, and its details can be copied', async () => {
   CalendarScreen.mockImplementation(fail);
   await openApp('calendar');
   expect(screen.getByText(FAILED)).toBeOnTheScreen();
+  await press(/انسخ تفاصيل الأعطال/);
+  expect(Clipboard.setString).toHaveBeenCalledWith(expect.stringContaining('draw a screen (1x): Error: A fault while'));
   await press('رجوع');
   expect(screen.getByTestId('hijri-date')).toBeOnTheScreen();
   faults.mockClear();

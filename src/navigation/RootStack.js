@@ -5,6 +5,7 @@ import { NotFound } from '../components/NotFound';
 import { useColors } from '../components/theme';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { useStrings } from '../utils/hooks/services';
+import { stackOptions } from '../utils/platform/shell';
 import { later } from './later';
 import { linking } from './linking';
 import { LINKS } from './links';
@@ -22,7 +23,7 @@ const NAMES = /** @type {(keyof typeof LINKS)[]} */ (Object.keys(LINKS));
 const screenOf = (name) => (name === 'Reader' ? ReaderScreen : later(name));
 
 // Without `flex`, a browser scrolls the whole page instead of the list in it.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 }, ...stackOptions };
 
 export function RootStack() {
   const colors = useColors();

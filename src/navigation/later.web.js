@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Loaded } from '../components/Loaded';
 import { useStore } from '../utils/hooks/services';
+import { logError } from '../utils/services/log';
 import { createStore } from '../utils/services/store';
 
 /** @typedef {typeof import('./laterScreens')} Screens */
@@ -18,7 +19,10 @@ export async function fetchScreens() {
   if (!screens.get().value) {
     await import('./laterScreens').then(
       (value) => screens.set({ ...screens.get(), value }),
-      (error) => screens.set({ ...screens.get(), error }),
+      (error) => {
+        logError('fetch the screens', error);
+        screens.set({ ...screens.get(), error });
+      },
     );
   }
   return screens.get().value;

@@ -16,27 +16,37 @@ import { calendarStrings } from '../../utils/i18n/calendar';
 import { moveFocus } from '../../utils/platform/focus';
 import { DayMark, MonthGrid } from './MonthGrid';
 
+/** @typedef {import('../../utils/domain/calendar').HijriMonth} HijriMonth */
+
 export function CalendarScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(calendarStrings);
   const today = useToday();
   const hijri = toHijri(localDate(today), useSetting('hijriOffset'));
-  const [monthsAway, setMonthsAway] = useState(0);
-  const month = hijri && addMonths(hijri, monthsAway);
+  // The month itself is kept, so that it stays when midnight or a new offset moves today into another.
+  const [turnedTo, setTurnedTo] = useState(/** @type {HijriMonth | null} */ (null));
+  const thisMonth = hijri && addMonths(hijri, 0);
+  const month = turnedTo ?? thisMonth;
+  const isAway = month?.year !== thisMonth?.year || month?.month !== thisMonth?.month;
   const title = useRef(/** @type {View | null} */ (null));
   function backToToday() {
-    setMonthsAway(0);
+    setTurnedTo(null);
     moveFocus(title.current);
   }
   return (
     <Screen
       title={t.title}
       onBack={navigation.goBack}
-      actions={monthsAway !== 0 && <Button kind="plain" label={t.today} onPress={backToToday} />}
+      actions={isAway && <Button kind="plain" label={t.today} onPress={backToToday} />}
       scrolls
     >
       {month ? (
-        <Month titleRef={title} month={month} today={today} onTurn={(months) => setMonthsAway(monthsAway + months)} />
+        <Month
+          titleRef={title}
+          month={month}
+          today={today}
+          onTurn={(months) => setTurnedTo(addMonths(month, months))}
+        />
       ) : (
         <Message inline icon="alert-outline" title={t.wrongClock} help={t.wrongClockHelp} />
       )}
@@ -46,7 +56,7 @@ export function CalendarScreen() {
 
 /**
  * @param {{
- *   month: import('../../utils/domain/calendar').HijriMonth, today: Date, onTurn: (months: number) => void,
+ *   month: HijriMonth, today: Date, onTurn: (months: number) => void,
  *   titleRef: import('react').Ref<View>,
  * }} props
  */
@@ -56,7 +66,12 @@ function Month({ month, today, onTurn, titleRef }) {
   const days = daysOfMonth(month, useSetting('hijriOffset'));
   /** @param {number} months */
   const turns = (months) =>
-    /** @type {const} */ ({ color: 'gilt', disabled: !addMonths(month, months), onPress: () => onTurn(months) });
+    /** @type {const} */ ({
+      repeats: true,
+      color: 'gilt',
+      disabled: !addMonths(month, months),
+      onPress: () => onTurn(months),
+    });
   return (
     <>
       <View style={styles.head}>

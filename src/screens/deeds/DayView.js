@@ -88,7 +88,7 @@ const DeedRow = memo(function DeedRow(/** @type {DeedOnDay & { day: string, onTy
           </LiveText>
         </View>
       </Touchable>
-      <IconButton icon="plus" label={t.addOne(title)} onPress={addOne} />
+      <IconButton repeats icon="plus" label={t.addOne(title)} onPress={addOne} />
     </View>
   );
 });

@@ -10,7 +10,7 @@ import { deedsStrings } from '../../utils/i18n/deeds';
 /** @param {{ deeds: import('../../utils/domain/deeds').Deed[] }} props */
 export function DeedOrder({ deeds }) {
   const styles = useStyles();
-  const { user, now, reportFailedSave } = useServices();
+  const { user, reportFailedSave } = useServices();
   const t = useStringsOf(deedsStrings);
   const [outcome, setOutcome] = useState(t.orderHelp);
   /** @type {(index: number, step: 1 | -1) => { disabled: boolean, onPress: () => void }} */
@@ -18,7 +18,7 @@ export function DeedOrder({ deeds }) {
     disabled: !deeds[index + step],
     onPress: () =>
       user
-        .write(DEEDS, (db) => moveDeed(db, deeds[index].id, step, now()))
+        .write(DEEDS, (db) => moveDeed(db, deeds[index].id, step))
         .then(() => setOutcome(t.moved(deeds[index].title, index + step + 1, deeds.length)), reportFailedSave),
   });
   return (

@@ -10,9 +10,11 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { countRecordedDays, DEEDS, deleteDeed, saveDeed } from '../../utils/data/deeds';
-import { cleanTitle, TARGETS, titleProblem } from '../../utils/domain/deeds';
+import { TARGETS, titleProblem } from '../../utils/domain/deeds';
+import { cleanLine } from '../../utils/domain/note';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
+import { logError } from '../../utils/services/log';
 
 /** @typedef {import('../../utils/domain/deeds').Deed} Deed */
 
@@ -37,18 +39,20 @@ export function DeedSheet({ deed, onClose }) {
   const isNew = deed.title === '';
   const problem = titleProblem(title);
   const target = kind === 'bool' ? null : numberIn(typedTarget, TARGETS);
-  const isChanged = cleanTitle(title) !== deed.title || (!isNew && target !== deed.target);
+  const isChanged = cleanLine(title) !== deed.title || (!isNew && target !== deed.target);
 
-  function fail() {
+  /** @param {unknown} error */
+  function fail(error) {
+    logError('save a deed', error);
     setRemoval(null);
     setFailed(true);
   }
-  /** @param {Deed} changed */
-  const store = (changed) => user.write(DEEDS, (db) => saveDeed(db, changed, now())).then(onClose, fail);
   /** @param {boolean} archived */
   function save(archived) {
     setSubmitted(true);
-    if (!problem && (kind === 'bool' || target !== null)) store({ ...deed, title, target, archived });
+    // The form says what is wrong.
+    if (problem || (kind === 'number' && target === null)) setRemoval(null);
+    else user.write(DEEDS, (db) => saveDeed(db, { ...deed, title, target, archived }, now())).then(onClose, fail);
   }
   const submit = () => save(deed.archived);
   const askToRemove = () =>
@@ -66,7 +70,7 @@ export function DeedSheet({ deed, onClose }) {
           {!deed.archived && (
             <>
               <Text color="muted">{t.archiveHelp}</Text>
-              <Button kind="outlined" label={t.archive} onPress={() => store({ ...deed, archived: true })} />
+              <Button kind="outlined" label={t.archive} onPress={() => save(true)} />
             </>
           )}
         </Confirmation>

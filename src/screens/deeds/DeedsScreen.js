@@ -37,7 +37,7 @@ export function DeedsScreen() {
   const [typing, setTyping] = useState(/** @type {Omit<Parameters<typeof ValueSheet>[0], 'onClose'> | null} */ (null));
   const day = pastDay && pastDay < today ? pastDay : today;
   const week = weekOf(day, useWeekStart());
-  const query = useUserData(DEEDS, readDeedRecords, week[0], week[6]);
+  const query = useUserData(DEEDS, readDeedRecords, week[0], week[6], today);
   const isEmpty = query.value?.length === 0;
 
   /** @param {string} wanted */
@@ -62,7 +62,12 @@ export function DeedsScreen() {
           <>
             <Segments label={t.period} options={t.views} value={view} onChange={setView} />
             <View style={row}>
-              <IconButton icon="chevron-right" label={t.earlier[view]} onPress={() => show(addDays(day, -step))} />
+              <IconButton
+                repeats
+                icon="chevron-right"
+                label={t.earlier[view]}
+                onPress={() => show(addDays(day, -step))}
+              />
               <View accessible {...live} testID="deeds-period" style={styles.period}>
                 <Text variant="strong" center>
                   {title}
@@ -72,6 +77,7 @@ export function DeedsScreen() {
                 </Text>
               </View>
               <IconButton
+                repeats
                 icon="chevron-left"
                 label={t.later[view]}
                 disabled={isCurrent}
@@ -109,8 +115,9 @@ export function DeedsScreen() {
 
 /** @param {import('../../utils/services').Services} services */
 DeedsScreen.readAhead = ({ get, now, country }) => {
-  const week = weekOf(dayKey(now()), weekStartIn(country()));
-  get(createAnswers).readAhead('user', readDeedRecords, week[0], week[6]);
+  const today = dayKey(now());
+  const week = weekOf(today, weekStartIn(country()));
+  get(createAnswers).readAhead('user', readDeedRecords, week[0], week[6], today);
 };
 
 const styles = StyleSheet.create({ page: { gap: space.md, paddingTop: space.lg }, period: { flex: 1 } });

@@ -7,6 +7,7 @@ import { DEEDS, setEntry } from '../../utils/data/deeds';
 import { VALUES } from '../../utils/domain/deeds';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
+import { logError } from '../../utils/services/log';
 
 /** @param {{ deed: import('../../utils/domain/deeds').DeedOnDay, day: string, onClose: () => void }} props */
 export function ValueSheet({ deed, day, onClose }) {
@@ -18,7 +19,12 @@ export function ValueSheet({ deed, day, onClose }) {
   const value = numberIn(typed, VALUES);
   function save() {
     if (value !== null)
-      user.write(DEEDS, (db) => setEntry(db, deed.id, day, value, now())).then(onClose, () => setFailed(true));
+      user
+        .write(DEEDS, (db) => setEntry(db, deed.id, day, value, now()))
+        .then(onClose, (error) => {
+          logError('save a number', error);
+          setFailed(true);
+        });
   }
   return (
     <Sheet title={deed.title} onClose={onClose}>

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Message } from '../../components/Message';
-import { MiniPlayer } from '../../components/MiniPlayer';
 import { Screen } from '../../components/Screen';
 import { column, space } from '../../components/theme';
 import { WifiOnlyRow } from '../../components/WifiOnlyRow';
@@ -50,7 +49,6 @@ export function DownloadsScreen() {
           )
         }
       </Loaded>
-      <MiniPlayer />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MiniPlayer } from '../../components/MiniPlayer';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { column, space } from '../../components/theme';
@@ -27,7 +26,6 @@ export function FavouritesScreen() {
         <Segments label={t.title} options={kinds} value={kind} onChange={setKind} />
       </View>
       <Favourites />
-      <MiniPlayer />
     </Screen>
   );
 }

@@ -14,22 +14,17 @@ export const FocusHolder = createContext(
  * @param {{ type: import('../../utils/data/favourites').FavouriteType, id: string, name: string }} props
  */
 export function RemoveFavourite({ type, id, name }) {
-  const { user, notice, reportFailedSave } = useServices();
-  const { undo, favourite } = useStrings();
+  const { user, undo, reportFailedSave } = useServices();
+  const { favourite } = useStrings();
   const t = useStringsOf(libraryStrings);
   const holder = use(FocusHolder);
-
-  /** @param {number} createdAt */
-  const restore = (createdAt) =>
-    user
-      .write(FAVOURITES, (db) => addFavourite(db, type, id, createdAt))
-      .then(() => notice.set(null), reportFailedSave);
 
   async function remove() {
     const createdAt = await user.write(FAVOURITES, (db) => removeFavourite(db, type, id));
     if (createdAt === undefined) return;
     holder.current?.focus();
-    notice.set({ message: t.favourites.removed, action: { label: undo, run: () => restore(createdAt) } });
+    const restore = () => user.write(FAVOURITES, (db) => addFavourite(db, type, id, createdAt));
+    undo.offer({ message: t.favourites.removed, restore });
   }
   return (
     <IconButton icon="heart" label={t.named(favourite.remove, name)} onPress={() => remove().catch(reportFailedSave)} />

@@ -17,6 +17,7 @@ import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { createAdhkar } from '../../utils/services/adhkar';
+import { logged } from '../../utils/services/log';
 import { EntryRow } from './EntryRow';
 import { GoToHadith } from './GoToHadith';
 import { Missing } from './Missing';
@@ -88,10 +89,7 @@ function Entries({ section, trail, entries }) {
     if (section !== 'dhikr') return;
     // A failure shows when the chapter is opened.
     for (const { id } of entries)
-      services
-        .get(createAdhkar)
-        .loadChapter(section, id)
-        .catch(() => {});
+      services.get(createAdhkar).loadChapter(section, id).catch(logged('read the adhkar ahead'));
   }, [services, section, entries]);
   const note = trail.at(-1)?.note;
   const bookDepth = SECTIONS[section].hasWorks ? 1 : 0;

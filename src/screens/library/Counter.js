@@ -6,27 +6,29 @@ import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { addTaps, DHIKR_COUNTS, uncountOne } from '../../utils/data/dhikrCounts';
-import { dayKey } from '../../utils/domain/hijri';
+import { stillCounts } from '../../utils/domain/adhkarTime';
 import { useService, useServices, useStore, useStringsOf } from '../../utils/hooks/services';
 import { useLive } from '../../utils/hooks/useSpoken';
-import { useTodayKey } from '../../utils/hooks/useTodayKey';
+import { useMomentIn } from '../../utils/hooks/useToday';
 import { libraryStrings } from '../../utils/i18n/library';
 import { vibrate } from '../../utils/platform/system';
 import { createAdhkar } from '../../utils/services/adhkar';
 import { useHasRoom } from './useHasRoom';
 
-/** Null until they have been read. */
-export function useTodaysCounts() {
-  const today = useTodayKey();
-  const counts = useStore(useService(createAdhkar).counts);
-  return counts && (counts[today] ?? {});
+const minuteOf = (/** @type {Date} */ moment) => moment.toISOString().slice(0, 16);
+
+/** The counts of the occasions under way, by item. Null until they have been read. */
+export function useCounts() {
+  const now = useMomentIn(minuteOf).getTime();
+  const running = useStore(useService(createAdhkar).counts)?.filter(([, , endsAt]) => stillCounts(endsAt, now));
+  return running ? Object.fromEntries(running.map(([id, count]) => [id, count])) : null;
 }
 
 /**
  * A tap adds to what is stored, so speed loses none, and the number that shows has been saved.
- * @param {{ id: string, count: number, target: number, name?: string }} props
+ * @param {{ item: import('../../utils/data/library').Item, count: number, target: number, name?: string }} props
  */
-export function Counter({ id, count, target, name }) {
+export function Counter({ item: { id, trail }, count, target, name }) {
   const styles = useStyles();
   const { user, now, reportFailedSave } = useServices();
   const t = useStringsOf(libraryStrings);
@@ -43,13 +45,13 @@ export function Counter({ id, count, target, name }) {
       waiting.current.taps += 1;
       return;
     }
-    const batch = { id, day: dayKey(now()), taps: 1, target };
+    const batch = { id, chapterId: trail[trail.length - 1].id, taps: 1, target };
     waiting.current = batch;
     const close = () => waiting.current === batch && (waiting.current = null);
     user
       .write(DHIKR_COUNTS, (db) => {
         close();
-        return addTaps(db, batch);
+        return addTaps(db, batch, now());
       })
       .then((hasReached) => hasReached && vibrate(), reportFailedSave)
       .finally(close);
@@ -62,6 +64,7 @@ export function Counter({ id, count, target, name }) {
   return (
     <View style={styles.counter}>
       <Touchable
+        repeats
         testID={`count-${id}`}
         aria-label={t.named(progress, name)}
         {...useLive(progress)}
@@ -76,6 +79,7 @@ export function Counter({ id, count, target, name }) {
         </Text>
       </Touchable>
       <IconButton
+        repeats
         icon="undo"
         color="muted"
         label={t.named(t.session.undo, name)}

@@ -36,7 +36,7 @@ const Dhikr = memo(
     return (
       <View testID={item.id} style={useStyles().dhikr}>
         <Prose selectable>{item.body}</Prose>
-        {item.repeat ? <Counter id={item.id} name={name} count={count} target={item.repeat} /> : null}
+        {item.repeat ? <Counter item={item} name={name} count={count} target={item.repeat} /> : null}
       </View>
     );
   },

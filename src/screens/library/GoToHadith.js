@@ -8,6 +8,7 @@ import { openingWords, parseWholeNumber } from '../../utils/domain/arabic';
 import { previewOf } from '../../utils/domain/library';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
+import { logged } from '../../utils/services/log';
 import { useOpenText } from './useOpenText';
 
 /** @typedef {{ error?: string, records?: import('../../utils/data/library').Summary[] }} Outcome */
@@ -29,7 +30,7 @@ export function GoToHadith({ onClose }) {
 
   async function submit() {
     const number = parseWholeNumber(typed) ?? 0;
-    const found = await content.read('library', (db) => findHadith(db, number)).catch(() => null);
+    const found = await content.read('library', (db) => findHadith(db, number)).catch(logged('find a hadith', null));
     if (!found) setOutcome({ error: common.loadFailed });
     else if (found.records.length === 1) open(found.records[0].id);
     else if (found.records.length > 1) setOutcome(found);

@@ -9,14 +9,14 @@ import { copyText, shareText } from '../../utils/platform/sharing';
 
 /** @param {{ item: import('../../utils/data/library').Item, name?: string }} props */
 export function ItemActions({ item, name }) {
-  const { notice } = useServices();
+  const { notice, reportAs } = useServices();
   const t = useStrings().reader;
   const { origin, named } = useStringsOf(libraryStrings);
   /** @param {typeof shareText} send */
   const quote = (send) =>
     send(quotationOf(item, origin(item))).then(
       (how) => how === 'copied' && notice.set({ message: t.copied }),
-      () => notice.set({ message: t.copyFailed }),
+      reportAs('copy a text', t.copyFailed),
     );
   return (
     <View style={row}>

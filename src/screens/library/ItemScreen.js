@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/Button';
 import { FontSizeButton } from '../../components/FontSizeButton';
 import { Loaded } from '../../components/Loaded';
@@ -16,8 +15,10 @@ import { parseSection, SECTIONS } from '../../utils/domain/library';
 import { useContentQuery } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
+import { useFootInset } from '../../utils/hooks/useFootInset';
 import { libraryStrings } from '../../utils/i18n/library';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { logged } from '../../utils/services/log';
 import { ItemActions } from './ItemActions';
 import { ItemText } from './ItemText';
 import { Missing } from './Missing';
@@ -40,7 +41,7 @@ function Book({ section, id, isReading }) {
     const [page, places] = await Promise.all([
       content.read(SECTIONS[section].database, (db) => readPage(db, section, id)),
       // A text can be read even if the places cannot.
-      isReading ? user.read(listBookPlaces).catch(() => []) : [],
+      isReading ? user.read(listBookPlaces).catch(logged('read the places', [])) : [],
     ]);
     return page && { ...page, openAt: places.find((place) => place.id === id)?.position ?? 0 };
   });
@@ -55,14 +56,12 @@ function Book({ section, id, isReading }) {
       subtitle={number ? t.hadith.numbers(number, number) : undefined}
       onBack={navigation.goBack}
       actions={<FontSizeButton />}
+      footer={page && <Toolbar page={page} />}
     >
       <Loaded query={{ ...query, value: page }}>
         {(shown) =>
           shown ? (
-            <>
-              <ItemText key={shown.item.id} page={shown} openAt={shown.openAt} isReading={isReading} />
-              <Toolbar page={shown} />
-            </>
+            <ItemText key={shown.item.id} page={shown} openAt={shown.openAt} isReading={isReading} />
           ) : (
             <Missing />
           )
@@ -78,9 +77,9 @@ function Toolbar({ page: { item, previous, next } }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(libraryStrings);
   /** @param {string} [id] */
-  const turningTo = (id) => ({ disabled: !id, onPress: () => navigation.setParams({ id }) });
+  const turningTo = (id) => ({ repeats: true, disabled: !id, onPress: () => navigation.setParams({ id }) });
   return (
-    <View style={[styles.toolbar, { paddingBottom: useSafeAreaInsets().bottom + space.xs }]}>
+    <View style={[styles.toolbar, { paddingBottom: useFootInset() + space.xs }]}>
       <IconButton icon="chevron-right" label={t.previous} {...turningTo(previous)} />
       <ItemActions item={item} />
       <IconButton icon="chevron-left" label={t.next} {...turningTo(next)} />

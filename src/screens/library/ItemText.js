@@ -9,7 +9,7 @@ import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { openLink } from '../../utils/platform/system';
 import { Blocks } from './Blocks';
-import { Counter, useTodaysCounts } from './Counter';
+import { Counter, useCounts } from './Counter';
 import { ItemAudio } from './ItemAudio';
 import { useOpenText } from './useOpenText';
 import { useSavePlace } from './useSavePlace';
@@ -103,15 +103,15 @@ function Title({ page: { item, span, rank, chapterSize } }) {
 
 /** @param {{ page: Page }} props */
 function Ending({ page: { item, span } }) {
-  const { id, section, trail, repeat, remark, source, link } = item;
+  const { section, trail, repeat, remark, source, link } = item;
   const openReader = useOpenReader();
   const styles = useStyles();
-  const { notice } = useServices();
+  const { reportAs } = useServices();
   const t = useStringsOf(libraryStrings);
   const { openCategory } = useOpenText(section);
   return (
     <View style={styles.ending}>
-      {repeat ? <OwnCounter id={id} target={repeat} /> : null}
+      {repeat ? <OwnCounter item={item} target={repeat} /> : null}
       {remark ? (
         <Prose small color="gold">
           {remark}
@@ -128,7 +128,7 @@ function Ending({ page: { item, span } }) {
           kind="outlined"
           icon="open-in-new"
           label={t.original}
-          onPress={() => openLink(link).catch(() => notice.set({ message: t.linkFailed }))}
+          onPress={() => openLink(link).catch(reportAs('open a link', t.linkFailed))}
         />
       ) : null}
       {SECTIONS[section].isRecited && (
@@ -146,9 +146,9 @@ function Ending({ page: { item, span } }) {
   );
 }
 
-/** @param {{ id: string, target: number }} props */
+/** @param {{ item: import('../../utils/data/library').Item, target: number }} props */
 function OwnCounter(props) {
-  return <Counter {...props} count={useTodaysCounts()?.[props.id] ?? 0} />;
+  return <Counter {...props} count={useCounts()?.[props.item.id] ?? 0} />;
 }
 
 const useStyles = themedStyles((colors) => ({

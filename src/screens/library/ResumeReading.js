@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { column, row, space, themedStyles } from '../../components/theme';
@@ -8,6 +7,7 @@ import { BOOK_PLACES, listBookPlaces } from '../../utils/data/bookPlaces';
 import { openingWords } from '../../utils/domain/arabic';
 import { sectionOf, SECTIONS } from '../../utils/domain/library';
 import { useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useFootInset } from '../../utils/hooks/useFootInset';
 import { useSummaries } from '../../utils/hooks/useSummaries';
 import { libraryStrings } from '../../utils/i18n/library';
 import { useHasRoom } from './useHasRoom';
@@ -20,7 +20,7 @@ import { useOpenText } from './useOpenText';
  */
 export function ResumeReading({ section, work }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useFootInset();
   const { home } = useStrings();
   const t = useStringsOf(libraryStrings);
   const { openCategory, readItem } = useOpenText(section);

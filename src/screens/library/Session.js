@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FontSizeButton } from '../../components/FontSizeButton';
@@ -15,11 +14,12 @@ import { sessionProgress } from '../../utils/domain/library';
 import { useContentQuery } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
+import { useFootInset } from '../../utils/hooks/useFootInset';
 import { libraryStrings } from '../../utils/i18n/library';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { createAdhkar } from '../../utils/services/adhkar';
 import { Blocks } from './Blocks';
-import { useTodaysCounts } from './Counter';
+import { useCounts } from './Counter';
 import { blocksOfDhikr } from './Dhikr';
 import { Missing } from './Missing';
 import { useSavePlace } from './useSavePlace';
@@ -36,7 +36,7 @@ export function Session({ section, category }) {
   const adhkar = useService(createAdhkar);
   const query = useContentQuery(category, () => adhkar.loadChapter(section, category));
   const items = query.value ?? adhkar.keptChapter(section, category);
-  const counts = useTodaysCounts();
+  const counts = useCounts();
   const title = items?.[0]?.trail.at(-1)?.name ?? t.sections[section];
   useFocusEffect(keepScreenAwake);
   return (
@@ -52,11 +52,11 @@ export function Session({ section, category }) {
 function Recitation({ title, items, counts }) {
   const { user } = useServices();
   const t = useStringsOf(libraryStrings).session;
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useFootInset();
   const [isResetting, setResetting] = useState(false);
   const { done, total, isBegun, resumeAt } = sessionProgress(items, counts);
   useSavePlace(items[0].section === 'fortress' ? items[0] : null, 0);
-  // What was finished earlier today is left out, so that going on costs no more than beginning.
+  // What was finished earlier is left out, so that going on costs no more than beginning.
   const [firstStart] = useState(resumeAt);
   const [start, setStart] = useState(resumeAt);
   if (start > 0 && !isBegun) setStart(0);

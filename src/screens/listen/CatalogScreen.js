@@ -1,6 +1,5 @@
 import { FavouriteButton } from '../../components/FavouriteButton';
 import { Loaded } from '../../components/Loaded';
-import { MiniPlayer } from '../../components/MiniPlayer';
 import { NotFound } from '../../components/NotFound';
 import { Screen } from '../../components/Screen';
 import { RECITER } from '../../utils/hooks/listen';
@@ -25,7 +24,6 @@ export function CatalogScreen({ query, title = '', subtitle, reciterId, children
       actions={reciterId && <FavouriteButton type={RECITER} id={reciterId} />}
     >
       <Loaded query={query}>{(value) => value && children(value)}</Loaded>
-      <MiniPlayer />
     </Screen>
   );
 }

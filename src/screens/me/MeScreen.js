@@ -1,5 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { CopyDetails } from '../../components/CopyDetails';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { OnlineSearchRow } from '../../components/OnlineSearchRow';
@@ -47,6 +48,7 @@ function LowerRows() {
       <LinkRow to="Backup" title={t.me.backup} icon="backup-restore" />
       <LinkRow to="Privacy" title={t.me.privacyPage} icon="shield-lock-outline" />
       <LinkRow to="Sources" title={t.me.sources} icon="text-box-check-outline" />
+      <CopyDetails />
       <ListRow
         title={t.me.clear}
         detail={t.me.privacy}

@@ -4,6 +4,7 @@ import { useServices, useSetting, useStringsOf } from '../../utils/hooks/service
 import { useWeekStart } from '../../utils/hooks/useWeekStart';
 import { regionStrings } from '../../utils/i18n/region';
 import { locateCountry } from '../../utils/platform/location';
+import { logged } from '../../utils/services/log';
 import { Preference } from './Preference';
 
 export function RegionRow() {
@@ -16,7 +17,7 @@ export function RegionRow() {
     // Not `disabled`, which would drop the focus.
     if (isBusy) return;
     setBusy(true);
-    const country = await locateCountry().catch(() => null);
+    const country = await locateCountry().catch(logged('find the country', null));
     setBusy(false);
     if (country) changeCountry(country);
     else notice.set({ message: t.failed });

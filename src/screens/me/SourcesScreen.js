@@ -40,9 +40,9 @@ export function SourcesScreen() {
 /** @param {{ source: (typeof credits)[number] }} props */
 function Credit({ source: { title, credit, terms, commercial, site, installed } }) {
   const styles = useStyles();
-  const { notice } = useServices();
+  const { reportAs } = useServices();
   const t = useStringsOf(creditStrings);
-  const openSite = () => openLink(`https://${site}`).catch(() => notice.set({ message: t.linkFailed }));
+  const openSite = () => openLink(`https://${site}`).catch(reportAs('open a link', t.linkFailed));
   return (
     <View style={styles.credit}>
       <Heading>{title}</Heading>

@@ -12,6 +12,7 @@ import { rewardsOf, UNITS, unitsToNext } from '../../utils/domain/paradise';
 import { useContent } from '../../utils/hooks/queries';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { paradiseStrings } from '../../utils/i18n/paradise';
+import { logError } from '../../utils/services/log';
 
 /**
  * Logs an act, above its evidence.
@@ -34,7 +35,8 @@ export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
     if (!units) return;
     try {
       await user.write(PARADISE, (db) => saveEntry(db, { id, actId: act.id, units, createdAt: now().getTime() }));
-    } catch {
+    } catch (error) {
+      logError('record an act', error);
       setFailed(true);
       return;
     }

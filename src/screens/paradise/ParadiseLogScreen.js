@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { listActs, listEntries, PARADISE, removeEntry, saveEntry } from '../../utils/data/paradise';
 import { useContent } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { useDateAndTime } from '../../utils/hooks/useDateAndTime';
 import { paradiseStrings } from '../../utils/i18n/paradise';
 
@@ -41,18 +41,16 @@ function EntryRow({ item: entry }) {
   // A backup can name an act that this catalog lacks.
   const act = use(Acts).find(({ id }) => id === entry.actId);
   const t = useStringsOf(paradiseStrings);
-  const { undo } = useStrings();
-  const { user, notice, reportFailedSave } = useServices();
+  const { user, undo, reportFailedSave } = useServices();
   const title = act?.title ?? t.unknownAct;
   const amount = t.amount(entry.units, act?.unit ?? 'time');
   const when = useDateAndTime()(entry.createdAt);
 
-  const restore = () =>
-    user.write(PARADISE, (db) => saveEntry(db, entry)).then(() => notice.set(null), reportFailedSave);
+  const restore = () => user.write(PARADISE, (db) => saveEntry(db, entry));
   const remove = () =>
     user
       .write(PARADISE, (db) => removeEntry(db, entry.id))
-      .then(() => notice.set({ message: t.removed, action: { label: undo, run: restore } }), reportFailedSave);
+      .then(() => undo.offer({ message: t.removed, restore }), reportFailedSave);
 
   return (
     <RecordRow

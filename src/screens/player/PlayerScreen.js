@@ -62,7 +62,7 @@ function Player({ playback }) {
     />
   );
   return (
-    <Screen title={t.title} onBack={navigation.goBack} actions={actions}>
+    <Screen isPlayer title={t.title} onBack={navigation.goBack} actions={actions}>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
         <Cover playback={playback} />
         {!isLarge && <About playback={playback} />}

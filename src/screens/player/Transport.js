@@ -19,11 +19,17 @@ export function Transport({ playback }) {
   const player = useService(createPlayer);
   return (
     <View style={styles.transport}>
-      <IconButton icon="skip-next" label={t.previous} onPress={player.previous} />
+      <IconButton repeats icon="skip-next" label={t.previous} onPress={player.previous} />
       <Skip seconds={-SKIP_SEC} label={t.back(SKIP_SEC)} />
       <PlayPause large status={playback.status} />
       <Skip seconds={SKIP_SEC} label={t.forward(SKIP_SEC)} />
-      <IconButton icon="skip-previous" label={t.next} disabled={!neighbour(playback, 1)} onPress={player.next} />
+      <IconButton
+        repeats
+        icon="skip-previous"
+        label={t.next}
+        disabled={!neighbour(playback, 1)}
+        onPress={player.next}
+      />
     </View>
   );
 }
@@ -32,7 +38,7 @@ export function Transport({ playback }) {
 function Skip({ seconds, label }) {
   const player = useService(createPlayer);
   return (
-    <Touchable aria-label={label} onPress={() => player.skip(seconds)} style={centered}>
+    <Touchable repeats aria-label={label} onPress={() => player.skip(seconds)} style={centered}>
       <View style={seconds > 0 && styles.mirrored}>
         <Icon name="chevron-double-right" />
       </View>

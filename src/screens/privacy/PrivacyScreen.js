@@ -34,10 +34,10 @@ export function PrivacyScreen() {
 }
 
 function ConsentButton() {
-  const { notice } = useServices();
+  const { reportAs } = useServices();
   const t = useStringsOf(privacyStrings);
   const ads = useService(createAds);
-  const change = () => ads.changeConsent().catch(() => notice.set({ message: t.consentFailed }));
+  const change = () => ads.changeConsent().catch(reportAs('change the consent', t.consentFailed));
   return useStore(ads.consent).canChange && <Button kind="outlined" label={t.changeConsent} onPress={change} />;
 }
 

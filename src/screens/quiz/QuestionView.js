@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Ayah } from '../../components/QuranText';
+import { Ayah, Basmala } from '../../components/QuranText';
 import { Heading, Text } from '../../components/Text';
 import { column, space, themedStyles } from '../../components/theme';
 import { WHOLE_AYAH } from '../../utils/domain/quiz';
@@ -25,6 +25,8 @@ export function QuestionView({ question, ayahs, chosen, onChoose }) {
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const { surah, ayah, word, shownFrom, choices, origins, answer } = question;
   const isWord = word !== WHOLE_AYAH;
+  // A first ayah of one word has nothing else to know it by.
+  const isOpening = isWord && ayah === 1 && !ayahs[0].includes(' ');
   const isWrong = chosen !== null && chosen !== answer;
   /** @param {number} place */
   function stateOf(place) {
@@ -38,12 +40,15 @@ export function QuestionView({ question, ayahs, chosen, onChoose }) {
         <Text variant="label" color="gold">
           {shared.reference({ surah, ayah: isWord ? ayah : ayah - 1 })}
         </Text>
+        {isOpening && <Basmala size={size} color="accent" />}
         {ayahs.slice(shownFrom - 1, ayah - 1).map((text, offset) => (
           <Ayah key={offset} at={{ surah, ayah: shownFrom + offset }} text={text} size={size} />
         ))}
         {isWord && <AskedAyah text={ayahs[ayah - 1]} asked={question} hidden={chosen === null} />}
       </View>
-      <Heading variant="strong">{isWord ? t.whichWord : t.whichAyah}</Heading>
+      <Heading variant="strong">
+        {isOpening ? t.whichOpening(shared.surahTitle(surah)) : isWord ? t.whichWord : t.whichAyah}
+      </Heading>
       <View style={[styles.choices, isWord && styles.grid]}>
         {choices.map((text, place) => (
           <Choice

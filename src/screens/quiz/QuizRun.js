@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -10,6 +9,7 @@ import { LiveText, Text } from '../../components/Text';
 import { column, space, themedStyles } from '../../components/theme';
 import { recordMistake, recordRightAnswer, saveAttempt } from '../../utils/data/quiz';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
+import { useFootInset } from '../../utils/hooks/useFootInset';
 import { quizStrings } from '../../utils/i18n/quiz';
 import { QuestionView } from './QuestionView';
 import { Result } from './Result';
@@ -32,7 +32,7 @@ import { useSaveAnswers } from './useSaveAnswers';
  */
 export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useFootInset();
   const { now, newId } = useServices();
   const save = useSaveAnswers();
   const shared = useStrings();
@@ -84,22 +84,24 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
       </Screen>
     );
   }
+  const footer = (
+    <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+      <LiveText key={index} testID="quiz-verdict" variant="strong" color={isWrong ? 'danger' : 'accent'} center>
+        {chosen === null ? '\u00a0' : isWrong ? t.wrong : t.right}
+      </LiveText>
+      <Button
+        label={isLast ? t.finish : t.next}
+        disabled={chosen === null}
+        onPress={isLast ? () => setStage('result') : next}
+      />
+    </View>
+  );
   return (
-    <Screen title={title} subtitle={t.progress(index + 1, total)} onBack={leave}>
+    <Screen title={title} subtitle={t.progress(index + 1, total)} onBack={leave} footer={footer}>
       <View style={column}>
         <ProgressBar fraction={answered / total} label={t.progress(index + 1, total)} />
       </View>
       <QuestionView key={index} question={question} ayahs={texts[question.surah]} chosen={chosen} onChoose={answer} />
-      <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
-        <LiveText key={index} testID="quiz-verdict" variant="strong" color={isWrong ? 'danger' : 'accent'} center>
-          {chosen === null ? '\u00a0' : isWrong ? t.wrong : t.right}
-        </LiveText>
-        <Button
-          label={isLast ? t.finish : t.next}
-          disabled={chosen === null}
-          onPress={isLast ? () => setStage('result') : next}
-        />
-      </View>
       {stage === 'leaving' && (
         <ConfirmSheet
           question={t.leaveQuestion}

@@ -17,12 +17,12 @@ import { firstDraft, SetupForm } from './SetupForm';
 /** @param {{ draft: Draft | null, onChange: (draft: Draft) => void, onStart: Start }} props */
 export function Setup({ draft, onChange, onStart }) {
   const navigation = useAppNavigation();
-  const { user, place, notice, random } = useServices();
+  const { user, place, reportAs, random } = useServices();
   const shared = useStrings();
   const t = useStringsOf(quizStrings);
   const today = useTodayKey();
   const overview = useUserData(QUIZ, readOverview, today);
-  const reportFailure = () => notice.set({ message: shared.reader.failed });
+  const reportFailure = reportAs('start a test', shared.reader.failed);
   const startReview = () =>
     user
       .read((db) => listDueMistakes(db, today))

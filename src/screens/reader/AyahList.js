@@ -40,6 +40,8 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
   // Not before the page is at rest: the first paint has no time for it.
   usePlainText(pinned !== undefined);
   const { width, height } = useWindowDimensions();
+  // The bars below the page come and go, and the list must not render again with them.
+  const [pageHeight] = useState(() => createStore(height));
   const em = size * useFontScale();
 
   // The title bar follows every ayah that passes; the list must not render again with it.
@@ -87,7 +89,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
               />
             )}
             {kind === 'page' && <PageMark number={number} />}
-            {kind === 'end' && <SurahEnd surah={surah} onTurn={onTurn} />}
+            {kind === 'end' && <SurahEnd surah={surah} pageHeight={pageHeight} onTurn={onTurn} />}
           </View>
         )}
         recycleItems
@@ -109,6 +111,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
     height,
     openingAyah,
     scrolls,
+    pageHeight,
     pinned,
     reach,
     onScrollTo,
@@ -118,7 +121,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
   ]);
 
   return (
-    <View style={styles.list}>
+    <View style={styles.list} onLayout={({ nativeEvent }) => pageHeight.set(nativeEvent.layout.height)}>
       {ayahList}
       {isReciting && hasLanded && (
         <FollowRecitation

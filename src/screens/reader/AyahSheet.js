@@ -13,6 +13,7 @@ import { useBookmarkAt, useRemoveBookmark } from '../../utils/hooks/bookmarks';
 import { useServices, useStrings } from '../../utils/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
 import { copyText, shareText } from '../../utils/platform/sharing';
+import { logError, logged } from '../../utils/services/log';
 import { AyahAudio } from './AyahAudio';
 import { NoteForm } from './NoteForm';
 import { RepeatForm } from './RepeatForm';
@@ -35,14 +36,18 @@ export function AyahSheet({ ayah, onClose }) {
    * @param {Promise<unknown>} work
    * @param {string} failure
    */
-  const closeAfter = (work, failure) => work.then(onClose, () => setError(failure));
+  const closeAfter = (work, failure) =>
+    work.then(onClose, (cause) => {
+      logError('act on an ayah', cause);
+      setError(failure);
+    });
   /** @param {typeof shareText} send */
   async function quote(send) {
     const how = await send(t.quotation((await quran.load(ayah.surah, 'tanzil'))[ayah.ayah - 1], ayah));
     if (how === 'copied') notice.set({ message: t.reader.copied });
   }
   // Safari lets a page copy or share only straight after the tap, so the text is read ahead.
-  useEffect(() => void quran.load(ayah.surah, 'tanzil').catch(() => {}), [quran, ayah.surah]);
+  useEffect(() => void quran.load(ayah.surah, 'tanzil').catch(logged('read the text to copy')), [quran, ayah.surah]);
 
   const copy = () => closeAfter(quote(copyText), t.reader.copyFailed);
   const share = () => closeAfter(quote(shareText), t.reader.copyFailed);

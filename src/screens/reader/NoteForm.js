@@ -1,6 +1,6 @@
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
-import { MAX_NOTE_LENGTH, noteLength } from '../../utils/domain/note';
+import { MAX_NOTE_LENGTH, typedLength } from '../../utils/domain/note';
 import { useStrings } from '../../utils/hooks/services';
 
 /**
@@ -9,7 +9,7 @@ import { useStrings } from '../../utils/hooks/services';
  */
 export function NoteForm({ note, onChange, onSave }) {
   const t = useStrings();
-  const length = noteLength(note);
+  const length = typedLength(note);
   const isTooLong = length > MAX_NOTE_LENGTH;
   return (
     <>

@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FontSizeButton } from '../../components/FontSizeButton';
 import { Failure, Loading } from '../../components/Message';
-import { MiniPlayer } from '../../components/MiniPlayer';
 import { NotFound } from '../../components/NotFound';
 import { Screen } from '../../components/Screen';
 import { parseAyahRef } from '../../utils/domain/quran';
@@ -77,7 +76,13 @@ function Reader({ address, isVisit }) {
     </>
   );
   return (
-    <Screen title={t.surahTitle(top.surah)} subtitle={t.position(top)} onBack={navigation.goBack} actions={actions}>
+    <Screen
+      title={t.surahTitle(top.surah)}
+      subtitle={t.position(top)}
+      onBack={navigation.goBack}
+      actions={actions}
+      footer={isVisit && <VisitBar keepFocus={keepFocus} />}
+    >
       {ayahs && (
         <View ref={page} collapsable={false} style={styles.page}>
           <VeilContext value={veil}>
@@ -98,8 +103,6 @@ function Reader({ address, isVisit }) {
       )}
       {!ayahs && !failed && <Loading />}
       {failed && <Failure title={t.reader.failed} help={t.reader.failedHelp} onRetry={reload} />}
-      {isVisit && <VisitBar keepFocus={keepFocus} />}
-      <MiniPlayer />
       {openAyah && <AyahSheet ayah={openAyah} onClose={() => setOpenAyah(null)} />}
     </Screen>
   );

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { column, row, space, themedStyles } from '../../components/theme';
-import { usePlayback } from '../../utils/hooks/player';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStrings } from '../../utils/hooks/services';
+import { useFootInset } from '../../utils/hooks/useFootInset';
 
 /**
  * Says that this is a visit, and offers to make it the reading place.
@@ -16,8 +15,7 @@ export function VisitBar({ keepFocus }) {
   const navigation = useAppNavigation();
   const { notice } = useServices();
   const t = useStrings();
-  const { bottom } = useSafeAreaInsets();
-  const isAtFoot = usePlayback((playback) => playback === null);
+  const bottom = useFootInset();
 
   function continueHere() {
     keepFocus();
@@ -26,7 +24,7 @@ export function VisitBar({ keepFocus }) {
   }
 
   return (
-    <View style={[styles.bar, isAtFoot && { paddingBottom: bottom }]}>
+    <View style={[styles.bar, { paddingBottom: bottom }]}>
       <View style={styles.content}>
         <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.message}>
           {t.reader.visiting}

@@ -2,7 +2,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FilterBox } from '../../components/FilterBox';
-import { MiniPlayer } from '../../components/MiniPlayer';
 import { Screen } from '../../components/Screen';
 import { column, row, space } from '../../components/theme';
 import { parseQuery } from '../../utils/domain/search/query';
@@ -57,7 +56,6 @@ export function SearchScreen({ route }) {
       ) : (
         <Unsearchable query={query} />
       )}
-      <MiniPlayer />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { askService } from '../../utils/data/searchService';
 import { useService, useSetting, useStore } from '../../utils/hooks/services';
 import { config } from '../../utils/platform/config';
+import { logged } from '../../utils/services/log';
 import { createNetwork } from '../../utils/services/network';
 
 /** @typedef {import('../../utils/domain/search/query').Query} Query */
@@ -25,7 +26,7 @@ export function useOnlineSearch(query) {
     /** @type {Asked} */
     const asking = { query, status: 'asking' };
     setAsked(asking);
-    const reply = await askService(config, query.words).catch(() => undefined);
+    const reply = await askService(config, query.words).catch(logged('search online'));
     setAsked((last) => (last === asking ? { ...last, status: reply ? 'answered' : 'failed', hits: reply } : last));
   }
 

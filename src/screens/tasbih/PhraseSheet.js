@@ -6,7 +6,8 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { listRecentPhrases, TASBIH } from '../../utils/data/tasbih';
-import { cleanPhrase, MAX_PHRASE_LENGTH, phraseKey } from '../../utils/domain/tasbih';
+import { cleanLine, typedLength, wordsKey } from '../../utils/domain/note';
+import { MAX_PHRASE_LENGTH } from '../../utils/domain/tasbih';
 import { useUserData } from '../../utils/hooks/queries';
 import { useStringsOf } from '../../utils/hooks/services';
 import { PHRASES, tasbihStrings } from '../../utils/i18n/tasbih';
@@ -23,10 +24,10 @@ export function PhraseSheet({ phrase, warning, draft, onDraft, onChoose, onClose
   const t = useStringsOf(tasbihStrings);
   const recent = useUserData(TASBIH, listRecentPhrases).value ?? [];
   const own = recent.map((row) => row.phrase).filter((used) => !PHRASES.includes(used));
-  const typed = cleanPhrase(draft);
-  const { length } = [...typed];
+  const typed = cleanLine(draft);
+  const length = typedLength(typed);
   const isTooLong = length > MAX_PHRASE_LENGTH;
-  const isUsable = !isTooLong && phraseKey(typed) !== '';
+  const isUsable = !isTooLong && wordsKey(typed) !== '';
   function chooseTyped() {
     if (!isUsable) return;
     onDraft('');

@@ -8,6 +8,7 @@ import { useService, useStrings, useStringsOf } from '../../utils/hooks/services
 import { tasbihStrings } from '../../utils/i18n/tasbih';
 import { useFontScale } from '../../utils/platform/access';
 import { Path } from '../../utils/platform/shapes';
+import { takeTap } from '../../utils/services/taps';
 import { createTasbih } from '../../utils/services/tasbih';
 import { useSession } from './useSession';
 
@@ -31,10 +32,10 @@ export function TapArea({ target, isDone }) {
       // A press is dropped when the finger slides or a second one lands, so each lifted finger counts instead.
       onTouchEnd={(event) => {
         if (event.cancelable) event.preventDefault();
-        tap();
+        if (takeTap(event, true)) tap();
       }}
       // That leaves the mouse, the keyboard and screen readers.
-      onPress={({ nativeEvent }) => nativeEvent.changedTouches || tap()}
+      onPress={(event) => !event.nativeEvent.changedTouches && takeTap(event, true) && tap()}
       style={({ pressed }) => [styles.area, pressed && styles.pressed]}
     >
       <View style={styles.face}>

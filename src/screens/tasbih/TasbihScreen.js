@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { memo, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Icon } from '../../components/Icon';
@@ -14,8 +13,10 @@ import { isComplete } from '../../utils/domain/tasbih';
 import { useQuery } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
+import { useFootInset } from '../../utils/hooks/useFootInset';
 import { tasbihStrings } from '../../utils/i18n/tasbih';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { logged } from '../../utils/services/log';
 import { createTasbih } from '../../utils/services/tasbih';
 import { EVERYTHING } from '../../utils/services/userData';
 import { GardenOffer } from './GardenOffer';
@@ -43,15 +44,12 @@ export function TasbihScreen() {
 }
 
 /** @param {import('../../utils/services').Services} services */
-TasbihScreen.readAhead = ({ get }) =>
-  get(createTasbih)
-    .load()
-    .catch(() => {});
+TasbihScreen.readAhead = ({ get }) => get(createTasbih).load().catch(logged('read the tasbih ahead'));
 
 const Counter = memo(function Counter() {
   const t = useStringsOf(tasbihStrings);
   const tasbih = useService(createTasbih);
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useFootInset();
   const [sheet, setSheet] = useState(/** @type {'phrase' | 'target' | 'reset' | null} */ (null));
   const [draft, setDraft] = useState('');
   const phrase = useSession((session) => session.phrase) ?? '';
@@ -90,7 +88,7 @@ const Counter = memo(function Counter() {
       <TapArea target={target} isDone={isDone} />
       <View style={styles.offer}>{isOffering && <GardenOffer phrase={phrase} />}</View>
       <View style={styles.controls}>
-        <IconButton icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />
+        <IconButton repeats icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />
         <View style={styles.target}>
           <Button kind="outlined" label={t.target(target)} onPress={() => setSheet('target')} />
         </View>

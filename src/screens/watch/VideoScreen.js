@@ -27,7 +27,7 @@ export function VideoScreen({ route }) {
   const isSideways = width > height;
   return (
     <SchemeContext value="dark">
-      <Screen>
+      <Screen isPlayer>
         <View style={styles.bar}>
           <IconButton icon="arrow-right" label={back} onPress={navigation.goBack} />
           <View style={styles.fill}>

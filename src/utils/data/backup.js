@@ -1,3 +1,7 @@
+import { BackupRefused } from '../domain/backupFile.js';
+import { inTransaction } from './database.js';
+import { migrate } from './migrations.js';
+
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {Record<string, Record<string, import('./database.js').SqlValue>[]>} Tables */
 
@@ -8,10 +12,7 @@ const ROWS_PER_STATEMENT = 10_000;
 /** Random ids reach every page of an index in turn, so with SQLite's usual 2 MB each row costs a read and a write. */
 const IMPORT_CACHE_KB = 64_000;
 
-/**
- * @param {Database} db
- * @returns {Promise<{ name: string, columns: string[] }[]>} In the order that they were made, so parents come first.
- */
+/** @type {(db: Database) => Promise<Map<string, string[]>>} Each table's columns. */
 async function listTables(db) {
   /** @type {{ name: string, columns: string }[]} */
   const tables = await db.getAllAsync(
@@ -19,44 +20,53 @@ async function listTables(db) {
      FROM sqlite_master AS master WHERE type = 'table' AND name NOT LIKE ? ORDER BY rowid`,
     [LEFT_OUT],
   );
-  return tables.map(({ name, columns }) => ({ name, columns: columns.split(',') }));
+  return new Map(tables.map(({ name, columns }) => [name, columns.split(',')]));
 }
 
 /** @param {Database} db */
 export async function readTables(db) {
   /** @type {Tables} */
   const tables = {};
-  for (const { name } of await listTables(db)) tables[name] = await db.getAllAsync(`SELECT * FROM "${name}"`, []);
+  for (const name of (await listTables(db)).keys()) tables[name] = await db.getAllAsync(`SELECT * FROM "${name}"`, []);
   return tables;
 }
 
 /**
- * Adds the rows that are missing. Of two versions of a row, the later stays, or else the device's.
- * @param {Database} db
- * @param {Tables} tables
+ * Stores rows, each in place of any with its key. Table and column names come from the database, never from the file.
+ * @type {(db: Database, tables: Tables) => Promise<void>}
  */
-export async function mergeTables(db, tables) {
+export async function putRows(db, tables) {
   /** @type {{ cache_size: number }[]} */
   const [{ cache_size: usual }] = await db.getAllAsync('PRAGMA cache_size', []);
   await db.execAsync(`PRAGMA cache_size = -${IMPORT_CACHE_KB}`);
-  await insertRows(db, tables).finally(() => db.execAsync(`PRAGMA cache_size = ${usual}`));
+  try {
+    for (const [name, columns] of await listTables(db)) {
+      const rows = tables[name] ?? [];
+      const values = columns.map((column) => `value ->> '${column}'`);
+      for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+        await db.runAsync(`INSERT OR REPLACE INTO "${name}" SELECT ${values} FROM json_each(?)`, [
+          JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT)),
+        ]);
+      }
+    }
+  } finally {
+    await db.execAsync(`PRAGMA cache_size = ${usual}`);
+  }
 }
 
-/** @type {typeof mergeTables} Table and column names come from the database, never from the file. */
-async function insertRows(db, tables) {
-  for (const { name, columns } of await listTables(db)) {
-    const rows = tables[name] ?? [];
-    if (rows.length === 0) continue;
-    // A column that is newer than the file takes its default.
-    const given = columns.filter((column) => column in rows[0]);
-    const each = (/** @type {(column: string) => string} */ write) => given.map(write).join(', ');
-    const onConflict = given.includes('updated_at')
-      ? `DO UPDATE SET ${each((column) => `"${column}" = excluded."${column}"`)} WHERE excluded.updated_at > "${name}".updated_at`
-      : 'DO NOTHING';
-    const insert = `INSERT INTO "${name}" (${each((column) => `"${column}"`)})
-       SELECT ${each((column) => `value ->> '${column}'`)} FROM json_each(?) WHERE true ON CONFLICT ${onConflict}`;
-    for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-      await db.runAsync(insert, [JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT))]);
-    }
-  }
+/**
+ * A backup's tables in the newest format. They take the same steps as a database of their own format would.
+ * @param {Database} scratch An empty database.
+ * @param {Pick<import('../domain/backupFile.js').Backup, 'format' | 'tables'>} backup
+ * @param {string[]} migrations
+ */
+export async function upgradeTables(scratch, { format, tables }, migrations) {
+  await migrate(scratch, migrations.slice(0, format));
+  const known = await listTables(scratch);
+  // Nothing in a file may be passed over in silence.
+  if (Object.keys(tables).some((name) => !known.has(name))) throw new BackupRefused('damaged');
+  if (format === migrations.length) return tables;
+  await inTransaction(scratch, () => putRows(scratch, tables));
+  await migrate(scratch, migrations);
+  return readTables(scratch);
 }

@@ -1,3 +1,5 @@
+import { timeAfterAll } from './database.js';
+
 /** @typedef {import('./database.js').Database} Database */
 
 /**
@@ -13,9 +15,7 @@ export const listBookPlaces = (db) =>
 
 /** @type {(db: Database, place: BookPlace, updatedAt: number) => Promise<unknown>} */
 export const putBookPlace = (db, { book, id, position }, updatedAt) =>
-  db.runAsync('INSERT OR REPLACE INTO book_place (book, item_id, position, updated_at) VALUES (?, ?, ?, ?)', [
-    book,
-    id,
-    position,
-    updatedAt,
-  ]);
+  db.runAsync(
+    `INSERT OR REPLACE INTO book_place (book, item_id, position, updated_at) VALUES (?, ?, ?, ${timeAfterAll('book_place')})`,
+    [book, id, position, updatedAt],
+  );

@@ -9,6 +9,12 @@
  * @property {() => Promise<void>} closeAsync
  */
 
+/** For an upsert. A row's time only moves forward, so an import can tell its later version even if the clock went back. */
+export const TOUCH = 'updated_at = max(excluded.updated_at, updated_at + 1)';
+
+/** @param {string} table For one whose latest row is what to go on with. It takes the time, and outranks a wrong clock's rows. */
+export const timeAfterAll = (table) => `max(?, (SELECT coalesce(max(updated_at) + 1, 0) FROM ${table}))`;
+
 /**
  * @template T
  * @param {Database} db
@@ -22,8 +28,8 @@ export async function inTransaction(db, task) {
     await db.execAsync('COMMIT');
     return result;
   } catch (error) {
-    // SQLite has already rolled back after some errors, such as a full disk.
-    await db.execAsync('ROLLBACK').catch(() => {});
+    // SQLite has already rolled back after some errors, such as a full disk. The first error is the one to report.
+    await Promise.allSettled([db.execAsync('ROLLBACK')]);
     throw error;
   }
 }

@@ -1,10 +1,25 @@
-import { cleanTitle, VALUES } from '../domain/deeds.js';
+import { addDays } from '../domain/dayKeys.js';
+import { daysToKeep, isSamePlan, planOn, plansAfterEdit, VALUES } from '../domain/deeds.js';
 import { dayKey } from '../domain/hijri.js';
+import { cleanLine } from '../domain/note.js';
+import { TOUCH } from './database.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/deeds.js').Deed} Deed */
+/** @typedef {import('../domain/deeds.js').DatedPlan} DatedPlan */
 
 export const DEEDS = 'deeds';
+
+const PLANS = 'SELECT json_group_array(json_array(since, target, archived) ORDER BY since DESC) FROM deed_plan';
+const LATEST_DAY = '(SELECT max(since) FROM deed_plan WHERE deed_id = id)';
+
+/** @type {(json: string) => DatedPlan[]} */
+const toPlans = (json) =>
+  /** @type {[string, number | null, number][]} */ (JSON.parse(json)).map(([since, target, archived]) => ({
+    since,
+    target,
+    archived: archived === 1,
+  }));
 
 /**
  * Every deed in the user's order, with the plans and entries that touch a span of days. Each is found
@@ -12,28 +27,27 @@ export const DEEDS = 'deeds';
  * @param {Database} db
  * @param {string} from
  * @param {string} to
+ * @param {string} today A deed that was added or edited under a clock that ran ahead shows today as it was left.
  * @returns {Promise<import('../domain/deeds.js').DeedRecord[]>}
  */
-export async function readDeedRecords(db, from, to) {
-  /** @type {{ id: string, title: string, plans: string, entries: string }[]} */
+export async function readDeedRecords(db, from, to, today) {
+  /** @type {{ id: string, title: string, plans: string, ahead: string, entries: string }[]} */
   const rows = await db.getAllAsync(
-    `WITH span (first_day, last_day) AS (VALUES (?, ?))
+    `WITH span (first_day, last_day, today) AS (VALUES (?, ?, ?))
      SELECT id, title,
-       (SELECT json_group_array(json_array(since, target, archived) ORDER BY since DESC) FROM deed_plan
-        WHERE deed_id = id AND since <= last_day AND since >= coalesce(
+       (${PLANS} WHERE deed_id = id AND since <= last_day AND since >= coalesce(
           (SELECT max(since) FROM deed_plan WHERE deed_id = id AND since <= first_day), first_day)) AS plans,
-       (SELECT json_group_object(day, value) FROM deed_entry
+       (${PLANS} WHERE deed_id = id AND since = ${LATEST_DAY} AND since > today) AS ahead,
+       (SELECT json_group_object(day, json_object('value', value, 'ticked', ticked)) FROM deed_entry
         WHERE deed_id = id AND day BETWEEN first_day AND last_day) AS entries
      FROM deed, span ORDER BY position, id`,
-    [from, to],
+    [from, to, today],
   );
-  /** @param {[string, number | null, number]} plan */
-  const toPlan = ([since, target, archived]) => ({ since, target, archived: archived === 1 });
-  return rows.map(({ plans, entries, ...deed }) => ({
-    ...deed,
-    plans: JSON.parse(plans).map(toPlan),
-    values: JSON.parse(entries),
-  }));
+  return rows.map(({ id, title, ...row }) => {
+    const entries = JSON.parse(row.entries);
+    const ahead = entries[today] ? [] : toPlans(row.ahead).map((plan) => ({ ...plan, since: today }));
+    return { id, title, plans: [...ahead, ...toPlans(row.plans)], entries };
+  });
 }
 
 /**
@@ -44,32 +58,71 @@ export async function listDeeds(db) {
   /** @type {(Omit<Deed, 'archived'> & { archived: number })[]} */
   const rows = await db.getAllAsync(
     `SELECT id, title, target, archived FROM deed
-     CROSS JOIN deed_plan ON deed_id = id AND since = (SELECT max(since) FROM deed_plan WHERE deed_id = id)
+     CROSS JOIN deed_plan ON deed_id = id AND since = ${LATEST_DAY}
      ORDER BY position, id`,
     [],
   );
   return rows.map((row) => ({ ...row, archived: row.archived === 1 }));
 }
 
+/** @type {(db: Database, id: string) => Promise<DatedPlan[]>} From the newest to the oldest. */
+async function readPlans(db, id) {
+  /** @type {{ plans: string }[]} */
+  const [{ plans }] = await db.getAllAsync(`SELECT (${PLANS} WHERE deed_id = ?) AS plans`, [id]);
+  return toPlans(plans);
+}
+
+/** @type {(db: Database, from: string) => Promise<string[]>} The days on which any deed has an entry. */
+async function listRecordedDays(db, from) {
+  /** @type {{ day: string }[]} */
+  const rows = await db.getAllAsync(
+    'SELECT DISTINCT day FROM deed CROSS JOIN deed_entry ON deed_id = id AND day >= ? WHERE value + ticked > 0 ORDER BY day',
+    [from],
+  );
+  return rows.map(({ day }) => day);
+}
+
+/** @type {(db: Database, id: string, wanted: import('../domain/deeds.js').Plan, keptDays: string[], now: Date) => Promise<void>} */
+async function applyPlan(db, id, wanted, keptDays, now) {
+  const today = dayKey(now);
+  const plans = await readPlans(db, id);
+  const next = plansAfterEdit(plans, wanted, today, keptDays);
+  /** @type {{ time: number }[]} */
+  const replaced = await db.getAllAsync(
+    'DELETE FROM deed_plan WHERE deed_id = ? AND since >= ? RETURNING updated_at + 1 AS time',
+    [id, today],
+  );
+  await db.runAsync(
+    `INSERT INTO deed_plan (deed_id, since, target, archived, updated_at)
+     SELECT ?, value ->> 'since', value ->> 'target', value ->> 'archived', ? FROM json_each(?)`,
+    [id, Math.max(now.getTime(), ...replaced.map(({ time }) => time)), JSON.stringify(next)],
+  );
+  // A number that had reached its target is done as a yes or no too.
+  const reached = next[0].target === null && planOn(plans, today)?.target;
+  if (reached) {
+    await db.runAsync('UPDATE deed_entry SET ticked = 1 WHERE deed_id = ? AND day = ? AND value >= ?', [
+      id,
+      today,
+      reached,
+    ]);
+  }
+}
+
 /**
- * Adds, edits, archives or restores a deed, from today on.
+ * Adds, edits, archives or restores a deed, from today on. A new name alone leaves its plans as they are.
  * @param {Database} db
  * @param {Deed} deed
  * @param {Date} now
  */
-export async function saveDeed(db, { id, title, target, archived }, now) {
+export async function saveDeed(db, deed, now) {
   await db.runAsync(
     `INSERT INTO deed (id, title, position, updated_at) VALUES (?, ?, (SELECT coalesce(max(position), 0) + 1 FROM deed), ?)
-     ON CONFLICT (id) DO UPDATE SET title = excluded.title, updated_at = excluded.updated_at`,
-    [id, cleanTitle(title), now.getTime()],
+     ON CONFLICT (id) DO UPDATE SET title = excluded.title, ${TOUCH} WHERE title != excluded.title`,
+    [deed.id, cleanLine(deed.title), now.getTime()],
   );
-  // After a flight west, an older edit may be dated tomorrow, and would undo this one.
-  await db.runAsync('DELETE FROM deed_plan WHERE deed_id = ? AND since >= ?', [id, dayKey(now)]);
-  const plan = [id, dayKey(now), target, Number(archived), now.getTime()];
-  await db.runAsync(
-    'INSERT INTO deed_plan (deed_id, since, target, archived, updated_at) VALUES (?, ?, ?, ?, ?)',
-    plan,
-  );
+  const [latest] = await readPlans(db, deed.id);
+  if (isSamePlan(latest, deed)) return;
+  await applyPlan(db, deed.id, deed, daysToKeep(dayKey(now), await listRecordedDays(db, dayKey(now))), now);
 }
 
 /**
@@ -77,18 +130,16 @@ export async function saveDeed(db, { id, title, target, archived }, now) {
  * @param {Database} db
  * @param {string} id
  * @param {1 | -1} step
- * @param {Date} now
  */
-export async function moveDeed(db, id, step, now) {
+export async function moveDeed(db, id, step) {
   const ids = (await listDeeds(db)).filter((deed) => !deed.archived).map((deed) => deed.id);
   const from = ids.indexOf(id);
   if (from === -1 || ids[from + step] === undefined) return;
   [ids[from], ids[from + step]] = [ids[from + step], id];
   // All are numbered again: deeds merged from a backup may share a position.
-  await db.runAsync(
-    'UPDATE deed SET position = moved.key, updated_at = ? FROM json_each(?) AS moved WHERE deed.id = moved.value',
-    [now.getTime(), JSON.stringify(ids)],
-  );
+  await db.runAsync('UPDATE deed SET position = moved.key FROM json_each(?) AS moved WHERE deed.id = moved.value', [
+    JSON.stringify(ids),
+  ]);
 }
 
 /** @type {(db: Database, id: string) => Promise<void>} */
@@ -101,28 +152,47 @@ export async function deleteDeed(db, id) {
 /** @type {(db: Database, id: string) => Promise<number>} */
 export async function countRecordedDays(db, id) {
   /** @type {{ days: number }[]} */
-  const [{ days }] = await db.getAllAsync('SELECT count(*) AS days FROM deed_entry WHERE deed_id = ? AND value > 0', [
-    id,
-  ]);
+  const [{ days }] = await db.getAllAsync(
+    'SELECT count(*) AS days FROM deed_entry WHERE deed_id = ? AND value + ticked > 0',
+    [id],
+  );
   return days;
 }
 
-/** @type {(db: Database, id: string, day: string, value: number, now: Date) => Promise<unknown>} */
-export const setEntry = (db, id, day, value, now) =>
-  db.runAsync('INSERT OR REPLACE INTO deed_entry (deed_id, day, value, updated_at) VALUES (?, ?, ?, ?)', [
-    id,
-    day,
-    value,
-    now.getTime(),
-  ]);
+/**
+ * The plan that the screen shows for a day. One that is dated ahead moves to today with today's first entry.
+ * @type {(db: Database, id: string, day: string, now: Date) => Promise<DatedPlan | undefined>}
+ */
+async function planForEntry(db, id, day, now) {
+  const plans = await readPlans(db, id);
+  const plan = planOn(plans, day);
+  if (day !== dayKey(now) || isSamePlan(plan, plans[0])) return plan;
+  const entries = await db.getAllAsync('SELECT 1 FROM deed_entry WHERE deed_id = ? AND day = ?', [id, day]);
+  if (entries.length > 0) return plan;
+  await applyPlan(db, id, plans[0], await listRecordedDays(db, addDays(day, 1)), now);
+  return plans[0];
+}
+
+/** @type {(db: Database, id: string, day: string, value: number, now: Date) => Promise<void>} A yes is 1. */
+export async function setEntry(db, id, day, value, now) {
+  const isTick = (await planForEntry(db, id, day, now))?.target === null;
+  const column = isTick ? 'ticked' : 'value';
+  await db.runAsync(
+    `INSERT INTO deed_entry (deed_id, day, value, ticked, updated_at) VALUES (?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET ${column} = excluded.${column}, ${TOUCH}`,
+    [id, day, isTick ? 0 : value, Number(isTick && value > 0), now.getTime()],
+  );
+}
 
 /**
  * It adds in SQL, so that no quick tap is lost.
- * @type {(db: Database, id: string, day: string, now: Date) => Promise<unknown>}
+ * @type {(db: Database, id: string, day: string, now: Date) => Promise<void>}
  */
-export const addOneToEntry = (db, id, day, now) =>
-  db.runAsync(
+export async function addOneToEntry(db, id, day, now) {
+  await planForEntry(db, id, day, now);
+  await db.runAsync(
     `INSERT INTO deed_entry (deed_id, day, value, updated_at) VALUES (?, ?, 1, ?)
-     ON CONFLICT (deed_id, day) DO UPDATE SET value = min(value + 1, ?), updated_at = excluded.updated_at`,
+     ON CONFLICT DO UPDATE SET value = min(value + 1, ?), ${TOUCH}`,
     [id, day, now.getTime(), VALUES.max],
   );
+}

@@ -1,5 +1,6 @@
 import { inTransaction } from './database.js';
 import { DOWNLOAD_TABLES } from './schema/downloads.js';
+import { FORMAT_5 } from './schema/format5.js';
 import { LIBRARY_TABLES } from './schema/library.js';
 import { PLAYBACK_TABLES } from './schema/playback.js';
 import { QUIZ_TABLES } from './schema/quiz.js';
@@ -20,6 +21,7 @@ export const MIGRATIONS = [
   LIBRARY_TABLES,
   [DOWNLOAD_TABLES, PLAYBACK_TABLES].join(';'),
   [TASBIH_TABLES, PARADISE_TABLES, DEEDS_TABLES, QUIZ_TABLES].join(';'),
+  FORMAT_5,
 ];
 
 export class NewerFormatError extends Error {}

@@ -55,3 +55,9 @@ export const saveEntry = (db, { id, actId, units, createdAt }) =>
 
 /** @type {(db: Database, id: string) => Promise<unknown>} */
 export const removeEntry = (db, id) => db.runAsync('DELETE FROM paradise_entry WHERE id = ?', [id]);
+
+/** @type {(db: Database, entry: Pick<Entry, 'id' | 'units'>) => Promise<unknown>} Leaves an entry at most these units. */
+export const lowerEntry = (db, { id, units }) =>
+  units > 0
+    ? db.runAsync('UPDATE paradise_entry SET units = min(units, ?) WHERE id = ?', [units, id])
+    : removeEntry(db, id);

@@ -1,5 +1,7 @@
+import { addDays } from '../domain/dayKeys.js';
 import { dayKey } from '../domain/hijri.js';
-import { nextReviewDay, QUESTION_COUNTS } from '../domain/quiz.js';
+import { LONGEST_REVIEW_INTERVAL, nextReviewDay, QUESTION_COUNTS } from '../domain/quiz.js';
+import { TOUCH } from './database.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/quiz.js').Asked} Asked */
@@ -10,6 +12,10 @@ export const QUIZ = 'quiz';
 const ATTEMPT_COLUMNS =
   'id, surah, from_ayah AS "from", to_ayah AS "to", mode, total, correct, created_at AS createdAt';
 const NEWEST_ATTEMPTS = `SELECT ${ATTEMPT_COLUMNS} FROM quiz_attempt ORDER BY created_at DESC, id DESC`;
+
+/** A day further off than any interval was set under a wrong clock. It takes `dueDays`. */
+const IS_DUE = '(due_on <= ? OR due_on > ?)';
+const dueDays = (/** @type {string} */ today) => [today, addDays(today, LONGEST_REVIEW_INTERVAL + 1)];
 
 /** @type {(db: Database, limit: number) => Promise<Attempt[]>} Newest first. */
 export const listAttempts = (db, limit) => db.getAllAsync(`${NEWEST_ATTEMPTS} LIMIT ?`, [limit]);
@@ -44,7 +50,8 @@ export async function saveAttempt(db, { id, surah, from, to, mode, total, correc
 /** @type {(db: Database, asked: Asked, streak: number, dueOn: string, now: Date) => Promise<unknown>} */
 const schedule = (db, { surah, ayah, word }, streak, dueOn, now) =>
   db.runAsync(
-    'INSERT OR REPLACE INTO quiz_review (surah, ayah, word, streak, due_on, updated_at) VALUES (?, ?, ?, ?, ?, ?)',
+    `INSERT INTO quiz_review (surah, ayah, word, streak, due_on, updated_at) VALUES (?, ?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET streak = excluded.streak, due_on = excluded.due_on, ${TOUCH}`,
     [surah, ayah, word, streak, dueOn, now.getTime()],
   );
 
@@ -53,8 +60,8 @@ export const recordMistake = (db, asked, now) => schedule(db, asked, 0, dayKey(n
 
 /** @type {(db: Database, asked: Asked, now: Date) => Promise<void>} Puts off a mistake that was due. */
 export async function recordRightAnswer(db, asked, now) {
-  const dueRow = 'FROM quiz_review WHERE surah = ? AND ayah = ? AND word = ? AND due_on <= ?';
-  const key = [asked.surah, asked.ayah, asked.word, dayKey(now)];
+  const dueRow = `FROM quiz_review WHERE surah = ? AND ayah = ? AND word = ? AND ${IS_DUE}`;
+  const key = [asked.surah, asked.ayah, asked.word, ...dueDays(dayKey(now))];
   /** @type {{ streak: number }[]} */
   const [due] = await db.getAllAsync(`SELECT streak ${dueRow}`, key);
   if (!due) return;
@@ -63,16 +70,17 @@ export async function recordRightAnswer(db, asked, now) {
 }
 
 /**
- * What the setup shows: the last test, and the review. The count stops once it is more than one review holds.
+ * What the setup shows: the last test, and the review. Like the review it counts an ayah once, and it stops
+ * once it is more than one review holds.
  * @type {(db: Database, today: string) => Promise<{ latest?: Attempt, due: number, nextDay: string | null }>}
  */
 export async function readOverview(db, today) {
   /** @type {(Attempt & { due: number, nextDay: string | null })[]} */
   const [{ due, nextDay, ...latest }] = await db.getAllAsync(
-    `SELECT * FROM (SELECT count(*) AS due FROM (SELECT 1 FROM quiz_review WHERE due_on <= ? LIMIT ?))
+    `SELECT * FROM (SELECT count(*) AS due FROM (SELECT DISTINCT surah, ayah FROM quiz_review WHERE ${IS_DUE} LIMIT ?))
      JOIN (SELECT min(due_on) AS nextDay FROM quiz_review)
      LEFT JOIN (${NEWEST_ATTEMPTS} LIMIT 1)`,
-    [today, QUESTION_COUNTS.max + 1],
+    [...dueDays(today), QUESTION_COUNTS.max + 1],
   );
   return { latest: latest.id === null ? undefined : latest, due, nextDay };
 }
@@ -85,8 +93,8 @@ export async function readOverview(db, today) {
 export const listDueMistakes = (db, today) =>
   db.getAllAsync(
     `SELECT surah, ayah, word FROM (
-       SELECT surah, ayah, word, min(due_on) AS oldest FROM quiz_review WHERE due_on <= ?
+       SELECT surah, ayah, word, min(due_on) AS oldest FROM quiz_review WHERE ${IS_DUE}
        GROUP BY surah, ayah ORDER BY oldest, surah, ayah LIMIT ?
      ) ORDER BY surah, ayah`,
-    [today, QUESTION_COUNTS.max],
+    [...dueDays(today), QUESTION_COUNTS.max],
   );

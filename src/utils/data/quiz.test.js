@@ -53,6 +53,26 @@ test('a review takes the 30 oldest mistakes, an ayah once', async () => {
   expect(due.map(({ ayah }) => ayah)).toEqual(Array.from({ length: 30 }, (_, index) => 12 + index));
 });
 
+test('the card counts what the review asks', async () => {
+  for (const [ayah, word] of [
+    [2, 0],
+    [2, 1],
+    [2, 2],
+    [3, 0],
+  ])
+    await run(recordMistake, { surah: 2, ayah, word }, noon('2027-03-01'));
+  expect([(await run(readOverview, '2027-03-01')).due, (await run(listDueMistakes, '2027-03-01')).length]).toEqual([
+    2, 2,
+  ]);
+});
+
+test('a mistake made with the clock in 2037 is due once the clock is right', async () => {
+  await run(recordMistake, ASKED, noon('2037-03-01'));
+  expect(await run(listDueMistakes, '2027-03-01')).toEqual([ASKED]);
+  await run(recordRightAnswer, ASKED, noon('2027-03-01'));
+  expect(await run(readOverview, '2027-03-01')).toEqual({ due: 0, nextDay: '2027-03-02' });
+});
+
 test('an attempt comes back with its mistakes, and the history is newest first', async () => {
   const attempt = { id: 'a', surah: 2, from: 250, to: 260, mode: 'missingWord', total: 5, correct: 4, createdAt: 1 };
   await run(saveAttempt, attempt, [ASKED]);

@@ -11,8 +11,10 @@
 
 const APP = 'muslim-quran-companion';
 
-/** Ten years of heavy daily use stay well under this. */
-export const MAX_BACKUP_MB = 64;
+/** For exports and imports alike. A lifetime of heavy use stays under it. */
+export const MAX_BACKUP_MB = 200;
+
+const isOversized = (/** @type {number} */ bytes) => bytes > MAX_BACKUP_MB * 1e6;
 
 export class BackupRefused extends Error {
   /** @param {Refusal} reason */
@@ -37,9 +39,12 @@ function withSortedKeys(_key, value) {
  */
 const checksumOf = (data, digest) => digest(JSON.stringify(data ?? null, withSortedKeys));
 
-/** @type {(data: Backup, digest: Digest) => Promise<string>} */
-export const writeBackup = async (data, digest) =>
-  JSON.stringify({ app: APP, sha256: await checksumOf(data, digest), data });
+/** @type {(data: Backup, digest: Digest) => Promise<string>} Never gives a file that `readBackup` would refuse. */
+export async function writeBackup(data, digest) {
+  const text = JSON.stringify({ app: APP, sha256: await checksumOf(data, digest), data });
+  if (isOversized(new TextEncoder().encode(text).length)) throw new BackupRefused('oversized');
+  return text;
+}
 
 /**
  * @param {{ size: number, text: () => Promise<string> }} file
@@ -48,7 +53,7 @@ export const writeBackup = async (data, digest) =>
  * @returns {Promise<Backup>} Rejects with BackupRefused for a file that must not be imported.
  */
 export async function readBackup(file, newestFormat, digest) {
-  if (file.size > MAX_BACKUP_MB * 1e6) throw new BackupRefused('oversized');
+  if (isOversized(file.size)) throw new BackupRefused('oversized');
   // Trimming also takes off a byte order mark.
   const text = (await file.text()).trim();
   if (!text.includes(APP)) throw new BackupRefused('foreign');

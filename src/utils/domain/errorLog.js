@@ -5,23 +5,20 @@ const MOST_MESSAGE_LENGTH = 200;
 const MOST_FRAMES = 4;
 
 /** Where a message can hold what the user typed, chose or listens to. */
-const PERSONAL = [
-  /["'`“«][^]*["'`”»]|["`“«][^]*/g,
-  /\S*[/\\]\S*/g,
-  /[^\x20-\x7e\s](?:[^]*[^\x20-\x7e\s])?/g,
-];
+const PERSONAL = [/["'`“«][^]*/, /\S*[/\\]\S*/g, /[^\x20-\x7e\s](?:[^]*[^\x20-\x7e\s])?/g];
+const QUOTED_PROPERTY = /(property|reading) '(\w+)'/g;
 
 /** The function and its line, without the address, which names the screen's link in a browser. */
 const FRAME = /^\s*at ([\w$.<>]+) .*?(\d+:\d+)\)?$/gm;
 
 /**
- * An error's kind, its message without anything quoted, any address or any Arabic, and where it was thrown.
+ * An error's kind, its message up to any quotation and without addresses or Arabic, and where it was thrown.
  * @param {unknown} error
  */
 export function describeError(error) {
   const message = PERSONAL.reduce(
     (text, pattern) => text.replace(pattern, '…'),
-    String(error).slice(0, MOST_MESSAGE_LENGTH),
+    String(error).slice(0, MOST_MESSAGE_LENGTH).replace(QUOTED_PROPERTY, '$1 $2'),
   );
   const stack = error instanceof Error ? String(error.stack).replace(error.message, '') : '';
   const frames = [...stack.matchAll(FRAME)].slice(0, MOST_FRAMES).map(([, name, line]) => `${name} ${line}`);

@@ -77,7 +77,7 @@ export function createFilter(entries) {
 }
 
 /**
- * How far today's recitation of a chapter has come. Items with no repeat count take no part.
+ * How far the recitation of a chapter has come. Items with no repeat count take no part.
  * @param {{ id: string, repeat: number | null }[]} items
  * @param {Record<string, number>} counts
  */

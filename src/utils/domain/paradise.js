@@ -1,4 +1,4 @@
-import { phraseKey } from './tasbih.js';
+import { wordsKey } from './note.js';
 
 export const REWARDS = /** @type {const} */ (['tree', 'treasure', 'house', 'palace']);
 export const UNITS = { min: 1, max: 1_000_000 };
@@ -45,12 +45,23 @@ export function totalRewards(acts, units) {
  * @param {string} phrase
  */
 export function actOfPhrase(acts, phrase) {
-  const key = phraseKey(phrase);
+  const key = wordsKey(phrase);
   for (const act of acts) {
-    const match = Object.keys(act.phrases).find((known) => phraseKey(known) === key);
+    const match = Object.keys(act.phrases).find((known) => wordsKey(known) === key);
     if (match) return { actId: act.id, unitsPerSaying: act.phrases[match] };
   }
   return null;
+}
+
+/**
+ * A tasbih session as an entry of the garden, if its phrase is one of the acts. The two share their id and date.
+ * @param {Act[]} acts
+ * @param {import('./tasbih.js').Session} session
+ * @returns {import('../data/paradise.js').Entry | null}
+ */
+export function entryOfSession(acts, { id, phrase, count, completedAt, updatedAt }) {
+  const match = actOfPhrase(acts, phrase);
+  return match && { id, actId: match.actId, units: count * match.unitsPerSaying, createdAt: completedAt ?? updatedAt };
 }
 
 /**

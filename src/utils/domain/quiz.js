@@ -11,6 +11,7 @@ export const QUESTION_COUNTS = { min: 5, max: 30 };
 
 /** The days until a mistake returns, after each right answer in a row. One more right answer retires it. */
 const REVIEW_INTERVALS = [1, 3, 7, 14, 30];
+export const LONGEST_REVIEW_INTERVAL = Math.max(...REVIEW_INTERVALS);
 
 /**
  * An ayah is asked once, since a second question would show the first one's answer.

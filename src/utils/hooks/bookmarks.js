@@ -9,12 +9,11 @@ export function useBookmarkAt(ref) {
 
 /** Returns a function that removes a bookmark and offers to undo that. It rejects on failure. */
 export function useRemoveBookmark() {
-  const { bookmarks, notice, reportFailedSave } = useServices();
+  const { bookmarks, undo } = useServices();
   const t = useStrings();
   /** @param {import('../data/bookmarks').Bookmark} bookmark */
   return async (bookmark) => {
     await bookmarks.remove(bookmark);
-    const run = () => bookmarks.restore(bookmark).then(() => notice.set(null), reportFailedSave);
-    notice.set({ message: t.bookmarks.removed, action: { label: t.undo, run } });
+    undo.offer({ message: t.bookmarks.removed, restore: () => bookmarks.restore(bookmark) });
   };
 }

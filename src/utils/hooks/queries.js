@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createAnswers } from '../services/answers';
+import { logError } from '../services/log';
 import { useService, useServices } from './services';
 
 /** @typedef {import('../data/database').Database} Database */
@@ -36,7 +37,10 @@ export function useQuery(key, load, watch, peek) {
     let isCurrent = true;
     startLoading().then(
       (value) => isCurrent && setOutcome({ key, value }),
-      (error) => isCurrent && setOutcome({ key, error }),
+      (error) => {
+        logError('load a screen', error);
+        if (isCurrent) setOutcome({ key, error });
+      },
     );
     return () => {
       isCurrent = false;

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { logged } from '../services/log';
 import { useServices, useStore } from './services';
 
 /**
@@ -9,7 +10,7 @@ import { useServices, useStore } from './services';
 export function usePlainText(isWanted = true) {
   const { quran } = useServices();
   useEffect(() => {
-    if (isWanted) quran.loadPlainText().catch(() => {});
+    if (isWanted) quran.loadPlainText().catch(logged('read the plain text'));
   }, [quran, isWanted]);
   return useStore(quran.plainText) ?? undefined;
 }

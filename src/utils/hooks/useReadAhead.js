@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { logged } from '../services/log';
 import { useServices } from './services';
 
 const SCREEN_PAINTED_MS = 500;
@@ -10,7 +11,7 @@ export function useReadAhead() {
   useFocusEffect(
     useCallback(() => {
       // Whatever then needs the text asks again, and shows any failure.
-      const timer = setTimeout(() => quran.loadAll().catch(() => {}), SCREEN_PAINTED_MS);
+      const timer = setTimeout(() => quran.loadAll().catch(logged("read the Qur'an ahead")), SCREEN_PAINTED_MS);
       return () => clearTimeout(timer);
     }, [quran]),
   );

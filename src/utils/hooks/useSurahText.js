@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { logged } from '../services/log';
 import { useServices } from './services';
 
 /** @param {number} surah */
@@ -14,7 +15,7 @@ export function useSurahText(surah) {
     let isCurrent = true;
     quran
       .load(surah)
-      .catch(() => undefined)
+      .catch(logged('read a surah'))
       .then((loaded) => isCurrent && setOutcome({ surah, ayahs: loaded }));
     return () => {
       isCurrent = false;

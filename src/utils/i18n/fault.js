@@ -4,4 +4,7 @@ export const faultStrings = defineStrings(() => ({
   title: 'حدث خلل',
   failed: 'تعذّر عرض هذه الصفحة',
   help: 'كل ما حفظته باقٍ كما هو.',
+  copyDetails: 'انسخ تفاصيل الأعطال',
+  detailsHelp: 'سجل تقني قصير ليس فيه شيء مما كتبت',
+  copied: 'التفاصيل الآن في الحافظة، فالصقها في رسالتك',
 }));

@@ -70,12 +70,12 @@ export const libraryStrings = defineStrings((n, digits) => {
       undo: 'أنقص واحدة',
       times: counted('مرة واحدة', 'مرتان', 'مرات', 'مرة', 'مرة'),
       done: 'تمّ',
-      progress: 'ما أتممته اليوم',
+      progress: 'ما أتممته من الأذكار',
       /** @type {(done: number, total: number) => string} */
-      status: (done, total) => (done < total ? `أتممت ${outOf(done, total)}` : 'أتممتها اليوم، تقبّل الله منك'),
+      status: (done, total) => (done < total ? `أتممت ${outOf(done, total)}` : 'أتممتها، تقبّل الله منك'),
       reset: 'ابدأ العدّ من جديد',
       resetQuestion: 'هل تبدأ العدّ من جديد؟',
-      resetWarning: 'ستعود عدّادات هذا الباب إلى الصفر. ولا تحتاج إلى ذلك كل يوم، فهي تُصفَّر وحدها عند منتصف الليل.',
+      resetWarning: 'ستعود عدّادات هذا الباب إلى الصفر. ولا تحتاج إلى ذلك كل مرة، فهي تُصفَّر وحدها حين ينقضي وقتها.',
       resetConfirm: 'صفّر العدّادات',
     },
     tafsir: {

@@ -46,6 +46,7 @@ export const quizStrings = defineStrings((n) => {
 
     progress: (/** @type {number} */ number, /** @type {number} */ total) => `السؤال ${n(number)} من ${n(total)}`,
     whichAyah: 'بِمَ تبدأ الآية التالية؟',
+    whichOpening: (/** @type {string} */ surah) => `بِمَ تبدأ ${surah} بعد البسملة؟`,
     whichWord: 'ما الكلمة الناقصة؟',
     /** @type {(before: string, after: string) => string} The commas make a voice pause around the gap. */
     withGap: (before, after) => [before, 'كلمة ناقصة', after].filter(Boolean).join('، '),

@@ -12,6 +12,7 @@ import { countingIn } from './plural.js';
 function createStrings(n) {
   const counting = countingIn(n);
   const ayahs = counting('آية واحدة', 'آيتان', 'آيات', 'آية', 'آية');
+  const deletions = counting('حذف آخر', 'حذفان', 'عمليات حذف', 'عملية حذف', 'عملية حذف');
   /** @param {number} number */
   const surahTitle = (number) => `سورة ${getSurah(number).name}`;
 
@@ -23,17 +24,19 @@ function createStrings(n) {
     close: 'إغلاق',
     cancel: 'إلغاء',
     undo: 'تراجع',
+    /** @type {(message: string, earlier: number) => string} */
+    deleted: (message, earlier) => (earlier > 0 ? `${message}، وقبل ذلك ${deletions(earlier)}` : message),
     retry: 'أعد المحاولة',
     save: 'احفظ',
     loadFailed: 'تعذّر فتح هذه الصفحة',
-    loadFailedHelp: 'لم يُحذف من بياناتك شيء. تأكد من وجود مساحة فارغة في جهازك.',
+    loadFailedHelp: 'لم يُحذف من بياناتك شيء.',
     newerFormatHelp: 'حُفظت بياناتك بإصدار أحدث من هذا. حدّث التطبيق لتفتحها.',
     clearFilter: 'امسح البحث',
     outOfRange: (/** @type {import('../domain/range.js').Range} */ { min, max }) =>
       `اكتب عددًا من ${n(min)} إلى ${n(max)}.`,
     favourite: { title: 'المفضلة', add: 'أضف إلى المفضلة', remove: 'أزل من المفضلة' },
     loading: 'جارٍ التحميل',
-    saveFailed: 'تعذّر الحفظ. تأكد من وجود مساحة فارغة في جهازك ثم أعد المحاولة.',
+    saveFailed: 'تعذّر الحفظ. أعد المحاولة.',
     tabs: { home: 'الرئيسية', quran: 'القرآن', listen: 'استمع', watch: 'شاهد', me: 'أنا' },
 
     sections: {
@@ -121,7 +124,7 @@ function createStrings(n) {
       continueHere: 'تابع من هنا',
       placeMoved: 'صار هذا موضع قراءتك',
       failed: 'تعذّر فتح المصحف',
-      failedHelp: 'تأكد من وجود مساحة فارغة في جهازك. علاماتك لم تتغير.',
+      failedHelp: 'علاماتك وموضع قراءتك لم تتغير.',
       ayahHint: 'يفتح خيارات الآية',
       veiledHint: 'المس مطوّلًا لتفتح خيارات الآية',
       recited: 'تُتلى الآن',
@@ -134,14 +137,14 @@ function createStrings(n) {
       share: 'مشاركة',
       // Not «نُسخت الآية», which also says that the ayah was abrogated.
       copied: 'النص الآن في الحافظة، فالصقه حيث تريد',
-      copyFailed: 'لم يسمح الجهاز بذلك. راجع أذوناته ثم أعد المحاولة.',
+      copyFailed: 'تعذّر ذلك. أعد المحاولة.',
     },
     bookmarks: {
       title: 'العلامات',
       empty: 'لا توجد علامات بعد',
       emptyHelp: 'المس أي آية وأنت تقرأ لتضع عندها علامة.',
       failed: 'تعذّر فتح العلامات',
-      failedHelp: 'لم يُحذف منها شيء. تأكد من وجود مساحة فارغة في جهازك.',
+      failedHelp: 'لم يُحذف منها شيء.',
       newerFormatHelp: 'حُفظت بإصدار أحدث من هذا. حدّث التطبيق لتفتحها.',
       marked: 'عليها علامة',
       add: 'ضع علامة',

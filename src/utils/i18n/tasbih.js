@@ -27,7 +27,7 @@ export const tasbihStrings = defineStrings((n) => ({
   resetKeeps: 'اكتملت هذه الجلسة وستبقى في السجل.',
   resetDrops: 'لم تبلغ هدفك بعد، فلن تظهر هذه الجلسة في السجل.',
   resetConfirm: 'صفّر العدّاد',
-  changeRestarts: 'إن غيّرته بدأ العدّ من الصفر.',
+  changeRestarts: 'إن غيّرته بدأ العدّ من الصفر، وبقي عدّك الحالي في السجل.',
 
   changePhrase: (/** @type {string} */ phrase) => `غيّر الذكر: ${phrase}`,
   choosePhrase: 'اختر الذكر',
@@ -47,6 +47,9 @@ export const tasbihStrings = defineStrings((n) => ({
   planted: 'سُجّلت، افتح جنتك',
 
   history: 'سجل التسبيح',
+  unfinished: (/** @type {string} */ when) => `لم تكتمل، ${when}`,
+  inGarden: (/** @type {string} */ when) => `${when}، في جنتك`,
+  resume: 'أكملها',
   noHistory: 'لا توجد جلسات مكتملة بعد',
   noHistoryHelp: 'تظهر الجلسة هنا حين تبلغ هدفها.',
 }));

@@ -32,6 +32,7 @@ export const keyboardProps = () => undefined;
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const pageProps = {};
+export const barProps = {};
 
 /** Props for a page that scrolls. */
 export const scrollerProps = {};

@@ -33,8 +33,9 @@ export const keyboardProps = ({ role = 'button', disabled }) =>
 
 export const TAB_ROLE = 'tab';
 
-/** index.html hides a covered tab by this mark. The navigator only puts it underneath. */
+/** index.html hides a covered screen and the tab bar by these marks. The navigator only puts them underneath. */
 export const pageProps = { dataSet: { page: '' } };
+export const barProps = { dataSet: { bar: '' } };
 
 /** The arrow keys scroll only what can take the focus. */
 export const scrollerProps = { tabIndex: 0 };

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 
 // The picker's own folder, so that one deletion covers both what came in and what went out.
 const copies = () => new Directory(Paths.cache, 'DocumentPicker');
@@ -10,13 +11,20 @@ export function deleteDocumentCopies() {
   if (copies().exists) copies().delete();
 }
 
-/** @param {{ name: string, text: string }} document */
+/**
+ * @param {{ name: string, text: string }} document
+ * @returns {Promise<'saved' | 'dismissed' | 'offered'>} Android does not say what became of an offer.
+ */
 export async function saveDocument({ name, text }) {
   deleteDocumentCopies();
   const file = new File(copies(), name);
   file.create({ intermediates: true });
   file.write(text);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  // expo-sharing does not pass on what iOS reports, and React Native's own sharing takes no file on Android.
+  if (Platform.OS === 'ios')
+    return (await Share.share({ url: file.uri })).action === Share.sharedAction ? 'saved' : 'dismissed';
+  await shareAsync(file.uri, { mimeType: 'application/json' });
+  return 'offered';
 }
 
 /** @returns {Promise<{ size: number, text: () => Promise<string> } | null>} null if the user chose none. */

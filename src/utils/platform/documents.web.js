@@ -8,6 +8,7 @@ export async function saveDocument({ name, text }) {
   const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
+  return 'saved';
 }
 
 /** @type {typeof import('./documents').pickDocument} */

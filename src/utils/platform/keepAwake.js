@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { logged } from '../services/log';
 import { createQueue } from '../services/queue';
 import { watchForeground } from './system';
 
@@ -7,7 +8,7 @@ const inTurn = createQueue();
 /** @param {boolean} awake */
 function setAwake(awake) {
   // A device that refuses, as in battery saving, dims as usual.
-  inTurn(() => (awake ? activateKeepAwakeAsync() : deactivateKeepAwake())).catch(() => {});
+  inTurn(() => (awake ? activateKeepAwakeAsync() : deactivateKeepAwake())).catch(logged('keep the screen awake'));
 }
 
 /** @returns {() => void} Lets the screen sleep again. */

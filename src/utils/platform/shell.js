@@ -7,10 +7,21 @@ export { initialWindowMetrics as initialMetrics } from 'react-native-safe-area-c
 /** The native projects force right to left, and React Native then mirrors `left`. */
 export const rightToLeft = { viewProps: {}, textStart: /** @type {'left' | 'right'} */ ('left') };
 
+export const stackOptions = {};
+
 export const listProps = /** @type {const} */ ({ keyboardShouldPersistTaps: 'handled' });
 
 export function beforeLaunch() {
   preventAutoHideAsync();
+}
+
+/** @param {(error: unknown) => void} listener */
+export function watchUncaughtErrors(listener) {
+  const usual = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => {
+    listener(error);
+    usual(error, isFatal);
+  });
 }
 
 export function afterLaunch() {

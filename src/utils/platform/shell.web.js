@@ -7,9 +7,18 @@ export const initialMetrics = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
+/** A detached screen has no layout, and a list that measures its rows as zero there draws more for ever. */
+export const stackOptions = { detachPreviousScreen: false };
+
 export const listProps = {};
 
 export function beforeLaunch() {}
+
+/** @type {typeof import('./shell').watchUncaughtErrors} */
+export function watchUncaughtErrors(listener) {
+  addEventListener('error', ({ error, message }) => listener(error ?? message));
+  addEventListener('unhandledrejection', ({ reason }) => listener(reason));
+}
 
 export function afterLaunch() {
   // The development server has no service worker.

@@ -41,7 +41,8 @@ export function Factory(module) {
     /** A crash leaves a journal in the pool until its database is next used, and with no spare file nothing is saved. */
     async open_v2(/** @type {unknown[]} */ ...args) {
       const db = await open(...args);
-      await pool.addCapacity(pool.getSize() + SPARE_FILES - pool.getCapacity()).catch(() => {});
+      // On a full disk the database must still open for reading, and the first write names the cause.
+      await Promise.allSettled([pool.addCapacity(pool.getSize() + SPARE_FILES - pool.getCapacity())]);
       return db;
     },
     /** After a failed statement, the worker's "Error finalizing statement" would take the place of the cause. */

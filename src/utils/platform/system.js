@@ -5,6 +5,8 @@ export { useColorScheme as useSystemScheme } from 'react-native';
 /** Edge to edge, Android no longer makes room for its keyboard. iOS's scroll views and a browser do. */
 export const keyboardAvoidance = Platform.OS === 'android' ? 'padding' : undefined;
 
+export const systemName = () => (Platform.OS === 'web' ? navigator.userAgent : `${Platform.OS} ${Platform.Version}`);
+
 export const getLaunchLink = () => Linking.getInitialURL();
 
 /** @param {string} url */

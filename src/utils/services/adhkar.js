@@ -1,5 +1,6 @@
 import { DHIKR_COUNTS, readCounts } from '../data/dhikrCounts';
 import { readChapter } from '../data/library';
+import { logged } from './log';
 import { createStore } from './store';
 
 /** @typedef {import('../data/library').Item} Item */
@@ -11,7 +12,11 @@ import { createStore } from './store';
 export function createAdhkar({ content, user }) {
   const counts = createStore(/** @type {import('../data/dhikrCounts').DhikrCounts | null} */ (null));
   // The adhkar can be read even if the counts cannot; a tap then says that it was not saved.
-  const loadCounts = () => user.read(readCounts).then(counts.set, () => counts.set(counts.get() ?? {}));
+  const loadCounts = () =>
+    user
+      .read(readCounts)
+      .catch(logged('read the counts', counts.get() ?? []))
+      .then(counts.set);
   user.watch(DHIKR_COUNTS, loadCounts);
   loadCounts();
 

@@ -1,5 +1,6 @@
 import { allowsAds, allowsInterstitial } from '../domain/adPolicy';
 import { changeConsent, createInterstitial, gatherConsent, readConsent, startAdLibrary } from '../platform/ads';
+import { logged } from './log';
 import { createNowPlaying } from './nowPlaying';
 import { createStore } from './store';
 
@@ -36,9 +37,7 @@ export function createAds({ get, now, country, lastInterstitial }) {
   function ask() {
     hasAsked = true;
     // An ad that fails is no concern of the user's.
-    gatherConsent()
-      .then(followConsent)
-      .catch(() => {});
+    gatherConsent().then(followConsent).catch(logged('start the ads'));
   }
 
   return {
@@ -56,7 +55,7 @@ export function createAds({ get, now, country, lastInterstitial }) {
       if (!interstitial.loaded) interstitial.load();
       else if (allowsInterstitial({ ...move, isAudioOn: isAudioOn(playback.get()) })) {
         lastInterstitial.save(move.now);
-        interstitial.show().catch(() => {});
+        interstitial.show().catch(logged('show an ad'));
       }
     },
   };

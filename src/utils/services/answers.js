@@ -1,3 +1,5 @@
+import { logError } from './log';
+
 /** @typedef {import('../data/database').Database} Database */
 /** @typedef {'user' | import('./content').ContentName} Source */
 /** @typedef {(db: Database, ...args: any[]) => Promise<any>} Read */
@@ -47,7 +49,9 @@ export function createAnswers({ content, user }) {
     async readAhead(source, read, ...args) {
       try {
         if (source === 'user' || (await content.isInstalled(source))) await ask(source, read, args);
-      } catch {}
+      } catch (error) {
+        logError('read ahead', error);
+      }
     },
   };
 }

@@ -1,40 +1,75 @@
-import { mergeTables, readTables } from '../data/backup';
+import { putRows, readTables, upgradeTables } from '../data/backup';
 import { MIGRATIONS } from '../data/migrations';
 import { readBackup, writeBackup } from '../domain/backupFile';
 import { dayKey } from '../domain/hijri';
+import { mergeBackup } from '../domain/merge/backup';
+import { restoreReadingPlace } from '../domain/readingPlace';
+import { device } from '../platform/device';
 import { sha256 } from '../platform/digest';
+import { logged } from './log';
 import { createTasbih } from './tasbih';
 import { EVERYTHING } from './userData';
 
+/** @typedef {import('../data/database').Database} Database */
+/** @typedef {import('../domain/backupFile').Backup & import('../domain/merge/backup').Holdings} OpenBackup In the current format. */
+/** @typedef {Record<string, import('../domain/merge/choices').Side>} Choices */
+
 /** @param {import('./index').Services} services */
-export const createBackup = ({ get, user, settings, place, importedSettings, now }) => ({
-  /** All personal data, as one file's name and text. */
-  async make() {
-    const tasbih = get(createTasbih);
-    await tasbih.load();
-    const tables = await user.read(readTables);
-    // Taps that a full disk keeps out of the database belong in it too. An import keeps a session's later row.
-    for (const { startedAt, updatedAt, ...session } of tasbih.unsaved()) {
-      tables.tasbih_session.push({ ...session, started_at: startedAt, updated_at: updatedAt });
-    }
-    const data = {
-      format: MIGRATIONS.length,
-      exportedAt: now().getTime(),
-      settings: settings.get(),
-      readingPlace: place.get(),
-      tables,
-    };
-    return { name: `quran-companion-${dayKey(now())}.json`, text: await writeBackup(data, sha256) };
-  },
-  /** @param {Parameters<typeof readBackup>[0]} file */
-  open: (file) => readBackup(file, MIGRATIONS.length, sha256),
-  /** @param {import('../domain/backupFile').Backup} backup */
-  async restore(backup) {
-    await user
-      .write(EVERYTHING, async (db) => {
-        await importedSettings.setAside(db, backup);
-        await mergeTables(db, backup.tables);
-      })
-      .finally(() => importedSettings.settle().catch(() => {}));
-  },
-});
+export function createBackup({ get, user, settings, place, importedSettings, now }) {
+  const tasbih = get(createTasbih);
+
+  /** @type {(db: Database, backup: OpenBackup, choices?: Choices) => Promise<ReturnType<typeof mergeBackup>>} */
+  const merge = async (db, backup, choices) =>
+    mergeBackup({ tables: await readTables(db), readingPlace: place.get() }, backup, { now: now().getTime(), choices });
+
+  return {
+    /** All personal data, as one file's name and text. */
+    async make() {
+      await tasbih.load();
+      const tables = await user.read(readTables);
+      // Taps that a full disk keeps out of the database belong in it too.
+      for (const { id, phrase, target, count, startedAt, updatedAt, completedAt } of tasbih.unsaved()) {
+        const row = {
+          id,
+          phrase,
+          target,
+          count,
+          started_at: startedAt,
+          updated_at: updatedAt,
+          completed_at: completedAt,
+        };
+        tables.tasbih_session = [...tables.tasbih_session.filter((stored) => stored.id !== id), row];
+        tables.tasbih_current = [{ slot: 1, session_id: id }];
+      }
+      const data = {
+        format: MIGRATIONS.length,
+        exportedAt: now().getTime(),
+        settings: settings.get(),
+        readingPlace: place.get(),
+        tables,
+      };
+      return { name: `quran-companion-${dayKey(now())}.json`, text: await writeBackup(data, sha256) };
+    },
+    /** @type {(file: Parameters<typeof readBackup>[0]) => Promise<OpenBackup>} It changes nothing. */
+    async open(file) {
+      const backup = await readBackup(file, MIGRATIONS.length, sha256);
+      const scratch = await device.sqlite.open(':memory:');
+      const tables = await upgradeTables(scratch, backup, MIGRATIONS).finally(() => scratch.closeAsync());
+      return { ...backup, tables, readingPlace: restoreReadingPlace(backup.readingPlace) };
+    },
+    /** @param {OpenBackup} backup What the user has to choose before it is imported, each with a suggestion. */
+    findConflicts: async (backup) => (await user.read((db) => merge(db, backup))).conflicts,
+    /** @type {(backup: OpenBackup, choices?: Choices) => Promise<Record<string, number>>} Gives each table's gains. */
+    async restore(backup, choices) {
+      await tasbih.load();
+      return user
+        .write(EVERYTHING, async (db) => {
+          const { rows, gains, readingPlace } = await merge(db, backup, choices);
+          await importedSettings.setAside(db, { settings: backup.settings, readingPlace });
+          await putRows(db, rows);
+          return gains;
+        })
+        .finally(() => importedSettings.settle().catch(logged('finish an import')));
+    },
+  };
+}

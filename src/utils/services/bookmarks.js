@@ -1,7 +1,8 @@
 import { deleteBookmark, findBookmark, listBookmarks, putBookmark } from '../data/bookmarks';
-import { cleanNote } from '../domain/note';
+import { cleanNote, MAX_NOTE_LENGTH, typedLength } from '../domain/note';
 import { isSameAyah } from '../domain/quran';
 import { NewerFormatError } from '../data/migrations';
+import { logError } from './log';
 import { createStore } from './store';
 
 /** @typedef {import('../data/bookmarks').Bookmark} Bookmark */
@@ -24,7 +25,10 @@ export function createBookmarks(user, { now, newId }) {
   const load = () =>
     (latestLoad = user.read(listBookmarks).then(
       (items) => store.set({ status: 'ready', items }),
-      (error) => store.set({ status: error instanceof NewerFormatError ? 'newerFormat' : 'failed', items: [] }),
+      (error) => {
+        logError('read the bookmarks', error);
+        store.set({ status: error instanceof NewerFormatError ? 'newerFormat' : 'failed', items: [] });
+      },
     ));
   user.watch(TOPIC, load);
 
@@ -48,16 +52,18 @@ export function createBookmarks(user, { now, newId }) {
      * @param {AyahRef} ref
      * @param {string} note
      */
-    save: ({ surah, ayah }, note) =>
-      put({ surah, ayah }, (stored) => ({
+    async save({ surah, ayah }, note) {
+      if (typedLength(note) > MAX_NOTE_LENGTH) throw new RangeError('The note is too long');
+      await put({ surah, ayah }, (stored) => ({
         ...(stored ?? { id: newId(), surah, ayah, createdAt: now().getTime() }),
         note: cleanNote(note),
-      })),
+      }));
+    },
     /**
-     * Undoes a removal, unless the ayah has been bookmarked again since.
+     * Undoes a removal. If the ayah has been bookmarked again since, only a note written there stays instead.
      * @param {Bookmark} bookmark
      */
-    restore: (bookmark) => put(bookmark, (stored) => stored ?? bookmark),
+    restore: (bookmark) => put(bookmark, (stored) => (stored?.note ? stored : bookmark)),
     /** @param {Bookmark} bookmark */
     remove: ({ id }) => change((db) => deleteBookmark(db, id)),
   };

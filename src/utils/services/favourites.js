@@ -1,4 +1,5 @@
 import { addFavourite, FAVOURITES, readFavouriteKeys, removeFavourite } from '../data/favourites';
+import { logged } from './log';
 import { createStore } from './store';
 
 /** @typedef {import('../data/favourites').FavouriteType} FavouriteType */
@@ -10,7 +11,7 @@ import { createStore } from './store';
 export function createFavourites({ user, now, reportFailedSave }) {
   const keys = createStore(/** @type {Set<string>} */ (new Set()));
   // Hearts that cannot be read show as empty, and a tap on one reports the failure.
-  const load = () => user.read(readFavouriteKeys).then(keys.set, () => {});
+  const load = () => user.read(readFavouriteKeys).then(keys.set, logged('read the favourites'));
   user.watch(FAVOURITES, load);
   load();
   return {

@@ -16,7 +16,7 @@ const KEY = 'importedSettings';
 export const createImportedSettings = ({ storage, random, country }, { user, settings, place }) => ({
   /**
    * @param {import('../data/database').Database} db In the import's transaction.
-   * @param {import('../domain/backupFile').Backup} backup
+   * @param {Pick<import('../domain/backupFile').Backup, 'settings' | 'readingPlace'>} backup With the place that was chosen.
    */
   async setAside(db, backup) {
     const stamp = 1 + Math.floor(random() * 2 ** 30);
@@ -29,8 +29,8 @@ export const createImportedSettings = ({ storage, random, country }, { user, set
     const stamped = 'SELECT 1 FROM pragma_application_id WHERE application_id = ?';
     if ((await user.read((db) => db.getAllAsync(stamped, [aside.stamp]))).length > 0) {
       await settings.save(restoreSettings(aside.settings, country()));
-      const theirs = restoreReadingPlace(aside.place);
-      if (theirs && theirs.updatedAt > (place.get()?.updatedAt ?? -1)) await place.save(theirs);
+      const chosen = restoreReadingPlace(aside.place);
+      if (chosen) await place.save(chosen);
     }
     await storage.removeItem(KEY);
   },

@@ -16,6 +16,7 @@ import { createPlayer } from './player';
 import { createQuranText } from './quranText';
 import { createStore } from './store';
 import { createStoredValue } from './storedValue';
+import { createUndo } from './undo';
 import { createUpdates } from './updates';
 import { createTasbih } from './tasbih';
 import { createUserData } from './userData';
@@ -48,6 +49,7 @@ export function createServices(device) {
     logError('save', error);
     notice.set({ message: isDiskFull(error) ? DISK_FULL.save : stringsFor(settings.get().digits).saveFailed, action });
   };
+  const undo = createUndo(reportFailedSave);
   const settings = createStoredValue(
     device.storage,
     'settings',
@@ -78,6 +80,7 @@ export function createServices(device) {
     launch,
     log,
     notice,
+    undo,
     settings,
     place,
     lastInterstitial,
@@ -91,6 +94,11 @@ export function createServices(device) {
     newId: device.newId,
     random: device.random,
     reportFailedSave,
+    /** @type {(task: string, message: string) => (error: unknown) => void} A handler that logs a failure and shows it. */
+    reportAs: (task, message) => (error) => {
+      logError(task, error);
+      notice.set({ message });
+    },
     /** @param {Promise<number | undefined>} [linkedSurah] The surah that the app was launched to show. */
     start: (linkedSurah) =>
       Promise.all([openStorage(linkedSurah), device.loadFonts()]).then(
@@ -101,7 +109,11 @@ export function createServices(device) {
         },
       ),
     /** @param {import('../domain/quran').AyahRef} ref */
-    savePlace: ({ surah, ayah }) => place.save({ surah, ayah, updatedAt: device.now().getTime() }),
+    savePlace({ surah, ayah }) {
+      // Someone who only reads never writes to the database, which would ask for this.
+      device.protectStorage();
+      return place.save({ surah, ayah, updatedAt: device.now().getTime() });
+    },
     /** @param {Partial<import('../domain/settings').Settings>} change */
     changeSettings: (change) => settings.save({ ...settings.get(), ...change }),
     /**
@@ -127,6 +139,7 @@ export function createServices(device) {
       await get(createTasbih).forgetUnsaved();
       deleteDocumentCopies();
       // A waiting "undo" would bring a bookmark back.
+      undo.forget();
       notice.set(null);
       await Promise.all([
         user.clear(),

@@ -1,4 +1,5 @@
 import { mergeGroup } from '../data/searchMerge';
+import { logError } from './log';
 import { PREVIEW_SIZE } from './search';
 
 /** @typedef {Omit<import('./search').ShownGroup, 'list'>} ShownGroup */
@@ -18,7 +19,8 @@ export async function addHits(read, words, groups, hits) {
     try {
       const merged = await mergeGroup(read, words, { type, local, hits });
       if (merged) return { ...merged, serial: local?.serial ?? 0, preview: await merged.page(0, PREVIEW_SIZE) };
-    } catch {
+    } catch (error) {
+      logError('search online', error);
       // What the device cannot read, it cannot open either. The local search has already said so.
     }
     return local;

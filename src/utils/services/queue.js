@@ -8,7 +8,7 @@ export function createQueue() {
    */
   return (task) => {
     const result = last.then(task);
-    last = result.catch(() => {});
+    last = Promise.allSettled([result]);
     return result;
   };
 }

@@ -1,4 +1,5 @@
 import { createSources, doubtfulLast, isDoubtful } from '../data/search';
+import { logError, logged } from './log';
 
 export const PREVIEW_SIZE = 3;
 /** A query's first group is shown at once. The rest wait this long, in case another key is coming. */
@@ -29,7 +30,7 @@ export function createSearch({ content }) {
   return {
     /** Gets ready while the first word is typed. A source that fails here is tried again by the first query. */
     async prepare() {
-      for (const source of sources) await source.prepare().catch(() => {});
+      for (const source of sources) await source.prepare().catch(logged('prepare the search'));
     },
 
     /**
@@ -70,7 +71,8 @@ export function createSearch({ content }) {
           const [group] = await source.find(query, (other) => other === type, turn);
           if (!group || !isWanted) return undefined;
           return { ...group, serial: (groupCount += 1), preview: await group.page(0, PREVIEW_SIZE) };
-        } catch {
+        } catch (error) {
+          logError('search', error);
           failed.push(...source.types.filter((other) => pending.includes(other)));
           return undefined;
         } finally {

@@ -1,3 +1,4 @@
+import { logged } from './log';
 import { createStore } from './store';
 
 /**
@@ -13,7 +14,7 @@ import { createStore } from './store';
  * @param {(stored: unknown) => T} restore Makes a valid value of whatever was stored.
  * @param {(error: unknown) => void} [onSaveFailed]
  */
-export function createStoredValue(storage, key, restore, onSaveFailed) {
+export function createStoredValue(storage, key, restore, onSaveFailed = logged(`save ${key}`)) {
   const store = createStore(restore(null));
   let isBehind = false;
 
@@ -32,17 +33,17 @@ export function createStoredValue(storage, key, restore, onSaveFailed) {
       const stored = await storage
         .getItem(key)
         .then((json) => JSON.parse(json ?? 'null'))
-        .catch(() => null);
+        .catch(logged(`read ${key}`, null));
       store.set(restore(stored));
     },
     /** @param {T} value */
     save(value) {
       store.set(value);
-      return write().catch((error) => onSaveFailed?.(error));
+      return write().catch(onSaveFailed);
     },
     /** Quietly tries again, if the last save failed. */
     async catchUp() {
-      if (isBehind) await write().catch(() => {});
+      if (isBehind) await write().catch(logged(`save ${key}`));
     },
     async clear() {
       isBehind = false;

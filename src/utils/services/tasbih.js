@@ -1,40 +1,57 @@
-import { findCurrentSession, saveSession, TASBIH } from '../data/tasbih';
-import { counted, isSession, MAX_COUNT, nextSession, USUAL_TARGETS } from '../domain/tasbih';
+import { findEntry, listActs, lowerEntry, PARADISE, saveEntry } from '../data/paradise';
+import { findCurrentSession, saveCurrentSession, TASBIH } from '../data/tasbih';
+import { entryOfSession } from '../domain/paradise';
+import { isComplete, isOver, newSession, restoreSession, USUAL_TARGETS, withCount } from '../domain/tasbih';
 import { PHRASES } from '../i18n/tasbih';
 import { device } from '../platform/device';
 import { vibrate } from '../platform/system';
+import { logged } from './log';
 import { createStore } from './store';
 import { createStoredValue } from './storedValue';
 import { EVERYTHING } from './userData';
 
 /** @typedef {import('../domain/tasbih').Session} Session */
+/** @typedef {import('../data/paradise').Entry} Entry */
+
+const FIRST_GOAL = { phrase: PHRASES[0], target: USUAL_TARGETS[0] };
 
 /** @type {(stored: unknown) => Session[]} */
-const restoreSessions = (stored) => (Array.isArray(stored) ? stored.filter(isSession) : []);
+const restoreSessions = (stored) => (Array.isArray(stored) ? stored.flatMap((one) => restoreSession(one) ?? []) : []);
 
 /**
  * The counter. A tap shows at once, and a transaction takes longer than a quick thumb. So each tap is first
  * noted in key-value storage, and stays there until the database has it: a kill in between loses nothing.
  * @param {import('./index').Services} services
  */
-export function createTasbih({ user, now, newId, reportFailedSave }) {
+export function createTasbih({ user, content, now, newId, reportFailedSave }) {
   const current = createStore(/** @type {Session | null} */ (null));
-  // A failure to note a tap matters only if the database fails too, and that is reported.
+  // The current one is last. A failure to note a tap matters only if the database fails too, and that is reported.
   const unsaved = createStoredValue(device.storage, 'unsavedTasbih', restoreSessions);
   /** @type {Promise<void> | undefined} */
   let saving;
   /** @type {Promise<void> | undefined} */
   let recovered;
 
+  /** @type {(session: Session, sent: Entry) => Promise<void>} Taps that are taken back leave the garden too. */
+  async function keepGardenInStep(session, sent) {
+    const acts = await content.read('catalog', listActs).catch(logged("read the garden's acts", []));
+    const entry = entryOfSession(acts, session);
+    if (entry && entry.units < sent.units) await user.write([PARADISE, TASBIH], (db) => lowerEntry(db, entry));
+  }
+
   async function drain() {
     while (unsaved.get().length > 0) {
-      /** @type {Session[]} */
-      let written = [];
-      await user.write(TASBIH, async (db) => {
-        written = unsaved.get();
-        for (const session of written) await saveSession(db, session);
+      const written = await user.write(TASBIH, async (db) => {
+        /** @type {Map<Session, Entry | null>} */
+        const inGarden = new Map();
+        for (const session of unsaved.get()) {
+          await saveCurrentSession(db, session);
+          inGarden.set(session, await findEntry(db, session.id));
+        }
+        return inGarden;
       });
-      unsaved.save(unsaved.get().filter((session) => !written.includes(session)));
+      for (const [session, sent] of written) if (sent) await keepGardenInStep(session, sent);
+      unsaved.save(unsaved.get().filter((session) => !written.has(session)));
     }
   }
 
@@ -53,33 +70,22 @@ export function createTasbih({ user, now, newId, reportFailedSave }) {
     // On a full disk the counter still opens, at the taps that the database lacks.
     await flush().catch(reportFailedSave);
     const stored = await user.read(findCurrentSession);
-    const noted = unsaved.get().at(-1);
-    const latest = noted && noted.startedAt >= (stored?.startedAt ?? 0) ? noted : stored;
-    const startedAt = now().getTime();
-    const first = {
-      id: newId(),
-      phrase: PHRASES[0],
-      target: USUAL_TARGETS[0],
-      count: 0,
-      startedAt,
-      updatedAt: startedAt,
-    };
     // A tap during the read is newer than what was read.
-    if (!current.get()) current.set(latest ?? first);
+    if (!current.get()) current.set(unsaved.get().at(-1) ?? stored ?? newSession(FIRST_GOAL, newId(), now().getTime()));
     return true;
   }
 
   /** The controls are drawn only once there is a session. */
   const session = () => /** @type {Session} */ (current.get());
-  /** @param {Partial<import('../domain/tasbih').Goal>} [goal] */
-  const restart = (goal = {}) => change(nextSession(session(), goal, { id: newId(), now: now().getTime() }));
+  const start = (/** @type {import('../domain/tasbih').Goal} */ goal) =>
+    change(newSession(goal, newId(), now().getTime()));
+  const setCount = (/** @type {number} */ count) => change(withCount(session(), count, now().getTime()));
 
   user.watch(EVERYTHING, () => current.set(null));
 
   return {
     current,
     load,
-    restart,
     /** The sessions that the database does not have yet, after `load`. */
     unsaved: unsaved.get,
     /** Quietly tries again, if a save failed. */
@@ -87,14 +93,26 @@ export function createTasbih({ user, now, newId, reportFailedSave }) {
     /** For "clear all my data", before the database goes. */
     forgetUnsaved: unsaved.clear,
     tap() {
-      if (session().count === MAX_COUNT) restart();
-      change(counted(session(), 1, now().getTime()));
+      if (isOver(session(), now())) start(session());
+      setCount(session().count + 1);
       if (session().count === session().target) vibrate();
     },
-    undo: () => change(counted(session(), -1, now().getTime())),
+    undo: () => setCount(Math.max(session().count - 1, 0)),
+    /** A complete session stays in the history, and any other is dropped. */
+    restart() {
+      if (!isComplete(session())) setCount(0);
+      start(session());
+    },
     /** @param {Partial<import('../domain/tasbih').Goal>} goal Choosing what is already chosen keeps the count. */
     choose({ phrase = session().phrase, target = session().target }) {
-      if (phrase !== session().phrase || target !== session().target) restart({ phrase, target });
+      if (phrase !== session().phrase || target !== session().target) start({ phrase, target });
     },
+    /** @param {Session} unfinished From the history. */
+    async resume(unfinished) {
+      await load();
+      change(unsaved.get().find(({ id }) => id === unfinished.id) ?? unfinished);
+    },
+    /** @param {Entry} entry */
+    sendToGarden: (entry) => user.write([PARADISE, TASBIH], (db) => saveEntry(db, entry)).catch(reportFailedSave),
   };
 }

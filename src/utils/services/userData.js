@@ -40,10 +40,11 @@ export function createUserData({ sqlite, protectStorage }, onDiskFull) {
       throw error;
     });
 
-  /** @param {string} changed */
-  function announce(changed) {
+  /** @param {string | string[]} topics */
+  function announce(topics) {
+    const changed = [topics].flat();
     revision += 1;
-    watchers.forEach(({ topic, listener }) => (changed === EVERYTHING || changed === topic) && listener());
+    watchers.forEach(({ topic, listener }) => (topics === EVERYTHING || changed.includes(topic)) && listener());
   }
 
   return {
@@ -51,8 +52,8 @@ export function createUserData({ sqlite, protectStorage }, onDiskFull) {
     /** Changes with every write. */
     revision: () => revision,
     /**
-     * Runs a task as one transaction, then tells the topic's watchers.
-     * @type {<T>(topic: string, task: (db: Database) => Promise<T>) => Promise<T>}
+     * Runs a task as one transaction, then tells the watchers of its topic or topics.
+     * @type {<T>(topic: string | string[], task: (db: Database) => Promise<T>) => Promise<T>}
      */
     write: (topic, task) =>
       withDatabase(async (db) => {

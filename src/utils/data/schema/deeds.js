@@ -1,6 +1,6 @@
 /**
  * A plan holds from its day until the deed's next plan, so an edit never reaches a past day. The first
- * plan is the deed's start. A plan with no target is a yes or no, whose entry is 1.
+ * plan is the deed's start. A plan with no target is a yes or no.
  */
 export const DEEDS_TABLES = `
   CREATE TABLE deed (

@@ -1,5 +1,3 @@
-// Nothing is flagged, so that two devices' rows merge: the current session is the last one started,
-// and a session is complete when its count has reached its target.
 export const TASBIH_TABLES = `
   CREATE TABLE tasbih_session (
     id TEXT PRIMARY KEY NOT NULL,

@@ -1,0 +1,5 @@
+import { AlertText } from '../../components/Text';
+
+/** @param {{ outcome: import('./useTask').Outcome | null }} props */
+export const TaskOutcome = ({ outcome }) =>
+  outcome && <AlertText color={outcome.failed ? 'danger' : 'accent'}>{outcome.message}</AlertText>;
