@@ -59,10 +59,7 @@ async function run() {
   if (values.help) return console.log(USAGE);
   if (command === 'serve' && paths.length === 0) return serve(!values['no-app']);
   if (command !== 'publish' || paths.length !== 2) throw new InputError(USAGE);
-  return publishPack(paths[0], paths[1], values.encoding).catch((error) => {
-    error.message += '\nNothing was published.';
-    throw error;
-  });
+  return publishPack(paths[0], paths[1], values.encoding).catch((error) => exitWith(error, 'Nothing was published.'));
 }
 
 await run().catch(exitWith);

@@ -3,6 +3,9 @@ import path from 'node:path';
 import send from 'send';
 import { pump } from './pump.js';
 
+/** What a request's key can cause. Any other failure is the server's, and must not be cached as a 404. */
+const NO_SUCH_FILE = ['ENOENT', 'ENOTDIR', 'ENAMETOOLONG', 'ELOOP', 'EINVAL', 'ERR_INVALID_ARG_VALUE'];
+
 /**
  * The file that a key names, unless it is hidden or, even by a link, outside the folder.
  * @param {string} folder
@@ -13,8 +16,9 @@ export async function findFile(folder, key) {
   try {
     const [root, file] = await Promise.all([realpath(folder), realpath(path.join(folder, key))]);
     return file.startsWith(path.join(root, path.sep)) && (await stat(file)).isFile() ? file : null;
-  } catch {
-    return null;
+  } catch (error) {
+    if (NO_SUCH_FILE.includes(Reflect.get(Object(error), 'code'))) return null;
+    throw error;
   }
 }
 
@@ -30,7 +34,10 @@ export function sendFile(reply, file) {
   const sender = send(reply.request.raw, encodeURIComponent(path.basename(file)), { root: path.dirname(file) });
   // The library decides what to send, and calls this to send it.
   const stream = (/** @type {string} */ _file, /** @type {{ start: number }} */ { start }) =>
-    pump(file, start, Number(raw.getHeader('content-length')), raw).catch(() => raw.destroy());
+    pump(file, start, Number(raw.getHeader('content-length')), raw).catch((error) => {
+      console.error(`Sending a file failed: ${error.code ?? error.message}`);
+      raw.destroy();
+    });
   Object.assign(sender, { stream })
     .on('headers', (_response, _file, { mtimeMs, size }) => {
       headers.forEach(([name, value]) => raw.setHeader(name, value ?? ''));

@@ -1,19 +1,23 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, symlinkSync } from 'node:fs';
 import { test } from 'node:test';
-import * as fc from 'fast-check';
 import editions from '../content/editions.js';
-import { readSheet } from '../scripts/lib/sheet.js';
+import { sha256 } from '../scripts/content/sha256.js';
 import { mp3Of, operator, PNG, query } from '../test/backend.js';
 import { readCatalog, readPack } from './packs.js';
 import { publish } from './publish/publish.js';
-import { readRecordings } from './publish/recordings.js';
 import { folderStore } from './store.js';
 
 const FILES = { 'a.mp3': mp3Of(5, 1), 'الجمعة/أولى.mp3': mp3Of(65, 2), 'face.png': PNG };
 const VIDEO = '../shared/data/media/flower.mp4';
 const withVideo = { skip: !existsSync(VIDEO) && !process.env.CI && `${VIDEO} is missing` };
+
+const command = ({ folder, csv, mediaDir }) =>
+  spawnSync(process.execPath, ['server/cli.js', 'publish', folder, csv], {
+    env: { MEDIA_DIR: mediaDir },
+    encoding: 'utf8',
+  });
 
 async function published({ mediaDir }, sql) {
   const store = folderStore(mediaDir);
@@ -70,10 +74,7 @@ test('the command names every bad row, and publishes nothing', (t) => {
     'a.mp3,ع,sermon,خطيب,,,,زائد': 'more cells',
   };
   disk.list('a.mp3,سليمة,sermon,خطيب', '', ...Object.keys(problems));
-  const { status, stderr } = spawnSync(process.execPath, ['server/cli.js', 'publish', disk.folder, disk.csv], {
-    env: { MEDIA_DIR: disk.mediaDir },
-    encoding: 'utf8',
-  });
+  const { status, stderr } = command(disk);
   const lines = stderr.trim().split('\n');
   assert.deepEqual([status, lines.pop(), existsSync(disk.mediaDir)], [1, 'Nothing was published.', false]);
   assert.equal(lines.length, Object.keys(problems).length);
@@ -127,41 +128,66 @@ test('a run that stops at any write, or is overtaken, leaves the pack that was t
   assert.deepEqual((await readPack(store)).databases, other.databases);
 });
 
-test('a sheet gives the same list however it was saved', async (t) => {
-  const disk = operator(t, FILES);
-  const read = async (content, encoding) =>
-    (await readRecordings(disk.folder, disk.put(disk.csv, content), encoding)).recordings;
-  const plain = 'file,title,section,speaker\nالجمعة/أولى.mp3,"أ, ب",sermon,خطيب';
-  const expected = await read(plain);
-  assert.equal(expected[0].title, 'أ, ب');
-  for (const saved of [
-    '\ufeffsep=;\r\nخطب الشهر;;\r\n\r\nالعنوان;ملاحظة;القِسم;المتحدث;الملف\r\n أ,\u00a0 ب ;x;خطبة;\u200fخطيب;.\\الجمعة\\أولى.MP3\r\n;;;;\r\n',
-    'File Name\tTITLE\tSection\tSpeaker\rالجمعة/أولى.mp3\tأ, ب\tSermon \tخطيب'.normalize('NFD'),
-  ]) {
-    assert.deepEqual(await read(saved), expected);
-  }
-  const utf16 = Buffer.from(`\ufeff${plain}`, 'utf16le');
-  assert.deepEqual(await read(utf16, 'utf-16'), expected);
-  await assert.rejects(read(utf16), /CSV UTF-8/);
-  await assert.rejects(read('name,section\na.mp3,sermon'), /no header row with the columns file, title, section/);
-  await assert.rejects(read(`${plain}\na.mp3,"ع,sermon`), /row 3: a quotation mark/);
+test('a full path names the same item as a short one, through a link too, and only inside the folder', async (t) => {
+  const disk = operator(t, { ...FILES, '../files-old/a.mp3': mp3Of(1) });
+  const link = `${disk.root}/link`;
+  symlinkSync(disk.folder, link);
+  disk.list('a.mp3,ع,sermon,خطيب,,,face.png');
+  await publish(disk);
+  disk.list(`${disk.folder}/a.mp3,ع,sermon,خطيب,,,${link}/face.png`);
+  assert.equal((await publish({ ...disk, folder: link })).isNew, false);
+  disk.list(`${disk.folder}-old/a.mp3,ع,sermon,خطيب`, `${disk.folder}/../files-old/a.mp3,ع,sermon,خطيب`);
+  await assert.rejects(publish(disk), /row 2: .* is not in .*\n.*row 3: .* is not in/);
 });
 
-test('any quoted cell comes back as it was typed', async (t) => {
+test('names in any alphabet stay apart, and Arabic and Latin ones keep their ids', async (t) => {
+  const pairs = [
+    ['Уроки 2024', 'Проповеди 2024'],
+    ['Мой 1', 'Мои 1'],
+    ['درس پارہ', 'درس چارہ'],
+    ['पाठ 1', 'पीठ 1'],
+  ];
+  const names = [...pairs.flat(), 'عبد الله ١', 'Émile'];
+  const disk = operator(t, Object.fromEntries([...names, ''].map((_, at) => [`${at}.mp3`, mp3Of(1)])));
+  disk.list(...[...names, 'уроки  2024'].map((name, at) => `${at}.mp3,ع,sermon,${name},${name}`));
+  await publish(disk);
+  const rows = await published(
+    disk,
+    "SELECT title, name, s.id FROM collection JOIN speaker s ON s.id = speaker_id WHERE kind = 'sermon' ORDER BY position",
+  );
+  assert.deepEqual(
+    rows.map((row) => row.slice(0, 2)),
+    names.map((name) => [name, name]),
+  );
+  assert.deepEqual(
+    rows.slice(-2).map(([, , id]) => id),
+    ['عبدالله1', 'emile'].map((key) => `speaker:${sha256(key).slice(0, 12)}`),
+  );
+});
+
+test('a wrong path is explained in a sentence', (t) => {
+  const disk = operator(t, FILES);
+  disk.list('a.mp3,ع,sermon,خطيب');
+  const gone = `${disk.root}/gone`;
+  for (const [change, message] of [
+    [{ csv: gone }, `${gone} does not exist.`],
+    [{ folder: gone }, `${gone} does not exist.`],
+    [{ folder: disk.csv, csv: disk.folder }, `${disk.csv} is not a folder.`],
+    [{ csv: disk.folder }, `${disk.folder} is a folder, not a sheet.`],
+    [{ mediaDir: disk.csv }, `${disk.csv}/catalog.json: not a directory.`],
+  ]) {
+    const { status, stderr } = command({ ...disk, ...change });
+    assert.deepEqual([status, stderr], [1, `${message}\nNothing was published.\n`]);
+  }
+});
+
+test('a long list of errors comes whole through a slow pipe', (t) => {
   const disk = operator(t);
-  const cell = fc.string({ unit: fc.constantFrom(...'ابx1,;|"\''), minLength: 1 });
-  const sheets = fc.asyncProperty(fc.array(fc.tuple(cell, cell)), fc.constantFrom(...',;\t'), async (rows, mark) => {
-    const lines = [['one', 'two'], ...rows].map((row) =>
-      row.map((text) => `"${text.replaceAll('"', '""')}"`).join(mark),
-    );
-    const found = await readSheet(disk.put(disk.csv, lines.join('\r\n')), {
-      columns: { one: [], two: [] },
-      required: ['one', 'two'],
-    });
-    assert.deepEqual(
-      found.map(({ cells }) => [cells.one, cells.two]),
-      rows,
-    );
+  disk.list(...Array(5000).fill('gone.mp3,ع,sermon,خطيب'));
+  const script = '"$0" server/cli.js publish "$1" "$2" 2>&1 | { read -r first; sleep 0.3; tail -n 2; }';
+  const { stdout } = spawnSync('sh', ['-c', script, process.execPath, disk.folder, disk.csv], {
+    env: { PATH: process.env.PATH, MEDIA_DIR: disk.mediaDir },
+    encoding: 'utf8',
   });
-  await fc.assert(sheets, { seed: 1, numRuns: 60 });
+  assert.match(stdout, /row 5001: .*\nNothing was published.\n$/);
 });

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { readManifest } from '../lib/manifest.js';
 
 const SERVER_ONLY = [
+  '@exodus/bytes',
   '@fastify/cors',
   'aws4fetch',
   'better-sqlite3',

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
-import { readdir } from 'node:fs/promises';
+import { readdir, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { fileTypeFromFile } from 'file-type';
 import { parseFile } from 'music-metadata';
@@ -22,8 +22,11 @@ const looseName = (/** @type {string} */ name) =>
 
 /** @type {(file: string, name: string, kind: 'audio' | 'video') => Promise<number>} */
 async function readDuration(file, name, kind) {
-  const metadata = await parseFile(file, { duration: true, skipCovers: true }).catch(() => null);
-  const { duration, hasVideo = false } = metadata?.format ?? {};
+  const metadata = await parseFile(file, { duration: true, skipCovers: true }).catch((error) => {
+    if (error.syscall) throw error;
+    throw new InputError(`"${name}" cannot be read as ${FORMATS[kind].names}: ${error.message}`);
+  });
+  const { duration, hasVideo = false } = metadata.format;
   if (!duration) throw new InputError(`"${name}" has no duration that can be read. It may be damaged or silent.`);
   if (hasVideo !== (kind === 'video')) throw new InputError(`"${name}" is not ${FORMATS[kind].names}.`);
   return Math.max(1, Math.round(duration));
@@ -34,11 +37,16 @@ async function readDuration(file, name, kind) {
  * @param {string} folder
  */
 export async function openMediaFolder(folder) {
+  if (!(await stat(folder)).isDirectory()) throw new InputError(`${folder} is not a folder.`);
+  const roots = [path.resolve(folder), await realpath(folder)];
+  /** @type {(name: string) => string[]} A sheet gives a path in the folder, or a full one. */
+  const pathsOf = (name) => [name, ...roots.map((root) => path.join(root, name))];
   /** @type {Map<string, string[]>} */
   const listed = new Map();
   for (const entry of await readdir(folder, { recursive: true, withFileTypes: true })) {
     const name = path.relative(folder, path.join(entry.parentPath, entry.name));
-    if (entry.isFile()) listed.set(looseName(name), [...(listed.get(looseName(name)) ?? []), name]);
+    if (!entry.isFile()) continue;
+    for (const key of new Set(pathsOf(name).map(looseName))) listed.set(key, [...(listed.get(key) ?? []), name]);
   }
   /** @type {Map<string, Blob>} The files that have been taken, by their keys in the store. */
   const uploads = new Map();
@@ -46,7 +54,7 @@ export async function openMediaFolder(folder) {
   /** @param {string} name */
   function find(name) {
     const matches = listed.get(looseName(name)) ?? [];
-    const found = matches.length === 1 ? matches[0] : matches.find((match) => match === name);
+    const found = matches.length === 1 ? matches[0] : matches.find((match) => pathsOf(match).includes(name));
     if (!found) throw new InputError(`"${name}" is not in ${folder}.`);
     return found;
   }

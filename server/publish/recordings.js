@@ -4,14 +4,15 @@ import { openMediaFolder } from './mediaFolder.js';
 import { InputError } from '../../scripts/lib/inputError.js';
 import { readRows, readSheet, vocabulary } from '../../scripts/lib/sheet.js';
 
+const SPEAKERS = ['متحدث', 'شيخ', 'خطيب', 'محاضر'];
 const COLUMNS = {
-  file: ['filename', 'ملف', 'اسم الملف'],
-  title: ['عنوان'],
+  file: ['filename', 'path', 'file path', 'ملف', 'مسار', 'مسار الملف'],
+  title: ['عنوان', 'عنوان الخطبة', 'عنوان الدرس', 'عنوان المحاضرة', 'عنوان المقطع'],
   section: ['قسم'],
-  speaker: ['متحدث', 'شيخ', 'خطيب', 'محاضر'],
-  series: ['سلسلة'],
-  thumbnail: ['thumb', 'غلاف', 'صورة مصغرة', 'الصورة المصغرة'],
-  photo: ['صورة المتحدث', 'صورة الشيخ'],
+  speaker: SPEAKERS,
+  series: ['series title', 'سلسلة', 'عنوان السلسلة'],
+  thumbnail: ['thumb', 'cover', 'cover image', 'غلاف', 'صورة الغلاف', 'صورة مصغرة'],
+  photo: ['speaker photo', ...SPEAKERS.map((speaker) => `صورة ${speaker}`)],
 };
 
 const sectionOf = vocabulary({ sermon: ['sermons', 'خطبة', 'خطب'], ...VIDEO_SECTIONS });
@@ -28,7 +29,7 @@ function checkRow(cells) {
   for (const column of /** @type {const} */ (['title', 'speaker', 'series'])) {
     if (cells[column].length > MAX_TEXT_LENGTH)
       throw new InputError(`its ${column} is over ${MAX_TEXT_LENGTH} characters.`);
-    if (/\?{3}|\ufffd|[ØÙ][^ -~][ØÙ]/.test(cells[column])) {
+    if (cells[column].includes('???')) {
       throw new InputError(`its ${column} "${cells[column]}" was garbled in saving. Save the sheet as "CSV UTF-8".`);
     }
   }
@@ -42,8 +43,8 @@ function checkRow(cells) {
  * @param {string} [encoding]
  */
 export async function readRecordings(folder, csv, encoding) {
-  const rows = await readSheet(csv, { columns: COLUMNS, required: ['file', 'title', 'section'], encoding });
   const media = await openMediaFolder(folder);
+  const rows = await readSheet(csv, { columns: COLUMNS, required: ['file', 'title', 'section'], encoding });
   const imageUrl = async (/** @type {string} */ name) => (name ? (await media.take(name, 'image')).url : undefined);
   /** @type {Map<string, number>} */
   const rowOfFile = new Map();

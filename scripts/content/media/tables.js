@@ -1,3 +1,4 @@
+import { fold } from '../../../src/utils/domain/arabic.js';
 import { searchKey } from '../../../src/utils/domain/searchKey.js';
 import { writeCollections } from '../audio/tables.js';
 import { sha256 } from '../sha256.js';
@@ -36,8 +37,18 @@ export const VIDEO_TABLE = `
 
 const SINGLES_TITLE = 'خطب ومحاضرات';
 
-/** One key for all the ways of typing a name. */
-const keyOf = (/** @type {string} */ name) => sha256(searchKey(name) || name).slice(0, 12);
+/** Letters, marks and digits of other alphabets than the Arabic and the Latin, which a search key leaves out. */
+const OTHER_LETTERS = /(?![ء-يa-z\d٠-٩۰-۹\u0300-\u036f])[\p{L}\p{M}\p{N}]/u;
+
+/**
+ * One key for all the ways of typing a name.
+ * @param {string} name
+ */
+function keyOf(name) {
+  const letters = fold(name).toLowerCase();
+  const key = searchKey(name) && OTHER_LETTERS.test(letters) ? letters : searchKey(name);
+  return sha256(key || name).slice(0, 12);
+}
 
 /** @type {(db: Database, origin: string, sermons: Recording[]) => void} */
 function writeSermons(db, origin, sermons) {
