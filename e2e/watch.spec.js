@@ -1,5 +1,5 @@
 import { serveMedia } from '../test/mediaServer.js';
-import { addVideos, offerPack, packedDatabase } from '../test/packs.js';
+import { addVideos, offerPack, oldCatalog, packedDatabase } from '../test/packs.js';
 import { button, expect, killAndReopen, nameBackend, shownText, tab, test } from './backend.js';
 
 const VIDEO = 'flower.mp4,تفتّح زهرة الربيع,advice,متحدث تجريبي,picture.png,';
@@ -89,6 +89,19 @@ test('an open search shows a pack as soon as it is applied', async ({ page, cont
   await expect(group(page, 'video')).toContainText('٣٠ نتيجة', { timeout: 45_000 });
   await expect.poll(() => group(page, 'fatwa').allInnerTexts()).not.toEqual([fatwas]);
   backend.close();
+});
+
+test('a pack of 0.6.0 adds its videos and sermons to this release’s books', async ({ page, context }) => {
+  const backend = await serveMedia();
+  offerPack(backend, 1, [oldCatalog(), { name: 'library', edition: 'old' }]);
+  await nameBackend(context, backend.url);
+  await page.goto('/watch');
+  await expect(page.getByTestId('video:own:d')).toBeVisible();
+  backend.close();
+  await page.goto(`/search?q=${encodeURIComponent('الخطبة الأولى')}`);
+  await expect(button(page, /^شغّل: الخطبة الأولى/)).toBeVisible();
+  await page.goto(`/search?q=${encodeURIComponent('أذكار الصباح')}`);
+  await expect(group(page, 'fortress')).toBeVisible();
 });
 
 test('offline, a downloaded sermon plays, and a video says why it cannot until the network is back', async ({

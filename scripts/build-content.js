@@ -2,16 +2,19 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { unclearedBesideAds } from './content/adGate.js';
-import { buildDatabase, buildFromParts } from './content/database.js';
+import { buildDatabase, buildFromParts, tryParts } from './content/database.js';
+import { basisOf, seal } from './content/edition.js';
 import { gather } from './content/gather.js';
 import { pickIcons } from './content/icons.js';
 import { collectLicences } from './content/licences.js';
 import { gatherIslamHouse, recordingsPart } from './content/media/bundled.js';
 import { buildQuran } from './content/quran.js';
+import { readSearchRules } from './content/searchRules.js';
 import { MANIFEST, MANIFEST_FILE, PACKAGE_FILES, readVerified, SOURCES, sourcesOf } from './content/sources.js';
 import { unlessFresh, withImports } from './content/stamp.js';
 import { textParts } from './content/texts/index.js';
 import { exitWith, InputError } from './lib/inputError.js';
+import { readManifest } from './lib/manifest.js';
 
 /** @typedef {import('./content/database.js').Part} Part */
 
@@ -62,7 +65,7 @@ async function buildContent({ offline, release, out = 'content' }) {
   }
   const { files, missing } = await gather(
     used.filter((source) => !source.leftOut),
-    gathering,
+    { ...gathering, check: (file, bytes) => tryParts(parts, file, bytes) },
   );
   const hasSources = (/** @type {Part} */ part) =>
     !sourcesOf(part.sources).some((source) => source.leftOut || missing.includes(source));
@@ -73,23 +76,26 @@ async function buildContent({ offline, release, out = 'content' }) {
   };
 
   const code = withImports(['scripts/build-content.js', ...partFiles.map((file) => `scripts/content/parts/${file}`)]);
+  const { version } = readManifest('.');
   const inputs = [
     ...[...code, MANIFEST_FILE, 'package-lock.json'].map((file) => readFileSync(file)),
     ...PACKAGE_FILES.map(readVerified),
     ...files.values(),
     islamHouse,
+    version,
   ];
   mkdirSync(out, { recursive: true });
   await unlessFresh(path.join(out, 'stamp.txt'), inputs, async () => {
     const quran = await buildQuran();
+    const build = { release: version, searchRules: readSearchRules() };
     const databases = Object.entries({
       quran: buildDatabase(quran.write),
       catalog: buildFromParts('catalog', parts, hasSources, read),
       library: buildFromParts('library', parts, hasSources, read),
-    });
-    const editions = databases.map(([name, { version, schema }]) => [name, { version, schema }]);
+    }).map(([name, db]) => ({ name, ...seal(db, basisOf(db, build)) }));
+    const editions = databases.map(({ name, edition }) => [name, edition]);
     return [
-      ...databases.map(([name, { bytes }]) => write(`${name}.db`, bytes)),
+      ...databases.map(({ name, bytes }) => write(`${name}.db`, bytes)),
       write('editions.js', asModule(Object.fromEntries(editions))),
       write('outline.js', asModule(quran.outline)),
       write('hafs.ttf', readVerified(SOURCES.font)),
@@ -106,7 +112,11 @@ async function buildContent({ offline, release, out = 'content' }) {
   write('icons.js', asModule(pickIcons()));
 }
 
-const { values } = parseArgs({
-  options: { offline: { type: 'boolean' }, release: { type: 'boolean' }, out: { type: 'string' } },
-});
-await buildContent(values).catch(exitWith);
+async function run() {
+  const { values } = parseArgs({
+    options: { offline: { type: 'boolean' }, release: { type: 'boolean' }, out: { type: 'string' } },
+  });
+  return buildContent(values);
+}
+
+await run().catch(exitWith);

@@ -137,8 +137,8 @@ test('the build bundles the list where it has a key, asks once, and goes on with
 
   process.env.ISLAMHOUSE_KEY = KEY;
   const json = await gatherIslamHouse(options);
-  const { bytes } = buildFromParts('catalog', [audioPart, recordingsPart(json)], (part) => part !== audioPart, String);
-  assert.deepEqual(query(bytes, 'SELECT (SELECT count(*) FROM track), count(*) FROM video'), [[3, 4]]);
+  const db = buildFromParts('catalog', [audioPart, recordingsPart(json)], (part) => part !== audioPart, String);
+  assert.deepEqual(query(db.serialize(), 'SELECT (SELECT count(*) FROM track), count(*) FROM video'), [[3, 4]]);
   process.env.ISLAMHOUSE_KEY = 'wrong';
   assert.equal(await gatherIslamHouse(options), json);
   await assert.rejects(gatherIslamHouse({ ...options, release: true }), /403/);

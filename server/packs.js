@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import Database from 'better-sqlite3';
 
 /**
- * @typedef {'catalog' | 'library'} DatabaseName
- * @typedef {{ name: DatabaseName, key: string, size: number, sha256: string, edition: string }} PackFile
+ * @typedef {import('../src/utils/domain/pack.js').PackedName} DatabaseName
+ * @typedef {import('../src/utils/domain/pack.js').PackFile & { books?: string }} PackFile
  * @typedef {{ version: number, databases: PackFile[] }} Pack
  */
 

@@ -54,5 +54,6 @@ export async function deleteDatabaseAsync(name) {
 }
 
 export const importDatabaseFromAssetAsync = jest.fn(async (name, { forceOverwrite }) => {
-  if (forceOverwrite || !existsSync(pathOf(name))) copyFileSync(path.join('content', name), pathOf(name));
+  const asset = path.join('content', name.replace('draft-', ''));
+  if (forceOverwrite || !existsSync(pathOf(name))) copyFileSync(asset, pathOf(name));
 });

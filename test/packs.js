@@ -2,22 +2,25 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 
+const LATER_RELEASE = '999.0.0';
+
 /** @param {Buffer | string} bytes */
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 /**
- * A bundled database after some SQL, stamped as a pack's.
+ * A bundled database after some SQL, stamped as a later release's pack unless the SQL says otherwise.
  * @param {string} name
  * @param {number} pack
  */
 export function packedDatabase(name, pack, sql = '') {
   const db = new Database(readFileSync(`content/${name}.db`));
   const edition = `${name}${pack}`;
-  db.prepare('UPDATE edition SET version = ?, pack = ?').run(edition, pack);
+  db.prepare('UPDATE edition SET version = ?, pack = ?, release = ?').run(edition, pack, LATER_RELEASE);
   db.exec(sql);
+  const { release } = /** @type {{ release?: string }} */ (db.prepare('SELECT * FROM edition').get());
   const bytes = db.serialize();
   db.close();
-  return { name, edition, bytes };
+  return { name, edition, release, bytes };
 }
 
 /** SQL after which the only videos are «درس 1», «درس 2» and so on, all in Teaching. @param {number} count */
@@ -38,7 +41,7 @@ export const addItems = (count) => `
  * listed but not served.
  * @param {{ put: (path: string, content: Buffer | string) => void }} server
  * @param {number} version
- * @param {{ name: string, edition: string, bytes?: Buffer }[]} files
+ * @param {{ name: string, edition: string, release?: string, bytes?: Buffer }[]} files
  * @param {number[]} since The held versions that get this answer.
  */
 export function offerPack(server, version, files, since = [0]) {
@@ -48,4 +51,14 @@ export function offerPack(server, version, files, since = [0]) {
     return { name, key, size: bytes?.length ?? 1, sha256: sha256(bytes ?? name), ...claims };
   });
   since.forEach((held) => server.put(`/catalog?since=${held}`, JSON.stringify({ version, databases })));
+  return { version, databases };
+}
+
+/** The catalog of pack 1, as 0.6.0 published it. It has three sermons and a video of the operator's, and no books. */
+export function oldCatalog(sql = '') {
+  const db = new Database(':memory:').exec(readFileSync('test/catalog-0.6.0/catalog.sql', 'utf8')).exec(sql);
+  const edition = String(db.prepare('SELECT version FROM edition').pluck().get());
+  const bytes = db.serialize();
+  db.close();
+  return { name: 'catalog', edition, bytes };
 }

@@ -57,7 +57,9 @@ test('a release refuses a missing source, and writes nothing', () => {
 });
 
 test('every download has an https address, and a part can use only what the manifest lists', () => {
-  const addresses = MANIFEST.flatMap(({ folder: address, files = [] }) => files.map(({ url }) => url ?? address));
+  const addresses = MANIFEST.flatMap(({ folder: address, files = [] }) =>
+    files.flatMap(({ url, liveUrl = [] }) => [url ?? address, liveUrl].flat()),
+  );
   expect(addresses.filter((address) => !address?.startsWith('https://'))).toEqual([]);
   expect(sourcesOf(['fiqh/']).map(({ id }) => id)).toEqual(['umda', 'abu-shuja']);
   expect(() => sourcesOf(['fiqh/other'])).toThrow('fiqh/other is not listed');

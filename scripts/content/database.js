@@ -1,5 +1,4 @@
 import Database from 'better-sqlite3';
-import { seal } from './edition.js';
 import { indexItems } from './searchIndex.js';
 import { TEXT_TABLES } from './texts/tables.js';
 
@@ -17,12 +16,12 @@ import { TEXT_TABLES } from './texts/tables.js';
 /** In a browser, each page is a slow file read or write. */
 const PAGE_SIZE = 32768;
 
-/** @param {(db: Database.Database) => void} write */
+/** @type {(write: (db: Database.Database) => void) => Database.Database} Open, and in memory. */
 export function buildDatabase(write) {
   const db = new Database(':memory:');
   db.pragma(`page_size = ${PAGE_SIZE}`);
   db.transaction(write)(db);
-  return seal(db);
+  return db;
 }
 
 /**
@@ -40,4 +39,15 @@ export function buildFromParts(name, parts, hasSources, read) {
     }
     indexItems(db);
   });
+}
+
+/**
+ * Builds the parts that read one file, and throws away the result.
+ * @type {(parts: Part[], file: string, bytes: Buffer) => void} Throws whatever the real build would.
+ */
+export function tryParts(parts, file, bytes) {
+  const read = () => new TextDecoder().decode(bytes);
+  for (const part of parts.filter(({ sources }) => sources.includes(file))) {
+    buildFromParts(part.database, [part], () => true, read).close();
+  }
 }

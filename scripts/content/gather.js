@@ -1,4 +1,5 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { InputError } from '../lib/inputError.js';
 import { sha256 } from './sha256.js';
@@ -14,6 +15,7 @@ import { verify } from './sources.js';
  * @property {boolean} [offline] Take only what is cached.
  * @property {boolean} [release] Take live lists afresh, and refuse a missing source.
  * @property {number} [patience] How long a download may go without a byte, in ms.
+ * @property {(file: string, bytes: Buffer) => void} check Throws if the build cannot use a live list.
  * @property {(line: string) => void} log
  */
 
@@ -58,31 +60,51 @@ function readMirrored(entry, mirror) {
   return verify(readFileSync(file), entry, `Replace the copy in ${mirror}.`);
 }
 
-/**
- * @param {SourceFile} entry
- * @param {Options} options
- */
-function readCached(entry, { cache, release }) {
-  const file = path.join(cache, entry.file);
-  if (!existsSync(file)) return undefined;
-  const bytes = readFileSync(file);
-  return (entry.live ? !release : sha256(bytes) === entry.sha256) ? bytes : undefined;
+/** @type {(url: string, options: Options) => Promise<Buffer>} */
+async function fetchBytes(url, { offline, patience = 20_000 }) {
+  if (offline) throw new Error(`${url} is not downloaded, and this build is offline`);
+  return download(url, patience).catch((error) => {
+    throw new Error(`${url}: ${error.cause?.message || error.cause?.code || error.message}`);
+  });
+}
+
+/** @type {(entry: SourceFile, url: string, options: Options, onDownload: () => void) => Promise<Buffer>} */
+async function gatherPinned(entry, url, options, onDownload) {
+  const file = path.join(options.cache, entry.file);
+  const cached = existsSync(file) && readFileSync(file);
+  if (cached && sha256(cached) === entry.sha256) return cached;
+  onDownload();
+  const bytes = verify(await fetchBytes(url, options), entry, `It came from ${url}.`);
+  writeWhole(file, bytes);
+  return bytes;
 }
 
 /**
- * @param {SourceFile} entry
- * @param {string} url
- * @param {Options} options
+ * No hash guards a live list, and a busy server or a network's sign-in page also answers 200. So a reply is used and
+ * kept only once it has passed the check.
+ * @type {(entry: SourceFile, options: Options) => Promise<Buffer | undefined>} The latest good reply, if there is one.
  */
-async function downloadToCache(entry, url, { cache, patience = 20_000 }) {
-  const bytes = await download(url, patience).catch((error) => {
-    throw new Error(`${url}: ${error.cause?.message || error.cause?.code || error.message}`);
-  });
-  // No hash guards a live list, and a network's sign-in page also answers 200.
-  if (entry.live) JSON.parse(bytes.toString());
-  else verify(bytes, entry, `It came from ${url}.`);
-  writeWhole(path.join(cache, entry.file), bytes);
-  return bytes;
+async function gatherLive({ file: name, liveUrl }, options) {
+  if (!liveUrl) return undefined;
+  const file = path.join(options.cache, 'live', name);
+  /** @type {(reading: Promise<Buffer>, outcome: string) => Promise<Buffer | undefined>} */
+  async function ifUsable(reading, outcome) {
+    try {
+      const bytes = await reading;
+      options.check(name, bytes);
+      return bytes;
+    } catch (error) {
+      options.log(`${name}: ${outcome} (${/** @type {Error} */ (error).message})`);
+      return undefined;
+    }
+  }
+
+  const kept = existsSync(file) ? await ifUsable(readFile(file), 'the kept list cannot be used') : undefined;
+  if (options.offline || (kept && !options.release)) return kept;
+  const fallback = kept ? 'the last good one' : 'the pinned recording';
+  const fresh = await ifUsable(fetchBytes(liveUrl, options), `the live list failed, so the build takes ${fallback}`);
+  if (fresh) writeWhole(file, fresh);
+  return fresh ?? kept;
 }
 
 /**
@@ -93,12 +115,14 @@ async function gatherSource({ id, folder, files = [] }, options) {
   /** @type {[string, Buffer][]} */
   const gathered = [];
   for (const [index, entry] of files.entries()) {
-    let bytes = options.mirror ? readMirrored(entry, options.mirror) : readCached(entry, options);
-    if (!bytes) {
-      if (options.offline) throw new Error(`${entry.file} is not downloaded, and this build is offline`);
-      if (index % PROGRESS_STEP === 0) options.log(`Downloading ${id}: file ${index + 1} of ${files.length}`);
-      bytes = await downloadToCache(entry, entry.url ?? folder + path.basename(entry.file), options);
+    function showProgress() {
+      if (options.offline || index % PROGRESS_STEP !== 0) return;
+      options.log(`Downloading ${id}: file ${index + 1} of ${files.length}`);
     }
+    const url = entry.url ?? folder + path.basename(entry.file);
+    const bytes = options.mirror
+      ? readMirrored(entry, options.mirror)
+      : ((await gatherLive(entry, options)) ?? (await gatherPinned(entry, url, options, showProgress)));
     gathered.push([entry.file, bytes]);
   }
   return gathered;
@@ -115,7 +139,8 @@ export async function gather(sources, options) {
   const gathered = await Promise.all(
     sources.map((source) =>
       gatherSource(source, options).catch((error) => {
-        if (error instanceof InputError) throw error;
+        // A cache that cannot be written is not a source that cannot be had.
+        if (error instanceof InputError || error.syscall) throw error;
         options.log(`Not installed: ${source.id} (${error.message})`);
         missing.push(source);
         return [];

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -15,7 +15,7 @@ beforeEach(async () => {
   reply = (response) => response.end('[1]');
   server = createServer((request, response) => {
     requests.push(request.url);
-    reply(response);
+    reply(response, request.url);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 });
@@ -27,12 +27,16 @@ afterEach(() => {
 });
 
 /** In a process of its own, since the Jest preset replaces `fetch`. */
-async function gather(options = {}, file = {}) {
+async function gather(options = {}, isLive = false) {
   const folder = `http://127.0.0.1:${server.address().port}/`;
-  const source = { id: 'book', folder, files: [{ file: 'one.json', sha256: sha256('[1]'), ...file }] };
+  const source = {
+    id: 'book',
+    folder,
+    files: [{ file: 'one.json', sha256: sha256('[1]'), ...(isLive && { liveUrl: `${folder}live` }) }],
+  };
   const script = `import { gather } from './scripts/content/gather.js';
     const [source, options] = JSON.parse(process.argv[1]);
-    const { files } = await gather([source], { ...options, log: console.log });
+    const { files } = await gather([source], { ...options, log: console.log, check: (_, bytes) => JSON.parse(bytes).at(0) });
     console.log('Got', [...files.values()].join() || 'nothing');`;
   const args = ['--input-type=module', '-e', script, JSON.stringify([source, { cache, ...options }])];
   return (await promisify(execFile)(process.execPath, args)).stdout;
@@ -71,17 +75,34 @@ test('an offline build and a mirror never make a request', async () => {
   expect(await gather({ offline: true })).toContain('Not installed: book');
   expect(await gather({ mirror: cache })).toContain('Not installed: book');
   writeFileSync(path.join(cache, 'one.json'), '[1]');
-  expect(await gather({ mirror: cache, release: true }, { live: true })).toBe('Got [1]\n');
+  expect(await gather({ mirror: cache, release: true }, true)).toBe('Got [1]\n');
   expect(requests).toEqual([]);
 });
 
-test('a live list must be JSON, and is kept until a release takes it afresh', async () => {
-  const gatherLive = (text, options) => {
-    reply = (response) => response.end(text);
-    return gather(options, { live: true });
-  };
-  expect(await gatherLive('<html>')).toContain('Got nothing');
-  expect(await gatherLive('[2]')).toContain('Got [2]');
-  expect(await gatherLive('[3]')).toContain('Got [2]');
-  expect(await gatherLive('[3]', { release: true })).toContain('Got [3]');
+const gatherLive = (text, options) => {
+  reply = (response, url) =>
+    url === '/live' && !text ? response.destroy() : response.end(url === '/live' ? text : '[1]');
+  return gather(options, true);
+};
+
+test.each(['{"message":"busy"}', '<html>', null])(
+  'after a live reply of %s the pinned recording serves, and the next build asks again',
+  async (text) => {
+    expect(await gatherLive(text)).toMatch(/live list failed.*pinned recording[^]*Got \[1\]/);
+    expect(await gatherLive('[2]', { offline: true })).toBe('Got [1]\n');
+    expect(await gatherLive('[2]')).toBe('Got [2]\n');
+  },
+);
+
+test('a good live list is kept until a release finds a newer good one', async () => {
+  expect(await gatherLive('[2]')).toBe('Got [2]\n');
+  expect(await gatherLive('[3]')).toBe('Got [2]\n');
+  expect(await gatherLive('{}', { release: true })).toMatch(/last good one.*\nGot \[2\]/);
+  expect(await gatherLive('[3]', { release: true })).toBe('Got [3]\n');
+});
+
+test('a bad reply that an earlier build kept does no harm', async () => {
+  mkdirSync(path.join(cache, 'live'));
+  ['one.json', 'live/one.json'].forEach((file) => writeFileSync(path.join(cache, file), '{"message":"busy"}'));
+  expect(await gatherLive(null)).toContain('Got [1]');
 });

@@ -8,7 +8,7 @@ import { sha256 } from './sha256.js';
  * @property {string} file Its path in a mirror, or under node_modules.
  * @property {string} sha256
  * @property {string} [url]
- * @property {boolean} [live] The address gives a list that changes, so the hash holds only for a mirror's recording.
+ * @property {string} [liveUrl] Gives today's list. The hash and `url` are of a recording of it.
  *
  * @typedef {object} Source
  * @property {string} id

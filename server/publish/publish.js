@@ -1,8 +1,9 @@
-import { seal } from '../../scripts/content/edition.js';
+import { editionOf, seal } from '../../scripts/content/edition.js';
 import { importIslamHouse } from '../../scripts/content/media/islamHouse.js';
 import { writeRecordings } from '../../scripts/content/media/tables.js';
 import { sha256 } from '../../scripts/content/sha256.js';
 import { InputError } from '../../scripts/lib/inputError.js';
+import { isLaterRelease } from '../../src/utils/domain/edition.js';
 import { PACK_KEY, readBundled, readCatalog, readPack, withDatabase } from '../packs.js';
 import { folderStore } from '../store.js';
 import { readRecordings } from './recordings.js';
@@ -23,7 +24,7 @@ async function buildCatalog(own, islamHouse) {
       if (islamHouse) writeRecordings(db, 'islamhouse', islamHouse);
       writeRecordings(db, 'own', own);
     })();
-    return seal(db).bytes;
+    return seal(db, editionOf(db)).bytes;
   });
 }
 
@@ -45,6 +46,20 @@ async function addDatabase(store, key, bytes, pack) {
   });
   await store.replace(key, new Blob([new Uint8Array(stamped)]));
   return { key, size: stamped.length, sha256: sha256(stamped) };
+}
+
+/** @type {(previous: import('../packs.js').PackFile, next: { release?: string, books?: string }) => void} */
+function checkOrder({ name, release, books }, next) {
+  if (isLaterRelease(release, next.release)) {
+    throw new InputError(
+      `The current pack has the ${name} of version ${release}, and this is ${next.release}. Publish from ${release} or later.`,
+    );
+  }
+  if (release === next.release && books !== next.books) {
+    console.warn(
+      `The ${name}'s books have changed within version ${release}. An app takes other books than its own only from a later version, so raise it in package.json and publish again.`,
+    );
+  }
 }
 
 /**
@@ -77,17 +92,20 @@ export async function publish({
     ['catalog', catalog],
     ['library', await readBundled('library')],
   ]).map(([name, bytes]) => {
-    const edition = String(withDatabase(bytes, (db) => db.prepare('SELECT version FROM edition').pluck().get()));
-    return { name, bytes, edition, published: last?.databases.find((file) => file.edition === edition) };
+    const { version: edition, release, books } = withDatabase(bytes, editionOf);
+    const previous = last?.databases.find((file) => file.name === name);
+    const published = previous?.edition === edition && previous.release === release ? previous : undefined;
+    return { name, bytes, described: { edition, release, books }, previous, published };
   });
+  wanted.forEach(({ described, previous }) => previous && checkOrder(previous, described));
   for (const [key, body] of uploads) await store.add(key, body);
   if (last && wanted.every(({ published }) => published)) return { ...last, ...counts, isNew: false };
 
   const version = await claimVersion(store, last?.version ?? 0);
   const databases = [];
-  for (const { name, bytes, edition, published } of wanted) {
+  for (const { name, bytes, described, published } of wanted) {
     databases.push(
-      published ?? { name, ...(await addDatabase(store, `packs/${version}/${name}.db`, bytes, version)), edition },
+      published ?? { name, ...(await addDatabase(store, `packs/${version}/${name}.db`, bytes, version)), ...described },
     );
   }
   if ((await readPack(store))?.version !== last?.version) throw new InputError('Another pack was published meanwhile.');

@@ -7,6 +7,18 @@ import { tidy } from '../texts/text.js';
 const HAFS_MURATTAL = 11;
 const ALL_SURAHS = Array.from({ length: 114 }, (_, index) => index + 1);
 
+/** @type {(reply: string, list: any) => void} */
+function expectList(reply, list) {
+  if (!Array.isArray(list) || list.length === 0)
+    throw new Error(`The reply lists nothing: ${tidy(reply.slice(0, 80))}`);
+}
+
+/** @param {string} url */
+function webAddress(url) {
+  if (!/^https?:\/\//.test(url)) throw new Error(`${url} is not an address`);
+  return url;
+}
+
 /** @param {Moshaf} moshaf */
 const isHafs = (moshaf) => moshaf.name.includes('حفص');
 
@@ -22,7 +34,8 @@ const recordingTitle = (name) => [...new Set(tidy(name).split(' - '))].filter((p
  */
 export function importRecordings(json) {
   /** @type {{ id: number, name: string, moshaf: Moshaf[] }[]} */
-  const reciters = JSON.parse(json).reciters;
+  const reciters = JSON.parse(json)?.reciters;
+  expectList(json, reciters);
   const ranked = reciters.flatMap((reciter) =>
     reciter.moshaf.flatMap((moshaf) => {
       // The list is live, so only what names a surah is taken from it.
@@ -38,7 +51,7 @@ export function importRecordings(json) {
         title: recordingTitle(moshaf.name),
         recording: {
           surahs,
-          folderUrl: moshaf.server,
+          folderUrl: webAddress(moshaf.server),
           // Other riwayas divide the ayahs differently, so their timings would mark the wrong ones.
           timingsUrl: isHafs(moshaf) ? `https://www.mp3quran.net/api/v3/ayat_timing?read=${moshaf.id}` : undefined,
         },
@@ -56,12 +69,13 @@ export function importRecordings(json) {
  */
 export function importTafsir(json) {
   /** @type {{ name: string, soar: { id: number, name: string, url: string, sura_id: number }[] }} */
-  const { name, soar } = JSON.parse(json).tafasir;
+  const { name, soar } = JSON.parse(json)?.tafasir ?? {};
+  expectList(json, soar);
   const tracks = soar.map(({ id, name: label, url, sura_id: surah }) => {
     const [, fileSurah, first, last] = /\/(\d{3})(?:-(\d+)-(\d+))?\.mp3$/.exec(url) ?? [];
     if (Number(fileSurah) !== surah) throw new Error(`Tafsir track ${id} is not a file of surah ${surah}: ${url}`);
     const title = `تفسير ${tidy(label).replace(/ (كاملة|الايات .*)$/, '')}`;
-    const track = { id: `tafsir:1:${id}`, title, url, surah };
+    const track = { id: `tafsir:1:${id}`, title, url: webAddress(url), surah };
     if (!first) return track;
     return {
       ...track,

@@ -8,7 +8,7 @@ import { VIDEO_TABLE, writeRecordings } from './tables.js';
 
 /**
  * IslamHouse's list for the bundled catalog, as JSON. It is empty without a key, and is otherwise kept between builds.
- * @param {import('../gather.js').Options} options
+ * @param {Omit<import('../gather.js').Options, 'check'>} options
  */
 export async function gatherIslamHouse({ cache, offline, release, log }) {
   const settings = islamHouseSettings(process.env);

@@ -5,11 +5,7 @@ const MOST_MESSAGE_LENGTH = 200;
 const MOST_FRAMES = 4;
 
 /** Where a message can hold what the user typed, chose or listens to. */
-const PERSONAL = [
-  /["'`“«][^]*["'`”»]|["`“«][^]*/g,
-  /\S*[/\\]\S*/g,
-  /[^\x20-\x7e\s](?:[^]*[^\x20-\x7e\s])?/g,
-];
+const PERSONAL = [/["'`“«][^]*["'`”»]|["`“«][^]*/g, /\S*[/\\]\S*/g, /[^\x20-\x7e\s](?:[^]*[^\x20-\x7e\s])?/g];
 
 /** The function and its line, without the address, which names the screen's link in a browser. */
 const FRAME = /^\s*at ([\w$.<>]+) .*?(\d+:\d+)\)?$/gm;

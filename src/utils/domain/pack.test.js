@@ -30,6 +30,7 @@ test.each([
   { size: MAX_FILE_BYTES + 1 },
   { sha256: '../user' },
   { edition: null },
+  { release: 7 },
 ])('a file with %j spoils its pack', (change) => expect(parsePack(pack(change))).toBeNull());
 
 test.each([0, -1, 1.5, '7', null, 2 ** 53])('version %j is refused', (version) =>
@@ -46,6 +47,10 @@ test('no other JSON is a pack, or a record of one', () => {
 });
 
 test('a check is due after a day, or once the clock is put back by one', () => {
-  const hoursLater = (hours) => isCheckDue(1e12, 1e12 + hours * 3_600_000);
+  const hoursLater = (hours) => isCheckDue({ checkedAt: 1e12, failures: 0 }, 1e12 + hours * 3_600_000);
   expect([0, 23.9, 24, -1, -24].map(hoursLater)).toEqual([false, false, true, false, true]);
+});
+
+test('however many checks have failed, the next is due within a day', () => {
+  fc.assert(fc.property(fc.nat(), (failures) => isCheckDue({ checkedAt: 0, failures }, 86_400_000)));
 });

@@ -16,7 +16,8 @@ export const sqlite = {
   /** @param {string} name */
   remove: (name) => inTurn(() => deleteDatabaseAsync(name)),
   /** @param {keyof typeof BUNDLED} name */
-  install: (name) => importDatabaseFromAssetAsync(`${name}.db`, { assetId: BUNDLED[name](), forceOverwrite: true }),
+  install: (name, file = `${name}.db`) =>
+    importDatabaseFromAssetAsync(file, { assetId: BUNDLED[name](), forceOverwrite: true }),
   /** @type {(sourceDatabase: any, destDatabase: any) => Promise<void>} Both open. It is one transaction. */
   copy: (sourceDatabase, destDatabase) => backupDatabaseAsync({ sourceDatabase, destDatabase }),
 };

@@ -1,5 +1,7 @@
 import { isSound, readEdition } from '../data/edition';
+import { isLaterRelease } from '../domain/edition';
 import { parsePack, UpdateError } from '../domain/pack';
+import { TransferError } from '../domain/transfer';
 import { openFolder } from '../platform/folder';
 import { openDatabaseFile, sha256OfFile } from '../platform/packFile';
 import { mediaAddress, onBackend } from './backend';
@@ -8,7 +10,7 @@ import { createTransfer } from './transfer';
 /** @typedef {import('../domain/pack').Pack} Pack */
 /** @typedef {import('../domain/pack').PackFile} PackFile */
 
-/** @type {Record<import('../domain/transfer').TransferProblem, import('../domain/pack').UpdateProblem>} */
+/** @type {Partial<Record<TransferError['problem'], import('../domain/pack').UpdateProblem>>} */
 const PROBLEMS = {
   connection: 'connection',
   space: 'space',
@@ -21,8 +23,21 @@ const PROBLEMS = {
 /** Named by its hash, so that a partial file is never resumed with another's bytes. */
 const nameOf = (/** @type {PackFile} */ file) => `${file.sha256}.db`;
 
+/** @param {string} text */
+function readAnswer(text) {
+  let json;
+  try {
+    json = JSON.parse(text);
+  } catch (error) {
+    throw new UpdateError('server', error);
+  }
+  const pack = parsePack(json);
+  if (!pack) throw new UpdateError('server', 'not a pack');
+  return pack;
+}
+
 /**
- * The steps of an update. Each fails with an UpdateError, and can be repeated after a kill.
+ * The steps of an update. Each can be repeated after a kill, and fails with an UpdateError where it knows the cause.
  * @param {import('./index').Services} services
  * @param {{ folder?: import('../platform/folder').Folder, silenceMs?: number }} [options]
  */
@@ -38,22 +53,16 @@ export function createPacks(services, { folder = openFolder('packs'), silenceMs 
     async ask(since) {
       const request = new AbortController();
       const timer = setTimeout(() => request.abort(), silenceMs);
-      try {
-        const reply = await fetch(onBackend(`/catalog?since=${since}`), {
-          signal: request.signal,
-          credentials: 'omit',
-        });
-        if (reply.status === 204) return null;
-        if (reply.status !== 200) throw new UpdateError('server');
-        const pack = parsePack(JSON.parse(await reply.text()));
-        if (!pack) throw new UpdateError('damaged');
-        return pack;
-      } catch (error) {
-        if (error instanceof UpdateError) throw error;
-        throw new UpdateError(error instanceof SyntaxError ? 'damaged' : 'connection');
-      } finally {
-        clearTimeout(timer);
-      }
+      const { status, text } = await fetch(onBackend(`/catalog?since=${since}`), {
+        signal: request.signal,
+        credentials: 'omit',
+      })
+        .then(async (reply) => ({ status: reply.status, text: reply.status === 200 ? await reply.text() : '' }))
+        .catch((error) => Promise.reject(new UpdateError('connection', error)))
+        .finally(() => clearTimeout(timer));
+      if (status === 204) return null;
+      if (status !== 200) throw new UpdateError('server', status);
+      return readAnswer(text);
     },
 
     isDownloaded: async (/** @type {PackFile} */ file) => (await folder.sizeOf(nameOf(file))) !== null,
@@ -75,8 +84,9 @@ export function createPacks(services, { folder = openFolder('packs'), silenceMs 
             else onBytes(bytes);
           },
         })
-        .catch((/** @type {import('../domain/transfer').TransferError} */ { problem }) => {
-          throw new UpdateError(isWrongSize ? 'damaged' : PROBLEMS[problem]);
+        .catch((error) => {
+          const problem = isWrongSize ? 'damaged' : error instanceof TransferError && PROBLEMS[error.problem];
+          throw problem ? new UpdateError(problem, error) : error;
         });
     },
 
@@ -88,13 +98,18 @@ export function createPacks(services, { folder = openFolder('packs'), silenceMs 
       const found = isIntact && (await withDatabase(file, async (db) => (await isSound(db)) && readEdition(db)));
       if (!found) throw new UpdateError('damaged');
       const held = await services.content.edition(file.name);
-      if (found.schema !== held.schema) throw new UpdateError('schema');
-      const isAsPromised = found.version === file.edition && found.pack > held.pack && found.pack <= packVersion;
+      // Only its additions are taken from an earlier release, and their tables need not be this one's.
+      const isLater = isLaterRelease(found.release, services.content.bundled(file.name).release);
+      if (isLater && found.schema !== held.schema) throw new UpdateError('schema');
+      const isAsPromised =
+        found.version === file.edition &&
+        !isLaterRelease(file.release, found.release) &&
+        found.pack >= held.pack &&
+        found.pack <= packVersion;
       if (!isAsPromised) throw new UpdateError('damaged');
     },
 
-    swapIn: (/** @type {PackFile} */ file) =>
-      withDatabase(file, (db) => services.content.replace(file.name, db, file.edition)),
+    swapIn: (/** @type {PackFile} */ file) => withDatabase(file, (db) => services.content.update(file.name, db)),
 
     /** @param {PackFile[]} kept */
     async removeAllBut(kept) {

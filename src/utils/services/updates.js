@@ -1,7 +1,9 @@
+import { isDiskFull } from '../domain/diskFull';
 import { obstacleOf } from '../domain/download';
-import { isCheckDue, PACKED, restoreUpdateRecord, UpdateError } from '../domain/pack';
+import { isCheckDue, isWanted, PACKED, restoreUpdateRecord, UpdateError } from '../domain/pack';
 import { device } from '../platform/device';
 import { watchForeground } from '../platform/system';
+import { logError, logged } from './log';
 import { createNetwork } from './network';
 import { createPacks } from './packs';
 import { createQueue } from './queue';
@@ -14,13 +16,18 @@ import { EVERYTHING } from './userData';
 
 /**
  * @typedef {object} UpdateStatus
- * @property {'idle' | 'checking' | 'downloading' | 'applying' | 'current' | 'updated' | UpdateProblem} state
+ * @property {'idle' | 'checking' | 'downloading' | 'applying' | 'current' | 'updated' | 'failed' | UpdateProblem} state
  * @property {number | null} catalogVersion 0 for the bundled content, and null until it is known.
  * @property {number} fraction Of the download.
  */
 
-/** Trying the same pack again would not mend these. @type {UpdateProblem[]} */
-const FINAL = ['server', 'damaged', 'schema'];
+/** Trying the same files again would not mend these. @type {UpdateProblem[]} */
+const FINAL = ['damaged', 'schema'];
+/** Nothing went wrong, and asking sooner would not help. @type {UpdateStatus['state'][]} */
+const WAITING = ['offline', 'cellular', 'schema'];
+
+/** @type {(error: unknown) => UpdateStatus['state']} */
+const causeOf = (error) => (error instanceof UpdateError ? error.problem : isDiskFull(error) ? 'space' : 'failed');
 
 /**
  * Keeps the catalog and the library at the backend's latest pack. Only a build with a backend makes it.
@@ -32,7 +39,7 @@ export function createUpdates(services, { storage = device.storage, ...options }
   const network = services.get(createNetwork);
   const packs = createPacks(services, options);
   // A record that was not saved costs one more question to the backend, and no download.
-  const record = createStoredValue(storage, 'contentUpdates', restoreUpdateRecord);
+  const record = createStoredValue(storage, 'contentUpdates', restoreUpdateRecord, logged('save the update record'));
   const status = createStore(/** @type {UpdateStatus} */ ({ state: 'idle', catalogVersion: null, fraction: 0 }));
   const loaded = Promise.all([record.load(), network.known]);
   const inTurn = createQueue();
@@ -49,7 +56,7 @@ export function createUpdates(services, { storage = device.storage, ...options }
   async function missingFrom(pack) {
     const missing = [];
     for (const file of pack.databases)
-      if ((await content.edition(file.name)).version !== file.edition) missing.push(file);
+      if (isWanted(file, await content.edition(file.name), content.bundled(file.name))) missing.push(file);
     return missing;
   }
 
@@ -67,10 +74,12 @@ export function createUpdates(services, { storage = device.storage, ...options }
   /** @type {(file: import('../domain/pack').PackFile, onBytes: (bytes: number) => void) => Promise<void>} */
   async function download(file, onBytes) {
     connection = new AbortController();
+    const { signal } = connection;
     const before = obstacle();
     if (before) throw new UpdateError(before);
     await packs.download(file, connection, onBytes).catch((error) => {
-      throw new UpdateError(obstacle() ?? error.problem);
+      const after = obstacle();
+      throw after && signal.aborted ? new UpdateError(after) : error;
     });
   }
 
@@ -119,20 +128,27 @@ export function createUpdates(services, { storage = device.storage, ...options }
     show({ state: 'current' });
   }
 
+  async function check() {
+    show({ state: 'checking' });
+    const { failures, unfinished } = record.get();
+    try {
+      const pack = await packs.ask(catalogVersion());
+      // One write, or a kill could leave the day's check spent and its answer lost.
+      await remember({ checkedAt: now().getTime(), failures: 0, unfinished: pack ?? unfinished });
+      await (pack ? consider(pack) : standStill());
+    } catch (error) {
+      if (!WAITING.includes(causeOf(error))) await remember({ checkedAt: now().getTime(), failures: failures + 1 });
+      throw error;
+    }
+  }
+
   /** @param {boolean} isAskedFor */
   async function run(isAskedFor) {
     await loaded;
     await confirmVersion();
-    const { checkedAt, unfinished } = record.get();
-    if (network.get().isOnline && (isAskedFor || isCheckDue(checkedAt, now().getTime()))) {
-      show({ state: 'checking' });
-      const pack = await packs.ask(catalogVersion()).catch(async (error) => {
-        await remember({ checkedAt: now().getTime() });
-        throw error;
-      });
-      // One write, or a kill could leave the day's check spent and its answer lost.
-      await remember({ checkedAt: now().getTime(), unfinished: pack ?? unfinished });
-      await (pack ? consider(pack) : standStill());
+    const { unfinished } = record.get();
+    if (network.get().isOnline && (isAskedFor || isCheckDue(record.get(), now().getTime()))) {
+      await check();
     } else if (unfinished) {
       await consider(unfinished);
     } else if (isAskedFor) {
@@ -142,16 +158,19 @@ export function createUpdates(services, { storage = device.storage, ...options }
 
   /** @param {boolean} isAskedFor */
   const attempt = (isAskedFor) =>
-    // What else can fail is the device's own storage.
     inTurn(() =>
-      run(isAskedFor).catch((error) => show({ state: error instanceof UpdateError ? error.problem : 'space' })),
+      run(isAskedFor).catch((error) => {
+        const state = causeOf(error);
+        if (!WAITING.includes(state)) logError('update content', error);
+        show({ state });
+      }),
     );
   const checkIfDue = () => attempt(false);
 
   return {
     status,
     checkNow: () => attempt(true),
-    /** Checks if a day has passed or an update is unfinished, now and whenever that may have become possible. */
+    /** Checks if that is due or an update is unfinished, now and whenever that may have become possible. */
     start() {
       let lastObstacle = obstacle();
       function followObstacle() {
@@ -165,7 +184,7 @@ export function createUpdates(services, { storage = device.storage, ...options }
       watchForeground((isInFront) => isInFront && checkIfDue());
       content.watch(() => status.get().state !== 'applying' && checkIfDue());
       // The content is no one's data and stays, but the time of a check says when the app was used.
-      user.watch(EVERYTHING, () => loaded.then(() => remember({ checkedAt: 0 })));
+      user.watch(EVERYTHING, () => loaded.then(() => remember({ checkedAt: 0, failures: 0 })));
       return checkIfDue();
     },
   };

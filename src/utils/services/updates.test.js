@@ -25,6 +25,7 @@ import { openFolder } from '../platform/folder';
 import { mediaAddress } from './backend';
 import { createBackup } from './backup';
 import { createFavourites } from './favourites';
+import { createTransfer } from './transfer';
 import { createUpdates } from './updates';
 
 const DAY_MS = 86_400_000;
@@ -69,16 +70,22 @@ async function start({ lifetime = Infinity, silenceMs = 60_000 } = {}) {
     ),
   });
   const services = await launch({ now: () => new Date(clock), sqlite: mortal(device.sqlite, ['copy', 'remove']) });
-  const updates = createUpdates(services, {
-    silenceMs,
-    storage: mortal(device.storage, ['setItem']),
-    folder: mortal(openFolder('packs'), ['fetchInto', 'writeText', 'move', 'remove']),
-  });
+  const transfer = jest.fn(services.get(createTransfer));
+  const get = (create) => (create === createTransfer ? transfer : services.get(create));
+  const updates = createUpdates(
+    { ...services, get },
+    {
+      silenceMs,
+      storage: mortal(device.storage, ['setItem']),
+      folder: mortal(openFolder('packs'), ['fetchInto', 'writeText', 'move', 'remove']),
+    },
+  );
   const count = (name, table) =>
     services.content.read(name, async (db) => (await db.getAllAsync(`SELECT count(*) AS n FROM ${table}`, []))[0].n);
   return {
     ...services,
     updates,
+    transfer,
     died,
     state: () => updates.status.get().state,
     /** `catalogVersion`, and the packs that the catalog's and the library's rows are from. */
@@ -135,21 +142,60 @@ test('an unchanged library is neither downloaded nor installed', async () => {
   expect(importDatabaseFromAssetAsync).not.toHaveBeenCalled();
 });
 
-test('the backend is asked once a day, whatever it answers, and whenever the user asks', async () => {
+test('the backend is asked once a day, and whenever the user asks', async () => {
   await startWithPack2();
-  for (const status of [204, 503]) {
-    server.misbehave(ASK_PATH, { status });
-    clock += DAY_MS - 1;
-    await relaunch();
-    expect(asked()).toEqual([]);
-    clock += 1;
-    await relaunch();
-    expect(asked()).toEqual([ASK_PATH]);
-  }
   server.misbehave(ASK_PATH, { status: 204 });
+  clock += DAY_MS - 1;
+  await relaunch();
+  expect(asked()).toEqual([]);
+  clock += 1;
+  await relaunch();
+  expect(asked()).toEqual([ASK_PATH]);
   const app = await relaunch();
   await app.updates.checkNow();
   expect([app.state(), asked()]).toEqual(['current', [ASK_PATH]]);
+});
+
+test.each([
+  ['question', ASK_PATH, { status: 503 }],
+  ['download', LIBRARY_PATH, { status: 503 }],
+  ['file', LIBRARY_PATH, { status: 200 }],
+])('after a failed %s, the next launch tries again', async (_, path, fault) => {
+  await startWithPack2();
+  withFault(path, { ...fault, times: 1 })();
+  clock += DAY_MS;
+  expect(await (await relaunch()).held()).toEqual([2, 2, 2]);
+  expect(await (await relaunch()).held()).toEqual([3, 3, 3]);
+  asked();
+  await relaunch();
+  expect(asked()).toEqual([]);
+});
+
+test('a pack that keeps arriving damaged is fetched ever less often', async () => {
+  await startWithPack2();
+  withLibrary({ sha256: sha256('other') })();
+  clock += DAY_MS;
+  const minutes = [];
+  for (let minute = 0; minute < 20; minute += 1, clock += 60_000) {
+    await relaunch();
+    if (asked().includes(LIBRARY_PATH)) minutes.push(minute);
+  }
+  expect(minutes).toEqual([0, 1, 4, 19]);
+});
+
+test.each([
+  ['failed', 'a swap', (error) => backupDatabaseAsync.mockRejectedValueOnce(error), 'database is locked'],
+  ['space', 'a swap', (error) => backupDatabaseAsync.mockRejectedValueOnce(error), 'database or disk is full'],
+  ['failed', 'a transfer', (error, app) => app.transfer.mockRejectedValueOnce(error), 'x is not a function'],
+])('the cause is "%s" when %s fails like that, and the error is logged', async (state, _, fail, message) => {
+  const app = await startWithPack2();
+  offer(3);
+  fail(new Error(message), app);
+  await app.updates.checkNow();
+  expect([app.state(), await app.held()]).toEqual([state, [2, 2, 2]]);
+  expect(await app.log.read()).toMatchObject([{ task: 'update content', error: expect.stringContaining(message) }]);
+  await app.updates.checkNow();
+  expect(await app.held()).toEqual([3, 3, 3]);
 });
 
 test('without a backend nothing is asked or stored', async () => {
@@ -170,7 +216,7 @@ const half = LIBRARY.bytes.subarray(0, LIBRARY.bytes.length / 2);
 // The library is the bad file, so these also show that the good catalog before it is not swapped in alone.
 test.each([
   ['an empty file', 'damaged', withLibrary({ bytes: Buffer.alloc(0), ...promised })],
-  ['an empty file, honestly described', 'damaged', withLibrary({ bytes: Buffer.alloc(0) })],
+  ['an empty file, honestly described', 'server', withLibrary({ bytes: Buffer.alloc(0) })],
   ['a cut file', 'damaged', withLibrary({ bytes: half, ...promised })],
   ['a cut file, honestly described', 'damaged', withLibrary({ bytes: half })],
   ['a longer file', 'damaged', withLibrary({ bytes: Buffer.concat([LIBRARY.bytes, half]), ...promised })],
@@ -180,27 +226,28 @@ test.each([
   ['another edition than the one named', 'damaged', withLibrary({ edition: 'other' })],
   ['an older file under a new version', 'damaged', withLibrary(PACKS[1][1])],
   ['a file of a later pack', 'damaged', withLibrary(libraryAfter('UPDATE edition SET pack = 4'))],
+  ['a file of an earlier release than the one named', 'damaged', withLibrary({ release: '1000.0.0' })],
   ['an older pack', 'current', () => offer(1)],
   ['the same version', 'current', () => offer(2, PACKS[3])],
   ['an unknown schema', 'schema', withLibrary(libraryAfter("UPDATE edition SET schema = 'other'"))],
-  ['a pack that names the Qur’an', 'damaged', () => offer(3, [...PACKS[3], { ...CATALOG, name: 'quran' }])],
-  ['an empty answer', 'damaged', () => server.put(ASK_PATH, '')],
-  ['a sign-in page for an answer', 'damaged', withFault(ASK_PATH, { status: 200 })],
+  ['a pack that names the Qur’an', 'server', () => offer(3, [...PACKS[3], { ...CATALOG, name: 'quran' }])],
+  ['an empty answer', 'server', () => server.put(ASK_PATH, '')],
+  ['a sign-in page for an answer', 'server', withFault(ASK_PATH, { status: 200 })],
   ['a 500 for the answer', 'server', withFault(ASK_PATH, { status: 500 })],
   ['a 503 for a file', 'server', withFault(LIBRARY_PATH, { status: 503 })],
   ['a 404 for a file', 'server', withFault(LIBRARY_PATH, { status: 404 })],
   ['a dropped connection', 'connection', withFault(LIBRARY_PATH, { cutAt: 9000 })],
   ['a server that is down', 'connection', () => server.close()],
   ['a full disk', 'space', () => (offer(3), (disk.capacity = 1_000_000))],
-  ['a swap that does nothing', 'space', () => (offer(3), backupDatabaseAsync.mockResolvedValueOnce())],
+  ['a swap that does nothing', 'failed', () => (offer(3), backupDatabaseAsync.mockResolvedValueOnce())],
 ])('%s leaves the old content and version', async (_, state, arrange) => {
   const app = await startWithPack2();
   arrange();
   await app.updates.checkNow();
   expect([app.state(), await app.held()]).toEqual([state, [2, 2, 2]]);
-  if (!['connection', 'space'].includes(state)) expect(await leftovers()).toEqual([]);
+  if (['damaged', 'schema', 'current'].includes(state)) expect(await leftovers()).toEqual([]);
   connectTo('none');
-  if (state !== 'space') expect(await (await relaunch()).held()).toEqual([2, 2, 2]);
+  if (state !== 'failed') expect(await (await relaunch()).held()).toEqual([2, 2, 2]);
 });
 
 test.each([ASK_PATH, LIBRARY_PATH])('20 s of silence on %s leaves the old content and version', async (path) => {
@@ -233,7 +280,7 @@ test('a cut download goes on at the next launch from where it stopped', async ()
   await app.updates.checkNow();
   asked();
   expect(await (await relaunch()).held()).toEqual([3, 3, 3]);
-  expect(server.requests).toEqual([{ method: 'GET', path: LIBRARY_PATH, range: 'bytes=9000-' }]);
+  expect(server.requests.slice(1)).toEqual([{ method: 'GET', path: LIBRARY_PATH, range: 'bytes=9000-' }]);
 });
 
 test('a kill at any step leaves old or new, the version moves last, and the next launch finishes', async () => {
