@@ -1,5 +1,5 @@
 import { sha256 } from '../test/packs.js';
-import { addBookmark, expect, shownText } from './app.js';
+import { addBookmark, button, expect, shownText } from './app.js';
 import { backupOf, exportedData, importFile, test } from './storage.js';
 
 const SESSIONS = 2000;

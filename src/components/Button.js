@@ -15,7 +15,7 @@ const LABEL_COLORS = /** @type {const} */ ({
 /**
  * @param {{
  *   label: string, onPress: () => void, icon?: IconName, kind?: keyof typeof LABEL_COLORS,
- *   disabled?: boolean, grow?: boolean, 'aria-label'?: string,
+ *   disabled?: boolean, grow?: boolean,
  * }} props
  */
 export function Button({ label, icon, kind = 'filled', grow, ...props }) {

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { useStrings } from '../utils/hooks/services';
-import { logError } from '../utils/services/log';
+import { useServices, useStrings } from '../utils/hooks/services';
 import { Button } from './Button';
 import { ErrorText } from './Field';
 import { Sheet } from './Sheet';
@@ -26,20 +25,20 @@ export function ConfirmSheet({ question, ...props }) {
  */
 export function Confirmation({ warning, confirm, failure, onConfirm, onClose, children }) {
   const t = useStrings();
-  const [failed, setFailed] = useState(false);
+  const { explainFailedSave } = useServices();
+  const [problem, setProblem] = useState('');
   async function proceed() {
     try {
       await onConfirm();
       onClose();
     } catch (error) {
-      logError('confirm', error);
-      setFailed(true);
+      setProblem(explainFailedSave(error));
     }
   }
   return (
     <>
       <Text>{warning}</Text>
-      {failed && <ErrorText>{failure ?? t.saveFailed}</ErrorText>}
+      {problem !== '' && <ErrorText>{failure ?? problem}</ErrorText>}
       {children}
       <Button kind="danger" label={confirm} onPress={proceed} />
       <Button label={t.cancel} onPress={onClose} />

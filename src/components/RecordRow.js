@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from './Text';
-import { row, space, themedStyles } from './theme';
+import { row, space, TARGET, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 /**
@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
  * @param {{
  *   title: string, amount: string, detail: string, testID: string,
  *   onPress?: () => void, action?: import('react').ReactNode,
- * }} props `action` is a button at its end.
+ * }} props `action` is a button at its end. `null` keeps the room of one, so that the amounts line up.
  */
 export function RecordRow({ title, amount, detail, action, ...props }) {
   const styles = useStyles();
@@ -19,7 +19,7 @@ export function RecordRow({ title, amount, detail, action, ...props }) {
       {...props}
       accessible
       tabIndex={action ? undefined : 0}
-      style={[styles.record, action ? styles.grow : styles.ruled]}
+      style={[styles.record, action === undefined ? styles.ruled : styles.grow]}
     >
       <Text style={styles.title}>{title}</Text>
       <Text variant="strong" color="accent">
@@ -30,11 +30,11 @@ export function RecordRow({ title, amount, detail, action, ...props }) {
       </Text>
     </Row>
   );
-  if (!action) return record;
+  if (action === undefined) return record;
   return (
     <View style={[row, styles.ruled]}>
       {record}
-      {action}
+      {action ?? <View style={styles.noAction} />}
     </View>
   );
 }
@@ -43,6 +43,7 @@ const useStyles = themedStyles((colors) => ({
   // Where the title and the amount do not fit one line, the amount goes below.
   record: { ...row, flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.md },
   ruled: { borderBottomWidth: 1, borderColor: colors.line },
+  noAction: { width: TARGET },
   grow: { flex: 1 },
   title: { flexGrow: 1, flexShrink: 1 },
   detail: { width: '100%' },

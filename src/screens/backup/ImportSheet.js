@@ -5,6 +5,7 @@ import { Sheet } from '../../components/Sheet';
 import { AlertText, Heading, Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
 import { localDate } from '../../utils/domain/hijri';
+import { isSameAyah } from '../../utils/domain/quran';
 import { useService, useServices, useStore, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { backupStrings } from '../../utils/i18n/backup';
 import { createBackup } from '../../utils/services/backup';
@@ -28,6 +29,7 @@ export function ImportSheet({ backup, conflicts, explain, onClose }) {
   const shared = useStrings();
   const t = useStringsOf(backupStrings);
   const place = useStore(useServices().place);
+  const [placeBefore] = useState(place);
   const [choices, setChoices] = useState(() => Object.fromEntries(conflicts.map(({ id, kept }) => [id, kept])));
   const [gains, setGains] = useState(/** @type {Record<string, number> | null} */ (null));
   const date = shared.home.gregorian(localDate(new Date(backup.exportedAt)));
@@ -47,7 +49,9 @@ export function ImportSheet({ backup, conflicts, explain, onClose }) {
       <Sheet title={t.gained} onClose={onClose}>
         <AlertText color="accent">{t.imported(date)}</AlertText>
         <Tally counts={gains} empty={t.gainedNothing} />
-        {place && <Line label={t.readingPlace} value={shared.reference(place)} />}
+        {place && !(placeBefore && isSameAyah(place, placeBefore)) && (
+          <Line label={t.readingPlace} value={shared.reference(place)} />
+        )}
         <Button label={t.done} onPress={onClose} />
       </Sheet>
     );

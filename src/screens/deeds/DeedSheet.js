@@ -14,7 +14,6 @@ import { TARGETS, titleProblem } from '../../utils/domain/deeds';
 import { cleanLine } from '../../utils/domain/note';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
-import { logError } from '../../utils/services/log';
 
 /** @typedef {import('../../utils/domain/deeds').Deed} Deed */
 
@@ -25,14 +24,14 @@ const USUAL_TARGET = 10;
  * @param {{ deed: Deed, onClose: () => void }} props
  */
 export function DeedSheet({ deed, onClose }) {
-  const { user, now } = useServices();
+  const { user, now, explainFailedSave } = useServices();
   const shared = useStrings();
   const t = useStringsOf(deedsStrings);
   const [title, setTitle] = useState(deed.title);
   const [kind, setKind] = useState(/** @type {'bool' | 'number'} */ (deed.target === null ? 'bool' : 'number'));
   const [typedTarget, setTypedTarget] = useState(shared.number(deed.target ?? USUAL_TARGET));
   const [wasSubmitted, setSubmitted] = useState(false);
-  const [failed, setFailed] = useState(false);
+  const [failure, setFailure] = useState('');
   const [isDiscarding, setDiscarding] = useState(false);
   const [removal, setRemoval] = useState(/** @type {{ days: number } | null} */ (null));
 
@@ -43,9 +42,8 @@ export function DeedSheet({ deed, onClose }) {
 
   /** @param {unknown} error */
   function fail(error) {
-    logError('save a deed', error);
     setRemoval(null);
-    setFailed(true);
+    setFailure(explainFailedSave(error));
   }
   /** @param {boolean} archived */
   function save(archived) {
@@ -103,7 +101,7 @@ export function DeedSheet({ deed, onClose }) {
             />
           )}
           {!isNew && <Text variant="caption">{t.fromToday}</Text>}
-          {failed && <ErrorText>{shared.saveFailed}</ErrorText>}
+          {failure !== '' && <ErrorText>{failure}</ErrorText>}
           <Button label={shared.save} onPress={submit} />
           {!isNew && (
             <View style={styles.pair}>

@@ -7,24 +7,20 @@ import { DEEDS, setEntry } from '../../utils/data/deeds';
 import { VALUES } from '../../utils/domain/deeds';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
-import { logError } from '../../utils/services/log';
 
 /** @param {{ deed: import('../../utils/domain/deeds').DeedOnDay, day: string, onClose: () => void }} props */
 export function ValueSheet({ deed, day, onClose }) {
-  const { user, now } = useServices();
+  const { user, now, explainFailedSave } = useServices();
   const shared = useStrings();
   const t = useStringsOf(deedsStrings);
   const [typed, setTyped] = useState(shared.number(deed.value));
-  const [failed, setFailed] = useState(false);
+  const [failure, setFailure] = useState('');
   const value = numberIn(typed, VALUES);
   function save() {
     if (value !== null)
       user
         .write(DEEDS, (db) => setEntry(db, deed.id, day, value, now()))
-        .then(onClose, (error) => {
-          logError('save a number', error);
-          setFailed(true);
-        });
+        .then(onClose, (error) => setFailure(explainFailedSave(error)));
   }
   return (
     <Sheet title={deed.title} onClose={onClose}>
@@ -37,7 +33,7 @@ export function ValueSheet({ deed, day, onClose }) {
         onChangeText={setTyped}
         onSubmitEditing={save}
       />
-      {failed && <ErrorText>{shared.saveFailed}</ErrorText>}
+      {failure !== '' && <ErrorText>{failure}</ErrorText>}
       <Button label={shared.save} disabled={value === null} onPress={save} />
     </Sheet>
   );

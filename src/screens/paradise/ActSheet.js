@@ -12,7 +12,6 @@ import { rewardsOf, UNITS, unitsToNext } from '../../utils/domain/paradise';
 import { useContent } from '../../utils/hooks/queries';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { paradiseStrings } from '../../utils/i18n/paradise';
-import { logError } from '../../utils/services/log';
 
 /**
  * Logs an act, above its evidence.
@@ -23,12 +22,12 @@ import { logError } from '../../utils/services/log';
 export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
   const styles = useStyles();
   const t = useStringsOf(paradiseStrings);
-  const { number, saveFailed } = useStrings();
-  const { user, notice, now, newId } = useServices();
+  const { number } = useStrings();
+  const { user, notice, now, newId, explainFailedSave } = useServices();
   const evidence = useContent('catalog', listEvidence, act.id);
   const [id] = useState(newId);
   const [text, setText] = useState(number(unitsToNext(act, 0)));
-  const [failed, setFailed] = useState(false);
+  const [failure, setFailure] = useState('');
   const units = numberIn(text, UNITS);
 
   async function record() {
@@ -36,8 +35,7 @@ export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
     try {
       await user.write(PARADISE, (db) => saveEntry(db, { id, actId: act.id, units, createdAt: now().getTime() }));
     } catch (error) {
-      logError('record an act', error);
-      setFailed(true);
+      setFailure(explainFailedSave(error));
       return;
     }
     const gained = rewardsOf(act, unitsSoFar + units) - rewardsOf(act, unitsSoFar);
@@ -55,7 +53,7 @@ export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
         onChangeText={setText}
         onSubmitEditing={record}
         hint={t.rate(act)}
-        error={failed ? saveFailed : undefined}
+        error={failure || undefined}
       />
       <Button label={t.record} disabled={!units} onPress={record} />
       <Loaded inline query={evidence}>

@@ -13,14 +13,14 @@ import { useBookmarkAt, useRemoveBookmark } from '../../utils/hooks/bookmarks';
 import { useServices, useStrings } from '../../utils/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
 import { copyText, shareText } from '../../utils/platform/sharing';
-import { logError, logged } from '../../utils/services/log';
+import { logged } from '../../utils/services/log';
 import { AyahAudio } from './AyahAudio';
 import { NoteForm } from './NoteForm';
 import { RepeatForm } from './RepeatForm';
 
 /** @param {{ ayah: import('../../utils/domain/quran').AyahRef, onClose: () => void }} props */
 export function AyahSheet({ ayah, onClose }) {
-  const { bookmarks, notice, quran } = useServices();
+  const { bookmarks, notice, quran, explainFailedSave } = useServices();
   const t = useStrings();
   const bookmark = useBookmarkAt(ayah);
   const removeBookmark = useRemoveBookmark();
@@ -34,13 +34,9 @@ export function AyahSheet({ ayah, onClose }) {
    * The sheet stays open until the work is done: a failure keeps what was typed, and iOS cannot
    * present its share sheet over one that is closing.
    * @param {Promise<unknown>} work
-   * @param {string} failure
+   * @param {(error: unknown) => string} explain
    */
-  const closeAfter = (work, failure) =>
-    work.then(onClose, (cause) => {
-      logError('act on an ayah', cause);
-      setError(failure);
-    });
+  const closeAfter = (work, explain) => work.then(onClose, (cause) => setError(explain(cause)));
   /** @param {typeof shareText} send */
   async function quote(send) {
     const how = await send(t.quotation((await quran.load(ayah.surah, 'tanzil'))[ayah.ayah - 1], ayah));
@@ -49,10 +45,10 @@ export function AyahSheet({ ayah, onClose }) {
   // Safari lets a page copy or share only straight after the tap, so the text is read ahead.
   useEffect(() => void quran.load(ayah.surah, 'tanzil').catch(logged('read the text to copy')), [quran, ayah.surah]);
 
-  const copy = () => closeAfter(quote(copyText), t.reader.copyFailed);
-  const share = () => closeAfter(quote(shareText), t.reader.copyFailed);
+  const copy = () => closeAfter(quote(copyText), logged('send an ayah', t.reader.copyFailed));
+  const share = () => closeAfter(quote(shareText), logged('send an ayah', t.reader.copyFailed));
   const announceSaved = () => notice.set({ message: t.bookmarks.saved });
-  const save = () => closeAfter(bookmarks.save(ayah, draft).then(announceSaved), t.saveFailed);
+  const save = () => closeAfter(bookmarks.save(ayah, draft).then(announceSaved), explainFailedSave);
   async function writeNote() {
     // Saving would replace a note that had not loaded yet, unseen.
     await bookmarks.load();
@@ -86,7 +82,7 @@ export function AyahSheet({ ayah, onClose }) {
               kind="danger"
               icon="trash-can-outline"
               label={t.bookmarks.remove}
-              onPress={() => closeAfter(removeBookmark(bookmark), t.saveFailed)}
+              onPress={() => closeAfter(removeBookmark(bookmark), explainFailedSave)}
             />
           )}
           <AyahAudio ayah={ayah} onRepeat={setRepeated} onDone={onClose} />

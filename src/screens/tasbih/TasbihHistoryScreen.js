@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Button, IconButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { PagedRecords } from '../../components/PagedRecords';
 import { RecordRow } from '../../components/RecordRow';
 import { Screen } from '../../components/Screen';
@@ -56,7 +56,7 @@ function SessionRow({ item: session }) {
       {...record}
       detail={session.gardenUnits && !isUnsent ? t.inGarden(when) : when}
       action={
-        isUnsent && <IconButton icon="sprout" label={`${t.plant}: ${name}`} onPress={() => sendToGarden(entry)} />
+        isUnsent ? <IconButton icon="sprout" label={`${t.plant}: ${name}`} onPress={() => sendToGarden(entry)} /> : null
       }
     />
   );
@@ -69,5 +69,5 @@ function Resume({ session, name }) {
   const { reportFailedSave } = useServices();
   const tasbih = useService(createTasbih);
   const resume = () => tasbih.resume(session).then(() => navigation.popTo('Tasbih'), reportFailedSave);
-  return <Button kind="plain" label={t.resume} aria-label={`${t.resume}: ${name}`} onPress={resume} />;
+  return <IconButton icon="play" label={`${t.resume}: ${name}`} onPress={resume} />;
 }

@@ -44,11 +44,13 @@ export function createServices(device) {
   const log = createLog(device);
   const launch = createStore(/** @type {LaunchStatus} */ ('starting'));
   const notice = createStore(/** @type {Notice | null} */ (null));
-  /** @type {(error?: unknown, action?: Notice['action']) => void} */
-  const reportFailedSave = (error, action) => {
+  /** @type {(error: unknown) => string} The error is logged. A full disk is named only where it is the cause. */
+  function explainFailedSave(error) {
     logError('save', error);
-    notice.set({ message: isDiskFull(error) ? DISK_FULL.save : stringsFor(settings.get().digits).saveFailed, action });
-  };
+    return isDiskFull(error) ? DISK_FULL.save : stringsFor(settings.get().digits).saveFailed;
+  }
+  /** @type {(error?: unknown, action?: Notice['action']) => void} */
+  const reportFailedSave = (error, action) => notice.set({ message: explainFailedSave(error), action });
   const undo = createUndo(reportFailedSave);
   const settings = createStoredValue(
     device.storage,
@@ -93,6 +95,7 @@ export function createServices(device) {
     now: device.now,
     newId: device.newId,
     random: device.random,
+    explainFailedSave,
     reportFailedSave,
     /** @type {(task: string, message: string) => (error: unknown) => void} A handler that logs a failure and shows it. */
     reportAs: (task, message) => (error) => {
