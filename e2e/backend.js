@@ -29,6 +29,7 @@ export const test = base.extend({
     await nameBackend(context, url);
     await provide({
       url,
+      folder,
       publish(...rows) {
         writeFileSync(csv, ['file,title,section,speaker,thumbnail,photo', ...rows].join('\n'));
         return publish({ folder, csv, mediaDir });

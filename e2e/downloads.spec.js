@@ -117,6 +117,26 @@ test.describe('from a reciter’s list', () => {
     expect((await storedAudio(page)).filter(([, bytes]) => bytes.equals(FATIHA))).toHaveLength(1);
   });
 
+  test('a link that drops every 400 KB finishes 2.5 MB', async ({ page, media }) => {
+    media.put(PATH, Buffer.concat(Array(7).fill(FATIHA)));
+    media.misbehave(PATH, { cutAfter: 400_000 });
+    await download(page, 1);
+    await expectDone(listRow(page, 1));
+    await expect(listRow(page, 1)).toContainText(/٢٫٥\sم.ب/);
+  });
+
+  test('twelve queued surahs outlast forty seconds of Wi-Fi that leads nowhere', async ({ page, media }) => {
+    test.slow();
+    const surahs = Array.from({ length: 12 }, (_, index) => index + 1);
+    const setFault = (fault) => surahs.forEach((surah) => media.misbehave(recitationPath('shuraim', surah), fault));
+    surahs.forEach((surah) => media.put(recitationPath('shuraim', surah), FATIHA));
+    setFault({ noReply: true });
+    for (const surah of surahs) await download(page, surah);
+    await page.waitForTimeout(40_000);
+    setFault({});
+    for (const surah of surahs) await expectDone(listRow(page, surah));
+  });
+
   test('a move to another host is followed', async ({ page, media }) => {
     const cdn = await serveMedia({ '/audio/saud-shuraim/r1/001.mp3': FATIHA });
     media.misbehave(PATH, { redirect: `${cdn.url}/audio/saud-shuraim/r1/001.mp3` });

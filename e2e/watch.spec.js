@@ -1,3 +1,4 @@
+import { copyFileSync } from 'node:fs';
 import { serveMedia } from '../test/mediaServer.js';
 import { addVideos, offerPack, packedDatabase } from '../test/packs.js';
 import { button, expect, killAndReopen, nameBackend, shownText, tab, test } from './backend.js';
@@ -114,6 +115,26 @@ test('offline, a downloaded sermon plays, and a video says why it cannot until t
   await expect(shownText(page, 'غير متاح دون اتصال')).toBeVisible();
   await context.setOffline(false);
   await expectPlaying(page);
+});
+
+test('a downloaded sermon that the operator replaces is fetched again', async ({ page, context, backend }) => {
+  const row = page.getByTestId(/^download-sermon:/);
+  await backend.publish(SERMON);
+  await page.goto('/listen');
+  await segment(page, 'الخطب').click();
+  await button(page, /^خطيب تجريبي/).click();
+  await button(page.getByTestId(/^sermon:/), /^نزّل/).click();
+  await expect(button(page.getByTestId(/^sermon:/), /^احذف/)).toBeVisible();
+  await button(page, 'رجوع').click();
+
+  copyFileSync('../shared/data/media/shuraim/112.mp3', `${backend.folder}/talk.mp3`);
+  await backend.publish('talk.mp3,عنوان جديد,sermon,خطيب تجريبي,,');
+  await updateFromMe(page, '٢');
+  await button(page, 'التنزيلات').filter({ visible: true }).click();
+  await expect(button(row, 'احذف تنزيل عنوان جديد')).toBeVisible();
+  await context.setOffline(true);
+  await button(row, /^شغّل/).click();
+  await expect.poll(() => page.evaluate(() => window.sound?.duration)).toBeLessThan(20);
 });
 
 test.describe(() => {

@@ -6,7 +6,7 @@ import { createDownloads } from '../src/utils/services/downloads';
 import { disk } from './blobUtil';
 import { launch } from './phone';
 
-const WAITS = { retries: [2, 2, 2], space: 20, explanation: 15, silence: 60_000 };
+const WAITS = { retries: [2, 2, 2], space: 20, unreachable: 20, timings: 60_000, explanation: 15, silence: 60_000 };
 
 // A killed app's long timers must not keep Jest waiting.
 const startTimer = setTimeout;

@@ -10,12 +10,15 @@ import { listenOnLoopback } from '../scripts/lib/webServer.js';
  * @property {string} [type] The Content-Type to claim.
  * @property {string} [redirect] An address or a path.
  * @property {number} [cutAt] Drops the connection at this byte.
+ * @property {number} [cutAfter] Drops the connection a moment after this many bytes of the reply.
+ * @property {boolean} [noReply] Drops the connection before any reply.
  * @property {number} [holdAt] Goes silent at this byte until `release()`.
  * @property {boolean} [ignoreRange]
  * @property {boolean} [noLength] Ends the body by closing the connection, so that a cut looks like the end.
  * @property {boolean} [noCors]
  */
 
+const CUT_DELAY_MS = 500;
 const ERROR_PAGE = '<!DOCTYPE html><html><body>Something went wrong</body></html>';
 
 /**
@@ -49,6 +52,7 @@ export async function serveMedia(initialFiles = {}) {
   const server = createServer(({ method, url: path = '', headers }, response) => {
     requests.push({ method, path, range: headers.range });
     const fault = takeFault(path);
+    if (fault.noReply) return void response.destroy();
     const file = files.get(path);
     if (!fault.noCors) {
       for (const name of ['Allow-Origin', 'Allow-Headers', 'Expose-Headers']) {
@@ -79,10 +83,12 @@ export async function serveMedia(initialFiles = {}) {
       ...(range && { 'Content-Range': `bytes ${start}-${end - 1}/${body.length}` }),
     });
 
-    const stop = Math.max(start, fault.cutAt ?? fault.holdAt ?? end);
+    const stop = fault.cutAfter ? start + fault.cutAfter : Math.max(start, fault.cutAt ?? fault.holdAt ?? end);
     if (stop >= end) return void response.end(body.subarray(start, end));
     response.flushHeaders();
     response.write(body.subarray(start, stop));
+    // Chromium hands a page none of a reply whose cut arrives together with its bytes.
+    if (fault.cutAfter) return void setTimeout(() => response.socket?.end(), CUT_DELAY_MS);
     if (fault.cutAt !== undefined) return void response.socket?.end();
     return void held.add(() => response.end(body.subarray(stop, end)));
   });

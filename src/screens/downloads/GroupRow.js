@@ -25,7 +25,9 @@ export function GroupRow({ group: { id, title, downloads }, isOpen, onToggle }) 
   // Tells two recordings by one reciter apart. The row does without it if the catalog has none.
   const edition = useContent('catalog', readCollectionTitle, id).value;
   const summary = summarise(downloads);
-  const waiting = downloads.find(({ state, problem }) => state === 'queued' && (obstacle || problem === 'space'));
+  const waiting = downloads.find(
+    ({ state, problem }) => state === 'queued' && (obstacle || problem === 'space' || problem === 'connection'),
+  );
   const fraction = downloads.reduce((sum, download) => sum + fractionOf(download), 0) / summary.count;
   return (
     <View style={styles.group}>

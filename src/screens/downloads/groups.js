@@ -1,8 +1,11 @@
 /** @typedef {import('../../utils/domain/download').Download} Download */
 /** @typedef {{ id: string, title: string, downloads: Download[] }} Group */
 
+/** @param {Download} download */
+const placeOf = ({ track }) => track.position ?? track.surah ?? 0;
+
 /**
- * One group for each recording or series, the latest first, with surahs in the mushaf's order.
+ * One group for each recording or series, the latest first, with its tracks in their own order.
  * @param {Download[]} downloads In the order asked for.
  * @returns {Group[]}
  */
@@ -16,6 +19,6 @@ export function groupDownloads(downloads) {
     groups.delete(id);
     groups.set(id, group);
   }
-  groups.forEach((group) => group.downloads.sort((a, b) => (a.track.surah ?? 0) - (b.track.surah ?? 0)));
+  groups.forEach((group) => group.downloads.sort((a, b) => placeOf(a) - placeOf(b)));
   return [...groups.values()].reverse();
 }

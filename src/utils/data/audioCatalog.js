@@ -13,7 +13,8 @@ const COLLECTION = `'id', c.id, 'kind', c.kind, 'speakerId', s.id, 'speaker', s.
   'trackCount', c.track_count, 'photoUrl', s.photo_url`;
 const RECORDING = `${COLLECTION}, 'folderUrl', c.folder_url, 'timingsUrl', c.timings_url, 'surahs', json(c.surahs)`;
 const TRACK = `'id', t.id, 'kind', c.kind, 'collectionId', c.id, 'title', t.title, 'speaker', s.name, 'url', t.url,
-  'surah', t.surah, 'sizeBytes', t.size_bytes, 'durationSec', t.duration_sec`;
+  'position', t.position, 'surah', t.surah, 'firstAyah', t.first_ayah, 'sizeBytes', t.size_bytes,
+  'durationSec', t.duration_sec`;
 
 const WITH_TRACKS = `${RECORDING}, 'tracks', json((
   SELECT json_group_array(json(track)) FROM (

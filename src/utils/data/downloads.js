@@ -21,8 +21,8 @@ export const putDownloads = (db, downloads) =>
      SELECT value ->> 'id', value -> 'track', value ->> 'file', key + (SELECT ifnull(max(position), 0) + 1 FROM download),
        value ->> 'state', value ->> 'bytes', value ->> 'totalBytes', value ->> 'failures', value ->> 'problem'
      FROM json_each(?) WHERE true
-     ON CONFLICT (track_id) DO UPDATE SET track = excluded.track, state = excluded.state, bytes = excluded.bytes,
-       total_bytes = excluded.total_bytes, failures = excluded.failures, problem = excluded.problem`,
+     ON CONFLICT (track_id) DO UPDATE SET track = excluded.track, file = excluded.file, state = excluded.state,
+       bytes = excluded.bytes, total_bytes = excluded.total_bytes, failures = excluded.failures, problem = excluded.problem`,
     [JSON.stringify(downloads)],
   );
 

@@ -7,7 +7,7 @@
  * @typedef {{ version: string, schema: string, pack: number }} Edition
  */
 
-/** @typedef {'offline' | 'cellular' | 'connection' | 'server' | 'space' | 'damaged' | 'schema'} UpdateProblem */
+/** @typedef {'offline' | 'cellular' | 'connection' | 'server' | 'space' | 'damaged' | 'schema' | 'unexpected'} UpdateProblem */
 
 /** All that a pack may replace. The small one is first, so that a pack is refused before much is downloaded. */
 export const PACKED = /** @type {PackedName[]} */ (['catalog', 'library']);

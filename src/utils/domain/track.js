@@ -1,3 +1,5 @@
+import { splitAddress } from './transfer.js';
+
 /** @typedef {'recitation' | 'sermon' | 'tafsir' | 'supplication' | 'ruling'} TrackKind */
 
 /**
@@ -9,7 +11,9 @@
  * @property {string} title Any digits in it are Western: show it through `n`.
  * @property {string} speaker
  * @property {string} url
+ * @property {number} [position] In its series. A recording is in the order of its surahs.
  * @property {number} [surah]
+ * @property {number} [firstAyah] Of a tafsir track that covers only part of its surah.
  * @property {string} [timingsUrl] Where a recitation's ayah timings may be.
  * @property {number} [sizeBytes]
  * @property {number} [durationSec]
@@ -44,6 +48,16 @@ export function groupBySpeaker(collections) {
   }
   return [...speakers.values()];
 }
+
+/**
+ * Whether two entries for one track, from different catalogs, name the same sound. The backend names a file by its
+ * bytes, and a publisher that moves a file keeps its name.
+ * @type {(one: Track, other: Track) => boolean}
+ */
+export const isSameSound = (one, other) =>
+  one.id === other.id &&
+  splitAddress(one.url).name === splitAddress(other.url).name &&
+  (!one.sizeBytes || !other.sizeBytes || one.sizeBytes === other.sizeBytes);
 
 /** Al-Husary's murattal: complete, in Hafs, and with sound timings for every surah. */
 export const DEFAULT_RECORDING_ID = 'recitation:118';

@@ -1,4 +1,4 @@
-/** @typedef {'connection' | 'notFound' | 'server' | 'wrongFile' | 'blocked' | 'space'} TransferProblem */
+/** @typedef {'connection' | 'notFound' | 'server' | 'wrongFile' | 'blocked' | 'space' | 'unexpected'} TransferProblem */
 
 /**
  * The start of a server's reply.
@@ -21,9 +21,9 @@ export class TransferError extends Error {
   }
 }
 
-/** @param {string} url */
-function splitAddress(url) {
-  const [, host = '', path = ''] = /^\w+:\/\/([^/?#]*)([^?#]*)/.exec(url) ?? [];
+/** @param {string} url One on the backend is only a path. */
+export function splitAddress(url) {
+  const [, host = '', path = ''] = /^(?:\w+:\/\/([^/?#]*))?([^?#]*)/.exec(url) ?? [];
   const steps = path.split('/').filter(Boolean).map(decode);
   return { host: host.toLowerCase(), path: steps.join('/'), name: steps.at(-1) };
 }

@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { isDiskFull } from '../domain/diskFull';
+import { TransferError } from '../domain/transfer';
 
 /**
  * @typedef {object} FileRequest
@@ -28,8 +30,10 @@ export function openFolder(folderName) {
   const pathOf = (/** @type {string} */ name) => `${root()}/${name}`;
 
   async function create() {
-    // Android refuses if another transfer has just made it. A real failure shows at the next write.
-    await fs.mkdir(root()).catch(() => {});
+    await fs.mkdir(root()).catch(async (error) => {
+      // A phone refuses to make a folder that is there, and another transfer may just have made it.
+      if (!(await fs.exists(root()))) throw error;
+    });
     if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(root());
   }
 
@@ -76,10 +80,10 @@ export function openFolder(folderName) {
       const { free, internal_free: androidFree } = await fs.df();
       return Number(free ?? androidFree);
     },
-    /** @type {(request: FileRequest) => Promise<void>} */
+    /** @type {(request: FileRequest) => Promise<void>} A request that breaks or is stopped is a `connection` problem. */
     async fetchInto({ url, name, offset, signal, onHead, onBytes }) {
       await create();
-      if (signal.aborted) throw new Error('Stopped');
+      if (signal.aborted) throw new TransferError('connection');
       const task = BlobUtil.config({ path: pathOf(name), overwrite: offset === 0 }).fetch('GET', url, {
         'Accept-Encoding': 'identity',
         'Cache-Control': 'no-store',
@@ -104,7 +108,9 @@ export function openFolder(folderName) {
       let isOver = false;
       task.progress({ interval: 250 }, (bytes) => isOver || onBytes(bytes));
       try {
-        const response = await task;
+        const response = await task.catch((error) => {
+          throw new TransferError(isDiskFull(error) ? 'space' : 'connection');
+        });
         if (!verdict) judge(response.info());
       } finally {
         isOver = true;

@@ -9,14 +9,18 @@ function nullIfMissing(error) {
   return null;
 }
 
+const lostConnection = () => Promise.reject(new TransferError('connection'));
+
 /**
  * A browser reports a host that forbids reading exactly as it reports a dead network.
  * @type {(url: string, init: RequestInit) => Promise<Response>}
  */
 const fetchOrExplain = (url, init) =>
   fetch(url, init).catch(async () => {
-    await fetch(url, { method: 'HEAD', mode: 'no-cors', cache: 'no-store', signal: init.signal });
-    return fetch(url, init).catch(() => Promise.reject(new TransferError('blocked')));
+    await fetch(url, { method: 'HEAD', mode: 'no-cors', cache: 'no-store', signal: init.signal }).catch(lostConnection);
+    return fetch(url, init).catch(() =>
+      Promise.reject(new TransferError(init.signal?.aborted ? 'connection' : 'blocked')),
+    );
   });
 
 /**
@@ -35,7 +39,7 @@ async function save(file, offset, reader, onBytes) {
     const checkpoint = { size: size * 1.5, at: performance.now() + CHECKPOINT_MS };
     await writer.seek(size);
     do {
-      const { done, value } = await reader.read().catch((error) => writer.close().then(() => Promise.reject(error)));
+      const { done, value } = await reader.read().catch(() => writer.close().then(lostConnection));
       if (done) return writer.close();
       await writer.write(value);
       size += value.length;
@@ -118,8 +122,9 @@ export function openFolder(folderName) {
         await onHead({ status: response.status, addresses: [response.url], headers });
         await save(await handleOf(name, true), offset, reader, onBytes);
       } catch (error) {
-        reader.cancel().catch(() => {});
-        throw /** @type {Error} */ (error).name === 'QuotaExceededError' ? new TransferError('space') : error;
+        // A stream that has broken refuses to be cancelled, with the error that is already in hand.
+        await Promise.allSettled([reader.cancel()]);
+        throw error;
       }
     },
   };

@@ -1,10 +1,15 @@
+import { readTracks } from '../data/audioCatalog';
 import { deleteDownloads, DOWNLOADS, listDownloads, putDownloads } from '../data/downloads';
+import { isSameSound } from '../domain/track';
 import { extensionOf } from '../domain/transfer';
 import { downloadStrings } from '../i18n/downloads';
 import { openFolder } from '../platform/folder';
-import { createDownloadRunner, timingsFileOf } from './downloadRunner';
+import { createDownloadRunner } from './downloadRunner';
+import { createDownloadTimings } from './downloadTimings';
+import { logError, logged } from './log';
 import { createQueue } from './queue';
 import { createStore } from './store';
+import { createTransfer } from './transfer';
 import { EVERYTHING } from './userData';
 
 /** @typedef {import('../domain/download').Download} Download */
@@ -20,7 +25,7 @@ const stemOf = (/** @type {string} */ name) => name.split('.')[0];
  * @param {{ folder?: import('../platform/folder').Folder, waits?: import('./downloadRunner').Waits }} [options]
  */
 export function createDownloads(services, { folder = openFolder('downloads'), waits } = {}) {
-  const { user, notice, settings, newId, reportFailedSave } = services;
+  const { user, content, notice, settings, newId, reportFailedSave } = services;
   /** @type {Map<string, Download>} */
   const items = new Map();
   const store = createStore(/** @type {DownloadsState} */ ({ value: undefined, error: undefined }));
@@ -54,11 +59,34 @@ export function createDownloads(services, { folder = openFolder('downloads'), wa
     }
   }
 
-  const runner = createDownloadRunner(services, { folder, items, show, settle }, waits);
+  const timings = createDownloadTimings(folder, services.get(createTransfer));
+  const runner = createDownloadRunner(services, { folder, items, timings, show, settle }, waits);
+
+  /** @type {(track: Track) => Download} It goes on from what an earlier try left of the same sound. */
+  function queuedFor(track) {
+    const earlier = items.get(track.id);
+    const start =
+      earlier && isSameSound(earlier.track, track)
+        ? earlier
+        : { file: `${newId()}.${extensionOf(track.url)}`, bytes: 0, totalBytes: null };
+    return { ...start, id: track.id, track, state: 'queued', failures: 0, problem: null };
+  }
+
+  /** @param {Download[]} downloads */
+  async function put(downloads) {
+    await save(downloads);
+    downloads.forEach((download) => items.set(download.id, download));
+    publish();
+  }
 
   /** @param {(stem: string) => boolean} isUnwanted */
   async function removeFiles(isUnwanted) {
     for (const name of await folder.list()) if (isUnwanted(stemOf(name))) await folder.remove(name);
+  }
+
+  async function removeStrayFiles() {
+    const stems = new Set([...items.values()].map(({ file }) => stemOf(file)));
+    await removeFiles((stem) => !stems.has(stem)).catch(logged('remove stray downloads'));
   }
 
   /** Rows and files are matched up, since a kill, an import or the browser can take one without the other. */
@@ -69,17 +97,42 @@ export function createDownloads(services, { folder = openFolder('downloads'), wa
     for (const row of rows) {
       const isLost = row.state === 'done' && !names.has(row.file);
       items.set(row.id, isLost ? { ...row, state: 'failed', problem: 'lost', bytes: 0 } : row);
+      if (timings.areMissing(row, names)) runner.wantTimings(row.id);
     }
-    const stems = new Set(rows.map(({ file }) => stemOf(file)));
-    await removeFiles((stem) => !stems.has(stem)).catch(() => {});
+    await removeStrayFiles();
     publish();
   }
 
+  /** A track that the catalog has renamed or moved keeps its file, and one that it has replaced is fetched again. */
+  async function followCatalog() {
+    // A recitation is never replaced, so most launches open no catalog.
+    const ids = [...items.values()].filter(({ track }) => track.kind !== 'recitation').map(({ id }) => id);
+    const listed = ids.length > 0 ? await content.read('catalog', (db) => readTracks(db, ids)) : [];
+    await inTurn(async () => {
+      const changed = listed.filter(
+        (track) => items.has(track.id) && JSON.stringify(track) !== JSON.stringify(items.get(track.id)?.track),
+      );
+      if (changed.length === 0) return;
+      /** @param {Track} track */
+      function updated(track) {
+        const download = /** @type {Download} */ (items.get(track.id));
+        return isSameSound(download.track, track) ? { ...download, track } : queuedFor(track);
+      }
+      await runner.without(
+        changed.map(({ id }) => id),
+        () => put(changed.map(updated)).then(removeStrayFiles),
+      );
+    });
+  }
+  const catchUpWithCatalog = () => void followCatalog().catch(logged('match downloads to the catalog'));
+  content.watch((name) => name === 'catalog' && latestLoad?.then(catchUpWithCatalog));
+
   // A failure shows in the state.
   const reload = () =>
-    (latestLoad = inTurn(() => runner.without([...items.keys()], readAll)).catch((error) =>
-      store.set({ value: undefined, error }),
-    ));
+    (latestLoad = inTurn(() => runner.without([...items.keys()], readAll)).then(catchUpWithCatalog, (error) => {
+      logError('read the downloads', error);
+      store.set({ value: undefined, error });
+    }));
   const load = () => (latestLoad && !store.get().error ? latestLoad : reload());
   user.watch(EVERYTHING, () => latestLoad && reload());
 
@@ -99,6 +152,11 @@ export function createDownloads(services, { folder = openFolder('downloads'), wa
   return {
     get: store.get,
     find: (/** @type {string} */ trackId) => items.get(trackId),
+    /** @param {Track} track Whether this very sound is downloaded, and not one that it has replaced. */
+    has(track) {
+      const download = items.get(track.id);
+      return download?.state === 'done' && isSameSound(download.track, track);
+    },
     /** @param {() => void} listener */
     subscribe(listener) {
       if (!latestLoad) reload();
@@ -114,19 +172,8 @@ export function createDownloads(services, { folder = openFolder('downloads'), wa
       whenLoaded(async () => {
         const wanted = [...new Map(tracks.map((track) => [track.id, track])).values()]
           .filter(({ id }) => (items.get(id)?.state ?? 'failed') === 'failed')
-          .map(
-            /** @returns {Download} */ (track) => ({
-              ...(items.get(track.id) ?? { file: `${newId()}.${extensionOf(track.url)}`, bytes: 0, totalBytes: null }),
-              id: track.id,
-              track,
-              state: 'queued',
-              failures: 0,
-              problem: null,
-            }),
-          );
-        await save(wanted);
-        wanted.forEach((download) => items.set(download.id, download));
-        publish();
+          .map(queuedFor);
+        await put(wanted);
         told.clear();
         const obstacle = runner.obstacle();
         if (obstacle) tell(strings().startsLater[obstacle]);
@@ -155,11 +202,13 @@ export function createDownloads(services, { folder = openFolder('downloads'), wa
       if (items.get(trackId) === download) await settle(trackId, { state: 'failed', problem: 'lost', bytes: 0 });
       return null;
     },
-    /** @type {(trackId: string) => Promise<unknown | null>} The reply of the track's `timingsUrl`, unchecked. */
-    storedTimings: (trackId) =>
-      findDone(trackId)
-        .then((download) => download && folder.readText(timingsFileOf(download)).then(JSON.parse))
-        .catch(() => null),
+    /** @type {(trackId: string) => Promise<unknown[] | null>} The list at the track's `timingsUrl`, unchecked. */
+    async storedTimings(trackId) {
+      const download = await findDone(trackId);
+      const list = download && (await timings.read(download).catch(logged('read stored timings', null)));
+      if (download && !list) runner.wantTimings(trackId);
+      return list?.length ? list : null;
+    },
     /** Stops everything and removes every file, whatever the state of the database. The caller then clears that. */
     clear: () =>
       inTurn(() =>

@@ -1,7 +1,7 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { AppState, Platform } from 'react-native';
-import { disk } from '../../../test/blobUtil';
+import { disk, requireNativeModule } from '../../../test/blobUtil';
 import {
   eventually,
   filesOnDisk,
@@ -80,6 +80,102 @@ describe.each(['android', 'ios'])('on %s', (system) => {
     await app.downloads.enqueue([{ ...track, timingsUrl: `${server.url}/none` }]);
     await expectDone();
     expect(await app.downloads.storedTimings(track.id)).toBeNull();
+  });
+
+  describe('timings', () => {
+    const TIMINGS = '/timings?surah=1';
+    const enqueueTimed = () => app.downloads.enqueue([{ ...track, timingsUrl: server.url + TIMINGS }]);
+    const asked = () => server.requests.filter(({ path }) => path === TIMINGS).length;
+    const expectKept = () =>
+      eventually(() => expect(readFileSync(onDisk(`${rowOf().file}.timings`), 'utf8')).toBe('[{"ayah":1}]'));
+    beforeEach(() => server.put(TIMINGS, '[{"ayah":1}]'));
+
+    test('that meet a 503 are fetched afterwards', async () => {
+      server.misbehave(TIMINGS, { status: 503, times: 1 });
+      await enqueueTimed();
+      await expectDone();
+      await expectKept();
+    });
+
+    test.each([
+      ['the next launch', restart],
+      ['a change of network', () => ['none', 'wifi'].forEach(connectTo)],
+    ])('that stay "busy" are left alone after three retries, until %s', async (_, happen) => {
+      server.put(TIMINGS, '{"message":"busy"}');
+      await enqueueTimed();
+      await eventually(() => expect([asked(), filesOnDisk().length]).toEqual([4, 1]));
+      await sleep(100);
+      expect(asked()).toBe(4);
+      server.put(TIMINGS, '[{"ayah":1}]');
+      await happen();
+      await expectKept();
+    });
+
+    test('that an earlier release stored as "busy" are replaced once they are wanted', async () => {
+      await enqueueTimed();
+      await expectDone();
+      writeFileSync(onDisk(`${rowOf().file}.timings`), '{"message":"busy"}');
+      expect(await app.downloads.storedTimings(track.id)).toBeNull();
+      await expectKept();
+    });
+
+    test('that the publisher lacks are not asked for at every launch', async () => {
+      server.misbehave(TIMINGS, { status: 404 });
+      await enqueueTimed();
+      await expectDone();
+      await restart();
+      await sleep(100);
+      expect(asked()).toBe(1);
+    });
+  });
+
+  test('a link that drops every 400 KB finishes 2.5 MB', async () => {
+    const sound = soundOf(1, 2_500_000);
+    server.put(PATH, sound);
+    server.misbehave(PATH, { cutAfter: 400_000 });
+    await enqueue(1);
+    await expectDone(1, sound);
+    expect(server.requests.length).toBeGreaterThanOrEqual(7);
+  });
+
+  test('a server that cuts every reply and never resumes still fails', async () => {
+    server.misbehave(PATH, { cutAt: 400, ignoreRange: true });
+    await enqueue(1);
+    await expectRefused('connection');
+  });
+
+  test('Wi-Fi that leads nowhere spends no retry, and only the first three keep asking', async () => {
+    SURAHS.forEach((surah) => server.misbehave(pathOfSurah(surah), { noReply: true }));
+    await restart({ unreachable: 50 });
+    await enqueue(...SURAHS);
+    await eventually(() => expect(server.requests.length).toBeGreaterThan(4 * SURAHS.length - 1));
+    expect(app.downloads.get().value.map(({ failures }) => failures)).toEqual(SURAHS.map(() => 0));
+    expect(new Set(server.requests.map(({ path }) => path)).size).toBe(3);
+    SURAHS.forEach((surah) => server.misbehave(pathOfSurah(surah), {}));
+    for (const surah of SURAHS) await expectDone(surah);
+  });
+
+  test('a host that gives no reply holds up no other, and spends a retry while that one delivers', async () => {
+    const dead = await serveMedia();
+    [2, 3, 4].forEach((surah) => dead.misbehave(pathOfSurah(surah), { noReply: true }));
+    await restart({ unreachable: 60_000 });
+    await app.downloads.enqueue([...[2, 3, 4].map((surah) => trackOn(dead, surah)), track]);
+    await expectDone();
+    await app.downloads.remove(['31:1', '31:3', '31:4']);
+    await restart({ explanation: 2000, retries: [60_000] });
+    await enqueue(5);
+    await expectDone(5);
+    await eventually(() => expect(rowOf(2).failures).toBeGreaterThan(0)).finally(dead.close);
+  });
+
+  test('an error of the device is logged, and blamed on neither the connection nor the space', async () => {
+    const move = jest.spyOn(requireNativeModule(), 'mv').mockImplementation((_from, _to, done) => done('EACCES'));
+    await enqueue(1);
+    await expectRefused('unexpected').finally(() => move.mockRestore());
+    expect(message()).toBe('تعذّر تنزيل سورة ١: حدث خطأ غير متوقع');
+    expect(await app.services.log.read()).toMatchObject([
+      { task: 'transfer a file', error: expect.stringContaining('EACCES') },
+    ]);
   });
 
   test('400 of 1,000 bytes is never done: three retries, then failed, and a retry by hand resumes', async () => {

@@ -1,3 +1,5 @@
+import { readJson } from './jsonFile';
+
 /** @typedef {import('../domain/transfer').Edition} Edition */
 
 /**
@@ -32,10 +34,7 @@ export function partialFile(folder, finalName) {
      * @returns {Promise<Edition & { offset: number } | null>} Where to resume, if anywhere.
      */
     async recover() {
-      const note = await folder
-        .readText(noteName)
-        .then(JSON.parse)
-        .catch(() => null);
+      const note = await readJson(folder, noteName);
       if ((await size()) > note?.upTo) await folder.truncate(name, note.upTo);
       const offset = await size();
       if (!(note?.version && offset > 0 && offset < note.totalBytes)) return discard().then(() => null);

@@ -1,4 +1,6 @@
+import { isDiskFull } from '../domain/diskFull';
 import { isMarkup, judgeReply, TransferError } from '../domain/transfer';
+import { logError, logged } from './log';
 import { partialFile } from './partialFile';
 
 export const SPARE_BYTES = 50_000_000;
@@ -14,10 +16,24 @@ const LEAST_OF_EXPECTED = 0.98;
  * @property {AbortSignal} signal
  * @property {number} [expectedBytes] An estimate, for until the server says.
  * @property {(bytes: number, totalBytes: number | null) => void} [onProgress]
+ * @property {() => void} [onReply] The server has answered, however badly.
  * @property {number} [silenceMs]
  */
 
 class CannotResume extends Error {}
+
+/** @type {(error: unknown, folder: Job['folder']) => Promise<TransferError['problem']>} */
+async function problemOf(error, folder) {
+  if (isDiskFull(error)) return 'space';
+  if (!(error instanceof TransferError)) {
+    logError('transfer a file', error);
+    return 'unexpected';
+  }
+  if (error.problem !== 'connection') return error.problem;
+  // A phone reports a reply that it could not write as one that was cut.
+  const free = await folder.freeBytes().catch(logged('measure the free space', Infinity));
+  return free < SPARE_BYTES ? 'space' : 'connection';
+}
 
 /**
  * Gives the function that fetches one file to disk, resuming what an earlier call left. It resolves with the size, or
@@ -42,7 +58,7 @@ export function createTransfer() {
    * @returns {Promise<number | null>} The size that the server promised.
    */
   async function request(job, part) {
-    const { folder, url, signal, expectedBytes = 0, onProgress, silenceMs = SILENCE_MS } = job;
+    const { folder, url, signal, expectedBytes = 0, onProgress, onReply, silenceMs = SILENCE_MS } = job;
     const kept = await part.recover();
     const offset = kept?.offset ?? 0;
     let totalBytes = kept?.totalBytes ?? null;
@@ -68,6 +84,7 @@ export function createTransfer() {
         signal: connection.signal,
         async onHead(head) {
           keepWaiting();
+          onReply?.();
           const edition = judgeReply(url, head, kept);
           if (!edition) throw new CannotResume();
           const claimed = remaining();
@@ -102,7 +119,7 @@ export function createTransfer() {
       });
       // iOS reports success even when it could not write.
       const size = await part.size();
-      if (size < (promised ?? expectedBytes * LEAST_OF_EXPECTED)) throw new Error('Cut short');
+      if (size < (promised ?? expectedBytes * LEAST_OF_EXPECTED)) throw new TransferError('connection');
       if (size === 0 || size > (promised ?? size) || isMarkup(await folder.firstBytes(part.name, Math.min(size, 64)))) {
         await part.discard();
         throw new TransferError('wrongFile');
@@ -111,15 +128,10 @@ export function createTransfer() {
       return size;
     } catch (error) {
       claims.delete(job);
-      // A phone's error does not say that the disk is full.
-      const isFull = (await folder.freeBytes().catch(() => Infinity)) < SPARE_BYTES;
-      const kept = await part.recover().catch(() => null);
+      const problem = await problemOf(error, folder);
+      const kept = await part.recover().catch(logged('keep the start of a file', null));
       onProgress?.(kept?.offset ?? 0, kept?.totalBytes ?? null);
-      throw isFull
-        ? new TransferError('space')
-        : error instanceof TransferError
-          ? error
-          : new TransferError('connection');
+      throw new TransferError(problem);
     }
   };
 }
