@@ -6,10 +6,13 @@ import { RADIUS, row, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { POSITIONS, readLatestPosition } from '../../utils/data/playback';
 import { readQueued } from '../../utils/data/queues';
-import { useLazyPlayer, useTrackState } from '../../utils/hooks/player';
+import { resumePoint } from '../../utils/domain/playback';
+import { useLazyPlayer, useProgress, useTrackState } from '../../utils/hooks/player';
 import { useContent, useUserData } from '../../utils/hooks/queries';
 import { useStringsOf } from '../../utils/hooks/services';
 import { playerStrings } from '../../utils/i18n/player';
+
+/** @typedef {import('../../utils/domain/playback').Progress} Progress */
 
 /** The last track left unfinished. Someone who has never listened sees nothing, and opens no catalog. */
 export function ContinueListening() {
@@ -17,7 +20,7 @@ export function ContinueListening() {
   return latest ? <Card latest={latest} /> : null;
 }
 
-/** @param {{ latest: import('../../utils/domain/playback').Progress & { trackId: string } }} props */
+/** @param {{ latest: Progress & { trackId: string } }} props */
 function Card({ latest }) {
   const styles = useStyles();
   const t = useStringsOf(playerStrings);
@@ -45,10 +48,25 @@ function Card({ latest }) {
         <Text variant="strong" numberOfLines={2}>
           {t.titleOf(track)}
         </Text>
-        <Text variant="caption">{isOn ? track.speaker : `${track.speaker}، ${t.progress(latest)}`}</Text>
+        {isOn ? (
+          <Text variant="caption">{track.speaker}</Text>
+        ) : (
+          <StartingPoint speaker={track.speaker} saved={latest} isInPlayer={state === 'paused'} />
+        )}
       </View>
     </Touchable>
   );
+}
+
+/**
+ * Where a tap would begin: where the player stands, or else at the saved position unless that is near an end.
+ * @param {{ speaker: string, saved: Progress, isInPlayer: boolean }} props
+ */
+function StartingPoint({ speaker, saved, isInPlayer }) {
+  const t = useStringsOf(playerStrings);
+  const current = useProgress();
+  const start = isInPlayer && current.duration > 0 ? current : { ...saved, position: resumePoint(saved) };
+  return <Text variant="caption">{`${speaker}، ${start.position > 0 ? t.progress(start) : t.fromStart}`}</Text>;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { IconButton } from '../../components/Button';
 import { ReciterPicker } from '../../components/ReciterPicker';
 import { readRecitation } from '../../utils/data/queues';
+import { isDiskFull } from '../../utils/domain/diskFull';
 import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
 import { playerStrings } from '../../utils/i18n/player';
+import { DISK_FULL } from '../../utils/i18n/storage';
+import { logError } from '../../utils/services/log';
 import { createPlayer } from '../../utils/services/player';
 
 /**
@@ -19,9 +22,14 @@ export function ChangeReciter({ playback: { track, ayah, repeat }, surah }) {
   /** @param {{ id: string }} recording */
   async function choose({ id }) {
     setChoosing(false);
-    const chosen = await content.read('catalog', (db) => readRecitation(db, id, surah)).catch(() => null);
-    if (chosen) player.play(chosen.track, { queue: chosen.queue, ayah, repeat: repeat ?? undefined });
-    else notice.set({ message: t.noCatalog });
+    try {
+      const chosen = await content.read('catalog', (db) => readRecitation(db, id, surah));
+      if (!chosen) throw new Error('The catalog lacks a recording that it listed');
+      player.play(chosen.track, { queue: chosen.queue, ayah, repeat: repeat ?? undefined, keepsPause: true });
+    } catch (error) {
+      logError('change the reciter', error);
+      notice.set({ message: isDiskFull(error) ? DISK_FULL.open : t.noCatalog });
+    }
   }
 
   return (

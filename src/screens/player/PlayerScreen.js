@@ -50,7 +50,7 @@ function Player({ playback }) {
   const player = useLazyPlayer();
   const openReader = useOpenReader();
   const { bottom } = useSafeAreaInsets();
-  const { track, status, ayah, repeat } = playback;
+  const { track, status, ayah, repeat, savedPlace } = playback;
   const { surah } = track;
   const isLarge = useFontScale() > LARGE_TEXT_SCALE;
 
@@ -58,7 +58,7 @@ function Player({ playback }) {
     <IconButton
       icon="book-open-page-variant-outline"
       label={t.openInReader}
-      onPress={() => openReader({ surah, ayah: ayah || 1 }, { visit: true })}
+      onPress={() => openReader({ surah, ayah: ayah || track.firstAyah || 1 }, { visit: true })}
     />
   );
   return (
@@ -74,6 +74,14 @@ function Player({ playback }) {
             </Text>
             <Button kind="plain" label={t.repeat.end} onPress={() => player().endRepeat()} />
           </View>
+        )}
+        {savedPlace > 0 && (
+          <Button
+            kind="outlined"
+            icon="history"
+            label={t.toSavedPlace(savedPlace)}
+            onPress={() => player().seek(savedPlace)}
+          />
         )}
         <View>
           <SeekBar />

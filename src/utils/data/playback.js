@@ -7,14 +7,30 @@ import { SPEEDS } from '../domain/playback.js';
 export const POSITIONS = 'playbackPositions';
 export const PLAYER_PREFERENCES = 'playerPreferences';
 
+/** A position is the latest one even after the clock has been set back. */
+const NOT_BEFORE_OTHERS = 'max(?, (SELECT ifnull(max(updated_at), 0) FROM playback_position))';
+
 /** @type {(db: Database, trackId: string, progress: Progress, time: number) => Promise<unknown>} */
 export const putPosition = (db, trackId, { position, duration }, time) =>
-  db.runAsync('INSERT OR REPLACE INTO playback_position VALUES (?, ?, ?, ?)', [
+  db.runAsync(`INSERT OR REPLACE INTO playback_position VALUES (?, ?, ?, ${NOT_BEFORE_OTHERS})`, [
     trackId,
     Math.floor(Math.min(position, duration)),
     Math.max(Math.floor(duration), 1),
     time,
   ]);
+
+/**
+ * Makes a track the one to go on with, from its saved position or else from its beginning.
+ * @type {(db: Database, trackId: string, time: number) => Promise<void>}
+ */
+export async function markLatest(db, trackId, time) {
+  /** @type {Progress[]} */
+  const [saved = { position: 0, duration: 0 }] = await db.getAllAsync(
+    'SELECT position_sec AS position, duration_sec AS duration FROM playback_position WHERE track_id = ?',
+    [trackId],
+  );
+  await putPosition(db, trackId, saved, time);
+}
 
 /** @type {(db: Database, trackId: string) => Promise<unknown>} */
 export const deletePosition = (db, trackId) =>

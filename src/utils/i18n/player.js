@@ -44,6 +44,8 @@ export const playerStrings = defineStrings((n, digits) => {
     browse: 'تصفّح التسجيلات',
     continueListening: 'تابع الاستماع',
     listening: 'تستمع الآن',
+    fromStart: 'من البداية',
+    toSavedPlace: (/** @type {number} */ time) => `تابع من حيث توقفت (${clock(time)})`,
 
     position: 'موضع التشغيل',
     clock,
@@ -67,10 +69,11 @@ export const playerStrings = defineStrings((n, digits) => {
 
     playFromHere: 'استمع من هنا',
     playSurah: 'استمع إلى السورة',
-    noTimings: 'لا توقيت لآيات هذه التلاوة، فتبدأ السورة من أولها.',
+    noTimings: 'لا توقيت لآيات هذه التلاوة الآن، فتبدأ السورة من أولها.',
     untimed: 'لا يتوفر الآن توقيت لآيات هذه التلاوة، فلا تبدأ من آية بعينها ولا تُكرَّر.',
     changeReciter: 'غيّر القارئ',
-    noCatalog: 'تعذّر فتح قائمة التسجيلات. تأكد من وجود مساحة فارغة في جهازك.',
+    standIn: 'أنت غير متصل، وهذه التلاوة منزَّلة على جهازك.',
+    noCatalog: 'تعذّر فتح قائمة التسجيلات. حاول مرة أخرى.',
     returnToRecited: 'عُد إلى الآية المتلوّة',
     tafsir: 'تفسير صوتي',
     noTafsir: 'التفسير الصوتي مختصر، وليس فيه مقطع لهذه الآية.',

@@ -12,7 +12,7 @@ export const watchStrings = defineStrings((n) => ({
   offline: 'غير متاح دون اتصال',
   offlineHelp: 'تُعرض المرئيات عبر الإنترنت فقط. يبدأ العرض حين يعود الاتصال.',
   failed: 'تعذّر تشغيل المقطع',
-  failedHelp: 'تحقق من اتصالك، ثم أعد المحاولة.',
+  failedHelp: 'أعد المحاولة الآن أو بعد قليل.',
   missing: 'لم نجد هذا المقطع',
   missingHelp: 'ربما أُزيل في تحديث للمحتوى.',
   noFavourites: 'لا مرئيات في المفضلة بعد',

@@ -1,6 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 import { isAtEnd } from '../domain/playback';
+import { logError, logged } from '../services/log';
 import { startSound } from './startSound';
 
 /**
@@ -27,7 +28,7 @@ const REPORT_MS = 200;
 // Lock-screen controls need `doNotMix`.
 const setMode = () =>
   setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' }).catch(
-    () => {},
+    logged('set the audio mode'),
   );
 
 /**
@@ -66,6 +67,7 @@ export function createAudio(onReport) {
   function report(event) {
     if (!player) return;
     if (event.error) {
+      logError('play audio', event.error);
       onReport({ position: 0, duration: 0, state: 'failed' });
       return;
     }
@@ -131,7 +133,7 @@ export function createAudio(onReport) {
       const sought = file;
       sought.seeks += 1;
       // With no tolerances, iOS lands wherever is quickest.
-      await player?.seekTo(seconds, 0, 0).catch(() => {});
+      await player?.seekTo(seconds, 0, 0).catch(logged('seek'));
       sought.seeks -= 1;
       if (!player || sought !== file || file.seeks > 0) return;
       // Makes up for the events that were held back.

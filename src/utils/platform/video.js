@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { Platform, StatusBar, StyleSheet } from 'react-native';
 import Video from 'react-native-video';
+import { logError, logged } from '../services/log';
 import { watchForeground } from './system';
 
 /** @typedef {{ pause: () => void }} VideoControl */
@@ -29,7 +30,7 @@ export function VideoSurface({ ref, url, startAt, onPlay, onWaiting, onPosition,
     hasLoaded.current = true;
     onWaiting(false);
     // A browser that wants a tap first shows its play button.
-    video.current?.nativeHtmlVideoRef?.current?.play().catch(() => {});
+    video.current?.nativeHtmlVideoRef?.current?.play().catch(logged('start a video'));
   }
   return (
     <>
@@ -50,7 +51,10 @@ export function VideoSurface({ ref, url, startAt, onPlay, onWaiting, onPosition,
         // Android only reports a call or unplugged headphones, and plays on.
         onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || pause()}
         onAudioBecomingNoisy={pause}
-        onError={onError}
+        onError={({ error }) => {
+          logError('play a video', error?.errorString ?? error?.code);
+          onError();
+        }}
         style={StyleSheet.absoluteFill}
       />
     </>

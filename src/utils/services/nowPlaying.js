@@ -14,6 +14,7 @@ import { createStore } from './store';
  * @property {import('../domain/timings').Timings | null} timings Set once they are known to fit the file.
  * @property {number} ayah The one being recited, or 0.
  * @property {AyahRepeat & { round: number } | null} repeat
+ * @property {number} savedPlace In a track that began from its start unasked, the later place that is kept. Else 0.
  */
 
 // A short wait is not drawn: a spinner would only flash, and drawing it would hold up the sound.

@@ -1,6 +1,7 @@
 import { isAtEnd, neighbour } from '../domain/playback';
 import { ayahAt } from '../domain/timings';
-import { createNowPlaying, wantsSound } from './nowPlaying';
+import { isSameSound } from '../domain/track';
+import { createNowPlaying, hasFailed, wantsSound } from './nowPlaying';
 import { createDeck } from './playerDeck';
 import { createPlayerMemory } from './playerMemory';
 
@@ -34,9 +35,9 @@ export function createPlayer(services) {
     const hasEnded = state === 'ended' && isActive;
     const isPastRange = repeat && timings && position >= timings[repeat.to - 1].end - TURN_EARLY_SEC;
 
-    if (isAsleep || state === 'paused') deck.pause();
+    if (hasEnded && !repeat) endTrack(last, isAsleep || last.sleepAt === 'trackEnd');
+    else if (isAsleep || state === 'paused') deck.pause();
     else if (repeat && timings && (hasEnded || (isPastRange && isActive))) endRound(repeat, timings);
-    else if (hasEnded) endTrack(last);
     else if (state === 'playing') update({ status: 'playing' });
     else if (state === 'waiting' && isActive) update({ status: 'loading' });
   }
@@ -52,21 +53,23 @@ export function createPlayer(services) {
     }
   }
 
-  /** @param {Playback} last */
-  function endTrack(last) {
-    const { track, queue, repeatsTrack, sleepAt } = last;
-    const next = neighbour(last, 1);
-    if (sleepAt === 'trackEnd' || !(repeatsTrack || next)) {
+  /** @type {(last: Playback, isAsleep: boolean) => void} Asleep, it stands paused at what would have come next. */
+  function endTrack(last, isAsleep) {
+    const { track, queue, repeatsTrack } = last;
+    const memory = get(createPlayerMemory);
+    const next = repeatsTrack ? track : neighbour(last, 1);
+    if (isAsleep || !next) {
       deck.pause();
       update({ sleepAt: null });
-      deck.moveTo(0);
-    } else if (next && !repeatsTrack) {
+    }
+    if (next && !repeatsTrack) {
       deck.run().isOver = true;
-      deck.start(next, queue, { seconds: 0 });
+      deck.start(next, queue, { seconds: 0, keepsPause: true, keepsPlace: true });
     } else {
       replayFrom(0);
     }
-    get(createPlayerMemory).dropPosition(track);
+    memory.dropPosition(track);
+    if (next) memory.markLatest(next);
   }
 
   /** @param {number} seconds */
@@ -109,9 +112,10 @@ export function createPlayer(services) {
     endSleepIfDue();
     const last = playback.get();
     const { isCued, isOver } = deck.run();
-    const isLoaded = last?.track.id === track.id && isCued && !isOver;
     const ayah = cue.repeat?.from ?? cue.ayah;
-    if (!isLoaded || (ayah && !last.timings)) return deck.start(track, queue, cue);
+    const isInPlayer = last && isSameSound(last.track, track) && !isOver;
+    const isRetry = hasFailed(last?.status) && !ayah && cue.seconds === undefined;
+    if (!isInPlayer || !(isCued || isRetry) || (ayah && !last.timings)) return deck.start(track, queue, cue);
 
     deck.cancelStart();
     update({ queue });
@@ -121,7 +125,7 @@ export function createPlayer(services) {
     } else if (cue.seconds !== undefined) {
       seek(cue.seconds);
     }
-    return resume();
+    return cue.keepsPause && last.status === 'paused' ? undefined : resume();
   }
 
   /** @param {number} seconds */
@@ -133,7 +137,6 @@ export function createPlayer(services) {
     const ayah = last.timings ? ayahAt(last.timings, position) : 0;
     if (last.repeat && (ayah < last.repeat.from || ayah > last.repeat.to)) update({ repeat: null });
     deck.moveTo(position);
-    if (last.status === 'paused') deck.savePosition();
   }
 
   /** @param {1 | -1} direction */

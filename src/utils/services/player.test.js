@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { createAudioPlayer, speaker } from '../../../test/expoAudio';
 import { connectTo } from '../../../test/netInfo';
 import { launch } from '../../../test/phone';
-import { POSITIONS, putPosition, readLatestPosition, readPreference } from '../data/playback';
+import { POSITIONS, putPosition, readLatestPosition, readPreference, readRemembered } from '../data/playback';
 import { createDownloads } from './downloads';
 import { createNowPlaying } from './nowPlaying';
 import { createPlayer } from './player';
@@ -186,6 +186,88 @@ describe('the position', () => {
     expect(speaker.player).toMatchObject({ position: resumedAt, isSounding: true });
   });
 
+  test.each([
+    ['the seek bar', ({ player }) => player.seek(2610)],
+    ['the lock screen', () => speaker.player.seekTo(2610)],
+  ])('is saved at once after a seek by %s', async (_, seek) => {
+    const app = await open();
+    speaker.files[first.url] = 7200;
+    await app.play(first);
+    await listen(1);
+    seek(app);
+    await listen(1);
+    await (await open()).play(first);
+    expect(speaker.player.position).toBe(2610);
+  });
+
+  test('is the latest even after the clock was set back', async () => {
+    const { play, saved } = await open();
+    await play(first);
+    await listen(1);
+    await play(third);
+    clock -= 86_400_000;
+    await listen(1);
+    expect((await saved()).trackId).toBe(third.id);
+  });
+
+  test('is not used in a file that has become shorter than it', async () => {
+    const { play, player } = await open();
+    await play(first);
+    await listen(41);
+    player.stop();
+    speaker.files[first.url] = 30;
+    await play(first);
+    expect(speaker.player).toMatchObject({ uri: first.url, position: 0, isSounding: true });
+  });
+
+  describe('of a track that begins by itself', () => {
+    /** `second` was left at 50:05, and has now followed `first` for 7 s. */
+    async function arrive() {
+      const app = await open();
+      speaker.files[second.url] = 7200;
+      await app.services.user.write(EVERYTHING, (db) =>
+        putPosition(db, second.id, { position: 3005, duration: 7200 }, 1),
+      );
+      await app.play(first);
+      await listen(67);
+      expect(speaker.player).toMatchObject({ uri: second.url, position: 7 });
+      return app;
+    }
+
+    test.each([
+      ['ten minutes of playing', () => listen(600), 3005],
+      ['a pause', ({ player }) => player.pause(), 3005],
+      ['going back to the track before', ({ player }) => player.previous().then(player.previous), 3005],
+      ['a reconnection', () => speaker.player.emit({ error: 'Source error' }).then(() => listen(6)), 3005],
+      ['a pause after five minutes', ({ player }) => listen(300).then(player.pause), 307],
+      ['a seek far into it', ({ player }) => player.seek(1200), 1200],
+      ['playing past it', () => speaker.player.seekTo(3002).then(() => listen(5.2)), 3007],
+    ])('is right after %s', async (_, happen, position) => {
+      const app = await arrive();
+      await happen(app);
+      await settle();
+      const { positions } = await app.services.user.read(readRemembered);
+      expect(positions).toContainEqual({ trackId: second.id, position, duration: 7200 });
+    });
+
+    test('is offered by the player and by Home', async () => {
+      const { saved, state } = await arrive();
+      expect(state().savedPlace).toBe(3005);
+      expect(await saved()).toMatchObject({ trackId: second.id, position: 3005 });
+    });
+  });
+
+  test('outlasts a "play from here" that had to begin at the start', async () => {
+    const { play, player, saved } = await open();
+    await play(second);
+    await listen(31);
+    await play(first);
+    await play(second, { ayah: 2 });
+    await listen(6);
+    player.pause();
+    expect([speaker.player.position, await saved()]).toEqual([6, { trackId: second.id, position: 31, duration: 60 }]);
+  });
+
   test('is kept to by a tap that comes before it has been read', async () => {
     const services = await launch();
     await services.get(createDownloads).load();
@@ -269,6 +351,7 @@ describe('failures', () => {
 
   test.each([
     ['the button', ({ player }) => player.resume()],
+    ['a tap on its row', ({ play }) => play(first)],
     ['the lock screen', () => speaker.player.play()],
     ['a change of network', () => connectTo('cellular')],
   ])('one that breaks again at once has failed, and %s goes on from there', async (_, retry) => {
@@ -394,12 +477,30 @@ describe('the sleep timer', () => {
     expect(state()).toMatchObject({ status: 'playing', sleepAt: null });
   });
 
-  test('can wait for the end of the track', async () => {
-    const { play, player, state } = await open();
+  test.each([
+    ['waits for the end of the track', 'trackEnd'],
+    ['runs out just as the track ends', 1],
+  ])('that %s leaves the next one ready, also after a kill', async (_, sleep) => {
+    const { play, player, saved, state } = await open();
     await play(first);
+    player.setSleep(sleep);
+    await listen(62);
+    expect(state()).toMatchObject({ track: second, status: 'paused', sleepAt: null });
+    expect(speaker.player).toMatchObject({ isSounding: false, position: 0 });
+    expect(await saved()).toMatchObject({ trackId: second.id, position: 0 });
+    await player.resume();
+    await settle();
+    expect(speaker.player).toMatchObject({ uri: second.url, isSounding: true });
+  });
+
+  test('stops a repeating track at its start, and remembers it', async () => {
+    const { play, player, saved, state } = await open();
+    await play(first);
+    player.setRepeatsTrack(true);
     player.setSleep('trackEnd');
     await listen(62);
-    expect(state()).toMatchObject({ track: first, status: 'paused', sleepAt: null });
+    expect(state()).toMatchObject({ track: first, status: 'paused' });
+    expect(await saved()).toMatchObject({ trackId: first.id, position: 0 });
   });
 });
 
@@ -431,6 +532,44 @@ describe('ayahs', () => {
     expect(speaker.player.position).toBe(0);
     expect(services.notice.get().message).toMatch('لا توقيت');
     expect(await services.get(createTimings).load(first)).toBeNull();
+  });
+
+  test.each([
+    ['a 503', { ok: false, status: 503 }],
+    ['"busy"', { ok: true, json: async () => ({ message: 'busy' }) }],
+  ])('timings that met %s are asked for again while the surah plays', async (_, reply) => {
+    const { play, services, state } = await open();
+    fetch.mockResolvedValueOnce(reply);
+    await play(first);
+    await listen(29);
+    expect(state().ayah).toBe(0);
+    await listen(2);
+    expect(state().ayah).toBe(3);
+    expect(await services.log.read()).toMatchObject([{ task: 'fetch timings' }]);
+  });
+
+  test('timings that the publisher lacks are asked for once', async () => {
+    const { play } = await open();
+    fetch.mockResolvedValue({ ok: false, status: 404 });
+    await play(first);
+    await listen(45);
+    expect(fetch).toHaveBeenCalledTimes(1);
+  });
+
+  test('another reciter takes over at the ayah, and a paused player stays silent', async () => {
+    const { play, player, saved, state } = await open();
+    const other = { ...first, id: 'recitation:2:108', url: 'http://127.0.0.1/other/108.mp3' };
+    await play(first, { ayah: 2 });
+    player.pause();
+    for (const track of [first, other]) {
+      await play(track, { ayah: 2, keepsPause: true });
+      expect(state()).toMatchObject({ track, status: 'paused', ayah: 2 });
+      expect(speaker.player).toMatchObject({ uri: track.url, position: 20, isSounding: false });
+    }
+    expect(await saved()).toMatchObject({ trackId: other.id, position: 20 });
+    await player.resume();
+    await play(first, { ayah: 2, keepsPause: true });
+    expect(speaker.player).toMatchObject({ uri: first.url, isSounding: true });
   });
 
   test('one ayah is repeated three times, and then it pauses', async () => {
@@ -475,6 +614,8 @@ test('whatever is pressed, and however fast, what is shown is what sounds', asyn
     () => player.play(first, { queue, ayah: 3 }),
     () => player.play(first, { queue, repeat: { from: 3, to: 3, times: 2 } }),
     ...['pause', 'resume', 'stop', 'next', 'previous'].map((name) => player[name]),
+    () => player.play(second, { queue, keepsPause: true }),
+    () => player.setSleep('trackEnd'),
     () => player.seek(59.7),
     () => speaker.player?.tick(),
     () => speaker.player?.pause(),

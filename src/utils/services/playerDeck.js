@@ -3,6 +3,7 @@ import { playerStrings } from '../i18n/player';
 import { createAudio } from '../platform/audio';
 import { mediaAddress } from './backend';
 import { createDownloads } from './downloads';
+import { logError, logged } from './log';
 import { createNetwork } from './network';
 import { createNowPlaying, hasFailed, wantsSound } from './nowPlaying';
 import { createPlayerMemory } from './playerMemory';
@@ -11,11 +12,21 @@ import { createTimings } from './timings';
 /** @typedef {import('../domain/track').Track} Track */
 /** @typedef {import('../platform/audio').Report} Report */
 /**
- * Where to begin. With none of these, at the saved position.
- * @typedef {{ seconds?: number, ayah?: number, repeat?: import('./nowPlaying').AyahRepeat & { round?: number } }} Cue
+ * How to begin. With no `seconds`, `ayah` or `repeat`, at the saved position.
+ * @typedef {object} Cue
+ * @property {number} [seconds]
+ * @property {number} [ayah]
+ * @property {import('./nowPlaying').AyahRepeat & { round?: number }} [repeat]
+ * @property {boolean} [keepsPause] A paused player stays silent.
+ * @property {boolean} [keepsPlace] The listener did not choose this beginning, so a later saved position stays.
  */
 
 const SAVE_EVERY_MS = 5000;
+// Between two reports, only a seek from the lock screen goes this far.
+const JUMP_SEC = 3;
+// Whoever pauses or seeks this far into a track that began by itself is listening to it afresh.
+const TAKEN_UP_SEC = 5 * 60;
+const ASK_FOR_TIMINGS_EVERY_MS = 30_000;
 // Reports are at most half a second apart, so this is a wait for bytes.
 const HESITATION_MS = 2000;
 const STALL_MS = 20_000;
@@ -29,7 +40,15 @@ const RESUME_WITHIN_MS = 5 * 60_000;
  * moving on from it. Work that was waiting gives up when it finds another run in its place.
  * @param {Cue} cue
  */
-const newRun = (cue) => ({ cue, isCued: false, isOver: false, hasAskedForTimings: false, savedAt: 0 });
+const newRun = (cue, isDownload = false) => ({
+  cue,
+  isDownload,
+  isCued: false,
+  isOver: false,
+  isReconnecting: false,
+  askedForTimingsAt: 0,
+  savedAt: 0,
+});
 
 /**
  * Gets one file to sound from the right place, keeps that place, and comes back to it when the stream breaks.
@@ -52,8 +71,22 @@ export function createDeck({ get, notice, settings, now }, onReport) {
 
   const strings = () => playerStrings(settings.get().digits);
   const isOn = () => wantsSound(playback.get()?.status);
+  /** @type {(time: number, ms: number) => boolean} The clock may also have been set back. */
+  const isOlderThan = (time, ms) => Math.abs(now().getTime() - time) >= ms;
+
+  function isDownloaded() {
+    const track = playback.get()?.track;
+    return Boolean(track && downloads.has(track));
+  }
+  /** The track began as a stream, and has been downloaded since. */
+  const canTurnToFile = () => isDownloaded() && !run.isDownload && !run.isOver && !run.isReconnecting;
 
   network.subscribe(() => network.get().isOnline && now().getTime() < resumeBy && retry());
+  downloads.subscribe(() => {
+    if (!canTurnToFile()) return;
+    if (playback.get()?.status === 'loading') fail();
+    else if (now().getTime() < resumeBy) retry();
+  });
 
   /**
    * Nothing is awaited that is already known, so a stream is usually asked for, and told to play, within the tap.
@@ -61,13 +94,15 @@ export function createDeck({ get, notice, settings, now }, onReport) {
    */
   async function start(track, queue, cue) {
     const request = ++requests;
-    const mayBeLocal = !downloads.get().value || downloads.find(track.id)?.state === 'done';
-    const source = mayBeLocal ? await downloads.localSource(track.id).catch(() => null) : null;
+    const mayBeLocal = !downloads.get().value || downloads.has(track);
+    const file = mayBeLocal ? await downloads.localSource(track.id).catch(logged('open a download', null)) : null;
     if (request !== requests) return;
+    const isDownload = downloads.has(track);
+    const source = isDownload ? file : null;
     const isReachable = Boolean(source) || network.get().isOnline;
-    if (!isReachable && !run.isOver) {
+    if (!isReachable && !run.isOver && !run.isReconnecting) {
       // Whatever is playing goes on.
-      notice.set({ message: strings().offline });
+      notice.set({ message: isDownload ? strings().failed : strings().offline });
       return;
     }
 
@@ -75,13 +110,14 @@ export function createDeck({ get, notice, settings, now }, onReport) {
       isReachable &&
       audio.load(source ?? mediaAddress(track.url), { title: strings().titleOf(track), artist: track.speaker });
     if (isOn()) savePosition();
-    run = newRun(cue);
+    run = newRun(cue, isDownload);
     resumeBy = 0;
     const kept = { speed: 1, repeatsTrack: false, sleepAt: null, ...playback.get() };
     if (track !== kept.track) brokeAt = 0;
     // A retry leaves the seek bar where it is.
     if (track !== kept.track || !cue.seconds) progress.set({ position: 0, duration: 0 });
-    playback.set({ ...kept, track, queue, status: 'loading', timings: null, ayah: 0, repeat: null });
+    const status = cue.keepsPause && kept.status === 'paused' ? 'paused' : 'loading';
+    playback.set({ ...kept, track, queue, status, timings: null, ayah: 0, repeat: null, savedPlace: 0 });
     if (loaded) await cueUp(track, loaded);
     else fail();
   }
@@ -94,13 +130,21 @@ export function createDeck({ get, notice, settings, now }, onReport) {
     if (memory.reading()) await memory.reading();
     const ayah = cue.repeat?.from ?? cue.ayah;
     const timings = ayah ? await findTimings(track, await loaded, mine) : null;
-    const seconds = ayah ? (timings?.[ayah - 1].start ?? 0) : (cue.seconds ?? memory.resumePoint(track));
+    const saved = memory.resumePoint(track);
+    const asked = ayah ? (timings?.[ayah - 1].start ?? 0) : cue.seconds;
     // iOS may drop a seek in a file that has not loaded.
-    const duration = seconds > 0 ? await loaded : 0;
+    const duration = (asked ?? saved) > 0 ? await loaded : 0;
     if (run !== mine) return;
+    // The file may have been replaced by a shorter one.
+    const seconds = asked ?? (saved < duration ? saved : 0);
 
-    if (ayah && !timings) notice.set({ message: strings().noTimings });
-    update({ speed: memory.speed(), repeat: timings && cue.repeat ? { round: 1, ...cue.repeat } : null });
+    const lacksTimings = Boolean(ayah) && !timings;
+    if (lacksTimings) notice.set({ message: strings().noTimings });
+    update({
+      speed: memory.speed(),
+      repeat: timings && cue.repeat ? { round: 1, ...cue.repeat } : null,
+      savedPlace: cue.keepsPlace || lacksTimings ? saved : 0,
+    });
     audio.setSpeed(memory.speed());
     if (seconds > 0) {
       progress.set({ position: seconds, duration });
@@ -109,11 +153,12 @@ export function createDeck({ get, notice, settings, now }, onReport) {
     }
     mine.isCued = true;
     if (isOn()) sound();
+    else if (seconds > 0) savePosition();
   }
 
   /** @type {(track: Track, duration: number, mine: typeof run) => Promise<import('../domain/timings').Timings | null>} */
   async function findTimings(track, duration, mine) {
-    mine.hasAskedForTimings = true;
+    mine.askedForTimingsAt = now().getTime();
     const timings = await get(createTimings).fitting(track, duration);
     if (run === mine) update({ timings });
     return timings;
@@ -121,7 +166,11 @@ export function createDeck({ get, notice, settings, now }, onReport) {
 
   function sound() {
     watchForStall();
-    if (run.isCued) audio.play().catch(pause);
+    if (run.isCued)
+      audio.play().catch((error) => {
+        logError('start the sound', error);
+        pause();
+      });
   }
 
   function pause() {
@@ -131,12 +180,13 @@ export function createDeck({ get, notice, settings, now }, onReport) {
     if (run.isOver) requests += 1;
     update({ status: 'paused' });
     audio.pause();
-    savePosition();
+    savePosition({ isChosen: true });
   }
 
   /** @param {number} position */
   function moveTo(position) {
     show({ ...progress.get(), position });
+    savePosition({ isChosen: true });
     return audio.seek(position);
   }
 
@@ -160,12 +210,14 @@ export function createDeck({ get, notice, settings, now }, onReport) {
     } else if (state === 'failed') {
       fail();
     } else if (run.isCued) {
-      const hasMoved = state === 'playing' && position !== progress.get().position;
+      const distance = Math.abs(position - progress.get().position);
+      const hasMoved = state === 'playing' && distance > 0;
       if (hasMoved) watchForStall();
       show({ position, duration });
       // Neither of these holds up the first sound.
-      if (position > 0 && !run.hasAskedForTimings) findTimings(last.track, duration, run);
-      if (hasMoved && Math.abs(now().getTime() - run.savedAt) >= SAVE_EVERY_MS) savePosition();
+      const wantsTimings = !last.timings && isOlderThan(run.askedForTimingsAt, ASK_FOR_TIMINGS_EVERY_MS);
+      if (position > 0 && wantsTimings) findTimings(last.track, duration, run);
+      if (distance >= JUMP_SEC || (hasMoved && isOlderThan(run.savedAt, SAVE_EVERY_MS))) savePosition();
       onReport(report);
     }
   }
@@ -174,39 +226,51 @@ export function createDeck({ get, notice, settings, now }, onReport) {
   function watchForStall() {
     stallTimers.forEach(clearTimeout);
     stallTimers = [
-      setTimeout(() => isOn() && update({ status: 'loading' }), HESITATION_MS),
+      setTimeout(() => isOn() && (canTurnToFile() ? fail() : update({ status: 'loading' })), HESITATION_MS),
       setTimeout(() => isOn() && fail(), STALL_MS),
     ];
   }
 
   /** The native player stays, since Android could not make another from the background. */
   function fail() {
-    const { repeat, sleepAt } = playback.get() ?? {};
+    const { repeat, sleepAt, savedPlace } = playback.get() ?? {};
     const { position, duration } = progress.get();
     const { isOnline } = network.get();
     const wasOn = isOn();
     const isMidway = run.isCued && duration > 0;
-    const isWorthReconnecting = wasOn && isOnline && isMidway && Math.abs(position - brokeAt) >= SAME_PLACE_SEC;
+    const isReconnecting =
+      canTurnToFile() || (wasOn && isOnline && isMidway && Math.abs(position - brokeAt) >= SAME_PLACE_SEC);
     if (isMidway) brokeAt = position;
     savePosition();
-    run = newRun(isMidway ? (repeat ? { repeat } : { seconds: position }) : run.cue);
+    const cue = isMidway
+      ? { ...(repeat ? { repeat } : { seconds: position }), keepsPlace: Boolean(savedPlace) }
+      : run.cue;
+    run = { ...newRun(cue, run.isDownload), isReconnecting };
     audio.pause();
     if (wasOn) resumeBy = Math.min(now().getTime() + RESUME_WITHIN_MS, Number(sleepAt) || Infinity);
-    if (isWorthReconnecting) retry();
-    else update({ status: isOnline ? 'failed' : 'offline' });
+    if (isReconnecting) retry();
+    else update({ status: isOnline || isDownloaded() ? 'failed' : 'offline' });
   }
 
   async function retry() {
     const last = playback.get();
-    if (last) await start(last.track, last.queue, run.cue);
+    if (last) await start(last.track, last.queue, { ...run.cue, keepsPause: true });
   }
 
-  function savePosition() {
-    const track = playback.get()?.track;
-    if (!track || !run.isCued || run.isOver || progress.get().duration === 0) return;
-    if (run.savedAt === 0 && track.kind === 'recitation') memory.saveRecording(track);
+  /** @param {{ isChosen?: boolean }} [how] By a pause or a seek. */
+  function savePosition({ isChosen } = {}) {
+    const { track, savedPlace = 0 } = playback.get() ?? {};
+    const { position, duration } = progress.get();
+    if (!track || !run.isCued || run.isOver || duration === 0) return;
+    const isFirst = run.savedAt === 0;
     run.savedAt = now().getTime();
-    memory.savePosition(track, progress.get());
+    if (isFirst && track.kind === 'recitation') memory.saveRecording(track);
+    if (position >= savedPlace || (isChosen && position >= TAKEN_UP_SEC)) {
+      update({ savedPlace: 0 });
+      memory.savePosition(track, { position, duration });
+    } else if (isFirst) {
+      memory.markLatest(track);
+    }
   }
 
   return {
@@ -216,7 +280,6 @@ export function createDeck({ get, notice, settings, now }, onReport) {
     sound,
     pause,
     moveTo,
-    savePosition,
     /** Drops a start that is still looking for its file. */
     cancelStart: () => void (requests += 1),
     /** @param {number} speed */

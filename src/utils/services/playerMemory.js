@@ -1,5 +1,6 @@
 import {
   deletePosition,
+  markLatest,
   PLAYER_PREFERENCES,
   POSITIONS,
   putPosition,
@@ -7,6 +8,7 @@ import {
   readRemembered,
 } from '../data/playback';
 import { resumePoint } from '../domain/playback';
+import { logged } from './log';
 import { EVERYTHING } from './userData';
 
 /** @typedef {import('../domain/track').Track} Track */
@@ -35,7 +37,7 @@ export function createPlayerMemory({ user, now, reportFailedSave }) {
         }
       })
       // With nothing remembered, tracks still play.
-      .catch(() => {})
+      .catch(logged('read playback positions'))
       .then(() => void (points === resumePoints && (reading = undefined)));
   }
   read();
@@ -60,6 +62,11 @@ export function createPlayerMemory({ user, now, reportFailedSave }) {
       const time = now().getTime();
       resumePoints.set(track.id, resumePoint(whole));
       write(track, POSITIONS, (db) => putPosition(db, track.id, whole, time));
+    },
+    /** @param {Track} track */
+    markLatest(track) {
+      const time = now().getTime();
+      write(track, POSITIONS, (db) => markLatest(db, track.id, time));
     },
     /** @param {Track} track */
     dropPosition(track) {

@@ -1,5 +1,6 @@
 import { fitsFile, parseTimings } from '../domain/timings';
 import { createDownloads } from './downloads';
+import { logError } from './log';
 import { createNetwork } from './network';
 
 /** @typedef {import('../domain/track').Track} Track */
@@ -7,6 +8,8 @@ import { createNetwork } from './network';
 
 // Shorter than the player's patience with a silent stream, since "play from here" waits for this.
 const TIMEOUT_MS = 10_000;
+
+class Offline extends Error {}
 
 /**
  * A recitation's ayah timings: those kept with its download, or else its publisher's.
@@ -20,13 +23,17 @@ export function createTimings({ get }) {
   async function readReply(trackId, url) {
     const stored = await get(createDownloads).storedTimings(trackId);
     if (stored) return stored;
-    if (!get(createNetwork).get().isOnline) throw new Error('Offline');
+    if (!get(createNetwork).get().isOnline) throw new Offline();
     const request = new AbortController();
     const timer = setTimeout(() => request.abort(), TIMEOUT_MS);
     try {
       const response = await fetch(url, { signal: request.signal });
+      if (response.status === 404) return [];
       if (!response.ok) throw new Error(`HTTP ${response.status}`);
-      return await response.json();
+      const reply = await response.json();
+      // A server may say "busy" with status 200.
+      if (!Array.isArray(reply)) throw new Error('The timings are not a list');
+      return reply;
     } finally {
       clearTimeout(timer);
     }
@@ -37,7 +44,8 @@ export function createTimings({ get }) {
     if (!surah || !timingsUrl) return null;
     const timings = known.get(id) ?? readReply(id, timingsUrl).then((reply) => parseTimings(reply, surah));
     known.set(id, timings);
-    return timings.catch(() => {
+    return timings.catch((error) => {
+      if (!(error instanceof Offline)) logError('fetch timings', error);
       known.delete(id);
       return null;
     });
