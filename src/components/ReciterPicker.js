@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { listRecordings } from '../utils/data/audioCatalog';
-import { filterByWords, putFirst } from '../utils/domain/audioFilter';
+import { filterRecordings, putFirst } from '../utils/domain/audioFilter';
+import { useOfflineRecordings } from '../utils/hooks/downloads';
 import { useFavouriteReciters } from '../utils/hooks/listen';
 import { useContent } from '../utils/hooks/queries';
 import { useStringsOf } from '../utils/hooks/services';
 import { listenStrings } from '../utils/i18n/listen';
+import { playerStrings } from '../utils/i18n/player';
 import { Button } from './Button';
 import { FilterBox } from './FilterBox';
 import { Icon } from './Icon';
@@ -29,14 +31,16 @@ export function ReciterPicker({ surah, onClose, ...choice }) {
   const t = useStringsOf(listenStrings);
   const recordings = useContent('catalog', listRecordings, surah);
   const favourites = useFavouriteReciters() ?? [];
+  const playable = useOfflineRecordings(surah);
   const [filter, setFilter] = useState('');
   const { height } = useWindowDimensions();
 
   /** @param {Collection[]} all */
   function arrange(all) {
-    const found = filterByWords(all, filter, ({ speaker, title }) => `${speaker} ${title}`);
+    const found = filterRecordings(all, filter);
     const byLiking = putFirst(found, ({ speakerId }) => favourites.includes(speakerId));
-    return putFirst(byLiking, ({ id }) => id === choice.chosenId);
+    const byReach = putFirst(byLiking, ({ id }) => Boolean(playable?.includes(id)));
+    return putFirst(byReach, ({ id }) => id === choice.chosenId);
   }
 
   return (
@@ -45,17 +49,23 @@ export function ReciterPicker({ surah, onClose, ...choice }) {
       {/* Full height, so that the field stays put while the list shrinks. */}
       <View style={{ minHeight: height }}>
         <Loaded inline query={recordings}>
-          {(all) => <Choices key={filter} recordings={arrange(all)} {...choice} />}
+          {(all) => <Choices key={filter} recordings={arrange(all)} playable={playable} {...choice} />}
         </Loaded>
       </View>
     </Sheet>
   );
 }
 
-/** @param {Choice & { recordings: Collection[] }} props */
-function Choices({ recordings, chosenId, onChoose }) {
+/** @param {Choice & { recordings: Collection[], playable: string[] | null }} props Null means all. */
+function Choices({ recordings, playable, chosenId, onChoose }) {
   const t = useStringsOf(listenStrings);
+  const { offline } = useStringsOf(playerStrings);
   const [count, setCount] = useState(FIRST_PAGE);
+  /** @param {Collection} recording */
+  function detailOf(recording) {
+    const title = recording.id === chosenId ? t.chosen(recording) : recording.title;
+    return playable && !playable.includes(recording.id) ? `${title}، ${offline}` : title;
+  }
   if (recordings.length === 0) return <Message inline icon="magnify" title={t.noMatch} help={t.noMatchHelp} />;
   return (
     <>
@@ -64,7 +74,7 @@ function Choices({ recordings, chosenId, onChoose }) {
           key={recording.id}
           testID={recording.id}
           title={recording.speaker}
-          detail={recording.id === chosenId ? t.chosen(recording) : recording.title}
+          detail={detailOf(recording)}
           trailing={recording.id === chosenId && <Icon name="check" />}
           onPress={() => onChoose(recording)}
         />

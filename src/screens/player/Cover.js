@@ -5,6 +5,8 @@ import { Ayah } from '../../components/QuranText';
 import { Star } from '../../components/Star';
 import { Text } from '../../components/Text';
 import { centered, RADIUS, space, themedStyles } from '../../components/theme';
+import { distanceToLine, isInSight } from '../../utils/domain/following';
+import { useAyahShare } from '../../utils/hooks/player';
 import { useSetting, useStringsOf } from '../../utils/hooks/services';
 import { useSurahText } from '../../utils/hooks/useSurahText';
 import { playerStrings } from '../../utils/i18n/player';
@@ -48,6 +50,24 @@ function RecitedAyah({ surah, ayah }) {
   const t = useStringsOf(playerStrings);
   const size = useSetting('fontSize');
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  const frame = useRef({ scroll: 0, height: 0, textHeight: 0 });
+  function placeOfText() {
+    const { scroll, height, textHeight } = frame.current;
+    return { top: -scroll / height, bottom: (textHeight - scroll) / height };
+  }
+  /** @type {(share: number, animated: boolean) => void} */
+  function showLine(share, animated) {
+    const { scroll, height, textHeight } = frame.current;
+    const distance = height > 0 && textHeight > 0 ? distanceToLine(placeOfText(), share) : 0;
+    if (distance !== 0) scroller.current?.scrollTo({ y: scroll + distance * height, animated });
+  }
+  // A listener who has scrolled the recited line away is left there.
+  const getShare = useAyahShare((share, before) => isInSight(placeOfText(), before) && showLine(share, true));
+  /** @param {Partial<typeof frame.current>} sizes */
+  function onMeasure(sizes) {
+    Object.assign(frame.current, sizes);
+    showLine(getShare(), false);
+  }
   useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [ayah]);
   const text = useSurahText(surah).ayahs?.[ayah - 1];
   return (
@@ -57,6 +77,10 @@ function RecitedAyah({ surah, ayah }) {
       role="region"
       aria-label={t.recitedAyah}
       tabIndex={0}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => (frame.current.scroll = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => onMeasure({ height: nativeEvent.layout.height })}
+      onContentSizeChange={(_, textHeight) => onMeasure({ textHeight })}
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >

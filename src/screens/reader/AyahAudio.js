@@ -10,6 +10,8 @@ import { space } from '../../components/theme';
 import { tafsirTrackAt } from '../../utils/data/audioCatalog';
 import { PLAYER_PREFERENCES, putPreference, readPreference } from '../../utils/data/playback';
 import { queueOf, readRecitation } from '../../utils/data/queues';
+import { DEFAULT_RECORDING_ID } from '../../utils/domain/track';
+import { useOfflineRecordings } from '../../utils/hooks/downloads';
 import { useLazyPlayer } from '../../utils/hooks/player';
 import { useContent, useQuery, useUserData } from '../../utils/hooks/queries';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
@@ -33,14 +35,17 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
   const [isChoosing, setChoosing] = useState(false);
   const preference = useUserData(PLAYER_PREFERENCES, readPreference, 'recording');
   const chosenId = preference.error ? null : preference.value;
-  const found = useQuery(`${chosenId} ${ayah.surah}`, async () =>
-    chosenId === undefined ? null : content.read('catalog', (db) => readRecitation(db, chosenId, ayah.surah)),
+  const playable = useOfflineRecordings(ayah.surah);
+  const standInId = playable?.includes(chosenId ?? DEFAULT_RECORDING_ID) ? undefined : playable?.[0];
+  const recordingId = chosenId === undefined ? undefined : (standInId ?? chosenId);
+  const found = useQuery(`${recordingId} ${ayah.surah}`, async () =>
+    recordingId === undefined ? null : content.read('catalog', (db) => readRecitation(db, recordingId, ayah.surah)),
   );
   const recitation = found.value;
   const tafsir = useContent('catalog', readTafsir, ayah).value;
   // For someone who only reads, opening an ayah must not reach the network: their first tap finds out instead.
-  const isUntimed = useQuery(String(recitation?.track.id), async () =>
-    Boolean(recitation && chosenId && !(await get(createTimings).load(recitation.track))),
+  const isUntimed = useQuery(`${recitation?.track.id} ${playable}`, async () =>
+    Boolean(recitation && recordingId && !(await get(createTimings).load(recitation.track))),
   ).value;
 
   /** @type {(queued: Queued | null | undefined, cue?: import('../../utils/services/player').Cue) => void} */
@@ -66,6 +71,7 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
         trailing={<Icon name="chevron-left" color="muted" />}
         onPress={() => setChoosing(true)}
       />
+      {standInId && <Text variant="caption">{t.standIn}</Text>}
       <View style={styles.buttons}>
         <Button
           grow

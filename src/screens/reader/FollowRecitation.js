@@ -3,8 +3,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { space } from '../../components/theme';
+import { COMFORTABLE, distanceToLine, isInSight, isLong } from '../../utils/domain/following';
 import { openingRowIndex } from '../../utils/domain/readerRows';
-import { usePlayback } from '../../utils/hooks/player';
+import { useAyahShare, usePlayback } from '../../utils/hooks/player';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { playerStrings } from '../../utils/i18n/player';
 import { watchForeground } from '../../utils/platform/system';
@@ -14,11 +15,9 @@ import { watchForeground } from '../../utils/platform/system';
 // The page is the reader's for this long after they move it.
 const HANDS_OFF_MS = 1500;
 const SCROLL_SETTLES_MS = 300;
-// An ayah that ends above this share of the page is left where it is.
-const COMFORTABLE = 0.85;
 
 /**
- * Keeps the recited ayah in view for as long as the reader does. Once they scroll it off the page,
+ * Keeps the recited ayah, or the recited part of a long one, in view for as long as the reader does. Once they scroll it off the page,
  * the page stays put and a button leads back.
  * @param {{
  *   surah: number, rows: import('../../utils/domain/readerRows').ReaderRow[],
@@ -35,7 +34,7 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus
   const [isInFront, setInFront] = useState(true);
   const isWatched = useIsFocused() && isInFront;
   const [isAway, setAway] = useState(false);
-  const memory = useRef({ lastAyah: 0, ownScrollsUntil: 0, ownDistance: 0, movedAt: 0 });
+  const memory = useRef({ lastAyah: 0, ownScrollsUntil: 0, ownDistance: 0, movedAt: 0, isLineOwed: false });
 
   /** Where an ayah lies, in pages from the top of this one. @param {number} number */
   function placeOf(number) {
@@ -52,27 +51,63 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus
     return top < 1 && bottom > 0;
   }
   const isOwnScroll = () => now().getTime() < memory.current.ownScrollsUntil;
+  const isHandsOff = () => now().getTime() - memory.current.movedAt < HANDS_OFF_MS;
 
-  async function bringIntoView() {
-    setAway(false);
-    const { top, bottom } = placeOf(ayah);
-    if (top >= 0 && bottom <= COMFORTABLE) return;
-    Object.assign(memory.current, { ownScrollsUntil: Infinity, ownDistance: Math.abs(top) });
-    // A glide across unmeasured rows would land on an estimate.
-    await list.current?.scrollToIndex({ index: openingRowIndex(rows, ayah), animated: Math.abs(top) < 2 });
+  /** @type {(distance: number, scroll: () => Promise<void> | undefined) => Promise<void>} `distance` is in pages. */
+  async function scrollOwn(distance, scroll) {
+    const { top } = placeOf(ayah);
+    const ownDistance = Math.max(Math.abs(top), Math.abs(top - distance));
+    Object.assign(memory.current, { ownScrollsUntil: Infinity, ownDistance });
+    await scroll();
     if (isOwnScroll()) memory.current.ownScrollsUntil = now().getTime() + SCROLL_SETTLES_MS;
   }
 
+  /** @param {number} share */
+  function showLine(share) {
+    const distance = distanceToLine(placeOf(ayah), share);
+    const { scroll = 0, scrollLength = 0 } = list.current?.getState() ?? {};
+    if (distance === 0) return;
+    scrollOwn(distance, () => list.current?.scrollToOffset({ offset: scroll + distance * scrollLength }));
+  }
+
+  const getShare = useAyahShare((share, before) => {
+    const place = placeOf(ayah);
+    if (!isWatched || recitedSurah !== surah || !isLong(place)) return;
+    if (isOwnScroll()) {
+      memory.current.isLineOwed = true;
+    } else if (!isHandsOff() && (memory.current.isLineOwed || isInSight(place, before))) {
+      memory.current.isLineOwed = false;
+      setAway(false);
+      showLine(share);
+    } else {
+      setAway(!isInSight(place, share));
+    }
+  });
+
+  async function bringIntoView() {
+    setAway(false);
+    const place = placeOf(ayah);
+    const { top, bottom } = place;
+    if (top >= 0 && bottom <= COMFORTABLE) return;
+    if (!(isLong(place) && top < 0 && bottom > 0)) {
+      // A glide across unmeasured rows would land on an estimate.
+      const animated = Math.abs(top) < 2;
+      await scrollOwn(top, () => list.current?.scrollToIndex({ index: openingRowIndex(rows, ayah), animated }));
+      // The reader may have taken over meanwhile.
+      if (!isOwnScroll()) return;
+    }
+    showLine(getShare());
+  }
+
   const follow = useEffectEvent(() => {
-    const { lastAyah, movedAt } = memory.current;
+    const { lastAyah } = memory.current;
     const wasFollowing = isOwnScroll() || isOnPage(lastAyah);
-    const isHandsOff = now().getTime() - movedAt < HANDS_OFF_MS;
     if (recitedSurah !== surah) {
       memory.current.lastAyah = 0;
-      if (recitedSurah && wasFollowing && !isHandsOff) onJump({ surah: recitedSurah, ayah: ayah || 1 });
+      if (recitedSurah && wasFollowing && !isHandsOff()) onJump({ surah: recitedSurah, ayah: ayah || 1 });
     } else if (ayah > 0) {
       memory.current.lastAyah = ayah;
-      if (!isHandsOff && (wasFollowing || isOnPage(ayah))) bringIntoView();
+      if (!isHandsOff() && (wasFollowing || isOnPage(ayah))) bringIntoView();
       else setAway(!isOnPage(ayah));
     }
   });
@@ -80,8 +115,8 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus
     // The page's own scrolls go towards the ayah, so one that goes a page further from it is the reader's.
     const isLeaving = Math.abs(placeOf(ayah).top) > memory.current.ownDistance + 1;
     if (!isWatched || (isOwnScroll() && !isLeaving)) return;
-    Object.assign(memory.current, { ownScrollsUntil: 0, movedAt: now().getTime() });
-    setAway(!isOnPage(ayah));
+    Object.assign(memory.current, { ownScrollsUntil: 0, movedAt: now().getTime(), isLineOwed: false });
+    setAway(!isInSight(placeOf(ayah), getShare()));
   });
 
   useEffect(() => watchForeground(setInFront), []);

@@ -38,19 +38,27 @@ export function filterByWords(items, text, textOf) {
 export const putFirst = (items, isFirst) => [...items.filter(isFirst), ...items.filter((item) => !isFirst(item))];
 
 /**
- * By name, or by the title of a collection, such as a riwaya.
- * @param {import('./track.js').Speaker[]} speakers
+ * By the speaker's name, or by the title of a collection, such as a riwaya.
+ * @template T
+ * @param {T[]} items
  * @param {string} text
+ * @param {(item: T) => string[]} wordingOf The name, and then the titles.
  */
-export function filterSpeakers(speakers, text) {
-  const found = filterByWords(speakers, text, ({ name, collections }) =>
-    [name, ...collections.map(({ title }) => title)].join(' '),
-  );
+function filterBySpeaker(items, text, wordingOf) {
+  const found = filterByWords(items, text, (item) => wordingOf(item).join(' '));
   if (found.length > 0) return found;
   // People often know a fuller name than the catalog gives: مشاري راشد العفاسي for مشاري العفاسي.
   const typed = queryWords(text).join('');
-  return speakers.filter(({ name }) => queryWords(name).every((word) => typed.includes(word)));
+  return items.filter((item) => queryWords(wordingOf(item)[0]).every((word) => typed.includes(word)));
 }
+
+/** @type {<T extends import('./track.js').Speaker>(speakers: T[], text: string) => T[]} */
+export const filterSpeakers = (speakers, text) =>
+  filterBySpeaker(speakers, text, ({ name, collections }) => [name, ...collections.map(({ title }) => title)]);
+
+/** @type {<T extends import('./track.js').Collection>(recordings: T[], text: string) => T[]} */
+export const filterRecordings = (recordings, text) =>
+  filterBySpeaker(recordings, text, ({ speaker, title }) => [speaker, title]);
 
 /**
  * Tracks of surahs are found as in the Qur'an's index, and others by their titles.

@@ -49,3 +49,10 @@ export function ayahAt(timings, position) {
   const next = timings.findIndex(({ start }) => start > position + SEEK_ERROR_SEC);
   return next < 0 ? timings.length : next;
 }
+
+/**
+ * How much of an ayah's time has passed, from 0 to 1.
+ * @param {Timings[number]} ayah
+ * @param {number} position
+ */
+export const shareOf = ({ start, end }, position) => Math.min(Math.max((position - start) / (end - start), 0), 1);

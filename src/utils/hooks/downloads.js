@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { putFirst } from '../domain/audioFilter';
 import { obstacleOf } from '../domain/download';
 import { downloadStrings } from '../i18n/downloads';
 import { createDownloads } from '../services/downloads';
@@ -12,6 +13,22 @@ import { useService, useSetting, useStore, useStringsOf } from './services';
 export function useDownload(trackId) {
   const { subscribe, find } = useService(createDownloads);
   return useSyncExternalStore(subscribe, () => find(trackId));
+}
+
+/**
+ * Offline, the ids of the recordings whose file of a surah is downloaded, those with timings first. Online, null.
+ * @param {number} surah
+ */
+export function useOfflineRecordings(surah) {
+  const { isOnline } = useStore(useService(createNetwork));
+  const { subscribe, get } = useService(createDownloads);
+  // Nothing is downloaded offline, so the list is all but still.
+  const downloads = useSyncExternalStore(subscribe, () => (isOnline ? undefined : get().value));
+  if (isOnline) return null;
+  const tracks = (downloads ?? [])
+    .filter(({ state, track }) => state === 'done' && track.kind === 'recitation' && track.surah === surah)
+    .map(({ track }) => track);
+  return putFirst(tracks, (track) => Boolean(track.timingsUrl)).map((track) => track.collectionId);
 }
 
 /** What holds the whole queue, if anything. */

@@ -1,4 +1,5 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { ayahAt, shareOf } from '../domain/timings';
 import { createNowPlaying } from '../services/nowPlaying';
 import { createPlayer } from '../services/player';
 import { useService, useServices } from './services';
@@ -33,6 +34,33 @@ export function useProgress() {
   const position = useSyncExternalStore(progress.subscribe, () => Math.floor(progress.get().position));
   const duration = useSyncExternalStore(progress.subscribe, () => Math.floor(progress.get().duration));
   return { position, duration };
+}
+
+/** @param {ReturnType<typeof createNowPlaying>} nowPlaying */
+function readRecited({ playback, progress }) {
+  const { timings } = playback.get() ?? {};
+  const { position } = progress.get();
+  const ayah = timings ? ayahAt(timings, position) : 0;
+  return { ayah, share: timings && ayah > 0 ? shareOf(timings[ayah - 1], position) : 0 };
+}
+
+/**
+ * Follows how much of the recited ayah has passed, from 0 to 1, and renders nothing.
+ * @param {(share: number, before: number) => void} onTick Not called at the tick that brings another ayah.
+ * @returns {() => number} The share now.
+ */
+export function useAyahShare(onTick) {
+  const nowPlaying = useService(createNowPlaying);
+  const tick = useEffectEvent(onTick);
+  useEffect(() => {
+    let last = readRecited(nowPlaying);
+    return nowPlaying.progress.subscribe(() => {
+      const before = last;
+      last = readRecited(nowPlaying);
+      if (last.ayah > 0 && last.ayah === before.ayah) tick(last.share, before.share);
+    });
+  }, [nowPlaying]);
+  return () => readRecited(nowPlaying).share;
 }
 
 /** For a screen that must not pay for the player before it is used: call the result in a handler. */
