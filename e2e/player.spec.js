@@ -391,6 +391,7 @@ test.describe('the full player', () => {
     await expect.poll(() => time(page)).toBeGreaterThan(0);
     await exactly(page, 'أوقف مؤقتًا').click();
     await seekFromOutside(page, 200);
+    await page.waitForFunction(() => !window.sound.seeking);
     await button(page, /^شغّل: سورة الفاتحة/).click();
     await expectSound(page, { file: '/shuraim/001.mp3', paused: false });
     await button(page, 'افتح المشغّل').click();
