@@ -31,6 +31,7 @@ async function expectEndInSight(page) {
   await page.mouse.wheel(0, 5000);
   await page.waitForTimeout(600);
   await expect(button(page, 'السورة التالية')).toBeInViewport({ ratio: 1 });
+  await expect(ayah(page, '112:4')).toBeInViewport();
 }
 
 test("a surah's end shows its button above a visit's bar", async ({ page }) => {

@@ -1,4 +1,5 @@
 import { SPEEDS } from '../domain/playback.js';
+import { timeAfterAll } from './database.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/playback.js').Progress} Progress */
@@ -7,12 +8,9 @@ import { SPEEDS } from '../domain/playback.js';
 export const POSITIONS = 'playbackPositions';
 export const PLAYER_PREFERENCES = 'playerPreferences';
 
-/** A position is the latest one even after the clock has been set back. */
-const NOT_BEFORE_OTHERS = 'max(?, (SELECT ifnull(max(updated_at), 0) FROM playback_position))';
-
 /** @type {(db: Database, trackId: string, progress: Progress, time: number) => Promise<unknown>} */
 export const putPosition = (db, trackId, { position, duration }, time) =>
-  db.runAsync(`INSERT OR REPLACE INTO playback_position VALUES (?, ?, ?, ${NOT_BEFORE_OTHERS})`, [
+  db.runAsync(`INSERT OR REPLACE INTO playback_position VALUES (?, ?, ?, ${timeAfterAll('playback_position')})`, [
     trackId,
     Math.floor(Math.min(position, duration)),
     Math.max(Math.floor(duration), 1),

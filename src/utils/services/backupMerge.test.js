@@ -5,7 +5,7 @@ import { listDeeds, readDeedRecords, saveDeed, setEntry } from '../data/deeds';
 import { addTaps, readCounts } from '../data/dhikrCounts';
 import { addFavourite, listFavourites } from '../data/favourites';
 import { listEntries, saveEntry } from '../data/paradise';
-import { putPreference, readPreference } from '../data/playback';
+import { markLatest, putPosition, putPreference, readLatestPosition, readPreference } from '../data/playback';
 import { listSessions } from '../data/tasbih';
 import { stillCounts } from '../domain/adhkarTime';
 import { addDays } from '../domain/dayKeys';
@@ -169,6 +169,14 @@ test("the file's dhikr count of today, its larger garden entry and its speed win
     await device.run(readPreference, 'speed'),
   ]).toMatchObject([{ d: 40 }, [{ units: 100 }], '1.5']);
   expect(device.gains).toMatchObject({ dhikr_count: 1, paradise_entry: 1, bookmark: 0 });
+});
+
+test('a track that is only next in line does not outrank the position that the file has in it', async () => {
+  const device = await afterImport(
+    (old) => old.run(putPosition, 't', { position: 3005, duration: 7000 }, time),
+    (fresh) => fresh.run(markLatest, 't', time),
+  );
+  expect(await device.run(readLatestPosition)).toMatchObject({ position: 3005 });
 });
 
 describe('any two histories', () => {

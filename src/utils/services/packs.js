@@ -18,7 +18,6 @@ const PROBLEMS = {
   notFound: 'server',
   server: 'server',
   blocked: 'server',
-  unexpected: 'unexpected',
 };
 
 /** Named by its hash, so that a partial file is never resumed with another's bytes. */
