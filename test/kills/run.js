@@ -99,7 +99,9 @@ function tracesOn(phone) {
   const format = names.includes('user.db') && read('user.db').length > 64 ? read('user.db').readUInt32BE(60) : 0;
   return [
     `format ${format}`,
-    ...names.filter((name) => name.endsWith('-journal')).map((name) => (read(name)[0] ? `hot ${name}` : name)),
+    ...names
+      .filter((name) => name.endsWith('-journal'))
+      .flatMap((name) => (read(name)[0] ? [name, `hot ${name}`] : name)),
     ...(names.some((name) => name.endsWith('.part') && read(name).length > 0) ? ['partial file'] : []),
   ];
 }
