@@ -35,6 +35,7 @@ async function addDeed(page, title, isNumber) {
   await page.getByRole('textbox').fill(title);
   if (isNumber) await page.getByRole('radio', { name: 'عدد' }).click();
   await page.getByRole('button', { name: 'احفظ', exact: true }).click();
+  await expect(page.getByTestId('deed').last()).toContainText(title);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
