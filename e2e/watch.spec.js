@@ -1,5 +1,6 @@
+import { copyFileSync } from 'node:fs';
 import { serveMedia } from '../test/mediaServer.js';
-import { addVideos, offerPack, packedDatabase } from '../test/packs.js';
+import { addVideos, offerPack, oldCatalog, packedDatabase } from '../test/packs.js';
 import { button, expect, killAndReopen, nameBackend, shownText, tab, test } from './backend.js';
 
 const VIDEO = 'flower.mp4,تفتّح زهرة الربيع,advice,متحدث تجريبي,picture.png,';
@@ -91,6 +92,19 @@ test('an open search shows a pack as soon as it is applied', async ({ page, cont
   backend.close();
 });
 
+test('a pack of 0.6.0 adds its videos and sermons to this release’s books', async ({ page, context }) => {
+  const backend = await serveMedia();
+  offerPack(backend, 1, [oldCatalog(), { name: 'library', edition: 'old' }]);
+  await nameBackend(context, backend.url);
+  await page.goto('/watch');
+  await expect(page.getByTestId('video:own:d')).toBeVisible();
+  backend.close();
+  await page.goto(`/search?q=${encodeURIComponent('الخطبة الأولى')}`);
+  await expect(button(page, /^شغّل: الخطبة الأولى/)).toBeVisible();
+  await page.goto(`/search?q=${encodeURIComponent('أذكار الصباح')}`);
+  await expect(group(page, 'fortress')).toBeVisible();
+});
+
 test('offline, a downloaded sermon plays, and a video says why it cannot until the network is back', async ({
   page,
   context,
@@ -114,6 +128,26 @@ test('offline, a downloaded sermon plays, and a video says why it cannot until t
   await expect(shownText(page, 'غير متاح دون اتصال')).toBeVisible();
   await context.setOffline(false);
   await expectPlaying(page);
+});
+
+test('a downloaded sermon that the operator replaces is fetched again', async ({ page, context, backend }) => {
+  const row = page.getByTestId(/^download-sermon:/);
+  await backend.publish(SERMON);
+  await page.goto('/listen');
+  await segment(page, 'الخطب').click();
+  await button(page, /^خطيب تجريبي/).click();
+  await button(page.getByTestId(/^sermon:/), /^نزّل/).click();
+  await expect(button(page.getByTestId(/^sermon:/), /^احذف/)).toBeVisible();
+  await button(page, 'رجوع').click();
+
+  copyFileSync('../shared/data/media/shuraim/112.mp3', `${backend.folder}/talk.mp3`);
+  await backend.publish('talk.mp3,عنوان جديد,sermon,خطيب تجريبي,,');
+  await updateFromMe(page, '٢');
+  await button(page, 'التنزيلات').filter({ visible: true }).click();
+  await expect(button(row, 'احذف تنزيل عنوان جديد')).toBeVisible();
+  await context.setOffline(true);
+  await button(row, /^شغّل/).click();
+  await expect.poll(() => page.evaluate(() => window.sound?.duration)).toBeLessThan(20);
 });
 
 test.describe(() => {

@@ -24,7 +24,7 @@ export function eraseAll() {
 }
 
 export async function openDatabaseAsync(name, _options, directory) {
-  const file = directory ? fileURLToPath(`${directory}/${name}`) : pathOf(name);
+  const file = name === ':memory:' ? name : directory ? fileURLToPath(`${directory}/${name}`) : pathOf(name);
   const db = connections.get(name) ?? new Database(file);
   connections.set(name, db);
   return {
@@ -54,5 +54,6 @@ export async function deleteDatabaseAsync(name) {
 }
 
 export const importDatabaseFromAssetAsync = jest.fn(async (name, { forceOverwrite }) => {
-  if (forceOverwrite || !existsSync(pathOf(name))) copyFileSync(path.join('content', name), pathOf(name));
+  const asset = path.join('content', name.replace('draft-', ''));
+  if (forceOverwrite || !existsSync(pathOf(name))) copyFileSync(asset, pathOf(name));
 });

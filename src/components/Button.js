@@ -32,7 +32,7 @@ export function Button({ label, icon, kind = 'filled', grow, ...props }) {
 
 /**
  * @param {{
- *   label: string, icon: IconName, onPress: () => void, disabled?: boolean,
+ *   label: string, icon: IconName, onPress: () => void, disabled?: boolean, repeats?: boolean,
  *   color?: import('./theme/tokens').Color,
  * }} props
  */

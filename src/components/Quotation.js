@@ -2,6 +2,7 @@ import { spokenQuran } from '../utils/domain/markedText';
 import { useOpenReader } from '../utils/hooks/routes';
 import { useStringsOf } from '../utils/hooks/services';
 import { libraryStrings } from '../utils/i18n/library';
+import { takeTap } from '../utils/services/taps';
 import { Text } from './Text';
 
 /** @typedef {import('../utils/domain/markedText').Quotation} Quotation */
@@ -15,7 +16,7 @@ function ayahLink({ places: [{ surah, first }] }, open) {
   /** @param {import('react-native').GestureResponderEvent} [event] */
   function onPress(event) {
     event?.preventDefault();
-    open();
+    if (takeTap(event)) open();
   }
   return { role: 'link', href: `/quran/${surah}/${first}?visit=1`, onPress };
 }

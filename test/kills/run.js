@@ -99,7 +99,9 @@ function tracesOn(phone) {
   const format = names.includes('user.db') && read('user.db').length > 64 ? read('user.db').readUInt32BE(60) : 0;
   return [
     `format ${format}`,
-    ...names.filter((name) => name.endsWith('-journal')).map((name) => (read(name)[0] ? `hot ${name}` : name)),
+    ...names
+      .filter((name) => name.endsWith('-journal'))
+      .flatMap((name) => (read(name)[0] ? [name, `hot ${name}`] : name)),
     ...(names.some((name) => name.endsWith('.part') && read(name).length > 0) ? ['partial file'] : []),
   ];
 }
@@ -161,7 +163,7 @@ killDuring('import', ['hot user.db-journal', 'undone', 'done but not confirmed']
   const [entry] = data.tables.paradise_entry;
   data.tables.paradise_entry = Array.from({ length: 3000 }, (_, index) => ({ ...entry, id: `entry-${index}` }));
   data.settings = { ...data.settings, fontSize: 40, theme: 'light' };
-  data.readingPlace = { surah: 36, ayah: 1, updatedAt: TIME };
+  data.readingPlace = { surah: 36, ayah: 5, updatedAt: TIME };
   const job = { kind: 'import', backup: path.join(root, 'backup.json') };
   fs.writeFileSync(job.backup, await writeBackup(data, sha256));
   const original = phoneWith(FORMATS[0]);

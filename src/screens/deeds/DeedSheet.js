@@ -10,7 +10,8 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { countRecordedDays, DEEDS, deleteDeed, saveDeed } from '../../utils/data/deeds';
-import { cleanTitle, TARGETS, titleProblem } from '../../utils/domain/deeds';
+import { TARGETS, titleProblem } from '../../utils/domain/deeds';
+import { cleanLine } from '../../utils/domain/note';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { deedsStrings } from '../../utils/i18n/deeds';
 
@@ -23,32 +24,33 @@ const USUAL_TARGET = 10;
  * @param {{ deed: Deed, onClose: () => void }} props
  */
 export function DeedSheet({ deed, onClose }) {
-  const { user, now } = useServices();
+  const { user, now, explainFailedSave } = useServices();
   const shared = useStrings();
   const t = useStringsOf(deedsStrings);
   const [title, setTitle] = useState(deed.title);
   const [kind, setKind] = useState(/** @type {'bool' | 'number'} */ (deed.target === null ? 'bool' : 'number'));
   const [typedTarget, setTypedTarget] = useState(shared.number(deed.target ?? USUAL_TARGET));
   const [wasSubmitted, setSubmitted] = useState(false);
-  const [failed, setFailed] = useState(false);
+  const [failure, setFailure] = useState('');
   const [isDiscarding, setDiscarding] = useState(false);
   const [removal, setRemoval] = useState(/** @type {{ days: number } | null} */ (null));
 
   const isNew = deed.title === '';
   const problem = titleProblem(title);
   const target = kind === 'bool' ? null : numberIn(typedTarget, TARGETS);
-  const isChanged = cleanTitle(title) !== deed.title || (!isNew && target !== deed.target);
+  const isChanged = cleanLine(title) !== deed.title || (!isNew && target !== deed.target);
 
-  function fail() {
+  /** @param {unknown} error */
+  function fail(error) {
     setRemoval(null);
-    setFailed(true);
+    setFailure(explainFailedSave(error));
   }
-  /** @param {Deed} changed */
-  const store = (changed) => user.write(DEEDS, (db) => saveDeed(db, changed, now())).then(onClose, fail);
   /** @param {boolean} archived */
   function save(archived) {
     setSubmitted(true);
-    if (!problem && (kind === 'bool' || target !== null)) store({ ...deed, title, target, archived });
+    // The form says what is wrong.
+    if (problem || (kind === 'number' && target === null)) setRemoval(null);
+    else user.write(DEEDS, (db) => saveDeed(db, { ...deed, title, target, archived }, now())).then(onClose, fail);
   }
   const submit = () => save(deed.archived);
   const askToRemove = () =>
@@ -66,7 +68,7 @@ export function DeedSheet({ deed, onClose }) {
           {!deed.archived && (
             <>
               <Text color="muted">{t.archiveHelp}</Text>
-              <Button kind="outlined" label={t.archive} onPress={() => store({ ...deed, archived: true })} />
+              <Button kind="outlined" label={t.archive} onPress={() => save(true)} />
             </>
           )}
         </Confirmation>
@@ -99,7 +101,7 @@ export function DeedSheet({ deed, onClose }) {
             />
           )}
           {!isNew && <Text variant="caption">{t.fromToday}</Text>}
-          {failed && <ErrorText>{shared.saveFailed}</ErrorText>}
+          {failure !== '' && <ErrorText>{failure}</ErrorText>}
           <Button label={shared.save} onPress={submit} />
           {!isNew && (
             <View style={styles.pair}>

@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { logged } from '../../utils/services/log';
 import { ItemText } from './ItemText';
 import { Missing } from './Missing';
 import { PageBar } from './PageBar';
@@ -44,7 +45,7 @@ function Book({ section, id, isReading }) {
     const [page, places] = await Promise.all([
       content.read(SECTIONS[section].database, (db) => readPage(db, section, id)),
       // A text can be read even if the places cannot.
-      isReading ? user.read(listBookPlaces).catch(() => []) : [],
+      isReading ? user.read(listBookPlaces).catch(logged('read the places', [])) : [],
     ]);
     return page && { ...page, openAt: places.find((place) => place.id === id)?.position ?? 0 };
   });
@@ -58,19 +59,21 @@ function Book({ section, id, isReading }) {
       subtitle={page ? t.hadith.of(page.item) : undefined}
       onBack={navigation.goBack}
       actions={<FontSizeButton />}
+      footer={
+        page && (
+          <PageBar
+            item={page.item}
+            status={t.named(t.origin(page.item), openingWords(page.item.title))}
+            onPrevious={turnTo(page.previous)}
+            onNext={turnTo(page.next)}
+          />
+        )
+      }
     >
       <Loaded query={{ ...query, value: page }}>
         {(shown) =>
           shown ? (
-            <>
-              <ItemText key={shown.item.id} page={shown} openAt={shown.openAt} isReading={isReading} />
-              <PageBar
-                item={shown.item}
-                status={t.named(t.origin(shown.item), openingWords(shown.item.title))}
-                onPrevious={turnTo(shown.previous)}
-                onNext={turnTo(shown.next)}
-              />
-            </>
+            <ItemText key={shown.item.id} page={shown} openAt={shown.openAt} isReading={isReading} />
           ) : (
             <Missing />
           )

@@ -22,20 +22,20 @@ import { paradiseStrings } from '../../utils/i18n/paradise';
 export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
   const styles = useStyles();
   const t = useStringsOf(paradiseStrings);
-  const { number, saveFailed } = useStrings();
-  const { user, notice, now, newId } = useServices();
+  const { number } = useStrings();
+  const { user, notice, now, newId, explainFailedSave } = useServices();
   const evidence = useContent('catalog', listEvidence, act.id);
   const [id] = useState(newId);
   const [text, setText] = useState(number(unitsToNext(act, 0)));
-  const [failed, setFailed] = useState(false);
+  const [failure, setFailure] = useState('');
   const units = numberIn(text, UNITS);
 
   async function record() {
     if (!units) return;
     try {
       await user.write(PARADISE, (db) => saveEntry(db, { id, actId: act.id, units, createdAt: now().getTime() }));
-    } catch {
-      setFailed(true);
+    } catch (error) {
+      setFailure(explainFailedSave(error));
       return;
     }
     const gained = rewardsOf(act, unitsSoFar + units) - rewardsOf(act, unitsSoFar);
@@ -53,7 +53,7 @@ export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
         onChangeText={setText}
         onSubmitEditing={record}
         hint={t.rate(act)}
-        error={failed ? saveFailed : undefined}
+        error={failure || undefined}
       />
       <Button label={t.record} disabled={!units} onPress={record} />
       <Loaded inline query={evidence}>

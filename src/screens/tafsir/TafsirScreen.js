@@ -2,13 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { FontSizeButton } from '../../components/FontSizeButton';
 import { Loaded } from '../../components/Loaded';
-import { MiniPlayer } from '../../components/MiniPlayer';
 import { NotFound } from '../../components/NotFound';
 import { Screen } from '../../components/Screen';
 import { readTafsir } from '../../utils/data/library';
 import { joinMarked } from '../../utils/domain/markedText';
 import { parseAyahRef } from '../../utils/domain/quran';
-import { usePlayback } from '../../utils/hooks/player';
 import { useContentQuery } from '../../utils/hooks/queries';
 import { readerParams, useAppNavigation } from '../../utils/hooks/routes';
 import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
@@ -51,7 +49,6 @@ function Tafsir({ address }) {
   const { surahTitle } = useStrings();
   const t = useStringsOf(libraryStrings);
   const [openAyah, setOpenAyah] = useState(/** @type {AyahRef | null} */ (null));
-  const isAtFoot = usePlayback((playback) => playback === null);
   useFocusEffect(keepScreenAwake);
 
   const query = useContentQuery(JSON.stringify(address), async () => {
@@ -59,10 +56,12 @@ function Tafsir({ address }) {
       content.read('library', (db) => readTafsir(db, address)),
       quran.load(address.surah),
     ]);
-    return { at: address, passage, ayahs };
+    const span = passage?.span ?? { surah: address.surah, first: address.ayah, last: address.ayah };
+    const item = passage && asItem(passage, address, t.tafsir.span(span));
+    return { at: address, span, ayahs, item, previous: passage?.previous, next: passage?.next };
   });
   const page = useShownPage(query);
-  /** @param {AyahRef | null} other */
+  /** @param {AyahRef | null} [other] */
   const turnTo = (other) => (other ? () => navigation.setParams(readerParams(other)) : undefined);
 
   return (
@@ -71,28 +70,22 @@ function Tafsir({ address }) {
       subtitle={surahTitle((page?.at ?? address).surah)}
       onBack={navigation.goBack}
       actions={<FontSizeButton />}
+      footer={
+        page?.item && (
+          <PageBar
+            item={page.item}
+            status={t.named(t.origin(page.item), surahTitle(page.at.surah))}
+            onPrevious={turnTo(page.previous)}
+            onNext={turnTo(page.next)}
+          />
+        )
+      }
     >
       <Loaded query={{ ...query, value: page }}>
-        {({ at, passage, ayahs }) => {
-          const span = passage?.span ?? { surah: at.surah, first: at.ayah, last: at.ayah };
-          const item = passage && asItem(passage, at, t.tafsir.span(span));
-          return (
-            <>
-              <TafsirText key={JSON.stringify(span)} {...{ at, span, ayahs, item }} onOpenAyah={setOpenAyah} />
-              {passage && item && (
-                <PageBar
-                  item={item}
-                  status={t.named(t.origin(item), surahTitle(at.surah))}
-                  isAtFoot={isAtFoot}
-                  onPrevious={turnTo(passage.previous)}
-                  onNext={turnTo(passage.next)}
-                />
-              )}
-            </>
-          );
-        }}
+        {({ at, span, ayahs, item }) => (
+          <TafsirText key={JSON.stringify(span)} {...{ at, span, ayahs, item }} onOpenAyah={setOpenAyah} />
+        )}
       </Loaded>
-      <MiniPlayer />
       {openAyah && <AyahSheet isOverTafsir ayah={openAyah} onClose={() => setOpenAyah(null)} />}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { SPEEDS } from '../domain/playback.js';
+import { timeAfterAll } from './database.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/playback.js').Progress} Progress */
@@ -9,12 +10,25 @@ export const PLAYER_PREFERENCES = 'playerPreferences';
 
 /** @type {(db: Database, trackId: string, progress: Progress, time: number) => Promise<unknown>} */
 export const putPosition = (db, trackId, { position, duration }, time) =>
-  db.runAsync('INSERT OR REPLACE INTO playback_position VALUES (?, ?, ?, ?)', [
+  db.runAsync(`INSERT OR REPLACE INTO playback_position VALUES (?, ?, ?, ${timeAfterAll('playback_position')})`, [
     trackId,
     Math.floor(Math.min(position, duration)),
     Math.max(Math.floor(duration), 1),
     time,
   ]);
+
+/**
+ * Makes a track the one to go on with, from its saved position or else from its beginning.
+ * @type {(db: Database, trackId: string, time: number) => Promise<void>}
+ */
+export async function markLatest(db, trackId, time) {
+  /** @type {Progress[]} */
+  const [saved = { position: 0, duration: 0 }] = await db.getAllAsync(
+    'SELECT position_sec AS position, duration_sec AS duration FROM playback_position WHERE track_id = ?',
+    [trackId],
+  );
+  await putPosition(db, trackId, saved, time);
+}
 
 /** @type {(db: Database, trackId: string) => Promise<unknown>} */
 export const deletePosition = (db, trackId) =>

@@ -16,6 +16,7 @@ import { createPlayer } from './player';
 import { createQuranText } from './quranText';
 import { createStore } from './store';
 import { createStoredValue } from './storedValue';
+import { createUndo } from './undo';
 import { createUpdates } from './updates';
 import { createTasbih } from './tasbih';
 import { createUserData } from './userData';
@@ -43,11 +44,14 @@ export function createServices(device) {
   const log = createLog(device);
   const launch = createStore(/** @type {LaunchStatus} */ ('starting'));
   const notice = createStore(/** @type {Notice | null} */ (null));
-  /** @type {(error?: unknown, action?: Notice['action']) => void} */
-  const reportFailedSave = (error, action) => {
+  /** @type {(error: unknown) => string} The error is logged. A full disk is named only where it is the cause. */
+  function explainFailedSave(error) {
     logError('save', error);
-    notice.set({ message: isDiskFull(error) ? DISK_FULL.save : stringsFor(settings.get().digits).saveFailed, action });
-  };
+    return isDiskFull(error) ? DISK_FULL.save : stringsFor(settings.get().digits).saveFailed;
+  }
+  /** @type {(error?: unknown, action?: Notice['action']) => void} */
+  const reportFailedSave = (error, action) => notice.set({ message: explainFailedSave(error), action });
+  const undo = createUndo(reportFailedSave);
   const settings = createStoredValue(
     device.storage,
     'settings',
@@ -78,6 +82,7 @@ export function createServices(device) {
     launch,
     log,
     notice,
+    undo,
     settings,
     place,
     lastInterstitial,
@@ -90,7 +95,13 @@ export function createServices(device) {
     now: device.now,
     newId: device.newId,
     random: device.random,
+    explainFailedSave,
     reportFailedSave,
+    /** @type {(task: string, message: string) => (error: unknown) => void} A handler that logs a failure and shows it. */
+    reportAs: (task, message) => (error) => {
+      logError(task, error);
+      notice.set({ message });
+    },
     /** @param {Promise<number | undefined>} [linkedSurah] The surah that the app was launched to show. */
     start: (linkedSurah) =>
       Promise.all([openStorage(linkedSurah), device.loadFonts()]).then(
@@ -101,7 +112,11 @@ export function createServices(device) {
         },
       ),
     /** @param {import('../domain/quran').AyahRef} ref */
-    savePlace: ({ surah, ayah }) => place.save({ surah, ayah, updatedAt: device.now().getTime() }),
+    savePlace({ surah, ayah }) {
+      // Someone who only reads never writes to the database, which would ask for this.
+      device.protectStorage();
+      return place.save({ surah, ayah, updatedAt: device.now().getTime() });
+    },
     /** @param {Partial<import('../domain/settings').Settings>} change */
     changeSettings: (change) => settings.save({ ...settings.get(), ...change }),
     /**
@@ -127,6 +142,7 @@ export function createServices(device) {
       await get(createTasbih).forgetUnsaved();
       deleteDocumentCopies();
       // A waiting "undo" would bring a bookmark back.
+      undo.forget();
       notice.set(null);
       await Promise.all([
         user.clear(),
