@@ -174,3 +174,18 @@ test('a matching quotation opens its ayah, and a misquotation is only compared w
   await button(page, 'افتح الآية في المصحف').click();
   await expect(page.getByTestId('ayah-19-25')).toBeInViewport();
 });
+
+test('each step of a dhikr after prayer has its own counter, and a reset clears them all', async ({ page }) => {
+  await page.goto('/library/dhikr?category=dhikr:after-prayer');
+  const counters = page.getByTestId(/^count-dhikr:after-prayer:66/);
+  await expect(counters).toHaveText([/٠ من ٣/, /٠ من ١/]);
+  await counters.first().click({ clickCount: 3 });
+  await expect(counters).toHaveText([/٣ من ٣/, /٠ من ١/]);
+  await expect(page.getByText('أتممت ٠ من ٨')).toBeVisible();
+  await counters.last().click();
+  await expect(page.getByText('أتممت ١ من ٨')).toBeVisible();
+  await expect(page.getByText('الحكم: صحيح').first()).toBeVisible();
+  await button(page, 'ابدأ العدّ من جديد').click();
+  await button(page, 'صفّر العدّادات').click();
+  await expect(counters).toHaveText([/٠ من ٣/, /٠ من ١/]);
+});

@@ -1,6 +1,6 @@
 import { importDailyDhikr, importFortressDhikr } from '../texts/dhikr.js';
 import { importFatwas } from '../texts/fatwa.js';
-import { importFortress } from '../texts/fortress.js';
+import { EVENING, importFortress } from '../texts/fortress.js';
 import { tidy } from '../texts/text.js';
 
 /** @typedef {import('../database.js').Read} Read */
@@ -42,10 +42,33 @@ const readingOf = ({ id, audioUrl }, title) => (audioUrl ? { title, url: audioUr
  */
 function supplicationTitle(item, { name, items = [] }) {
   if (items.length === 1) return name;
-  const text = tidy(item.body.replace(/[«»()[\]\n]/g, ' '));
-  const [opening, comma] = /^[^﴿{]{0,110}$|^[^﴿{]{40,110}?(،)/.exec(text) ?? [];
+  const quranAt = item.marks?.body?.[0]?.start;
+  const own = quranAt === undefined ? item.body : `${item.body.slice(0, quranAt)}﴿`;
+  const text = tidy(own.replace(/[«»()[\]\n]/g, ' '));
+  const [opening, comma] = /^[^﴿ٱ]{0,110}$|^[^﴿ٱ]{40,110}?(،)/.exec(text) ?? [];
   if (!opening) return `${name} (${items.indexOf(item) + 1})`;
   return comma ? `${opening.slice(0, -1)}\u00a0…` : opening.replace(/\.$/, '');
+}
+
+/**
+ * The recordings follow the book, whose morning and evening are one chapter.
+ * @type {(read: Read) => { chapters: Category[], eveningCopies: Category }}
+ */
+function readAsRecorded(read) {
+  const all = importFortress(read, ignoreDrops);
+  const at = all.findIndex(({ id }) => id === EVENING);
+  const [morning, evening] = [all[at - 1], all[at]];
+  const isCopy = (/** @type {Item} */ { id }) => id.endsWith(':evening');
+  const items = [...(morning.items ?? []), ...(evening.items ?? []).filter((item) => !isCopy(item))];
+  const both = {
+    ...morning,
+    name: `${morning.name} و${evening.name}`,
+    items: items.sort((a, b) => Number(a.number) - Number(b.number)),
+  };
+  return {
+    chapters: [...all.slice(0, at - 1), both, ...all.slice(at + 1)],
+    eveningCopies: { ...evening, items: evening.items?.filter(isCopy) },
+  };
 }
 
 /** @param {Read} read */
@@ -65,7 +88,7 @@ export function importSupplications(read) {
 
   return collectionsOf(
     { kind: 'supplication', speaker: FORTRESS },
-    importFortress(read, ignoreDrops),
+    readAsRecorded(read).chapters,
     (item, chapter) => readingOf(item, supplicationTitle(item, chapter)) ?? chapterReading(item, chapter),
   );
 }
@@ -77,7 +100,10 @@ export function importSupplications(read) {
 export const importDhikrReadings = (read) =>
   collectionsOf(
     { kind: 'supplication', speaker: DHIKR, isUnlisted: true },
-    [importDailyDhikr, importFortressDhikr].flatMap((run) => run(read, ignoreDrops)),
+    [
+      ...[importDailyDhikr, importFortressDhikr].flatMap((run) => run(read, ignoreDrops)),
+      readAsRecorded(read).eveningCopies,
+    ],
     (item, category) => readingOf(item, supplicationTitle(item, category)),
   );
 

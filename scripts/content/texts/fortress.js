@@ -1,84 +1,124 @@
-import { skeleton, tidy, withGuillemets } from './text.js';
+import { joinMarked } from '../../../src/utils/domain/markedText.js';
+import { ORNATE_OR_UTHMANI } from './quotations/conventions.js';
+import { basmala, passageAt, withQuotations } from './quotations/index.js';
+import { GAP, skeleton, tidy, withGuillemets } from './text.js';
 
 /**
- * @typedef {{ category: string, array: { text: string, count: number, filename: string }[] }} Chapter
- * @typedef {{ chapter: string, text: string }} Passage
+ * One step of a dhikr, or the whole of it.
+ * @typedef {{
+ *   id: number, order: number, titleId: number, content: string, count: number, fadl: string | null, source: string,
+ *   hokm: string, audio_url: string | null,
+ * }} Row
  */
+/** @typedef {import('./tables.js').Item} Item */
+/** @typedef {import('../../../src/utils/domain/markedText.js').MarkedText} MarkedText */
+
+export const FORTRESS = 'fortress/hisn_elmoslem.db';
+/** The book has one chapter for both times. This edition gives the evening a copy of it, in the evening's words. */
+export const EVENING = 'fortress:chapter:75:evening';
 
 const BOOK = 'حصن المسلم';
+const PASSAGES = /^QuranText\[(.*)\]$/;
 
-/** @type {Record<string, number>} The one item whose file is named after its chapter. */
+/** @type {Record<string, number>} The one item whose recording is named after its chapter. */
 const MISSING_NUMBERS = { ar_7esn_AlMoslem_by_Doors_053: 153 };
 
-/** @type {Record<number, number>} The source counts these once, though their own text says otherwise. */
-const STATED_COUNTS = { 83: 7, 106: 33 + 33 + 34, 119: 3, 130: 3, 148: 7 };
+/** @param {string} file The name or the address of an item's recording. */
+export function bookNumberOf(file) {
+  const name = file.replace(/.*\/|\.mp3$/g, '');
+  return MISSING_NUMBERS[name] ?? Number(name);
+}
 
-/** @param {string} text */
+/** @param {string} text These signs are what remains of honorifics in the book's own font. */
 const clean = (text) =>
-  tidy(withGuillemets(text))
-    .replace(/[\ufe70-\ufefc]/g, (presentationForm) => presentationForm.normalize('NFKC'))
-    // These only stretched a word to fill a printed line.
-    .replace(/\u0640+(?=[\u0621-\u064a])/g, '');
-
-/**
- * The files share no key, so a reference counts only where its whole text matches and no other item could be meant.
- * @param {Passage[]} passages
- * @param {Record<string, { Adhkar: { Text: string, Reference: string }[] }>} referenced
- */
-function matchReferences(passages, referenced) {
-  const entries = Object.entries(referenced).flatMap(([chapter, { Adhkar }]) =>
-    Adhkar.map(({ Text, Reference }) => ({ chapter: skeleton(chapter), text: skeleton(Text), reference: Reference })),
+  tidy(
+    withGuillemets(text)
+      .replace(/[‘’^×]/g, GAP)
+      .replace(/^[،-] /, ''),
   );
-  // The other file leaves out a closing note such as "(three times)".
-  const wordings = passages.map(({ text }) => [text, text.replace(/(?<=»)[^«»﴿]*$/, '')].map(skeleton));
-  return passages.map(({ chapter }, index) => {
-    const sameText = entries.filter(({ text }) => wordings[index].includes(text));
-    const isShared = wordings.some((other, at) => at !== index && sameText.some(({ text }) => other.includes(text)));
-    const sure = sameText.filter(
-      (entry) => entry.chapter === skeleton(chapter) || (!isShared && sameText.length === 1),
-    );
-    return sure.length === 1 ? tidy(sure[0].reference) : undefined;
+
+/** @type {(line: string) => MarkedText[]} The edition gives Qur'an as (surah:first:last). */
+function paragraphsOf(line) {
+  const references = PASSAGES.exec(line)?.[1];
+  if (!references) return [{ text: line, marks: [] }];
+  return [...references.matchAll(/(\d+):(\d+):(\d+)/g)].flatMap(([, surah, first, last]) => [
+    ...(first === '1' ? [basmala()] : []),
+    passageAt(`${surah}:${first}-${last}`),
+  ]);
+}
+
+/** @type {(texts: (string | null)[]) => string[]} */
+const distinct = (texts) => [...new Set(texts.flatMap((text) => (text ? clean(text) : [])))];
+
+/** @type {(rows: Row[]) => Omit<Item, 'id' | 'title'>} */
+function joinSteps(rows) {
+  const texts = rows.map(({ content }) => joinMarked(clean(content).split('\n').flatMap(paragraphsOf), '\n'));
+  const { text: body, marks } = joinMarked(texts, '\n');
+  const gradings = distinct(rows.map(({ hokm }) => hokm));
+  let start = 0;
+  const steps = rows.map(({ id, count, hokm }, index) => {
+    const end = start + texts[index].text.length;
+    const step = { key: id, start, end, repeat: count, grading: gradings.length > 1 ? hokm : undefined };
+    start = end + 1;
+    return step;
   });
+  return {
+    body,
+    marks: { body: marks },
+    repeat: rows[0].count,
+    steps: rows.length > 1 ? steps : undefined,
+    remark: distinct(rows.map(({ fadl }) => fadl)).join('\n') || undefined,
+    source: `${BOOK}: ${distinct(rows.map(({ source }) => source)).join('\n')}`,
+    grading: gradings.length === 1 ? gradings[0] : undefined,
+  };
 }
 
 /** @param {{ ar: { TEXT: { ID: number, AUDIO: string }[] }[] }} recordings */
 const audioByNumber = (recordings) =>
   new Map(recordings.ar.flatMap(({ TEXT }) => TEXT.map(({ ID, AUDIO }) => [ID, AUDIO.replace(/^http:/, 'https:')])));
 
-/** @type {import('./tables.js').Importer} */
-export function importFortress(read, drop) {
-  /** @type {Chapter[]} */
-  const chapters = JSON.parse(read('fortress/adhkar.json'));
-  const passages = chapters
-    .flatMap(({ category, array }) =>
-      array.map(({ text, count, filename }) => ({
-        chapter: clean(category),
-        text: clean(text),
-        count,
-        number: MISSING_NUMBERS[filename] ?? Number(filename),
-      })),
-    )
-    .sort((a, b) => a.number - b.number);
-  const references = matchReferences(passages, JSON.parse(read('fortress/hisn.json')));
-  const audio = audioByNumber(JSON.parse(read('fortress/hisnmuslim.json')));
+/** @type {(a: { order: number }, b: { order: number }) => number} */
+const byOrder = (a, b) => a.order - b.order;
 
-  const items = passages.map(({ chapter, text, count, number }, index) => {
-    const isOwnAudio = audio.get(number)?.endsWith(`/${number}.mp3`);
-    if (!isOwnAudio) drop('audio address of another item', number);
-    if (!references[index]) drop('reference with no sure match', number);
-    return {
-      id: `fortress:${number}`,
-      title: chapter,
-      body: text,
-      source: references[index] ? `${BOOK}: ${references[index]}` : BOOK,
-      repeat: STATED_COUNTS[number] ?? count,
-      audioUrl: isOwnAudio ? audio.get(number) : undefined,
-      number,
-    };
-  });
-  return [...new Set(items.map(({ title }) => title))].map((name) => {
-    const own = items.filter(({ title }) => title === name);
-    // Two chapters share a number in the source, so the first item's number is the key.
-    return { id: `fortress:chapter:${own[0].number}`, name, items: own };
+/** @type {import('./tables.js').Importer} */
+function importChapters(read, drop) {
+  /** @type {{ titles: { id: number, order: number, name: string }[], contents: Row[] }} */
+  const { titles, contents } = JSON.parse(read(FORTRESS));
+  const audio = audioByNumber(JSON.parse(read('fortress/hisnmuslim.json')));
+  /** @type {Map<number, Item>} */
+  const firstWordings = new Map();
+
+  /** @type {(number: number, title: string, rows: Row[]) => Item} */
+  function itemOf(number, title, rows) {
+    const morning = firstWordings.get(number);
+    const item = { id: `fortress:${number}${morning ? ':evening' : ''}`, title, number, ...joinSteps(rows) };
+    if (!morning) firstWordings.set(number, item);
+    const problem = !audio.get(number)?.endsWith(`/${number}.mp3`)
+      ? 'audio address of another item'
+      : morning && skeleton(morning.body) !== skeleton(item.body) && 'audio address of the morning wording';
+    if (problem) drop(problem, number);
+    return { ...item, audioUrl: problem ? undefined : audio.get(number) };
+  }
+
+  return titles.sort(byOrder).flatMap(({ id, name: written }) => {
+    const rows = contents.filter(({ titleId }) => titleId === id).sort(byOrder);
+    if (rows.every((row) => !row.audio_url)) {
+      rows.forEach((row) => drop('preface, which has no numbered item', row.id));
+      return [];
+    }
+    const name = clean(written);
+    const numbers = rows.map((row) => bookNumberOf(String(row.audio_url)));
+    const items = [...new Set(numbers)].map((number) =>
+      itemOf(
+        number,
+        name,
+        rows.filter((_, index) => numbers[index] === number),
+      ),
+    );
+    // Links and places store this id, so it is the first item's and not the edition's own.
+    return { id: items[0].id.replace('fortress', 'fortress:chapter'), name, items };
   });
 }
+
+/** The chapters, in the book's order. An item is one of the book's numbers, with all its steps. */
+export const importFortress = withQuotations(importChapters, ORNATE_OR_UTHMANI);

@@ -1,4 +1,5 @@
 import Database from 'better-sqlite3';
+import { stepsOf } from '../../../src/utils/domain/dhikrSteps.js';
 import { readReference, readSource, referenceTest } from '../../../test/reference.js';
 import { sha256 } from '../sha256.js';
 import { DHIKR } from './dhikr.js';
@@ -6,6 +7,7 @@ import { IBN_SIRIN, NABULSI } from './dream.js';
 import { FATWAS } from './fatwa.js';
 import { HEADINGS } from './fatwaHeadings.js';
 import { ABU_SHUJA, UMDA } from './fiqh.js';
+import { bookNumberOf, EVENING, FORTRESS } from './fortress.js';
 import { textParts } from './index.js';
 import { TEXT_TABLES } from './tables.js';
 import { GAP, range, skeleton } from './text.js';
@@ -85,7 +87,7 @@ describe('dhikr', () => {
     ['sleep', 99, 111],
     ['after-prayer', 66, 73],
   ])('%s is the Fortress, %i to %i', (name, first, last) => {
-    const essence = ({ body, repeat, audio_url }) => [body, repeat, audio_url];
+    const essence = ({ id, doc, section, category_id, title, ...rest }) => rest;
     expect(items(`dhikr:${name}`).map(essence)).toEqual(
       range(first, last).map((number) => essence(item(`fortress:${number}`))),
     );
@@ -93,43 +95,116 @@ describe('dhikr', () => {
 });
 
 describe('the Fortress', () => {
-  referenceTest('has 132 chapters and 267 items in book order, with the letters of the source', () => {
-    expect(tops('fortress')).toHaveLength(132);
-    expect(items('fortress').map(({ number }) => number)).toEqual(range(1, 267));
-    for (const { category, array } of json('fortress/adhkar.json')) {
-      for (const { filename, text } of array) {
-        const { title, body } = item(`fortress:${Number(filename) || 153}`);
-        expect([title, body].map(letters)).toEqual(
-          [category, text].map((source) =>
-            letters(source.replace(/[\ufe70-\ufefc]/g, (form) => form.normalize('NFKC'))),
-          ),
+  const source = () => {
+    const { titles, contents } = json(FORTRESS);
+    return { titles, contents, numbered: contents.filter((row) => row.audio_url) };
+  };
+  const stepsIn = (row) => stepsOf({ ...row, marks: JSON.parse(row.marks), steps: JSON.parse(row.steps) });
+  const countsOf = (id) => stepsIn(item(id)).map(({ repeat }) => repeat);
+  const chapters = () => rows("SELECT * FROM category WHERE id LIKE 'fortress:chapter:%'");
+
+  referenceTest('has the 132 chapters in 13 groups, with the morning apart from the evening', () => {
+    const { titles, contents } = source();
+    expect([titles.length, contents.length, tops('fortress').length]).toEqual([135, 335, 13]);
+    expect(chapters().filter(({ id }) => id !== EVENING)).toHaveLength(132);
+    expect(
+      chapters()
+        .map(({ name }) => letters(name))
+        .sort(),
+    ).toEqual(
+      titles
+        .slice(2)
+        .map(({ name }) => letters(name))
+        .sort(),
+    );
+    expect(chapters().every(({ parent_id: group }) => group.startsWith('fortress:group:'))).toBe(true);
+  });
+
+  referenceTest('keeps the id of every item and chapter that earlier releases had', () => {
+    for (const { array } of json('fortress/adhkar.json')) {
+      const numbers = array.map(({ filename }) => bookNumberOf(filename));
+      for (const number of numbers) {
+        expect(item(`fortress:${number}`).category_id).toBe(
+          number === 97 ? EVENING : `fortress:chapter:${Math.min(...numbers)}`,
         );
       }
     }
   });
 
-  referenceTest('counts follow the text where the source contradicts it', () => {
-    expect([83, 106, 119, 130, 148, 91].map((number) => item(`fortress:${number}`).repeat)).toEqual([
-      7, 100, 3, 3, 7, 100,
+  referenceTest("each numbered row is one step, with its source's letters, count, reference and grading", () => {
+    const { numbered } = source();
+    const all = items('fortress');
+    expect(all.flatMap(stepsIn)).toHaveLength(numbered.length);
+    for (const row of numbered) {
+      const number = bookNumberOf(row.audio_url);
+      const own = item(`fortress:${number}${row.titleId === 30 && number !== 97 ? ':evening' : ''}`);
+      const siblings = numbered.filter((other) => other.titleId === row.titleId && other.audio_url === row.audio_url);
+      const step = stepsIn(own)[siblings.filter(({ order }) => order < row.order).length];
+      // What the source gives by reference has no letters there.
+      const written = row.content.includes('QuranText') ? step.text.replace(/^«.*»$/gm, '') : step.text;
+      expect([letters(written), step.repeat, step.grading ?? own.grading]).toEqual([
+        letters(row.content),
+        row.count,
+        row.hokm,
+      ]);
+      expect(letters(own.source)).toContain(letters(row.source));
+      expect(letters(own.remark)).toContain(letters(row.fadl));
+    }
+  });
+
+  referenceTest('each step of a compound dhikr has its own count', () => {
+    expect([66, 69].flatMap((number) => countsOf(`dhikr:after-prayer:${number}`))).toEqual([3, 1, 33, 33, 33, 1]);
+    expect([243, 106].map((number) => countsOf(`fortress:${number}`))).toEqual([
+      [3, 7],
+      [33, 33, 34],
     ]);
+    expect(skeleton(item('fortress:216').title)).toContain('منزلا');
+  });
+
+  referenceTest("Qur'an is the mushaf's, by reference or by its words, in the morning and evening adhkar too", () => {
+    const quoted = (row) =>
+      (JSON.parse(row.marks)?.body ?? []).map(
+        ({ kind, places: [{ surah, first, last }] }) => `${kind} ${surah}:${first}-${last}`,
+      );
+    expect(quoted(item('dhikr:after-prayer:70'))).toEqual(
+      ['1:1-1', '112:1-4', '1:1-1', '113:1-5', '1:1-1', '114:1-6'].map((place) => `quran ${place}`),
+    );
+    expect([235, 207].map((number) => quoted(item(`fortress:${number}`)))).toEqual([
+      ['quran 2:201-201'],
+      ['quran 43:13-14'],
+    ]);
+    expect(items('dhikr:evening').flatMap(quoted)).toEqual(
+      ['2:255-255', '2:285-286', '112:1-4', '113:1-5', '114:1-6'].map((place) => `quran ${place}`),
+    );
+    expect(
+      built().dropped.filter(([from, reason]) => /^(fortress|dhikr)/.test(from) && reason.startsWith('quotation')),
+    ).toEqual([]);
+    expect(column("SELECT id FROM item WHERE body LIKE '%QuranText%'")).toEqual([]);
   });
 
   referenceTest("a recording is the item's own, over https", () => {
     const others = items('fortress').filter(
       (row) => row.audio_url !== `https://www.hisnmuslim.com/audio/ar/${row.number}.mp3`,
     );
-    expect(others.map((row) => [row.number, row.audio_url])).toEqual([
-      [72, null],
-      [149, null],
+    expect(others.filter((row) => row.audio_url)).toEqual([]);
+    expect(others.map(({ id }) => id.replace('fortress:', ''))).toEqual([
+      ...[77, 78, 80, 81, 89, 90].map((number) => `${number}:evening`),
+      '72',
+      '149',
     ]);
   });
 
-  referenceTest('one wording in two chapters takes the reference of its own chapter', () => {
-    expect(item('fortress:9').source).toContain('2/ 505');
-    expect(item('fortress:12').source).toContain('1/ 122');
+  referenceTest('the build lists where the earlier edition differs', () => {
+    const lines = built().dropped.map((line) => line.slice(1).join(': '));
+    expect(lines).toContain('edition differs in counts: fortress:243 [-1-] {+3,7+}');
+    expect(lines).toContainEqual(expect.stringMatching(/a title: fortress:216 .*\[-مترلا-\] \{\+منزلا\+\}/));
     expect(droppedFrom('fortress/')).toEqual({
       'audio address of another item': 2,
-      'reference with no sure match': 69,
+      'audio address of the morning wording': 6,
+      'preface, which has no numbered item': 14,
+      'edition differs in a title': 9,
+      'edition differs in letters': 79,
+      'edition differs in counts': 32,
     });
   });
 });
@@ -439,7 +514,7 @@ describe('favourites and counters stay on their items', () => {
     const reverse = (_, value) => (Array.isArray(value) && typeof value[0] === 'object' ? value.reverse() : value);
     const readReversed = (file) => {
       if (file.endsWith('.lzma')) return readSource(file);
-      if (file.endsWith('.json')) return JSON.stringify(JSON.parse(readSource(file), reverse));
+      if (/\.(json|db)$/.test(file)) return JSON.stringify(JSON.parse(readSource(file), reverse));
       const [opening, introduction, ...books] = readSource(file).split(
         file === UMDA ? /(?=^### \| كتاب|^### \| مقدمة)/m : /(?=^### \|)/m,
       );
@@ -455,8 +530,8 @@ describe('favourites and counters stay on their items', () => {
     // Users store these ids. If this fails, keep the old ids or migrate the user's tables.
     const ids = column('SELECT id FROM item UNION ALL SELECT id FROM category ORDER BY id');
     expect(new Set(ids).size).toBe(ids.length);
-    // The tafsir's own test holds its ids, and nobody stores a heading of the fatwas.
-    const stored = ids.filter((id) => !/^(tafsir:\d+:|fatwa:heading:)/.test(id));
+    // The tafsir's own test holds its ids, and nobody stores a heading. The evening's copies came with 0.7.0.
+    const stored = ids.filter((id) => !/^(tafsir:\d+:|fatwa:heading:|fortress:(group:|.*:evening))/.test(id));
     expect(sha256(stored.join()).slice(0, 16)).toBe('f2c108075b55d85f');
   });
 });

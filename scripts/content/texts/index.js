@@ -3,17 +3,17 @@ import { DHIKR, importDailyDhikr, importFortressDhikr } from './dhikr.js';
 import { IBN_SIRIN, importIbnSirin, importNabulsi, NABULSI } from './dream.js';
 import { FATWAS, importFatwasUnderHeadings } from './fatwa.js';
 import { ABU_SHUJA, importAbuShuja, importUmda, UMDA } from './fiqh.js';
-import { importFortress } from './fortress.js';
-import { BRACES, BRACES_OR_ROUND, BRACES_OR_CITED, ORNATE } from './quotations/conventions.js';
+import { importFortressInGroups } from './fortressGroups.js';
+import { BRACES, BRACES_OR_ROUND, BRACES_OR_CITED, ORNATE, ORNATE_OR_UTHMANI } from './quotations/conventions.js';
 import { withQuotations } from './quotations/index.js';
 import { writeCategories } from './tables.js';
 import { importTafsir } from './tafsir.js';
 
 /** @type {{ database: 'catalog' | 'library', source: string, run: import('./tables.js').Importer }[]} In reading order. */
 const IMPORTERS = [
-  { database: 'catalog', source: DHIKR, run: importDailyDhikr },
+  { database: 'catalog', source: DHIKR, run: withQuotations(importDailyDhikr, ORNATE_OR_UTHMANI) },
   { database: 'catalog', source: 'fortress/', run: importFortressDhikr },
-  { database: 'catalog', source: 'fortress/', run: importFortress },
+  { database: 'catalog', source: 'fortress/', run: importFortressInGroups },
   { database: 'library', source: 'bukhari/', run: withQuotations(importBukhari, BRACES) },
   { database: 'library', source: UMDA, run: withQuotations(importUmda, BRACES) },
   { database: 'library', source: ABU_SHUJA, run: withQuotations(importAbuShuja, BRACES) },

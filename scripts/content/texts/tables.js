@@ -8,6 +8,8 @@
  * @property {string} [source]
  * @property {string} [link]
  * @property {number} [repeat]
+ * @property {import('../../../src/utils/domain/dhikrSteps.js').StoredStep[]} [steps] Of a dhikr that has several.
+ * @property {string} [grading]
  * @property {string} [audioUrl]
  * @property {number} [number]
  * @property {number[]} [hadithNumbers] Every number that the record covers.
@@ -28,7 +30,8 @@ const SHARED_TABLES = `
   CREATE TABLE item (
     doc INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, section TEXT NOT NULL, category_id TEXT NOT NULL,
     title TEXT NOT NULL, lead TEXT, body TEXT NOT NULL, remark TEXT, source TEXT, link TEXT,
-    repeat INTEGER, audio_url TEXT, number INTEGER, last_number INTEGER, marks TEXT
+    repeat INTEGER, audio_url TEXT, number INTEGER, last_number INTEGER, marks TEXT,
+    steps TEXT, grading TEXT
   );
   CREATE INDEX item_by_category ON item (category_id, doc);`;
 
@@ -77,7 +80,8 @@ export function writeCategories(db, categories, parentId = null) {
       const { id, title, lead, body, remark, source, link, repeat, audioUrl, number, hadithNumbers, explains } = item;
       const texts = [title, lead, body, remark, source, link];
       const marks = Object.values(item.marks ?? {}).flat().length > 0 ? JSON.stringify(item.marks) : null;
-      insert('item', null, id, section, category.id, ...texts, repeat, audioUrl, number, hadithNumbers?.at(-1), marks);
+      const facts = [repeat, audioUrl, number, hadithNumbers?.at(-1), marks, JSON.stringify(item.steps), item.grading];
+      insert('item', null, id, section, category.id, ...texts, ...facts);
       hadithNumbers?.forEach((covered) => insert('hadith_number', covered, id));
       if (explains) insert('tafsir_ayah', explains.surah, explains.ayah, explains.first, id);
     }

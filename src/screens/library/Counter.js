@@ -26,9 +26,9 @@ export function useCounts() {
 
 /**
  * A tap adds to what is stored, so speed loses none, and the number that shows has been saved.
- * @param {{ item: import('../../utils/data/library').Item, count: number, target: number, name?: string }} props
+ * @param {{ id: string, chapterId: string, count: number, target: number, name?: string }} props
  */
-export function Counter({ item: { id, trail }, count, target, name }) {
+export function Counter({ id, chapterId, count, target, name }) {
   const styles = useStyles();
   const { user, now, reportFailedSave } = useServices();
   const t = useStringsOf(libraryStrings);
@@ -45,7 +45,7 @@ export function Counter({ item: { id, trail }, count, target, name }) {
       waiting.current.taps += 1;
       return;
     }
-    const batch = { id, chapterId: trail[trail.length - 1].id, taps: 1, target };
+    const batch = { id, chapterId, taps: 1, target };
     waiting.current = batch;
     const close = () => waiting.current === batch && (waiting.current = null);
     user

@@ -1,10 +1,11 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Prose } from '../../components/Prose';
 import { Text } from '../../components/Text';
 import { row, space, TARGET, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
+import { paragraphsOf } from '../../utils/domain/markedText';
 import { useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { Counter } from './Counter';
@@ -12,34 +13,72 @@ import { ItemActions } from './ItemActions';
 import { ItemAudio } from './ItemAudio';
 
 /** @typedef {import('../../utils/data/library').Item} Item */
+/** @typedef {import('../../utils/domain/dhikrSteps').Step} Step */
 
 const ACTIONS_HEIGHT = 56;
 const COUNTER_HEIGHT = 80;
 const PLAY_WIDTH = 104;
 
 /**
- * A dhikr with its counter, and then its notes, which the first screenful may do without.
- * @type {(item: Item, name: string, count: number) => import('./Blocks').Block[]}
+ * A dhikr's steps, each with its counter.
+ * @type {(item: Item, steps: Step[], counts: Record<string, number>, name?: string) => import('./Blocks').Block[]}
  */
-export const blocksOfDhikr = (item, name, count) => [
-  {
-    length: item.body.length,
-    extra: space.lg + (item.repeat ? COUNTER_HEIGHT : 0),
-    content: <Dhikr item={item} name={name} count={count} />,
-  },
+export const blocksOfSteps = (item, steps, counts, name) =>
+  steps.map((step, index) => ({
+    length: step.text.length,
+    extra: space.lg + (step.repeat ? COUNTER_HEIGHT : 0),
+    content: (
+      <CountedStep
+        {...{ item, step, name }}
+        rank={steps.length > 1 ? index + 1 : undefined}
+        count={counts[step.id] ?? 0}
+      />
+    ),
+  }));
+
+/**
+ * A dhikr in its chapter: its steps, and then its notes, which the first screenful may do without.
+ * @type {(item: Item, steps: Step[], counts: Record<string, number>, name: string) => import('./Blocks').Block[]}
+ */
+export const blocksOfDhikr = (item, steps, counts, name) => [
+  ...blocksOfSteps(item, steps, counts, name),
   { length: item.remark?.length ?? 0, extra: ACTIONS_HEIGHT, content: <Notes item={item} name={name} /> },
 ];
 
-const Dhikr = memo(
-  /** @param {{ item: Item, name: string, count: number }} props */
-  function Dhikr({ item, name, count }) {
+const CountedStep = memo(
+  /** @param {{ item: Item, step: Step, rank?: number, name?: string, count: number }} props */
+  function CountedStep({ item: { trail }, step, rank, name, count }) {
+    const t = useStringsOf(libraryStrings);
+    const { id, repeat, grading } = step;
+    // The same element at every count, so that a tap does not lay the text out again.
+    const text = useMemo(
+      () =>
+        paragraphsOf(step.text, step.marks).map((paragraph, index) => (
+          <Prose key={index} selectable marks={paragraph.marks}>
+            {paragraph.text}
+          </Prose>
+        )),
+      [step],
+    );
+    const chapterId = trail[trail.length - 1].id;
     return (
-      <View testID={item.id} style={useStyles().dhikr}>
-        <Prose selectable>{item.body}</Prose>
-        {item.repeat ? <Counter item={item} name={name} count={count} target={item.repeat} /> : null}
+      // An item's own page gives this test id to its title.
+      <View testID={name && id} style={useStyles().dhikr}>
+        {text}
+        {repeat ? (
+          <Counter {...{ id, chapterId, count }} name={rank ? t.session.step(name, rank) : name} target={repeat} />
+        ) : null}
+        {grading ? <Grading grading={grading} /> : null}
       </View>
     );
   },
+);
+
+/** @param {{ grading: string }} props */
+export const Grading = ({ grading }) => (
+  <Text variant="label" color="gold">
+    {useStringsOf(libraryStrings).grading(grading)}
+  </Text>
 );
 
 const Notes = memo(
@@ -57,6 +96,7 @@ const Notes = memo(
             {item.remark}
           </Prose>
         ) : null}
+        {item.grading ? <Grading grading={item.grading} /> : null}
         <View style={styles.actions}>
           {hasButtons && (
             <>

@@ -11,10 +11,10 @@ import { copyText, shareText } from '../../utils/platform/sharing';
 export function ItemActions({ item, name }) {
   const { notice, reportAs } = useServices();
   const t = useStrings().reader;
-  const { citation, named } = useStringsOf(libraryStrings);
+  const { citation, named, session } = useStringsOf(libraryStrings);
   /** @param {typeof shareText} send */
   const quote = (send) =>
-    send(quotationOf(item, citation(item))).then(
+    send(quotationOf(item, citation(item), session.times)).then(
       (how) => how === 'copied' && notice.set({ message: t.copied }),
       reportAs('copy a text', t.copyFailed),
     );

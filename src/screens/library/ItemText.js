@@ -1,15 +1,18 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Prose } from '../../components/Prose';
 import { Heading, Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
+import { stepsOf } from '../../utils/domain/dhikrSteps';
 import { SECTIONS } from '../../utils/domain/library';
 import { paragraphsOf } from '../../utils/domain/markedText';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { openLink } from '../../utils/platform/system';
 import { Blocks } from './Blocks';
-import { Counter, useCounts } from './Counter';
+import { useCounts } from './Counter';
+import { blocksOfSteps, Grading } from './Dhikr';
 import { ItemAudio } from './ItemAudio';
 import { useOpenText } from './useOpenText';
 import { useSavePlace } from './useSavePlace';
@@ -19,8 +22,36 @@ import { useSavePlace } from './useSavePlace';
 const LONGEST_HEADING = 120;
 const TITLE_HEIGHT = 60;
 
-/** @param {{ page: Page, openAt: number, isReading: boolean }} props */
-export function ItemText({ page, openAt, isReading }) {
+/** @typedef {{ page: Page, openAt: number, isReading: boolean }} Props */
+
+/** @param {Props} props */
+export const ItemText = (props) => (props.page.item.repeat ? <CountedText {...props} /> : <PlainText {...props} />);
+
+/** @param {Props} props */
+function CountedText(props) {
+  const { item } = props.page;
+  const steps = useMemo(() => stepsOf(item), [item]);
+  return <TextPage {...props} body={blocksOfSteps(item, steps, useCounts() ?? {})} />;
+}
+
+/** @param {Props} props */
+function PlainText(props) {
+  const styles = useStyles();
+  const { item } = props.page;
+  const body = paragraphsOf(item.body, item.marks?.body).map(({ text, marks }) => ({
+    length: text.length,
+    extra: 0,
+    content: (
+      <Prose selectable marks={marks} style={styles.paragraph}>
+        {text}
+      </Prose>
+    ),
+  }));
+  return <TextPage {...props} body={body} />;
+}
+
+/** @param {Props & { body: import('./Blocks').Block[] }} props */
+function TextPage({ page, openAt, isReading, body }) {
   const styles = useStyles();
   const t = useStringsOf(libraryStrings);
   const { item } = page;
@@ -47,15 +78,7 @@ export function ItemText({ page, openAt, isReading }) {
         </>
       ),
     },
-    ...paragraphsOf(item.body, item.marks?.body).map(({ text, marks }) => ({
-      length: text.length,
-      extra: 0,
-      content: (
-        <Prose selectable marks={marks} style={styles.paragraph}>
-          {text}
-        </Prose>
-      ),
-    })),
+    ...body,
     { length: 0, extra: 0, content: <Ending page={page} /> },
   ];
   return <Blocks label={t.book(item)} blocks={blocks} openAt={openAt} onScrollTo={onScrollTo} />;
@@ -111,14 +134,13 @@ function Title({ page: { item, rank, chapterSize } }) {
 
 /** @param {{ page: Page }} props */
 function Ending({ page: { item } }) {
-  const { section, trail, repeat, remark, link } = item;
+  const { section, trail, grading, remark, link } = item;
   const styles = useStyles();
   const { reportAs } = useServices();
   const t = useStringsOf(libraryStrings);
   const { openCategory } = useOpenText(section);
   return (
     <View style={styles.ending}>
-      {repeat ? <OwnCounter item={item} target={repeat} /> : null}
       {remark ? (
         <Prose small color="gold">
           {remark}
@@ -129,6 +151,7 @@ function Ending({ page: { item } }) {
         <Prose small selectable color="muted">
           {t.citation(item)}
         </Prose>
+        {grading ? <Grading grading={grading} /> : null}
       </View>
       {link ? (
         <Button
@@ -143,11 +166,6 @@ function Ending({ page: { item } }) {
       )}
     </View>
   );
-}
-
-/** @param {{ item: import('../../utils/data/library').Item, target: number }} props */
-function OwnCounter(props) {
-  return <Counter {...props} count={useCounts()?.[props.item.id] ?? 0} />;
 }
 
 const useStyles = themedStyles((colors) => ({

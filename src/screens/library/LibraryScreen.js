@@ -1,6 +1,6 @@
 import { NotFound } from '../../components/NotFound';
 import { readContents } from '../../utils/data/library';
-import { parseSection, SECTIONS } from '../../utils/domain/library';
+import { isSession, parseSection, SECTIONS } from '../../utils/domain/library';
 import { createAnswers } from '../../utils/services/answers';
 import { Contents } from './Contents';
 import { Session } from './Session';
@@ -12,7 +12,7 @@ export function LibraryScreen({ route: { params } }) {
   // The tafsir's contents are the Qur'an's.
   if (!section || section === 'tafsir') return <NotFound />;
   const key = `${section} ${category}`;
-  return category && SECTIONS[section].isRecited ? (
+  return category && isSession(section, category) ? (
     <Session key={key} section={section} category={category} />
   ) : (
     <Contents key={key} section={section} category={category} />

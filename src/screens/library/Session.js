@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { LiveText } from '../../components/Text';
 import { column, row, space, TARGET } from '../../components/theme';
 import { DHIKR_COUNTS, resetCounts } from '../../utils/data/dhikrCounts';
-import { sessionProgress } from '../../utils/domain/library';
+import { sessionProgress, stepsOf } from '../../utils/domain/dhikrSteps';
 import { useContentQuery } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
@@ -54,7 +54,8 @@ function Recitation({ title, items, counts }) {
   const t = useStringsOf(libraryStrings).session;
   const bottom = useFootInset();
   const [isResetting, setResetting] = useState(false);
-  const { done, total, isBegun, resumeAt } = sessionProgress(items, counts);
+  const steps = useMemo(() => items.map(stepsOf), [items]);
+  const { done, total, isBegun, resumeAt } = sessionProgress(steps, counts);
   useSavePlace(items[0].section === 'fortress' ? items[0] : null, 0);
   // What was finished earlier is left out, so that going on costs no more than beginning.
   const [firstStart] = useState(resumeAt);
@@ -66,10 +67,10 @@ function Recitation({ title, items, counts }) {
     content: <Button kind="plain" icon="chevron-up" label={t.earlier} onPress={() => setStart(0)} />,
   };
   const blocks = items
-    .map((item, index) => blocksOfDhikr(item, t.name(index + 1), counts[item.id] ?? 0))
+    .map((item, index) => blocksOfDhikr(item, steps[index], counts, t.name(index + 1)))
     .slice(start)
     .flat();
-  const ids = items.map(({ id }) => id);
+  const ids = steps.flat().map(({ id }) => id);
   return (
     <>
       <Blocks

@@ -23,7 +23,7 @@ test.each([
   ['dhikr:morning', 100, '05 23:58', '06 00:20', '06 05:00'],
   ['dhikr:evening', 3, '05 17:00', '06 02:59', '06 15:00'],
   ['dhikr:evening', 3, '06 03:30', '06 11:00', '06 15:00'],
-  ['fortress:chapter:75', 3, '05 06:00', '05 11:59', '05 16:00'],
+  ['fortress:chapter:75:evening', 3, '05 17:00', '06 02:59', '06 15:00'],
   ['fortress:chapter:254', 100, '05 06:00', '05 21:00', '06 06:00'],
 ])('a count in %s, of %i, made at %s, holds at %s and is gone at %s', async (chapter, target, made, holds, gone) => {
   await tap(chapter, 'a', 2, made, target);

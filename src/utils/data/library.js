@@ -17,6 +17,7 @@ import { bookOf, keepTellingNotes } from '../domain/library.js';
  * @typedef {Summary & {
  *   lead: string | null, body: string, remark: string | null, source: string | null, link: string | null,
  *   repeat: number | null, hasAudio: number, marks: import('../domain/markedText.js').ItemMarks | null,
+ *   steps: import('../domain/dhikrSteps.js').StoredStep[] | null, grading: string | null,
  * }} Item
  */
 
@@ -44,7 +45,7 @@ const OPENING = 'substr(coalesce(lead, body), 1, 160)';
 const SUMMARY = `'id', id, 'section', section, 'title', title, 'opening', ${OPENING}, 'number', number,
   'lastNumber', last_number, 'trail', json(${trailOf('item.category_id')})`;
 const ITEM = `${SUMMARY}, 'lead', lead, 'body', body, 'remark', remark, 'source', source, 'link', link, 'repeat', repeat,
-  'hasAudio', audio_url NOT NULL, 'marks', json(marks)`;
+  'hasAudio', audio_url NOT NULL, 'marks', json(marks), 'steps', json(steps), 'grading', grading`;
 
 /** @type {(fields: string, rows: string, order?: string) => string} */
 const listOf = (fields, rows, order = 'doc') =>

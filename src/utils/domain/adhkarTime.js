@@ -29,7 +29,8 @@ const OCCASIONS = {
   'dhikr:sleep': BEDTIME,
   'dhikr:waking': BEDTIME,
   'fortress:chapter:1': BEDTIME,
-  'fortress:chapter:75': HALF_DAY,
+  'fortress:chapter:75': DAY,
+  'fortress:chapter:75:evening': HALF_DAY,
   'fortress:chapter:99': BEDTIME,
 };
 

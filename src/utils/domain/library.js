@@ -1,4 +1,5 @@
 import { fold, openingWords, parseWholeNumber } from './arabic.js';
+import { stepsOf } from './dhikrSteps.js';
 import { copyOf } from './markedText.js';
 
 /**
@@ -76,21 +77,10 @@ export function createFilter(listed, deeper = []) {
 }
 
 /**
- * How far the recitation of a chapter has come. Items with no repeat count take no part.
- * @param {{ id: string, repeat: number | null }[]} items
- * @param {Record<string, number>} counts
+ * Whether a category is counted through, and is not a list.
+ * @type {(section: Section, category: string) => boolean}
  */
-export function sessionProgress(items, counts) {
-  const counted = items.filter(({ repeat }) => repeat);
-  const remaining = counted.filter(({ id, repeat }) => (counts[id] ?? 0) < Number(repeat));
-  const isBegun = counted.some(({ id }) => counts[id] > 0);
-  return {
-    done: counted.length - remaining.length,
-    total: counted.length,
-    isBegun,
-    resumeAt: isBegun && remaining.length > 0 ? items.indexOf(remaining[0]) : 0,
-  };
-}
+export const isSession = (section, category) => Boolean(SECTIONS[section].isRecited) && !category.includes(':group:');
 
 /**
  * The item that a row of contents opens, where a list of its own would be a needless tap.
@@ -131,12 +121,16 @@ export function screenfulEnd(heights, start, screen) {
 }
 
 /**
- * An item as it is copied or shared.
- * @type {(item: import('../data/library.js').Item, citation: string) => string}
+ * An item as it is copied or shared. A dhikr's words do not say how often it is said, so `times` does.
+ * @type {(item: import('../data/library.js').Item, citation: string, times: (count: number) => string) => string}
  */
-export function quotationOf({ section, title, lead, body, marks, remark, link }, citation) {
+export function quotationOf(item, citation, times) {
+  const { section, title, lead, remark, link } = item;
   const heading = SECTIONS[section].isRecited ? null : title;
-  return [heading, lead, copyOf(body, marks?.body), remark, [citation, link].filter(Boolean).join('\n')]
+  const steps = stepsOf(item).map(
+    ({ text, marks, repeat }) => copyOf(text, marks) + (repeat && repeat > 1 ? ` (${times(repeat)})` : ''),
+  );
+  return [heading, lead, steps.join('\n'), remark, [citation, link].filter(Boolean).join('\n')]
     .filter(Boolean)
     .join('\n\n');
 }

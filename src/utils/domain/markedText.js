@@ -26,13 +26,18 @@ export const GAP = '[رمز تعذّر عرضه]';
 /** @type {(marks: Mark[], by: number) => Mark[]} */
 const shifted = (marks, by) => marks.map((mark) => ({ ...mark, start: mark.start + by, end: mark.end + by }));
 
+/** @type {(whole: MarkedText, from: number, to: number) => MarkedText} */
+export const sliceMarked = ({ text, marks }, from, to) => ({
+  text: text.slice(from, to),
+  marks: shifted(
+    marks.filter(({ start, end }) => end > from && start < to),
+    -from,
+  ),
+});
+
 /** @type {(text: string, marks?: Mark[]) => MarkedText[]} */
-export function paragraphsOf(text, marks = []) {
-  return [...text.matchAll(/.*\S.*/g)].map(({ index, 0: paragraph }) => {
-    const own = marks.filter(({ start, end }) => end > index && start < index + paragraph.length);
-    return { text: paragraph, marks: shifted(own, -index) };
-  });
-}
+export const paragraphsOf = (text, marks = []) =>
+  [...text.matchAll(/.*\S.*/g)].map(({ index, 0: { length } }) => sliceMarked({ text, marks }, index, index + length));
 
 /** @type {(texts: MarkedText[], separator: string) => MarkedText} */
 export const joinMarked = (texts, separator) =>

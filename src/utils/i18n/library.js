@@ -69,6 +69,7 @@ export const libraryStrings = defineStrings((n, digits) => {
     question: 'السؤال',
     answer: 'الجواب',
     source: 'المصدر',
+    grading: (/** @type {string} */ grading) => `الحكم: ${grading}`,
     original: 'افتح الأصل في موقعه',
     linkFailed: 'تعذّر فتح الرابط على هذا الجهاز.',
     wholeChapter: 'افتح الباب كاملًا',
@@ -84,6 +85,8 @@ export const libraryStrings = defineStrings((n, digits) => {
     },
     session: {
       name: (/** @type {number} */ rank) => `الذكر ${n(rank)}`,
+      /** @type {(name: string | undefined, rank: number) => string} */
+      step: (name, rank) => listed(name, `الخطوة ${n(rank)}`),
       earlier: 'اعرض الباب من أوله',
       /** @type {(count: number, target: number) => string} */
       counter: (count, target) => `${count < target ? 'عُدّ' : 'تمّ'}، ${outOf(count, target)}`,

@@ -76,3 +76,6 @@ const beforeCitation = (text) =>
 
 /** @type {Convention} */
 export const BRACES_OR_CITED = (text) => [...BRACES(text), ...beforeCitation(text)];
+
+/** @type {Convention} A paragraph in the mushaf's own spelling is a quotation, with or without brackets. */
+export const ORNATE_OR_UTHMANI = (text) => [...ORNATE(text), ...between(/^[^﴿\n]*ٱ[^﴿\n]*$/gm)(text)];

@@ -127,6 +127,15 @@ export function passageAt(reference) {
   if (words.length === 0 || JSON.stringify(spanOf(words)) !== JSON.stringify(place)) {
     throw new Error(`The mushaf has no ${reference}.`);
   }
+  return quoted(words, true);
+}
+
+/** As the unnumbered heading of a surah. */
+export const basmala = () => quoted(wordsAt({ surah: 1, first: 1, last: 1 }), false);
+
+/** @type {(words: Word[], isNumbered: boolean) => import('../../../../src/utils/domain/markedText.js').MarkedText} */
+function quoted(words, isNumbered) {
   const text = `«${words.map(({ everyday }) => everyday).join(' ')}»`;
-  return { text, marks: [{ kind: 'quran', start: 0, end: text.length, places: [place], ...textsOf(words, true) }] };
+  const places = [spanOf(words)];
+  return { text, marks: [{ kind: 'quran', start: 0, end: text.length, places, ...textsOf(words, isNumbered) }] };
 }

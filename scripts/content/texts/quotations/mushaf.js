@@ -72,7 +72,8 @@ function readMushaf() {
       const extent = { shown: [shown[first][0], shown[last][1]], copied: [copied[first][0], copied[last][1]] };
       const everyday = plain.slice(first, last + 1).join(' ');
       const usual = spell(everyday);
-      const others = [spell(ayah.shown.slice(...extent.shown)), ...RESPELLINGS.map((rule) => usual.replace(...rule))];
+      const written = [ayah.shown.slice(...extent.shown), ayah.copied.slice(...extent.copied)].map(spell);
+      const others = [...written, ...RESPELLINGS.map((rule) => usual.replace(...rule))];
       const word = { ayah, index: words.length, everyday, spellings: [...new Set([usual, ...others])], extent };
       words.push(word);
       ayah.words.push(word);
