@@ -9,6 +9,9 @@ import { gather } from './content/gather.js';
 import { pickIcons } from './content/icons.js';
 import { collectLicences } from './content/licences.js';
 import { gatherIslamHouse, recordingsPart } from './content/media/bundled.js';
+import { checkMedia } from './content/media/check.js';
+import { SAMPLES_FILE, sampling } from './content/media/samples.js';
+import { starterParts } from './content/media/starterLists.js';
 import { buildQuran } from './content/quran.js';
 import { readSearchRules } from './content/searchRules.js';
 import { MANIFEST, MANIFEST_FILE, PACKAGE_FILES, readVerified, SOURCES, sourcesOf } from './content/sources.js';
@@ -37,6 +40,17 @@ function writeIfStale(file, bytes) {
 /** @param {unknown} value */
 const asModule = (value) => Buffer.from(`export default ${JSON.stringify(value)};\n`);
 
+/** @type {(folder: string, offline?: boolean) => Promise<void>} */
+async function refuseDeadSources(folder, offline) {
+  if (offline) return console.log('This build is offline, so no address of audio or video was tried.');
+  const { failed } = await checkMedia(folder, { via: process.env.MEDIA_CHECK_URL, log: console.log });
+  if (failed.length > 0) {
+    throw new InputError(
+      `A release needs every source's host to answer. Failed: ${failed.join(', ')}.\nTry again, or mark each "leftOut" in ${MANIFEST_FILE}.`,
+    );
+  }
+}
+
 /** @param {{ offline?: boolean, release?: boolean, out?: string }} options */
 async function buildContent({ offline, release, out = 'content' }) {
   const write = (/** @type {string} */ name, /** @type {Buffer} */ bytes) => writeIfStale(path.join(out, name), bytes);
@@ -50,6 +64,7 @@ async function buildContent({ offline, release, out = 'content' }) {
   const parts = [
     ...textParts((line) => dropped.push(line)),
     ...(await Promise.all(partFiles.map(async (file) => (await import(`./content/parts/${file}`)).part))),
+    ...starterParts,
     recordingsPart(islamHouse),
   ];
 
@@ -89,9 +104,10 @@ async function buildContent({ offline, release, out = 'content' }) {
   await unlessFresh(path.join(out, 'stamp.txt'), inputs, async () => {
     const quran = await buildQuran();
     const build = { release: version, searchRules: readSearchRules() };
+    const sampled = sampling(parts);
     const databases = Object.entries({
       quran: buildDatabase(quran.write),
-      catalog: buildFromParts('catalog', parts, hasSources, read),
+      catalog: buildFromParts('catalog', sampled.parts, hasSources, read),
       library: buildFromParts('library', parts, hasSources, read),
     }).map(([name, db]) => ({ name, ...seal(db, basisOf(db, build)) }));
     const editions = databases.map(({ name, edition }) => [name, edition]);
@@ -100,6 +116,7 @@ async function buildContent({ offline, release, out = 'content' }) {
       write('editions.js', asModule(Object.fromEntries(editions))),
       write('outline.js', asModule(quran.outline)),
       write('hafs.ttf', readVerified(SOURCES.font)),
+      write(SAMPLES_FILE, Buffer.from(JSON.stringify(sampled.samples))),
       write('dropped.tsv', Buffer.from(['source\treason\trow', ...dropped, ''].join('\n'))),
     ];
   });
@@ -111,6 +128,7 @@ async function buildContent({ offline, release, out = 'content' }) {
   write('credits.js', asModule(credits));
   write('licences.js', asModule(collectLicences()));
   write('icons.js', asModule(pickIcons()));
+  if (release) await refuseDeadSources(out, offline);
 }
 
 async function run() {

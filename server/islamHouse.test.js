@@ -57,13 +57,26 @@ test('every page is read, and only what the app can play is kept', async (t) => 
       ['sermon', 'شرح (2)', 'دار الإسلام', 'شرح', '2b.mp3'],
       ['advice', 'مرئي بين الصوتيات', undefined, undefined, '4.mp4'],
       ['advice', 'مقطع', 'متحدث', undefined, '10.mp4'],
-      ['lesson', 'سلسلة: المقدمة', 'متحدث', undefined, '11a.mp4'],
-      ['lesson', 'سلسلة (2)', 'متحدث', undefined, '11b.mp4'],
+      ['lesson', 'المقدمة', 'متحدث', 'سلسلة', '11a.mp4'],
+      ['lesson', 'سلسلة (2)', 'متحدث', 'سلسلة', '11b.mp4'],
     ],
   );
   assert.deepEqual(
     recordings.flatMap(({ thumbUrl }) => thumbUrl ?? []),
     ['https://files.test/10.jpg'],
+  );
+});
+
+test('a size is read from its text, and a part that is labelled with a bare number is named for its series', async (t) => {
+  const parts = [{ ...file('a.mp4', 1, '٧'), size: '1.2 GB' }, { ...file('b.mp4', 2), size: 'big' }, file('c.mp4', 3)];
+  const videos = await importIslamHouse(await serveIslamHouse(t, { videos: [item(1, 'سلسلة', parts)] }));
+  assert.deepEqual(
+    videos.map(({ title, sizeBytes }) => [title, sizeBytes]),
+    [
+      ['سلسلة (٧)', 1.2e9],
+      ['سلسلة (2)', undefined],
+      ['سلسلة (3)', 194_110_000],
+    ],
   );
 });
 
@@ -94,9 +107,10 @@ test('a pack carries the import after our own files, and never the key', async (
     ['متحدث', 'لنا'],
     ['متحدث', 'خطبة مفردة'],
   ]);
-  assert.deepEqual(query(catalog, 'SELECT count(*), (SELECT schema FROM edition) FROM video'), [
-    [4, editions.catalog.schema],
-  ]);
+  assert.deepEqual(
+    query(catalog, "SELECT count(*), (SELECT schema FROM edition) FROM video WHERE id NOT LIKE '%:starter:%'"),
+    [[4, editions.catalog.schema]],
+  );
   assert.equal(catalog.includes(KEY), false);
 });
 

@@ -31,7 +31,7 @@ test('sermons are grouped by speaker and series, with sizes and durations from t
   const rows = await published(
     disk,
     `SELECT s.name, c.title, t.title, duration_sec, size_bytes, t.url, photo_url FROM track t
-     JOIN collection c ON c.id = collection_id JOIN speaker s ON s.id = speaker_id WHERE kind = 'sermon' ORDER BY c.position`,
+     JOIN collection c ON c.id = collection_id JOIN speaker s ON s.id = speaker_id WHERE c.id LIKE 'sermon:own:%' ORDER BY c.position`,
   );
   const held = (url) => readFileSync(disk.mediaDir + url.replace('/media', ''));
   const [single, first] = Object.values(FILES);
@@ -50,8 +50,11 @@ test('a video gets its section, duration and thumbnail, and is refused as a serm
   disk.list("v.mp4,زهرة'); DROP TABLE video; --,الدروس,,نبات,face.png");
   await publish(disk);
   assert.deepEqual(
-    await published(disk, "SELECT section, title, speaker, duration_sec, thumb_url LIKE '%.png' FROM video"),
-    [['lesson', "نبات: زهرة'); DROP TABLE video; --", null, 5, 1]],
+    await published(
+      disk,
+      "SELECT section, series, title, speaker, duration_sec, thumb_url LIKE '%.png' FROM video WHERE id LIKE 'video:own:%'",
+    ),
+    [['lesson', 'نبات', "زهرة'); DROP TABLE video; --", null, 5, 1]],
   );
   disk.list('v.mp4,زهرة,sermon,خطيب');
   await assert.rejects(publish(disk), /row 2: "v.mp4" is not MP3/);
@@ -153,7 +156,7 @@ test('names in any alphabet stay apart, and Arabic and Latin ones keep their ids
   await publish(disk);
   const rows = await published(
     disk,
-    "SELECT title, name, s.id FROM collection JOIN speaker s ON s.id = speaker_id WHERE kind = 'sermon' ORDER BY position",
+    "SELECT title, name, s.id FROM collection JOIN speaker s ON s.id = speaker_id WHERE collection.id LIKE 'sermon:own:%' ORDER BY position",
   );
   assert.deepEqual(
     rows.map((row) => row.slice(0, 2)),

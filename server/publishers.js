@@ -1,18 +1,10 @@
 import { unescape } from 'node:querystring';
+import { ADDRESSES } from '../scripts/content/media/addresses.js';
 import { readCatalog, readPack, withDatabase } from './packs.js';
-
-const ADDRESSES = `
-  SELECT url FROM track
-  UNION ALL SELECT folder_url || format('%03d.mp3', value) FROM collection, json_each(surahs)
-  UNION ALL SELECT url FROM video
-  UNION ALL SELECT thumb_url FROM video
-  UNION ALL SELECT photo_url FROM speaker`;
 
 /** @param {Buffer} catalog */
 function addressesByKey(catalog) {
-  const urls = /** @type {string[]} */ (
-    withDatabase(catalog, (db) => db.prepare(`SELECT * FROM (${ADDRESSES}) WHERE url LIKE 'http%'`).pluck().all())
-  );
+  const urls = /** @type {string[]} */ (withDatabase(catalog, (db) => db.prepare(ADDRESSES).pluck().all()));
   return new Map(urls.map((url) => [unescape(url.replace(/^\w+:\/\/|[?#].*/g, '')), url]));
 }
 

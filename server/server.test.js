@@ -84,7 +84,7 @@ test("a catalogued file redirects to its publisher unless it is held, and a reco
   db.exec(`
     INSERT INTO speaker (id, name) VALUES ('s', 's');
     INSERT INTO collection VALUES ('c', 'recitation', 's', 't', 0, 2, 'https://audio.test/r/', '', '[1,2]');
-    INSERT INTO video VALUES ('v', 'advice', 't', 't', NULL, 'https://video.test/${encodeURI('درس 1')}.mp4', NULL, 1, 0)`);
+    INSERT INTO video VALUES ('v', 'advice', 't', 't', NULL, 'https://video.test/${encodeURI('درس 1')}.mp4', NULL, 1, 0, NULL, NULL, NULL)`);
   const disk = operator(t, { 'audio.test/r/002.mp3': SOUND, 'packs/1/catalog.db': db.serialize() });
   const url = await serve(t, { mediaDir: disk.folder });
   const answer = async (key) => {

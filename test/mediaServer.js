@@ -21,6 +21,16 @@ import { listenOnLoopback } from '../scripts/lib/webServer.js';
 const CUT_DELAY_MS = 500;
 const ERROR_PAGE = '<!DOCTYPE html><html><body>Something went wrong</body></html>';
 
+/** @type {WeakMap<Buffer, string>} One file stands in for thousands. */
+const etags = new WeakMap();
+
+/** @param {Buffer} body */
+function etagOf(body) {
+  const etag = etags.get(body) ?? `"${createHash('sha1').update(body).digest('hex')}"`;
+  etags.set(body, etag);
+  return etag;
+}
+
 /**
  * A media host on loopback, with Range, ETag, If-Range and CORS.
  * @param {Record<string, Buffer | string>} [initialFiles] By path, such as `/shuraim/001.mp3`. A path may have a query.
@@ -38,7 +48,7 @@ export async function serveMedia(initialFiles = {}) {
   /** @type {(path: string, content: Buffer | string) => void} */
   function put(path, content) {
     const body = typeof content === 'string' ? Buffer.from(content) : content;
-    files.set(path, { body, etag: `"${createHash('sha1').update(body).digest('hex')}"` });
+    files.set(path, { body, etag: etagOf(body) });
   }
   Object.entries(initialFiles).forEach(([path, content]) => put(path, content));
 

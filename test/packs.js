@@ -27,7 +27,8 @@ export function packedDatabase(name, pack, sql = '') {
 export const addVideos = (count) => `
   DELETE FROM video;
   WITH RECURSIVE number(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM number WHERE n < ${count})
-  INSERT INTO video SELECT 'video:' || n, 'teaching', 'درس ' || n, 'درس' || n, 'متحدث', '/media/video.mp4', NULL, n, n FROM number`;
+  INSERT INTO video (id, section, title, search_key, speaker, url, duration_sec, position)
+  SELECT 'video:' || n, 'teaching', 'درس ' || n, 'درس' || n, 'متحدث', '/media/video.mp4', n, n FROM number`;
 
 /** SQL after which the library has only this many empty items, in a small file. @param {number} count */
 export const addItems = (count) => `

@@ -40,11 +40,19 @@ function moveToLoopback(db, media) {
   const standIn = read('media/supplications/10.mp3');
   const urls = /** @type {string[]} */ (db.prepare('SELECT url FROM track').pluck().all());
   urls.forEach((url) => media.put(new URL(url).pathname, standIn));
+
+  db.exec(`UPDATE video SET ${moved('url')}, ${moved('thumb_url')}`);
+  const [film, picture] = [read('media/flower.mp4'), readFileSync('assets/icon.png')];
+  const videos = /** @type {string[][]} */ (db.prepare('SELECT url, thumb_url FROM video').raw().all());
+  for (const [url, thumbUrl] of videos) {
+    media.put(new URL(url).pathname, film);
+    media.put(new URL(thumbUrl).pathname, picture);
+  }
 }
 
 /**
  * Serves a browser build whose catalog streams from a media server on loopback. That has surahs 1, 108 and 112 by
- * Shuraim and Hudhaifi, all their timings, and every track that is not a recitation. Other surahs answer 404.
+ * Shuraim and Hudhaifi, all their timings, every video and every track that is not a recitation. Other surahs answer 404.
  * @param {string} dist
  */
 export async function serveWithMedia(dist) {

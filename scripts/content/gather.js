@@ -15,7 +15,7 @@ import { verify } from './sources.js';
  * @property {boolean} [offline] Take only what is cached.
  * @property {boolean} [release] Take live lists afresh, and refuse a missing source.
  * @property {number} [patience] How long a download may go without a byte, in ms.
- * @property {(file: string, bytes: Buffer) => void} check Throws if the build cannot use a live list.
+ * @property {(file: string, bytes: Buffer) => void} check Throws if the build cannot use a file that has no hash.
  * @property {(line: string) => void} log
  */
 
@@ -50,14 +50,28 @@ async function download(url, patience) {
   }
 }
 
-/**
- * @param {SourceFile} entry
- * @param {string} mirror
- */
-function readMirrored(entry, mirror) {
+/** @type {(bytes: Buffer, entry: SourceFile, options: Options) => string | undefined} Why a file with no hash is refused. */
+function misfitOf(bytes, { file }, { check }) {
+  try {
+    return void check(file, bytes);
+  } catch (error) {
+    return /** @type {Error} */ (error).message;
+  }
+}
+
+/** @type {(bytes: Buffer, entry: SourceFile, options: Options, advice: string) => Buffer} */
+function accept(bytes, entry, options, advice) {
+  if (entry.sha256) return verify(bytes, entry, advice);
+  const misfit = misfitOf(bytes, entry, options);
+  if (misfit) throw new InputError(`${entry.file} cannot be used: ${misfit}. ${advice}`);
+  return bytes;
+}
+
+/** @type {(entry: SourceFile, mirror: string, options: Options) => Buffer} */
+function readMirrored(entry, mirror, options) {
   const file = path.join(mirror, entry.file);
   if (!existsSync(file)) throw new Error(`${file} does not exist`);
-  return verify(readFileSync(file), entry, `Replace the copy in ${mirror}.`);
+  return accept(readFileSync(file), entry, options, `Replace the copy in ${mirror}.`);
 }
 
 /** @type {(url: string, options: Options) => Promise<Buffer>} */
@@ -72,9 +86,9 @@ async function fetchBytes(url, { offline, patience = 20_000 }) {
 async function gatherPinned(entry, url, options, onDownload) {
   const file = path.join(options.cache, entry.file);
   const cached = existsSync(file) && readFileSync(file);
-  if (cached && sha256(cached) === entry.sha256) return cached;
+  if (cached && (entry.sha256 ? sha256(cached) === entry.sha256 : !misfitOf(cached, entry, options))) return cached;
   onDownload();
-  const bytes = verify(await fetchBytes(url, options), entry, `It came from ${url}.`);
+  const bytes = accept(await fetchBytes(url, options), entry, options, `It came from ${url}.`);
   writeWhole(file, bytes);
   return bytes;
 }
@@ -121,7 +135,7 @@ async function gatherSource({ id, folder, files = [] }, options) {
     }
     const url = entry.url ?? folder + path.basename(entry.file);
     const bytes = options.mirror
-      ? readMirrored(entry, options.mirror)
+      ? readMirrored(entry, options.mirror, options)
       : ((await gatherLive(entry, options)) ?? (await gatherPinned(entry, url, options, showProgress)));
     gathered.push([entry.file, bytes]);
   }

@@ -27,12 +27,12 @@ afterEach(() => {
 });
 
 /** In a process of its own, since the Jest preset replaces `fetch`. */
-async function gather(options = {}, isLive = false) {
+async function gather(options = {}, isLive = false, hash = sha256('[1]')) {
   const folder = `http://127.0.0.1:${server.address().port}/`;
   const source = {
     id: 'book',
     folder,
-    files: [{ file: 'one.json', sha256: sha256('[1]'), ...(isLive && { liveUrl: `${folder}live` }) }],
+    files: [{ file: 'one.json', sha256: hash, ...(isLive && { liveUrl: `${folder}live` }) }],
   };
   const script = `import { gather } from './scripts/content/gather.js';
     const [source, options] = JSON.parse(process.argv[1]);
@@ -58,6 +58,18 @@ test('a download with another hash stops the build, is named and is not kept', a
   reply = (response) => response.end('[2]');
   await expect(gather()).rejects.toThrow('one.json has sha256');
   expect(readdirSync(cache)).toEqual([]);
+});
+
+test('a file with no hash is taken, and kept, only if the build can use it', async () => {
+  reply = (response) => response.end('<html>');
+  await expect(gather({}, false, null)).rejects.toThrow('one.json cannot be used');
+  expect(readdirSync(cache)).toEqual([]);
+  reply = (response) => response.end('[2]');
+  expect(await gather({}, false, null)).toContain('Got [2]');
+  expect(await gather({ offline: true }, false, null)).toBe('Got [2]\n');
+  writeFileSync(path.join(cache, 'one.json'), '[');
+  await expect(gather({ mirror: cache }, false, null)).rejects.toThrow('one.json cannot be used');
+  expect(await gather({}, false, null)).toContain('Got [2]');
 });
 
 test.each([

@@ -59,7 +59,7 @@ export async function readRecordings(folder, csv, encoding) {
     return {
       key: sha256(name).slice(0, 16),
       section,
-      title: cells.series && !isSermon ? `${cells.series}: ${cells.title}` : cells.title,
+      title: cells.title,
       speaker: cells.speaker || undefined,
       series: cells.series || undefined,
       ...(await media.take(cells.file, isSermon ? 'audio' : 'video')),

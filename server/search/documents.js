@@ -15,9 +15,9 @@ const DOWNLOAD_TIMEOUT_MS = 600_000;
 const ITEMS = `SELECT section AS type, id, iif(section = 'tafsir', '', title) AS title,
   replace(coalesce(lead || ' ', '') || body, '${GAP}', '') AS body FROM item`;
 // A collection without a position only holds the recordings of texts, which are found as texts.
-const TRACKS = `SELECT 'track' AS type, t.id, t.title, s.name AS body
+const TRACKS = `SELECT 'track' AS type, t.id, t.title, s.name || iif(c.kind = 'sermon', ' ' || c.title, '') AS body
   FROM track t JOIN collection c ON c.id = t.collection_id JOIN speaker s ON s.id = c.speaker_id WHERE c.position NOT NULL`;
-const VIDEOS = "SELECT 'video' AS type, id, title, coalesce(speaker, '') AS body FROM video";
+const VIDEOS = "SELECT 'video' AS type, id, title, concat_ws(' ', speaker, series) AS body FROM video";
 const QUERIES = { catalog: [ITEMS, TRACKS, VIDEOS], library: [ITEMS] };
 
 /** @returns {Promise<Document[]>} */

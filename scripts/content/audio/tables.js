@@ -1,4 +1,4 @@
-import { searchKey } from '../../../src/utils/domain/searchKey.js';
+import { recordingKey, searchKey } from '../../../src/utils/domain/searchKey.js';
 
 /**
  * @typedef {object} ImportedTrack
@@ -21,11 +21,12 @@ import { searchKey } from '../../../src/utils/domain/searchKey.js';
  * @property {{ id: string, name: string }} speaker
  * @property {string} title
  * @property {boolean} [isUnlisted] Reached only from its texts. It is stored with no position.
+ * @property {number} [position] Among those of its kind that other parts write.
  * @property {ImportedTrack[]} [tracks]
  * @property {{ surahs: number[], folderUrl: string, timingsUrl?: string }} [recording]
  */
 
-const TABLES = `
+export const AUDIO_TABLES = `
   CREATE TABLE IF NOT EXISTS speaker (id TEXT PRIMARY KEY, name TEXT NOT NULL, photo_url TEXT) WITHOUT ROWID;
   CREATE TABLE IF NOT EXISTS collection (
     id TEXT PRIMARY KEY,
@@ -64,8 +65,13 @@ export function writeCollections(db, collections) {
   const addSpeaker = db.prepare('INSERT OR IGNORE INTO speaker (id, name) VALUES (@id, @name)');
   const addCollection = db.prepare('INSERT INTO collection VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const addTrack = db.prepare('INSERT INTO track VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
-  collections.forEach(({ id, kind, speaker, title, isUnlisted, tracks = [], recording }, place) => {
-    const position = isUnlisted ? null : place;
+  collections.forEach(({ id, kind, speaker, title, isUnlisted, tracks = [], recording, ...rest }, place) => {
+    const position = isUnlisted ? null : (rest.position ?? place);
+    // Hundreds of rulings and supplications share one name, which would find them all.
+    const keyOf = (/** @type {ImportedTrack} */ track) =>
+      kind === 'sermon' || kind === 'tafsir'
+        ? recordingKey({ title: track.title, speaker: speaker.name, series: title })
+        : searchKey(track.title);
     const { folderUrl, timingsUrl, surahs } = recording ?? {};
     const count = (surahs ?? tracks).length;
     addSpeaker.run(speaker);
@@ -73,7 +79,7 @@ export function writeCollections(db, collections) {
     tracks.forEach((track, index) => {
       const subject = [track.surah, track.firstAyah, track.lastAyah, track.itemId];
       const file = [track.sizeBytes, track.durationSec];
-      addTrack.run(track.id, id, index, track.title, searchKey(track.title), track.url, ...subject, ...file);
+      addTrack.run(track.id, id, index, track.title, keyOf(track), track.url, ...subject, ...file);
     });
   });
 }
@@ -87,6 +93,6 @@ export function writeCollections(db, collections) {
 export const audioPart = (sources, importCollections) => ({
   database: 'catalog',
   sources,
-  tables: TABLES,
+  tables: AUDIO_TABLES,
   write: (db, read) => writeCollections(db, importCollections(read)),
 });

@@ -4,7 +4,7 @@ import { InputError } from '../../lib/inputError.js';
 import { writeWhole } from '../gather.js';
 import { sha256 } from '../sha256.js';
 import { importIslamHouse, islamHouseSettings } from './islamHouse.js';
-import { VIDEO_TABLE, writeRecordings } from './tables.js';
+import { RECORDING_SCHEMA, writeRecordings } from './tables.js';
 
 /**
  * IslamHouse's list for the bundled catalog, as JSON. It is empty without a key, and is otherwise kept between builds.
@@ -30,11 +30,11 @@ export async function gatherIslamHouse({ cache, offline, release, log }) {
 
 /**
  * @param {string} json From `gatherIslamHouse`.
- * @returns {import('../database.js').Part} It runs after the audio parts, which make the tables for sermons.
+ * @returns {import('../database.js').Part} It runs after the starter lists, which it must not double.
  */
 export const recordingsPart = (json) => ({
   database: 'catalog',
-  sources: [],
-  tables: VIDEO_TABLE,
+  sources: ['islamhouse'],
+  tables: RECORDING_SCHEMA,
   write: (db) => writeRecordings(db, 'islamhouse', JSON.parse(json)),
 });

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { InputError } from '../../lib/inputError.js';
 
 /**
- * @typedef {{ order?: number | string, extension_type?: string, description?: string | null, url?: string }} Attachment
+ * @typedef {{ order?: number | string, size?: string, extension_type?: string, description?: string | null, url?: string }} Attachment
  * @typedef {object} Item
  * @property {number} id
  * @property {string | null} title

@@ -1,6 +1,7 @@
+import { JOIN_WITH_STARTER_LISTS } from '../../../src/utils/data/starterLists.js';
 import { fold } from '../../../src/utils/domain/arabic.js';
-import { searchKey } from '../../../src/utils/domain/searchKey.js';
-import { writeCollections } from '../audio/tables.js';
+import { recordingKey, searchKey } from '../../../src/utils/domain/searchKey.js';
+import { AUDIO_TABLES, writeCollections } from '../audio/tables.js';
 import { sha256 } from '../sha256.js';
 
 /** @typedef {import('better-sqlite3').Database} Database */
@@ -14,15 +15,15 @@ import { sha256 } from '../sha256.js';
  * @property {string} title
  * @property {string} url
  * @property {string} [speaker] Every sermon has one.
- * @property {string} [series] Groups a speaker's sermons.
+ * @property {string} [series] Groups a speaker's sermons, or his videos in one section.
  * @property {string} [thumbUrl]
  * @property {string} [photoUrl]
  * @property {number} [sizeBytes]
  * @property {number} [durationSec]
  */
 
-export const VIDEO_TABLE = `
-  CREATE TABLE video (
+export const RECORDING_SCHEMA = `${AUDIO_TABLES};
+  CREATE TABLE IF NOT EXISTS video (
     id TEXT PRIMARY KEY,
     section TEXT NOT NULL CHECK (section IN ('teaching', 'advice', 'lesson')),
     title TEXT NOT NULL,
@@ -31,13 +32,17 @@ export const VIDEO_TABLE = `
     url TEXT NOT NULL,
     thumb_url TEXT,
     duration_sec INTEGER,
-    position INTEGER NOT NULL
+    position INTEGER NOT NULL,
+    series_id TEXT,
+    series TEXT,
+    size_bytes INTEGER
   );
-  CREATE INDEX video_by_section ON video (section, position)`;
+  CREATE INDEX IF NOT EXISTS video_by_section ON video (section, position);
+  CREATE INDEX IF NOT EXISTS video_by_series ON video (series_id, position) WHERE series_id NOT NULL`;
 
 const SINGLES_TITLE = 'خطب ومحاضرات';
 
-/** Letters, marks and digits of other alphabets than the Arabic and the Latin, which a search key leaves out. */
+/** Letters, marks and digits of other alphabets than the Arabic and the Latin. There, a mark can make another letter. */
 const OTHER_LETTERS = /(?![ء-يa-z\d٠-٩۰-۹\u0300-\u036f])[\p{L}\p{M}\p{N}]/u;
 
 /**
@@ -46,7 +51,7 @@ const OTHER_LETTERS = /(?![ء-يa-z\d٠-٩۰-۹\u0300-\u036f])[\p{L}\p{M}\p{N}]/
  */
 function keyOf(name) {
   const letters = fold(name).toLowerCase();
-  const key = searchKey(name) && OTHER_LETTERS.test(letters) ? letters : searchKey(name);
+  const key = OTHER_LETTERS.test(letters) ? letters : searchKey(name);
   return sha256(key || name).slice(0, 12);
 }
 
@@ -67,14 +72,35 @@ function writeSermons(db, origin, sermons) {
 /** @type {(db: Database, origin: string, videos: Recording[]) => void} */
 function writeVideos(db, origin, videos) {
   db.prepare('UPDATE video SET position = position + ?').run(videos.length);
-  const add = db.prepare('INSERT INTO video VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
-  videos.forEach(({ key, section, title, speaker, url, thumbUrl, durationSec }, position) =>
-    add.run(`video:${origin}:${key}`, section, title, searchKey(title), speaker, url, thumbUrl, durationSec, position),
-  );
+  const add = db.prepare('INSERT INTO video VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
+  videos.forEach((video, position) => {
+    const { key, section, title, speaker, series, url, thumbUrl, durationSec, sizeBytes } = video;
+    const seriesId = series && `series:${origin}:${section}-${keyOf(speaker ?? '')}-${keyOf(series)}`;
+    const listing = [section, title, recordingKey(video), speaker];
+    add.run(`video:${origin}:${key}`, ...listing, url, thumbUrl, durationSec, position, seriesId, series, sizeBytes);
+  });
 }
 
 /**
- * Replaces one origin's sermons and videos, and lists them before any other's.
+ * Lists sermons and videos before those that are there.
+ * @param {Database} db
+ * @param {'starter' | 'islamhouse' | 'own'} origin
+ * @param {Recording[]} recordings
+ */
+export function addRecordings(db, origin, recordings) {
+  const sermons = recordings.filter(({ section }) => section === 'sermon');
+  const videos = recordings.filter(({ section }) => section !== 'sermon');
+  writeSermons(db, origin, sermons);
+  writeVideos(db, origin, videos);
+
+  const setPhoto = db.prepare('UPDATE speaker SET photo_url = ? WHERE id = ?');
+  for (const { speaker, photoUrl } of recordings) {
+    if (speaker && photoUrl) setPhoto.run(photoUrl, `speaker:${keyOf(speaker)}`);
+  }
+}
+
+/**
+ * Replaces one origin's sermons and videos, and doubles nothing in the starter lists.
  * @param {Database} db
  * @param {'islamhouse' | 'own'} origin
  * @param {Recording[]} recordings
@@ -85,13 +111,6 @@ export function writeRecordings(db, origin, recordings) {
     DELETE FROM track WHERE id LIKE 'sermon:${origin}:%';
     DELETE FROM collection WHERE id LIKE 'sermon:${origin}:%';
     DELETE FROM speaker WHERE id NOT IN (SELECT speaker_id FROM collection)`);
-  const sermons = recordings.filter(({ section }) => section === 'sermon');
-  const videos = recordings.filter(({ section }) => section !== 'sermon');
-  writeSermons(db, origin, sermons);
-  writeVideos(db, origin, videos);
-
-  const setPhoto = db.prepare('UPDATE speaker SET photo_url = ? WHERE id = ?');
-  for (const { speaker, photoUrl } of recordings) {
-    if (speaker && photoUrl) setPhoto.run(photoUrl, `speaker:${keyOf(speaker)}`);
-  }
+  addRecordings(db, origin, recordings);
+  db.exec(JOIN_WITH_STARTER_LISTS);
 }

@@ -1,6 +1,7 @@
 // A pack's additions are the sermons and videos that publishing wrote into its catalog. They are copied by column
 // name, so that they can go from the catalog of any release into this one's.
-import { searchKey } from '../domain/searchKey.js';
+import { recordingKey } from '../domain/searchKey.js';
+import { JOIN_WITH_STARTER_LISTS } from './starterLists.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {Record<string, any>} Row */
@@ -17,7 +18,11 @@ export async function readAdditions(db) {
   return {
     speaker: await select(`speaker WHERE id IN (SELECT speaker_id FROM collection WHERE ${IS_ADDED})`),
     collection: await select(`collection WHERE ${IS_ADDED}`),
-    track: await select(`track WHERE ${IS_ADDED}`),
+    track: await db.getAllAsync(
+      `SELECT t.*, c.title AS series, s.name AS speaker FROM (SELECT * FROM track WHERE ${IS_ADDED}) t
+       JOIN collection c ON c.id = t.collection_id JOIN speaker s ON s.id = c.speaker_id`,
+      [],
+    ),
     video: await select(`video WHERE ${IS_ADDED}`),
   };
 }
@@ -29,10 +34,10 @@ async function valuesOf(db, table, column) {
   return new Set(JSON.parse(json));
 }
 
-/** @type {(db: Database, table: string, rows: Row[], column?: string) => Promise<Row[]>} Those that the table lacks. */
-async function newTo(db, table, rows, column = 'id') {
-  const held = await valuesOf(db, table, column);
-  return rows.filter((row) => !held.has(row[column]));
+/** @type {(db: Database, table: string, rows: Row[]) => Promise<Row[]>} Those that the table lacks. */
+async function newTo(db, table, rows) {
+  const held = await valuesOf(db, table, 'id');
+  return rows.filter(({ id }) => !held.has(id));
 }
 
 /** @type {(db: Database, table: string, rows: Row[]) => Promise<void>} Takes the columns that both sides have. */
@@ -49,15 +54,16 @@ async function insert(db, table, rows) {
 const placesTakenBy = (rows) => rows.reduce((most, { position }) => Math.max(most, position + 1), 0);
 
 /**
- * Lists the additions before a bundled catalog's own sermons and videos. One whose id or address is there already is
- * left out, since the bundled row is the newer.
+ * Lists the additions before a bundled catalog's own sermons and videos. One whose id is there already is left out,
+ * since the bundled row is the newer.
  * @type {(db: Database, additions: Additions) => Promise<void>}
  */
 export async function writeAdditions(db, additions) {
   /** @param {'track' | 'video'} table */
   async function newFiles(table) {
-    const rows = await newTo(db, table, await newTo(db, table, additions[table]), 'url');
-    return rows.map((row) => /** @type {Row} */ ({ ...row, search_key: searchKey(row.title) }));
+    const rows = await newTo(db, table, additions[table]);
+    const keyOf = (/** @type {Row} */ { title, speaker, series }) => recordingKey({ title, speaker, series });
+    return rows.map((row) => /** @type {Row} */ ({ ...row, search_key: keyOf(row) }));
   }
   const [tracks, videos] = [await newFiles('track'), await newFiles('video')];
   const filled = new Set(tracks.map((track) => track.collection_id));
@@ -74,7 +80,5 @@ export async function writeAdditions(db, additions) {
   for (const { id, photo_url: photo } of additions.speaker) {
     if (photo) await db.runAsync('UPDATE speaker SET photo_url = ? WHERE id = ?', [photo, id]);
   }
-  await db.execAsync(
-    "UPDATE collection SET track_count = (SELECT count(*) FROM track WHERE collection_id = collection.id) WHERE kind = 'sermon'",
-  );
+  await db.execAsync(JOIN_WITH_STARTER_LISTS);
 }

@@ -7,7 +7,7 @@ export const privacyStrings = defineStrings(() => ({
   },
   media: {
     title: 'حين تستمع أو تشاهد أو تنزّل',
-    text: 'يُطلب الملف من ناشره، فيرى عنوان اتصالك (IP) ونوع جهازك واسم الملف. ومع التلاوة تُطلب توقيتات آياتها، ومع قوائم المقاطع والخطب صورها. الناشرون:\nmp3quran.net\nhisnmuslim.com\nzadapps.info\nislamhouse.com',
+    text: 'يُطلب الملف من ناشره، فيرى عنوان اتصالك (IP) ونوع جهازك واسم الملف. ومع التلاوة تُطلب توقيتات آياتها، ومع قوائم المقاطع والخطب صورها. الناشرون:\nmp3quran.net\nhisnmuslim.com\nzadapps.info\nislamhouse.com\nbinothaimeen.net',
   },
   backend: (/** @type {string} */ host) => ({
     title: 'تحديث المحتوى',

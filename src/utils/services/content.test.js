@@ -214,7 +214,7 @@ describe('the additions of 0.6.0', () => {
     const [sermon, video] = RECORDINGS.islamhouse;
     writeRecordings(db, 'islamhouse', [{ ...video, title: 'عنوان مصحح', url: 'https://files.test/moved.mp4' }]);
     writeRecordings(db, 'starter', [{ ...sermon, speaker: 'خطيب', series: 'مرفقة' }]);
-    db.exec('ALTER TABLE video ADD series TEXT; ALTER TABLE track DROP size_bytes');
+    db.exec('ALTER TABLE video ADD language TEXT; ALTER TABLE track DROP size_bytes');
     await carryInto(db);
     const list = (sql) => db.prepare(sql).raw().all().map(String);
     expect(list('SELECT title FROM video ORDER BY position')).toEqual(['مقطع المشغّل', 'عنوان مصحح']);

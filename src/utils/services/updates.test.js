@@ -18,7 +18,7 @@ import { addItems, addVideos, offerPack, packedDatabase, sha256 } from '../../..
 import { launch } from '../../../test/phone';
 import { referenceTest } from '../../../test/reference';
 import { listFavourites } from '../data/favourites';
-import { listVideos, readVideos } from '../data/videos';
+import { readVideos } from '../data/videos';
 import { config } from '../platform/config';
 import { device } from '../platform/device';
 import { openFolder } from '../platform/folder';
@@ -91,7 +91,7 @@ async function start({ lifetime = Infinity, silenceMs = 60_000 } = {}) {
     /** `catalogVersion`, and the packs that the catalog's and the library's rows are from. */
     held: async () => [
       updates.status.get().catalogVersion,
-      await count('catalog', 'video'),
+      await count('catalog', "video WHERE id NOT LIKE 'video:starter:%'"),
       await count('library', 'item'),
     ],
   };
@@ -443,7 +443,7 @@ describe('the version stays true', () => {
     forgetListeners();
     connectTo('none');
     const app = await relaunch();
-    expect(await app.content.read('catalog', (catalog) => listVideos(catalog, 'teaching', 9))).toEqual([]);
+    expect(await app.content.read('catalog', (catalog) => readVideos(catalog, ['video:1']))).toEqual([]);
     await eventually(async () => expect(await app.held()).toEqual([0, 0, 2]));
   });
 
