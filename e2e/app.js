@@ -1,9 +1,16 @@
 import { test as base, expect } from '@playwright/test';
+import Database from 'better-sqlite3';
 import { serveWeb } from '../scripts/lib/webServer.js';
 
 export { expect };
 
 const LOOPBACK = /^(data:|(blob:)?http:\/\/(localhost|127\.0\.0\.1):)/;
+
+// Watch shows these. The test's browser resolves no outside name, so it finds them missing.
+const PICTURES = new Database('content/catalog.db', { readonly: true })
+  .prepare('SELECT thumb_url FROM video')
+  .pluck()
+  .all();
 
 /** Each test has its own server for the build, and fails on any uncaught error or outside request. */
 export const test = base.extend({
@@ -22,7 +29,10 @@ export const test = base.extend({
       'console',
       (log) => log.type() === 'error' && /\n +at .*_expo/.test(log.text()) && faults.push(log.text()),
     );
-    context.on('request', (request) => LOOPBACK.test(request.url()) || faults.push(request.url()));
+    context.on(
+      'request',
+      (request) => LOOPBACK.test(request.url()) || PICTURES.includes(request.url()) || faults.push(request.url()),
+    );
     await provide(context);
     expect(faults).toEqual([]);
   },

@@ -36,9 +36,11 @@ test('one track plays from each segment', async ({ page }) => {
   await button(page, 'رجوع').click();
 
   await segment(page, 'التفسير').click();
+  await row(page, 'tafsir:1').click();
   await filter(page).fill('الاخلاص');
   await play(page, 'tafsir:1:314');
   await expectHeard(page, '/server17.mp3quran.net/tafseer/tabri/112.mp3');
+  await button(page, 'رجوع').click();
 
   await segment(page, 'الأدعية').click();
   await row(page, 'supplication:fortress:chapter:1').click();

@@ -1,4 +1,5 @@
 import Database from 'better-sqlite3';
+import { ADDRESSES } from '../scripts/content/media/addresses.js';
 import { button, expect, shownText, test } from './app.js';
 
 test.describe('on a device set to Egypt', () => {
@@ -29,10 +30,7 @@ test.describe('on a device set to Egypt', () => {
 });
 
 test('the privacy page names every publisher in the catalog, and only the services of this build', async ({ page }) => {
-  const addresses = new Database('content/catalog.db', { readonly: true })
-    .prepare('SELECT url FROM track UNION SELECT folder_url FROM collection WHERE folder_url NOT NULL')
-    .pluck()
-    .all();
+  const addresses = new Database('content/catalog.db', { readonly: true }).prepare(ADDRESSES).pluck().all();
   await page.goto('/privacy');
   for (const site of new Set(addresses.map((url) => new URL(url).host.split('.').slice(-2).join('.'))))
     await expect(shownText(page, site)).toBeVisible();

@@ -53,10 +53,10 @@ test('a video and a sermon are published, and the running app updates, finds and
   const firstCheck = page.waitForResponse(`${backend.url}/catalog?since=0`);
   await page.goto('/watch');
   await segment(page, 'النصائح').click();
-  await expect(shownText(page, 'لا توجد مرئيات في هذا القسم بعد')).toBeVisible();
+  await expect(button(page, 'ابدأ من الحلقة الأولى')).toBeVisible();
   await tab(page, 'استمع').click();
   await segment(page, 'الخطب').click();
-  await expect(shownText(page, 'لا توجد خطب بعد')).toBeVisible();
+  await expect(button(page, /^سعود الشريم، خطب/)).toBeVisible();
   expect((await firstCheck).status()).toBe(204);
 
   await backend.publish(VIDEO, SERMON);
@@ -176,7 +176,7 @@ test('a favourite video is listed, and does no harm once a pack removes it', asy
   await backend.publish(VIDEO);
   await page.goto('/watch');
   await segment(page, 'النصائح').click();
-  await button(page, 'أضف إلى المفضلة').click();
+  await button(page, 'أضف إلى المفضلة: تفتّح').click();
   async function expectFavourites(shown) {
     await tab(page, 'أنا').click();
     await button(page, 'المفضلة').click();
@@ -188,6 +188,22 @@ test('a favourite video is listed, and does no harm once a pack removes it', asy
   await backend.publish(SERMON);
   await updateFromMe(page, '٢');
   await expectFavourites(shownText(page, 'لا مرئيات في المفضلة بعد'));
+});
+
+test("beside the operator's video, a starter series is one row, which leads to its parts", async ({
+  page,
+  backend,
+}) => {
+  await backend.publish(VIDEO);
+  await page.goto('/watch');
+  await segment(page, 'النصائح').click();
+  await expect(videoRow(page)).toBeVisible();
+  await button(page, /^سلسلة: صور من حياة الصحابة، .*١٠٨ حلقات$/).click();
+  await expect(button(page, /^شاهد: صور من حياة الصحابة ٢،/)).toBeVisible();
+  await page.reload();
+  await expect(button(page, /^شاهد: صور من حياة الصحابة ٢،/)).toBeVisible();
+  await page.goto("/watch/series/'");
+  await expect(shownText(page, 'لم نجد هذه الصفحة')).toBeVisible();
 });
 
 test('a link to no video says so', async ({ page }) => {
@@ -236,13 +252,9 @@ test('a kill while a whole pack is swapped in loses nothing, and the list then s
 test('Watch is drawn ahead of its use, but fetches no picture until it is opened', async ({ page, backend }) => {
   await backend.publish(VIDEO.replace('advice', 'teaching'));
   const pictures = [];
-  page.on(
-    'request',
-    (request) =>
-      request.resourceType() === 'image' && request.url().startsWith(backend.url) && pictures.push(request.url()),
-  );
+  page.on('request', (request) => /\/media\/files\/|islamhouse/.test(request.url()) && pictures.push(request.url()));
   await page.goto('/');
-  await expect(page.getByTestId(/^video:/)).toHaveCount(1);
+  await expect(page.getByTestId(/^video:own/)).toHaveCount(1);
   await page.waitForTimeout(500);
   expect(pictures).toEqual([]);
   await tab(page, 'شاهد').click();

@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import { createSources, doubtfulLast } from '../../src/utils/data/search.js';
-import { parseQuery } from '../../src/utils/domain/search/query.js';
+import { isSearchable, parseQuery } from '../../src/utils/domain/search/query.js';
 
 /** @typedef {import('../../src/utils/data/database.js').Database} ContentDatabase */
 
@@ -27,7 +27,7 @@ export function openSearch() {
     /** @type {(text: string, type?: string) => Promise<import('../../src/utils/data/search.js').Group[]>} */
     async find(text, type) {
       const query = parseQuery(text);
-      if (query.kind !== 'words' && query.kind !== 'reference') return [];
+      if (!isSearchable(query)) return [];
       const wanted = (/** @type {string} */ other) => type === undefined || other === type;
       const groups = [];
       for (const source of sources.filter(({ types }) => types.some(wanted))) {

@@ -7,7 +7,13 @@ import { Icon } from './Icon';
 import { centered, RADIUS, themedStyles, useColors } from './theme';
 import { Touchable } from './Touchable';
 
-const ICONS = /** @type {const} */ ({ playing: 'pause', paused: 'play', failed: 'refresh', offline: 'refresh' });
+const ICONS = /** @type {const} */ ({
+  playing: 'pause',
+  paused: 'play',
+  failed: 'refresh',
+  dead: 'refresh',
+  offline: 'refresh',
+});
 
 /**
  * Pauses, resumes or retries what is in the player.

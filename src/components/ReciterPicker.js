@@ -1,23 +1,30 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { listRecordings } from '../utils/data/audioCatalog';
 import { filterRecordings, putFirst } from '../utils/domain/audioFilter';
-import { useOfflineRecordings } from '../utils/hooks/downloads';
-import { useFavouriteReciters } from '../utils/hooks/listen';
+import { groupReciters, hasCheckedTimings } from '../utils/domain/reciters';
+import { recitationTrackId } from '../utils/domain/track';
+import { useIsDownloaded, useOfflineRecordings } from '../utils/hooks/downloads';
+import { useOwnReciters } from '../utils/hooks/listen';
 import { useContent } from '../utils/hooks/queries';
-import { useStringsOf } from '../utils/hooks/services';
+import { useService, useStringsOf } from '../utils/hooks/services';
 import { listenStrings } from '../utils/i18n/listen';
 import { playerStrings } from '../utils/i18n/player';
+import { createTimings } from '../utils/services/timings';
 import { Button } from './Button';
 import { FilterBox } from './FilterBox';
+import { GroupLabel } from './GroupLabel';
 import { Icon } from './Icon';
-import { ListRow } from './ListRow';
 import { Loaded } from './Loaded';
-import { Message } from './Message';
+import { Loading, Message } from './Message';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { row, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
 
 /** @typedef {import('../utils/domain/track').Collection} Collection */
-/** @typedef {{ chosenId?: string, onChoose: (recording: Collection) => void }} Choice */
+/** @typedef {{ surah: number, chosenId?: string, onChoose: (recording: Collection) => void }} Choice */
+/** @typedef {Collection & { group?: import('../utils/domain/reciters').ReciterGroup }} Option */
 
 /** A sheet draws every row that it is given, so it opens with a screenful. */
 const FIRST_PAGE = 12;
@@ -25,22 +32,27 @@ const PAGE = 30;
 
 /**
  * A sheet to choose among the recordings that have a surah. The caller closes it after a choice.
- * @param {Choice & { surah: number, onClose: () => void }} props
+ * @param {Choice & { onClose: () => void }} props
  */
-export function ReciterPicker({ surah, onClose, ...choice }) {
+export function ReciterPicker({ onClose, ...choice }) {
+  const { surah, chosenId } = choice;
   const t = useStringsOf(listenStrings);
   const recordings = useContent('catalog', listRecordings, surah);
-  const favourites = useFavouriteReciters() ?? [];
+  const own = useOwnReciters();
   const playable = useOfflineRecordings(surah);
   const [filter, setFilter] = useState('');
   const { height } = useWindowDimensions();
 
-  /** @param {Collection[]} all */
-  function arrange(all) {
-    const found = filterRecordings(all, filter);
-    const byLiking = putFirst(found, ({ speakerId }) => favourites.includes(speakerId));
-    const byReach = putFirst(byLiking, ({ id }) => Boolean(playable?.includes(id)));
-    return putFirst(byReach, ({ id }) => id === choice.chosenId);
+  /** @type {(all: Collection[], reciters: NonNullable<typeof own>) => Option[]} The chosen one leads, and offline those that play. */
+  function arrange(all, reciters) {
+    const found = filterRecordings(
+      groupReciters(all, reciters, (recording) => [recording]),
+      filter,
+    );
+    const leads = (/** @type {Option} */ { id }) => id === chosenId || Boolean(playable?.includes(id));
+    return putFirst(putFirst(found, leads), ({ id }) => id === chosenId).map((option) =>
+      filter === '' && !leads(option) ? option : { ...option, group: undefined },
+    );
   }
 
   return (
@@ -49,35 +61,29 @@ export function ReciterPicker({ surah, onClose, ...choice }) {
       {/* Full height, so that the field stays put while the list shrinks. */}
       <View style={{ minHeight: height }}>
         <Loaded inline query={recordings}>
-          {(all) => <Choices key={filter} recordings={arrange(all)} playable={playable} {...choice} />}
+          {(all) =>
+            own ? <Choices key={filter} recordings={arrange(all, own)} playable={playable} {...choice} /> : <Loading />
+          }
         </Loaded>
       </View>
     </Sheet>
   );
 }
 
-/** @param {Choice & { recordings: Collection[], playable: string[] | null }} props Null means all. */
-function Choices({ recordings, playable, chosenId, onChoose }) {
+/** @param {Choice & { recordings: Option[], playable: string[] | null }} props Null means all. */
+function Choices({ recordings, playable, ...choice }) {
   const t = useStringsOf(listenStrings);
-  const { offline } = useStringsOf(playerStrings);
   const [count, setCount] = useState(FIRST_PAGE);
-  /** @param {Collection} recording */
-  function detailOf(recording) {
-    const title = recording.id === chosenId ? t.chosen(recording) : recording.title;
-    return playable && !playable.includes(recording.id) ? `${title}، ${offline}` : title;
-  }
   if (recordings.length === 0) return <Message inline icon="magnify" title={t.noMatch} help={t.noMatchHelp} />;
   return (
     <>
-      {recordings.slice(0, count).map((recording) => (
-        <ListRow
-          key={recording.id}
-          testID={recording.id}
-          title={recording.speaker}
-          detail={detailOf(recording)}
-          trailing={recording.id === chosenId && <Icon name="check" />}
-          onPress={() => onChoose(recording)}
-        />
+      {recordings.slice(0, count).map((recording, at) => (
+        <Fragment key={recording.id}>
+          {recording.group && recording.group !== recordings[at - 1]?.group && (
+            <GroupLabel>{t.reciterGroups[recording.group]}</GroupLabel>
+          )}
+          <Recording recording={recording} isOutOfReach={playable?.includes(recording.id) === false} {...choice} />
+        </Fragment>
       ))}
       {count < recordings.length && (
         <Button kind="plain" label={t.moreReciters} onPress={() => setCount(count + PAGE)} />
@@ -85,3 +91,48 @@ function Choices({ recordings, playable, chosenId, onChoose }) {
     </>
   );
 }
+
+/** @param {Choice & { recording: Collection, isOutOfReach: boolean }} props */
+function Recording({ recording, isOutOfReach, surah, chosenId, onChoose }) {
+  const styles = useStyles();
+  const t = useStringsOf(listenStrings);
+  const { offline } = useStringsOf(playerStrings);
+  const { id, speaker } = recording;
+  const isDownloaded = useIsDownloaded(id, surah);
+  const isFollowed = useService(createTimings).verdictOn(recitationTrackId(id, surah)) ?? hasCheckedTimings(id, surah);
+  const title = id === chosenId ? t.chosen(recording) : recording.title;
+  return (
+    <Touchable testID={id} onPress={() => onChoose(recording)} style={styles.recording}>
+      <View style={styles.texts}>
+        <Text>{speaker}</Text>
+        <Text variant="caption">{isOutOfReach ? `${title}، ${offline}` : title}</Text>
+        {(isFollowed || isDownloaded) && (
+          <View style={styles.marks}>
+            {isFollowed && <Mark icon="book-open-page-variant-outline" text={t.followed} />}
+            {isDownloaded && <Mark icon="check-circle" text={t.downloaded} />}
+          </View>
+        )}
+      </View>
+      {id === chosenId && <Icon name="check" />}
+    </Touchable>
+  );
+}
+
+/** @param {{ icon: import('./Icon').IconName, text: string }} props */
+function Mark({ icon, text }) {
+  return (
+    <View style={useStyles().mark}>
+      <Icon name={icon} size={16} />
+      <Text variant="label" color="accent">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  recording: { ...row, gap: space.lg, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  texts: { flex: 1 },
+  marks: { ...row, flexWrap: 'wrap', columnGap: space.md },
+  mark: { ...row, gap: space.xs },
+}));

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
+import { knownDuration } from '../utils/domain/playback';
 import { useDownload, useDownloadStatus } from '../utils/hooks/downloads';
-import { useLazyPlayer, useTrackState } from '../utils/hooks/player';
+import { useLazyPlayer, useRemembered, useTrackState } from '../utils/hooks/player';
 import { useService, useStore, useStringsOf } from '../utils/hooks/services';
+import { downloadStrings } from '../utils/i18n/downloads';
 import { playerStrings } from '../utils/i18n/player';
 import { createNetwork } from '../utils/services/network';
 import { DownloadButton } from './DownloadButton';
@@ -24,6 +26,8 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
   const state = useTrackState(track.id);
   const download = useDownload(track.id);
   const status = useDownloadStatus(download);
+  const { size } = useStringsOf(downloadStrings);
+  const duration = useRemembered((memory) => track.durationSec ?? knownDuration(memory.progressOf(track)));
   const isOutOfReach = !useStore(useService(createNetwork)).isOnline && download?.state !== 'done';
 
   const isSounding = state === 'playing' || state === 'loading';
@@ -33,8 +37,8 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
   const details = (length) =>
     [
       showsSpeaker && track.speaker,
-      track.durationSec && length(track.durationSec),
-      isOutOfReach ? t.offline : status,
+      duration && length(duration),
+      isOutOfReach ? t.offline : (status ?? (track.sizeBytes && size(track.sizeBytes))),
     ].filter(Boolean);
   const detail = details(t.clock).join('، ');
   return (

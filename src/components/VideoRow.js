@@ -1,6 +1,9 @@
 import { View } from 'react-native';
+import { isFinished, knownDuration, resumePoint } from '../utils/domain/playback';
+import { useRemembered } from '../utils/hooks/player';
 import { useAppNavigation } from '../utils/hooks/routes';
 import { useService, useStore, useStrings, useStringsOf } from '../utils/hooks/services';
+import { downloadStrings } from '../utils/i18n/downloads';
 import { playerStrings } from '../utils/i18n/player';
 import { watchStrings } from '../utils/i18n/watch';
 import { useFontScale } from '../utils/platform/access';
@@ -8,48 +11,60 @@ import { createNetwork } from '../utils/services/network';
 import { FavouriteButton } from './FavouriteButton';
 import { Icon } from './Icon';
 import { Picture } from './Picture';
-import { Star } from './Star';
+import { NumberStar, Star } from './Star';
 import { Text } from './Text';
 import { RADIUS, row, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-export const VIDEO_ROW_HEIGHT = 97;
+export const VIDEO_ROW_HEIGHT = 89;
 /** With less room than this at the usual text size, the title goes under the picture. */
 const TEXTS_WIDTH = 100;
 
-/** @param {{ item: import('../utils/data/videos').Video, action?: import('react').ReactNode }} props */
+/**
+ * @param {{ item: import('../utils/data/videos').Video & { part?: number }, action?: import('react').ReactNode }} props
+ * With a `part`, it is listed under its series, which it then does not name.
+ */
 export function VideoRow({ item: video, action }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { number } = useStrings();
   const t = useStringsOf(watchStrings);
   const { clock, spokenDuration } = useStringsOf(playerStrings);
+  const { size } = useStringsOf(downloadStrings);
   const { isOnline } = useStore(useService(createNetwork));
+  const saved = useRemembered((memory) => memory.progressOf(video));
+
+  const byline = video.part ? '' : number(t.byline(video));
+  const duration = video.durationSec ?? knownDuration(saved);
+  const bytes = video.sizeBytes && size(video.sizeBytes);
+  const place = saved ? resumePoint(saved) : 0;
+  const watched = isFinished(saved) && t.watched;
+  /** @param {unknown[]} facts */
+  const joined = (...facts) => facts.filter(Boolean).join('، ');
+  const detail = joined(duration && clock(duration), bytes, watched, place && t.stoppedAt(clock(place)));
   return (
     <View testID={video.id} style={styles.row}>
       <Touchable
-        aria-label={[t.open(video.title), video.speaker, video.durationSec && spokenDuration(video.durationSec)]
-          .filter(Boolean)
-          .join('، ')}
+        aria-label={joined(
+          t.open(video.title),
+          byline,
+          duration && spokenDuration(duration),
+          bytes,
+          watched,
+          place && t.unfinished,
+        )}
         onPress={() => navigation.navigate('Video', { id: video.id })}
         style={styles.body}
       >
-        <View>
-          {/* A picture that failed offline is asked for again. */}
-          <Picture key={String(isOnline)} url={video.thumbUrl} style={styles.thumbnail}>
-            <Star>
-              <Icon name={isOnline ? 'play' : 'cloud-off-outline'} size={20} />
-            </Star>
-          </Picture>
-          {video.durationSec ? (
-            <Text variant="label" color="onBinding" maxFontSizeMultiplier={1.4} style={styles.duration}>
-              {clock(video.durationSec)}
-            </Text>
-          ) : null}
-        </View>
+        {video.part && !video.thumbUrl ? (
+          <NumberStar number={video.part} />
+        ) : (
+          <Thumbnail url={video.thumbUrl} icon="play" />
+        )}
         <View style={[styles.texts, { flexBasis: TEXTS_WIDTH * useFontScale() }]}>
           <Text color={isOnline ? 'ink' : 'muted'}>{number(video.title)}</Text>
-          {video.speaker ? <Text variant="caption">{video.speaker}</Text> : null}
+          {byline !== '' && <Text variant="caption">{byline}</Text>}
+          {detail !== '' && <Text variant="caption">{detail}</Text>}
         </View>
       </Touchable>
       {action ?? <FavouriteButton type="video" id={video.id} name={number(video.title)} />}
@@ -57,18 +72,25 @@ export function VideoRow({ item: video, action }) {
   );
 }
 
+/** @param {{ url: string | null, icon: import('./Icon').IconName, isLarge?: boolean }} props The icon stands in for the picture. */
+export function Thumbnail({ url, icon, isLarge }) {
+  const styles = useStyles();
+  const { isOnline } = useStore(useService(createNetwork));
+  return (
+    // A picture that failed offline is asked for again.
+    <Picture key={String(isOnline)} url={url} style={[styles.picture, isLarge ? styles.large : styles.small]}>
+      <Star size={isLarge ? 84 : undefined}>
+        <Icon name={isOnline ? icon : 'cloud-off-outline'} size={isLarge ? 32 : 20} />
+      </Star>
+    </Picture>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   row: { ...row, borderBottomWidth: 1, borderColor: colors.line },
-  body: { ...row, flex: 1, flexWrap: 'wrap', gap: space.md, paddingVertical: space.md },
-  thumbnail: { width: 120, height: 72, borderRadius: RADIUS, backgroundColor: colors.tint },
-  duration: {
-    position: 'absolute',
-    bottom: 0,
-    end: 0,
-    paddingHorizontal: space.xs,
-    borderTopStartRadius: RADIUS,
-    borderBottomEndRadius: RADIUS,
-    backgroundColor: colors.binding,
-  },
+  body: { ...row, flex: 1, flexWrap: 'wrap', gap: space.md, paddingVertical: space.sm },
+  picture: { borderRadius: RADIUS, backgroundColor: colors.tint },
+  small: { width: 120, height: 72 },
+  large: { width: '100%', maxWidth: 400, aspectRatio: 16 / 9 },
   texts: { flexGrow: 1, flexShrink: 1 },
 }));

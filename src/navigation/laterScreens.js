@@ -26,3 +26,4 @@ export { TasbihHistoryScreen as TasbihHistory } from '../screens/tasbih/TasbihHi
 export { WatchScreen as Watch } from '../screens/watch/WatchScreen';
 export { PrivacyScreen as Privacy } from '../screens/privacy/PrivacyScreen';
 export { VideoScreen as Video } from '../screens/watch/VideoScreen';
+export { SeriesScreen as VideoSeries } from '../screens/watch/SeriesScreen';

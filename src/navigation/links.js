@@ -25,4 +25,5 @@ export const LINKS = {
   TasbihHistory: 'tasbih/history',
   Privacy: 'privacy',
   Video: 'watch/:id',
+  VideoSeries: 'watch/series/:id',
 };

@@ -17,7 +17,9 @@ export function CollectionScreen({ route }) {
   const isLarge = useFontScale() > LARGEST_SUBTITLE_SCALE;
   // A recording is known by its reciter, and a series by its title.
   const isRecording = found?.kind === 'recitation';
-  const [title, subtitle] = isRecording ? [found.speaker, found.title] : [found?.title, found?.speaker];
+  const [title, byline] = isRecording ? [found.speaker, found.title] : [found?.title, found?.speaker];
+  // Where a work stands in for its speaker, its name is said once.
+  const subtitle = byline === title ? undefined : byline;
   return (
     <CatalogScreen
       query={query}
@@ -26,7 +28,10 @@ export function CollectionScreen({ route }) {
       reciterId={isRecording ? found.speakerId : undefined}
     >
       {(collection) => (
-        <TrackList tracks={collection.tracks} title={`${isLarge ? `${subtitle}، ` : ''}${t.extent(collection)}`} />
+        <TrackList
+          tracks={collection.tracks}
+          title={`${isLarge && subtitle ? `${subtitle}، ` : ''}${t.extent(collection)}`}
+        />
       )}
     </CatalogScreen>
   );

@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
-import { Message } from '../../components/Message';
+import { Loading, Message } from '../../components/Message';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { column, space } from '../../components/theme';
 import { readSegment } from '../../utils/data/audioCatalog';
-import { useFavouriteReciters } from '../../utils/hooks/listen';
+import { useOwnReciters } from '../../utils/hooks/listen';
 import { useContent } from '../../utils/hooks/queries';
 import { useAppNavigation } from '../../utils/hooks/routes';
 import { useStringsOf } from '../../utils/hooks/services';
 import { listenStrings } from '../../utils/i18n/listen';
 import { hasBackend } from '../../utils/services/backend';
-import { CollectionList, SpeakerList, TrackList } from './lists';
+import { CollectionList, ReciterList, SpeakerList, TrackList } from './lists';
 
 /** @typedef {import('../../utils/domain/track').TrackKind} Segment */
 
@@ -44,32 +44,32 @@ export function ListenScreen() {
 /** Apart from the screen, so that its answers render no title bar again. @param {{ segment: Segment }} props */
 function Contents({ segment }) {
   const contents = useContent('catalog', readSegment, segment);
-  const favourites = useFavouriteReciters();
+  const own = useOwnReciters();
   return (
     <Loaded query={contents}>
-      {(value) => (segment === 'sermon' ? <Sermons {...value} /> : <SegmentList {...value} favourites={favourites} />)}
+      {(value) => (segment === 'sermon' ? <Sermons {...value} /> : <SegmentList {...value} own={own} />)}
     </Loaded>
   );
 }
 
 /**
- * Speakers, collections or tracks: the first level that offers a choice.
- * @param {Awaited<ReturnType<typeof readSegment>> & { favourites?: string[] }} props
+ * Reciters, collections or tracks: the first level that offers a choice.
+ * @param {Awaited<ReturnType<typeof readSegment>> & { own: ReturnType<typeof useOwnReciters> }} props
  */
-function SegmentList({ collections, only, favourites }) {
+function SegmentList({ collections, only, own }) {
   const t = useStringsOf(listenStrings);
   if (only) return <TrackList tracks={only.tracks} title={only.title} />;
   if (collections.length === 0) return <Message icon="headphones" title={t.empty} help={t.emptyHelp} />;
-  const [{ speakerId, speaker }] = collections;
-  if (collections.every((one) => one.speakerId === speakerId))
-    return <CollectionList collections={collections} title={speaker} />;
-  return <SpeakerList collections={collections} favourites={favourites} />;
+  const [{ kind, speakerId, speaker }] = collections;
+  if (kind === 'recitation') return own ? <ReciterList collections={collections} own={own} /> : <Loading />;
+  const isByOne = collections.every((one) => one.speakerId === speakerId);
+  return <CollectionList key={kind} collections={collections} title={isByOne ? speaker : undefined} />;
 }
 
 /** Always by speaker, even if there is one. @param {Awaited<ReturnType<typeof readSegment>>} props */
 function Sermons({ collections }) {
   const t = useStringsOf(listenStrings).sermons;
-  if (collections.length > 0) return <SpeakerList collections={collections} favourites={[]} label={t.filter} />;
+  if (collections.length > 0) return <SpeakerList collections={collections} />;
   return <Message icon="microphone-outline" title={t.empty} help={hasBackend() ? t.emptyHelp : t.emptyForGoodHelp} />;
 }
 

@@ -1,16 +1,18 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DownloadAllButton } from '../../components/DownloadButton';
 import { FilterBox } from '../../components/FilterBox';
+import { GroupLabel } from '../../components/GroupLabel';
 import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
-import { Loading, Message } from '../../components/Message';
+import { Message } from '../../components/Message';
 import { SpeakerRow } from '../../components/SpeakerRow';
 import { Text } from '../../components/Text';
 import { column, row, space } from '../../components/theme';
 import { TrackRow } from '../../components/TrackRow';
-import { filterByWords, filterSpeakers, filterTracks, putFirst } from '../../utils/domain/audioFilter';
+import { filterByWords, filterSpeakers, filterTracks } from '../../utils/domain/audioFilter';
+import { groupReciters } from '../../utils/domain/reciters';
 import { groupBySpeaker } from '../../utils/domain/track';
 import { useWarmPlayer } from '../../utils/hooks/player';
 import { useAppNavigation } from '../../utils/hooks/routes';
@@ -27,16 +29,21 @@ const FITS_ON_SCREEN = 7;
  * @template {{ id: string }} Item
  * @param {{
  *   label: string, find: (filter: string) => Item[], title?: string, action?: import('react').ReactNode,
- *   Row: import('react').ComponentType<{ item: Item }>, rowHeight: number,
- * }} props `find` gives every item for an empty filter.
+ *   Row: import('react').ComponentType<{ item: Item }>, rowHeight: number, groupOf?: (item: Item) => string,
+ * }} props `find` gives every item for an empty filter, and these are then under the names of their groups.
  */
-function FilteredList({ label, find, title, action, Row, rowHeight }) {
+function FilteredList({ label, find, title, action, Row, rowHeight, groupOf }) {
   const t = useStringsOf(listenStrings);
   const [filter, setFilter] = useState('');
   const found = find(filter);
   const matches = filter !== '' && found.length > 0 ? t.matches(found.length) : '';
   /** @type {Entry[]} */
-  const items = found.map((value) => ({ id: value.id, Row, value }));
+  const items = found.flatMap((value, at) => {
+    const entry = { id: value.id, Row, value };
+    const group = filter === '' && groupOf?.(value);
+    const isFirst = group && (at === 0 || group !== groupOf?.(found[at - 1]));
+    return isFirst ? [{ id: group, Row: GroupRow, value: group }, entry] : entry;
+  });
   // The title scrolls away with the rows, which large text would otherwise leave no room for.
   if (title && filter === '') items.unshift({ id: 'summary', Row: Summary, value: { title, action } });
   return (
@@ -66,6 +73,9 @@ function FilteredList({ label, find, title, action, Row, rowHeight }) {
 /** @param {{ item: Entry }} props */
 const EntryRow = ({ item: { Row, value } }) => <Row item={value} />;
 
+/** @param {{ item: string }} props */
+const GroupRow = ({ item }) => <GroupLabel>{item}</GroupLabel>;
+
 /** @param {{ item: { title: string, action?: import('react').ReactNode } }} props */
 const Summary = ({ item: { title, action } }) => (
   <View style={styles.summary}>
@@ -76,14 +86,33 @@ const Summary = ({ item: { title, action } }) => (
   </View>
 );
 
-/** @param {{ collections: Collection[], favourites?: string[], label?: string }} props It waits for the favourites, which come first. */
-export function SpeakerList({ collections, favourites, label }) {
+/** @param {{ collections: Collection[], own: Parameters<typeof groupReciters>[1] }} props */
+export function ReciterList({ collections, own }) {
   const t = useStringsOf(listenStrings);
-  if (!favourites) return <Loading />;
-  const speakers = groupBySpeaker(collections).map((one) => ({ ...one, isFavourite: favourites.includes(one.id) }));
-  const ordered = putFirst(speakers, (speaker) => speaker.isFavourite);
-  const find = (/** @type {string} */ filter) => filterSpeakers(ordered, filter);
-  return <FilteredList label={label ?? t.reciterFilter} find={find} Row={SpeakerRow} rowHeight={79} />;
+  const reciters = useMemo(() => {
+    const speakers = groupBySpeaker(collections).map((one) => ({
+      ...one,
+      isFavourite: own.favourites.includes(one.id),
+    }));
+    return groupReciters(speakers, own, (speaker) => speaker.collections);
+  }, [collections, own]);
+  return (
+    <FilteredList
+      label={t.reciterFilter}
+      find={(filter) => filterSpeakers(reciters, filter)}
+      groupOf={({ group }) => t.reciterGroups[group]}
+      Row={SpeakerRow}
+      rowHeight={79}
+    />
+  );
+}
+
+/** @param {{ collections: Collection[] }} props Of sermons. */
+export function SpeakerList({ collections }) {
+  const t = useStringsOf(listenStrings);
+  const speakers = useMemo(() => groupBySpeaker(collections), [collections]);
+  const find = (/** @type {string} */ filter) => filterSpeakers(speakers, filter);
+  return <FilteredList label={t.sermons.filter} find={find} Row={SpeakerRow} rowHeight={79} />;
 }
 
 /** @param {{ collections: Collection[], title?: string }} props */
@@ -97,10 +126,11 @@ export function CollectionList({ collections, title }) {
 function CollectionRow({ item }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(listenStrings);
+  const { number } = useStrings();
   return (
     <ListRow
       testID={item.id}
-      title={item.title}
+      title={number(item.title)}
       detail={t.extent(item)}
       trailing={<Icon name="chevron-left" color="muted" />}
       onPress={() => navigation.navigate('Collection', { id: item.id })}

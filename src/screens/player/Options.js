@@ -2,20 +2,17 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
+import { Speeds } from '../../components/Speeds';
 import { Text } from '../../components/Text';
 import { centered, RADIUS, space, themedStyles } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
-import { SLEEP_MINUTES, SPEEDS } from '../../utils/domain/playback';
+import { SLEEP_MINUTES } from '../../utils/domain/playback';
 import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
 import { playerStrings } from '../../utils/i18n/player';
 import { createPlayer } from '../../utils/services/player';
 
 /** @typedef {import('../../utils/services/nowPlaying').Playback} Playback */
-
-/** Two decimals, since an object would put the key "1" first. @param {(speed: number) => string} name */
-const nameSpeeds = (name) => Object.fromEntries(SPEEDS.map((speed) => [speed.toFixed(2), name(speed)]));
 
 /** Speed, repeat and the sleep timer. @param {{ playback: Playback }} props */
 export function Options({ playback: { speed, repeatsTrack, sleepAt } }) {
@@ -34,13 +31,7 @@ export function Options({ playback: { speed, repeatsTrack, sleepAt } }) {
 
   return (
     <View style={styles.options}>
-      <Segments
-        label={t.speed}
-        options={nameSpeeds(t.speedOf)}
-        spoken={nameSpeeds(t.spokenSpeed)}
-        value={speed.toFixed(2)}
-        onChange={(option) => player.setSpeed(Number(option))}
-      />
+      <Speeds value={speed} onChange={player.setSpeed} />
       <View style={styles.pair}>
         <Option
           role="switch"

@@ -7,22 +7,19 @@ import { ListRow } from '../../components/ListRow';
 import { ReciterPicker } from '../../components/ReciterPicker';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { tafsirTrackAt } from '../../utils/data/audioCatalog';
-import { PLAYER_PREFERENCES, putPreference, readPreference } from '../../utils/data/playback';
-import { queueOf, readRecitation } from '../../utils/data/queues';
+import { PLAYER_PREFERENCES, putPreference, readPreferences } from '../../utils/data/playback';
+import { readRecitation } from '../../utils/data/queues';
 import { DEFAULT_RECORDING_ID } from '../../utils/domain/track';
 import { useOfflineRecordings } from '../../utils/hooks/downloads';
 import { useLazyPlayer } from '../../utils/hooks/player';
-import { useContent, useQuery, useUserData } from '../../utils/hooks/queries';
+import { useQuery, useUserData } from '../../utils/hooks/queries';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { playerStrings } from '../../utils/i18n/player';
 import { createTimings } from '../../utils/services/timings';
+import { AyahTafsir } from './AyahTafsir';
 
 /** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
 /** @typedef {import('../../utils/data/queues').Queued} Queued */
-
-/** @type {(db: import('../../utils/data/database').Database, ref: AyahRef) => Promise<Queued | null>} */
-const readTafsir = async (db, ref) => queueOf(db, await tafsirTrackAt(db, ref));
 
 /**
  * What can be heard from an ayah.
@@ -33,8 +30,9 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
   const t = useStringsOf(playerStrings);
   const player = useLazyPlayer();
   const [isChoosing, setChoosing] = useState(false);
-  const preference = useUserData(PLAYER_PREFERENCES, readPreference, 'recording');
-  const chosenId = preference.error ? null : preference.value;
+  const stored = useUserData(PLAYER_PREFERENCES, readPreferences);
+  const preferences = stored.error ? {} : stored.value;
+  const chosenId = preferences && (preferences.recording ?? null);
   const playable = useOfflineRecordings(ayah.surah);
   const standInId = playable?.includes(chosenId ?? DEFAULT_RECORDING_ID) ? undefined : playable?.[0];
   const recordingId = chosenId === undefined ? undefined : (standInId ?? chosenId);
@@ -42,7 +40,6 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
     recordingId === undefined ? null : content.read('catalog', (db) => readRecitation(db, recordingId, ayah.surah)),
   );
   const recitation = found.value;
-  const tafsir = useContent('catalog', readTafsir, ayah).value;
   // For someone who only reads, opening an ayah must not reach the network: their first tap finds out instead.
   const isUntimed = useQuery(`${recitation?.track.id} ${playable}`, async () =>
     Boolean(recitation && recordingId && !(await get(createTimings).load(recitation.track))),
@@ -53,10 +50,13 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
     if (queued) player().play(queued.track, { queue: queued.queue, ...cue });
     onDone();
   }
+  /** @type {(name: 'recording' | 'tafsir', id: string) => unknown} */
+  const prefer = (name, id) =>
+    user.write(PLAYER_PREFERENCES, (db) => putPreference(db, name, id)).catch(reportFailedSave);
   /** @param {{ id: string }} recording */
   function choose({ id }) {
     setChoosing(false);
-    user.write(PLAYER_PREFERENCES, (db) => putPreference(db, 'recording', id)).catch(reportFailedSave);
+    prefer('recording', id);
   }
 
   if (found.error) return <ErrorText>{t.noCatalog}</ErrorText>;
@@ -78,7 +78,7 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
           icon="play"
           label={isUntimed ? t.playSurah : t.playFromHere}
           disabled={!recitation}
-          onPress={() => play(recitation, isUntimed ? { seconds: 0 } : { ayah: ayah.ayah })}
+          onPress={() => play(recitation, isUntimed ? { seconds: 0, isIrreplaceable: true } : { ayah: ayah.ayah })}
         />
         {!isUntimed && (
           <Button
@@ -92,11 +92,12 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
         )}
       </View>
       {isUntimed && <Text variant="caption">{t.untimed}</Text>}
-      {tafsir === null ? (
-        <Text variant="caption">{t.noTafsir}</Text>
-      ) : (
-        <Button kind="outlined" icon="headphones" label={t.tafsir} disabled={!tafsir} onPress={() => play(tafsir)} />
-      )}
+      <AyahTafsir
+        ayah={ayah}
+        chosenId={preferences && (preferences.tafsir ?? null)}
+        onChoose={(id) => prefer('tafsir', id)}
+        onPlay={(queued) => play(queued, { isIrreplaceable: true })}
+      />
       {isChoosing && (
         <ReciterPicker
           surah={ayah.surah}

@@ -55,7 +55,10 @@ const Groups = memo(
     const failure = failed.length > 0 && (
       <Failure inline title={t.failed} help={t.failedHelp(failed)} onRetry={onRetry} />
     );
-    if (groups.length === 0 && isFinal && !lead && !failure) return <Advice title={t.nothing} help={t.nothingHelp} />;
+    if (groups.length === 0 && isFinal && !lead && !failure) {
+      const [title, help] = query.kind === 'noWords' ? [t.noWords, t.noWordsHelp] : [t.nothing, t.nothingHelp];
+      return <Advice title={title} help={help} />;
+    }
 
     const chosen =
       groups.find(({ type }) => type === chosenType) ?? (groups.length === 1 && isFinal ? groups[0] : null);

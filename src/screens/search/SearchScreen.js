@@ -4,7 +4,7 @@ import { IconButton } from '../../components/Button';
 import { FilterBox } from '../../components/FilterBox';
 import { Screen } from '../../components/Screen';
 import { column, row, space } from '../../components/theme';
-import { parseQuery } from '../../utils/domain/search/query';
+import { isSearchable, parseQuery } from '../../utils/domain/search/query';
 import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
 import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { searchStrings } from '../../utils/i18n/search';
@@ -51,11 +51,7 @@ export function SearchScreen({ route }) {
       {online.isOn && (query.kind === 'words' || online.status === 'offline') && (
         <OnlineNote status={online.status} onAsk={online.ask} />
       )}
-      {query.kind === 'words' || query.kind === 'reference' ? (
-        <Results query={query} hits={online.hits} />
-      ) : (
-        <Unsearchable query={query} />
-      )}
+      {isSearchable(query) ? <Results query={query} hits={online.hits} /> : <Unsearchable query={query} />}
     </Screen>
   );
 }
@@ -69,7 +65,6 @@ function Unsearchable({ query }) {
       ? [shared.notFound.ayah, shared.noSuchAyah(query.surah)]
       : {
           empty: [t.intro, t.introHelp],
-          noWords: [t.noWords, t.noWordsHelp],
           tooLong: [t.tooLong, t.tooLongHelp],
           noSuchSurah: [shared.notFound.ayah, shared.noSuchSurah],
         }[query.kind];

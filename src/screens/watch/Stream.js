@@ -1,47 +1,63 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Loading, Message } from '../../components/Message';
-import { useLazyPlayer } from '../../utils/hooks/player';
+import { useLazyPlayer, useRemembered } from '../../utils/hooks/player';
 import { useService, useStore, useStrings, useStringsOf } from '../../utils/hooks/services';
 import { watchStrings } from '../../utils/i18n/watch';
 import { VideoSurface } from '../../utils/platform/video';
 import { mediaAddress } from '../../utils/services/backend';
+import { isDeadAddress } from '../../utils/services/deadAddress';
 import { createNetwork } from '../../utils/services/network';
 import { createNowPlaying, wantsSound } from '../../utils/services/nowPlaying';
+import { createPlayerMemory } from '../../utils/services/playerMemory';
+import { usePlaceKeeper } from './usePlaceKeeper';
+
+/** @typedef {import('../../utils/data/videos').Video} Video */
 
 const LONGEST_WAIT_MS = 20_000;
 
-/** Plays a video, or says why it cannot. Another try goes on from where it stopped. @param {{ url: string }} props */
-export function Stream({ url }) {
+/** Plays a video from its saved place, or says why it cannot. Another try goes on from where it stopped. @param {{ video: Video }} props */
+export function Stream({ video }) {
   const t = useStringsOf(watchStrings);
   const { retry } = useStrings();
   const network = useService(createNetwork);
+  const memory = useService(createPlayerMemory);
   const { isOnline } = useStore(network);
-  const [{ hasFailed, startAt }, setAttempt] = useState({ hasFailed: !isOnline, startAt: 0 });
+  const [{ hasFailed, startAt, isDead }, setAttempt] = useState(() => ({
+    hasFailed: !isOnline,
+    startAt: memory.resumePoint(video),
+    isDead: false,
+  }));
   const tryAgain = () => setAttempt((last) => ({ ...last, hasFailed: false }));
   useEffect(() => network.subscribe(() => network.get().isOnline && tryAgain()), [network]);
 
-  if (!hasFailed) {
-    return <Attempt url={url} startAt={startAt} onFail={(at) => setAttempt({ hasFailed: true, startAt: at })} />;
+  /** @type {(position: number, wasRefused: boolean) => Promise<void>} */
+  async function fail(position, wasRefused) {
+    const failure = { hasFailed: true, startAt: position, isDead: false };
+    setAttempt(failure);
+    if (!wasRefused || !isOnline || !(await isDeadAddress(video.url))) return;
+    setAttempt((last) => (last === failure ? { ...last, isDead: true } : last));
   }
+
+  if (!hasFailed) return <Attempt video={video} startAt={startAt} onFail={fail} />;
   if (!isOnline) return <Message icon="cloud-off-outline" title={t.offline} help={t.offlineHelp} />;
-  return (
-    <Message icon="alert-outline" title={t.failed} help={t.failedHelp} action={{ label: retry, onPress: tryAgain }} />
-  );
+  const action = { label: retry, onPress: tryAgain };
+  if (isDead) return <Message icon="link-variant-off" title={t.dead} help={t.deadHelp} action={action} />;
+  return <Message icon="alert-outline" title={t.failed} help={t.failedHelp} action={action} />;
 }
 
-/** @param {{ url: string, startAt: number, onFail: (position: number) => void }} props */
-function Attempt({ url, startAt, onFail }) {
+/** @param {{ video: Video, startAt: number, onFail: (position: number, wasRefused: boolean) => void }} props */
+function Attempt({ video, startAt, onFail }) {
   const { playback } = useService(createNowPlaying);
   const player = useLazyPlayer();
   const surface = useRef(/** @type {import('../../utils/platform/video').VideoControl | null} */ (null));
-  const position = useRef(startAt);
+  const place = usePlaceKeeper(video, startAt);
+  const speed = useRemembered((memory) => memory.speed('videoSpeed'));
   const [isWaiting, setWaiting] = useState(true);
   const [hasLoaded, setLoaded] = useState(false);
   if (!isWaiting && !hasLoaded) setLoaded(true);
 
-  const fail = () => onFail(position.current);
-  const giveUp = useEffectEvent(fail);
+  const giveUp = useEffectEvent(() => onFail(place.position(), false));
   useEffect(() => {
     const timer = isWaiting ? setTimeout(giveUp, LONGEST_WAIT_MS) : undefined;
     return () => clearTimeout(timer);
@@ -59,12 +75,16 @@ function Attempt({ url, startAt, onFail }) {
     <>
       <VideoSurface
         ref={surface}
-        url={mediaAddress(url)}
+        url={mediaAddress(video.url)}
         startAt={startAt}
+        speed={speed}
         onPlay={pauseAudio}
+        onPause={place.save}
         onWaiting={setWaiting}
-        onPosition={(seconds) => (position.current = seconds)}
-        onError={fail}
+        onDuration={place.setDuration}
+        onPosition={place.moveTo}
+        onEnd={place.finish}
+        onError={() => onFail(place.position(), !hasLoaded)}
       />
       {!hasLoaded && (
         <View style={styles.cover}>

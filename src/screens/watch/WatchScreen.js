@@ -6,12 +6,13 @@ import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { AlertText } from '../../components/Text';
 import { column, row, space } from '../../components/theme';
-import { VIDEO_ROW_HEIGHT, VideoRow } from '../../components/VideoRow';
-import { listVideos } from '../../utils/data/videos';
+import { VIDEO_ROW_HEIGHT } from '../../components/VideoRow';
+import { listSection, readSeries } from '../../utils/data/videos';
 import { useService, useServices, useStore, useStringsOf } from '../../utils/hooks/services';
 import { watchStrings } from '../../utils/i18n/watch';
 import { hasBackend } from '../../utils/services/backend';
 import { createNetwork } from '../../utils/services/network';
+import { entriesOf, EntryRow } from './entries';
 
 /** @typedef {import('../../utils/data/videos').VideoSection} VideoSection */
 
@@ -37,16 +38,26 @@ export function WatchScreen() {
   );
 }
 
+/**
+ * Series and single videos, or the parts of the only series: the first level that offers a choice.
+ * @type {(...args: Parameters<typeof listSection>) => Promise<import('./entries').Entry[]>}
+ */
+async function readEntries(db, section, limit) {
+  const listed = await listSection(db, section, limit);
+  const only = listed.length === 1 && 'partCount' in listed[0] && (await readSeries(db, listed[0].id));
+  return only ? entriesOf(only) : listed;
+}
+
 /** @param {{ section: VideoSection }} props */
 function Section({ section }) {
   const t = useStringsOf(watchStrings);
   const { content } = useServices();
   return (
     <PagedList
-      load={(limit) => content.read('catalog', (db) => listVideos(db, section, limit))}
+      load={(limit) => content.read('catalog', (db) => readEntries(db, section, limit))}
       watch={content.watch}
       empty={{ icon: 'play-box-outline', title: t.empty, help: hasBackend() ? t.emptyHelp : t.emptyForGoodHelp }}
-      Row={VideoRow}
+      Row={EntryRow}
       rowHeight={VIDEO_ROW_HEIGHT}
     />
   );

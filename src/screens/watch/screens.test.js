@@ -6,6 +6,7 @@ import { pathOf } from '../../../test/expoSqlite';
 import { addVideos, packedDatabase } from '../../../test/packs';
 import { layOutLists, openApp, press, settle } from '../../../test/screens';
 import { config } from '../../utils/platform/config';
+import { readLatestPosition } from '../../utils/data/playback';
 import { createNowPlaying } from '../../utils/services/nowPlaying';
 import { createPlayer } from '../../utils/services/player';
 
@@ -21,12 +22,13 @@ const TRACK = {
   speaker: 'خطيب',
   url: '/media/a.mp3',
 };
+const AS_SERIES = "UPDATE video SET series_id = 'series:1', series = 'سلسلة', duration_sec = NULL";
 const nativeView = () => screen.UNSAFE_queryByType('RCTVideo');
 const emit = (name, nativeEvent) => fireEvent(nativeView(), name, { nativeEvent });
 
 beforeEach(() => {
   config.backendUrl = 'http://localhost:1';
-  writeFileSync(pathOf('catalog.db'), packedDatabase('catalog', 1, addVideos(2)).bytes);
+  writeFileSync(pathOf('catalog.db'), packedDatabase('catalog', 1, `${addVideos(2)}; ${AS_SERIES}`).bytes);
 });
 
 test('a video pauses the audio, and the audio, started from the lock screen, pauses the video', async () => {
@@ -66,4 +68,37 @@ test('after an error or a long wait, another try goes on from the same place', a
   expect(screen.queryByText('تعذّر تشغيل المقطع')).toBeNull();
   await settle(1000);
   expect([screen.queryByText('تعذّر تشغيل المقطع'), nativeView()]).toEqual([expect.anything(), null]);
+});
+
+test('a video keeps its place, its duration and its speed for the next launch, and Home does not offer it', async () => {
+  await openApp('watch/video:1');
+  emit('videoLoad', { duration: 600 });
+  emit('videoProgress', { currentTime: 40 });
+  emit('videoProgress', { currentTime: 42.5 });
+  await press('سرعة ١٫٥', 'radio');
+  await press('رجوع');
+  screen.unmount();
+  await settle();
+
+  const { user, get } = await openApp('watch');
+  expect(screen.getByText('١٠:٠٠، توقفت عند ٠:٤٢')).toBeTruthy();
+  await press('تابع: درس ١');
+  expect(nativeView().props).toMatchObject({ src: { startPosition: 42_000 }, rate: 1.5 });
+  expect(await user.read(readLatestPosition)).toBeNull();
+  await act(() => get(createPlayer).play(TRACK));
+  await settle();
+  expect(get(createNowPlaying).playback.get().speed).toBe(1);
+});
+
+test('a finished part stays finished, and its series goes on with the next', async () => {
+  await openApp('watch');
+  await press('ابدأ من الحلقة الأولى');
+  emit('videoLoad', { duration: 600 });
+  emit('videoEnd');
+  emit('videoProgress', { currentTime: 599.8 });
+  await press('التالي: درس ٢');
+  expect(screen.queryByRole('button', { name: /^التالي/ })).toBeNull();
+  expect(nativeView().props.src.startPosition).toBe(0);
+  await press('رجوع');
+  expect([screen.getByText('١٠:٠٠، شاهدته'), screen.getByText('تابع: درس ٢')]).toHaveLength(2);
 });

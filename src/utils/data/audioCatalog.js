@@ -1,5 +1,5 @@
 import { getSurah } from '../domain/quran.js';
-import { groupBySpeaker, recitationTrackId, recordingIdOf } from '../domain/track.js';
+import { groupBySpeaker, recitationTrackId, recordingIdOf, starterIdOf } from '../domain/track.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('./database.js').SqlValue} SqlValue */
@@ -43,14 +43,9 @@ async function select(db, fields, from, params) {
 const selectCollections = (db, where, params) =>
   select(db, COLLECTION, `${COLLECTIONS} WHERE ${where} ORDER BY c.position`, params);
 
-/** @type {(db: Database, where: string, params: SqlValue[]) => Promise<Track[]>} */
-const selectTracks = (db, where, params) =>
-  select(
-    db,
-    TRACK,
-    `track t JOIN ${COLLECTIONS} WHERE c.id = t.collection_id AND ${where} ORDER BY t.position`,
-    params,
-  );
+/** @type {(db: Database, where: string, params: SqlValue[], order?: string) => Promise<Track[]>} */
+const selectTracks = (db, where, params, order = 't.position') =>
+  select(db, TRACK, `track t JOIN ${COLLECTIONS} WHERE c.id = t.collection_id AND ${where} ORDER BY ${order}`, params);
 
 /** @type {(recording: Recording, surah: number) => Track} */
 const recitationOf = (recording, surah) => ({
@@ -125,8 +120,9 @@ export const readCollection = (db, id) => selectFullCollection(db, '?', [id]);
 
 /** @type {(db: Database, trackId: string) => Promise<FullCollection | null>} The one that would hold the track. */
 export const readCollectionOf = (db, trackId) =>
-  selectFullCollection(db, 'ifnull((SELECT collection_id FROM track WHERE id = ?), ?)', [
+  selectFullCollection(db, 'ifnull((SELECT collection_id FROM track WHERE id IN (?, ?)), ?)', [
     trackId,
+    starterIdOf(trackId),
     recordingIdOf(trackId),
   ]);
 
@@ -139,7 +135,7 @@ export const readCollectionTitle = async (db, id) => (await selectCollections(db
  * @returns {Promise<Track[]>} In the order asked for, without those that the catalog lacks.
  */
 export async function readTracks(db, ids) {
-  const asked = [JSON.stringify(ids)];
+  const asked = [JSON.stringify([...ids, ...ids.map(starterIdOf)])];
   const stored = await selectTracks(db, 't.id IN (SELECT value FROM json_each(?))', asked);
   /** @type {Recording[]} */
   const recordings = await select(
@@ -150,17 +146,26 @@ export async function readTracks(db, ids) {
   );
   const derived = recordings.flatMap((recording) => recording.surahs.map((surah) => recitationOf(recording, surah)));
   const byId = new Map([...stored, ...derived].map((track) => [track.id, track]));
-  return ids.flatMap((id) => byId.get(id) ?? []);
+  return ids.flatMap((id) => {
+    const track = byId.get(id) ?? byId.get(starterIdOf(id));
+    return track ? { ...track, id } : [];
+  });
 }
 
 /**
- * The track that explains an ayah, or null where the series has a gap.
- * @type {(db: Database, ref: import('../domain/quran.js').AyahRef) => Promise<Track | null>}
+ * Each audio tafsir, with the id of its track that explains an ayah. It has none where it has a gap.
+ * @param {Database} db
+ * @param {import('../domain/quran.js').AyahRef} ref
+ * @returns {Promise<{ id: string, title: string, trackId?: string, firstAyah?: number }[]>}
  */
-export async function tafsirTrackAt(db, { surah, ayah }) {
-  const covers = `c.kind = 'tafsir' AND t.surah = ? AND (t.first_ayah IS NULL OR ? BETWEEN t.first_ayah AND t.last_ayah)`;
-  return (await selectTracks(db, covers, [surah, ayah]))[0] ?? null;
-}
+export const listTafsirsAt = (db, { surah, ayah }) =>
+  select(
+    db,
+    `'id', c.id, 'title', c.title, 'trackId', t.id, 'firstAyah', t.first_ayah`,
+    `collection c LEFT JOIN track t ON t.collection_id = c.id AND t.surah = ?
+      AND (t.first_ayah IS NULL OR ? BETWEEN t.first_ayah AND t.last_ayah) WHERE ${IS_LISTED} ORDER BY c.position`,
+    [surah, ayah, 'tafsir'],
+  );
 
 /**
  * The recording of a text item, such as a supplication or a fatwa.
@@ -169,11 +174,8 @@ export async function tafsirTrackAt(db, { surah, ayah }) {
 export const trackOfItem = async (db, itemId) => (await selectTracks(db, 't.item_id = ?', [itemId]))[0] ?? null;
 
 /**
- * Stored tracks whose titles hold every word, the shortest title first.
- * @param {Database} db
- * @param {string[]} words From `queryWords`.
+ * Stored tracks, ranked.
+ * @type {(db: Database, match: { words: string[], where: string, rank: string }) => Promise<Track[]>}
  */
-export async function findTracks(db, words) {
-  const holdsAll = ['c.position NOT NULL', ...words.map(() => 'instr(t.search_key, ?)')].join(' AND ');
-  return (await selectTracks(db, holdsAll, words)).sort((a, b) => a.title.length - b.title.length);
-}
+export const findTracks = (db, { words, where, rank }) =>
+  selectTracks(db, `c.position NOT NULL AND ${where}`, [...words, ...words], `${rank}, c.position, t.position`);

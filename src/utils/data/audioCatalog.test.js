@@ -6,10 +6,11 @@ import { readReference, referenceTest } from '../../../test/reference';
 import { filterSpeakers, filterTracks } from '../domain/audioFilter';
 import { SURAHS } from '../domain/quran';
 import { parseQuery } from '../domain/search/query';
+import { groupReciters, hasCheckedTimings, WIDELY_KNOWN } from '../domain/reciters';
 import { DEFAULT_RECORDING_ID, groupBySpeaker } from '../domain/track';
 import { parseTimings } from '../domain/timings';
 import * as catalog from './audioCatalog';
-import { readQueued } from './queues';
+import { readQueued, readTafsir } from './queues';
 import { createAudioSource } from './searchAudio';
 
 const file = new Database('content/catalog.db', { readonly: true });
@@ -63,6 +64,27 @@ describe('recitations', () => {
     expect(found.map(({ collectionId }) => collectionId)).toEqual(withBaqarah);
   });
 
+  referenceTest('a recording is marked as followed in just the surahs whose recorded timings pass', async () => {
+    for (const number of [118, 31]) {
+      const { chapters } = JSON.parse(readReference(`timings/read-${number}.json`));
+      expect(chapters.map(({ id }) => hasCheckedTimings(`recitation:${number}`, id))).toEqual(
+        chapters.map(({ id, aya_timing }) => parseTimings(aya_timing, id) !== null),
+      );
+    }
+    const marked = (await catalog.listRecordings(db)).filter(({ id }) => hasCheckedTimings(id, 1));
+    expect(idsOf(marked).sort()).toEqual(['recitation:118', 'recitation:31']);
+  });
+
+  referenceTest('recent reciters come first, then favourites, the widely known and the rest, each once', async () => {
+    const own = { recent: ['recitation:31', 'recitation:0', 'recitation:53'], favourites: ['reciter:1', 'reciter:31'] };
+    const grouped = groupReciters(await listReciters(), own, ({ collections }) => collections);
+    const idsIn = (name) => idsOf(grouped.filter(({ group }) => group === name));
+    expect(idsOf(grouped)).toEqual(['recent', 'favourite', 'known', 'other'].flatMap(idsIn));
+    expect([idsIn('recent'), idsIn('favourite')]).toEqual([['reciter:31', 'reciter:51'], ['reciter:1']]);
+    expect(idsIn('known')).toEqual(WIDELY_KNOWN.filter((id) => !idsIn('recent').includes(id)));
+    expect([grouped.length, new Set(idsOf(grouped)).size]).toEqual([236, 236]);
+  });
+
   referenceTest('the default recording is complete, and its timings pass for every surah', async () => {
     const { title, tracks } = await catalog.readCollection(db, DEFAULT_RECORDING_ID);
     const read = new URL(tracks[0].timingsUrl).searchParams.get('read');
@@ -72,21 +94,33 @@ describe('recitations', () => {
   });
 });
 
-referenceTest('307 tafsir tracks cover every ayah but 16:75-89', async () => {
-  const tracks = await tracksOf('tafsir');
-  const reached = new Set();
-  const gaps = [];
-  for (const { number: surah, ayahCount } of SURAHS) {
-    for (let ayah = 1; ayah <= ayahCount; ayah += 1) {
-      const track = await catalog.tafsirTrackAt(db, { surah, ayah });
-      if (track) reached.add(track.id);
-      else gaps.push(`${surah}:${ayah}`);
+referenceTest(
+  "al-Tabari's 307 tracks cover every ayah but 16:75-89, and the other two tafsirs' 114 cover all",
+  async () => {
+    const tracks = await tracksOf('tafsir');
+    const reached = new Set();
+    const gaps = [];
+    for (const { number: surah, ayahCount } of SURAHS) {
+      for (let ayah = 1; ayah <= ayahCount; ayah += 1) {
+        for (const { id, trackId } of await catalog.listTafsirsAt(db, { surah, ayah })) {
+          if (trackId) reached.add(trackId);
+          else gaps.push(`${id} ${surah}:${ayah}`);
+        }
+      }
     }
-  }
-  expect(tracks).toHaveLength(307);
-  expect([...reached]).toEqual(idsOf(tracks));
-  expect(gaps).toEqual(Array.from({ length: 15 }, (_, index) => `16:${75 + index}`));
-  expect((await catalog.tafsirTrackAt(db, { surah: 2, ayah: 26 })).url).toMatch(/002-26-43\.mp3$/);
+    expect(new Set(tracks.map(({ url }) => url)).size).toBe(307 + 114 + 114);
+    expect(reached).toEqual(new Set(idsOf(tracks)));
+    expect(gaps).toEqual(Array.from({ length: 15 }, (_, index) => `tafsir:1 16:${75 + index}`));
+  },
+);
+
+referenceTest.each([
+  [null, 2, 26, '/tabri/002-26-43.mp3'],
+  ['tafsir:gone', 2, 26, '/tabri/002-26-43.mp3'],
+  ['tafsir:mukhtasar', 2, 26, '/data/ar/ih_sounds/chain_01/mokhtasar-fe-tafceer/ar-002-mokhtasar-fe-tafceer.mp3'],
+  ['tafsir:1', 16, 80, '/data/ar/ih_sounds/chain/Tafceer_Saadi_Al-Ahmad/ar_016_Tafceer_Saadi_Al-Ahmad.mp3'],
+])('with %s chosen, the tafsir of %i:%i is %s', async (chosenId, surah, ayah, file) => {
+  expect((await readTafsir(db, { surah, ayah }, chosenId)).queued.track.url.slice(-file.length)).toBe(file);
 });
 
 referenceTest.each([
@@ -159,6 +193,20 @@ describe('finding', () => {
     expect(await search('عبد الباسط', 'reciter')).toEqual(['reciter:51']);
   });
 
+  referenceTest.each([
+    ['الغيرة على الاعراض', 1, /^sermon:starter:2823684-/],
+    ['الشيخ السديس رمضان', 4, /^sermon:/],
+    ['ابن عثيمين زاد المستقنع الزكاة', 15, /^sermon:/],
+    ['رياض الصالحين ٩٦', 1, /^sermon:/],
+    ['متون علمية', 17, /^sermon:starter:2842929-/],
+    ['Al Sudais', 52, /^sermon:/],
+    ['ibn Uthaymeen', 488, /^sermon:/],
+    ['السعدي الكهف', 1, /^tafsir:saadi:18$/],
+  ])('«%s» finds %i by title, series or speaker', async (text, count, first) => {
+    const found = await search(text, 'track');
+    expect([found.length, found[0]]).toEqual([count, expect.stringMatching(first)]);
+  });
+
   test.each(['', 'ا', '%', "' OR 1 --", 'الله '.repeat(40)])('search finds nothing for odd text %#', async (text) => {
     expect(await search(text)).toEqual([]);
   });
@@ -174,9 +222,9 @@ referenceTest('a segment, and a track with its queue, each take one query', asyn
   const recitations = await catalog.readSegment(counted, 'recitation');
   const queued = await readQueued(counted, 'tafsir:1:11');
   expect(counted.getAllAsync).toHaveBeenCalledTimes(3);
-  expect(tafsir.only.tracks).toHaveLength(307);
-  expect(tafsir.only.tracks).toEqual(await catalog.readTracks(db, idsOf(tafsir.only.tracks)));
-  expect(queued).toMatchObject({ track: { id: 'tafsir:1:11' }, queue: tafsir.only.tracks });
+  expect(idsOf(tafsir.collections)).toEqual(['tafsir:1', 'tafsir:saadi', 'tafsir:mukhtasar']);
+  expect([queued.track.id, queued.queue.length]).toEqual(['tafsir:1:11', 307]);
+  expect(queued.queue).toEqual(await catalog.readTracks(db, idsOf(queued.queue)));
   expect(recitations).toEqual({ collections: await catalog.listRecordings(db), only: undefined });
 });
 

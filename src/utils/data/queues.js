@@ -1,17 +1,14 @@
-import { DEFAULT_RECORDING_ID, recitationTrackId } from '../domain/track.js';
-import { readCollection, readCollectionOf } from './audioCatalog.js';
+import { DEFAULT_RECORDING_ID, recitationTrackId, starterIdOf } from '../domain/track.js';
+import { listTafsirsAt, readCollectionOf } from './audioCatalog.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/track.js').Track} Track */
 /** @typedef {{ track: Track, queue: Track[] }} Queued A track, and the list that previous and next walk. */
 
-/** @type {(db: Database, track: Track | null) => Promise<Queued | null>} */
-export const queueOf = async (db, track) =>
-  track && { track, queue: (await readCollection(db, track.collectionId))?.tracks ?? [track] };
-
 /** @type {(db: Database, trackId: string) => Promise<Queued | null>} */
 export async function readQueued(db, trackId) {
-  const queue = (await readCollectionOf(db, trackId))?.tracks ?? [];
+  const tracks = (await readCollectionOf(db, trackId))?.tracks ?? [];
+  const queue = tracks.map((track) => (track.id === starterIdOf(trackId) ? { ...track, id: trackId } : track));
   const track = queue.find(({ id }) => id === trackId);
   return track ? { track, queue } : null;
 }
@@ -23,3 +20,16 @@ export async function readQueued(db, trackId) {
 export const readRecitation = async (db, recordingId, surah) =>
   (await readQueued(db, recitationTrackId(recordingId ?? DEFAULT_RECORDING_ID, surah))) ??
   readQueued(db, recitationTrackId(DEFAULT_RECORDING_ID, surah));
+
+/**
+ * The audio tafsirs at an ayah, and the track to play: the chosen work's, or where that has a gap the first that has none.
+ * @param {Database} db
+ * @param {import('../domain/quran.js').AyahRef} ref
+ * @param {string | null} chosenId
+ */
+export async function readTafsir(db, ref, chosenId) {
+  const works = await listTafsirsAt(db, ref);
+  const chosen = works.find(({ id }) => id === chosenId) ?? works.at(0);
+  const trackId = chosen?.trackId ?? works.find((work) => work.trackId)?.trackId;
+  return { works, chosen, queued: trackId ? await readQueued(db, trackId) : null };
+}

@@ -6,7 +6,7 @@ import { createVideoSource } from './videos.js';
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {import('../domain/search/excerpts.js').Run} Run */
 /** @typedef {<T>(name: 'quran' | 'catalog' | 'library', task: (db: Database) => Promise<T>) => Promise<T>} Read */
-/** @typedef {Extract<import('../domain/search/query.js').Query, { kind: 'words' | 'reference' }>} Searchable */
+/** @typedef {Extract<import('../domain/search/query.js').Query, { kind: 'words' | 'noWords' | 'reference' }>} Searchable */
 /** @typedef {() => Promise<boolean>} Turn Lets other work run, and says whether the query is still wanted. */
 
 /** @typedef {{ type: string, id: string, title: string }} Hit */

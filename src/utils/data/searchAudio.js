@@ -1,15 +1,13 @@
-import { filterSpeakers, queryWords } from '../domain/audioFilter.js';
+import { filterSpeakers } from '../domain/audioFilter.js';
 import { closestSurahs } from '../domain/surahFilter.js';
 import { DEFAULT_RECORDING_ID, groupBySpeaker, recitationTrackId } from '../domain/track.js';
 import { findTracks, listCollections, readTracks } from './audioCatalog.js';
 import { keep } from './keep.js';
+import { recordingMatch } from './recordingMatch.js';
 
 /** @typedef {import('../domain/track.js').Speaker} Speaker */
 /** @typedef {{ id: string, reciter: Speaker } | { id: string, track: import('../domain/track.js').Track }} AudioResult */
 /** @typedef {Omit<import('./search.js').Group, 'page'> & { page: (start: number, end: number) => Promise<AudioResult[]> }} Group */
-
-/** Keys are matched anywhere in a title, so fewer letters would match nearly all. */
-const SHORTEST_QUERY = 3;
 
 /**
  * Reads the text as a surah's name, alone or on either side of a reciter's.
@@ -50,7 +48,7 @@ const groupOf = (type, results) => ({
 });
 
 /**
- * Reciters by name or riwaya, and tracks by title.
+ * Reciters by name or riwaya, and tracks by title, series or speaker.
  * @param {import('./search.js').Read} read
  */
 export function createAudioSource(read) {
@@ -62,15 +60,16 @@ export function createAudioSource(read) {
     prepare: loadReciters,
     /** @type {(query: import('./search.js').Searchable, wanted: (type: string) => boolean) => Promise<Group[]>} */
     async find(query, wanted) {
+      const match = recordingMatch(query, 't');
+      if (!match) return [];
+      // Reciters and surahs have only Arabic names.
       const text = query.kind === 'words' ? query.words.map(({ spelling }) => spelling).join(' ') : '';
-      const words = queryWords(text);
-      if (words.join('').length < SHORTEST_QUERY) return [];
       const reciters = await loadReciters();
-      const named = wanted('reciter') ? filterSpeakers(reciters, text) : [];
+      const named = wanted('reciter') && text ? filterSpeakers(reciters, text) : [];
       const tracks = wanted('track')
         ? await read('catalog', async (db) => [
             ...(await readTracks(db, recitationIds(reciters, text))),
-            ...(await findTracks(db, words)),
+            ...(await findTracks(db, match)),
           ])
         : [];
       return [

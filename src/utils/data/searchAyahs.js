@@ -59,6 +59,7 @@ export function createAyahSource(read) {
     types: ['ayah'],
     prepare: () => loadIndex().then(loadTexts),
     async find(query) {
+      if (query.kind === 'noWords') return [];
       const index = await loadIndex();
       const matches =
         query.kind === 'reference'

@@ -91,7 +91,7 @@ export function createItemSource(read, database) {
     types,
     prepare: loadIndex,
     async find(query, wanted, turn) {
-      if (query.kind === 'reference') return [];
+      if (query.kind !== 'words') return [];
       const index = await loadIndex();
       if (!(await turn())) return [];
       /** @type {NonNullable<ReturnType<typeof matched.get>>} */

@@ -1,4 +1,5 @@
-import { queryWords } from '../domain/audioFilter.js';
+import { starterIdOf } from '../domain/track.js';
+import { recordingMatch } from './recordingMatch.js';
 
 /** @typedef {import('./database.js').Database} Database */
 /** @typedef {'teaching' | 'advice' | 'lesson'} VideoSection */
@@ -11,41 +12,82 @@ import { queryWords } from '../domain/audioFilter.js';
  * @property {string} url
  * @property {string | null} thumbUrl
  * @property {number | null} durationSec
+ * @property {number | null} sizeBytes
+ * @property {string | null} seriesId
+ * @property {string | null} series
  */
 
-/** Keys are matched anywhere in a title, so fewer letters would match nearly all. */
-const SHORTEST_QUERY = 3;
+/** @typedef {Pick<Video, 'id' | 'title' | 'speaker' | 'thumbUrl'> & { partCount: number }} Series Pictured by its first part. */
+/** @typedef {Series & { parts: Video[] }} FullSeries */
+
+const VIDEO = `'id', id, 'title', title, 'speaker', speaker, 'url', url, 'thumbUrl', thumb_url,
+  'durationSec', duration_sec, 'sizeBytes', size_bytes, 'seriesId', series_id, 'series', series`;
+const IN_ITS_SERIES = 'FROM video part WHERE part.series_id = video.series_id';
 
 /**
  * All the rows come as one JSON text, which a browser's worker passes far faster.
- * @type {(db: Database, from: string, params: import('./database.js').SqlValue[]) => Promise<Video[]>}
+ * @type {<Row = Video>(db: Database, from: string, params: import('./database.js').SqlValue[], fields?: string) => Promise<Row[]>}
  */
-async function selectVideos(db, from, params) {
+async function selectVideos(db, from, params, fields = VIDEO) {
   /** @type {{ json: string }[]} */
   const [{ json }] = await db.getAllAsync(
-    `SELECT json_group_array(json_object('id', id, 'title', title, 'speaker', speaker, 'url', url,
-      'thumbUrl', thumb_url, 'durationSec', duration_sec)) AS json FROM (SELECT video.* FROM ${from})`,
+    `SELECT json_group_array(json_object(${fields})) AS json FROM (SELECT video.* FROM ${from}) video`,
     params,
   );
   return JSON.parse(json);
 }
 
-/** @type {(db: Database, section: VideoSection, limit: number) => Promise<Video[]>} */
-export const listVideos = (db, section, limit) =>
-  selectVideos(db, 'video WHERE section = ? ORDER BY position LIMIT ?', [section, limit]);
+/** @type {(first: Video, partCount: number) => Series} */
+const seriesOf = ({ seriesId, series, speaker, thumbUrl }, partCount) => ({
+  id: String(seriesId),
+  title: String(series),
+  speaker,
+  thumbUrl,
+  partCount,
+});
+
+/** @type {(db: Database, id: string) => Promise<FullSeries | null>} */
+export async function readSeries(db, id) {
+  const parts = await selectVideos(db, 'video WHERE series_id = ? ORDER BY position', [id]);
+  return parts.length > 0 ? { ...seriesOf(parts[0], parts.length), parts } : null;
+}
+
+/** @type {(db: Database, section: VideoSection, limit: number) => Promise<(Series | Video)[]>} Its series and single videos. */
+export async function listSection(db, section, limit) {
+  /** @type {(Video & { partCount: number })[]} */
+  const firsts = await selectVideos(
+    db,
+    `video WHERE section = ? AND (series_id IS NULL OR position = (SELECT min(position) ${IN_ITS_SERIES}))
+     ORDER BY position LIMIT ?`,
+    [section, limit],
+    `${VIDEO}, 'partCount', (SELECT count(*) ${IN_ITS_SERIES})`,
+  );
+  return firsts.map(({ partCount, ...video }) => (partCount > 1 ? seriesOf(video, partCount) : video));
+}
 
 /** @type {(db: Database, ids: string[]) => Promise<Video[]>} In the order asked for, without those that the catalog lacks. */
 export async function readVideos(db, ids) {
-  const found = await selectVideos(db, 'video WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+  const asked = JSON.stringify([...ids, ...ids.map(starterIdOf)]);
+  const found = await selectVideos(db, 'video WHERE id IN (SELECT value FROM json_each(?))', [asked]);
   const byId = new Map(found.map((video) => [video.id, video]));
-  return ids.flatMap((id) => byId.get(id) ?? []);
+  return ids.flatMap((id) => {
+    const video = byId.get(id) ?? byId.get(starterIdOf(id));
+    return video ? { ...video, id } : [];
+  });
 }
 
 /** @type {(db: Database, id: string) => Promise<Video | null>} */
 export const readVideo = async (db, id) => (await readVideos(db, [id]))[0] ?? null;
 
+/** @type {(db: Database, id: string) => Promise<Video | null>} */
+export async function readNextPart(db, id) {
+  const from = `video played JOIN video ON video.series_id = played.series_id AND video.position > played.position
+    WHERE played.id IN (?, ?) ORDER BY video.position LIMIT 1`;
+  return (await selectVideos(db, from, [id, starterIdOf(id)]))[0] ?? null;
+}
+
 /**
- * The search's source of videos: those whose titles hold every word, the shortest title first.
+ * The search's source of videos.
  * @param {import('./search.js').Read} read
  */
 export const createVideoSource = (read) => ({
@@ -53,17 +95,18 @@ export const createVideoSource = (read) => ({
   prepare: async () => {},
   /** @type {(query: import('./search.js').Searchable, wanted: (type: string) => boolean) => Promise<VideoGroup[]>} */
   async find(query, wanted) {
-    const words = queryWords(query.kind === 'words' ? query.words.map(({ spelling }) => spelling).join(' ') : '');
-    if (!wanted('video') || words.join('').length < SHORTEST_QUERY) return [];
-    const matching = `video WHERE ${words.map(() => 'instr(search_key, ?)').join(' AND ')}`;
+    const match = recordingMatch(query, 'video');
+    if (!wanted('video') || !match) return [];
+    const { words, where, rank } = match;
     /** @type {{ total: number }[]} */
     const [{ total }] = await read('catalog', (db) =>
-      db.getAllAsync(`SELECT count(*) AS total FROM ${matching}`, words),
+      db.getAllAsync(`SELECT count(*) AS total FROM video WHERE ${where}`, words),
     );
     if (total === 0) return [];
-    const ranked = `${matching} ORDER BY length(title), position LIMIT ? OFFSET ?`;
+    const ranked = `video WHERE ${where} ORDER BY ${rank}, position LIMIT ? OFFSET ?`;
     /** @type {(start: number, end: number) => Promise<Video[]>} */
-    const slice = (start, end) => read('catalog', (db) => selectVideos(db, ranked, [...words, end - start, start]));
+    const slice = (start, end) =>
+      read('catalog', (db) => selectVideos(db, ranked, [...words, ...words, end - start, start]));
     return [
       {
         type: 'video',

@@ -10,6 +10,12 @@ const RESUME_MARGIN_SEC = 10;
 /** @param {Progress} progress */
 export const isAtEnd = ({ position, duration }) => duration > 0 && duration - position < 0.05;
 
+/** @param {Progress} [saved] It stands at its very end only once it has been played to there. */
+export const isFinished = (saved) => saved !== undefined && saved.position >= saved.duration;
+
+/** @param {Progress} [saved] A track that has only been marked as the next is stored as one second long. */
+export const knownDuration = (saved) => (saved && saved.duration > 1 ? saved.duration : undefined);
+
 /** @param {Progress} saved */
 export const resumePoint = ({ position, duration }) =>
   position > RESUME_MARGIN_SEC && duration - position > RESUME_MARGIN_SEC ? position : 0;

@@ -67,3 +67,9 @@ export const recitationTrackId = (recordingId, surah) => `${recordingId}:${surah
 
 /** @param {string} trackId A recitation's. */
 export const recordingIdOf = (trackId) => trackId.replace(/:\d+$/, '');
+
+/**
+ * Before the starter lists had an item of IslamHouse's, a pack may have brought it, and the user stored that id.
+ * @param {string} id A track's or a video's.
+ */
+export const starterIdOf = (id) => id.replace(':islamhouse:', ':starter:');

@@ -4,6 +4,7 @@ import { obstacleOf } from '../domain/download';
 import { downloadStrings } from '../i18n/downloads';
 import { createDownloads } from '../services/downloads';
 import { createNetwork } from '../services/network';
+import { recitationTrackId } from '../domain/track';
 import { useService, useSetting, useStore, useStringsOf } from './services';
 
 /**
@@ -13,6 +14,12 @@ import { useService, useSetting, useStore, useStringsOf } from './services';
 export function useDownload(trackId) {
   const { subscribe, find } = useService(createDownloads);
   return useSyncExternalStore(subscribe, () => find(trackId));
+}
+
+/** @type {(recordingId: string, surah: number) => boolean} */
+export function useIsDownloaded(recordingId, surah) {
+  const { subscribe, find } = useService(createDownloads);
+  return useSyncExternalStore(subscribe, () => find(recitationTrackId(recordingId, surah))?.state === 'done');
 }
 
 /**

@@ -1,16 +1,25 @@
+import { useMemo } from 'react';
 import { FAVOURITES, listFavourites } from '../data/favourites';
+import { listRecentRecordings, PLAYER_PREFERENCES } from '../data/playback';
 import { useUserData } from './queries';
 import { useAppNavigation } from './routes';
 
 export const RECITER = 'reciter';
 
-/** @type {string[]} */
-const NONE = [];
+/** @param {import('./queries').Query<string[]>} query Listening goes on without what cannot be read. */
+const textOf = ({ value, error }) => (error ? '[]' : JSON.stringify(value));
 
-/** Speaker ids, or undefined while they load. Listening goes on without them if they cannot be read. */
-export function useFavouriteReciters() {
-  const { value, error } = useUserData(FAVOURITES, listFavourites, RECITER);
-  return error ? NONE : value;
+/**
+ * Undefined while they load. It stays the same object until they differ, since each surah that starts reloads them.
+ * @returns {{ recent: string[], favourites: string[] } | undefined}
+ */
+export function useOwnReciters() {
+  const recent = textOf(useUserData(PLAYER_PREFERENCES, listRecentRecordings));
+  const favourites = textOf(useUserData(FAVOURITES, listFavourites, RECITER));
+  return useMemo(
+    () => (recent && favourites ? { recent: JSON.parse(recent), favourites: JSON.parse(favourites) } : undefined),
+    [recent, favourites],
+  );
 }
 
 /** A speaker with one collection opens straight at its tracks. */

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { ayahAt, shareOf } from '../domain/timings';
 import { createNowPlaying } from '../services/nowPlaying';
 import { createPlayer } from '../services/player';
+import { createPlayerMemory } from '../services/playerMemory';
 import { useService, useServices } from './services';
 
 /** @typedef {import('../services/nowPlaying').Playback} Playback */
@@ -27,6 +28,16 @@ export const useTrackState = (trackId) =>
     if (playback?.track.id !== trackId) return 'idle';
     return playback.status === 'loading' || playback.status === 'playing' ? playback.status : 'paused';
   });
+
+/**
+ * Renders again only when the selected value changes.
+ * @template T
+ * @param {(memory: ReturnType<typeof createPlayerMemory>) => T} select
+ */
+export function useRemembered(select) {
+  const memory = useService(createPlayerMemory);
+  return useSyncExternalStore(memory.subscribe, () => select(memory));
+}
 
 /** In whole seconds, so that it renders once a second. */
 export function useProgress() {

@@ -31,6 +31,7 @@ import { useNavigation } from '@react-navigation/native';
  * @property {undefined} TasbihHistory
  * @property {undefined} Privacy
  * @property {{ id: string }} Video
+ * @property {{ id: string }} VideoSeries
  * @property {undefined} NotFound
  */
 

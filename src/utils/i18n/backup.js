@@ -50,7 +50,7 @@ export const backupStrings = defineStrings((n) => ({
     quiz_attempt: 'الاختبارات',
     quiz_review: 'مواضع المراجعة',
     book_place: 'مواضعك في الكتب',
-    playback_position: 'مواضع الاستماع',
+    playback_position: 'مواضع الاستماع والمشاهدة',
   },
 
   conflicts: 'اختر ما يبقى',

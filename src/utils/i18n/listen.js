@@ -16,10 +16,19 @@ export const listenStrings = defineStrings((n) => {
     return count === SURAHS.length ? 'المصحف كاملًا' : surahs(count);
   }
 
+  const series = counting('سلسلة واحدة', 'سلسلتان', 'سلاسل', 'سلسلة', 'سلسلة');
+
+  /** @param {Collection[]} collections */
+  function speakerFacts(collections) {
+    const [first, ...others] = collections;
+    if (others.length === 0) return `${first.title}، ${extent(first)}`;
+    if (first.kind === 'recitation') return `${first.title}، و${moreRecordings(others.length)}`;
+    return `${series(collections.length)}، ${tracks(collections.reduce((sum, { trackCount }) => sum + trackCount, 0))}`;
+  }
+
   return {
     extent,
-    speakerFacts: (/** @type {Collection[]} */ [first, ...others]) =>
-      `${first.title}، ${others.length > 0 ? `و${moreRecordings(others.length)}` : extent(first)}`,
+    speakerFacts,
     matches: counting('نتيجة واحدة', 'نتيجتان', 'نتائج', 'نتيجة', 'نتيجة'),
     title: 'استمع',
     segments: {
@@ -41,6 +50,14 @@ export const listenStrings = defineStrings((n) => {
     },
     titleFilter: 'ابحث في العناوين',
     chosen: (/** @type {Collection} */ { title }) => `اختيارك الحالي: ${title}`,
+    reciterGroups: {
+      recent: 'استمعت إليهم مؤخرًا',
+      favourite: 'المفضلة',
+      known: 'من أشهر القرّاء',
+      other: 'بقية القرّاء',
+    },
+    followed: 'تُتابَع في المصحف',
+    downloaded: 'السورة منزَّلة',
     moreReciters: 'اعرض مزيدًا من القرّاء',
     favouriteKinds: { texts: 'النصوص', audio: 'الصوتيات' },
     groups: { reciter: 'القرّاء', track: 'الصوتيات' },

@@ -9,12 +9,14 @@ import { watchForeground } from './system';
 /**
  * Fills its parent, starts by itself, and has the system's own controls. Times are in seconds.
  * @param {{
- *   ref: import('react').Ref<VideoControl>, url: string, startAt: number,
- *   onPlay: () => void, onWaiting: (isWaiting: boolean) => void, onPosition: (position: number) => void,
+ *   ref: import('react').Ref<VideoControl>, url: string, startAt: number, speed: number,
+ *   onPlay: () => void, onPause: () => void, onWaiting: (isWaiting: boolean) => void,
+ *   onDuration: (duration: number) => void, onPosition: (position: number) => void, onEnd: () => void,
  *   onError: () => void,
  * }} props
  */
-export function VideoSurface({ ref, url, startAt, onPlay, onWaiting, onPosition, onError }) {
+export function VideoSurface({ ref, url, startAt, speed, ...handlers }) {
+  const { onPlay, onPause, onWaiting, onDuration, onPosition, onEnd, onError } = handlers;
   const video = useRef(/** @type {import('react-native-video').VideoRef | null} */ (null));
   const pause = () => video.current?.pause();
   useImperativeHandle(ref, () => ({ pause }), []);
@@ -24,7 +26,9 @@ export function VideoSurface({ ref, url, startAt, onPlay, onWaiting, onPosition,
 
   const hasLoaded = useRef(false);
 
-  function onLoad() {
+  /** @param {{ duration: number }} file */
+  function onLoad({ duration }) {
+    onDuration(duration);
     // A browser reports it again whenever it corrects the duration.
     if (hasLoaded.current) return;
     hasLoaded.current = true;
@@ -40,6 +44,7 @@ export function VideoSurface({ ref, url, startAt, onPlay, onWaiting, onPosition,
         source={source}
         // In a browser, the library's own start leaves a refusal unhandled.
         paused={Platform.OS === 'web'}
+        rate={speed}
         controls
         controlsStyles={{ hideNext: true, hidePrevious: true }}
         resizeMode="contain"
@@ -47,7 +52,8 @@ export function VideoSurface({ ref, url, startAt, onPlay, onWaiting, onPosition,
         onLoad={onLoad}
         onBuffer={({ isBuffering }) => onWaiting(isBuffering)}
         onProgress={({ currentTime }) => onPosition(currentTime)}
-        onPlaybackStateChanged={({ isPlaying }) => isPlaying && onPlay()}
+        onPlaybackStateChanged={({ isPlaying }) => (isPlaying ? onPlay() : onPause())}
+        onEnd={onEnd}
         // Android only reports a call or unplugged headphones, and plays on.
         onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || pause()}
         onAudioBecomingNoisy={pause}

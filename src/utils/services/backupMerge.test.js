@@ -5,7 +5,14 @@ import { listDeeds, readDeedRecords, saveDeed, setEntry } from '../data/deeds';
 import { addTaps, readCounts } from '../data/dhikrCounts';
 import { addFavourite, listFavourites } from '../data/favourites';
 import { listEntries, saveEntry } from '../data/paradise';
-import { markLatest, putPosition, putPreference, readLatestPosition, readPreference } from '../data/playback';
+import {
+  markLatest,
+  putPosition,
+  putPreference,
+  readLatestPosition,
+  readPreferences,
+  readRemembered,
+} from '../data/playback';
 import { listSessions } from '../data/tasbih';
 import { stillCounts } from '../domain/adhkarTime';
 import { addDays } from '../domain/dayKeys';
@@ -166,7 +173,7 @@ test("the file's dhikr count of today, its larger garden entry and its speed win
   expect([
     await device.dhikrCounts(),
     await device.run(listEntries, 9),
-    await device.run(readPreference, 'speed'),
+    (await device.run(readPreferences)).speed,
   ]).toMatchObject([{ d: 40 }, [{ units: 100 }], '1.5']);
   expect(device.gains).toMatchObject({ dhikr_count: 1, paradise_entry: 1, bookmark: 0 });
 });
@@ -177,6 +184,19 @@ test('a track that is only next in line does not outrank the position that the f
     (fresh) => fresh.run(markLatest, 't', time),
   );
   expect(await device.run(readLatestPosition)).toMatchObject({ position: 3005 });
+});
+
+describe('a finished track', () => {
+  const at = (position) => (device) => device.run(putPosition, 't', { position, duration: 7000 }, time);
+  const [midway, finished] = [at(3005), at(7000)];
+  test.each([
+    ['stays finished against an earlier place in it', midway, finished, 7000],
+    ['gives way to a later place in it', finished, midway, 3005],
+    ['keeps its duration where it is next in line again', finished, (fresh) => fresh.run(markLatest, 't', time), 0],
+  ])('%s', async (_, onOld, onNew, position) => {
+    const device = await afterImport(onOld, onNew);
+    expect((await device.run(readRemembered)).positions).toEqual([{ trackId: 't', position, duration: 7000 }]);
+  });
 });
 
 describe('any two histories', () => {

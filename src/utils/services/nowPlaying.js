@@ -7,7 +7,7 @@ import { createStore } from './store';
  * @typedef {object} Playback
  * @property {Track} track
  * @property {Track[]} queue
- * @property {'loading' | 'playing' | 'paused' | 'failed' | 'offline'} status
+ * @property {'loading' | 'playing' | 'paused' | 'failed' | 'dead' | 'offline'} status `dead` is a failure that is the address's.
  * @property {number} speed
  * @property {boolean} repeatsTrack
  * @property {number | 'trackEnd' | null} sleepAt
@@ -63,5 +63,5 @@ export function createNowPlaying() {
 /** @param {Playback['status'] | undefined} status */
 export const wantsSound = (status) => status === 'loading' || status === 'playing';
 
-/** @type {(status: Playback['status'] | undefined) => status is 'failed' | 'offline'} */
-export const hasFailed = (status) => status === 'failed' || status === 'offline';
+/** @type {(status: Playback['status'] | undefined) => status is 'failed' | 'dead' | 'offline'} */
+export const hasFailed = (status) => status === 'failed' || status === 'dead' || status === 'offline';

@@ -1,6 +1,7 @@
 import { isAtEnd, neighbour } from '../domain/playback';
 import { ayahAt } from '../domain/timings';
 import { isSameSound } from '../domain/track';
+import { playerStrings } from '../i18n/player';
 import { createNowPlaying, hasFailed, wantsSound } from './nowPlaying';
 import { createDeck } from './playerDeck';
 import { createPlayerMemory } from './playerMemory';
@@ -15,6 +16,8 @@ const TURN_EARLY_SEC = 0.12;
 const JUST_BEGUN_SEC = 5;
 // A seek stops this short of the end, so that every platform then ends the track in its usual way.
 const LAST_MOMENT_SEC = 0.3;
+// After this many, the fault is the whole list's.
+const MOST_DEAD_IN_A_ROW = 3;
 
 /**
  * The listener's commands, and what plays next: the queue, repeats and the sleep timer. Whatever must happen under a
@@ -22,9 +25,9 @@ const LAST_MOMENT_SEC = 0.3;
  * @param {import('./index').Services} services
  */
 export function createPlayer(services) {
-  const { get, now } = services;
+  const { get, now, notice, settings } = services;
   const { playback, progress, update } = get(createNowPlaying);
-  const deck = createDeck(services, onReport);
+  const deck = createDeck(services, onReport, passOverDead);
 
   /** @param {import('../platform/audio').Report} report */
   function onReport({ state, position }) {
@@ -57,6 +60,7 @@ export function createPlayer(services) {
   function endTrack(last, isAsleep) {
     const { track, queue, repeatsTrack } = last;
     const memory = get(createPlayerMemory);
+    const { duration } = progress.get();
     const next = repeatsTrack ? track : neighbour(last, 1);
     if (isAsleep || !next) {
       deck.pause();
@@ -68,8 +72,18 @@ export function createPlayer(services) {
     } else {
       replayFrom(0);
     }
-    memory.dropPosition(track);
+    memory.saveFinished(track, duration);
     if (next) memory.markLatest(next);
+  }
+
+  function passOverDead() {
+    const last = /** @type {Playback} */ (playback.get());
+    const { ayah, repeat, isIrreplaceable, deadBefore = 0 } = deck.run().cue;
+    const next = neighbour(last, 1);
+    if (!next || ayah || repeat || isIrreplaceable || deadBefore + 1 >= MOST_DEAD_IN_A_ROW) return false;
+    notice.set({ message: playerStrings(settings.get().digits).passedOver(last.track) });
+    deck.start(next, last.queue, { seconds: 0, keepsPlace: true, deadBefore: deadBefore + 1 });
+    return true;
   }
 
   /** @param {number} seconds */

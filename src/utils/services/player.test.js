@@ -2,10 +2,18 @@ import * as fc from 'fast-check';
 import { createAudioPlayer, speaker } from '../../../test/expoAudio';
 import { connectTo } from '../../../test/netInfo';
 import { launch } from '../../../test/phone';
-import { POSITIONS, putPosition, readLatestPosition, readPreference, readRemembered } from '../data/playback';
+import {
+  listRecentRecordings,
+  POSITIONS,
+  putPosition,
+  readLatestPosition,
+  readPreferences,
+  readRemembered,
+} from '../data/playback';
 import { createDownloads } from './downloads';
 import { createNowPlaying } from './nowPlaying';
 import { createPlayer } from './player';
+import { createPlayerMemory } from './playerMemory';
 import { createTimings } from './timings';
 import { EVERYTHING } from './userData';
 
@@ -168,7 +176,7 @@ describe('the position', () => {
     await play(first);
     await listen(14);
     expect(await saved()).toEqual({ trackId: first.id, position: 10, duration: 60 });
-    expect(await services.user.read((db) => readPreference(db, 'recording'))).toBe('recitation:1');
+    expect(await services.user.read(readPreferences)).toEqual({ recording: 'recitation:1' });
   });
 
   test.each([
@@ -449,6 +457,103 @@ describe('failures', () => {
     expect(state().status).toBe('loading');
     jest.advanceTimersByTime(1000);
     expect(state().status).toBe('failed');
+  });
+});
+
+describe('what is remembered', () => {
+  test('a finished track keeps its duration for the next launch, and begins again from its start', async () => {
+    const { play, saved } = await open();
+    await play(third);
+    await listen(61);
+    expect(await saved()).toBeNull();
+    const next = await open();
+    expect(next.services.get(createPlayerMemory).progressOf(third).duration).toBe(60);
+    await next.play(third);
+    expect(speaker.player.position).toBe(0);
+  });
+
+  test('a finished track is offered again when it is the next in its list', async () => {
+    const { play, player, saved } = await open();
+    await play(third);
+    await listen(61);
+    await play(second);
+    player.setSleep('trackEnd');
+    await listen(61);
+    expect(await saved()).toEqual({ trackId: third.id, position: 0, duration: 60 });
+  });
+
+  test('a pause in the last second has not finished a track, and a later video does not displace it', async () => {
+    const { play, player, saved, services } = await open();
+    await play(first);
+    speaker.player.duration = 60.9;
+    await listen(60.4);
+    player.pause();
+    services.get(createPlayerMemory).savePosition({ id: 'video:starter:1' }, { position: 30, duration: 90 });
+    expect(await saved()).toMatchObject({ trackId: first.id });
+  });
+
+  test('the three latest recordings are recent, finished or not', async () => {
+    const { play, services } = await open();
+    for (const number of [5, 6, 7, 60, 6]) {
+      const collectionId = `recitation:${number}`;
+      const track = { ...first, id: `${collectionId}:108`, collectionId };
+      await play(track, { queue: [track] });
+      await listen(number === 7 ? 61 : 1);
+    }
+    expect(await services.user.read(listRecentRecordings)).toEqual(['recitation:6', 'recitation:60', 'recitation:7']);
+  });
+});
+
+describe('a dead address', () => {
+  function kill(tracks, status = 404) {
+    tracks.forEach(({ url }) => (speaker.files[url] = 'broken'));
+    globalThis.fetch.mockResolvedValue({ status });
+  }
+
+  test('is named, and the list moves on', async () => {
+    const { play, state, services } = await open();
+    kill([first]);
+    await play(first);
+    expect(state()).toMatchObject({ track: second, status: 'playing' });
+    expect(services.notice.get().message).toBe('رابط «surah ١٠٨» لا يعمل، فانتقلنا إلى ما بعده.');
+  });
+
+  test('stops the list if it is the third in a row, and a returning network does not try it again', async () => {
+    const { play, state } = await open();
+    const longer = [...queue, recitation(111)];
+    kill(queue);
+    await play(first, { queue: longer });
+    expect(state()).toMatchObject({ track: third, status: 'dead' });
+    connectTo('none');
+    connectTo('wifi');
+    await settle();
+    expect(state()).toMatchObject({ track: third, status: 'dead' });
+  });
+
+  test.each([
+    ['an ayah was asked for', { ayah: 2 }, 404, 'dead'],
+    ['no other track would do', { isIrreplaceable: true }, 410, 'dead'],
+    ['the host is only busy', {}, 503, 'failed'],
+  ])('plays nothing else where %s', async (_, cue, reply, status) => {
+    const { play, state } = await open();
+    kill([first], reply);
+    await play(first, cue);
+    expect(state()).toMatchObject({ track: first, status });
+  });
+
+  test.each([
+    ['opened a video', (player) => player.pause(), { track: first, status: 'dead' }],
+    ['chosen another track', (player) => player.play(third), { track: third, status: 'playing' }],
+  ])('moves nothing on for a listener who has meanwhile %s', async (_, act, expected) => {
+    const { play, player, state } = await open();
+    kill([first]);
+    let answer;
+    globalThis.fetch.mockReturnValue(new Promise((resolve) => (answer = resolve)));
+    await play(first);
+    act(player);
+    answer({ status: 404 });
+    await settle();
+    expect(state()).toMatchObject(expected);
   });
 });
 

@@ -2,6 +2,7 @@ import { ayahAt } from '../domain/timings';
 import { playerStrings } from '../i18n/player';
 import { createAudio } from '../platform/audio';
 import { mediaAddress } from './backend';
+import { isDeadAddress } from './deadAddress';
 import { createDownloads } from './downloads';
 import { logError, logged } from './log';
 import { createNetwork } from './network';
@@ -19,6 +20,8 @@ import { createTimings } from './timings';
  * @property {import('./nowPlaying').AyahRepeat & { round?: number }} [repeat]
  * @property {boolean} [keepsPause] A paused player stays silent.
  * @property {boolean} [keepsPlace] The listener did not choose this beginning, so a later saved position stays.
+ * @property {boolean} [isIrreplaceable] If its address is dead, the next track is no answer.
+ * @property {number} [deadBefore] How many dead addresses in a row have led to it.
  */
 
 const SAVE_EVERY_MS = 5000;
@@ -54,8 +57,9 @@ const newRun = (cue, isDownload = false) => ({
  * Gets one file to sound from the right place, keeps that place, and comes back to it when the stream breaks.
  * @param {import('./index').Services} services
  * @param {(report: Report) => void} onReport Hears of a file that is cued and has not failed.
+ * @param {() => boolean} onDead Hears of a dead address while its sound is wanted, and says whether it has moved on.
  */
-export function createDeck({ get, notice, settings, now }, onReport) {
+export function createDeck({ get, notice, settings, now }, onReport, onDead) {
   const { playback, progress, update } = get(createNowPlaying);
   const downloads = get(createDownloads);
   const network = get(createNetwork);
@@ -208,7 +212,9 @@ export function createDeck({ get, notice, settings, now }, onReport) {
       audio.pause();
       retry();
     } else if (state === 'failed') {
+      const hasNotLoaded = !run.isDownload && progress.get().duration === 0;
       fail();
+      if (hasNotLoaded && playback.get()?.status === 'failed') judgeAddress(last.track);
     } else if (run.isCued) {
       const distance = Math.abs(position - progress.get().position);
       const hasMoved = state === 'playing' && distance > 0;
@@ -252,9 +258,18 @@ export function createDeck({ get, notice, settings, now }, onReport) {
     else update({ status: isOnline || isDownloaded() ? 'failed' : 'offline' });
   }
 
+  /** @param {Track} track */
+  async function judgeAddress(track) {
+    const [mine, request] = [run, requests];
+    if (!(await isDeadAddress(track.url)) || run !== mine || request !== requests) return;
+    const isWanted = now().getTime() < resumeBy;
+    resumeBy = 0;
+    if (!isWanted || !onDead()) update({ status: 'dead' });
+  }
+
   async function retry() {
     const last = playback.get();
-    if (last) await start(last.track, last.queue, { ...run.cue, keepsPause: true });
+    if (last) await start(last.track, last.queue, { ...run.cue, keepsPause: true, deadBefore: 0 });
   }
 
   /** @param {{ isChosen?: boolean }} [how] By a pause or a seek. */

@@ -18,6 +18,8 @@ class Offline extends Error {}
 export function createTimings({ get }) {
   /** @type {Map<string, Promise<Timings | null>>} */
   const known = new Map();
+  /** @type {Map<string, boolean>} */
+  const verdicts = new Map();
 
   /** @type {(trackId: string, url: string) => Promise<unknown>} */
   async function readReply(trackId, url) {
@@ -44,19 +46,28 @@ export function createTimings({ get }) {
     if (!surah || !timingsUrl) return null;
     const timings = known.get(id) ?? readReply(id, timingsUrl).then((reply) => parseTimings(reply, surah));
     known.set(id, timings);
-    return timings.catch((error) => {
-      if (!(error instanceof Offline)) logError('fetch timings', error);
-      known.delete(id);
-      return null;
-    });
+    return timings.then(
+      (parsed) => {
+        if (!parsed) verdicts.set(id, false);
+        return parsed;
+      },
+      (error) => {
+        if (!(error instanceof Offline)) logError('fetch timings', error);
+        known.delete(id);
+        return null;
+      },
+    );
   }
 
   return {
     load,
+    /** @param {string} trackId Whether its timings fit its file, if this launch has found out. */
+    verdictOn: (trackId) => verdicts.get(trackId),
     /** @type {(track: Track, duration: number) => Promise<Timings | null>} */
     async fitting(track, duration) {
       const timings = await load(track);
-      if (!timings || fitsFile(timings, duration)) return timings;
+      if (timings) verdicts.set(track.id, fitsFile(timings, duration));
+      if (!timings || verdicts.get(track.id)) return timings;
       known.set(track.id, Promise.resolve(null));
       return null;
     },

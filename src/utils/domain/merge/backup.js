@@ -1,6 +1,6 @@
 import { stillCounts } from '../adhkarTime.js';
 import { MAX_NOTE_LENGTH, typedLength } from '../note.js';
-import { resumePoint } from '../playback.js';
+import { isFinished, knownDuration, resumePoint } from '../playback.js';
 import { FIRST_AYAH, isSameAyah } from '../quran.js';
 import { byKey, laterSide, versionOf } from './choices.js';
 import { joinDeeds } from './deeds.js';
@@ -45,12 +45,14 @@ function joinBookPlaces(device, file, context) {
   return versionOf(context.choose(conflict, laterSide(device, file)), device, file);
 }
 
-/** @type {Join} A track that was only begun never outranks one that was listened into. */
+/** @type {Join} A track that was only begun never outranks a place further in, and a known duration is never lost. */
 function joinPositions(device, file, context) {
-  const [mine, theirs] = [device, file].map(
-    (row) => resumePoint({ position: row.position_sec, duration: Infinity }) > 0,
-  );
-  return mine === theirs ? later(device, file, context) : theirs ? file : device;
+  const progressOf = (/** @type {Row} */ row) => ({ position: row.position_sec, duration: row.duration_sec });
+  const sides = [device, file].map(progressOf);
+  const [mine, theirs] = sides.map(({ position }) => resumePoint({ position, duration: Infinity }) > 0);
+  const kept = mine === theirs || sides.some(isFinished) ? later(device, file, context) : theirs ? file : device;
+  if (knownDuration(progressOf(kept)) || isFinished(progressOf(kept))) return kept;
+  return { ...kept, duration_sec: Math.max(device.duration_sec, file.duration_sec) };
 }
 
 /** @type {Record<string, [key: string[], join: Join]>} What makes two rows of a table the same, and what then stays. */

@@ -13,10 +13,12 @@ export const MAX_QUERY_LENGTH = 1500;
  */
 
 /**
- * @typedef {{ kind: 'words', words: TypedWord[], surah?: number }
+ * With no Arabic word, its text can still name a sermon or a video.
+ * @typedef {{ kind: 'words', words: TypedWord[], text: string, surah?: number }
+ *   | { kind: 'noWords', text: string }
  *   | { kind: 'reference', ref: import('../quran.js').AyahRef }
  *   | { kind: 'noSuchAyah', surah: import('../quran.js').Surah }
- *   | { kind: 'empty' | 'tooLong' | 'noWords' | 'noSuchSurah' }} Query
+ *   | { kind: 'empty' | 'tooLong' | 'noSuchSurah' }} Query
  */
 
 const BY_NUMBERS = /^[([]?([\d٠-٩۰-۹]+)[:/.,،٫-]([\d٠-٩۰-۹]+)[)\]]?$/;
@@ -57,8 +59,11 @@ export function parseQuery(text) {
     const spelling = spell(word);
     return { spelling, key: keyOf(spelling), shortKey: keyOf(word) };
   });
-  if (words.length === 0) return { kind: 'noWords' };
+  if (words.length === 0) return { kind: 'noWords', text };
   // One ligature, such as ﷺ, can stand for a whole sentence.
   if (words.reduce((length, { key }) => length + key.length, 0) > MAX_QUERY_LENGTH) return { kind: 'tooLong' };
-  return { kind: 'words', words, surah: surahNamed(folded) };
+  return { kind: 'words', words, text, surah: surahNamed(folded) };
 }
+
+/** @type {(query: Query) => query is Extract<Query, { kind: 'words' | 'noWords' | 'reference' }>} */
+export const isSearchable = (query) => query.kind === 'words' || query.kind === 'noWords' || query.kind === 'reference';
