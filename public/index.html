@@ -73,9 +73,6 @@
       [aria-hidden='true'] [data-page] {
         content-visibility: hidden;
       }
-      [aria-hidden='true'] [data-bar] {
-        visibility: hidden;
-      }
     </style>
   </head>
   <body>

@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLazyPlayer, useProgress } from '../utils/hooks/player';
@@ -13,8 +14,9 @@ import { Text } from './Text';
 import { column, row, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
-/** @param {{ playback: import('../utils/services/nowPlaying').Playback }} props */
-export function MiniPlayerBar({ playback: { track, status, repeat } }) {
+export const MiniPlayerBar = memo(function MiniPlayerBar(
+  /** @type {{ playback: import('../utils/services/nowPlaying').Playback }} */ { playback: { track, status, repeat } },
+) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const t = useStringsOf(playerStrings);
@@ -53,7 +55,7 @@ export function MiniPlayerBar({ playback: { track, status, repeat } }) {
       </View>
     </View>
   );
-}
+});
 
 function ProgressLine() {
   const styles = useStyles();

@@ -20,18 +20,16 @@ function useNotices() {
  * screen in front, so they cover nothing.
  * @param {{ bottomInset: number }} props
  */
-export function NoticeBar({ bottomInset }) {
-  const notices = useNotices();
-  return (notices.passing || notices.deletions.length > 0) && <Notices {...notices} bottomInset={bottomInset} />;
-}
+export const NoticeBar = ({ bottomInset }) => useIsFocused() && <Notices bottomInset={bottomInset} />;
 
-/** @param {ReturnType<typeof useNotices> & { bottomInset: number }} props */
-function Notices({ passing, deletions, bottomInset }) {
+/** @param {{ bottomInset: number }} props */
+function Notices({ bottomInset }) {
   const styles = useStyles();
   const t = useStrings();
   const { undo } = useServices();
+  const { passing, deletions } = useNotices();
   const latest = deletions.at(-1);
-  if (!useIsFocused()) return null;
+  if (!passing && !latest) return null;
   return (
     <View testID="notices" style={[styles.bar, { paddingBottom: bottomInset }]}>
       {passing && <Notice {...passing} />}

@@ -7,8 +7,8 @@ import { Touchable } from './Touchable';
  * A line of a history: what was done, how much of it, and when. A screen reader says it as one.
  * @param {{
  *   title: string, amount: string, detail: string, testID: string,
- *   onPress?: () => void, action?: import('react').ReactNode,
- * }} props `action` is a button at its end. `null` keeps the room of one, so that the amounts line up.
+ *   onPress?: () => void, tabIndex?: 0, action?: import('react').ReactNode,
+ * }} props `action` is a button at its end. Its room is kept while it draws nothing, so that the amounts line up.
  */
 export function RecordRow({ title, amount, detail, action, ...props }) {
   const styles = useStyles();
@@ -16,9 +16,9 @@ export function RecordRow({ title, amount, detail, action, ...props }) {
   // With nothing to press, the keyboard could not otherwise scroll the list.
   const record = (
     <Row
-      {...props}
       accessible
       tabIndex={action ? undefined : 0}
+      {...props}
       style={[styles.record, action === undefined ? styles.ruled : styles.grow]}
     >
       <Text style={styles.title}>{title}</Text>
@@ -34,7 +34,7 @@ export function RecordRow({ title, amount, detail, action, ...props }) {
   return (
     <View style={[row, styles.ruled]}>
       {record}
-      {action ?? <View style={styles.noAction} />}
+      <View style={styles.action}>{action}</View>
     </View>
   );
 }
@@ -43,7 +43,7 @@ const useStyles = themedStyles((colors) => ({
   // Where the title and the amount do not fit one line, the amount goes below.
   record: { ...row, flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.md },
   ruled: { borderBottomWidth: 1, borderColor: colors.line },
-  noAction: { width: TARGET },
+  action: { width: TARGET },
   grow: { flex: 1 },
   title: { flexGrow: 1, flexShrink: 1 },
   detail: { width: '100%' },

@@ -5,7 +5,7 @@ import { NotFound } from '../components/NotFound';
 import { useColors } from '../components/theme';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { useStrings } from '../utils/hooks/services';
-import { stackOptions } from '../utils/platform/shell';
+import { keepLayoutBelow } from '../utils/platform/shell';
 import { later } from './later';
 import { linking } from './linking';
 import { LINKS } from './links';
@@ -23,7 +23,20 @@ const NAMES = /** @type {(keyof typeof LINKS)[]} */ (Object.keys(LINKS));
 const screenOf = (name) => (name === 'Reader' ? ReaderScreen : later(name));
 
 // Without `flex`, a browser scrolls the whole page instead of the list in it.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 }, ...stackOptions };
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+/**
+ * With no layout, the Reader's list measures its rows as zero and draws more for ever.
+ * @param {{ route: { key: string }, navigation: { getState: () => { routes: { key: string, name: string }[] } } }} screen
+ */
+function optionsOf({ route, navigation }) {
+  const { routes } = navigation.getState();
+  const below = routes.slice(
+    0,
+    routes.findIndex(({ key }) => key === route.key),
+  );
+  return below.some(({ name }) => name === 'Reader') ? { ...SCREEN_OPTIONS, ...keepLayoutBelow } : SCREEN_OPTIONS;
+}
 
 export function RootStack() {
   const colors = useColors();
@@ -36,7 +49,7 @@ export function RootStack() {
   return (
     <NavigationContainer direction="rtl" linking={linking} theme={theme} documentTitle={{ formatter: () => appName }}>
       {/* With getComponent and inline requires, a screen's code first runs when it is opened. */}
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={LAYOUT}>
+      <Stack.Navigator screenOptions={optionsOf} screenLayout={LAYOUT}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {NAMES.map((name) => (
           <Stack.Screen key={name} name={name} getComponent={() => screenOf(name)} />

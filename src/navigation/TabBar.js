@@ -7,7 +7,7 @@ import { Text } from '../components/Text';
 import { centered, column, space, themedStyles } from '../components/theme';
 import { Touchable } from '../components/Touchable';
 import { useStrings } from '../utils/hooks/services';
-import { barProps, TAB_ROLE } from '../utils/platform/access';
+import { TAB_ROLE } from '../utils/platform/access';
 import { keepFocus } from '../utils/platform/focus';
 
 /** @typedef {keyof import('../utils/hooks/routes').TabRoutes} TabName */
@@ -29,7 +29,7 @@ export const TabBar = memo(function TabBar(/** @type {{ chosen: string, navigati
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   return (
-    <View ref={keepFocus} {...barProps}>
+    <View ref={keepFocus}>
       <MiniPlayer />
       <View style={[styles.bar, { paddingBottom: bottom, paddingHorizontal: Math.max(left, right) }]}>
         <View role="tablist" style={styles.tabs}>

@@ -7,6 +7,7 @@ import { row, space, themedStyles } from '../../components/theme';
 import { stepsOf } from '../../utils/domain/dhikrSteps';
 import { SECTIONS } from '../../utils/domain/library';
 import { paragraphsOf } from '../../utils/domain/markedText';
+import { wordsKey } from '../../utils/domain/note';
 import { useServices, useStringsOf } from '../../utils/hooks/services';
 import { libraryStrings } from '../../utils/i18n/library';
 import { openLink } from '../../utils/platform/system';
@@ -94,7 +95,8 @@ function Title({ page: { item, rank, chapterSize } }) {
   // The title bar names a work, so its line gives the school or the attribution.
   const above = item.trail
     .map(({ name, note }, depth) => (depth === 0 && SECTIONS[item.section].hasWorks ? note : name))
-    .filter((line) => line && line !== item.title);
+    // Al-Bukhari titled some chapters with the bare word.
+    .filter((line) => line && line !== item.title && wordsKey(line) !== 'باب');
   return (
     <View testID={item.id} style={styles.title}>
       {above.map((line) => (

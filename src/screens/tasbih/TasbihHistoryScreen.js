@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useDeferredValue } from 'react';
 import { IconButton } from '../../components/Button';
 import { PagedRecords } from '../../components/PagedRecords';
 import { RecordRow } from '../../components/RecordRow';
@@ -39,27 +39,34 @@ export function TasbihHistoryScreen() {
 /** @param {{ item: PastSession }} props */
 function SessionRow({ item: session }) {
   const t = useStringsOf(tasbihStrings);
-  const { sendToGarden } = useService(createTasbih);
   const when = useDateAndTime()(session.completedAt ?? session.updatedAt);
-  const record = { title: session.phrase, amount: t.progress(session) };
-  const name = `${record.title}، ${record.amount}`;
-  const acts = use(Acts);
-  if (!isComplete(session)) {
-    const action = <Resume session={session} name={name} />;
-    return <RecordRow testID="tasbih-unfinished" {...record} detail={t.unfinished(when)} action={action} />;
-  }
-  const entry = acts && entryOfSession(acts, session);
-  const isUnsent = entry && entry.units > (session.gardenUnits ?? 0);
+  const amount = t.progress(session);
+  const isDone = isComplete(session);
+  const Action = isDone ? SendToGarden : Resume;
+  // The records are painted first. Their buttons' room is kept meanwhile.
+  const hasButton = useDeferredValue(true, false);
   return (
     <RecordRow
-      testID="tasbih-session"
-      {...record}
-      detail={session.gardenUnits && !isUnsent ? t.inGarden(when) : when}
-      action={
-        isUnsent ? <IconButton icon="sprout" label={`${t.plant}: ${name}`} onPress={() => sendToGarden(entry)} /> : null
-      }
+      testID={isDone ? 'tasbih-session' : 'tasbih-unfinished'}
+      // Not every row has a button for the keyboard to scroll by.
+      tabIndex={0}
+      title={session.phrase}
+      amount={amount}
+      detail={!isDone ? t.unfinished(when) : session.gardenUnits ? t.inGarden(when) : when}
+      action={hasButton && <Action session={session} name={`${session.phrase}، ${amount}`} />}
     />
   );
+}
+
+/** @param {{ session: PastSession, name: string }} props */
+function SendToGarden({ session, name }) {
+  const t = useStringsOf(tasbihStrings);
+  const { sendToGarden } = useService(createTasbih);
+  const acts = use(Acts);
+  const entry = acts && entryOfSession(acts, session);
+  if (!entry || entry.units <= (session.gardenUnits ?? 0)) return null;
+  const label = session.gardenUnits ? t.plantMore : t.plant;
+  return <IconButton icon="sprout" label={`${label}: ${name}`} onPress={() => sendToGarden(entry)} />;
 }
 
 /** @param {{ session: PastSession, name: string }} props */

@@ -39,18 +39,24 @@ export function totalRewards(acts, units) {
   return totals;
 }
 
+/** @type {WeakMap<Act[], Map<string, { actId: string, unitsPerSaying: number }>>} A history asks for every row. */
+const actsByWords = new WeakMap();
+
 /**
  * The act that a tasbih phrase is, if any.
  * @param {Act[]} acts
  * @param {string} phrase
  */
 export function actOfPhrase(acts, phrase) {
-  const key = wordsKey(phrase);
-  for (const act of acts) {
-    const match = Object.keys(act.phrases).find((known) => wordsKey(known) === key);
-    if (match) return { actId: act.id, unitsPerSaying: act.phrases[match] };
-  }
-  return null;
+  const known =
+    actsByWords.get(acts) ??
+    new Map(
+      acts.flatMap(({ id: actId, phrases }) =>
+        Object.entries(phrases).map(([words, unitsPerSaying]) => [wordsKey(words), { actId, unitsPerSaying }]),
+      ),
+    );
+  actsByWords.set(acts, known);
+  return known.get(wordsKey(phrase)) ?? null;
 }
 
 /**

@@ -35,7 +35,6 @@ export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 export const nestedTextProps = (label) => ({ 'aria-label': label });
 
 export const pageProps = {};
-export const barProps = {};
 
 /** Props for a page that scrolls. */
 export const scrollerProps = {};

@@ -36,9 +36,8 @@ export const TAB_ROLE = 'tab';
 /** @type {typeof import('./access').nestedTextProps} A browser reads each inner link by its own label. */
 export const nestedTextProps = () => ({});
 
-/** index.html hides a covered screen and the tab bar by these marks. The navigator only puts them underneath. */
+/** index.html hides a covered screen by this mark. The navigator only puts it underneath. */
 export const pageProps = { dataSet: { page: '' } };
-export const barProps = { dataSet: { bar: '' } };
 
 /** The arrow keys scroll only what can take the focus. */
 export const scrollerProps = { tabIndex: 0 };

@@ -7,7 +7,7 @@ export { initialWindowMetrics as initialMetrics } from 'react-native-safe-area-c
 /** The native projects force right to left, and React Native then mirrors `left`. */
 export const rightToLeft = { viewProps: {}, textStart: /** @type {'left' | 'right'} */ ('left') };
 
-export const stackOptions = {};
+export const keepLayoutBelow = {};
 
 export const listProps = /** @type {const} */ ({ keyboardShouldPersistTaps: 'handled' });
 

@@ -7,8 +7,8 @@ export const initialMetrics = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
-/** A detached screen has no layout, and a list that measures its rows as zero there draws more for ever. */
-export const stackOptions = { detachPreviousScreen: false };
+/** A screen's option. A browser gives a detached screen no layout, where a phone keeps it. */
+export const keepLayoutBelow = { detachPreviousScreen: false };
 
 export const listProps = {};
 

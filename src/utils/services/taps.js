@@ -17,6 +17,7 @@ export function takeTap(event, repeats = false) {
   const tap = { x: touch.pageX, y: touch.pageY, time: touch.timestamp ?? event.timeStamp, repeats };
   if (lastTap && isSecondOfDouble(lastTap, tap)) return false;
   lastTap = tap;
-  if (!repeats) shieldSpot(tap);
+  // After the tap's own action, which it must not hold up.
+  if (!repeats) queueMicrotask(() => shieldSpot(tap));
   return true;
 }
