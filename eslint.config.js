@@ -52,7 +52,7 @@ export default [
   restrict(['src/navigation/**'], [deviceLibraries]),
   restrict(['src/screens/**'], [deviceLibraries, layers('navigation')]),
   restrict(['src/components/**'], [deviceLibraries, layers('navigation', 'screens')]),
-  restrict(['src/components/Text.js'], [deviceLibraries, layers('navigation', 'screens')], [deviceApis]),
+  restrict(['src/components/ui/Text.js'], [deviceLibraries, layers('navigation', 'screens')], [deviceApis]),
   restrict(['src/utils/**'], [deviceLibraries, aboveUtils]),
   restrict(['src/utils/platform/**'], [aboveUtils], []),
   restrict(['src/utils/{domain,data,i18n}/**'], [deviceLibraries, aboveUtils, impure]),

@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/navigation/App';
 import { linkedSurah } from './src/navigation/linking';
+import { logged } from './src/utils/core/log';
 import { device } from './src/utils/platform/device';
 import { beforeLaunch, watchUncaughtErrors } from './src/utils/platform/shell';
 import { createServices } from './src/utils/services';
-import { logged } from './src/utils/services/log';
 
 beforeLaunch();
 const services = createServices(device);

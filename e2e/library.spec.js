@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import { toArabicDigits } from '../src/utils/domain/arabic.js';
+import { toArabicDigits } from '../src/utils/core/rules/arabic.js';
 import { button, expect, killAndReopen, shownText, test } from './app.js';
 
 const find = (name, sql) => new Database(`content/${name}.db`, { readonly: true }).prepare(sql).get();

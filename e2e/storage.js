@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
-import { chromiumOptions, PHONE_VIEWPORT } from '../scripts/lib/chromium.js';
 import editions from '../content/editions.js';
-import { writeBackup } from '../src/utils/domain/backupFile.js';
+import { chromiumOptions, PHONE_VIEWPORT } from '../scripts/lib/chromium.js';
+import { writeBackup } from '../src/utils/storage/backup/rules/file.js';
 import { serveMedia } from '../test/mediaServer.js';
 import { addVideos, offerPack, packedDatabase, sha256 } from '../test/packs.js';
 import { button, test as base } from './app.js';

@@ -23,17 +23,17 @@ function basisAfter(sql, searchRules = readSearchRules()) {
 test("the schema follows the search index's rules, and not their comments", (t) => {
   const { root } = operator(t);
   function schemaAfter(file, from, to) {
-    const modules = withImports(['scripts/content/searchIndex.js', 'src/utils/domain/searchKey.js']);
+    const modules = withImports(['scripts/content/searchIndex.js', 'src/utils/core/rules/searchKey.js']);
     modules.forEach((name) => cpSync(name, path.join(root, name)));
     const source = readFileSync(file, 'utf8');
     assert.ok(source.includes(from));
     writeFileSync(path.join(root, file), source.replace(from, to));
     return basisAfter('', readSearchRules(root)).schema;
   }
-  assert.equal(schemaAfter('src/utils/domain/arabic.js', '/** ', '/** Reworded. '), editions.catalog.schema);
-  assert.notEqual(schemaAfter('src/utils/domain/arabic.js', "'ك'", "'ق'"), editions.catalog.schema);
-  assert.notEqual(schemaAfter('src/utils/domain/search/varints.js', '>>= 7', '>>= 6'), editions.catalog.schema);
-  assert.notEqual(schemaAfter('src/utils/domain/searchKey.js', 'toLowerCase', 'toUpperCase'), editions.catalog.schema);
+  assert.equal(schemaAfter('src/utils/core/rules/arabic.js', '/** ', '/** Reworded. '), editions.catalog.schema);
+  assert.notEqual(schemaAfter('src/utils/core/rules/arabic.js', "'ك'", "'ق'"), editions.catalog.schema);
+  assert.notEqual(schemaAfter('src/utils/search/rules/varints.js', '>>= 7', '>>= 6'), editions.catalog.schema);
+  assert.notEqual(schemaAfter('src/utils/core/rules/searchKey.js', 'toLowerCase', 'toUpperCase'), editions.catalog.schema);
 });
 
 test("the books' hash follows the texts, and not the lists of recordings", () => {

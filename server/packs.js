@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import Database from 'better-sqlite3';
 
 /**
- * @typedef {import('../src/utils/domain/pack.js').PackedName} DatabaseName
- * @typedef {import('../src/utils/domain/pack.js').PackFile & { books?: string }} PackFile
+ * @typedef {import('../src/utils/storage/packs/rules.js').PackedName} DatabaseName
+ * @typedef {import('../src/utils/storage/packs/rules.js').PackFile & { books?: string }} PackFile
  * @typedef {{ version: number, databases: PackFile[] }} Pack
  */
 

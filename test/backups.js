@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { readTables } from '../src/utils/data/backup';
-import { createBackup } from '../src/utils/services/backup';
+import { createBackup } from '../src/utils/storage/backup/service';
+import { readTables } from '../src/utils/storage/backup/sql';
 import { eraseAll } from './expoSqlite';
 import { launch } from './phone';
 

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { createDownloads } from '../src/utils/downloads/service';
 import { openFolder } from '../src/utils/platform/folder';
-import { createDownloads } from '../src/utils/services/downloads';
 import { disk } from './blobUtil';
 import { launch } from './phone';
 

@@ -83,5 +83,5 @@ test('work is skipped until an input or an output changes', async () => {
 });
 
 test("the app's code that the build imports is among its inputs", () => {
-  expect(withImports(['scripts/build-content.js'])).toContain(path.normalize('src/utils/domain/arabic.js'));
+  expect(withImports(['scripts/build-content.js'])).toContain(path.normalize('src/utils/core/rules/arabic.js'));
 });

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import { RECORDING_TABLES } from '../../src/utils/domain/edition.js';
+import { RECORDING_TABLES } from '../../src/utils/storage/rules.js';
 import { sha256 } from './sha256.js';
 
 /** @typedef {import('better-sqlite3').Database} Database */
-/** @typedef {import('../../src/utils/domain/edition.js').Edition} Edition */
+/** @typedef {import('../../src/utils/storage/rules.js').Edition} Edition */
 /** @typedef {Pick<Edition, 'schema' | 'release' | 'books'>} Basis What a pack's copy shares with the bundled one. */
 
 /** @param {string | Uint8Array} content */

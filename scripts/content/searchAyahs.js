@@ -1,4 +1,4 @@
-import { keyOf, spell, splitWords } from '../../src/utils/domain/search/words.js';
+import { keyOf, spell, splitWords } from '../../src/utils/search/rules/words.js';
 
 /** How many words of each spelling may stand for one another, as يا أيها does for يَٰٓأَيُّهَا. */
 const PAIRINGS = [
@@ -90,7 +90,7 @@ function withFewerAlefs(word) {
 }
 
 /**
- * Writes the index that src/utils/domain/search/ayahMatches.js describes.
+ * Writes the index that src/utils/search/rules/ayahMatches.js describes.
  * @param {import('better-sqlite3').Database} db
  * @param {{ plain: string, shown: string, copied: string }[]} ayahs
  */

@@ -1,7 +1,7 @@
-import { GAP } from '../../src/utils/domain/markedText.js';
-import { SIZE_UNIT } from '../../src/utils/domain/search/itemMatches.js';
-import { packNumbers } from '../../src/utils/domain/search/varints.js';
-import { keyOf, splitWords } from '../../src/utils/domain/search/words.js';
+import { GAP } from '../../src/utils/library/rules/markedText.js';
+import { SIZE_UNIT } from '../../src/utils/search/rules/itemMatches.js';
+import { packNumbers } from '../../src/utils/search/rules/varints.js';
+import { keyOf, splitWords } from '../../src/utils/search/rules/words.js';
 
 /** @typedef {{ doc: number, section: string, title: string, lead: string | null, body: string }} Item */
 
@@ -9,7 +9,7 @@ import { keyOf, splitWords } from '../../src/utils/domain/search/words.js';
 const toGaps = (rising) => rising.map((number, at) => number - (rising[at - 1] ?? 0));
 
 /**
- * Writes the index that src/utils/domain/search/itemMatches.js describes. Call it once every item is written.
+ * Writes the index that src/utils/search/rules/itemMatches.js describes. Call it once every item is written.
  * @param {import('better-sqlite3').Database} db
  */
 export function indexItems(db) {

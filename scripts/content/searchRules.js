@@ -1,7 +1,7 @@
 import { buildSync } from 'esbuild';
 
 /** What writes the index of items, and the keys of tracks and videos. */
-const MODULES = ['./scripts/content/searchIndex.js', './src/utils/domain/searchKey.js'];
+const MODULES = ['./scripts/content/searchIndex.js', './src/utils/core/rules/searchKey.js'];
 
 /**
  * The code that decides what a search index holds, without its comments, its layout or what it never calls. An app

@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
-import { MIGRATIONS } from '../../src/utils/data/migrations.js';
-import { PHRASES } from '../../src/utils/i18n/tasbih.js';
+import { MIGRATIONS } from '../../src/utils/storage/migrations/index.js';
+import { PHRASES } from '../../src/utils/tasbih/strings.js';
 
 const FIRST_NOON = new Date(2016, 0, 2, 12).getTime();
 const DAY_MS = 86_400_000;

@@ -1,8 +1,8 @@
 import Database from 'better-sqlite3';
-import { createSources, doubtfulLast } from '../../src/utils/data/search.js';
-import { isSearchable, parseQuery } from '../../src/utils/domain/search/query.js';
+import { isSearchable, parseQuery } from '../../src/utils/search/rules/query.js';
+import { createSources, doubtfulLast } from '../../src/utils/search/sql/sources.js';
 
-/** @typedef {import('../../src/utils/data/database.js').Database} ContentDatabase */
+/** @typedef {import('../../src/utils/storage/sql/database.js').Database} ContentDatabase */
 
 /**
  * A built database, with as much of the app's interface as reading needs.
@@ -24,7 +24,7 @@ export function openSearch() {
   const sources = createSources((name, task) => task((opened[name] ??= openContent(name))));
   return {
     types: sources.flatMap(({ types }) => types),
-    /** @type {(text: string, type?: string) => Promise<import('../../src/utils/data/search.js').Group[]>} */
+    /** @type {(text: string, type?: string) => Promise<import('../../src/utils/search/sql/sources.js').Group[]>} */
     async find(text, type) {
       const query = parseQuery(text);
       if (!isSearchable(query)) return [];

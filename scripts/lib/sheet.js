@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { stripVTControlCharacters } from 'node:util';
 import { legacyHookDecode as decode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { CsvError, parse } from 'csv-parse/sync';
-import { searchKey } from '../../src/utils/domain/searchKey.js';
+import { searchKey } from '../../src/utils/core/rules/searchKey.js';
 import { isGarbled } from './garbled.js';
 import { InputError } from './inputError.js';
 

@@ -3,7 +3,7 @@ import { importIslamHouse } from '../../scripts/content/media/islamHouse.js';
 import { writeRecordings } from '../../scripts/content/media/tables.js';
 import { sha256 } from '../../scripts/content/sha256.js';
 import { InputError } from '../../scripts/lib/inputError.js';
-import { isLaterRelease } from '../../src/utils/domain/edition.js';
+import { isLaterRelease } from '../../src/utils/storage/rules.js';
 import { PACK_KEY, readBundled, readCatalog, readPack, withDatabase } from '../packs.js';
 import { folderStore } from '../store.js';
 import { readRecordings } from './recordings.js';

@@ -1,5 +1,5 @@
-import { MARKS } from '../../src/utils/domain/search/words.js';
-import { UNSTEMMED } from '../../src/utils/domain/search/stems.js';
+import { UNSTEMMED } from '../../src/utils/search/rules/stems.js';
+import { MARKS } from '../../src/utils/search/rules/words.js';
 
 const LETTERS = ['ٱ=>ا', 'ؤ=>و', 'ئ=>ي', 'ی=>ي', 'ے=>ي', 'ک=>ك', 'ہ=>ه', 'ھ=>ه', 'ۃ=>ه', 'ە=>ه'];
 

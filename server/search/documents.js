@@ -1,10 +1,10 @@
 import Database from 'better-sqlite3';
 import { sha256 } from '../../scripts/content/sha256.js';
 import { InputError } from '../../scripts/lib/inputError.js';
-import { readWordsOfAyahs } from '../../src/utils/data/ayahs.js';
-import { GAP } from '../../src/utils/domain/markedText.js';
-import { PACKED, parsePack } from '../../src/utils/domain/pack.js';
-import { spell, splitWords } from '../../src/utils/domain/search/words.js';
+import { GAP } from '../../src/utils/library/rules/markedText.js';
+import { readWordsOfAyahs } from '../../src/utils/quran/sql.js';
+import { spell, splitWords } from '../../src/utils/search/rules/words.js';
+import { PACKED, parsePack } from '../../src/utils/storage/packs/rules.js';
 import { readBundled } from '../packs.js';
 
 /** @typedef {{ type: string, id: string, title: string, body: string }} Document */

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { InputError } from '../../scripts/lib/inputError.js';
-import { TIMEOUT_MS } from '../../src/utils/data/searchService.js';
+import { TIMEOUT_MS } from '../../src/utils/search/sql/onlineRequest.js';
 import { DEFINITION } from './definition.js';
 import { Refusal } from './service.js';
 

@@ -3,13 +3,13 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../components/theme';
-import { allowsAds } from '../utils/domain/adPolicy';
-import { usePlayback } from '../utils/hooks/player';
-import { useService, useServices, useStore } from '../utils/hooks/services';
+import { allowsAds } from '../utils/ads/rules';
+import { createAds, isAudioOn } from '../utils/ads/service';
+import { usePlayback } from '../utils/audio/hooks/player';
+import { useService, useServices, useStore } from '../utils/core/hooks/services';
 import { Banner } from '../utils/platform/ads';
-import { createAds, isAudioOn } from '../utils/services/ads';
 
-/** @param {{ place: import('../utils/domain/adPolicy').Place, isAboveTabs: boolean }} props */
+/** @param {{ place: import('../utils/ads/rules').Place, isAboveTabs: boolean }} props */
 export function Ads({ place, isAboveTabs }) {
   const ads = useService(createAds);
   const { bottom } = useSafeAreaInsets();

@@ -1,11 +1,11 @@
 import { startTransition, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { NoticeTimers } from '../components/NoticeBar';
 import { noteSchemeInUse, SchemeContext } from '../components/theme';
 import { PALETTES } from '../components/theme/tokens';
+import { NoticeTimers } from '../components/ui/NoticeBar';
 import { LaunchProblem } from '../screens/launch/LaunchProblem';
-import { ServicesContext, useSetting } from '../utils/hooks/services';
+import { ServicesContext, useSetting } from '../utils/core/hooks/services';
 import { afterLaunch, initialMetrics, paintShell, rightToLeft } from '../utils/platform/shell';
 import { keyboardAvoidance, useSystemScheme } from '../utils/platform/system';
 import { FaultBoundary } from './FaultBoundary';

@@ -7,7 +7,7 @@ import { Linking, Share } from 'react-native';
 import { importDatabaseFromAssetAsync, openDatabaseAsync, pathOf } from '../../test/expoSqlite';
 import { launch } from '../../test/phone';
 import { layOutLists, openApp, press, settle } from '../../test/screens';
-import { MIGRATIONS } from '../utils/data/migrations';
+import { MIGRATIONS } from '../utils/storage/migrations';
 
 async function openSheetAt112() {
   const services = await openApp('quran/112');

@@ -1,11 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
 import { Component, use } from 'react';
-import { CopyDetails } from '../components/CopyDetails';
-import { Failure } from '../components/Message';
-import { Screen } from '../components/Screen';
-import { useStringsOf } from '../utils/hooks/services';
-import { faultStrings } from '../utils/i18n/fault';
-import { logError } from '../utils/services/log';
+import { CopyDetails } from '../components/ui/CopyDetails';
+import { Failure } from '../components/ui/Message';
+import { Screen } from '../components/ui/Screen';
+import { useStringsOf } from '../utils/core/hooks/services';
+import { logError } from '../utils/core/log';
+import { faultStrings } from '../utils/core/strings/fault';
 
 /**
  * Shows a way back, and a second try, in place of whatever throws while it is drawn.

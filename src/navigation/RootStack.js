@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
-import { NotFound } from '../components/NotFound';
 import { useColors } from '../components/theme';
+import { NotFound } from '../components/ui/NotFound';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
-import { useStrings } from '../utils/hooks/services';
+import { useStrings } from '../utils/core/hooks/services';
 import { keepLayoutBelow } from '../utils/platform/shell';
 import { later } from './later';
 import { linking } from './linking';
@@ -13,7 +13,7 @@ import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 import { useWarmUp } from './useWarmUp';
 
-/** @type {ReturnType<typeof createStackNavigator<import('../utils/hooks/routes').Routes>>} */
+/** @type {ReturnType<typeof createStackNavigator<import('../utils/core/hooks/routes').Routes>>} */
 const Stack = createStackNavigator();
 
 const LAYOUT = screenLayout({ isAboveTabs: false });

@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/Icon';
-import { MiniPlayer } from '../components/MiniPlayer';
-import { Text } from '../components/Text';
+import { MiniPlayer } from '../components/audio/MiniPlayer';
 import { centered, column, space, themedStyles } from '../components/theme';
-import { Touchable } from '../components/Touchable';
-import { useStrings } from '../utils/hooks/services';
+import { Icon } from '../components/ui/Icon';
+import { Text } from '../components/ui/Text';
+import { Touchable } from '../components/ui/Touchable';
+import { useStrings } from '../utils/core/hooks/services';
 import { TAB_ROLE } from '../utils/platform/access';
 import { keepFocus } from '../utils/platform/focus';
 
-/** @typedef {keyof import('../utils/hooks/routes').TabRoutes} TabName */
+/** @typedef {keyof import('../utils/core/hooks/routes').TabRoutes} TabName */
 /** @typedef {import('@react-navigation/bottom-tabs').BottomTabBarProps['navigation']} Navigation */
 
 /** Each tab's string, icon and icon when chosen. */

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { IndexScreen } from '../screens/quran/IndexScreen';
-import { useWasShown } from '../utils/hooks/useWasShown';
+import { useWasShown } from '../utils/core/hooks/useWasShown';
 import { later } from './later';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 import { useIsWarm } from './useWarmUp';
 
-/** @type {ReturnType<typeof createBottomTabNavigator<import('../utils/hooks/routes').TabRoutes>>} */
+/** @type {ReturnType<typeof createBottomTabNavigator<import('../utils/core/hooks/routes').TabRoutes>>} */
 const Tab = createBottomTabNavigator();
 
 const LAYOUT = screenLayout({ isAboveTabs: true });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { google } from '../../test/mobileAds';
 import { openApp, press, settle } from '../../test/screens';
-import { createPlayer } from '../utils/services/player';
+import { createPlayer } from '../utils/audio/player';
 
 const MINUTE = 60_000;
 const TRACK = {

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
-import { Loaded } from '../components/Loaded';
-import { useStore } from '../utils/hooks/services';
-import { logError } from '../utils/services/log';
-import { createStore } from '../utils/services/store';
+import { Loaded } from '../components/ui/Loaded';
+import { useStore } from '../utils/core/hooks/services';
+import { logError } from '../utils/core/log';
+import { createStore } from '../utils/core/store';
 
 /** @typedef {typeof import('./laterScreens')} Screens */
 
 const screens = createStore(
-  /** @type {import('../utils/hooks/queries').Query<Screens>} */ ({
+  /** @type {import('../utils/core/hooks/queries').Query<Screens>} */ ({
     value: undefined,
     error: null,
     reload: fetchScreens,

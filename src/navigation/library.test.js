@@ -6,8 +6,8 @@ import { passageAt } from '../../scripts/content/texts/quotations';
 import { openDatabaseAsync } from '../../test/expoSqlite';
 import { launch } from '../../test/phone';
 import { settle } from '../../test/screens';
-import { List } from '../components/List';
-import { addFavourite, FAVOURITES, listFavourites } from '../utils/data/favourites';
+import { List } from '../components/ui/List';
+import { addFavourite, FAVOURITES, listFavourites } from '../utils/favourites/sql';
 import { App } from './App';
 
 beforeEach(() => jest.setSystemTime(new Date(2027, 0, 5, 23, 50)));

@@ -1,8 +1,8 @@
-import { parseAyahRef } from '../utils/domain/quran';
 import { getLaunchLink } from '../utils/platform/system';
+import { parseAyahRef } from '../utils/quran/rules/quran';
 import { LINKS } from './links';
 
-/** @type {import('@react-navigation/native').LinkingOptions<import('../utils/hooks/routes').Routes>} */
+/** @type {import('@react-navigation/native').LinkingOptions<import('../utils/core/hooks/routes').Routes>} */
 export const linking = {
   prefixes: ['qurancompanion://'],
   config: {

@@ -2,7 +2,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { openApp, press, settle } from '../../test/screens';
-import { listAttempts } from '../utils/data/quiz';
+import { listAttempts } from '../utils/quiz/sql';
 
 const SAVE_FAILED = /^تعذّر الحفظ/;
 

@@ -5,7 +5,7 @@ import { hasAds } from '../utils/platform/ads';
 import { Ads } from './Ads';
 import { FaultBoundary } from './FaultBoundary';
 
-/** @typedef {{ route: import('../utils/domain/adPolicy').Place, children: import('react').ReactElement }} Layout */
+/** @typedef {{ route: import('../utils/ads/rules').Place, children: import('react').ReactElement }} Layout */
 
 /**
  * What a navigator puts around each screen. Every ad comes through here, so no screen can show one by itself.

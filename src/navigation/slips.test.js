@@ -2,10 +2,10 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launch } from '../../test/phone';
 import { layOutLists, openApp, press, settle } from '../../test/screens';
-import { listDeeds, saveDeed } from '../utils/data/deeds';
-import { listEntries } from '../utils/data/paradise';
-import { logError } from '../utils/services/log';
-import { createTasbih } from '../utils/services/tasbih';
+import { logError } from '../utils/core/log';
+import { listDeeds, saveDeed } from '../utils/deeds/sql';
+import { listEntries } from '../utils/garden/sql';
+import { createTasbih } from '../utils/tasbih/service';
 
 let clock = 0;
 /** A finger's press, as a phone reports it. */

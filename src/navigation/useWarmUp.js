@@ -2,7 +2,7 @@ import { startTransition, useEffect, useState } from 'react';
 import { AyahList } from '../screens/reader/AyahList';
 import { AyahSheet } from '../screens/reader/AyahSheet';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
-import { useServices } from '../utils/hooks/services';
+import { useServices } from '../utils/core/hooks/services';
 import { fetchScreens } from './later';
 
 /** Once the first screen is painted, and before a finger can reach another. */

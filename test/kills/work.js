@@ -2,15 +2,15 @@
 // the user would find.
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { readTables } from '../../src/utils/data/backup';
-import { deleteDeed, saveDeed, setEntry } from '../../src/utils/data/deeds';
-import { saveAttempt } from '../../src/utils/data/quiz';
+import { deleteDeed, saveDeed, setEntry } from '../../src/utils/deeds/sql';
+import { createDownloads } from '../../src/utils/downloads/service';
+import { createFavourites } from '../../src/utils/favourites/service';
 import { openFolder } from '../../src/utils/platform/folder';
-import { createBackup } from '../../src/utils/services/backup';
-import { createDownloads } from '../../src/utils/services/downloads';
-import { createFavourites } from '../../src/utils/services/favourites';
-import { createTasbih } from '../../src/utils/services/tasbih';
-import { createUpdates } from '../../src/utils/services/updates';
+import { saveAttempt } from '../../src/utils/quiz/sql';
+import { createBackup } from '../../src/utils/storage/backup/service';
+import { readTables } from '../../src/utils/storage/backup/sql';
+import { createUpdates } from '../../src/utils/storage/packs/service';
+import { createTasbih } from '../../src/utils/tasbih/service';
 import { pathOf } from '../expoSqlite';
 import { sha256 } from '../packs';
 

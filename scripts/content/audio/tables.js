@@ -1,4 +1,4 @@
-import { recordingKey, searchKey } from '../../../src/utils/domain/searchKey.js';
+import { recordingKey, searchKey } from '../../../src/utils/core/rules/searchKey.js';
 
 /**
  * @typedef {object} ImportedTrack
@@ -17,7 +17,7 @@ import { recordingKey, searchKey } from '../../../src/utils/domain/searchKey.js'
  * A recording of the Qur'an lists its surahs, and its tracks are derived. Any other collection lists its tracks.
  * @typedef {object} ImportedCollection
  * @property {string} id
- * @property {import('../../../src/utils/domain/track.js').TrackKind} kind
+ * @property {import('../../../src/utils/audio/rules/track.js').TrackKind} kind
  * @property {{ id: string, name: string }} speaker
  * @property {string} title
  * @property {boolean} [isUnlisted] Reached only from its texts. It is stored with no position.

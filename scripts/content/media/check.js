@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { isMarkup, isSameFile } from '../../../src/utils/domain/transfer.js';
+import { isMarkup, isSameFile } from '../../../src/utils/storage/transfer/rules.js';
 import { SAMPLES_FILE } from './samples.js';
 
 /** @typedef {import('./samples.js').Sample} Sample */

@@ -1,5 +1,5 @@
 // Turns an item of IslamHouse's API, live or recorded, into sermons or videos.
-import { parseWholeNumber } from '../../../src/utils/domain/arabic.js';
+import { parseWholeNumber } from '../../../src/utils/core/rules/arabic.js';
 import { sha256 } from '../sha256.js';
 import { tidy } from '../texts/text.js';
 

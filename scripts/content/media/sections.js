@@ -1,4 +1,4 @@
-import { parseWholeNumber } from '../../../src/utils/domain/arabic.js';
+import { parseWholeNumber } from '../../../src/utils/core/rules/arabic.js';
 import { InputError } from '../../lib/inputError.js';
 import { readRows, readSheet, vocabulary } from '../../lib/sheet.js';
 

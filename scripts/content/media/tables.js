@@ -1,6 +1,6 @@
-import { JOIN_WITH_STARTER_LISTS } from '../../../src/utils/data/starterLists.js';
-import { fold } from '../../../src/utils/domain/arabic.js';
-import { recordingKey, searchKey } from '../../../src/utils/domain/searchKey.js';
+import { fold } from '../../../src/utils/core/rules/arabic.js';
+import { recordingKey, searchKey } from '../../../src/utils/core/rules/searchKey.js';
+import { JOIN_WITH_STARTER_LISTS } from '../../../src/utils/storage/sql/starterLists.js';
 import { AUDIO_TABLES, writeCollections } from '../audio/tables.js';
 import { sha256 } from '../sha256.js';
 

@@ -1,4 +1,4 @@
-import { DEFAULT_RECORDING_ID } from '../../../src/utils/domain/track.js';
+import { DEFAULT_RECORDING_ID } from '../../../src/utils/audio/rules/track.js';
 import { importRecordings } from '../audio/mp3quran.js';
 import { audioPart } from '../audio/tables.js';
 

@@ -5,8 +5,8 @@ import { skeleton, tidy } from '../texts/text.js';
  * Where a hadith is, and words by which to know it. The words are never shown: the text is the source's.
  * @typedef {{ reference: string, grading: string, knownBy: string }
  *   & ({ bukhari: number } | { file: string, idInBook: number })} Citation
- * @typedef {Pick<import('../../../src/utils/domain/paradise.js').Act, 'id' | 'title' | 'reward'>
- *   & Partial<import('../../../src/utils/domain/paradise.js').Act> & { evidence: Citation[] }} Listing
+ * @typedef {Pick<import('../../../src/utils/garden/rules.js').Act, 'id' | 'title' | 'reward'>
+ *   & Partial<import('../../../src/utils/garden/rules.js').Act> & { evidence: Citation[] }} Listing
  */
 
 const SAHIH = 'صحيح';

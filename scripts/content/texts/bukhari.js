@@ -1,4 +1,4 @@
-import { openingWords } from '../../../src/utils/domain/arabic.js';
+import { openingWords } from '../../../src/utils/core/rules/arabic.js';
 import { range, skeleton, tidy } from './text.js';
 
 /**
@@ -22,7 +22,7 @@ function numbersIn(reference) {
 /**
  * The source sets reported words between straight quotes. Where one of a pair is lost, no pair can be trusted.
  * @param {string} body
- * @returns {import('../../../src/utils/domain/markedText.js').Mark[]}
+ * @returns {import('../../../src/utils/library/rules/markedText.js').Mark[]}
  */
 function sayingsIn(body) {
   if (body.split('"').length % 2 === 0) return [];

@@ -1,4 +1,4 @@
-import { openingWords } from '../../../src/utils/domain/arabic.js';
+import { openingWords } from '../../../src/utils/core/rules/arabic.js';
 import { readSections } from './openiti.js';
 import { keyOf, tidy } from './text.js';
 

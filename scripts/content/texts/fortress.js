@@ -1,4 +1,4 @@
-import { joinMarked } from '../../../src/utils/domain/markedText.js';
+import { joinMarked } from '../../../src/utils/library/rules/markedText.js';
 import { ORNATE_OR_UTHMANI } from './quotations/conventions.js';
 import { basmala, passageAt, withQuotations } from './quotations/index.js';
 import { GAP, skeleton, tidy, withGuillemets } from './text.js';
@@ -11,7 +11,7 @@ import { GAP, skeleton, tidy, withGuillemets } from './text.js';
  * }} Row
  */
 /** @typedef {import('./tables.js').Item} Item */
-/** @typedef {import('../../../src/utils/domain/markedText.js').MarkedText} MarkedText */
+/** @typedef {import('../../../src/utils/library/rules/markedText.js').MarkedText} MarkedText */
 
 export const FORTRESS = 'fortress/hisn_elmoslem.db';
 /** The book has one chapter for both times. This edition gives the evening a copy of it, in the evening's words. */

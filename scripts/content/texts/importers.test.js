@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import { stepsOf } from '../../../src/utils/domain/dhikrSteps.js';
+import { stepsOf } from '../../../src/utils/library/rules/dhikrSteps.js';
 import { readReference, readSource, referenceTest } from '../../../test/reference.js';
 import { sha256 } from '../sha256.js';
 import { DHIKR } from './dhikr.js';

@@ -8,13 +8,13 @@
  * @property {string} [source]
  * @property {string} [link]
  * @property {number} [repeat]
- * @property {import('../../../src/utils/domain/dhikrSteps.js').StoredStep[]} [steps] Of a dhikr that has several.
+ * @property {import('../../../src/utils/library/rules/dhikrSteps.js').StoredStep[]} [steps] Of a dhikr that has several.
  * @property {string} [grading]
  * @property {string} [audioUrl]
  * @property {number} [number]
  * @property {number[]} [hadithNumbers] Every number that the record covers.
  * @property {{ surah: number, ayah: number, first: number }} [explains] An ayah, and the first ayah of its passage.
- * @property {import('../../../src/utils/domain/markedText.js').ItemMarks} [marks]
+ * @property {import('../../../src/utils/library/rules/markedText.js').ItemMarks} [marks]
  *
  * @typedef {{ id: string, name: string, note?: string, children?: Category[], items?: Item[] }} Category
  *

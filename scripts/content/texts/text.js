@@ -1,5 +1,5 @@
-import { fold } from '../../../src/utils/domain/arabic.js';
-import { GAP } from '../../../src/utils/domain/markedText.js';
+import { fold } from '../../../src/utils/core/rules/arabic.js';
+import { GAP } from '../../../src/utils/library/rules/markedText.js';
 import { sha256 } from '../sha256.js';
 
 export { GAP };

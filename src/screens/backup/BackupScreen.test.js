@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { openApp, press } from '../../../test/screens';
-import { DISK_FULL } from '../../utils/i18n/storage';
+import { DISK_FULL } from '../../utils/core/strings/diskFull';
 import { deleteDocumentCopies, pickDocument, saveDocument } from '../../utils/platform/documents';
 
 jest.mock('../../utils/platform/documents');

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Heading, Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { BOOK_PLACES } from '../../utils/data/bookPlaces';
-import { openingWords } from '../../utils/domain/arabic';
-import { sectionOf } from '../../utils/domain/library';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useSummaries } from '../../utils/hooks/useSummaries';
-import { backupStrings } from '../../utils/i18n/backup';
-import { deedsStrings } from '../../utils/i18n/deeds';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Heading, Text } from '../../components/ui/Text';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { openingWords } from '../../utils/core/rules/arabic';
+import { deedsStrings } from '../../utils/deeds/strings';
+import { useSummaries } from '../../utils/library/hooks';
+import { sectionOf } from '../../utils/library/rules/library';
+import { BOOK_PLACES } from '../../utils/library/sql/bookPlaces';
+import { libraryStrings } from '../../utils/library/strings';
+import { backupStrings } from '../../utils/storage/backup/strings';
 
-/** @typedef {import('../../utils/domain/merge/choices').Conflict} Conflict */
-/** @typedef {import('../../utils/services/backup').Choices} Choices */
+/** @typedef {import('../../utils/storage/backup/rules/choices').Conflict} Conflict */
+/** @typedef {import('../../utils/storage/backup/service').Choices} Choices */
 
 const SIDES = /** @type {const} */ (['device', 'file']);
 const SHOWN_AT_A_TIME = 10;

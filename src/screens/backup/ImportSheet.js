@@ -1,22 +1,22 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
-import { AlertText, Heading, Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
-import { localDate } from '../../utils/domain/hijri';
-import { isSameAyah } from '../../utils/domain/quran';
-import { useService, useServices, useStore, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { backupStrings } from '../../utils/i18n/backup';
-import { createBackup } from '../../utils/services/backup';
+import { Button } from '../../components/ui/Button';
+import { Sheet } from '../../components/ui/Sheet';
+import { AlertText, Heading, Text } from '../../components/ui/Text';
+import { localDate } from '../../utils/calendar/rules/hijri';
+import { useService, useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { isSameAyah } from '../../utils/quran/rules/quran';
+import { createBackup } from '../../utils/storage/backup/service';
+import { backupStrings } from '../../utils/storage/backup/strings';
 import { Conflicts } from './Conflicts';
 import { TaskOutcome } from './TaskOutcome';
 import { useTask } from './useTask';
 
 /**
  * @typedef {{
- *   backup: import('../../utils/services/backup').OpenBackup,
- *   conflicts: import('../../utils/domain/merge/choices').Conflict[],
+ *   backup: import('../../utils/storage/backup/service').OpenBackup,
+ *   conflicts: import('../../utils/storage/backup/rules/choices').Conflict[],
  * }} Opened
  */
 

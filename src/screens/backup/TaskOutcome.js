@@ -1,4 +1,4 @@
-import { AlertText } from '../../components/Text';
+import { AlertText } from '../../components/ui/Text';
 
 /** @param {{ outcome: import('./useTask').Outcome | null }} props */
 export const TaskOutcome = ({ outcome }) =>

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { logError } from '../../utils/services/log';
+import { logError } from '../../utils/core/log';
 
 /** @typedef {{ message: string, failed?: boolean }} Outcome */
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { List } from '../../components/List';
-import { NoBookmarks } from '../../components/NoBookmarks';
-import { Screen } from '../../components/Screen';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStore, useStrings } from '../../utils/hooks/services';
+import { NoBookmarks } from '../../components/quran/NoBookmarks';
+import { List } from '../../components/ui/List';
+import { Screen } from '../../components/ui/Screen';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStore, useStrings } from '../../utils/core/hooks/services';
 import { RemovableBookmark } from './RemovableBookmark';
 import { RemovalFocus, useRemovalFocus } from './removalFocus';
 

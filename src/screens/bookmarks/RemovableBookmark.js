@@ -1,12 +1,12 @@
 import { use } from 'react';
-import { BookmarkRow } from '../../components/BookmarkRow';
-import { IconButton } from '../../components/Button';
-import { useRemoveBookmark } from '../../utils/hooks/bookmarks';
-import { useServices, useStrings } from '../../utils/hooks/services';
+import { BookmarkRow } from '../../components/quran/BookmarkRow';
+import { IconButton } from '../../components/ui/Button';
+import { useRemoveBookmark } from '../../utils/bookmarks/hooks';
+import { useServices, useStrings } from '../../utils/core/hooks/services';
 import { RemovalFocus } from './removalFocus';
 import { SwipeToRemove } from './SwipeToRemove';
 
-/** @param {{ item: import('../../utils/data/bookmarks').Bookmark }} props */
+/** @param {{ item: import('../../utils/bookmarks/sql').Bookmark }} props */
 export function RemovableBookmark({ item: bookmark }) {
   const t = useStrings();
   const { reportFailedSave } = useServices();

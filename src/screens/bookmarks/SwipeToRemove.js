@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PanGestureHandler, State } from 'react-native-gesture-handler';
-import { Icon } from '../../components/Icon';
 import { row, space, themedStyles } from '../../components/theme';
+import { Icon } from '../../components/ui/Icon';
 
 const SWIPE_TO_REMOVE = 110;
 const SLOP = 10;

@@ -1,5 +1,5 @@
 import { createContext, useMemo } from 'react';
-import { useServices } from '../../utils/hooks/services';
+import { useServices } from '../../utils/core/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
 
 /** @typedef {import('react-native').View} View */

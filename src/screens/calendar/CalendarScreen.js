@@ -1,22 +1,22 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { HijriOffsetStepper } from '../../components/HijriOffsetStepper';
-import { Message } from '../../components/Message';
-import { Screen } from '../../components/Screen';
-import { Heading, Text } from '../../components/Text';
+import { HijriOffsetStepper } from '../../components/settings/HijriOffsetStepper';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
-import { addMonths, daysOfMonth, occasionsIn } from '../../utils/domain/calendar';
-import { localDate, toHijri } from '../../utils/domain/hijri';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useLive } from '../../utils/hooks/useSpoken';
-import { useToday } from '../../utils/hooks/useToday';
-import { calendarStrings } from '../../utils/i18n/calendar';
+import { Button, IconButton } from '../../components/ui/Button';
+import { Message } from '../../components/ui/Message';
+import { Screen } from '../../components/ui/Screen';
+import { Heading, Text } from '../../components/ui/Text';
+import { localDate, toHijri } from '../../utils/calendar/rules/hijri';
+import { addMonths, daysOfMonth, occasionsIn } from '../../utils/calendar/rules/months';
+import { calendarStrings } from '../../utils/calendar/strings/calendar';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useSetting, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useLive } from '../../utils/core/hooks/useSpoken';
+import { useToday } from '../../utils/core/hooks/useToday';
 import { moveFocus } from '../../utils/platform/focus';
 import { DayMark, MonthGrid } from './MonthGrid';
 
-/** @typedef {import('../../utils/domain/calendar').HijriMonth} HijriMonth */
+/** @typedef {import('../../utils/calendar/rules/months').HijriMonth} HijriMonth */
 
 export function CalendarScreen() {
   const navigation = useAppNavigation();

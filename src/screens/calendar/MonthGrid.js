@@ -1,18 +1,18 @@
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
 import { centered, RADIUS, space, themedStyles } from '../../components/theme';
-import { toWeeks } from '../../utils/domain/calendar';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useWeekStart } from '../../utils/hooks/useWeekStart';
-import { calendarStrings, SHORT_WEEKDAYS } from '../../utils/i18n/calendar';
+import { Text } from '../../components/ui/Text';
+import { toWeeks } from '../../utils/calendar/rules/months';
+import { calendarStrings, SHORT_WEEKDAYS } from '../../utils/calendar/strings/calendar';
+import { useWeekStart } from '../../utils/calendar/useWeekStart';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { dayGrid } from '../../utils/platform/dayGrid';
 
-/** @typedef {import('../../utils/domain/calendar').Day} Day */
+/** @typedef {import('../../utils/calendar/rules/months').Day} Day */
 
 // Seven columns must fit a small phone. Each day's label gives a screen reader the whole date.
 const LARGEST_SCALE = 1.3;
 
-/** @param {{ days: Day[], month: import('../../utils/domain/calendar').HijriMonth, today: Date }} props */
+/** @param {{ days: Day[], month: import('../../utils/calendar/rules/months').HijriMonth, today: Date }} props */
 export function MonthGrid({ days, month, today }) {
   const styles = useStyles();
   const { number } = useStrings();

@@ -1,12 +1,12 @@
-import { Button } from '../../components/Button';
-import { Message } from '../../components/Message';
-import { MAX_DEEDS } from '../../utils/domain/deeds';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { Button } from '../../components/ui/Button';
+import { Message } from '../../components/ui/Message';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { MAX_DEEDS } from '../../utils/deeds/rules/deeds';
+import { deedsStrings } from '../../utils/deeds/strings';
 
 /**
  * The way to add a deed: a button, or the whole empty state.
- * @param {{ count: number, onAdd: (blank: import('../../utils/domain/deeds').Deed) => void }} props
+ * @param {{ count: number, onAdd: (blank: import('../../utils/deeds/rules/deeds').Deed) => void }} props
  */
 export function AddDeed({ count, onAdd }) {
   const { newId, notice } = useServices();

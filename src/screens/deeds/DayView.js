@@ -1,19 +1,19 @@
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Message } from '../../components/Message';
-import { ProgressRing } from '../../components/ProgressRing';
-import { LiveText, Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { addOneToEntry, DEEDS, setEntry } from '../../utils/data/deeds';
-import { completion, dailyPercent, isDone } from '../../utils/domain/deeds';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { IconButton } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Message } from '../../components/ui/Message';
+import { ProgressRing } from '../../components/ui/ProgressRing';
+import { LiveText, Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { completion, dailyPercent, isDone } from '../../utils/deeds/rules/deeds';
+import { addOneToEntry, DEEDS, setEntry } from '../../utils/deeds/sql';
+import { deedsStrings } from '../../utils/deeds/strings';
 import { Summary } from './Summary';
 
-/** @typedef {import('../../utils/domain/deeds').DeedOnDay} DeedOnDay */
+/** @typedef {import('../../utils/deeds/rules/deeds').DeedOnDay} DeedOnDay */
 /** @typedef {(typing: { deed: DeedOnDay, day: string }) => void} OnType */
 
 const MARK_SIZE = 32;

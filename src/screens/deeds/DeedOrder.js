@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { LiveText, Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
-import { DEEDS, moveDeed } from '../../utils/data/deeds';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { IconButton } from '../../components/ui/Button';
+import { LiveText, Text } from '../../components/ui/Text';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { DEEDS, moveDeed } from '../../utils/deeds/sql';
+import { deedsStrings } from '../../utils/deeds/strings';
 
-/** @param {{ deeds: import('../../utils/domain/deeds').Deed[] }} props */
+/** @param {{ deeds: import('../../utils/deeds/rules/deeds').Deed[] }} props */
 export function DeedOrder({ deeds }) {
   const styles = useStyles();
   const { user, reportFailedSave } = useServices();

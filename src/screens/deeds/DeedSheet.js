@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Confirmation } from '../../components/ConfirmSheet';
-import { DiscardQuestion } from '../../components/DiscardQuestion';
-import { ErrorText, Field } from '../../components/Field';
-import { NumberField, numberIn } from '../../components/NumberField';
-import { Segments } from '../../components/Segments';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { countRecordedDays, DEEDS, deleteDeed, saveDeed } from '../../utils/data/deeds';
-import { TARGETS, titleProblem } from '../../utils/domain/deeds';
-import { cleanLine } from '../../utils/domain/note';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { Button } from '../../components/ui/Button';
+import { Confirmation } from '../../components/ui/ConfirmSheet';
+import { DiscardQuestion } from '../../components/ui/DiscardQuestion';
+import { ErrorText, Field } from '../../components/ui/Field';
+import { NumberField, numberIn } from '../../components/ui/NumberField';
+import { Segments } from '../../components/ui/Segments';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { cleanLine } from '../../utils/core/rules/note';
+import { TARGETS, titleProblem } from '../../utils/deeds/rules/deeds';
+import { countRecordedDays, DEEDS, deleteDeed, saveDeed } from '../../utils/deeds/sql';
+import { deedsStrings } from '../../utils/deeds/strings';
 
-/** @typedef {import('../../utils/domain/deeds').Deed} Deed */
+/** @typedef {import('../../utils/deeds/rules/deeds').Deed} Deed */
 
 const USUAL_TARGET = 10;
 

@@ -1,21 +1,21 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
-import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { Heading } from '../../components/Text';
 import { space } from '../../components/theme';
-import { DEEDS, listDeeds } from '../../utils/data/deeds';
-import { useUserData } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStringsOf } from '../../utils/hooks/services';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { Button } from '../../components/ui/Button';
+import { ListRow } from '../../components/ui/ListRow';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { Heading } from '../../components/ui/Text';
+import { useUserData } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { DEEDS, listDeeds } from '../../utils/deeds/sql';
+import { deedsStrings } from '../../utils/deeds/strings';
 import { AddDeed } from './AddDeed';
 import { DeedOrder } from './DeedOrder';
 import { DeedSheet } from './DeedSheet';
 
-/** @typedef {import('../../utils/domain/deeds').Deed} Deed */
+/** @typedef {import('../../utils/deeds/rules/deeds').Deed} Deed */
 
 const FIRST_ROWS = 12;
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { ProgressRing } from '../../components/ProgressRing';
-import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
-import { useStringsOf } from '../../utils/hooks/services';
-import { useLive } from '../../utils/hooks/useSpoken';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { ProgressRing } from '../../components/ui/ProgressRing';
+import { Text } from '../../components/ui/Text';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useLive } from '../../utils/core/hooks/useSpoken';
+import { deedsStrings } from '../../utils/deeds/strings';
 
 /** @param {{ percent: number, title: string, detail: string }} props */
 export function Summary({ percent, title, detail }) {

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/Field';
-import { NumberField, numberIn } from '../../components/NumberField';
-import { Sheet } from '../../components/Sheet';
-import { DEEDS, setEntry } from '../../utils/data/deeds';
-import { VALUES } from '../../utils/domain/deeds';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { Button } from '../../components/ui/Button';
+import { ErrorText } from '../../components/ui/Field';
+import { NumberField, numberIn } from '../../components/ui/NumberField';
+import { Sheet } from '../../components/ui/Sheet';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { VALUES } from '../../utils/deeds/rules/deeds';
+import { DEEDS, setEntry } from '../../utils/deeds/sql';
+import { deedsStrings } from '../../utils/deeds/strings';
 
-/** @param {{ deed: import('../../utils/domain/deeds').DeedOnDay, day: string, onClose: () => void }} props */
+/** @param {{ deed: import('../../utils/deeds/rules/deeds').DeedOnDay, day: string, onClose: () => void }} props */
 export function ValueSheet({ deed, day, onClose }) {
   const { user, now, explainFailedSave } = useServices();
   const shared = useStrings();

@@ -1,12 +1,12 @@
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { Message } from '../../components/Message';
-import { Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { averagePercent, dailyPercent, deedsOn, isDone } from '../../utils/domain/deeds';
-import { useStringsOf } from '../../utils/hooks/services';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { Message } from '../../components/ui/Message';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { averagePercent, dailyPercent, deedsOn, isDone } from '../../utils/deeds/rules/deeds';
+import { deedsStrings } from '../../utils/deeds/strings';
 import { Summary } from './Summary';
 
 /** The chart leaves room for no more on a phone. */
@@ -14,7 +14,7 @@ const FIRST_ROWS = 4;
 
 /**
  * @param {{
- *   records: import('../../utils/domain/deeds').DeedRecord[], week: string[], today: string,
+ *   records: import('../../utils/deeds/rules/deeds').DeedRecord[], week: string[], today: string,
  *   onOpenDay: (day: string) => void,
  * }} props
  */

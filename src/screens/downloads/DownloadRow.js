@@ -1,19 +1,19 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { DownloadButton } from '../../components/DownloadButton';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { DownloadButton } from '../../components/audio/DownloadButton';
 import { row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { useDownloadStatus } from '../../utils/hooks/downloads';
-import { useLazyPlayer, useTrackState } from '../../utils/hooks/player';
-import { useService, useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { downloadStrings } from '../../utils/i18n/downloads';
-import { createDownloads } from '../../utils/services/downloads';
+import { IconButton } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useLazyPlayer, useTrackState } from '../../utils/audio/hooks/player';
+import { useService, useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useDownloadStatus } from '../../utils/downloads/hooks';
+import { createDownloads } from '../../utils/downloads/service';
+import { downloadStrings } from '../../utils/downloads/strings';
 import { groupDownloads } from './groups';
 
-/** @typedef {import('../../utils/domain/download').Download} Download */
+/** @typedef {import('../../utils/downloads/rules').Download} Download */
 
 const ICONS = /** @type {const} */ ({
   queued: 'clock-outline',

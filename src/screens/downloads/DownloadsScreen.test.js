@@ -6,9 +6,9 @@ import { serveMedia } from '../../../test/mediaServer';
 import { connectTo } from '../../../test/netInfo';
 import { launch } from '../../../test/phone';
 import { App } from '../../navigation/App';
-import { useDownload } from '../../utils/hooks/downloads';
-import { ServicesContext } from '../../utils/hooks/services';
-import { createDownloads } from '../../utils/services/downloads';
+import { ServicesContext } from '../../utils/core/hooks/services';
+import { useDownload } from '../../utils/downloads/hooks';
+import { createDownloads } from '../../utils/downloads/service';
 
 // Jest lays nothing out, and a list stays hidden until its rows have a size.
 View.prototype.measure.mockImplementation((report) => report(0, 0, 390, 65, 0, 0));

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ProgressBar } from '../../components/ProgressBar';
-import { RemoveDownloadsSheet } from '../../components/RemoveDownloadsSheet';
-import { LiveText, Text } from '../../components/Text';
+import { RemoveDownloadsSheet } from '../../components/audio/RemoveDownloadsSheet';
 import { row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { readCollectionTitle } from '../../utils/data/audioCatalog';
-import { fractionOf, isPending, summarise } from '../../utils/domain/download';
-import { useObstacle } from '../../utils/hooks/downloads';
-import { useContent } from '../../utils/hooks/queries';
-import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
-import { downloadStrings } from '../../utils/i18n/downloads';
-import { createDownloads } from '../../utils/services/downloads';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { LiveText, Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { readCollectionTitle } from '../../utils/audio/sql/catalog';
+import { useContent } from '../../utils/core/hooks/queries';
+import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useObstacle } from '../../utils/downloads/hooks';
+import { fractionOf, isPending, summarise } from '../../utils/downloads/rules';
+import { createDownloads } from '../../utils/downloads/service';
+import { downloadStrings } from '../../utils/downloads/strings';
 
 /** @typedef {import('./groups').Group} Group */
 
@@ -69,7 +69,7 @@ export function GroupActions({ group: { title, downloads } }) {
   const [isAsking, setIsAsking] = useState(false);
   const failed = downloads.filter(({ state }) => state === 'failed').map(({ track }) => track);
   const pending = downloads.filter(isPending).map(({ id }) => id);
-  /** @type {(icon: import('../../components/Icon').IconName, label: string, onPress: () => void) => import('react').ReactNode} */
+  /** @type {(icon: import('../../components/ui/Icon').IconName, label: string, onPress: () => void) => import('react').ReactNode} */
   const action = (icon, label, onPress) => (
     <Button kind="plain" icon={icon} label={label} aria-label={t.forGroup(label, title)} onPress={onPress} />
   );

@@ -1,4 +1,4 @@
-/** @typedef {import('../../utils/domain/download').Download} Download */
+/** @typedef {import('../../utils/downloads/rules').Download} Download */
 /** @typedef {{ id: string, title: string, downloads: Download[] }} Group */
 
 /** @param {Download} download */

@@ -1,15 +1,15 @@
-import { SpeakerRow } from '../../components/SpeakerRow';
-import { TrackRow } from '../../components/TrackRow';
-import { readSpeakers, readTracks } from '../../utils/data/audioCatalog';
-import { FAVOURITES, listFavourites } from '../../utils/data/favourites';
-import { RECITER } from '../../utils/hooks/listen';
-import { useContentQuery } from '../../utils/hooks/queries';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { listenStrings } from '../../utils/i18n/listen';
+import { SpeakerRow } from '../../components/audio/SpeakerRow';
+import { TrackRow } from '../../components/audio/TrackRow';
+import { RECITER } from '../../utils/audio/hooks/catalog';
+import { readSpeakers, readTracks } from '../../utils/audio/sql/catalog';
+import { listenStrings } from '../../utils/audio/strings/listen';
+import { useContentQuery } from '../../utils/core/hooks/queries';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { FAVOURITES, listFavourites } from '../../utils/favourites/sql';
 import { FavouriteList } from './FavouriteList';
 import { RemoveFavourite } from './RemoveFavourite';
 
-/** @typedef {import('../../utils/domain/track').Track} Track */
+/** @typedef {import('../../utils/audio/rules/track').Track} Track */
 
 /** Reciters, then tracks, each newest first. The tracks play on through one another. */
 export function FavouriteAudio() {
@@ -28,7 +28,7 @@ export function FavouriteAudio() {
   return <FavouriteList query={useContentQuery(FAVOURITES, load, FAVOURITES)} Row={Row} rowHeight={79} empty={t} />;
 }
 
-/** @param {{ item: import('../../utils/domain/track').Speaker | { id: string, track: Track, queue: Track[] } }} props */
+/** @param {{ item: import('../../utils/audio/rules/track').Speaker | { id: string, track: Track, queue: Track[] } }} props */
 function Row({ item }) {
   if (!('track' in item)) return <SpeakerRow item={item} />;
   const heart = <RemoveFavourite type="track" id={item.id} name={item.track.title} />;

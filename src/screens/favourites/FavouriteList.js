@@ -1,14 +1,14 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { List } from '../../components/List';
-import { Loaded } from '../../components/Loaded';
-import { Message } from '../../components/Message';
+import { List } from '../../components/ui/List';
+import { Loaded } from '../../components/ui/Loaded';
+import { Message } from '../../components/ui/Message';
 import { FocusHolder } from './RemoveFavourite';
 
 /**
  * @template {{ id: string }} Item
  * @param {{
- *   query: import('../../utils/hooks/queries').Query<Item[]>, Row: import('react').ComponentType<{ item: Item }>,
+ *   query: import('../../utils/core/hooks/queries').Query<Item[]>, Row: import('react').ComponentType<{ item: Item }>,
  *   rowHeight: number, empty: { noFavourites: string, noFavouritesHelp: string },
  * }} props
  */

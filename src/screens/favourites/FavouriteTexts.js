@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { FAVOURITES, listFavourites } from '../../utils/data/favourites';
-import { openingWords } from '../../utils/domain/arabic';
-import { previewOf, SECTIONS } from '../../utils/domain/library';
-import { useStringsOf } from '../../utils/hooks/services';
-import { useSummaries } from '../../utils/hooks/useSummaries';
-import { useVisitItem } from '../../utils/hooks/useVisitItem';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { openingWords } from '../../utils/core/rules/arabic';
+import { FAVOURITES, listFavourites } from '../../utils/favourites/sql';
+import { useSummaries } from '../../utils/library/hooks';
+import { previewOf, SECTIONS } from '../../utils/library/rules/library';
+import { libraryStrings } from '../../utils/library/strings';
+import { useVisitItem } from '../../utils/library/useVisitItem';
 import { FavouriteList } from './FavouriteList';
 import { RemoveFavourite } from './RemoveFavourite';
 
@@ -18,7 +18,7 @@ export function FavouriteTexts() {
   return <FavouriteList query={query} Row={FavouriteText} rowHeight={100} empty={t} />;
 }
 
-/** @param {{ item: import('../../utils/data/library').Summary }} props */
+/** @param {{ item: import('../../utils/library/sql/texts').Summary }} props */
 function FavouriteText({ item }) {
   const styles = useStyles();
   const visit = useVisitItem();

@@ -1,9 +1,9 @@
-import { VIDEO_ROW_HEIGHT, VideoRow } from '../../components/VideoRow';
-import { FAVOURITES, listFavourites } from '../../utils/data/favourites';
-import { readVideos } from '../../utils/data/videos';
-import { useContentQuery } from '../../utils/hooks/queries';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { watchStrings } from '../../utils/i18n/watch';
+import { VIDEO_ROW_HEIGHT, VideoRow } from '../../components/video/VideoRow';
+import { useContentQuery } from '../../utils/core/hooks/queries';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { FAVOURITES, listFavourites } from '../../utils/favourites/sql';
+import { readVideos } from '../../utils/video/sql';
+import { watchStrings } from '../../utils/video/strings';
 import { FavouriteList } from './FavouriteList';
 import { RemoveFavourite } from './RemoveFavourite';
 
@@ -25,7 +25,7 @@ export function FavouriteVideos() {
   );
 }
 
-/** @param {{ item: import('../../utils/data/videos').Video }} props */
+/** @param {{ item: import('../../utils/video/sql').Video }} props */
 function Row({ item }) {
   const heart = <RemoveFavourite type="video" id={item.id} name={item.title} />;
   return <VideoRow item={item} action={heart} />;

@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
-import { IconButton } from '../../components/Button';
-import { addFavourite, FAVOURITES, removeFavourite } from '../../utils/data/favourites';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
+import { IconButton } from '../../components/ui/Button';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { addFavourite, FAVOURITES, removeFavourite } from '../../utils/favourites/sql';
+import { libraryStrings } from '../../utils/library/strings';
 
 /** What takes the focus from a row that is about to go. */
 export const FocusHolder = createContext(
@@ -11,7 +11,7 @@ export const FocusHolder = createContext(
 
 /**
  * Removes a favourite, and offers to put it back where it was.
- * @param {{ type: import('../../utils/data/favourites').FavouriteType, id: string, name: string }} props
+ * @param {{ type: import('../../utils/favourites/sql').FavouriteType, id: string, name: string }} props
  */
 export function RemoveFavourite({ type, id, name }) {
   const { user, undo, reportFailedSave } = useServices();

@@ -1,11 +1,11 @@
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { adhkarTimeAt } from '../../utils/domain/adhkarTime';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStrings } from '../../utils/hooks/services';
-import { useMomentIn } from '../../utils/hooks/useToday';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStrings } from '../../utils/core/hooks/services';
+import { useMomentIn } from '../../utils/core/hooks/useToday';
+import { adhkarTimeAt } from '../../utils/library/rules/adhkarTime';
 
 /** The morning or the evening adhkar, by the hour. */
 export function AdhkarNow() {

@@ -1,18 +1,18 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Star } from '../../components/Star';
-import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { POSITIONS, readLatestPosition } from '../../utils/data/playback';
-import { readQueued } from '../../utils/data/queues';
-import { resumePoint } from '../../utils/domain/playback';
-import { useLazyPlayer, useProgress, useTrackState } from '../../utils/hooks/player';
-import { useContent, useUserData } from '../../utils/hooks/queries';
-import { useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
+import { Icon } from '../../components/ui/Icon';
+import { Star } from '../../components/ui/Star';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useLazyPlayer, useProgress, useTrackState } from '../../utils/audio/hooks/player';
+import { resumePoint } from '../../utils/audio/rules/playback';
+import { POSITIONS, readLatestPosition } from '../../utils/audio/sql/playback';
+import { readQueued } from '../../utils/audio/sql/queues';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useContent, useUserData } from '../../utils/core/hooks/queries';
+import { useStringsOf } from '../../utils/core/hooks/services';
 
-/** @typedef {import('../../utils/domain/playback').Progress} Progress */
+/** @typedef {import('../../utils/audio/rules/playback').Progress} Progress */
 
 /** The last track left unfinished. Someone who has never listened sees nothing, and opens no catalog. */
 export function ContinueListening() {

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { AyahExcerpt } from '../../components/AyahExcerpt';
-import { Icon } from '../../components/Icon';
-import { NumberStar } from '../../components/Star';
-import { Text } from '../../components/Text';
+import { AyahExcerpt } from '../../components/quran/AyahExcerpt';
 import { centered, RADIUS, row, space, TARGET, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { FIRST_AYAH } from '../../utils/domain/quran';
-import { useOpenReader } from '../../utils/hooks/routes';
-import { useServices, useStore, useStrings } from '../../utils/hooks/services';
+import { Icon } from '../../components/ui/Icon';
+import { NumberStar } from '../../components/ui/Star';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useOpenReader } from '../../utils/core/hooks/routes';
+import { useServices, useStore, useStrings } from '../../utils/core/hooks/services';
 import { hasAds } from '../../utils/platform/ads';
+import { FIRST_AYAH } from '../../utils/quran/rules/quran';
 
 export function ContinueReading() {
   const styles = useStyles();

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
-import { Text } from '../../components/Text';
 import { RADIUS, space, themedStyles, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
-import { localDate, toHijri } from '../../utils/domain/hijri';
-import { useSetting, useStrings } from '../../utils/hooks/services';
-import { useToday } from '../../utils/hooks/useToday';
+import { Text } from '../../components/ui/Text';
+import { localDate, toHijri } from '../../utils/calendar/rules/hijri';
+import { useSetting, useStrings } from '../../utils/core/hooks/services';
+import { useToday } from '../../utils/core/hooks/useToday';
 
 const TILE = 56;
 const LATTICE = [TILE / 2, TILE / 4].map((radius) => starPath(TILE / 2, TILE / 2, radius)).join('');

@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Screen } from '../../components/Screen';
 import { space } from '../../components/theme';
-import { useReadAhead } from '../../utils/hooks/useReadAhead';
+import { Screen } from '../../components/ui/Screen';
+import { useReadAhead } from '../../utils/quran/useReadAhead';
 import { AdhkarNow } from './AdhkarNow';
 import { ContinueListening } from './ContinueListening';
 import { ContinueReading } from './ContinueReading';

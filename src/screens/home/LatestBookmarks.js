@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { BookmarkRow } from '../../components/BookmarkRow';
-import { Button } from '../../components/Button';
-import { NoBookmarks } from '../../components/NoBookmarks';
-import { Heading } from '../../components/Text';
+import { BookmarkRow } from '../../components/quran/BookmarkRow';
+import { NoBookmarks } from '../../components/quran/NoBookmarks';
 import { row, TARGET } from '../../components/theme';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStore, useStrings } from '../../utils/hooks/services';
+import { Button } from '../../components/ui/Button';
+import { Heading } from '../../components/ui/Text';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStore, useStrings } from '../../utils/core/hooks/services';
 import { hasAds } from '../../utils/platform/ads';
 
 const SHOWN = 3;

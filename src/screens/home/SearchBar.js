@@ -1,9 +1,9 @@
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStrings } from '../../utils/hooks/services';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStrings } from '../../utils/core/hooks/services';
 
 export function SearchBar() {
   const styles = useStyles();

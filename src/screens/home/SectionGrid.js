@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Star } from '../../components/Star';
-import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStrings } from '../../utils/hooks/services';
+import { Icon } from '../../components/ui/Icon';
+import { Star } from '../../components/ui/Star';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStrings } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
 
 const BOOKS = /** @type {const} */ ([
@@ -45,7 +45,7 @@ export function SectionGrid() {
   );
 }
 
-/** @param {{ icon: import('../../components/Icon').IconName, label: string, onPress: () => void }} props */
+/** @param {{ icon: import('../../components/ui/Icon').IconName, label: string, onPress: () => void }} props */
 function Tile({ icon, label, onPress }) {
   const width = useFontScale() > LARGE_TEXT ? '50%' : '33.3%';
   return (

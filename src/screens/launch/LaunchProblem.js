@@ -1,6 +1,6 @@
-import { Failure, Message } from '../../components/Message';
-import { Screen } from '../../components/Screen';
-import { useServices, useStrings } from '../../utils/hooks/services';
+import { Failure, Message } from '../../components/ui/Message';
+import { Screen } from '../../components/ui/Screen';
+import { useServices, useStrings } from '../../utils/core/hooks/services';
 
 /** @param {{ status: 'otherTab' | 'failed' }} props */
 export function LaunchProblem({ status }) {

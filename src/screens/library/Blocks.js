@@ -1,8 +1,8 @@
 import { memo, startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useProseType } from '../../components/Prose';
+import { useProseType } from '../../components/quran/Prose';
 import { column, space } from '../../components/theme';
-import { offsetAt, positionAt, screenfulEnd } from '../../utils/domain/library';
+import { offsetAt, positionAt, screenfulEnd } from '../../utils/library/rules/library';
 import { useFontScale } from '../../utils/platform/access';
 
 const PAUSE_MS = 30;

@@ -1,23 +1,23 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { FilterBox } from '../../components/FilterBox';
-import { List } from '../../components/List';
-import { Loaded } from '../../components/Loaded';
-import { Message } from '../../components/Message';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { column, space } from '../../components/theme';
-import { UnseenStatus } from '../../components/UnseenStatus';
-import { readContents } from '../../utils/data/library';
-import { openingWords } from '../../utils/domain/arabic';
-import { SECTIONS } from '../../utils/domain/library';
-import { useContent } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
-import { createAdhkar } from '../../utils/services/adhkar';
-import { logged } from '../../utils/services/log';
+import { Button, IconButton } from '../../components/ui/Button';
+import { FilterBox } from '../../components/ui/FilterBox';
+import { List } from '../../components/ui/List';
+import { Loaded } from '../../components/ui/Loaded';
+import { Message } from '../../components/ui/Message';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { UnseenStatus } from '../../components/ui/UnseenStatus';
+import { useContent } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { logged } from '../../utils/core/log';
+import { openingWords } from '../../utils/core/rules/arabic';
+import { createAdhkar } from '../../utils/library/adhkarService';
+import { SECTIONS } from '../../utils/library/rules/library';
+import { readContents } from '../../utils/library/sql/texts';
+import { libraryStrings } from '../../utils/library/strings';
 import { EntryRow } from './EntryRow';
 import { GoToHadith } from './GoToHadith';
 import { Missing } from './Missing';
@@ -25,7 +25,7 @@ import { ResumeReading } from './ResumeReading';
 import { useHasRoom } from './useHasRoom';
 import { useTitleFilter } from './useTitleFilter';
 
-/** @typedef {import('../../utils/domain/library').Section} Section */
+/** @typedef {import('../../utils/library/rules/library').Section} Section */
 
 const MOST_UNFILTERED = 12;
 const MOST_TYPED = 100;

@@ -1,19 +1,19 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Prose } from '../../components/Prose';
-import { Text } from '../../components/Text';
+import { Prose } from '../../components/quran/Prose';
 import { row, space, TARGET, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { paragraphsOf } from '../../utils/domain/markedText';
-import { useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { paragraphsOf } from '../../utils/library/rules/markedText';
+import { libraryStrings } from '../../utils/library/strings';
 import { Counter } from './Counter';
 import { ItemActions } from './ItemActions';
 import { ItemAudio } from './ItemAudio';
 
-/** @typedef {import('../../utils/data/library').Item} Item */
-/** @typedef {import('../../utils/domain/dhikrSteps').Step} Step */
+/** @typedef {import('../../utils/library/sql/texts').Item} Item */
+/** @typedef {import('../../utils/library/rules/dhikrSteps').Step} Step */
 
 const ACTIONS_HEIGHT = 56;
 const COUNTER_HEIGHT = 80;

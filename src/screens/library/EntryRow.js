@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { previewOf, shortcutOf } from '../../utils/domain/library';
-import { useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { previewOf, shortcutOf } from '../../utils/library/rules/library';
+import { libraryStrings } from '../../utils/library/strings';
 import { useHasRoom } from './useHasRoom';
 import { useOpenText } from './useOpenText';
 
-/** @param {{ item: import('../../utils/data/library').Entry & { section: import('../../utils/domain/library').Section } }} props */
+/** @param {{ item: import('../../utils/library/sql/texts').Entry & { section: import('../../utils/library/rules/library').Section } }} props */
 export function EntryRow({ item: entry }) {
   const styles = useStyles();
   const t = useStringsOf(libraryStrings);

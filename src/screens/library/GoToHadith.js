@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
-import { findHadith } from '../../utils/data/library';
-import { openingWords, parseWholeNumber } from '../../utils/domain/arabic';
-import { previewOf } from '../../utils/domain/library';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
-import { logged } from '../../utils/services/log';
+import { Button } from '../../components/ui/Button';
+import { Field } from '../../components/ui/Field';
+import { ListRow } from '../../components/ui/ListRow';
+import { Sheet } from '../../components/ui/Sheet';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { logged } from '../../utils/core/log';
+import { openingWords, parseWholeNumber } from '../../utils/core/rules/arabic';
+import { previewOf } from '../../utils/library/rules/library';
+import { findHadith } from '../../utils/library/sql/texts';
+import { libraryStrings } from '../../utils/library/strings';
 import { useOpenText } from './useOpenText';
 
-/** @typedef {{ error?: string, records?: import('../../utils/data/library').Summary[] }} Outcome */
+/** @typedef {{ error?: string, records?: import('../../utils/library/sql/texts').Summary[] }} Outcome */
 
 /** @param {{ onClose: () => void }} props */
 export function GoToHadith({ onClose }) {

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { FavouriteButton } from '../../components/FavouriteButton';
 import { row } from '../../components/theme';
-import { quotationOf } from '../../utils/domain/library';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
+import { IconButton } from '../../components/ui/Button';
+import { FavouriteButton } from '../../components/ui/FavouriteButton';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { quotationOf } from '../../utils/library/rules/library';
+import { libraryStrings } from '../../utils/library/strings';
 import { copyText, shareText } from '../../utils/platform/sharing';
 
-/** @param {{ item: import('../../utils/data/library').Item, name?: string }} props */
+/** @param {{ item: import('../../utils/library/sql/texts').Item, name?: string }} props */
 export function ItemActions({ item, name }) {
   const { notice, reportAs } = useServices();
   const t = useStrings().reader;

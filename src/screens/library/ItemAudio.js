@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { PlayButton } from '../../components/PlayButton';
 import { space, TARGET } from '../../components/theme';
-import { trackOfItem } from '../../utils/data/audioCatalog';
-import { useContent } from '../../utils/hooks/queries';
+import { trackOfItem } from '../../utils/audio/sql/catalog';
+import { useContent } from '../../utils/core/hooks/queries';
+import { PlayButton } from './PlayButton';
 
 /**
  * A play button, if the text has a recording. Where the text expects one, its room is kept so that nothing jumps.

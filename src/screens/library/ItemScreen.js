@@ -1,25 +1,25 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { FontSizeButton } from '../../components/FontSizeButton';
-import { Loaded } from '../../components/Loaded';
-import { NotFound } from '../../components/NotFound';
-import { Screen } from '../../components/Screen';
-import { listBookPlaces } from '../../utils/data/bookPlaces';
-import { readPage } from '../../utils/data/library';
-import { openingWords } from '../../utils/domain/arabic';
-import { ayahOfTafsir, parseSection, SECTIONS } from '../../utils/domain/library';
-import { useContentQuery } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
+import { FontSizeButton } from '../../components/settings/FontSizeButton';
+import { Loaded } from '../../components/ui/Loaded';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { useContentQuery } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { logged } from '../../utils/core/log';
+import { openingWords } from '../../utils/core/rules/arabic';
+import { ayahOfTafsir, parseSection, SECTIONS } from '../../utils/library/rules/library';
+import { listBookPlaces } from '../../utils/library/sql/bookPlaces';
+import { readPage } from '../../utils/library/sql/texts';
+import { libraryStrings } from '../../utils/library/strings';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
-import { logged } from '../../utils/services/log';
 import { ItemText } from './ItemText';
 import { Missing } from './Missing';
 import { PageBar } from './PageBar';
 import { useShownPage } from './useShownPage';
 
-/** @param {{ route: { params: import('../../utils/hooks/routes').Routes['LibraryItem'] } }} props */
+/** @param {{ route: { params: import('../../utils/core/hooks/routes').Routes['LibraryItem'] } }} props */
 export function ItemScreen({ route: { params } }) {
   const section = parseSection(params.section);
   if (!section) return <NotFound />;
@@ -34,7 +34,7 @@ function ToTafsir({ id }) {
   return null;
 }
 
-/** @param {{ section: import('../../utils/domain/library').Section, id: string, isReading: boolean }} props */
+/** @param {{ section: import('../../utils/library/rules/library').Section, id: string, isReading: boolean }} props */
 function Book({ section, id, isReading }) {
   const navigation = useAppNavigation();
   const { content, user } = useServices();

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Prose } from '../../components/Prose';
-import { Heading, Text } from '../../components/Text';
+import { Prose } from '../../components/quran/Prose';
 import { row, space, themedStyles } from '../../components/theme';
-import { stepsOf } from '../../utils/domain/dhikrSteps';
-import { SECTIONS } from '../../utils/domain/library';
-import { paragraphsOf } from '../../utils/domain/markedText';
-import { wordsKey } from '../../utils/domain/note';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Button } from '../../components/ui/Button';
+import { Heading, Text } from '../../components/ui/Text';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { wordsKey } from '../../utils/core/rules/note';
+import { stepsOf } from '../../utils/library/rules/dhikrSteps';
+import { SECTIONS } from '../../utils/library/rules/library';
+import { paragraphsOf } from '../../utils/library/rules/markedText';
+import { libraryStrings } from '../../utils/library/strings';
 import { openLink } from '../../utils/platform/system';
 import { Blocks } from './Blocks';
 import { useCounts } from './Counter';
@@ -18,7 +18,7 @@ import { ItemAudio } from './ItemAudio';
 import { useOpenText } from './useOpenText';
 import { useSavePlace } from './useSavePlace';
 
-/** @typedef {import('../../utils/data/library').Page} Page */
+/** @typedef {import('../../utils/library/sql/texts').Page} Page */
 
 const LONGEST_HEADING = 120;
 const TITLE_HEIGHT = 60;

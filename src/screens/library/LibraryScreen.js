@@ -1,11 +1,11 @@
-import { NotFound } from '../../components/NotFound';
-import { readContents } from '../../utils/data/library';
-import { isSession, parseSection, SECTIONS } from '../../utils/domain/library';
-import { createAnswers } from '../../utils/services/answers';
+import { NotFound } from '../../components/ui/NotFound';
+import { createAnswers } from '../../utils/core/answers';
+import { isSession, parseSection, SECTIONS } from '../../utils/library/rules/library';
+import { readContents } from '../../utils/library/sql/texts';
 import { Contents } from './Contents';
 import { Session } from './Session';
 
-/** @param {{ route: { params: import('../../utils/hooks/routes').Routes['Library'] } }} props */
+/** @param {{ route: { params: import('../../utils/core/hooks/routes').Routes['Library'] } }} props */
 export function LibraryScreen({ route: { params } }) {
   const section = parseSection(params.section);
   const category = params.category ? String(params.category) : null;

@@ -1,6 +1,6 @@
-import { Message } from '../../components/Message';
-import { useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Message } from '../../components/ui/Message';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { libraryStrings } from '../../utils/library/strings';
 
 /** A link to a category or an item that this build lacks. */
 export function Missing() {

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { IconButton } from '../../components/Button';
 import { column, row, space, themedStyles } from '../../components/theme';
-import { UnseenStatus } from '../../components/UnseenStatus';
-import { useStringsOf } from '../../utils/hooks/services';
-import { useFootInset } from '../../utils/hooks/useFootInset';
-import { libraryStrings } from '../../utils/i18n/library';
+import { IconButton } from '../../components/ui/Button';
+import { UnseenStatus } from '../../components/ui/UnseenStatus';
+import { useFootInset } from '../../utils/audio/hooks/useFootInset';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { libraryStrings } from '../../utils/library/strings';
 import { ItemActions } from './ItemActions';
 
 /**
  * The bar under a text. `status` is spoken after each turn.
  * @param {{
- *   item: import('../../utils/data/library').Item, status: string,
+ *   item: import('../../utils/library/sql/texts').Item, status: string,
  *   onPrevious?: () => void, onNext?: () => void,
  * }} props
  */

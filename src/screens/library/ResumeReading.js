@@ -1,22 +1,22 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { column, row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { BOOK_PLACES, listBookPlaces } from '../../utils/data/bookPlaces';
-import { openingWords } from '../../utils/domain/arabic';
-import { sectionOf, SECTIONS } from '../../utils/domain/library';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useFootInset } from '../../utils/hooks/useFootInset';
-import { useSummaries } from '../../utils/hooks/useSummaries';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useFootInset } from '../../utils/audio/hooks/useFootInset';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { openingWords } from '../../utils/core/rules/arabic';
+import { useSummaries } from '../../utils/library/hooks';
+import { sectionOf, SECTIONS } from '../../utils/library/rules/library';
+import { BOOK_PLACES, listBookPlaces } from '../../utils/library/sql/bookPlaces';
+import { libraryStrings } from '../../utils/library/strings';
 import { useHasRoom } from './useHasRoom';
 import { useOpenText } from './useOpenText';
 
 /**
  * The way back to where the reader stopped: in one work, or else in the section's book that was read last.
  * It sits below the contents, so that its arrival moves no row.
- * @param {{ section: import('../../utils/domain/library').Section, work?: string }} props
+ * @param {{ section: import('../../utils/library/rules/library').Section, work?: string }} props
  */
 export function ResumeReading({ section, work }) {
   const styles = useStyles();

@@ -1,34 +1,34 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { FontSizeButton } from '../../components/FontSizeButton';
-import { Loaded } from '../../components/Loaded';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Screen } from '../../components/Screen';
-import { LiveText } from '../../components/Text';
+import { FontSizeButton } from '../../components/settings/FontSizeButton';
 import { column, row, space, TARGET } from '../../components/theme';
-import { DHIKR_COUNTS, resetCounts } from '../../utils/data/dhikrCounts';
-import { sessionProgress, stepsOf } from '../../utils/domain/dhikrSteps';
-import { useContentQuery } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
-import { useFootInset } from '../../utils/hooks/useFootInset';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Button, IconButton } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { Loaded } from '../../components/ui/Loaded';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Screen } from '../../components/ui/Screen';
+import { LiveText } from '../../components/ui/Text';
+import { useFootInset } from '../../utils/audio/hooks/useFootInset';
+import { useContentQuery } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { createAdhkar } from '../../utils/library/adhkarService';
+import { sessionProgress, stepsOf } from '../../utils/library/rules/dhikrSteps';
+import { DHIKR_COUNTS, resetCounts } from '../../utils/library/sql/dhikrCounts';
+import { libraryStrings } from '../../utils/library/strings';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
-import { createAdhkar } from '../../utils/services/adhkar';
 import { Blocks } from './Blocks';
 import { useCounts } from './Counter';
 import { blocksOfDhikr } from './Dhikr';
 import { Missing } from './Missing';
 import { useSavePlace } from './useSavePlace';
 
-/** @typedef {import('../../utils/data/library').Item} Item */
+/** @typedef {import('../../utils/library/sql/texts').Item} Item */
 
 /**
  * A chapter of adhkar as one page, with a counter under each.
- * @param {{ section: import('../../utils/domain/library').Section, category: string }} props
+ * @param {{ section: import('../../utils/library/rules/library').Section, category: string }} props
  */
 export function Session({ section, category }) {
   const navigation = useAppNavigation();

@@ -1,6 +1,6 @@
-import { useAppNavigation } from '../../utils/hooks/routes';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
 
-/** @param {import('../../utils/domain/library').Section} section */
+/** @param {import('../../utils/library/rules/library').Section} section */
 export function useOpenText(section) {
   const navigation = useAppNavigation();
   return {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 /**
  * The page that is being left stays until the next has loaded, so nothing blinks and its buttons keep the focus.
  * @template T
- * @param {import('../../utils/hooks/queries').Query<T>} query
+ * @param {import('../../utils/core/hooks/queries').Query<T>} query
  */
 export function useShownPage({ value, error }) {
   const [page, setPage] = useState(value);

@@ -1,16 +1,16 @@
 import { useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { readDeeperEntries } from '../../utils/data/library';
-import { createFilter, SECTIONS } from '../../utils/domain/library';
-import { useContentQuery } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices } from '../../utils/hooks/services';
+import { useContentQuery } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices } from '../../utils/core/hooks/services';
+import { createFilter, SECTIONS } from '../../utils/library/rules/library';
+import { readDeeperEntries } from '../../utils/library/sql/texts';
 
-/** @typedef {import('../../utils/data/library').Entry} Entry */
+/** @typedef {import('../../utils/library/sql/texts').Entry} Entry */
 
 /**
  * Finds among a list's titles and all those below them. Bukhari has thousands, so they are read only after `begin`.
- * @param {import('../../utils/domain/library').Section} section
+ * @param {import('../../utils/library/rules/library').Section} section
  * @param {string | null} category
  * @param {Entry[]} entries
  */

@@ -1,15 +1,15 @@
-import { FavouriteButton } from '../../components/FavouriteButton';
-import { Loaded } from '../../components/Loaded';
-import { NotFound } from '../../components/NotFound';
-import { Screen } from '../../components/Screen';
-import { RECITER } from '../../utils/hooks/listen';
-import { useAppNavigation } from '../../utils/hooks/routes';
+import { FavouriteButton } from '../../components/ui/FavouriteButton';
+import { Loaded } from '../../components/ui/Loaded';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { RECITER } from '../../utils/audio/hooks/catalog';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
 
 /**
  * The frame of a speaker's or a collection's page.
  * @template T
  * @param {{
- *   query: import('../../utils/hooks/queries').Query<T | null>, title?: string, subtitle?: string, reciterId?: string,
+ *   query: import('../../utils/core/hooks/queries').Query<T | null>, title?: string, subtitle?: string, reciterId?: string,
  *   children: (value: T) => import('react').ReactNode,
  * }} props
  */

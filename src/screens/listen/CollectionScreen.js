@@ -1,7 +1,7 @@
-import { readCollection } from '../../utils/data/audioCatalog';
-import { useContent } from '../../utils/hooks/queries';
-import { useStringsOf } from '../../utils/hooks/services';
-import { listenStrings } from '../../utils/i18n/listen';
+import { readCollection } from '../../utils/audio/sql/catalog';
+import { listenStrings } from '../../utils/audio/strings/listen';
+import { useContent } from '../../utils/core/hooks/queries';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
 import { CatalogScreen } from './CatalogScreen';
 import { TrackList } from './lists';

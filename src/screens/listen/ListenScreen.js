@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Loaded } from '../../components/Loaded';
-import { Loading, Message } from '../../components/Message';
-import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
 import { column, space } from '../../components/theme';
-import { readSegment } from '../../utils/data/audioCatalog';
-import { useOwnReciters } from '../../utils/hooks/listen';
-import { useContent } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStringsOf } from '../../utils/hooks/services';
-import { listenStrings } from '../../utils/i18n/listen';
-import { hasBackend } from '../../utils/services/backend';
+import { Button } from '../../components/ui/Button';
+import { Loaded } from '../../components/ui/Loaded';
+import { Loading, Message } from '../../components/ui/Message';
+import { Screen } from '../../components/ui/Screen';
+import { Segments } from '../../components/ui/Segments';
+import { useOwnReciters } from '../../utils/audio/hooks/catalog';
+import { readSegment } from '../../utils/audio/sql/catalog';
+import { listenStrings } from '../../utils/audio/strings/listen';
+import { hasBackend } from '../../utils/core/backend';
+import { useContent } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { CollectionList, ReciterList, SpeakerList, TrackList } from './lists';
 
-/** @typedef {import('../../utils/domain/track').TrackKind} Segment */
+/** @typedef {import('../../utils/audio/rules/track').TrackKind} Segment */
 
 export function ListenScreen() {
   const navigation = useAppNavigation();

@@ -1,9 +1,9 @@
-import { readSpeakers } from '../../utils/data/audioCatalog';
-import { useContent } from '../../utils/hooks/queries';
+import { readSpeakers } from '../../utils/audio/sql/catalog';
+import { useContent } from '../../utils/core/hooks/queries';
 import { CatalogScreen } from './CatalogScreen';
 import { CollectionList } from './lists';
 
-/** @type {(db: import('../../utils/data/database').Database, id: string) => Promise<import('../../utils/domain/track').Speaker | null>} */
+/** @type {(db: import('../../utils/storage/sql/database').Database, id: string) => Promise<import('../../utils/audio/rules/track').Speaker | null>} */
 const readSpeaker = async (db, id) => (await readSpeakers(db, [id]))[0] ?? null;
 
 /** @param {{ route: { params: { id: string } } }} props */

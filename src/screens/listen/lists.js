@@ -1,26 +1,26 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DownloadAllButton } from '../../components/DownloadButton';
-import { FilterBox } from '../../components/FilterBox';
-import { GroupLabel } from '../../components/GroupLabel';
-import { Icon } from '../../components/Icon';
-import { List } from '../../components/List';
-import { ListRow } from '../../components/ListRow';
-import { Message } from '../../components/Message';
-import { SpeakerRow } from '../../components/SpeakerRow';
-import { Text } from '../../components/Text';
+import { DownloadAllButton } from '../../components/audio/DownloadButton';
+import { SpeakerRow } from '../../components/audio/SpeakerRow';
+import { TrackRow } from '../../components/audio/TrackRow';
 import { column, row, space } from '../../components/theme';
-import { TrackRow } from '../../components/TrackRow';
-import { filterByWords, filterSpeakers, filterTracks } from '../../utils/domain/audioFilter';
-import { groupReciters } from '../../utils/domain/reciters';
-import { groupBySpeaker } from '../../utils/domain/track';
-import { useWarmPlayer } from '../../utils/hooks/player';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useLive } from '../../utils/hooks/useSpoken';
-import { listenStrings } from '../../utils/i18n/listen';
+import { FilterBox } from '../../components/ui/FilterBox';
+import { GroupLabel } from '../../components/ui/GroupLabel';
+import { Icon } from '../../components/ui/Icon';
+import { List } from '../../components/ui/List';
+import { ListRow } from '../../components/ui/ListRow';
+import { Message } from '../../components/ui/Message';
+import { Text } from '../../components/ui/Text';
+import { useWarmPlayer } from '../../utils/audio/hooks/player';
+import { filterByWords, filterSpeakers, filterTracks } from '../../utils/audio/rules/filter';
+import { groupReciters } from '../../utils/audio/rules/reciters';
+import { groupBySpeaker } from '../../utils/audio/rules/track';
+import { listenStrings } from '../../utils/audio/strings/listen';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useLive } from '../../utils/core/hooks/useSpoken';
 
-/** @typedef {import('../../utils/domain/track').Collection} Collection */
+/** @typedef {import('../../utils/audio/rules/track').Collection} Collection */
 /** @typedef {{ id: string, Row: import('react').ComponentType<{ item: any }>, value: unknown }} Entry */
 
 const FITS_ON_SCREEN = 7;
@@ -138,7 +138,7 @@ function CollectionRow({ item }) {
   );
 }
 
-/** @param {{ tracks: import('../../utils/domain/track').Track[], title: string }} props */
+/** @param {{ tracks: import('../../utils/audio/rules/track').Track[], title: string }} props */
 export function TrackList({ tracks, title }) {
   const t = useStringsOf(listenStrings);
   const surahFilter = useStrings().index.filter;

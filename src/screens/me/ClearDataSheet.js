@@ -1,5 +1,5 @@
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useServices, useStrings } from '../../utils/hooks/services';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { useServices, useStrings } from '../../utils/core/hooks/services';
 
 /** @param {{ onClose: () => void }} props */
 export function ClearDataSheet({ onClose }) {

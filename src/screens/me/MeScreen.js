@@ -1,19 +1,19 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CopyDetails } from '../../components/CopyDetails';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { OnlineSearchRow } from '../../components/OnlineSearchRow';
-import { Screen } from '../../components/Screen';
-import { Heading, Text } from '../../components/Text';
+import { WifiOnlyRow } from '../../components/settings/WifiOnlyRow';
 import { space } from '../../components/theme';
-import { UpdateRow } from '../../components/UpdateRow';
-import { WifiOnlyRow } from '../../components/WifiOnlyRow';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStore, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useReadAhead } from '../../utils/hooks/useReadAhead';
-import { downloadStrings } from '../../utils/i18n/downloads';
+import { CopyDetails } from '../../components/ui/CopyDetails';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { Heading, Text } from '../../components/ui/Text';
+import { UpdateRow } from '../../components/video/UpdateRow';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { downloadStrings } from '../../utils/downloads/strings';
+import { useReadAhead } from '../../utils/quran/useReadAhead';
 import { ClearDataSheet } from './ClearDataSheet';
+import { OnlineSearchRow } from './OnlineSearchRow';
 import { Preferences } from './Preferences';
 import { RegionRow } from './RegionRow';
 
@@ -71,7 +71,7 @@ function BookmarksRow() {
 /**
  * @param {{
  *   to: 'Favourites' | 'Bookmarks' | 'Downloads' | 'Backup' | 'Privacy' | 'Sources',
- *   title: string, icon: import('../../components/Icon').IconName, count?: number,
+ *   title: string, icon: import('../../components/ui/Icon').IconName, count?: number,
  * }} props
  */
 function LinkRow({ to, title, icon, count }) {

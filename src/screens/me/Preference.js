@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
+import { Text } from '../../components/ui/Text';
 
 /** @param {{ label: string, detail?: string, below?: import('react').ReactNode, children: import('react').ReactNode }} props */
 export function Preference({ label, detail, below, children }) {

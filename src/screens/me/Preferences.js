@@ -1,11 +1,11 @@
-import { FontSizeStepper } from '../../components/FontSizeStepper';
-import { HijriOffsetStepper } from '../../components/HijriOffsetStepper';
-import { Basmala } from '../../components/QuranText';
-import { Segments } from '../../components/Segments';
+import { Basmala } from '../../components/quran/QuranText';
+import { FontSizeStepper } from '../../components/settings/FontSizeStepper';
+import { HijriOffsetStepper } from '../../components/settings/HijriOffsetStepper';
 import { RADIUS, space, themedStyles } from '../../components/theme';
-import { localDate, toHijri } from '../../utils/domain/hijri';
-import { useServices, useStore, useStrings } from '../../utils/hooks/services';
-import { useToday } from '../../utils/hooks/useToday';
+import { Segments } from '../../components/ui/Segments';
+import { localDate, toHijri } from '../../utils/calendar/rules/hijri';
+import { useServices, useStore, useStrings } from '../../utils/core/hooks/services';
+import { useToday } from '../../utils/core/hooks/useToday';
 import { Preference } from './Preference';
 
 export function Preferences() {

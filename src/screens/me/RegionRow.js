@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { useServices, useSetting, useStringsOf } from '../../utils/hooks/services';
-import { useWeekStart } from '../../utils/hooks/useWeekStart';
-import { regionStrings } from '../../utils/i18n/region';
+import { Button } from '../../components/ui/Button';
+import { useWeekStart } from '../../utils/calendar/useWeekStart';
+import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
+import { logged } from '../../utils/core/log';
 import { locateCountry } from '../../utils/platform/location';
-import { logged } from '../../utils/services/log';
+import { regionStrings } from '../../utils/settings/strings/region';
 import { Preference } from './Preference';
 
 export function RegionRow() {

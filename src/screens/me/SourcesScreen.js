@@ -2,16 +2,16 @@ import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import credits from '../../../content/credits';
 import licences from '../../../content/licences';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { Heading, Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { creditStrings } from '../../utils/i18n/credits';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { Heading, Text } from '../../components/ui/Text';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { openLink } from '../../utils/platform/system';
+import { creditStrings } from '../../utils/settings/strings/credits';
 
 const FIRST_PAINTED = 4;
 

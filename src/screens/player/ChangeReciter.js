@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { IconButton } from '../../components/Button';
-import { ReciterPicker } from '../../components/ReciterPicker';
-import { readRecitation } from '../../utils/data/queues';
-import { isDiskFull } from '../../utils/domain/diskFull';
-import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
-import { DISK_FULL } from '../../utils/i18n/storage';
-import { logError } from '../../utils/services/log';
-import { createPlayer } from '../../utils/services/player';
+import { ReciterPicker } from '../../components/audio/ReciterPicker';
+import { IconButton } from '../../components/ui/Button';
+import { createPlayer } from '../../utils/audio/player';
+import { readRecitation } from '../../utils/audio/sql/queues';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { logError } from '../../utils/core/log';
+import { isDiskFull } from '../../utils/core/rules/diskFull';
+import { DISK_FULL } from '../../utils/core/strings/diskFull';
 
 /**
  * Goes on from the same ayah in another voice.
- * @param {{ playback: import('../../utils/services/nowPlaying').Playback, surah: number }} props
+ * @param {{ playback: import('../../utils/audio/nowPlaying').Playback, surah: number }} props
  */
 export function ChangeReciter({ playback: { track, ayah, repeat }, surah }) {
   const { content, notice } = useServices();

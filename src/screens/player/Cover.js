@@ -1,22 +1,22 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Ayah } from '../../components/QuranText';
-import { Star } from '../../components/Star';
-import { Text } from '../../components/Text';
+import { Ayah } from '../../components/quran/QuranText';
 import { centered, RADIUS, space, themedStyles } from '../../components/theme';
-import { distanceToLine, isInSight } from '../../utils/domain/following';
-import { useAyahShare } from '../../utils/hooks/player';
-import { useSetting, useStringsOf } from '../../utils/hooks/services';
-import { useSurahText } from '../../utils/hooks/useSurahText';
-import { playerStrings } from '../../utils/i18n/player';
+import { Icon } from '../../components/ui/Icon';
+import { Star } from '../../components/ui/Star';
+import { Text } from '../../components/ui/Text';
+import { useAyahShare } from '../../utils/audio/hooks/player';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
+import { useSurahText } from '../../utils/quran/hooks';
+import { distanceToLine, isInSight } from '../../utils/quran/rules/following';
 
 const LEAST_HEIGHT = 172;
 
 /**
  * The ayah being recited, where timings say which it is, or else an emblem.
- * @param {{ playback: import('../../utils/services/nowPlaying').Playback }} props
+ * @param {{ playback: import('../../utils/audio/nowPlaying').Playback }} props
  */
 export function Cover({ playback: { track, ayah } }) {
   const styles = useStyles();
@@ -44,7 +44,7 @@ export function Cover({ playback: { track, ayah } }) {
   );
 }
 
-/** @param {import('../../utils/domain/quran').AyahRef} ref */
+/** @param {import('../../utils/quran/rules/quran').AyahRef} ref */
 function RecitedAyah({ surah, ayah }) {
   const styles = useStyles();
   const t = useStringsOf(playerStrings);

@@ -1,18 +1,18 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Sheet } from '../../components/Sheet';
-import { Speeds } from '../../components/Speeds';
-import { Text } from '../../components/Text';
+import { Speeds } from '../../components/audio/Speeds';
 import { centered, RADIUS, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { SLEEP_MINUTES } from '../../utils/domain/playback';
-import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
-import { createPlayer } from '../../utils/services/player';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { createPlayer } from '../../utils/audio/player';
+import { SLEEP_MINUTES } from '../../utils/audio/rules/playback';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
 
-/** @typedef {import('../../utils/services/nowPlaying').Playback} Playback */
+/** @typedef {import('../../utils/audio/nowPlaying').Playback} Playback */
 
 /** Speed, repeat and the sleep timer. @param {{ playback: Playback }} props */
 export function Options({ playback: { speed, repeatsTrack, sleepAt } }) {
@@ -64,7 +64,7 @@ export function Options({ playback: { speed, repeatsTrack, sleepAt } }) {
 
 /**
  * @param {Parameters<typeof Touchable>[0] & {
- *   icon: import('../../components/Icon').IconName, text: string, isOn: boolean,
+ *   icon: import('../../components/ui/Icon').IconName, text: string, isOn: boolean,
  * }} props
  */
 function Option({ icon, text, isOn, ...props }) {

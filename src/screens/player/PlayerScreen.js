@@ -1,20 +1,20 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, IconButton } from '../../components/Button';
-import { DownloadButton } from '../../components/DownloadButton';
-import { FavouriteButton } from '../../components/FavouriteButton';
-import { ErrorText } from '../../components/Field';
-import { Message } from '../../components/Message';
-import { Screen } from '../../components/Screen';
-import { Heading, Text } from '../../components/Text';
+import { DownloadButton } from '../../components/audio/DownloadButton';
 import { column, row, space } from '../../components/theme';
-import { useLazyPlayer, usePlayback } from '../../utils/hooks/player';
-import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
-import { useStringsOf } from '../../utils/hooks/services';
-import { useLive } from '../../utils/hooks/useSpoken';
-import { playerStrings } from '../../utils/i18n/player';
+import { Button, IconButton } from '../../components/ui/Button';
+import { FavouriteButton } from '../../components/ui/FavouriteButton';
+import { ErrorText } from '../../components/ui/Field';
+import { Message } from '../../components/ui/Message';
+import { Screen } from '../../components/ui/Screen';
+import { Heading, Text } from '../../components/ui/Text';
+import { useLazyPlayer, usePlayback } from '../../utils/audio/hooks/player';
+import { hasFailed } from '../../utils/audio/nowPlaying';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useAppNavigation, useOpenReader } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useLive } from '../../utils/core/hooks/useSpoken';
 import { useFontScale } from '../../utils/platform/access';
-import { hasFailed } from '../../utils/services/nowPlaying';
 import { ContinueListening } from '../home/ContinueListening';
 import { ChangeReciter } from './ChangeReciter';
 import { Cover } from './Cover';
@@ -22,7 +22,7 @@ import { Options } from './Options';
 import { SeekBar } from './SeekBar';
 import { Transport } from './Transport';
 
-/** @typedef {import('../../utils/services/nowPlaying').Playback} Playback */
+/** @typedef {import('../../utils/audio/nowPlaying').Playback} Playback */
 
 const LARGE_TEXT_SCALE = 1.4;
 /** With less room than this at the usual text size, the buttons go under the titles. */

@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
 import { row, TARGET, themedStyles } from '../../components/theme';
-import { SKIP_SEC } from '../../utils/domain/playback';
-import { useProgress } from '../../utils/hooks/player';
-import { useService, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
-import { createNowPlaying } from '../../utils/services/nowPlaying';
-import { createPlayer } from '../../utils/services/player';
+import { Text } from '../../components/ui/Text';
+import { useProgress } from '../../utils/audio/hooks/player';
+import { createNowPlaying } from '../../utils/audio/nowPlaying';
+import { createPlayer } from '../../utils/audio/player';
+import { SKIP_SEC } from '../../utils/audio/rules/playback';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useService, useStringsOf } from '../../utils/core/hooks/services';
 
 /** @typedef {import('react-native').GestureResponderEvent} Touch */
 

@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { PlayPause } from '../../components/PlayPause';
-import { Text } from '../../components/Text';
+import { PlayPause } from '../../components/audio/PlayPause';
 import { centered, row } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { neighbour, SKIP_SEC } from '../../utils/domain/playback';
-import { useService, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
-import { createPlayer } from '../../utils/services/player';
+import { IconButton } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { createPlayer } from '../../utils/audio/player';
+import { neighbour, SKIP_SEC } from '../../utils/audio/rules/playback';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useService, useStringsOf } from '../../utils/core/hooks/services';
 
 /**
  * Time runs leftwards, so "previous" and "next" wear each other's icons.
- * @param {{ playback: import('../../utils/services/nowPlaying').Playback }} props
+ * @param {{ playback: import('../../utils/audio/nowPlaying').Playback }} props
  */
 export function Transport({ playback }) {
   const t = useStringsOf(playerStrings);

@@ -4,23 +4,23 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer, speaker } from '../../../test/expoAudio';
 import { referenceTest } from '../../../test/reference';
 import { layOutLists, openApp, press, settle } from '../../../test/screens';
-import { QuranText } from '../../components/QuranText';
-import { Touchable } from '../../components/Touchable';
-import { createPlayer } from '../../utils/services/player';
+import { QuranText } from '../../components/quran/QuranText';
+import { Touchable } from '../../components/ui/Touchable';
+import { createPlayer } from '../../utils/audio/player';
 
-jest.mock('../../components/QuranText', () => {
-  const real = jest.requireActual('../../components/QuranText');
+jest.mock('../../components/quran/QuranText', () => {
+  const real = jest.requireActual('../../components/quran/QuranText');
   return { ...real, QuranText: jest.fn(real.QuranText) };
 });
-jest.mock('../../components/Touchable', () => ({
-  Touchable: jest.fn(jest.requireActual('../../components/Touchable').Touchable),
+jest.mock('../../components/ui/Touchable', () => ({
+  Touchable: jest.fn(jest.requireActual('../../components/ui/Touchable').Touchable),
 }));
 jest.mock('@legendapp/list/react-native', () => {
   const { LegendList: Real } = jest.requireActual('@legendapp/list/react-native');
   return { LegendList: jest.fn((props) => <Real {...props} />) };
 });
-jest.mock('../../utils/services/player', () => ({
-  createPlayer: jest.fn(jest.requireActual('../../utils/services/player').createPlayer),
+jest.mock('../../utils/audio/player', () => ({
+  createPlayer: jest.fn(jest.requireActual('../../utils/audio/player').createPlayer),
 }));
 
 const TIMINGS = [1, 2, 3, 4].map((ayah) => ({ ayah, start_time: (ayah - 1) * 15_000, end_time: ayah * 15_000 }));

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { Heading, Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useService, useServices, useStore, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { privacyStrings } from '../../utils/i18n/privacy';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { Heading, Text } from '../../components/ui/Text';
+import { createAds } from '../../utils/ads/service';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useService, useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { hasAds } from '../../utils/platform/ads';
 import { config } from '../../utils/platform/config';
-import { createAds } from '../../utils/services/ads';
+import { privacyStrings } from '../../utils/settings/strings/privacy';
 
 /** @param {string} url */
 const hostOf = (url) => new URL(url).host;

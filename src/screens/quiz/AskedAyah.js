@@ -1,17 +1,17 @@
-import { Ayah, QURAN_LINE_HEIGHT, QuranText } from '../../components/QuranText';
-import { Text } from '../../components/Text';
+import { Ayah, QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
 import { themedStyles } from '../../components/theme';
-import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { usePlainText } from '../../utils/hooks/usePlainText';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { Text } from '../../components/ui/Text';
+import { useSetting, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { Spoken } from '../../utils/platform/Spoken';
+import { quizStrings } from '../../utils/quiz/strings';
+import { usePlainText } from '../../utils/quran/usePlainText';
 
 // One width for every word, so that the gap does not give its length away.
 const GAP = `${'\u00a0'.repeat(7)}؟${'\u00a0'.repeat(7)}`;
 
 /**
  * An ayah with the word asked for marked, or hidden. No other word is ever drawn in its place.
- * @param {{ text: string, asked: import('../../utils/domain/quiz').Asked, hidden?: boolean }} props
+ * @param {{ text: string, asked: import('../../utils/quiz/rules/quiz').Asked, hidden?: boolean }} props
  */
 export function AskedAyah({ text, asked, hidden }) {
   const styles = useStyles();

@@ -1,15 +1,15 @@
-import { Loaded } from '../../components/Loaded';
-import { NotFound } from '../../components/NotFound';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { QUIZ, readAttempt } from '../../utils/data/quiz';
-import { useUserData } from '../../utils/hooks/queries';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useDateAndTime } from '../../utils/hooks/useDateAndTime';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { Loaded } from '../../components/ui/Loaded';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useDateAndTime } from '../../utils/calendar/hooks';
+import { useUserData } from '../../utils/core/hooks/queries';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { QUIZ, readAttempt } from '../../utils/quiz/sql';
+import { quizStrings } from '../../utils/quiz/strings';
 import { Result } from './Result';
 
-/** @param {import('@react-navigation/stack').StackScreenProps<import('../../utils/hooks/routes').Routes, 'QuizAttempt'>} props */
+/** @param {import('@react-navigation/stack').StackScreenProps<import('../../utils/core/hooks/routes').Routes, 'QuizAttempt'>} props */
 export function AttemptScreen({ navigation, route }) {
   const shared = useStrings();
   const t = useStringsOf(quizStrings);

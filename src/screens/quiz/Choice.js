@@ -1,19 +1,19 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { QURAN_LINE_HEIGHT, QuranText } from '../../components/QuranText';
-import { Text } from '../../components/Text';
+import { QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { CUT, isCut } from '../../utils/domain/quizQuestions';
-import { useSetting, useStringsOf } from '../../utils/hooks/services';
-import { usePlainText } from '../../utils/hooks/usePlainText';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
+import { CUT, isCut } from '../../utils/quiz/rules/questions';
+import { quizStrings } from '../../utils/quiz/strings';
+import { usePlainText } from '../../utils/quran/usePlainText';
 
 const OPENING_SCALE = 0.8;
 
 /**
  * @param {{
- *   text: string, origin: import('../../utils/domain/quizQuestions').Origin, isWord: boolean,
+ *   text: string, origin: import('../../utils/quiz/rules/questions').Origin, isWord: boolean,
  *   state: 'open' | 'right' | 'wrong' | 'passed', onPress: () => void,
  * }} props
  */

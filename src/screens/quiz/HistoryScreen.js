@@ -1,11 +1,11 @@
-import { PagedRecords } from '../../components/PagedRecords';
-import { RecordRow } from '../../components/RecordRow';
-import { Screen } from '../../components/Screen';
-import { QUIZ, listAttempts } from '../../utils/data/quiz';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useDateAndTime } from '../../utils/hooks/useDateAndTime';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { PagedRecords } from '../../components/ui/PagedRecords';
+import { RecordRow } from '../../components/ui/RecordRow';
+import { Screen } from '../../components/ui/Screen';
+import { useDateAndTime } from '../../utils/calendar/hooks';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { QUIZ, listAttempts } from '../../utils/quiz/sql';
+import { quizStrings } from '../../utils/quiz/strings';
 
 export function HistoryScreen() {
   const navigation = useAppNavigation();

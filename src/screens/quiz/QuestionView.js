@@ -1,19 +1,19 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Ayah, Basmala } from '../../components/QuranText';
-import { Heading, Text } from '../../components/Text';
+import { Ayah, Basmala } from '../../components/quran/QuranText';
 import { column, space, themedStyles } from '../../components/theme';
-import { WHOLE_AYAH } from '../../utils/domain/quiz';
-import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { Heading, Text } from '../../components/ui/Text';
+import { useSetting, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
+import { WHOLE_AYAH } from '../../utils/quiz/rules/quiz';
+import { quizStrings } from '../../utils/quiz/strings';
 import { AskedAyah } from './AskedAyah';
 import { Choice } from './Choice';
 import { ReaderLink } from './ReaderLink';
 
 /**
  * @param {{
- *   question: import('../../utils/domain/quizQuestions').Question, ayahs: string[],
+ *   question: import('../../utils/quiz/rules/questions').Question, ayahs: string[],
  *   chosen: number | null, onChoose: (choice: number) => void,
  * }} props
  */

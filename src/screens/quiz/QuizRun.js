@@ -1,26 +1,26 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Screen } from '../../components/Screen';
-import { LiveText, Text } from '../../components/Text';
 import { column, space, themedStyles } from '../../components/theme';
-import { recordMistake, recordRightAnswer, saveAttempt } from '../../utils/data/quiz';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useFootInset } from '../../utils/hooks/useFootInset';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Screen } from '../../components/ui/Screen';
+import { LiveText, Text } from '../../components/ui/Text';
+import { useFootInset } from '../../utils/audio/hooks/useFootInset';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { recordMistake, recordRightAnswer, saveAttempt } from '../../utils/quiz/sql';
+import { quizStrings } from '../../utils/quiz/strings';
 import { QuestionView } from './QuestionView';
 import { Result } from './Result';
 import { useSaveAnswers } from './useSaveAnswers';
 
-/** @typedef {import('../../utils/domain/quiz').Asked} Asked */
-/** @typedef {import('../../utils/domain/quizQuestions').Question} Question */
+/** @typedef {import('../../utils/quiz/rules/quiz').Asked} Asked */
+/** @typedef {import('../../utils/quiz/rules/questions').Question} Question */
 /**
  * @typedef {object} Run
- * @property {import('../../utils/domain/quiz').Item[]} items
- * @property {import('../../utils/domain/quiz').Scope} [scope] A review has none, and stays out of the history.
+ * @property {import('../../utils/quiz/rules/quiz').Item[]} items
+ * @property {import('../../utils/quiz/rules/quiz').Scope} [scope] A review has none, and stays out of the history.
  * @property {Record<number, string[]>} texts
  * @property {(item: Run['items'][number]) => Question} ask
  * @property {Question} first

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { readOverview } from '../../utils/data/quiz';
-import { dayKey } from '../../utils/domain/hijri';
-import { createExaminer, surahsNeededFor } from '../../utils/domain/quizQuestions';
-import { useServices } from '../../utils/hooks/services';
-import { createAnswers } from '../../utils/services/answers';
+import { dayKey } from '../../utils/calendar/rules/hijri';
+import { createAnswers } from '../../utils/core/answers';
+import { useServices } from '../../utils/core/hooks/services';
+import { createExaminer, surahsNeededFor } from '../../utils/quiz/rules/questions';
+import { readOverview } from '../../utils/quiz/sql';
 import { QuizRun } from './QuizRun';
 import { Setup } from './Setup';
 

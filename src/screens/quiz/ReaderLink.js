@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { Text } from '../../components/Text';
 import { row, space } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { useOpenReader } from '../../utils/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useOpenReader } from '../../utils/core/hooks/routes';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { quizStrings } from '../../utils/quiz/strings';
 
 /**
  * A mistake's reference, which opens it in the Reader.
- * @param {{ at: import('../../utils/domain/quran').AyahRef, title?: string }} props
+ * @param {{ at: import('../../utils/quran/rules/quran').AyahRef, title?: string }} props
  */
 export function ReaderLink({ at, title }) {
   const openReader = useOpenReader();

@@ -1,17 +1,17 @@
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { Failure, Loading } from '../../components/Message';
-import { ProgressRing } from '../../components/ProgressRing';
-import { AlertText, Heading, Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useSurahText } from '../../utils/hooks/useSurahText';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { Failure, Loading } from '../../components/ui/Message';
+import { ProgressRing } from '../../components/ui/ProgressRing';
+import { AlertText, Heading, Text } from '../../components/ui/Text';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
+import { quizStrings } from '../../utils/quiz/strings';
+import { useSurahText } from '../../utils/quran/hooks';
 import { AskedAyah } from './AskedAyah';
 import { ReaderLink } from './ReaderLink';
 
-/** @typedef {import('../../utils/domain/quiz').Asked} Asked */
+/** @typedef {import('../../utils/quiz/rules/quiz').Asked} Asked */
 
 const FIRST_MISTAKES = 3;
 

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Star } from '../../components/Star';
-import { Text } from '../../components/Text';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
-import { daysBetween } from '../../utils/domain/dayKeys';
-import { useStringsOf } from '../../utils/hooks/services';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Star } from '../../components/ui/Star';
+import { Text } from '../../components/ui/Text';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { daysBetween } from '../../utils/core/rules/dayKeys';
+import { quizStrings } from '../../utils/quiz/strings';
 
 /** @param {{ due: number, nextDay: string | null, today: string, onStart: () => void }} props */
 export function ReviewCard({ due, nextDay, today, onStart }) {

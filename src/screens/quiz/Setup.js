@@ -1,18 +1,18 @@
-import { IconButton } from '../../components/Button';
-import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { listDueMistakes, QUIZ, readOverview } from '../../utils/data/quiz';
-import { drawItems } from '../../utils/domain/quiz';
-import { useUserData } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useTodayKey } from '../../utils/hooks/useTodayKey';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { IconButton } from '../../components/ui/Button';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { useUserData } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useTodayKey } from '../../utils/core/hooks/useTodayKey';
+import { drawItems } from '../../utils/quiz/rules/quiz';
+import { listDueMistakes, QUIZ, readOverview } from '../../utils/quiz/sql';
+import { quizStrings } from '../../utils/quiz/strings';
 import { ReviewCard } from './ReviewCard';
 import { firstDraft, SetupForm } from './SetupForm';
 
 /** @typedef {import('./SetupForm').Draft} Draft */
-/** @typedef {(items: import('../../utils/domain/quiz').Item[], scope?: import('../../utils/domain/quiz').Scope) => Promise<void>} Start */
+/** @typedef {(items: import('../../utils/quiz/rules/quiz').Item[], scope?: import('../../utils/quiz/rules/quiz').Scope) => Promise<void>} Start */
 
 /** @param {{ draft: Draft | null, onChange: (draft: Draft) => void, onStart: Start }} props */
 export function Setup({ draft, onChange, onStart }) {

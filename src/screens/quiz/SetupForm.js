@@ -1,23 +1,23 @@
 import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { NumberField, numberIn } from '../../components/NumberField';
-import { Segments } from '../../components/Segments';
-import { NumberStar } from '../../components/Star';
-import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { mostQuestions, QUESTION_COUNTS, rangeProblem } from '../../utils/domain/quiz';
-import { prepareSurah } from '../../utils/domain/quizQuestions';
-import { getSurah } from '../../utils/domain/quran';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { usePlainText } from '../../utils/hooks/usePlainText';
-import { useSurahText } from '../../utils/hooks/useSurahText';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { NumberField, numberIn } from '../../components/ui/NumberField';
+import { Segments } from '../../components/ui/Segments';
+import { NumberStar } from '../../components/ui/Star';
+import { Text } from '../../components/ui/Text';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { prepareSurah } from '../../utils/quiz/rules/questions';
+import { mostQuestions, QUESTION_COUNTS, rangeProblem } from '../../utils/quiz/rules/quiz';
+import { quizStrings } from '../../utils/quiz/strings';
+import { useSurahText } from '../../utils/quran/hooks';
+import { getSurah } from '../../utils/quran/rules/quran';
+import { usePlainText } from '../../utils/quran/usePlainText';
 import { SurahSheet } from './SurahSheet';
 
-/** @typedef {import('../../utils/domain/quiz').Scope} Scope */
+/** @typedef {import('../../utils/quiz/rules/quiz').Scope} Scope */
 /** @typedef {Pick<Scope, 'surah' | 'mode'> & Record<'from' | 'to' | 'count', string>} Draft */
 /** @typedef {(number: number) => string} WriteNumber */
 
@@ -28,7 +28,7 @@ const wholeSurah = (surah, n) => ({ surah, from: n(1), to: n(getSurah(surah).aya
 
 /**
  * The last test again, or else the surah being read.
- * @type {(last: import('../../utils/domain/quiz').Attempt | undefined, reading: number | undefined, n: WriteNumber) => Draft}
+ * @type {(last: import('../../utils/quiz/rules/quiz').Attempt | undefined, reading: number | undefined, n: WriteNumber) => Draft}
  */
 export function firstDraft(last, reading, n) {
   if (!last) return { ...wholeSurah(reading ?? 1, n), mode: 'nextAyah', count: n(USUAL_COUNT) };

@@ -1,13 +1,13 @@
 import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { FilterBox } from '../../components/FilterBox';
-import { ListRow } from '../../components/ListRow';
-import { Message } from '../../components/Message';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { filterSurahs } from '../../utils/domain/surahFilter';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { FilterBox } from '../../components/ui/FilterBox';
+import { ListRow } from '../../components/ui/ListRow';
+import { Message } from '../../components/ui/Message';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { quizStrings } from '../../utils/quiz/strings';
+import { filterSurahs } from '../../utils/quran/rules/surahFilter';
 
 const FIRST_ROWS = 14;
 

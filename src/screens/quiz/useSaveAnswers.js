@@ -1,8 +1,8 @@
 import { useRef } from 'react';
-import { QUIZ } from '../../utils/data/quiz';
-import { useServices, useStrings } from '../../utils/hooks/services';
+import { useServices, useStrings } from '../../utils/core/hooks/services';
+import { QUIZ } from '../../utils/quiz/sql';
 
-/** @typedef {(db: import('../../utils/data/database').Database) => Promise<unknown>} Task */
+/** @typedef {(db: import('../../utils/storage/sql/database').Database) => Promise<unknown>} Task */
 
 /** Returns a function that runs writes. Those that fail are tried again with the next ones, or on request. */
 export function useSaveAnswers() {

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { parseAyahRef, parsePage } from '../../utils/domain/quran';
-import { closestSurahs } from '../../utils/domain/surahFilter';
-import { useStrings } from '../../utils/hooks/services';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { Segments } from '../../components/Segments';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/ui/Button';
+import { Field } from '../../components/ui/Field';
+import { Segments } from '../../components/ui/Segments';
+import { Sheet } from '../../components/ui/Sheet';
+import { useStrings } from '../../utils/core/hooks/services';
+import { parseAyahRef, parsePage } from '../../utils/quran/rules/quran';
+import { closestSurahs } from '../../utils/quran/rules/surahFilter';
 
 const MOST_SUGGESTIONS = 4;
 
-/** @param {{ onGo: (ref: import('../../utils/domain/quran').AyahRef) => void, onClose: () => void }} props */
+/** @param {{ onGo: (ref: import('../../utils/quran/rules/quran').AyahRef) => void, onClose: () => void }} props */
 export function GoToSheet({ onGo, onClose }) {
   const t = useStrings();
   const [mode, setMode] = useState(/** @type {'ayah' | 'page'} */ ('ayah'));

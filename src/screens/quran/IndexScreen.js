@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { FilterBox } from '../../components/FilterBox';
-import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
 import { column, space } from '../../components/theme';
-import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
-import { useStrings } from '../../utils/hooks/services';
-import { useReadAhead } from '../../utils/hooks/useReadAhead';
+import { Button, IconButton } from '../../components/ui/Button';
+import { FilterBox } from '../../components/ui/FilterBox';
+import { Screen } from '../../components/ui/Screen';
+import { Segments } from '../../components/ui/Segments';
+import { useAppNavigation, useOpenReader } from '../../utils/core/hooks/routes';
+import { useStrings } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
+import { useReadAhead } from '../../utils/quran/useReadAhead';
 import { GoToSheet } from './GoToSheet';
 import { JuzList, SurahList } from './lists';
 

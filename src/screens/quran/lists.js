@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { List } from '../../components/List';
-import { ListRow } from '../../components/ListRow';
-import { Message } from '../../components/Message';
-import { NumberStar } from '../../components/Star';
-import { LiveText, Text } from '../../components/Text';
 import { column, space } from '../../components/theme';
-import { JUZ_STARTS, pageOf } from '../../utils/domain/quran';
-import { filterSurahs } from '../../utils/domain/surahFilter';
-import { useOpenReader } from '../../utils/hooks/routes';
-import { useStrings } from '../../utils/hooks/services';
+import { List } from '../../components/ui/List';
+import { ListRow } from '../../components/ui/ListRow';
+import { Message } from '../../components/ui/Message';
+import { NumberStar } from '../../components/ui/Star';
+import { LiveText, Text } from '../../components/ui/Text';
+import { useOpenReader } from '../../utils/core/hooks/routes';
+import { useStrings } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
+import { JUZ_STARTS, pageOf } from '../../utils/quran/rules/quran';
+import { filterSurahs } from '../../utils/quran/rules/surahFilter';
 
 const LARGE_TEXT = 1.4;
 
@@ -51,7 +51,7 @@ export function JuzList() {
 
 /**
  * @param {{
- *   item: { id: string, number: number, title: string, detail: string, start: import('../../utils/domain/quran').AyahRef },
+ *   item: { id: string, number: number, title: string, detail: string, start: import('../../utils/quran/rules/quran').AyahRef },
  * }} props
  */
 function IndexRow({ item: { id, number, start, title, detail } }) {

@@ -1,25 +1,25 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/Field';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { ReciterPicker } from '../../components/ReciterPicker';
-import { Text } from '../../components/Text';
+import { ReciterPicker } from '../../components/audio/ReciterPicker';
 import { space } from '../../components/theme';
-import { PLAYER_PREFERENCES, putPreference, readPreferences } from '../../utils/data/playback';
-import { readRecitation } from '../../utils/data/queues';
-import { DEFAULT_RECORDING_ID } from '../../utils/domain/track';
-import { useOfflineRecordings } from '../../utils/hooks/downloads';
-import { useLazyPlayer } from '../../utils/hooks/player';
-import { useQuery, useUserData } from '../../utils/hooks/queries';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
-import { createTimings } from '../../utils/services/timings';
+import { Button } from '../../components/ui/Button';
+import { ErrorText } from '../../components/ui/Field';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Text } from '../../components/ui/Text';
+import { useLazyPlayer } from '../../utils/audio/hooks/player';
+import { DEFAULT_RECORDING_ID } from '../../utils/audio/rules/track';
+import { PLAYER_PREFERENCES, putPreference, readPreferences } from '../../utils/audio/sql/playback';
+import { readRecitation } from '../../utils/audio/sql/queues';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { createTimings } from '../../utils/audio/timings';
+import { useQuery, useUserData } from '../../utils/core/hooks/queries';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useOfflineRecordings } from '../../utils/downloads/hooks';
 import { AyahTafsir } from './AyahTafsir';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
-/** @typedef {import('../../utils/data/queues').Queued} Queued */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/audio/sql/queues').Queued} Queued */
 
 /**
  * What can be heard from an ayah.
@@ -45,7 +45,7 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
     Boolean(recitation && recordingId && !(await get(createTimings).load(recitation.track))),
   ).value;
 
-  /** @type {(queued: Queued | null | undefined, cue?: import('../../utils/services/player').Cue) => void} */
+  /** @type {(queued: Queued | null | undefined, cue?: import('../../utils/audio/player').Cue) => void} */
   function play(queued, cue) {
     if (queued) player().play(queued.track, { queue: queued.queue, ...cue });
     onDone();

@@ -1,22 +1,22 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { QURAN_LINE_HEIGHT } from '../../components/QuranText';
+import { QURAN_LINE_HEIGHT } from '../../components/quran/QuranText';
 import { column, space } from '../../components/theme';
-import { buildReaderRows, meanLines, openingRowIndex } from '../../utils/domain/readerRows';
-import { usePlayback } from '../../utils/hooks/player';
-import { useStore } from '../../utils/hooks/services';
-import { usePlainText } from '../../utils/hooks/usePlainText';
+import { usePlayback } from '../../utils/audio/hooks/player';
+import { useStore } from '../../utils/core/hooks/services';
+import { createStore } from '../../utils/core/store';
 import { useFontScale } from '../../utils/platform/access';
-import { createStore } from '../../utils/services/store';
+import { buildReaderRows, meanLines, openingRowIndex } from '../../utils/quran/rules/readerRows';
+import { usePlainText } from '../../utils/quran/usePlainText';
 import { AyahRow } from './AyahRow';
 import { FollowRecitation } from './FollowRecitation';
 import { JuzMark, PageMark } from './marks';
 import { SurahEnd } from './SurahEnd';
 import { SurahHeading } from './SurahHeading';
-import { useReach } from './useReach';
+import { useReach } from './useAyahFocus';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
 const MARGINS = 2 * (space.sm + space.lg);
 

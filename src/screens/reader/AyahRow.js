@@ -1,21 +1,21 @@
 import { useRef, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { QuranText } from '../../components/QuranText';
+import { QuranText } from '../../components/quran/QuranText';
 import { RADIUS, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { isSajda } from '../../utils/domain/quran';
-import { useBookmarkAt } from '../../utils/hooks/bookmarks';
-import { usePlayback } from '../../utils/hooks/player';
-import { useStrings } from '../../utils/hooks/services';
-import { usePlainText } from '../../utils/hooks/usePlainText';
+import { Icon } from '../../components/ui/Icon';
+import { Touchable } from '../../components/ui/Touchable';
+import { usePlayback } from '../../utils/audio/hooks/player';
+import { useBookmarkAt } from '../../utils/bookmarks/hooks';
+import { useStrings } from '../../utils/core/hooks/services';
 import { skippedByTab } from '../../utils/platform/focus';
+import { isSajda } from '../../utils/quran/rules/quran';
+import { usePlainText } from '../../utils/quran/usePlainText';
+import { useVeilOver } from './hiddenAyahs';
 import { SajdaMark } from './marks';
-import { useVeilOver } from './veil';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
-/** @param {{ at: AyahRef, text: string, size: number, reach: import('./useReach').Reach, onOpen: (ref: AyahRef) => void }} props */
+/** @param {{ at: AyahRef, text: string, size: number, reach: import('./useAyahFocus').Reach, onOpen: (ref: AyahRef) => void }} props */
 export function AyahRow({ at, text, size, reach, onOpen }) {
   const styles = useStyles();
   const t = useStrings();

@@ -1,24 +1,24 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AyahExcerpt } from '../../components/AyahExcerpt';
-import { Button } from '../../components/Button';
-import { DiscardQuestion } from '../../components/DiscardQuestion';
-import { ErrorText } from '../../components/Field';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { AyahExcerpt } from '../../components/quran/AyahExcerpt';
 import { space } from '../../components/theme';
-import { cleanNote } from '../../utils/domain/note';
-import { useBookmarkAt, useRemoveBookmark } from '../../utils/hooks/bookmarks';
-import { readerParams, useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings } from '../../utils/hooks/services';
+import { Button } from '../../components/ui/Button';
+import { DiscardQuestion } from '../../components/ui/DiscardQuestion';
+import { ErrorText } from '../../components/ui/Field';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useBookmarkAt, useRemoveBookmark } from '../../utils/bookmarks/hooks';
+import { readerParams, useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStrings } from '../../utils/core/hooks/services';
+import { logged } from '../../utils/core/log';
+import { cleanNote } from '../../utils/core/rules/note';
 import { moveFocus } from '../../utils/platform/focus';
 import { copyText, shareText } from '../../utils/platform/sharing';
-import { logged } from '../../utils/services/log';
 import { AyahAudio } from './AyahAudio';
 import { NoteForm } from './NoteForm';
 import { RepeatForm } from './RepeatForm';
 
-/** @param {{ ayah: import('../../utils/domain/quran').AyahRef, isOverTafsir?: boolean, onClose: () => void }} props */
+/** @param {{ ayah: import('../../utils/quran/rules/quran').AyahRef, isOverTafsir?: boolean, onClose: () => void }} props */
 export function AyahSheet({ ayah, isOverTafsir, onClose }) {
   const navigation = useAppNavigation();
   const { bookmarks, notice, quran, explainFailedSave } = useServices();
@@ -26,7 +26,7 @@ export function AyahSheet({ ayah, isOverTafsir, onClose }) {
   const bookmark = useBookmarkAt(ayah);
   const removeBookmark = useRemoveBookmark();
   const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard'} */ ('actions'));
-  const [repeated, setRepeated] = useState(/** @type {import('../../utils/data/queues').Queued | null} */ (null));
+  const [repeated, setRepeated] = useState(/** @type {import('../../utils/audio/sql/queues').Queued | null} */ (null));
   const [draft, setDraft] = useState('');
   const [error, setError] = useState('');
   const savedNote = bookmark?.note ?? '';

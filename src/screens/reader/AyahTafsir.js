@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { row } from '../../components/theme';
-import { readTafsir } from '../../utils/data/queues';
-import { useContentQuery } from '../../utils/hooks/queries';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
+import { Button, IconButton } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { readTafsir } from '../../utils/audio/sql/queues';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useContentQuery } from '../../utils/core/hooks/queries';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 
 /**
  * Plays the chosen audio tafsir of an ayah, and changes that choice.
  * @param {{
- *   ayah: import('../../utils/domain/quran').AyahRef, chosenId: string | null | undefined,
- *   onChoose: (id: string) => void, onPlay: (queued: import('../../utils/data/queues').Queued) => void,
+ *   ayah: import('../../utils/quran/rules/quran').AyahRef, chosenId: string | null | undefined,
+ *   onChoose: (id: string) => void, onPlay: (queued: import('../../utils/audio/sql/queues').Queued) => void,
  * }} props `chosenId` is undefined while it loads.
  */
 export function AyahTafsir({ ayah, chosenId, onChoose, onPlay }) {

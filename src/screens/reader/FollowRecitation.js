@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { space } from '../../components/theme';
-import { COMFORTABLE, distanceToLine, isInSight, isLong } from '../../utils/domain/following';
-import { openingRowIndex } from '../../utils/domain/readerRows';
-import { useAyahShare, usePlayback } from '../../utils/hooks/player';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
+import { Button } from '../../components/ui/Button';
+import { useAyahShare, usePlayback } from '../../utils/audio/hooks/player';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { watchForeground } from '../../utils/platform/system';
+import { COMFORTABLE, distanceToLine, isInSight, isLong } from '../../utils/quran/rules/following';
+import { openingRowIndex } from '../../utils/quran/rules/readerRows';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
 // The page is the reader's for this long after they move it.
 const HANDS_OFF_MS = 1500;
@@ -20,9 +20,9 @@ const SCROLL_SETTLES_MS = 300;
  * Keeps the recited ayah, or the recited part of a long one, in view for as long as the reader does. Once they scroll it off the page,
  * the page stays put and a button leads back.
  * @param {{
- *   surah: number, rows: import('../../utils/domain/readerRows').ReaderRow[],
+ *   surah: number, rows: import('../../utils/quran/rules/readerRows').ReaderRow[],
  *   list: import('react').RefObject<import('@legendapp/list/react-native').LegendListRef | null>,
- *   scrolls: import('../../utils/services/store').Readable<unknown>, onJump: (ref: AyahRef) => void,
+ *   scrolls: import('../../utils/core/store').Readable<unknown>, onJump: (ref: AyahRef) => void,
  *   keepFocus: () => void,
  * }} props
  */

@@ -1,7 +1,7 @@
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { MAX_NOTE_LENGTH, typedLength } from '../../utils/domain/note';
-import { useStrings } from '../../utils/hooks/services';
+import { Button } from '../../components/ui/Button';
+import { Field } from '../../components/ui/Field';
+import { useStrings } from '../../utils/core/hooks/services';
+import { MAX_NOTE_LENGTH, typedLength } from '../../utils/core/rules/note';
 
 /**
  * A long paste is kept whole and refused: `maxLength` would cut it without a word.

@@ -1,25 +1,25 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { FontSizeButton } from '../../components/FontSizeButton';
-import { Failure, Loading } from '../../components/Message';
-import { NotFound } from '../../components/NotFound';
-import { Screen } from '../../components/Screen';
-import { parseAyahRef } from '../../utils/domain/quran';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useSetting, useStrings } from '../../utils/hooks/services';
-import { useSurahText } from '../../utils/hooks/useSurahText';
+import { FontSizeButton } from '../../components/settings/FontSizeButton';
+import { IconButton } from '../../components/ui/Button';
+import { Failure, Loading } from '../../components/ui/Message';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useSetting, useStrings } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
 import { moveFocus } from '../../utils/platform/focus';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { useSurahText } from '../../utils/quran/hooks';
+import { parseAyahRef } from '../../utils/quran/rules/quran';
 import { AyahList } from './AyahList';
 import { AyahSheet } from './AyahSheet';
+import { useVeil, VeilContext } from './hiddenAyahs';
 import { useReaderPosition } from './useReaderPosition';
-import { useVeil, VeilContext } from './veil';
 import { VisitBar } from './VisitBar';
 
-/** @param {{ route: { params: import('../../utils/hooks/routes').Routes['Reader'] } }} props */
+/** @param {{ route: { params: import('../../utils/core/hooks/routes').Routes['Reader'] } }} props */
 export function ReaderScreen({ route: { params } }) {
   const t = useStrings();
   const parsed = parseAyahRef(params.surah, params.ayah);
@@ -28,7 +28,7 @@ export function ReaderScreen({ route: { params } }) {
   return <NotFound title={t.notFound.ayah} help={help} />;
 }
 
-/** @param {{ address: import('../../utils/domain/quran').AyahRef, isVisit: boolean }} props */
+/** @param {{ address: import('../../utils/quran/rules/quran').AyahRef, isVisit: boolean }} props */
 function Reader({ address, isVisit }) {
   const navigation = useAppNavigation();
   const t = useStrings();

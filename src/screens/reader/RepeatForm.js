@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Stepper } from '../../components/Stepper';
-import { Text } from '../../components/Text';
 import { row, space } from '../../components/theme';
-import { REPEAT_TIMES } from '../../utils/domain/playback';
-import { getSurah } from '../../utils/domain/quran';
-import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
-import { createPlayer } from '../../utils/services/player';
+import { Button } from '../../components/ui/Button';
+import { Stepper } from '../../components/ui/Stepper';
+import { Text } from '../../components/ui/Text';
+import { createPlayer } from '../../utils/audio/player';
+import { REPEAT_TIMES } from '../../utils/audio/rules/playback';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useService, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { getSurah } from '../../utils/quran/rules/quran';
 
 const USUAL_TIMES = 3;
 
 /**
  * @param {{
- *   ayah: import('../../utils/domain/quran').AyahRef, recitation: import('../../utils/data/queues').Queued,
+ *   ayah: import('../../utils/quran/rules/quran').AyahRef, recitation: import('../../utils/audio/sql/queues').Queued,
  *   onDone: () => void,
  * }} props
  */

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { space } from '../../components/theme';
-import { SURAHS } from '../../utils/domain/quran';
-import { useStore, useStrings } from '../../utils/hooks/services';
+import { Button } from '../../components/ui/Button';
+import { useStore, useStrings } from '../../utils/core/hooks/services';
+import { SURAHS } from '../../utils/quran/rules/quran';
 
 // Leaving this much out keeps the button on screen at the very end of the scroll.
 const LAST_LINE = 34;
@@ -10,8 +10,8 @@ const LAST_LINE = 34;
 /**
  * The way on. It is as high as the page, so that the last ayah can reach the top.
  * @param {{
- *   surah: number, pageHeight: import('../../utils/services/store').Readable<number>,
- *   onTurn: (ref: import('../../utils/domain/quran').AyahRef) => void,
+ *   surah: number, pageHeight: import('../../utils/core/store').Readable<number>,
+ *   onTurn: (ref: import('../../utils/quran/rules/quran').AyahRef) => void,
  * }} props
  */
 export function SurahEnd({ surah, pageHeight, onTurn }) {

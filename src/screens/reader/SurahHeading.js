@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Basmala } from '../../components/QuranText';
-import { Heading, Text } from '../../components/Text';
+import { Basmala } from '../../components/quran/QuranText';
 import { centered, space, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
-import { getSurah, hasBasmalaHeading } from '../../utils/domain/quran';
-import { useStrings } from '../../utils/hooks/services';
+import { Heading, Text } from '../../components/ui/Text';
+import { useStrings } from '../../utils/core/hooks/services';
+import { getSurah, hasBasmalaHeading } from '../../utils/quran/rules/quran';
 
 const WIDTH = 360;
 const HEIGHT = 72;

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
 import { column, row, space, themedStyles } from '../../components/theme';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings } from '../../utils/hooks/services';
-import { useFootInset } from '../../utils/hooks/useFootInset';
+import { Button } from '../../components/ui/Button';
+import { Text } from '../../components/ui/Text';
+import { useFootInset } from '../../utils/audio/hooks/useFootInset';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStrings } from '../../utils/core/hooks/services';
 
 /**
  * Says that this is a visit, and offers to make it the reading place.

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
-import { useStrings } from '../../utils/hooks/services';
+import { Text } from '../../components/ui/Text';
+import { useStrings } from '../../utils/core/hooks/services';
 
 /** @param {{ number: number }} props */
 export function JuzMark({ number }) {

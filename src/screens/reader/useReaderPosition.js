@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { isSameAyah } from '../../utils/domain/quran';
-import { readerParams, useAppNavigation } from '../../utils/hooks/routes';
-import { useServices } from '../../utils/hooks/services';
+import { readerParams, useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices } from '../../utils/core/hooks/services';
 import { watchForeground } from '../../utils/platform/system';
+import { isSameAyah } from '../../utils/quran/rules/quran';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
 const SETTLE_MS = 250;
 

@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
-import { Message } from '../../components/Message';
 import { column } from '../../components/theme';
+import { Message } from '../../components/ui/Message';
 
 /**
  * A message near the top, where the keyboard cannot cover it.

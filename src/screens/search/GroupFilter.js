@@ -1,10 +1,10 @@
 import { ScrollView, View } from 'react-native';
-import { Text } from '../../components/Text';
 import { centered, column, row, space, TARGET, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { searchStrings } from '../../utils/i18n/search';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { listProps } from '../../utils/platform/shell';
+import { searchStrings } from '../../utils/search/strings/search';
 
 /**
  * Each group with its total, to show one alone.

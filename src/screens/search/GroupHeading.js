@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Heading, Text } from '../../components/Text';
 import { centered, row, space } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { useStringsOf } from '../../utils/hooks/services';
-import { searchStrings } from '../../utils/i18n/search';
-import { PREVIEW_SIZE } from '../../utils/services/search';
+import { Heading, Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { PREVIEW_SIZE } from '../../utils/search/service';
+import { searchStrings } from '../../utils/search/strings/search';
 
-/** @param {{ group: import('../../utils/services/onlineSearch').ShownGroup, onShowAll?: () => void }} props */
+/** @param {{ group: import('../../utils/search/online').ShownGroup, onShowAll?: () => void }} props */
 export function GroupHeading({ group: { type, total, isCorrected }, onShowAll }) {
   const t = useStringsOf(searchStrings);
   return (

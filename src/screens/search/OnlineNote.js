@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { LiveText } from '../../components/Text';
 import { column, row, space, TARGET, themedStyles } from '../../components/theme';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { onlineSearchStrings } from '../../utils/i18n/onlineSearch';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { LiveText } from '../../components/ui/Text';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { onlineSearchStrings } from '../../utils/search/strings/online';
 
 const ICONS = /** @type {const} */ ({
   idle: 'cloud-search-outline',

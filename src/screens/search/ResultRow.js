@@ -1,21 +1,21 @@
 import { memo } from 'react';
-import { QURAN_LINE_HEIGHT, QuranText } from '../../components/QuranText';
-import { SpeakerRow } from '../../components/SpeakerRow';
-import { Text } from '../../components/Text';
+import { SpeakerRow } from '../../components/audio/SpeakerRow';
+import { TrackRow } from '../../components/audio/TrackRow';
+import { QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
 import { space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { TrackRow } from '../../components/TrackRow';
-import { VideoRow } from '../../components/VideoRow';
-import { useOpenReader } from '../../utils/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { usePlainText } from '../../utils/hooks/usePlainText';
-import { useVisitItem } from '../../utils/hooks/useVisitItem';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { VideoRow } from '../../components/video/VideoRow';
+import { useOpenReader } from '../../utils/core/hooks/routes';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { libraryStrings } from '../../utils/library/strings';
+import { useVisitItem } from '../../utils/library/useVisitItem';
+import { usePlainText } from '../../utils/quran/usePlainText';
 
 const AYAH_SIZE = 21;
 
 export const ResultRow = memo(
-  /** @param {{ result: import('../../utils/data/search').Result }} props */
+  /** @param {{ result: import('../../utils/search/sql/sources').Result }} props */
   function ResultRow({ result }) {
     if ('video' in result) return <VideoRow item={result.video} />;
     if ('track' in result) return <TrackRow track={result.track} showsSpeaker />;
@@ -24,7 +24,7 @@ export const ResultRow = memo(
   },
 );
 
-/** @param {{ result: import('../../utils/data/search').AyahResult }} props */
+/** @param {{ result: import('../../utils/search/sql/sources').AyahResult }} props */
 function AyahRow({ result: { id, ref, excerpt, start, end } }) {
   const styles = useStyles();
   const openReader = useOpenReader();
@@ -49,7 +49,7 @@ function AyahRow({ result: { id, ref, excerpt, start, end } }) {
   );
 }
 
-/** @param {{ result: import('../../utils/data/search').ItemResult }} props */
+/** @param {{ result: import('../../utils/search/sql/sources').ItemResult }} props */
 function ItemRow({ result: { id, item, title, excerpt } }) {
   const styles = useStyles();
   const visit = useVisitItem();
@@ -71,7 +71,7 @@ function ItemRow({ result: { id, item, title, excerpt } }) {
   );
 }
 
-/** @param {{ runs: import('../../utils/data/search').Run[], variant?: 'strong', style?: import('react-native').TextStyle }} props */
+/** @param {{ runs: import('../../utils/search/sql/sources').Run[], variant?: 'strong', style?: import('react-native').TextStyle }} props */
 function Marked({ runs, variant, style }) {
   const styles = useStyles();
   return (

@@ -1,16 +1,16 @@
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Failure } from '../../components/Message';
-import { Text } from '../../components/Text';
 import { column, space } from '../../components/theme';
-import { UnseenStatus } from '../../components/UnseenStatus';
-import { useOpenReader } from '../../utils/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { searchStrings } from '../../utils/i18n/search';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Failure } from '../../components/ui/Message';
+import { Text } from '../../components/ui/Text';
+import { UnseenStatus } from '../../components/ui/UnseenStatus';
+import { useOpenReader } from '../../utils/core/hooks/routes';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { listProps } from '../../utils/platform/shell';
+import { searchStrings } from '../../utils/search/strings/search';
 import { Advice } from './Advice';
 import { GroupFilter } from './GroupFilter';
 import { GroupHeading } from './GroupHeading';
@@ -19,9 +19,9 @@ import { useMerged } from './useMerged';
 import { useOutcome } from './useOutcome';
 import { WholeGroup } from './WholeGroup';
 
-/** @typedef {import('../../utils/services/onlineSearch').ShownGroup} ShownGroup */
+/** @typedef {import('../../utils/search/online').ShownGroup} ShownGroup */
 
-/** @param {{ query: import('../../utils/data/search').Searchable, hits?: import('./useMerged').Hits }} props */
+/** @param {{ query: import('../../utils/search/sql/sources').Searchable, hits?: import('./useMerged').Hits }} props */
 export function Results({ query, hits }) {
   const t = useStringsOf(searchStrings);
   const { outcome: local, retry } = useOutcome(query);

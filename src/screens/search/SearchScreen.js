@@ -1,15 +1,15 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { FilterBox } from '../../components/FilterBox';
-import { Screen } from '../../components/Screen';
 import { column, row, space } from '../../components/theme';
-import { isSearchable, parseQuery } from '../../utils/domain/search/query';
-import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
-import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { searchStrings } from '../../utils/i18n/search';
+import { IconButton } from '../../components/ui/Button';
+import { FilterBox } from '../../components/ui/FilterBox';
+import { Screen } from '../../components/ui/Screen';
+import { useAppNavigation, useOpenReader } from '../../utils/core/hooks/routes';
+import { useService, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
-import { createSearch } from '../../utils/services/search';
+import { isSearchable, parseQuery } from '../../utils/search/rules/query';
+import { createSearch } from '../../utils/search/service';
+import { searchStrings } from '../../utils/search/strings/search';
 import { Advice } from './Advice';
 import { OnlineNote } from './OnlineNote';
 import { Results } from './Results';
@@ -56,7 +56,7 @@ export function SearchScreen({ route }) {
   );
 }
 
-/** @param {{ query: Exclude<import('../../utils/domain/search/query').Query, import('../../utils/data/search').Searchable> }} props */
+/** @param {{ query: Exclude<import('../../utils/search/rules/query').Query, import('../../utils/search/sql/sources').Searchable> }} props */
 function Unsearchable({ query }) {
   const shared = useStrings();
   const t = useStringsOf(searchStrings);

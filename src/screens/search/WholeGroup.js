@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { List } from '../../components/List';
-import { Failure, Loading } from '../../components/Message';
 import { space } from '../../components/theme';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { searchStrings } from '../../utils/i18n/search';
+import { List } from '../../components/ui/List';
+import { Failure, Loading } from '../../components/ui/Message';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { searchStrings } from '../../utils/search/strings/search';
 import { GroupHeading } from './GroupHeading';
 import { ResultRow } from './ResultRow';
 import { usePages } from './usePages';
@@ -15,7 +15,7 @@ const ROW_HEIGHT = 130;
 /** @param {{ item: { id: string, content: ReactNode } }} props */
 const Row = ({ item }) => item.content;
 
-/** @param {{ group: import('../../utils/services/onlineSearch').ShownGroup, lead: ReactNode, failure: ReactNode }} props */
+/** @param {{ group: import('../../utils/search/online').ShownGroup, lead: ReactNode, failure: ReactNode }} props */
 export function WholeGroup({ group, lead, failure }) {
   const shared = useStrings();
   const t = useStringsOf(searchStrings);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { MAX_QUERY_LENGTH } from '../../utils/domain/search/query';
-import { useAppNavigation } from '../../utils/hooks/routes';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { MAX_QUERY_LENGTH } from '../../utils/search/rules/query';
 
 /** Changing the link renders every navigator again, so it waits until the typing is over. */
 const IDLE_MS = 800;

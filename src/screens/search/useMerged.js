@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../utils/hooks/services';
-import { addHits } from '../../utils/services/onlineSearch';
+import { useServices } from '../../utils/core/hooks/services';
+import { addHits } from '../../utils/search/online';
 
 /** @typedef {import('./useOutcome').Answer} Answer */
-/** @typedef {import('../../utils/services/onlineSearch').ShownGroup[]} Groups */
-/** @typedef {import('../../utils/data/searchService').OnlineHit[]} Hits */
+/** @typedef {import('../../utils/search/online').ShownGroup[]} Groups */
+/** @typedef {import('../../utils/search/sql/onlineRequest').OnlineHit[]} Hits */
 
 /**
  * The outcome with the service's hits, once the device has found all of its own.

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { askService } from '../../utils/data/searchService';
-import { useService, useSetting, useStore } from '../../utils/hooks/services';
+import { useService, useSetting, useStore } from '../../utils/core/hooks/services';
+import { logged } from '../../utils/core/log';
+import { createNetwork } from '../../utils/core/network';
 import { config } from '../../utils/platform/config';
-import { logged } from '../../utils/services/log';
-import { createNetwork } from '../../utils/services/network';
+import { askService } from '../../utils/search/sql/onlineRequest';
 
-/** @typedef {import('../../utils/domain/search/query').Query} Query */
+/** @typedef {import('../../utils/search/rules/query').Query} Query */
 /** @typedef {'offline' | 'idle' | 'asking' | 'answered' | 'failed'} OnlineStatus */
-/** @typedef {{ query: Query, status: OnlineStatus, hits?: import('../../utils/data/searchService').OnlineHit[] }} Asked */
+/** @typedef {{ query: Query, status: OnlineStatus, hits?: import('../../utils/search/sql/onlineRequest').OnlineHit[] }} Asked */
 
 /**
  * What the search service has said of this query. Only `ask` ever sends anything.

@@ -1,9 +1,9 @@
 import { startTransition, useCallback, useEffect, useState } from 'react';
-import { useService, useServices } from '../../utils/hooks/services';
-import { createSearch } from '../../utils/services/search';
+import { useService, useServices } from '../../utils/core/hooks/services';
+import { createSearch } from '../../utils/search/service';
 
-/** @typedef {import('../../utils/data/search').Searchable} Searchable */
-/** @typedef {import('../../utils/services/search').Outcome & { query: Searchable }} Answer */
+/** @typedef {import('../../utils/search/sql/sources').Searchable} Searchable */
+/** @typedef {import('../../utils/search/service').Outcome & { query: Searchable }} Answer */
 
 /**
  * The latest results. Until a source has answered, its groups for the query before stay, so nothing blinks.

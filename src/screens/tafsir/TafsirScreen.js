@@ -1,25 +1,25 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
-import { FontSizeButton } from '../../components/FontSizeButton';
-import { Loaded } from '../../components/Loaded';
-import { NotFound } from '../../components/NotFound';
-import { Screen } from '../../components/Screen';
-import { readTafsir } from '../../utils/data/library';
-import { joinMarked } from '../../utils/domain/markedText';
-import { parseAyahRef } from '../../utils/domain/quran';
-import { useContentQuery } from '../../utils/hooks/queries';
-import { readerParams, useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
+import { FontSizeButton } from '../../components/settings/FontSizeButton';
+import { Loaded } from '../../components/ui/Loaded';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { useContentQuery } from '../../utils/core/hooks/queries';
+import { readerParams, useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { joinMarked } from '../../utils/library/rules/markedText';
+import { readTafsir } from '../../utils/library/sql/texts';
+import { libraryStrings } from '../../utils/library/strings';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { parseAyahRef } from '../../utils/quran/rules/quran';
 import { PageBar } from '../library/PageBar';
 import { useShownPage } from '../library/useShownPage';
 import { AyahSheet } from '../reader/AyahSheet';
 import { TafsirText } from './TafsirText';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
-/** @param {{ route: { params: import('../../utils/hooks/routes').Routes['Tafsir'] } }} props */
+/** @param {{ route: { params: import('../../utils/core/hooks/routes').Routes['Tafsir'] } }} props */
 export function TafsirScreen({ route: { params } }) {
   const t = useStrings();
   const parsed = parseAyahRef(params.surah, params.ayah);
@@ -30,7 +30,7 @@ export function TafsirScreen({ route: { params } }) {
 
 /**
  * A whole passage as one item, under the id of the ayah that was asked for.
- * @type {(passage: import('../../utils/data/library').Passage, at: AyahRef, title: string) => import('../../utils/data/library').Item}
+ * @type {(passage: import('../../utils/library/sql/texts').Passage, at: AyahRef, title: string) => import('../../utils/library/sql/texts').Item}
  */
 function asItem({ span, items }, at, title) {
   const distinct = items.filter(({ body }, index) => body !== items[index - 1]?.body);

@@ -1,25 +1,25 @@
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Prose } from '../../components/Prose';
-import { QuranText } from '../../components/QuranText';
-import { Text } from '../../components/Text';
+import { Prose } from '../../components/quran/Prose';
+import { QuranText } from '../../components/quran/QuranText';
 import { RADIUS, row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { ayahsIn } from '../../utils/domain/markedText';
-import { useOpenReader } from '../../utils/hooks/routes';
-import { useSetting, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { usePlainText } from '../../utils/hooks/usePlainText';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useOpenReader } from '../../utils/core/hooks/routes';
+import { useSetting, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { ayahsIn } from '../../utils/library/rules/markedText';
+import { libraryStrings } from '../../utils/library/strings';
+import { usePlainText } from '../../utils/quran/usePlainText';
 import { Blocks } from '../library/Blocks';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
-/** @typedef {import('../../utils/data/library').Item} Item */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/library/sql/texts').Item} Item */
 
 /**
  * @typedef {object} Props
  * @property {AyahRef} at
- * @property {import('../../utils/domain/markedText').Span} span
+ * @property {import('../../utils/library/rules/markedText').Span} span
  * @property {string[]} ayahs Its surah's.
  * @property {Item | null} item null where the build has no tafsir.
  * @property {(ayah: AyahRef) => void} onOpenAyah

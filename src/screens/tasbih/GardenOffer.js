@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import { Button } from '../../components/Button';
-import { findEntry, listActs, PARADISE } from '../../utils/data/paradise';
-import { actOfPhrase, entryOfSession } from '../../utils/domain/paradise';
-import { useContent, useUserData } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useService, useStringsOf } from '../../utils/hooks/services';
-import { tasbihStrings } from '../../utils/i18n/tasbih';
-import { createTasbih } from '../../utils/services/tasbih';
+import { Button } from '../../components/ui/Button';
+import { useContent, useUserData } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useService, useStringsOf } from '../../utils/core/hooks/services';
+import { actOfPhrase, entryOfSession } from '../../utils/garden/rules';
+import { findEntry, listActs, PARADISE } from '../../utils/garden/sql';
+import { createTasbih } from '../../utils/tasbih/service';
+import { tasbihStrings } from '../../utils/tasbih/strings';
 import { useSession } from './useSession';
 
 /**

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { listRecentPhrases, TASBIH } from '../../utils/data/tasbih';
-import { cleanLine, typedLength, wordsKey } from '../../utils/domain/note';
-import { MAX_PHRASE_LENGTH } from '../../utils/domain/tasbih';
-import { useUserData } from '../../utils/hooks/queries';
-import { useStringsOf } from '../../utils/hooks/services';
-import { PHRASES, tasbihStrings } from '../../utils/i18n/tasbih';
+import { Button } from '../../components/ui/Button';
+import { Field } from '../../components/ui/Field';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useUserData } from '../../utils/core/hooks/queries';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { cleanLine, typedLength, wordsKey } from '../../utils/core/rules/note';
+import { MAX_PHRASE_LENGTH } from '../../utils/tasbih/rules/session';
+import { listRecentPhrases, TASBIH } from '../../utils/tasbih/sql';
+import { PHRASES, tasbihStrings } from '../../utils/tasbih/strings';
 
 const OWN_PHRASES_SHOWN = 5;
 

@@ -1,15 +1,15 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { ProgressRing } from '../../components/ProgressRing';
-import { LiveText, Text } from '../../components/Text';
 import { centered, RADIUS, space, themedStyles, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
-import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { tasbihStrings } from '../../utils/i18n/tasbih';
+import { ProgressRing } from '../../components/ui/ProgressRing';
+import { LiveText, Text } from '../../components/ui/Text';
+import { useService, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { takeTap } from '../../utils/core/taps';
 import { useFontScale } from '../../utils/platform/access';
 import { Path } from '../../utils/platform/shapes';
-import { takeTap } from '../../utils/services/taps';
-import { createTasbih } from '../../utils/services/tasbih';
+import { createTasbih } from '../../utils/tasbih/service';
+import { tasbihStrings } from '../../utils/tasbih/strings';
 import { useSession } from './useSession';
 
 /** @typedef {{ target: number, isDone: boolean }} Props */

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { NumberField, numberIn } from '../../components/NumberField';
-import { Segments } from '../../components/Segments';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { TARGETS, USUAL_TARGETS } from '../../utils/domain/tasbih';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { tasbihStrings } from '../../utils/i18n/tasbih';
+import { Button } from '../../components/ui/Button';
+import { NumberField, numberIn } from '../../components/ui/NumberField';
+import { Segments } from '../../components/ui/Segments';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { TARGETS, USUAL_TARGETS } from '../../utils/tasbih/rules/session';
+import { tasbihStrings } from '../../utils/tasbih/strings';
 
 /** @param {{ target: number, warning?: string, onChoose: (goal: { target: number }) => void, onClose: () => void }} props */
 export function TargetSheet({ target, warning, onChoose, onClose }) {

@@ -1,22 +1,22 @@
 import { createContext, use, useDeferredValue } from 'react';
-import { IconButton } from '../../components/Button';
-import { PagedRecords } from '../../components/PagedRecords';
-import { RecordRow } from '../../components/RecordRow';
-import { Screen } from '../../components/Screen';
-import { listActs } from '../../utils/data/paradise';
-import { listSessions, TASBIH } from '../../utils/data/tasbih';
-import { entryOfSession } from '../../utils/domain/paradise';
-import { isComplete } from '../../utils/domain/tasbih';
-import { useContent } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
-import { useDateAndTime } from '../../utils/hooks/useDateAndTime';
-import { tasbihStrings } from '../../utils/i18n/tasbih';
-import { createTasbih } from '../../utils/services/tasbih';
+import { IconButton } from '../../components/ui/Button';
+import { PagedRecords } from '../../components/ui/PagedRecords';
+import { RecordRow } from '../../components/ui/RecordRow';
+import { Screen } from '../../components/ui/Screen';
+import { useDateAndTime } from '../../utils/calendar/hooks';
+import { useContent } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { entryOfSession } from '../../utils/garden/rules';
+import { listActs } from '../../utils/garden/sql';
+import { isComplete } from '../../utils/tasbih/rules/session';
+import { createTasbih } from '../../utils/tasbih/service';
+import { listSessions, TASBIH } from '../../utils/tasbih/sql';
+import { tasbihStrings } from '../../utils/tasbih/strings';
 
-/** @typedef {import('../../utils/data/tasbih').PastSession} PastSession */
+/** @typedef {import('../../utils/tasbih/sql').PastSession} PastSession */
 
-const Acts = createContext(/** @type {import('../../utils/domain/paradise').Act[] | undefined} */ (undefined));
+const Acts = createContext(/** @type {import('../../utils/garden/rules').Act[] | undefined} */ (undefined));
 
 export function TasbihHistoryScreen() {
   const navigation = useAppNavigation();

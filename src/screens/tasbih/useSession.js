@@ -1,11 +1,11 @@
 import { useSyncExternalStore } from 'react';
-import { useService } from '../../utils/hooks/services';
-import { createTasbih } from '../../utils/services/tasbih';
+import { useService } from '../../utils/core/hooks/services';
+import { createTasbih } from '../../utils/tasbih/service';
 
 /**
  * Renders again only when the chosen part of the current session changes.
  * @template T
- * @param {(session: import('../../utils/domain/tasbih').Session) => T} select
+ * @param {(session: import('../../utils/tasbih/rules/session').Session) => T} select
  * @returns {T | null} null until the session has loaded.
  */
 export function useSession(select) {

@@ -9,7 +9,7 @@ import mobileAds, {
   TestIds,
 } from 'react-native-google-mobile-ads';
 import config from '../../../ads.json';
-import { unitsFor } from '../domain/adPolicy';
+import { unitsFor } from '../ads/rules';
 
 const REQUEST = { requestNonPersonalizedAdsOnly: true };
 

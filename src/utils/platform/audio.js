@@ -1,12 +1,12 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
-import { isAtEnd } from '../domain/playback';
-import { logError, logged } from '../services/log';
+import { isAtEnd } from '../audio/rules/playback';
+import { logError, logged } from '../core/log';
 import { startSound } from './startSound';
 
 /**
  * `waiting` is for bytes. `paused` includes a call, the lock screen and unplugged headphones.
- * @typedef {import('../domain/playback').Progress & {
+ * @typedef {import('../audio/rules/playback').Progress & {
  *   state: 'playing' | 'waiting' | 'paused' | 'ended' | 'failed',
  * }} Report
  */

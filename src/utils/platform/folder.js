@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { isDiskFull } from '../domain/diskFull';
-import { TransferError } from '../domain/transfer';
+import { isDiskFull } from '../core/rules/diskFull';
+import { TransferError } from '../storage/transfer/rules';
 
 /**
  * @typedef {object} FileRequest
@@ -9,7 +9,7 @@ import { TransferError } from '../domain/transfer';
  * @property {string} name
  * @property {number} offset The file's present size. Above 0, the rest is asked for and appended.
  * @property {AbortSignal} signal
- * @property {(head: import('../domain/transfer').Head) => Promise<void>} onHead Rejects to refuse the reply. A phone may
+ * @property {(head: import('../storage/transfer/rules').Head) => Promise<void>} onHead Rejects to refuse the reply. A phone may
  *   have written some or all of it by then.
  * @property {(bytes: number) => void} onBytes This reply's bytes so far, a few times a second while they come.
  */

@@ -1,4 +1,4 @@
-import { TransferError } from '../domain/transfer';
+import { TransferError } from '../storage/transfer/rules';
 
 const REPORT_MS = 250;
 const CHECKPOINT_MS = 10_000;

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { logged } from '../services/log';
-import { createQueue } from '../services/queue';
+import { logged } from '../core/log';
+import { createQueue } from '../core/queue';
 import { watchForeground } from './system';
 
 const inTurn = createQueue();

@@ -1,5 +1,5 @@
 import { backupDatabaseAsync, deleteDatabaseAsync, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
-import { createQueue } from '../services/queue';
+import { createQueue } from '../core/queue';
 
 const BUNDLED = {
   quran: () => require('../../../content/quran.db'),
@@ -11,7 +11,7 @@ const BUNDLED = {
 const inTurn = createQueue();
 
 export const sqlite = {
-  /** @type {(name: string) => Promise<import('../data/database').Database>} */
+  /** @type {(name: string) => Promise<import('../storage/sql/database').Database>} */
   open: (name) => inTurn(() => openDatabaseAsync(name)),
   /** @param {string} name */
   remove: (name) => inTurn(() => deleteDatabaseAsync(name)),

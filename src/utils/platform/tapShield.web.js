@@ -1,4 +1,4 @@
-import { DOUBLE_TAP } from '../domain/doubleTap';
+import { DOUBLE_TAP } from '../core/rules/doubleTap';
 
 const { ms, distance } = DOUBLE_TAP;
 

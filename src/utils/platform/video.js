@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { Platform, StatusBar, StyleSheet } from 'react-native';
 import Video from 'react-native-video';
-import { logError, logged } from '../services/log';
+import { logError, logged } from '../core/log';
 import { watchForeground } from './system';
 
 /** @typedef {{ pause: () => void }} VideoControl */

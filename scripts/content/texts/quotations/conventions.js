@@ -5,7 +5,7 @@ import { getMushaf } from './mushaf.js';
 
 /**
  * What a book presents as Qur'an.
- * @typedef {import('../../../../src/utils/domain/markedText.js').Extent & { cited?: import('./mushaf.js').Span }} Claim
+ * @typedef {import('../../../../src/utils/library/rules/markedText.js').Extent & { cited?: import('./mushaf.js').Span }} Claim
  * @typedef {(text: string) => Claim[]} Convention
  */
 

@@ -1,10 +1,10 @@
-import { splitWords } from '../../../../src/utils/domain/search/words.js';
+import { splitWords } from '../../../../src/utils/search/rules/words.js';
 import { skeleton } from '../text.js';
 import { lettersOf } from './letters.js';
 import { findLetters, findLike } from './matching.js';
 import { spanOf, textsOf, wordsAt } from './mushaf.js';
 
-/** @typedef {import('../../../../src/utils/domain/markedText.js').Quotation} Quotation */
+/** @typedef {import('../../../../src/utils/library/rules/markedText.js').Quotation} Quotation */
 /** @typedef {import('../tables.js').Category} Category */
 /** @typedef {import('../tables.js').Item} Item */
 /** @typedef {import('./conventions.js').Claim} Claim */
@@ -118,7 +118,7 @@ export const withQuotations = (importer, convention) => (read, drop) => {
 /**
  * Whole ayahs, for a book that gives them by reference. Their text is the everyday spelling, which search reads.
  * @param {string} reference Such as 2:255 or 112:1-4.
- * @returns {import('../../../../src/utils/domain/markedText.js').MarkedText}
+ * @returns {import('../../../../src/utils/library/rules/markedText.js').MarkedText}
  */
 export function passageAt(reference) {
   const [, surah, first, last = first] = /^(\d+):(\d+)(?:-(\d+))?$/.exec(reference) ?? [];
@@ -133,7 +133,7 @@ export function passageAt(reference) {
 /** As the unnumbered heading of a surah. */
 export const basmala = () => quoted(wordsAt({ surah: 1, first: 1, last: 1 }), false);
 
-/** @type {(words: Word[], isNumbered: boolean) => import('../../../../src/utils/domain/markedText.js').MarkedText} */
+/** @type {(words: Word[], isNumbered: boolean) => import('../../../../src/utils/library/rules/markedText.js').MarkedText} */
 function quoted(words, isNumbered) {
   const text = `«${words.map(({ everyday }) => everyday).join(' ')}»`;
   const places = [spanOf(words)];

@@ -1,4 +1,4 @@
-import { fold } from '../../../../src/utils/domain/arabic.js';
+import { fold } from '../../../../src/utils/core/rules/arabic.js';
 
 /**
  * @typedef {object} Letter

@@ -1,4 +1,4 @@
-import { splitWords } from '../../../../src/utils/domain/search/words.js';
+import { splitWords } from '../../../../src/utils/search/rules/words.js';
 import { isReadAlike, lettersOf, spellingOf } from './letters.js';
 import { getMushaf, wordsAt } from './mushaf.js';
 

@@ -1,10 +1,10 @@
-import { toArabicDigits } from '../../../../src/utils/domain/arabic.js';
-import { splitWords } from '../../../../src/utils/domain/search/words.js';
+import { toArabicDigits } from '../../../../src/utils/core/rules/arabic.js';
+import { splitWords } from '../../../../src/utils/search/rules/words.js';
 import { locate } from '../../searchAyahs.js';
 import { readVerified, SOURCES } from '../../sources.js';
 import { lettersOf, spellingOf } from './letters.js';
 
-/** @typedef {import('../../../../src/utils/domain/markedText.js').Span} Span */
+/** @typedef {import('../../../../src/utils/library/rules/markedText.js').Span} Span */
 /** @typedef {{ surah: number, ayah: number, shown: string, copied: string, words: Word[] }} Ayah */
 
 /**

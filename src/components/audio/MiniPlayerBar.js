@@ -1,0 +1,76 @@
+import { useRoute } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLazyPlayer, useProgress } from '../../utils/audio/hooks/player';
+import { hasFailed } from '../../utils/audio/nowPlaying';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { column, row, space, themedStyles } from '../theme';
+import { IconButton } from '../ui/Button';
+import { ErrorText } from '../ui/Field';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { PlayPause } from './PlayPause';
+
+export const MiniPlayerBar = memo(function MiniPlayerBar(
+  /** @type {{ playback: import('../../utils/audio/nowPlaying').Playback }} */ { playback: { track, status, repeat } },
+) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const t = useStringsOf(playerStrings);
+  const player = useLazyPlayer();
+  const { bottom } = useSafeAreaInsets();
+  const isAtFoot = useRoute().name !== 'Tabs';
+  const detail = hasFailed(status) ? t[status] : repeat ? t.repeat.round(repeat) : track.speaker;
+
+  function close() {
+    player().pause();
+    player().stop();
+  }
+
+  return (
+    <View testID="mini-player" style={[styles.bar, isAtFoot && { paddingBottom: bottom }]}>
+      <ProgressLine />
+      <View style={styles.content}>
+        <Touchable
+          aria-label={t.open(track, detail)}
+          onPress={() => navigation.navigate('Player')}
+          style={styles.titles}
+        >
+          <Text variant="strong" numberOfLines={1}>
+            {t.titleOf(track)}
+          </Text>
+          {hasFailed(status) ? (
+            <ErrorText>{detail}</ErrorText>
+          ) : (
+            <Text variant="caption" numberOfLines={1}>
+              {detail}
+            </Text>
+          )}
+        </Touchable>
+        <PlayPause status={status} />
+        <IconButton icon="close" color="muted" label={t.close} onPress={close} />
+      </View>
+    </View>
+  );
+});
+
+function ProgressLine() {
+  const styles = useStyles();
+  const { position, duration } = useProgress();
+  return (
+    <View style={styles.line}>
+      <View style={[styles.played, { width: `${duration && (100 * position) / duration}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.surface },
+  line: { height: 2, backgroundColor: colors.line, overflow: 'hidden' },
+  played: { height: 2, backgroundColor: colors.accent },
+  content: { ...column, ...row, paddingEnd: space.xs },
+  titles: { flex: 1, justifyContent: 'center', paddingStart: space.lg, paddingVertical: space.xs },
+}));

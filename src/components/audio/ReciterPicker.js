@@ -1,0 +1,138 @@
+import { Fragment, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useOwnReciters } from '../../utils/audio/hooks/catalog';
+import { filterRecordings, putFirst } from '../../utils/audio/rules/filter';
+import { groupReciters, hasCheckedTimings } from '../../utils/audio/rules/reciters';
+import { recitationTrackId } from '../../utils/audio/rules/track';
+import { listRecordings } from '../../utils/audio/sql/catalog';
+import { listenStrings } from '../../utils/audio/strings/listen';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { createTimings } from '../../utils/audio/timings';
+import { useContent } from '../../utils/core/hooks/queries';
+import { useService, useStringsOf } from '../../utils/core/hooks/services';
+import { useIsDownloaded, useOfflineRecordings } from '../../utils/downloads/hooks';
+import { row, space, themedStyles } from '../theme';
+import { Button } from '../ui/Button';
+import { FilterBox } from '../ui/FilterBox';
+import { GroupLabel } from '../ui/GroupLabel';
+import { Icon } from '../ui/Icon';
+import { Loaded } from '../ui/Loaded';
+import { Loading, Message } from '../ui/Message';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** @typedef {import('../../utils/audio/rules/track').Collection} Collection */
+/** @typedef {{ surah: number, chosenId?: string, onChoose: (recording: Collection) => void }} Choice */
+/** @typedef {Collection & { group?: import('../../utils/audio/rules/reciters').ReciterGroup }} Option */
+
+/** A sheet draws every row that it is given, so it opens with a screenful. */
+const FIRST_PAGE = 12;
+const PAGE = 30;
+
+/**
+ * A sheet to choose among the recordings that have a surah. The caller closes it after a choice.
+ * @param {Choice & { onClose: () => void }} props
+ */
+export function ReciterPicker({ onClose, ...choice }) {
+  const { surah, chosenId } = choice;
+  const t = useStringsOf(listenStrings);
+  const recordings = useContent('catalog', listRecordings, surah);
+  const own = useOwnReciters();
+  const playable = useOfflineRecordings(surah);
+  const [filter, setFilter] = useState('');
+  const { height } = useWindowDimensions();
+
+  /** @type {(all: Collection[], reciters: NonNullable<typeof own>) => Option[]} The chosen one leads, and offline those that play. */
+  function arrange(all, reciters) {
+    const found = filterRecordings(
+      groupReciters(all, reciters, (recording) => [recording]),
+      filter,
+    );
+    const leads = (/** @type {Option} */ { id }) => id === chosenId || Boolean(playable?.includes(id));
+    return putFirst(putFirst(found, leads), ({ id }) => id === chosenId).map((option) =>
+      filter === '' && !leads(option) ? option : { ...option, group: undefined },
+    );
+  }
+
+  return (
+    <Sheet title={t.chooseReciter} onClose={onClose}>
+      <FilterBox label={t.reciterFilter} value={filter} onChange={setFilter} />
+      {/* Full height, so that the field stays put while the list shrinks. */}
+      <View style={{ minHeight: height }}>
+        <Loaded inline query={recordings}>
+          {(all) =>
+            own ? <Choices key={filter} recordings={arrange(all, own)} playable={playable} {...choice} /> : <Loading />
+          }
+        </Loaded>
+      </View>
+    </Sheet>
+  );
+}
+
+/** @param {Choice & { recordings: Option[], playable: string[] | null }} props Null means all. */
+function Choices({ recordings, playable, ...choice }) {
+  const t = useStringsOf(listenStrings);
+  const [count, setCount] = useState(FIRST_PAGE);
+  if (recordings.length === 0) return <Message inline icon="magnify" title={t.noMatch} help={t.noMatchHelp} />;
+  return (
+    <>
+      {recordings.slice(0, count).map((recording, at) => (
+        <Fragment key={recording.id}>
+          {recording.group && recording.group !== recordings[at - 1]?.group && (
+            <GroupLabel>{t.reciterGroups[recording.group]}</GroupLabel>
+          )}
+          <Recording recording={recording} isOutOfReach={playable?.includes(recording.id) === false} {...choice} />
+        </Fragment>
+      ))}
+      {count < recordings.length && (
+        <Button kind="plain" label={t.moreReciters} onPress={() => setCount(count + PAGE)} />
+      )}
+    </>
+  );
+}
+
+/** @param {Choice & { recording: Collection, isOutOfReach: boolean }} props */
+function Recording({ recording, isOutOfReach, surah, chosenId, onChoose }) {
+  const styles = useStyles();
+  const t = useStringsOf(listenStrings);
+  const { offline } = useStringsOf(playerStrings);
+  const { id, speaker } = recording;
+  const isDownloaded = useIsDownloaded(id, surah);
+  const isFollowed = useService(createTimings).verdictOn(recitationTrackId(id, surah)) ?? hasCheckedTimings(id, surah);
+  const title = id === chosenId ? t.chosen(recording) : recording.title;
+  return (
+    <Touchable testID={id} onPress={() => onChoose(recording)} style={styles.recording}>
+      <View style={styles.texts}>
+        <Text>{speaker}</Text>
+        <Text variant="caption">{isOutOfReach ? `${title}، ${offline}` : title}</Text>
+        {(isFollowed || isDownloaded) && (
+          <View style={styles.marks}>
+            {isFollowed && <Mark icon="book-open-page-variant-outline" text={t.followed} />}
+            {isDownloaded && <Mark icon="check-circle" text={t.downloaded} />}
+          </View>
+        )}
+      </View>
+      {id === chosenId && <Icon name="check" />}
+    </Touchable>
+  );
+}
+
+/** @param {{ icon: import('../ui/Icon').IconName, text: string }} props */
+function Mark({ icon, text }) {
+  return (
+    <View style={useStyles().mark}>
+      <Icon name={icon} size={16} />
+      <Text variant="label" color="accent">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  recording: { ...row, gap: space.lg, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  texts: { flex: 1 },
+  marks: { ...row, flexWrap: 'wrap', columnGap: space.md },
+  mark: { ...row, gap: space.xs },
+}));

@@ -1,0 +1,82 @@
+import { View } from 'react-native';
+import { useLazyPlayer, useRemembered, useTrackState } from '../../utils/audio/hooks/player';
+import { knownDuration } from '../../utils/audio/rules/playback';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useService, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { createNetwork } from '../../utils/core/network';
+import { useDownload, useDownloadStatus } from '../../utils/downloads/hooks';
+import { downloadStrings } from '../../utils/downloads/strings';
+import { row, space, themedStyles } from '../theme';
+import { Icon } from '../ui/Icon';
+import { Star } from '../ui/Star';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { DownloadButton } from './DownloadButton';
+
+/** @typedef {import('../../utils/audio/rules/track').Track} Track */
+
+/**
+ * A tap plays or pauses it.
+ * @param {{ track: Track, queue?: Track[], showsSpeaker?: boolean, action?: import('react').ReactNode }} props
+ */
+export function TrackRow({ track, queue, showsSpeaker, action }) {
+  const styles = useStyles();
+  const t = useStringsOf(playerStrings);
+  const player = useLazyPlayer();
+  const state = useTrackState(track.id);
+  const download = useDownload(track.id);
+  const status = useDownloadStatus(download);
+  const { size } = useStringsOf(downloadStrings);
+  const duration = useRemembered((memory) => track.durationSec ?? knownDuration(memory.progressOf(track)));
+  const isOutOfReach = !useStore(useService(createNetwork)).isOnline && download?.state !== 'done';
+
+  const isSounding = state === 'playing' || state === 'loading';
+  const isRecitation = track.kind === 'recitation';
+  const title = t.titleOf(track);
+  /** @param {(seconds: number) => string} length */
+  const details = (length) =>
+    [
+      showsSpeaker && track.speaker,
+      duration && length(duration),
+      isOutOfReach ? t.offline : (status ?? (track.sizeBytes && size(track.sizeBytes))),
+    ].filter(Boolean);
+  const detail = details(t.clock).join('، ');
+  return (
+    <View testID={track.id} style={[styles.row, state !== 'idle' && styles.current]}>
+      <Touchable
+        aria-label={[`${isSounding ? t.pause : t.play}: ${title}`, ...details(t.spokenDuration)].join('، ')}
+        onPress={() => (isSounding ? player().pause() : player().play(track, { queue }))}
+        style={styles.body}
+      >
+        <Star>
+          {isRecitation && track.surah && state === 'idle' && !isOutOfReach ? (
+            <Text variant="label" color="accent" center maxFontSizeMultiplier={1.2}>
+              {t.number(track.surah)}
+            </Text>
+          ) : (
+            <Icon
+              name={isSounding ? 'pause' : isOutOfReach ? 'cloud-off-outline' : 'play'}
+              color={isOutOfReach ? 'muted' : 'accent'}
+              size={20}
+            />
+          )}
+        </Star>
+        <View style={styles.texts}>
+          <Text variant={isRecitation ? 'title' : 'body'} color={isOutOfReach ? 'muted' : 'ink'}>
+            {title}
+          </Text>
+          {detail !== '' && <Text variant="caption">{detail}</Text>}
+        </View>
+      </Touchable>
+      {action}
+      <DownloadButton track={track} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { ...row, borderBottomWidth: 1, borderColor: colors.line },
+  current: { backgroundColor: colors.tint, marginHorizontal: -space.sm, paddingHorizontal: space.sm },
+  body: { ...row, flex: 1, gap: space.md, paddingVertical: space.sm },
+  texts: { flex: 1 },
+}));

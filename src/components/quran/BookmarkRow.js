@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { useOpenReader } from '../../utils/core/hooks/routes';
+import { useStrings } from '../../utils/core/hooks/services';
+import { row, space, themedStyles } from '../theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { AyahExcerpt } from './AyahExcerpt';
+
+/**
+ * @param {{
+ *   bookmark: import('../../utils/bookmarks/sql').Bookmark, trailing?: import('react').ReactNode,
+ *   canOpen?: () => boolean, hidesAyah?: boolean, ref?: import('react').Ref<View>,
+ * }} props
+ */
+export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAyah, ref }) {
+  const styles = useStyles();
+  const t = useStrings();
+  const openReader = useOpenReader();
+  return (
+    <View style={styles.row}>
+      <Touchable ref={ref} onPress={() => canOpen() && openReader(bookmark, { visit: true })} style={styles.body}>
+        <View style={styles.heading}>
+          <Icon name="bookmark" size={18} color="ornament" />
+          <Text variant="strong" color="accent" style={styles.reference}>
+            {t.reference(bookmark)}
+          </Text>
+        </View>
+        {!hidesAyah && <AyahExcerpt at={bookmark} />}
+        {bookmark.note !== '' && <Text color="muted">{bookmark.note}</Text>}
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { ...row, backgroundColor: colors.paper, borderBottomWidth: 1, borderColor: colors.line },
+  body: { flex: 1, paddingVertical: space.md },
+  heading: { ...row, gap: space.xs },
+  reference: { flex: 1 },
+}));

@@ -1,0 +1,84 @@
+import { Fragment, useState } from 'react';
+import { useSetting } from '../../utils/core/hooks/services';
+import { GAP, piecesOf, spokenQuran } from '../../utils/library/rules/markedText';
+import { nestedTextProps } from '../../utils/platform/access';
+import { Text } from '../ui/Text';
+import { CompareLink, QuotedQuran } from './Quotation';
+import { QuotationSheet } from './QuotationSheet';
+import { QURAN_LINE_HEIGHT } from './QuranText';
+
+// Amiri's letters look as large as the King Fahd font's at this share of the size.
+const SCALE = 0.82;
+const SMALL_SCALE = 0.68;
+const SMALLEST = 15;
+const LINE_HEIGHT = 1.95;
+/** Of the prose's size. Quoted Qur'an is a little under the Reader's, so that its lines stay near their neighbours. */
+const QURAN_SCALE = 1.08;
+const ASIDE_SCALE = 0.66;
+
+/** @param {boolean} [small] */
+export function useProseType(small) {
+  const fontSize = Math.max(Math.round(useSetting('fontSize') * (small ? SMALL_SCALE : SCALE)), SMALLEST);
+  return { fontFamily: 'Naskh', fontSize, lineHeight: fontSize * LINE_HEIGHT };
+}
+
+/**
+ * Long text other than the Qur'an's, in a Naskh face that follows the font size. Only its marks can make words look
+ * like Qur'an.
+ * @param {Omit<Parameters<typeof Text>[0], 'children'> & {
+ *   children: string, marks?: import('../../utils/library/rules/markedText').Mark[], small?: boolean, bold?: boolean,
+ * }} props `small` is for notes under a text.
+ */
+export function Prose({ small, bold, marks, style, children, ...props }) {
+  const usual = useProseType(small);
+  const pieces = piecesOf(children, marks);
+  const [opened, setOpened] = useState(/** @type {(typeof pieces)[number] | null} */ (null));
+  const isQuran = (/** @type {(typeof pieces)[number]} */ { quotation }) => quotation?.kind === 'quran';
+  const hasQuran = pieces.some(isQuran);
+  const quranSize = Math.round(usual.fontSize * QURAN_SCALE);
+  const type = { ...usual, ...(hasQuran && { lineHeight: quranSize * QURAN_LINE_HEIGHT }) };
+  const boldType = { ...type, fontFamily: 'Title' };
+  const aside = { ...type, fontFamily: 'Sans', fontSize: Math.round(type.fontSize * ASIDE_SCALE) };
+
+  /** @param {string} text */
+  const withGaps = (text) =>
+    text.split(GAP).map((part, index) => (
+      <Fragment key={index}>
+        {index > 0 && (
+          <Text color="muted" style={aside}>
+            {GAP}
+          </Text>
+        )}
+        {part}
+      </Fragment>
+    ));
+
+  /** @param {(typeof pieces)[number]} piece */
+  function draw(piece) {
+    const { text, quotation, isSaying } = piece;
+    const openSheet = () => setOpened(piece);
+    if (quotation?.kind === 'quran') {
+      return <QuotedQuran words={text} quotation={quotation} size={quranSize} style={type} onChoose={openSheet} />;
+    }
+    return (
+      <>
+        {isSaying ? <Text style={boldType}>{withGaps(text)}</Text> : withGaps(text)}
+        {quotation && <CompareLink quotation={quotation} style={aside} onPress={openSheet} />}
+      </>
+    );
+  }
+
+  const spoken = hasQuran && pieces.map((piece) => (isQuran(piece) ? spokenQuran(piece.text) : piece.text)).join('');
+  return (
+    <>
+      <Text {...(spoken && nestedTextProps(spoken))} {...props} style={[bold ? boldType : type, style]}>
+        {pieces.map((piece, index) => (
+          <Fragment key={index}>{draw(piece)}</Fragment>
+        ))}
+      </Text>
+      {opened?.quotation && (
+        <QuotationSheet words={opened.text} quotation={opened.quotation} onClose={() => setOpened(null)} />
+      )}
+    </>
+  );
+}

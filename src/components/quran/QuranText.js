@@ -1,0 +1,56 @@
+import { useStrings } from '../../utils/core/hooks/services';
+import { toArabicDigits } from '../../utils/core/rules/arabic';
+import { Spoken } from '../../utils/platform/Spoken';
+import { BASMALA, FIRST_AYAH } from '../../utils/quran/rules/quran';
+import { usePlainText } from '../../utils/quran/usePlainText';
+import { useColors } from '../theme';
+import { Text } from '../ui/Text';
+
+// At 1.8, the tallest marks of 128 ayahs are clipped.
+export const QURAN_LINE_HEIGHT = 2;
+
+/**
+ * Draws Qur'an text untouched, in the King Fahd font. That font turns Arabic-Indic digits into the
+ * ayah ornament, and commas into black dots, so it is for ayahs alone.
+ * @param {Omit<Parameters<typeof Text>[0], 'children'> & {
+ *   text: string, number?: number, size: number, isHidden?: boolean, spoken?: string,
+ * }} props A hidden text is not spoken, and keeps its lines, so nothing moves when it is shown.
+ */
+export function QuranText({ text, number, size, isHidden, spoken, style, ...props }) {
+  const { line } = useColors();
+  const type = { fontFamily: 'Hafs', fontSize: size, lineHeight: size * QURAN_LINE_HEIGHT };
+  return (
+    <Spoken as={spoken}>
+      <Text {...props} aria-hidden={isHidden} style={[type, style]}>
+        {isHidden ? (
+          <Text style={[type, { color: 'transparent', backgroundColor: line }]} selectable={false}>
+            {text}
+          </Text>
+        ) : (
+          text
+        )}
+        {number ? '\u00a0' : null}
+        {number ? (
+          <Text color="accent" style={type}>
+            {toArabicDigits(number)}
+          </Text>
+        ) : null}
+      </Text>
+    </Spoken>
+  );
+}
+
+/**
+ * A whole ayah with its ornament. A screen reader says its number and then its plain text.
+ * @param {Parameters<typeof QuranText>[0] & { at: import('../../utils/quran/rules/quran').AyahRef }} props
+ */
+export function Ayah({ at, ...props }) {
+  const t = useStrings();
+  const plainText = usePlainText();
+  return <QuranText {...props} number={at.ayah} spoken={plainText && t.spokenAyah(at.ayah, plainText(at))} />;
+}
+
+/** @param {Omit<Parameters<typeof QuranText>[0], 'text'>} props Its screen asks for the plain text, once painted. */
+export function Basmala(props) {
+  return <QuranText {...props} text={BASMALA} spoken={usePlainText(false)?.(FIRST_AYAH)} center />;
+}

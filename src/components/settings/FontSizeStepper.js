@@ -1,0 +1,19 @@
+import { useServices, useSetting, useStrings } from '../../utils/core/hooks/services';
+import { FONT_SIZES } from '../../utils/settings/rules/settings';
+import { Stepper } from '../ui/Stepper';
+
+export function FontSizeStepper() {
+  const { changeSettings } = useServices();
+  const t = useStrings();
+  const size = useSetting('fontSize');
+  return (
+    <Stepper
+      value={size}
+      shown={t.number(size)}
+      range={FONT_SIZES}
+      lessLabel={t.me.smaller}
+      moreLabel={t.me.larger}
+      onChange={(fontSize) => changeSettings({ fontSize })}
+    />
+  );
+}

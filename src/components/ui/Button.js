@@ -1,0 +1,62 @@
+import { centered, RADIUS, row, space, themedStyles } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** @typedef {import('./Icon').IconName} IconName */
+
+const LABEL_COLORS = /** @type {const} */ ({
+  filled: 'onAccent',
+  outlined: 'accent',
+  plain: 'accent',
+  danger: 'danger',
+});
+
+/**
+ * @param {{
+ *   label: string, onPress: () => void, icon?: IconName, kind?: keyof typeof LABEL_COLORS,
+ *   disabled?: boolean, grow?: boolean,
+ * }} props
+ */
+export function Button({ label, icon, kind = 'filled', grow, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} {...props} style={[styles.button, styles[kind], grow && styles.grow]}>
+      {icon && <Icon name={icon} size={20} color={LABEL_COLORS[kind]} />}
+      <Text variant="strong" color={LABEL_COLORS[kind]} center style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/**
+ * @param {{
+ *   label: string, icon: IconName, onPress: () => void, disabled?: boolean, repeats?: boolean,
+ *   color?: import('../theme/tokens').Color,
+ * }} props
+ */
+export function IconButton({ label, icon, color, ...props }) {
+  return (
+    <Touchable {...props} aria-label={label} style={centered}>
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    ...row,
+    ...centered,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: RADIUS,
+  },
+  filled: { backgroundColor: colors.accent },
+  outlined: { borderWidth: 1, borderColor: colors.ornament },
+  danger: { borderWidth: 1, borderColor: colors.danger },
+  plain: { paddingHorizontal: space.sm },
+  grow: { flexGrow: 1 },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../theme';
+import { Heading } from './Text';
+
+/** Names the rows under it. @param {{ children: string }} props */
+export const GroupLabel = ({ children }) => (
+  <Heading variant="label" color="gold" style={styles.label}>
+    {children}
+  </Heading>
+);
+
+const styles = StyleSheet.create({ label: { paddingTop: space.md } });

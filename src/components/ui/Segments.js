@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { centered, RADIUS, space, themedStyles } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * One choice of a few.
+ * @template {string} Value
+ * @param {{
+ *   label: string, options: Record<Value, string>, spoken?: Record<Value, string>,
+ *   value: Value, onChange: (value: Value) => void,
+ * }} props `spoken` names options that a screen reader could not tell apart.
+ */
+export function Segments({ label, options, spoken, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {
+        /** @type {Value[]} */ (Object.keys(options)).map((option) => (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-label={spoken?.[option]}
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            style={[styles.segment, option === value && styles.chosen]}
+          >
+            <Text variant={option === value ? 'strong' : 'body'} color={option === value ? 'onAccent' : 'ink'} center>
+              {options[option]}
+            </Text>
+          </Touchable>
+        ))
+      }
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.tint, borderRadius: RADIUS },
+  segment: { ...centered, flexGrow: 1, paddingVertical: space.xs, paddingHorizontal: space.sm, borderRadius: RADIUS },
+  chosen: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { useStrings } from '../../utils/core/hooks/services';
+import { Path } from '../../utils/platform/shapes';
+import { centered, useColors } from '../theme';
+import { starPath } from '../theme/star';
+import { Text } from './Text';
+
+const OUTER = starPath(24, 24, 23);
+const INNER = starPath(24, 24, 20);
+
+/**
+ * The eight-pointed star, around a number or an icon.
+ * @param {{ size?: number, children?: import('react').ReactNode }} props
+ */
+export function Star({ size = 46, children }) {
+  const colors = useColors();
+  return (
+    <View style={[centered, { width: size, height: size }]}>
+      <Svg viewBox="0 0 48 48" width={size} height={size} style={styles.behind}>
+        <Path d={OUTER} fill="none" stroke={colors.ornament} strokeWidth={52 / size} />
+        <Path d={INNER} fill="none" stroke={colors.ornament} strokeWidth={22 / size} />
+      </Svg>
+      {children}
+    </View>
+  );
+}
+
+/** @param {{ number: number }} props */
+export function NumberStar({ number }) {
+  return (
+    <Star>
+      <Text variant="label" color="accent" center maxFontSizeMultiplier={1.2}>
+        {useStrings().number(number)}
+      </Text>
+    </Star>
+  );
+}
+
+const styles = StyleSheet.create({ behind: { position: 'absolute' } });

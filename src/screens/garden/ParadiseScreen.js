@@ -1,0 +1,113 @@
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, space } from '../../components/theme';
+import { IconButton } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Loaded } from '../../components/ui/Loaded';
+import { Message } from '../../components/ui/Message';
+import { Screen } from '../../components/ui/Screen';
+import { Star } from '../../components/ui/Star';
+import { Heading, Text } from '../../components/ui/Text';
+import { createAnswers } from '../../utils/core/answers';
+import { useContent, useUserData } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { totalRewards, unitsToNext } from '../../utils/garden/rules';
+import { listActs, PARADISE, sumUnits } from '../../utils/garden/sql';
+import { paradiseStrings } from '../../utils/garden/strings';
+import { libraryStrings } from '../../utils/library/strings';
+import { ActSheet } from './ActSheet';
+import { Garden } from './Garden';
+import { REWARD_ICONS, RewardTotals } from './RewardTotals';
+
+/** @typedef {import('../../utils/garden/rules').Act} Act */
+
+/** The garden leaves room for no more on a phone. */
+const FIRST_ROWS = 2;
+
+export function ParadiseScreen() {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(paradiseStrings);
+  const acts = useContent('catalog', listActs);
+  const units = useUserData(PARADISE, sumUnits);
+  return (
+    <Screen
+      title={t.title}
+      onBack={navigation.goBack}
+      actions={<IconButton icon="history" label={t.log} onPress={() => navigation.navigate('ParadiseLog')} />}
+    >
+      <Loaded query={acts}>
+        {(loadedActs) => <Loaded query={units}>{(sums) => <GardenAndActs acts={loadedActs} units={sums} />}</Loaded>}
+      </Loaded>
+    </Screen>
+  );
+}
+
+/** @param {import('../../utils/services').Services} services */
+ParadiseScreen.readAhead = ({ get }) => {
+  get(createAnswers).readAhead('catalog', listActs);
+  get(createAnswers).readAhead('user', sumUnits);
+};
+
+/** @param {{ acts: Act[], units: import('../../utils/garden/rules').UnitsByAct }} props */
+function GardenAndActs({ acts, units }) {
+  const t = useStringsOf(paradiseStrings);
+  const { notInstalled, notInstalledHelp } = useStringsOf(libraryStrings);
+  const { bottom } = useSafeAreaInsets();
+  const page = useRef(/** @type {ScrollView | null} */ (null));
+  const [chosen, setChosen] = useState(/** @type {Act | null} */ (null));
+  const [growths, setGrowths] = useState(0);
+  const shown = acts.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
+  const totals = totalRewards(acts, units);
+
+  // In an effect, since a closing sheet scrolls back to the row that opened it.
+  useEffect(() => {
+    if (growths > 0) page.current?.scrollTo({ y: 0 });
+  }, [growths]);
+
+  if (acts.length === 0) return <Message icon="book-off-outline" title={notInstalled} help={notInstalledHelp} />;
+
+  /** @param {Act} act */
+  function describe(act) {
+    const remaining = unitsToNext(act, units[act.id] ?? 0);
+    return remaining === unitsToNext(act, 0) ? t.rate(act) : `${t.rate(act)}، ${t.remaining(remaining, act)}`;
+  }
+
+  return (
+    <ScrollView ref={page} contentContainerStyle={[styles.page, { paddingBottom: bottom + space.lg }]}>
+      <Garden {...totals} />
+      <RewardTotals totals={totals} />
+      <Text variant="caption" center>
+        {t.encouragement}
+      </Text>
+      <Heading style={styles.heading}>{t.acts}</Heading>
+      {shown.map((act) => (
+        <ListRow
+          key={act.id}
+          aria-label={`${act.title}، ${describe(act)}`}
+          title={act.title}
+          detail={describe(act)}
+          leading={
+            <Star>
+              <Icon name={REWARD_ICONS[act.reward]} size={20} />
+            </Star>
+          }
+          trailing={<Icon name="plus" color="gold" />}
+          onPress={() => setChosen(act)}
+        />
+      ))}
+      {chosen && (
+        <ActSheet
+          act={chosen}
+          unitsSoFar={units[chosen.id] ?? 0}
+          onClose={() => setChosen(null)}
+          onGrown={() => setGrowths(growths + 1)}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { ...column, padding: space.lg }, heading: { marginTop: space.md } });

@@ -1,0 +1,25 @@
+import { mediaAddress } from '../core/backend';
+import { logged } from '../core/log';
+
+const TIMEOUT_MS = 10_000;
+
+/**
+ * A player's error does not say why a file would not load, so its host is asked. A host that is busy, silent or out of
+ * reach proves nothing. It never rejects.
+ * @param {string} url A catalog's.
+ */
+export async function isDeadAddress(url) {
+  const request = new AbortController();
+  const timer = setTimeout(() => request.abort(), TIMEOUT_MS);
+  /** @param {RequestMode} mode */
+  const ask = (mode) => fetch(mediaAddress(url), { method: 'HEAD', mode, signal: request.signal });
+  // A browser hides a reply that has no CORS headers, as error pages seldom do. Then all that can be known is that the
+  // host answers, and that what it sends does not play.
+  const reply = await ask('cors')
+    .catch(() => ask('no-cors'))
+    .catch(logged('ask after a file', null));
+  clearTimeout(timer);
+  if (!reply) return false;
+  const isPage = reply.status === 200 && /html/i.test(reply.headers.get('content-type') ?? '');
+  return reply.status === 404 || reply.status === 410 || reply.type === 'opaque' || isPage;
+}

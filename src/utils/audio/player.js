@@ -1,0 +1,186 @@
+import { createNowPlaying, hasFailed, wantsSound } from './nowPlaying';
+import { createPlayerMemory } from './playerMemory';
+import { createDeck } from './playerOutput';
+import { isAtEnd, neighbour } from './rules/playback';
+import { ayahAt } from './rules/timings';
+import { isSameSound } from './rules/track';
+import { playerStrings } from './strings/player';
+
+/** @typedef {import('./rules/track').Track} Track */
+/** @typedef {import('./nowPlaying').Playback} Playback */
+/** @typedef {import('./playerOutput').Cue} Cue */
+
+// Reports are about twice this far apart, so a range turns at the one nearest to its end.
+const TURN_EARLY_SEC = 0.12;
+// Later than this, "previous" first returns to the start of the track.
+const JUST_BEGUN_SEC = 5;
+// A seek stops this short of the end, so that every platform then ends the track in its usual way.
+const LAST_MOMENT_SEC = 0.3;
+// After this many, the fault is the whole list's.
+const MOST_DEAD_IN_A_ROW = 3;
+
+/**
+ * The listener's commands, and what plays next: the queue, repeats and the sleep timer. Whatever must happen under a
+ * locked screen is driven by reports, never by a timer.
+ * @param {import('../services').Services} services
+ */
+export function createPlayer(services) {
+  const { get, now, notice, settings } = services;
+  const { playback, progress, update } = get(createNowPlaying);
+  const deck = createDeck(services, onReport, passOverDead);
+
+  /** @param {import('../platform/audio').Report} report */
+  function onReport({ state, position }) {
+    const last = /** @type {Playback} */ (playback.get());
+    const { repeat, timings } = last;
+    const isActive = wantsSound(last.status);
+    const isAsleep = endSleepIfDue() && isActive;
+    const hasEnded = state === 'ended' && isActive;
+    const isPastRange = repeat && timings && position >= timings[repeat.to - 1].end - TURN_EARLY_SEC;
+
+    if (hasEnded && !repeat) endTrack(last, isAsleep || last.sleepAt === 'trackEnd');
+    else if (isAsleep || state === 'paused') deck.pause();
+    else if (repeat && timings && (hasEnded || (isPastRange && isActive))) endRound(repeat, timings);
+    else if (state === 'playing') update({ status: 'playing' });
+    else if (state === 'waiting' && isActive) update({ status: 'loading' });
+  }
+
+  /** @type {(repeat: NonNullable<Playback['repeat']>, timings: import('./rules/timings').Timings) => void} */
+  function endRound(repeat, timings) {
+    if (repeat.round >= repeat.times) {
+      deck.pause();
+      update({ repeat: null });
+    } else {
+      update({ repeat: { ...repeat, round: repeat.round + 1 }, ayah: repeat.from });
+      replayFrom(timings[repeat.from - 1].start);
+    }
+  }
+
+  /** @type {(last: Playback, isAsleep: boolean) => void} Asleep, it stands paused at what would have come next. */
+  function endTrack(last, isAsleep) {
+    const { track, queue, repeatsTrack } = last;
+    const memory = get(createPlayerMemory);
+    const { duration } = progress.get();
+    const next = repeatsTrack ? track : neighbour(last, 1);
+    if (isAsleep || !next) {
+      deck.pause();
+      update({ sleepAt: null });
+    }
+    if (next && !repeatsTrack) {
+      deck.run().isOver = true;
+      deck.start(next, queue, { seconds: 0, keepsPause: true, keepsPlace: true });
+    } else {
+      replayFrom(0);
+    }
+    memory.saveFinished(track, duration);
+    if (next) memory.markLatest(next);
+  }
+
+  function passOverDead() {
+    const last = /** @type {Playback} */ (playback.get());
+    const { ayah, repeat, isIrreplaceable, deadBefore = 0 } = deck.run().cue;
+    const next = neighbour(last, 1);
+    if (!next || ayah || repeat || isIrreplaceable || deadBefore + 1 >= MOST_DEAD_IN_A_ROW) return false;
+    notice.set({ message: playerStrings(settings.get().digits).passedOver(last.track) });
+    deck.start(next, last.queue, { seconds: 0, keepsPlace: true, deadBefore: deadBefore + 1 });
+    return true;
+  }
+
+  /** @param {number} seconds */
+  async function replayFrom(seconds) {
+    const run = deck.run();
+    await deck.moveTo(seconds);
+    // A player that reached the end of its file has stopped.
+    if (deck.run() === run && wantsSound(playback.get()?.status)) deck.sound();
+  }
+
+  function endSleepIfDue() {
+    const sleepAt = playback.get()?.sleepAt;
+    const isDue = typeof sleepAt === 'number' && now().getTime() >= sleepAt;
+    if (isDue) update({ sleepAt: null });
+    return isDue;
+  }
+
+  /** Goes on after a pause, or tries again after a failure. */
+  async function resume() {
+    const status = playback.get()?.status;
+    if (!status || wantsSound(status)) return;
+    endSleepIfDue();
+    const { isCued, isOver } = deck.run();
+    if (status !== 'paused') {
+      await deck.retry();
+    } else if (isOver) {
+      await step(1);
+    } else {
+      update({ status: isCued && progress.get().duration > 0 ? 'playing' : 'loading' });
+      if (isCued && isAtEnd(progress.get())) await replayFrom(0);
+      else deck.sound();
+    }
+  }
+
+  /**
+   * @param {Track} track
+   * @param {Cue & { queue?: Track[] }} [options] Previous and next walk the queue.
+   */
+  async function play(track, { queue = [track], ...cue } = {}) {
+    endSleepIfDue();
+    const last = playback.get();
+    const { isCued, isOver } = deck.run();
+    const ayah = cue.repeat?.from ?? cue.ayah;
+    const isInPlayer = last && isSameSound(last.track, track) && !isOver;
+    const isRetry = hasFailed(last?.status) && !ayah && cue.seconds === undefined;
+    if (!isInPlayer || !(isCued || isRetry) || (ayah && !last.timings)) return deck.start(track, queue, cue);
+
+    deck.cancelStart();
+    update({ queue });
+    if (ayah && last.timings) {
+      update({ repeat: cue.repeat ? { round: 1, ...cue.repeat } : null });
+      deck.moveTo(last.timings[ayah - 1].start);
+    } else if (cue.seconds !== undefined) {
+      seek(cue.seconds);
+    }
+    return cue.keepsPause && last.status === 'paused' ? undefined : resume();
+  }
+
+  /** @param {number} seconds */
+  function seek(seconds) {
+    const last = playback.get();
+    const { duration } = progress.get();
+    if (!last || !deck.run().isCued || duration === 0) return;
+    const position = Math.min(Math.max(seconds, 0), duration - LAST_MOMENT_SEC);
+    const ayah = last.timings ? ayahAt(last.timings, position) : 0;
+    if (last.repeat && (ayah < last.repeat.from || ayah > last.repeat.to)) update({ repeat: null });
+    deck.moveTo(position);
+  }
+
+  /** @param {1 | -1} direction */
+  async function step(direction) {
+    const last = playback.get();
+    const track = last && neighbour(last, direction);
+    if (track) await play(track, { queue: last.queue });
+  }
+
+  return {
+    play,
+    pause: deck.pause,
+    resume,
+    stop: deck.stop,
+    seek,
+    /** @param {number} seconds Negative to go back. */
+    skip: (seconds) => seek(progress.get().position + seconds),
+    next: () => step(1),
+    async previous() {
+      const last = playback.get();
+      const hasJustBegun = !deck.run().isCued || progress.get().position < JUST_BEGUN_SEC;
+      if (last && neighbour(last, -1) && hasJustBegun) await step(-1);
+      else seek(0);
+    },
+    setSpeed: deck.setSpeed,
+    /** @param {boolean} repeatsTrack */
+    setRepeatsTrack: (repeatsTrack) => update({ repeatsTrack }),
+    endRepeat: () => update({ repeat: null }),
+    /** @param {number | 'trackEnd' | null} minutes */
+    setSleep: (minutes) =>
+      update({ sleepAt: typeof minutes === 'number' ? now().getTime() + minutes * 60_000 : minutes }),
+  };
+}

@@ -1,0 +1,87 @@
+import { timeAfterAll } from '../../storage/sql/database.js';
+import { SPEEDS } from '../rules/playback.js';
+import { MOST_RECENT } from '../rules/reciters.js';
+
+/** @typedef {import('../../storage/sql/database.js').Database} Database */
+/** @typedef {import('../rules/playback.js').Progress} Progress */
+/** @typedef {'speed' | 'videoSpeed' | 'recording' | 'tafsir'} Preference */
+
+export const POSITIONS = 'playbackPositions';
+export const PLAYER_PREFERENCES = 'playerPreferences';
+
+/** @type {(db: Database, trackId: string, progress: Progress, time: number) => Promise<unknown>} */
+export const putPosition = (db, trackId, { position, duration }, time) =>
+  db.runAsync(`INSERT OR REPLACE INTO playback_position VALUES (?, ?, ?, ${timeAfterAll('playback_position')})`, [
+    trackId,
+    Math.floor(Math.min(position, duration)),
+    Math.max(Math.floor(duration), 1),
+    time,
+  ]);
+
+/**
+ * Makes a track the one to go on with, from its saved position or else from its beginning.
+ * @type {(db: Database, trackId: string, time: number) => Promise<void>}
+ */
+export async function markLatest(db, trackId, time) {
+  /** @type {Progress[]} */
+  const [saved = { position: 0, duration: 0 }] = await db.getAllAsync(
+    `SELECT iif(position_sec < duration_sec, position_sec, 0) AS position, duration_sec AS duration
+     FROM playback_position WHERE track_id = ?`,
+    [trackId],
+  );
+  await putPosition(db, trackId, saved, time);
+}
+
+/** @type {(db: Database) => Promise<Progress & { trackId: string } | null>} Of a track that is not finished. */
+export async function readLatestPosition(db) {
+  /** @type {(Progress & { trackId: string })[]} */
+  const rows = await db.getAllAsync(
+    `SELECT track_id AS trackId, position_sec AS position, duration_sec AS duration
+     FROM playback_position WHERE position_sec < duration_sec AND track_id NOT GLOB 'video:*'
+     ORDER BY updated_at DESC, rowid DESC LIMIT 1`,
+    [],
+  );
+  return rows[0] ?? null;
+}
+
+/**
+ * In one query. The latest position is last.
+ * @type {(db: Database) => Promise<{ positions: (Progress & { trackId: string })[], speed: number, videoSpeed: number }>}
+ */
+export async function readRemembered(db) {
+  /** @type {{ positions: string, speed: string | null, videoSpeed: string | null }[]} */
+  const [row] = await db.getAllAsync(
+    `SELECT (SELECT value FROM player_preference WHERE name = 'speed') AS speed,
+       (SELECT value FROM player_preference WHERE name = 'videoSpeed') AS videoSpeed,
+       json_group_array(json_object('trackId', track_id, 'position', position_sec, 'duration', duration_sec)) AS positions
+     FROM (SELECT * FROM playback_position ORDER BY updated_at)`,
+    [],
+  );
+  const speedOf = (/** @type {string | null} */ stored) => SPEEDS.find((speed) => String(speed) === stored) ?? 1;
+  return { positions: JSON.parse(row.positions), speed: speedOf(row.speed), videoSpeed: speedOf(row.videoSpeed) };
+}
+
+/** @type {(db: Database) => Promise<string[]>} The recording that was last chosen or heard, then those heard before it. */
+export async function listRecentRecordings(db) {
+  /** @type {{ id: string }[]} */
+  const rows = await db.getAllAsync(
+    `SELECT id FROM (
+       SELECT value AS id, NULL AS time FROM player_preference WHERE name = 'recording'
+       UNION ALL SELECT rtrim(rtrim(track_id, '0123456789'), ':'), updated_at
+       FROM playback_position WHERE track_id GLOB 'recitation:*'
+     ) GROUP BY id ORDER BY max(time IS NULL) DESC, max(time) DESC LIMIT ?`,
+    [MOST_RECENT],
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** @type {(db: Database, name: Preference, value: string) => Promise<unknown>} */
+export const putPreference = (db, name, value) =>
+  db.runAsync('INSERT OR REPLACE INTO player_preference VALUES (?, ?)', [name, value]);
+
+/** @type {(db: Database) => Promise<Partial<Record<Preference, string>>>} */
+export async function readPreferences(db) {
+  /** @type {{ name: Preference, value: string }[]} */
+  const rows = await db.getAllAsync('SELECT name, value FROM player_preference', []);
+  return Object.fromEntries(rows.map(({ name, value }) => [name, value]));
+}

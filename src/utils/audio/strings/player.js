@@ -1,0 +1,101 @@
+import { defineStrings } from '../../core/strings/defineStrings.js';
+import { countingIn } from '../../core/strings/plural.js';
+import { formatClock } from '../rules/playback.js';
+
+/** @typedef {import('../rules/track.js').Track} Track */
+/** @typedef {import('../nowPlaying.js').AyahRepeat} AyahRepeat */
+
+export const playerStrings = defineStrings((n, digits) => {
+  const counting = countingIn(n);
+  // As they are after a preposition.
+  const hours = counting('ساعة', 'ساعتين', 'ساعات', 'ساعة', 'ساعة');
+  const minutes = counting('دقيقة', 'دقيقتين', 'دقائق', 'دقيقة', 'دقيقة');
+  const seconds = counting('ثانية', 'ثانيتين', 'ثوانٍ', 'ثانية', 'ثانية');
+  /** A speech engine reads ٣:٠٧ as a time of day. @param {number} time */
+  function spokenLength(time) {
+    const counts = [time / 3600, (time / 60) % 60, time % 60].map(Math.floor);
+    return [hours, minutes, seconds].flatMap((unit, at) => (counts[at] > 0 ? unit(counts[at]) : [])).join(' و');
+  }
+  /** @param {number} speed */
+  const decimal = (speed) => n(speed).replace('.', digits === 'arabic' ? '٫' : '.');
+  /** @param {number} time */
+  const clock = (time) => n(formatClock(time));
+  /** @param {Pick<AyahRepeat, 'from' | 'to'>} range */
+  const ayahs = ({ from, to }) => (from === to ? `الآية ${n(from)}` : `الآيات من ${n(from)} إلى ${n(to)}`);
+
+  return {
+    title: 'المشغّل',
+    listen: 'استمع',
+    play: 'شغّل',
+    pause: 'أوقف مؤقتًا',
+    next: 'المقطع التالي',
+    previous: 'المقطع السابق',
+    back: (/** @type {number} */ count) => `ارجع ${seconds(count)}`,
+    forward: (/** @type {number} */ count) => `تقدّم ${seconds(count)}`,
+    number: n,
+    titleOf: (/** @type {Track} */ track) => n(track.title),
+    /** @type {(track: Track, detail: string) => string} */
+    open: (track, detail) => `افتح المشغّل: ${n(track.title)}، ${detail}`,
+    close: 'أغلق المشغّل',
+    offline: 'غير متاح دون اتصال',
+    failed: 'تعذّر تشغيل هذا المقطع',
+    dead: 'رابط هذا المقطع لا يعمل',
+    passedOver: (/** @type {Track} */ track) => `رابط «${n(track.title)}» لا يعمل، فانتقلنا إلى ما بعده.`,
+    empty: 'لا يُشغَّل شيء الآن',
+    emptyHelp: 'اختر قارئًا أو درسًا لتسمعه هنا.',
+    browse: 'تصفّح التسجيلات',
+    continueListening: 'تابع الاستماع',
+    listening: 'تستمع الآن',
+    fromStart: 'من البداية',
+    toSavedPlace: (/** @type {number} */ time) => `تابع من حيث توقفت (${clock(time)})`,
+
+    position: 'موضع التشغيل',
+    clock,
+    progress: (/** @type {import('../rules/playback.js').Progress} */ { position, duration }) =>
+      `${clock(position)} من ${clock(duration)}`,
+    spokenProgress: (/** @type {import('../rules/playback.js').Progress} */ { position, duration }) =>
+      duration === 0
+        ? 'لم يُحمَّل المقطع بعد'
+        : `${position < 1 ? 'في البداية' : `بعد ${spokenLength(position)}`}، من ${spokenLength(duration)}`,
+    spokenDuration: (/** @type {number} */ time) => `في ${spokenLength(time)}`,
+    speed: 'السرعة',
+    speedOf: (/** @type {number} */ speed) => `${decimal(speed)}×`,
+    spokenSpeed: (/** @type {number} */ speed) => (speed === 1 ? 'السرعة العادية' : `سرعة ${decimal(speed)}`),
+    repeatTrack: 'تكرار المقطع',
+    sleep: 'مؤقّت النوم',
+    sleepAfter: (/** @type {number} */ count) => `بعد ${minutes(count)}`,
+    sleepAtTrackEnd: 'عند نهاية المقطع',
+    cancelSleep: 'ألغِ المؤقّت',
+    recitedAyah: 'الآية المتلوّة',
+    openInReader: 'تابع في المصحف',
+
+    playFromHere: 'استمع من هنا',
+    playSurah: 'استمع إلى السورة',
+    noTimings: 'لا توقيت لآيات هذه التلاوة الآن، فتبدأ السورة من أولها.',
+    untimed: 'لا يتوفر الآن توقيت لآيات هذه التلاوة، فلا تبدأ من آية بعينها ولا تُكرَّر.',
+    changeReciter: 'غيّر القارئ',
+    standIn: 'أنت غير متصل، وهذه التلاوة منزَّلة على جهازك.',
+    noCatalog: 'تعذّر فتح قائمة التسجيلات. حاول مرة أخرى.',
+    returnToRecited: 'عُد إلى الآية المتلوّة',
+    tafsir: {
+      play: (/** @type {string | undefined} */ title) => (title ? `تفسير صوتي: ${title}` : 'تفسير صوتي'),
+      change: 'غيّر التفسير الصوتي',
+      choose: 'اختر التفسير الصوتي',
+      gap: (/** @type {string} */ title) => `«${title}» ليس فيه مقطع لهذه الآية.`,
+      extents: { passage: 'مقطع للآية وما حولها', surah: 'مقطع واحد للسورة كلها', none: 'ليس فيه مقطع لهذه الآية' },
+      chosen: (/** @type {string} */ extent) => `اختيارك الحالي: ${extent}`,
+    },
+    repeat: {
+      open: 'كرّر للحفظ',
+      from: 'من الآية',
+      to: 'إلى الآية',
+      count: 'عدد المرات',
+      less: (/** @type {string} */ label) => `أنقص: ${label}`,
+      more: (/** @type {string} */ label) => `زد: ${label}`,
+      start: 'ابدأ التكرار',
+      end: 'أنهِ التكرار',
+      round: (/** @type {AyahRepeat & { round: number }} */ repeat) =>
+        `${ayahs(repeat)}، المرة ${n(repeat.round)} من ${n(repeat.times)}`,
+    },
+  };
+});

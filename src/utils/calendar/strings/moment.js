@@ -1,0 +1,13 @@
+import { stringsFor } from '../../core/strings/common.js';
+import { defineStrings } from '../../core/strings/defineStrings.js';
+import { localDate, toHijri } from '../rules/hijri.js';
+
+export const momentStrings = defineStrings((n, digits) => ({
+  /** @type {(moment: Date, hijriOffset: number) => string} */
+  dateAndTime(moment, hijriOffset) {
+    const date = stringsFor(digits).home.hijri(toHijri(localDate(moment), hijriOffset));
+    const hours = moment.getHours();
+    const minutes = String(moment.getMinutes()).padStart(2, '0');
+    return `${date}، ${n(hours % 12 || 12)}:${n(minutes)}\u00a0${hours < 12 ? 'ص' : 'م'}`;
+  },
+}));

@@ -1,9 +1,0 @@
-import { momentStrings } from '../i18n/moment';
-import { useSetting, useStringsOf } from './services';
-
-/** @returns {(time: number) => string} Writes when a record was made, on the user's Hijri calendar. */
-export function useDateAndTime() {
-  const t = useStringsOf(momentStrings);
-  const hijriOffset = useSetting('hijriOffset');
-  return (time) => t.dateAndTime(new Date(time), hijriOffset);
-}

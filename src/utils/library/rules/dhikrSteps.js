@@ -1,0 +1,36 @@
+import { sliceMarked } from './markedText.js';
+
+/** @typedef {{ key: number, start: number, end: number, repeat: number, grading?: string }} StoredStep A part of its item's body. */
+/** @typedef {import('./markedText.js').MarkedText & { id: string, repeat: number | null, grading?: string }} Step */
+/** @typedef {Pick<import('../sql/texts.js').Item, 'id' | 'body' | 'marks' | 'repeat' | 'steps'>} Dhikr */
+
+/**
+ * The parts of a dhikr that are counted apart. The first is counted under the item's own id.
+ * @type {(item: Dhikr) => Step[]}
+ */
+export function stepsOf({ id, body, marks, repeat, steps }) {
+  const whole = { text: body, marks: marks?.body ?? [] };
+  if (!steps) return [{ ...whole, id, repeat }];
+  return steps.map(({ key, start, end, ...step }, index) => ({
+    ...step,
+    ...sliceMarked(whole, start, end),
+    id: index === 0 ? id : `${id}:${key}`,
+  }));
+}
+
+/**
+ * How far the recitation of a chapter has come. Items with no repeat count take no part.
+ * @param {Step[][]} items Each one's steps.
+ * @param {Record<string, number>} counts
+ */
+export function sessionProgress(items, counts) {
+  const counted = items.filter((steps) => steps.some(({ repeat }) => repeat));
+  const remaining = counted.filter((steps) => steps.some(({ id, repeat }) => (counts[id] ?? 0) < Number(repeat)));
+  const isBegun = counted.flat().some(({ id }) => counts[id] > 0);
+  return {
+    done: counted.length - remaining.length,
+    total: counted.length,
+    isBegun,
+    resumeAt: isBegun && remaining.length > 0 ? items.indexOf(remaining[0]) : 0,
+  };
+}

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../core/hooks/services';
+import { logged } from '../core/log';
+
+/** @param {number} surah */
+export function useSurahText(surah) {
+  const { quran } = useServices();
+  const [outcome, setOutcome] = useState(/** @type {{ surah: number, ayahs?: string[] } | null} */ (null));
+  const settled = outcome?.surah === surah ? outcome : null;
+  const ayahs = settled?.ayahs ?? quran.peek(surah);
+  const isWanted = !ayahs && !settled;
+
+  useEffect(() => {
+    if (!isWanted) return undefined;
+    let isCurrent = true;
+    quran
+      .load(surah)
+      .catch(logged('read a surah'))
+      .then((loaded) => isCurrent && setOutcome({ surah, ayahs: loaded }));
+    return () => {
+      isCurrent = false;
+    };
+  }, [quran, surah, isWanted]);
+
+  return { ayahs, failed: !ayahs && !isWanted, reload: () => setOutcome(null) };
+}

@@ -1,0 +1,89 @@
+import { keep } from '../../core/rules/loadOnce.js';
+import { stringsFor } from '../../core/strings/common.js';
+import { SURAHS } from '../../quran/rules/quran.js';
+import { firstAyahOf, readAllAyahs, readWordsOfAyahs } from '../../quran/sql.js';
+import { matchAyahs } from '../rules/ayahMatches.js';
+import { excerptAyah } from '../rules/excerpts.js';
+import { COST } from '../rules/readings.js';
+
+/** @typedef {import('../rules/ayahMatches.js').AyahIndex} AyahIndex */
+/** @typedef {import('../rules/ayahMatches.js').AyahMatch} AyahMatch */
+
+/**
+ * @param {import('../../storage/sql/database.js').Database} db
+ * @returns {Promise<AyahIndex>}
+ */
+async function readIndex(db) {
+  /** @type {{ keys: string, word_of_key: Uint8Array }[]} */
+  const [row] = await db.getAllAsync('SELECT keys, word_of_key FROM ayah_index', []);
+  return {
+    ...(await readWordsOfAyahs(db)),
+    keys: row.keys.split(' '),
+    wordOfKey: new Uint16Array(new Uint8Array(row.word_of_key).buffer),
+  };
+}
+
+/**
+ * The displayed words that a match covers. One everyday word, such as بعدما, may be two there.
+ * @param {AyahIndex} index
+ * @param {AyahMatch} match
+ */
+function shownWords({ shownAt, ayahStarts }, { ayah, places }) {
+  const covered = places.flatMap((place) => {
+    const isTwo = place + 1 < ayahStarts[ayah + 1] && shownAt[place + 1] === shownAt[place] + 2;
+    return isTwo ? [shownAt[place], shownAt[place] + 1] : [shownAt[place]];
+  });
+  return covered.sort((a, b) => a - b);
+}
+
+/**
+ * Once prepared it needs no database, so installing another one cannot hold it up.
+ * @param {import('./sources.js').Read} read
+ * @returns {import('./sources.js').Source}
+ */
+export function createAyahSource(read) {
+  const loadIndex = keep(() => read('quran', readIndex));
+  const loadTexts = keep(() => read('quran', readAllAyahs));
+  /** @type {import('../../quran/rules/quran.js').AyahRef[]} */
+  const refs = [];
+  for (const { number: surah, ayahCount } of SURAHS) {
+    for (let ayah = 1; ayah <= ayahCount; ayah += 1) refs.push({ surah, ayah });
+  }
+  /** @param {AyahMatch} match */
+  const identify = (match) => {
+    const ref = refs[match.ayah];
+    return { id: `${ref.surah}:${ref.ayah}`, ref };
+  };
+
+  return {
+    types: ['ayah'],
+    prepare: () => loadIndex().then(loadTexts),
+    async find(query) {
+      if (query.kind === 'noWords') return [];
+      const index = await loadIndex();
+      const matches =
+        query.kind === 'reference'
+          ? [{ ayah: firstAyahOf(query.ref.surah) + query.ref.ayah - 1, cost: 0, places: [] }]
+          : matchAyahs(index, query.words);
+      if (matches.length === 0) return [];
+      return [
+        {
+          type: 'ayah',
+          total: matches.length,
+          isCorrected: matches[0].cost >= COST.typo,
+          list: async () =>
+            matches
+              .map(identify)
+              .map(({ id, ref }) => ({ type: 'ayah', id, title: stringsFor('arabic').reference(ref) })),
+          async page(start, end) {
+            const texts = await loadTexts();
+            return matches.slice(start, end).map((match) => ({
+              ...identify(match),
+              ...excerptAyah(texts[match.ayah], shownWords(index, match)),
+            }));
+          },
+        },
+      ];
+    },
+  };
+}

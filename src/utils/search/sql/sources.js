@@ -1,0 +1,60 @@
+import { createVideoSource } from '../../video/sql.js';
+import { createAudioSource } from './audio.js';
+import { createAyahSource } from './ayahs.js';
+import { createItemSource } from './items.js';
+
+/** @typedef {import('../../storage/sql/database.js').Database} Database */
+/** @typedef {import('../rules/excerpts.js').Run} Run */
+/** @typedef {<T>(name: 'quran' | 'catalog' | 'library', task: (db: Database) => Promise<T>) => Promise<T>} Read */
+/** @typedef {Extract<import('../rules/query.js').Query, { kind: 'words' | 'noWords' | 'reference' }>} Searchable */
+/** @typedef {() => Promise<boolean>} Turn Lets other work run, and says whether the query is still wanted. */
+
+/** @typedef {{ type: string, id: string, title: string }} Hit */
+/** @typedef {{ id: string, excerpt: Run[], start: number, end: number, ref: import('../../quran/rules/quran.js').AyahRef }} AyahResult */
+/** @typedef {{ id: string, excerpt: Run[], title: Run[], item: import('../../library/sql/texts.js').Summary }} ItemResult */
+/** @typedef {AyahResult | ItemResult | import('./audio.js').AudioResult | import('../../video/sql.js').VideoResult} Result */
+
+/**
+ * The ranked results of one type. No group is empty.
+ * @typedef {object} Group
+ * @property {string} type
+ * @property {number} total
+ * @property {boolean} isCorrected It matches only if the query has a typo.
+ * @property {() => Promise<Hit[]>} list
+ * @property {(start: number, end: number) => Promise<Result[]>} page
+ */
+
+/**
+ * Somewhere to search.
+ * @typedef {object} Source
+ * @property {string[]} types
+ * @property {() => Promise<unknown>} prepare
+ * @property {(query: Searchable, wanted: (type: string) => boolean, turn: Turn) => Promise<Group[]>} find
+ */
+
+/**
+ * Sources answer in this order, so the largest, which may still be installing, is the last of the texts.
+ * @param {Read} read
+ */
+export const createSources = (read) => [
+  createAyahSource(read),
+  createItemSource(read, 'catalog'),
+  createItemSource(read, 'library'),
+  createAudioSource(read),
+  createVideoSource(read),
+];
+
+/**
+ * One letter away from a word or two lies some other word, so such a group is only a guess.
+ * @param {Group} group
+ * @param {Searchable} query
+ */
+export const isDoubtful = (group, query) => group.isCorrected && query.kind === 'words' && query.words.length < 3;
+
+/**
+ * @template {Group} G
+ * @param {G[]} groups
+ * @param {Searchable} query
+ */
+export const doubtfulLast = (groups, query) =>
+  [false, true].flatMap((last) => groups.filter((group) => isDoubtful(group, query) === last));

@@ -1,0 +1,171 @@
+import { createPlayer } from './audio/player';
+import { createBookmarks } from './bookmarks/service';
+import { hasBackend } from './core/backend';
+import { createLog, logError, logged } from './core/log';
+import { isDiskFull } from './core/rules/diskFull';
+import { createStore } from './core/store';
+import { createStoredValue } from './core/storedValue';
+import { stringsFor } from './core/strings/common';
+import { DISK_FULL } from './core/strings/diskFull';
+import { createUndo } from './core/undo';
+import { createDownloads } from './downloads/service';
+import { deleteDocumentCopies } from './platform/documents';
+import { watchForeground } from './platform/system';
+import { restoreReadingPlace } from './quran/rules/readingPlace';
+import { createQuranText } from './quran/service';
+import { digitsIn } from './settings/rules/region';
+import { restoreSettings } from './settings/rules/settings';
+import { createImportedSettings } from './storage/backup/importedSettings';
+import { createContent } from './storage/content';
+import { createUpdates } from './storage/packs/service';
+import { createUserData } from './storage/userData';
+import { createTasbih } from './tasbih/service';
+
+/**
+ * What the services need from the device. Tests pass their own.
+ * @typedef {object} Device
+ * @property {import('./platform/sqlite')['sqlite']} sqlite
+ * @property {Pick<import('@react-native-async-storage/async-storage').AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>} storage
+ * @property {() => Promise<unknown>} loadFonts
+ * @property {(onBusy: () => void) => Promise<void>} claimStorage Resolves once no other copy of the app is using it.
+ * @property {() => void} protectStorage
+ * @property {() => string} country
+ * @property {() => Date} now
+ * @property {() => string} newId
+ * @property {() => number} random
+ */
+
+/** @typedef {{ message: string, action?: { label: string, run: () => void } }} Notice */
+/** @typedef {'starting' | 'otherTab' | 'failed' | 'ready'} LaunchStatus */
+/** @typedef {ReturnType<typeof createServices>} Services */
+
+/** @param {Device} device */
+export function createServices(device) {
+  const log = createLog(device);
+  const launch = createStore(/** @type {LaunchStatus} */ ('starting'));
+  const notice = createStore(/** @type {Notice | null} */ (null));
+  /** @type {(error: unknown) => string} The error is logged. A full disk is named only where it is the cause. */
+  function explainFailedSave(error) {
+    logError('save', error);
+    return isDiskFull(error) ? DISK_FULL.save : stringsFor(settings.get().digits).saveFailed;
+  }
+  /** @type {(error?: unknown, action?: Notice['action']) => void} */
+  const reportFailedSave = (error, action) => notice.set({ message: explainFailedSave(error), action });
+  const undo = createUndo(reportFailedSave);
+  const settings = createStoredValue(
+    device.storage,
+    'settings',
+    (stored) => restoreSettings(stored, device.country()),
+    reportFailedSave,
+  );
+  const place = createStoredValue(device.storage, 'readingPlace', restoreReadingPlace, reportFailedSave);
+  const lastInterstitial = createStoredValue(device.storage, 'lastInterstitial', (time) => Number(time) || 0);
+  const content = createContent(device.sqlite, () => notice.set({ message: DISK_FULL.open }));
+  const user = createUserData(device, reportFailedSave);
+  const importedSettings = createImportedSettings(device, { user, settings, place });
+  const quran = createQuranText(content);
+  const bookmarks = createBookmarks(user, device);
+  /** @type {Map<unknown, any>} */
+  const features = new Map();
+
+  /** @param {Promise<number | undefined>} [linkedSurah] */
+  async function openStorage(linkedSurah) {
+    await device.claimStorage(() => settings.load().then(() => launch.set('otherTab')));
+    // A head start for the Reader, which asks again and shows any failure. Home waits for no database.
+    linkedSurah?.then((surah) => (surah ? quran.load(surah) : null)).catch(logged('read a linked surah'));
+    await Promise.all([settings.load(), place.load()]);
+    // A database that cannot be opened must not keep the user from the Qur'an.
+    await importedSettings.settle().catch(logged('finish an import'));
+  }
+
+  const services = {
+    launch,
+    log,
+    notice,
+    undo,
+    settings,
+    place,
+    lastInterstitial,
+    importedSettings,
+    content,
+    user,
+    quran,
+    bookmarks,
+    country: () => settings.get().country ?? device.country(),
+    now: device.now,
+    newId: device.newId,
+    random: device.random,
+    explainFailedSave,
+    reportFailedSave,
+    /** @type {(task: string, message: string) => (error: unknown) => void} A handler that logs a failure and shows it. */
+    reportAs: (task, message) => (error) => {
+      logError(task, error);
+      notice.set({ message });
+    },
+    /** @param {Promise<number | undefined>} [linkedSurah] The surah that the app was launched to show. */
+    start: (linkedSurah) =>
+      Promise.all([openStorage(linkedSurah), device.loadFonts()]).then(
+        () => launch.set('ready'),
+        (error) => {
+          logError('launch', error);
+          launch.set('failed');
+        },
+      ),
+    /** @param {import('./quran/rules/quran').AyahRef} ref */
+    savePlace({ surah, ayah }) {
+      // Someone who only reads never writes to the database, which would ask for this.
+      device.protectStorage();
+      return place.save({ surah, ayah, updatedAt: device.now().getTime() });
+    },
+    /** @param {Partial<import('./settings/rules/settings').Settings>} change */
+    changeSettings: (change) => settings.save({ ...settings.get(), ...change }),
+    /**
+     * The digits follow the country, unless the user has chosen others.
+     * @param {string | null} country null goes back to the device's.
+     */
+    changeCountry(country) {
+      const old = settings.get();
+      const isUsual = old.digits === digitsIn(old.country ?? device.country());
+      return settings.save({ ...old, country, digits: isUsual ? digitsIn(country ?? device.country()) : old.digits });
+    },
+    /** Carries on with what the last launch left unfinished. @returns {void} */
+    resume() {
+      get(createDownloads).load();
+      if (hasBackend()) get(createUpdates).start();
+      // Whoever makes room on a full disk leaves the app to do so.
+      watchForeground(() => [settings, place, features.get(createTasbih)].forEach((kept) => kept?.catchUp()));
+    },
+    /** @returns {Promise<void>} */
+    async clearAllData() {
+      features.get(createPlayer)?.stop();
+      await get(createDownloads).clear();
+      await get(createTasbih).forgetUnsaved();
+      deleteDocumentCopies();
+      // A waiting "undo" would bring a bookmark back.
+      undo.forget();
+      notice.set(null);
+      await Promise.all([
+        user.clear(),
+        place.clear(),
+        settings.clear(),
+        lastInterstitial.clear(),
+        importedSettings.clear(),
+        log.clear(),
+      ]);
+      await bookmarks.load();
+    },
+  };
+
+  /**
+   * A feature's one service, made at its first use so that launch pays for none.
+   * @template T
+   * @param {(services: any) => T} create
+   * @returns {T}
+   */
+  function get(create) {
+    if (!features.has(create)) features.set(create, create(all));
+    return features.get(create);
+  }
+  const all = { ...services, get };
+  return all;
+}

@@ -1,0 +1,34 @@
+import { isInRange } from '../../core/rules/range.js';
+import { digitsIn } from './region.js';
+
+export const FONT_SIZES = { min: 18, max: 40, step: 2 };
+export const HIJRI_OFFSETS = { min: -2, max: 2, step: 1 };
+const THEMES = /** @type {const} */ (['system', 'light', 'dark']);
+const DIGITS = /** @type {const} */ (['arabic', 'western']);
+
+/**
+ * @typedef {object} Settings
+ * @property {number} fontSize
+ * @property {number} hijriOffset
+ * @property {(typeof THEMES)[number]} theme
+ * @property {(typeof DIGITS)[number]} digits
+ * @property {boolean} wifiOnly Downloads wait while the connection is cellular.
+ * @property {boolean} onlineSearch
+ * @property {string | null} country From the user's location, if they asked for that.
+ */
+
+/**
+ * Each damaged or missing setting takes its default; the others are kept.
+ * @param {any} stored
+ * @param {string} deviceCountry
+ * @returns {Settings}
+ */
+export const restoreSettings = (stored, deviceCountry) => ({
+  fontSize: isInRange(stored?.fontSize, FONT_SIZES) ? stored.fontSize : 26,
+  hijriOffset: isInRange(stored?.hijriOffset, HIJRI_OFFSETS) ? stored.hijriOffset : 0,
+  theme: THEMES.includes(stored?.theme) ? stored.theme : 'system',
+  digits: DIGITS.includes(stored?.digits) ? stored.digits : digitsIn(deviceCountry),
+  wifiOnly: stored?.wifiOnly !== false,
+  onlineSearch: stored?.onlineSearch !== false,
+  country: /^[A-Z]{2}$/.test(stored?.country) ? String(stored.country) : null,
+});
