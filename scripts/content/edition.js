@@ -3,8 +3,8 @@ import { RECORDING_TABLES } from '../../src/utils/storage/rules.js';
 import { sha256 } from './sha256.js';
 
 /** @typedef {import('better-sqlite3').Database} Database */
-/** @typedef {import('../../src/utils/storage/rules.js').Edition} Edition */
-/** @typedef {Pick<Edition, 'schema' | 'release' | 'books'>} Basis What a pack's copy shares with the bundled one. */
+/** @typedef {import('../../src/utils/storage/rules.js').ContentVersion} ContentVersion */
+/** @typedef {Pick<ContentVersion, 'schema' | 'release' | 'books'>} Basis What a pack's copy shares with the bundled one. */
 
 /** @param {string | Uint8Array} content */
 const shortHash = (content) => sha256(content).slice(0, 16);
@@ -26,8 +26,8 @@ export function basisOf(db, { release, searchRules }) {
   return { schema: shortHash(definitions.join() + searchRules), release, books: shortHash(books.digest()) };
 }
 
-/** @type {(db: Database) => Edition} */
-export const editionOf = (db) => /** @type {Edition} */ (db.prepare('SELECT * FROM edition').get());
+/** @type {(db: Database) => ContentVersion} */
+export const editionOf = (db) => /** @type {ContentVersion} */ (db.prepare('SELECT * FROM edition').get());
 
 /**
  * Ends a content database with its edition, and closes it.

@@ -9,9 +9,9 @@ const NOTCH = Math.cos(Math.PI / 4) / Math.cos(Math.PI / 8);
  */
 export function starPath(x, y, radius) {
   const corners = Array.from({ length: 16 }, (_, index) => {
-    const reach = index % 2 === 0 ? radius : radius * NOTCH;
+    const distance = index % 2 === 0 ? radius : radius * NOTCH;
     const angle = (index * Math.PI) / 8;
-    return `${(x + reach * Math.cos(angle)).toFixed(2)} ${(y + reach * Math.sin(angle)).toFixed(2)}`;
+    return `${(x + distance * Math.cos(angle)).toFixed(2)} ${(y + distance * Math.sin(angle)).toFixed(2)}`;
   });
   return `M${corners.join('L')}Z`;
 }

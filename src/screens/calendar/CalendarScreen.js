@@ -6,13 +6,14 @@ import { Button, IconButton } from '../../components/ui/Button';
 import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
-import { localDate, toHijri } from '../../utils/calendar/rules/hijri';
+import { toHijri } from '../../utils/calendar/rules/hijri';
 import { addMonths, daysOfMonth, occasionsIn } from '../../utils/calendar/rules/months';
 import { calendarStrings } from '../../utils/calendar/strings/calendar';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useSetting, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
 import { useToday } from '../../utils/core/hooks/useToday';
+import { localDate } from '../../utils/core/rules/dayKeys';
 import { moveFocus } from '../../utils/platform/focus';
 import { DayMark, MonthGrid } from './MonthGrid';
 

@@ -23,7 +23,7 @@ export function GroupRow({ group: { id, title, downloads }, isOpen, onToggle }) 
   const t = useStringsOf(downloadStrings);
   const obstacle = useObstacle();
   // Tells two recordings by one reciter apart. The row does without it if the catalog has none.
-  const edition = useContent('catalog', readCollectionTitle, id).value;
+  const collectionTitle = useContent('catalog', readCollectionTitle, id).value;
   const summary = summarise(downloads);
   const waiting = downloads.find(
     ({ state, problem }) => state === 'queued' && (obstacle || problem === 'space' || problem === 'connection'),
@@ -34,7 +34,7 @@ export function GroupRow({ group: { id, title, downloads }, isOpen, onToggle }) 
       <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.heading}>
         <View style={styles.texts}>
           <Text variant="title">{title}</Text>
-          {edition && <Text variant="caption">{edition}</Text>}
+          {collectionTitle && <Text variant="caption">{collectionTitle}</Text>}
           <View style={styles.facts}>
             {/* The size changes too often to be read out. */}
             <LiveText variant="caption">{t.summary(summary)}</LiveText>

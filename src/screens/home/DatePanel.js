@@ -3,9 +3,10 @@ import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { RADIUS, space, themedStyles, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
 import { Text } from '../../components/ui/Text';
-import { localDate, toHijri } from '../../utils/calendar/rules/hijri';
+import { toHijri } from '../../utils/calendar/rules/hijri';
 import { useSetting, useStrings } from '../../utils/core/hooks/services';
 import { useToday } from '../../utils/core/hooks/useToday';
+import { localDate } from '../../utils/core/rules/dayKeys';
 
 const TILE = 56;
 const LATTICE = [TILE / 2, TILE / 4].map((radius) => starPath(TILE / 2, TILE / 2, radius)).join('');

@@ -3,9 +3,10 @@ import { FontSizeStepper } from '../../components/settings/FontSizeStepper';
 import { HijriOffsetStepper } from '../../components/settings/HijriOffsetStepper';
 import { RADIUS, space, themedStyles } from '../../components/theme';
 import { Segments } from '../../components/ui/Segments';
-import { localDate, toHijri } from '../../utils/calendar/rules/hijri';
+import { toHijri } from '../../utils/calendar/rules/hijri';
 import { useServices, useStore, useStrings } from '../../utils/core/hooks/services';
 import { useToday } from '../../utils/core/hooks/useToday';
+import { localDate } from '../../utils/core/rules/dayKeys';
 import { Preference } from './Preference';
 
 export function Preferences() {

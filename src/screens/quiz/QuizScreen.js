@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { dayKey } from '../../utils/calendar/rules/hijri';
 import { createAnswers } from '../../utils/core/answers';
 import { useServices } from '../../utils/core/hooks/services';
+import { dayKey } from '../../utils/core/rules/dayKeys';
 import { createExaminer, surahsNeededFor } from '../../utils/quiz/rules/questions';
 import { readOverview } from '../../utils/quiz/sql';
 import { QuizRun } from './QuizRun';

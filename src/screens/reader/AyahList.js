@@ -14,7 +14,7 @@ import { FollowRecitation } from './FollowRecitation';
 import { JuzMark, PageMark } from './marks';
 import { SurahEnd } from './SurahEnd';
 import { SurahHeading } from './SurahHeading';
-import { useReach } from './useAyahFocus';
+import { useAyahFocus } from './useAyahFocus';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
@@ -35,8 +35,8 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
   const [scrolls] = useState(() => createStore(0));
   const [hasLanded, setLanded] = useState(false);
   const isReciting = usePlayback((playback) => playback?.track.kind === 'recitation');
-  const reach = useReach(list, rows, openingAyah);
-  const pinned = useStore(reach.pinned);
+  const focus = useAyahFocus(list, rows, openingAyah);
+  const pinned = useStore(focus.pinned);
   // Not before the page is at rest: the first paint has no time for it.
   usePlainText(pinned !== undefined);
   const { width, height } = useWindowDimensions();
@@ -55,7 +55,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
       if (openingIndex > 0) await list.current?.scrollToIndex({ index: openingIndex, animated: false });
       isPlaced.current = true;
       setLanded(true);
-      reach.onMove(openingAyah);
+      focus.onMove(openingAyah);
     }
 
     function reportTopAyah() {
@@ -65,7 +65,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
       let index = Math.max(start ?? 0, 0);
       while (index + 1 < rows.length && positionAtIndex(index + 1) <= scroll + size) index += 1;
       onScrollTo({ surah, ayah: rows[index].place });
-      reach.onMove(rows[index].place);
+      focus.onMove(rows[index].place);
       scrolls.set(scroll);
     }
 
@@ -84,7 +84,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
                 at={{ surah, ayah: number }}
                 text={ayahs[number - 1]}
                 size={size}
-                reach={reach}
+                focus={focus}
                 onOpen={onOpenAyah}
               />
             )}
@@ -113,7 +113,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
     scrolls,
     pageHeight,
     pinned,
-    reach,
+    focus,
     onScrollTo,
     onTurn,
     onOpenAyah,

@@ -10,23 +10,23 @@ import { useStrings } from '../../utils/core/hooks/services';
 import { skippedByTab } from '../../utils/platform/focus';
 import { isSajda } from '../../utils/quran/rules/quran';
 import { usePlainText } from '../../utils/quran/usePlainText';
-import { useVeilOver } from './hiddenAyahs';
+import { useHiddenAyah } from './hiddenAyahs';
 import { SajdaMark } from './marks';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
-/** @param {{ at: AyahRef, text: string, size: number, reach: import('./useAyahFocus').Reach, onOpen: (ref: AyahRef) => void }} props */
-export function AyahRow({ at, text, size, reach, onOpen }) {
+/** @param {{ at: AyahRef, text: string, size: number, focus: import('./useAyahFocus').AyahFocus, onOpen: (ref: AyahRef) => void }} props */
+export function AyahRow({ at, text, size, focus, onOpen }) {
   const styles = useStyles();
   const t = useStrings();
   const isMarked = useBookmarkAt(at) !== undefined;
   const isRecited = usePlayback((playback) => playback?.track.surah === at.surah && playback.ayah === at.ayah);
-  const veil = useVeilOver(at);
-  const isPassed = useSyncExternalStore(reach.top.subscribe, () => at.ayah < reach.top.get());
+  const hiding = useHiddenAyah(at);
+  const isPassed = useSyncExternalStore(focus.top.subscribe, () => at.ayah < focus.top.get());
   // The list asks for it.
   const plainText = usePlainText(false);
   const states = [isMarked && t.bookmarks.marked, isRecited && t.reader.recited, isSajda(at) && t.reader.sajda];
-  const label = veil?.isHidden ? t.reader.hiddenAyah(at.ayah) : t.spokenAyah(at.ayah, plainText?.(at) ?? text, states);
+  const label = hiding?.isHidden ? t.reader.hiddenAyah(at.ayah) : t.spokenAyah(at.ayah, plainText?.(at) ?? text, states);
   const wasHeld = useRef(false);
   function hold() {
     wasHeld.current = true;
@@ -34,16 +34,16 @@ export function AyahRow({ at, text, size, reach, onOpen }) {
   }
   return (
     <Touchable
-      onPress={veil ? veil.toggle : () => onOpen(at)}
+      onPress={hiding ? hiding.toggle : () => onOpen(at)}
       onLongPress={hold}
       onTouchStart={() => (wasHeld.current = false)}
       // A browser would follow the lifted finger with a click on the sheet that has just opened.
       onTouchEnd={(event) => wasHeld.current && event.preventDefault()}
-      onFocus={(event) => reach.onFocus(at.ayah, event.target)}
+      onFocus={(event) => focus.onFocus(at.ayah, event.target)}
       // Tab enters the page at the ayah on top, and the title bar is never far behind it.
       {...(isPassed && skippedByTab)}
       aria-label={label}
-      accessibilityHint={veil ? t.reader.veiledHint : t.reader.ayahHint}
+      accessibilityHint={hiding ? t.reader.hiddenHint : t.reader.ayahHint}
       aria-current={isRecited || undefined}
       style={[styles.ayah, (isMarked || isRecited) && styles.marked]}
     >
@@ -53,7 +53,7 @@ export function AyahRow({ at, text, size, reach, onOpen }) {
         text={text}
         number={at.ayah}
         size={size}
-        isHidden={veil?.isHidden}
+        isHidden={hiding?.isHidden}
         center
       />
       {isSajda(at) && <SajdaMark />}

@@ -15,7 +15,7 @@ import { useSurahText } from '../../utils/quran/hooks';
 import { parseAyahRef } from '../../utils/quran/rules/quran';
 import { AyahList } from './AyahList';
 import { AyahSheet } from './AyahSheet';
-import { useVeil, VeilContext } from './hiddenAyahs';
+import { useHiding, HidingContext } from './hiddenAyahs';
 import { useReaderPosition } from './useReaderPosition';
 import { VisitBar } from './VisitBar';
 
@@ -39,7 +39,7 @@ function Reader({ address, isVisit }) {
   const { ayahs, failed, reload } = useSurahText(top.surah);
   const [openAyah, setOpenAyah] = useState(/** @type {typeof address | null} */ (null));
   const { notice } = useServices();
-  const [veil, toggleVeil] = useVeil();
+  const [hiding, toggleHiding] = useHiding();
   useFocusEffect(keepScreenAwake);
 
   // The bars' buttons go away when pressed, and leave the focus with the page. The next surah's heading takes it.
@@ -62,14 +62,14 @@ function Reader({ address, isVisit }) {
   // After a jump, or a change to every row's height, the list starts afresh at the ayah on top.
   const listKey = [jumps, size, width, fontScale].join();
   function hideOrShow() {
-    notice.set(veil ? null : { message: t.reader.hiddenHelp });
-    toggleVeil();
+    notice.set(hiding ? null : { message: t.reader.hiddenHelp });
+    toggleHiding();
   }
   const actions = (
     <>
       <IconButton
-        icon={veil ? 'eye' : 'eye-off-outline'}
-        label={veil ? t.reader.showAll : t.reader.hideAll}
+        icon={hiding ? 'eye' : 'eye-off-outline'}
+        label={hiding ? t.reader.showAll : t.reader.hideAll}
         onPress={hideOrShow}
       />
       <FontSizeButton />
@@ -85,7 +85,7 @@ function Reader({ address, isVisit }) {
     >
       {ayahs && (
         <View ref={page} collapsable={false} style={styles.page}>
-          <VeilContext value={veil}>
+          <HidingContext value={hiding}>
             <AyahList
               key={listKey}
               ayahs={ayahs}
@@ -98,7 +98,7 @@ function Reader({ address, isVisit }) {
               keepFocus={keepFocus}
               onOpenAyah={setOpenAyah}
             />
-          </VeilContext>
+          </HidingContext>
         </View>
       )}
       {!ayahs && !failed && <Loading />}

@@ -7,14 +7,14 @@ const AT_REST_MS = 150;
 
 /** @typedef {import('react').RefObject<import('@legendapp/list/react-native').LegendListRef | null>} ListRef */
 /** @typedef {import('../../utils/quran/rules/readerRows').ReaderRow} ReaderRow */
-/** @typedef {ReturnType<typeof createReach>} Reach */
+/** @typedef {ReturnType<typeof createAyahFocus>} AyahFocus */
 
 /**
  * @param {ListRef} list
  * @param {ReaderRow[]} rows
  * @param {number} openingAyah
  */
-function createReach(list, rows, openingAyah) {
+function createAyahFocus(list, rows, openingAyah) {
   const top = createStore(openingAyah);
   const pinned = createStore(/** @type {{ indices: number[] } | undefined} */ (undefined));
   /** @type {ReturnType<typeof setTimeout>} */
@@ -61,10 +61,10 @@ function createReach(list, rows, openingAyah) {
  * Lets a screen reader or a keyboard walk the whole surah. The list draws only what is near the screen, so beside a
  * long ayah there would be nothing to move to: the ayahs on either side are pinned, and so drawn as well. An ayah
  * that takes the keyboard's focus goes to the top, and so becomes the reading place.
- * @type {(list: ListRef, rows: ReaderRow[], openingAyah: number) => Reach}
+ * @type {(list: ListRef, rows: ReaderRow[], openingAyah: number) => AyahFocus}
  */
-export function useReach(list, rows, openingAyah) {
-  const [reach] = useState(() => createReach(list, rows, openingAyah));
-  useEffect(() => reach.stop, [reach]);
-  return reach;
+export function useAyahFocus(list, rows, openingAyah) {
+  const [focus] = useState(() => createAyahFocus(list, rows, openingAyah));
+  useEffect(() => focus.stop, [focus]);
+  return focus;
 }

@@ -1,6 +1,6 @@
 import { createNowPlaying, hasFailed, wantsSound } from './nowPlaying';
 import { createPlayerMemory } from './playerMemory';
-import { createDeck } from './playerOutput';
+import { createOutput } from './playerOutput';
 import { isAtEnd, neighbour } from './rules/playback';
 import { ayahAt } from './rules/timings';
 import { isSameSound } from './rules/track';
@@ -27,7 +27,7 @@ const MOST_DEAD_IN_A_ROW = 3;
 export function createPlayer(services) {
   const { get, now, notice, settings } = services;
   const { playback, progress, update } = get(createNowPlaying);
-  const deck = createDeck(services, onReport, passOverDead);
+  const output = createOutput(services, onReport, passOverDead);
 
   /** @param {import('../platform/audio').Report} report */
   function onReport({ state, position }) {
@@ -39,7 +39,7 @@ export function createPlayer(services) {
     const isPastRange = repeat && timings && position >= timings[repeat.to - 1].end - TURN_EARLY_SEC;
 
     if (hasEnded && !repeat) endTrack(last, isAsleep || last.sleepAt === 'trackEnd');
-    else if (isAsleep || state === 'paused') deck.pause();
+    else if (isAsleep || state === 'paused') output.pause();
     else if (repeat && timings && (hasEnded || (isPastRange && isActive))) endRound(repeat, timings);
     else if (state === 'playing') update({ status: 'playing' });
     else if (state === 'waiting' && isActive) update({ status: 'loading' });
@@ -48,7 +48,7 @@ export function createPlayer(services) {
   /** @type {(repeat: NonNullable<Playback['repeat']>, timings: import('./rules/timings').Timings) => void} */
   function endRound(repeat, timings) {
     if (repeat.round >= repeat.times) {
-      deck.pause();
+      output.pause();
       update({ repeat: null });
     } else {
       update({ repeat: { ...repeat, round: repeat.round + 1 }, ayah: repeat.from });
@@ -63,12 +63,12 @@ export function createPlayer(services) {
     const { duration } = progress.get();
     const next = repeatsTrack ? track : neighbour(last, 1);
     if (isAsleep || !next) {
-      deck.pause();
+      output.pause();
       update({ sleepAt: null });
     }
     if (next && !repeatsTrack) {
-      deck.run().isOver = true;
-      deck.start(next, queue, { seconds: 0, keepsPause: true, keepsPlace: true });
+      output.run().isOver = true;
+      output.start(next, queue, { seconds: 0, keepsPause: true, keepsPlace: true });
     } else {
       replayFrom(0);
     }
@@ -78,20 +78,20 @@ export function createPlayer(services) {
 
   function passOverDead() {
     const last = /** @type {Playback} */ (playback.get());
-    const { ayah, repeat, isIrreplaceable, deadBefore = 0 } = deck.run().cue;
+    const { ayah, repeat, isIrreplaceable, deadBefore = 0 } = output.run().cue;
     const next = neighbour(last, 1);
     if (!next || ayah || repeat || isIrreplaceable || deadBefore + 1 >= MOST_DEAD_IN_A_ROW) return false;
     notice.set({ message: playerStrings(settings.get().digits).passedOver(last.track) });
-    deck.start(next, last.queue, { seconds: 0, keepsPlace: true, deadBefore: deadBefore + 1 });
+    output.start(next, last.queue, { seconds: 0, keepsPlace: true, deadBefore: deadBefore + 1 });
     return true;
   }
 
   /** @param {number} seconds */
   async function replayFrom(seconds) {
-    const run = deck.run();
-    await deck.moveTo(seconds);
+    const run = output.run();
+    await output.moveTo(seconds);
     // A player that reached the end of its file has stopped.
-    if (deck.run() === run && wantsSound(playback.get()?.status)) deck.sound();
+    if (output.run() === run && wantsSound(playback.get()?.status)) output.sound();
   }
 
   function endSleepIfDue() {
@@ -106,15 +106,15 @@ export function createPlayer(services) {
     const status = playback.get()?.status;
     if (!status || wantsSound(status)) return;
     endSleepIfDue();
-    const { isCued, isOver } = deck.run();
+    const { isCued, isOver } = output.run();
     if (status !== 'paused') {
-      await deck.retry();
+      await output.retry();
     } else if (isOver) {
       await step(1);
     } else {
       update({ status: isCued && progress.get().duration > 0 ? 'playing' : 'loading' });
       if (isCued && isAtEnd(progress.get())) await replayFrom(0);
-      else deck.sound();
+      else output.sound();
     }
   }
 
@@ -125,17 +125,17 @@ export function createPlayer(services) {
   async function play(track, { queue = [track], ...cue } = {}) {
     endSleepIfDue();
     const last = playback.get();
-    const { isCued, isOver } = deck.run();
+    const { isCued, isOver } = output.run();
     const ayah = cue.repeat?.from ?? cue.ayah;
     const isInPlayer = last && isSameSound(last.track, track) && !isOver;
     const isRetry = hasFailed(last?.status) && !ayah && cue.seconds === undefined;
-    if (!isInPlayer || !(isCued || isRetry) || (ayah && !last.timings)) return deck.start(track, queue, cue);
+    if (!isInPlayer || !(isCued || isRetry) || (ayah && !last.timings)) return output.start(track, queue, cue);
 
-    deck.cancelStart();
+    output.cancelStart();
     update({ queue });
     if (ayah && last.timings) {
       update({ repeat: cue.repeat ? { round: 1, ...cue.repeat } : null });
-      deck.moveTo(last.timings[ayah - 1].start);
+      output.moveTo(last.timings[ayah - 1].start);
     } else if (cue.seconds !== undefined) {
       seek(cue.seconds);
     }
@@ -146,11 +146,11 @@ export function createPlayer(services) {
   function seek(seconds) {
     const last = playback.get();
     const { duration } = progress.get();
-    if (!last || !deck.run().isCued || duration === 0) return;
+    if (!last || !output.run().isCued || duration === 0) return;
     const position = Math.min(Math.max(seconds, 0), duration - LAST_MOMENT_SEC);
     const ayah = last.timings ? ayahAt(last.timings, position) : 0;
     if (last.repeat && (ayah < last.repeat.from || ayah > last.repeat.to)) update({ repeat: null });
-    deck.moveTo(position);
+    output.moveTo(position);
   }
 
   /** @param {1 | -1} direction */
@@ -162,20 +162,20 @@ export function createPlayer(services) {
 
   return {
     play,
-    pause: deck.pause,
+    pause: output.pause,
     resume,
-    stop: deck.stop,
+    stop: output.stop,
     seek,
     /** @param {number} seconds Negative to go back. */
     skip: (seconds) => seek(progress.get().position + seconds),
     next: () => step(1),
     async previous() {
       const last = playback.get();
-      const hasJustBegun = !deck.run().isCued || progress.get().position < JUST_BEGUN_SEC;
+      const hasJustBegun = !output.run().isCued || progress.get().position < JUST_BEGUN_SEC;
       if (last && neighbour(last, -1) && hasJustBegun) await step(-1);
       else seek(0);
     },
-    setSpeed: deck.setSpeed,
+    setSpeed: output.setSpeed,
     /** @param {boolean} repeatsTrack */
     setRepeatsTrack: (repeatsTrack) => update({ repeatsTrack }),
     endRepeat: () => update({ repeat: null }),

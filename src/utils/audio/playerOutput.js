@@ -59,7 +59,7 @@ const newRun = (cue, isDownload = false) => ({
  * @param {(report: Report) => void} onReport Hears of a file that is cued and has not failed.
  * @param {() => boolean} onDead Hears of a dead address while its sound is wanted, and says whether it has moved on.
  */
-export function createDeck({ get, notice, settings, now }, onReport, onDead) {
+export function createOutput({ get, notice, settings, now }, onReport, onDead) {
   const { playback, progress, update } = get(createNowPlaying);
   const downloads = get(createDownloads);
   const network = get(createNetwork);

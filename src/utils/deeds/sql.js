@@ -1,5 +1,4 @@
-import { dayKey } from '../calendar/rules/hijri.js';
-import { addDays } from '../core/rules/dayKeys.js';
+import { addDays, dayKey } from '../core/rules/dayKeys.js';
 import { cleanLine } from '../core/rules/note.js';
 import { TOUCH } from '../storage/sql/database.js';
 import { daysToKeep, isSamePlan, planOn, plansAfterEdit, VALUES } from './rules/deeds.js';

@@ -3,7 +3,7 @@ import { putFirst } from '../audio/rules/filter';
 import { recitationTrackId } from '../audio/rules/track';
 import { useService, useSetting, useStore, useStringsOf } from '../core/hooks/services';
 import { createNetwork } from '../core/network';
-import { obstacleOf } from './rules';
+import { obstacleOf } from '../storage/transfer/rules';
 import { createDownloads } from './service';
 import { downloadStrings } from './strings';
 

@@ -1,5 +1,4 @@
 /** @typedef {import('../storage/transfer/rules.js').TransferProblem | 'lost'} Problem */
-/** @typedef {'offline' | 'cellular'} Obstacle What holds the whole queue. */
 
 /**
  * @typedef {object} Download
@@ -15,10 +14,6 @@
 
 export const MAX_RUNNING = 3;
 export const MAX_RETRIES = 3;
-
-/** @type {(network: { isOnline: boolean, isCellular: boolean }, wifiOnly: boolean) => Obstacle | null} */
-export const obstacleOf = ({ isOnline, isCellular }, wifiOnly) =>
-  !isOnline ? 'offline' : isCellular && wifiOnly ? 'cellular' : null;
 
 /** @param {Download} download */
 export const fractionOf = ({ bytes, totalBytes }) => (totalBytes ? Math.min(bytes / totalBytes, 1) : 0);

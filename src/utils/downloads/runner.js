@@ -2,9 +2,9 @@ import { mediaAddress } from '../core/backend';
 import { logError } from '../core/log';
 import { createNetwork } from '../core/network';
 import { watchForeground } from '../platform/system';
-import { splitAddress } from '../storage/transfer/rules';
+import { obstacleOf, splitAddress } from '../storage/transfer/rules';
 import { createTransfer } from '../storage/transfer/service';
-import { MAX_RETRIES, MAX_RUNNING, obstacleOf } from './rules';
+import { MAX_RETRIES, MAX_RUNNING } from './rules';
 
 /** @typedef {import('./rules').Download} Download */
 

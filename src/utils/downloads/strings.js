@@ -2,7 +2,7 @@ import { defineStrings } from '../core/strings/defineStrings.js';
 import { countingIn } from '../core/strings/plural.js';
 
 /** @typedef {import('./rules.js').Download} Download */
-/** @typedef {import('./rules.js').Obstacle} Obstacle */
+/** @typedef {import('../storage/transfer/rules.js').Obstacle} Obstacle */
 /** @typedef {import('./rules.js').Problem} Problem */
 /** @typedef {import('../audio/rules/track.js').Track} Track */
 

@@ -1,5 +1,4 @@
-import { dayKey } from '../calendar/rules/hijri.js';
-import { addDays } from '../core/rules/dayKeys.js';
+import { addDays, dayKey } from '../core/rules/dayKeys.js';
 import { TOUCH } from '../storage/sql/database.js';
 import { LONGEST_REVIEW_INTERVAL, nextReviewDay, QUESTION_COUNTS } from './rules/quiz.js';
 

@@ -1,4 +1,4 @@
-import { keep } from '../core/rules/loadOnce';
+import { loadOnce } from '../core/rules/loadOnce';
 import { createStore } from '../core/store';
 import { SURAHS } from './rules/quran';
 import { firstAyahOf, readAllAyahs, readPlainText, readSurah } from './sql';
@@ -13,7 +13,7 @@ export function createQuranText(content) {
   /** @type {Record<Encoding, (string[] | undefined)[]>} */
   const loaded = { kingFahd: [], tanzil: [] };
   const plainText = createStore(/** @type {import('./sql').PlainText | null} */ (null));
-  const loadPlainText = keep(() => content.read('quran', readPlainText).then(plainText.set));
+  const loadPlainText = loadOnce(() => content.read('quran', readPlainText).then(plainText.set));
   return {
     plainText,
     loadPlainText,
@@ -22,7 +22,7 @@ export function createQuranText(content) {
     /** @type {(surah: number, encoding?: Encoding) => Promise<string[]>} */
     load: (surah, encoding = 'kingFahd') =>
       content.read('quran', async (db) => (loaded[encoding][surah] ??= await readSurah(db, surah, encoding))),
-    loadAll: keep(async () => {
+    loadAll: loadOnce(async () => {
       const ayahs = await content.read('quran', readAllAyahs);
       for (const { number } of SURAHS) {
         loaded.kingFahd[number] ??= ayahs.slice(firstAyahOf(number), firstAyahOf(number + 1));

@@ -5,10 +5,10 @@ import { isDiskFull } from '../core/rules/diskFull';
 import { createConnection } from './connection';
 import { isNoOlder } from './rules';
 import { readAdditions, writeAdditions } from './sql/additions';
-import { isSound, markAsPack, readEdition } from './sql/contentVersion';
+import { isSound, markAsPack, readContentVersion } from './sql/contentVersion';
 
 /** @typedef {import('./sql/database').Database} Database */
-/** @typedef {import('./rules').Edition} Edition */
+/** @typedef {import('./rules').ContentVersion} ContentVersion */
 /** @typedef {keyof typeof editions} ContentName */
 
 const DRAFT = 'draft-catalog.db';
@@ -25,13 +25,13 @@ function createContentDatabase(sqlite, name, announce) {
   const connection = createConnection(sqlite, `${name}.db`);
   const inTurn = createQueue();
   const bundled = editions[name];
-  /** @type {Edition | null} */
+  /** @type {ContentVersion | null} */
   let known = null;
   let isFresh = false;
 
   /** The file's edition, or null if it cannot say. */
   async function identify() {
-    known ??= await readEdition(await connection.get()).catch((error) => {
+    known ??= await readContentVersion(await connection.get()).catch((error) => {
       // Rolling back a killed swap can need room, and the file is whole once it has.
       if (isDiskFull(error)) throw error;
       logError('read an edition', error);
@@ -40,11 +40,11 @@ function createContentDatabase(sqlite, name, announce) {
     return known;
   }
 
-  /** @type {(found: Edition | null) => boolean} This build's own, or a pack that is no older. */
+  /** @type {(found: ContentVersion | null) => boolean} This build's own, or a pack that is no older. */
   const isKept = (found) =>
     found?.schema === bundled.schema &&
     (found.pack > 0 ? isNoOlder(found, bundled) : found.version === bundled.version);
-  /** @type {(found: Edition) => boolean} */
+  /** @type {(found: ContentVersion) => boolean} */
   const hasAdditions = (found) => name === 'catalog' && found.pack > 0;
 
   /** A first launch, a new edition and a damaged or half-copied file all have this one cure. */
@@ -79,7 +79,7 @@ function createContentDatabase(sqlite, name, announce) {
   /**
    * Makes the catalog this build's own, plus a pack's additions. It is put together in another file, so that a kill or
    * a full disk loses neither.
-   * @type {(source: Database, edition: Edition) => Promise<void>}
+   * @type {(source: Database, edition: ContentVersion) => Promise<void>}
    */
   async function takeAdditions(source, edition) {
     const draft = createConnection(sqlite, DRAFT);
@@ -127,7 +127,7 @@ function createContentDatabase(sqlite, name, announce) {
         }
       }),
     isInstalled: () => inTurn(async () => isKept(await identify())),
-    /** @returns {Promise<Edition>} */
+    /** @returns {Promise<ContentVersion>} */
     edition: () =>
       inTurn(async () => {
         const found = await identify();
@@ -139,7 +139,7 @@ function createContentDatabase(sqlite, name, announce) {
     /** @type {(source: Database) => Promise<void>} */
     update: (source) =>
       inTurn(async () => {
-        const edition = await readEdition(source);
+        const edition = await readContentVersion(source);
         if (edition && isKept(edition)) await overwrite(source, edition.version);
         else if (edition && hasAdditions(edition)) await takeAdditions(source, edition);
         else throw new Error(`This ${name}.db is older than the bundled one`);
@@ -179,7 +179,7 @@ export function createContent(sqlite, onDiskFull) {
     bundled: (name) => editions[name],
     /** @type {(name: ContentName) => Promise<boolean>} */
     isInstalled: (name) => databases[name].isInstalled(),
-    /** @type {(name: ContentName) => Promise<Edition>} What a read would find. It installs nothing. */
+    /** @type {(name: ContentName) => Promise<ContentVersion>} What a read would find. It installs nothing. */
     edition: (name) => databases[name].edition(),
     /**
      * Takes a pack's database as one transaction: the whole of it, or only its additions if its books are not newer.

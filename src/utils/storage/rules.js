@@ -1,6 +1,6 @@
 /**
  * What a content database says of itself. Those of 0.5.0 and 0.6.0 name no release and no books.
- * @typedef {object} Edition
+ * @typedef {object} ContentVersion
  * @property {string} version A hash of all its content.
  * @property {string} schema A hash of its tables and of the search index's rules.
  * @property {number} pack The pack that first carried it, or 0 if the app did.
@@ -8,7 +8,7 @@
  * @property {string} [books] A hash of its texts: all but the lists of recordings.
  */
 
-/** @typedef {Omit<Edition, 'pack'>} Bundled */
+/** @typedef {Omit<ContentVersion, 'pack'>} Bundled */
 
 /** The catalog's lists of what can be played. Its other tables are books. */
 export const RECORDING_TABLES = ['speaker', 'collection', 'track', 'video'];

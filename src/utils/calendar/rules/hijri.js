@@ -1,25 +1,7 @@
 import { gregorianToHijri } from '@tabby_ai/hijri-converter';
+import { localDate } from '../../core/rules/dayKeys.js';
 
-/** @typedef {{ year: number, month: number, day: number }} CalendarDate Months count from 1. */
-
-/**
- * @param {Date} moment
- * @returns {CalendarDate} The day on the device's own clock.
- */
-export const localDate = (moment) => ({
-  year: moment.getFullYear(),
-  month: moment.getMonth() + 1,
-  day: moment.getDate(),
-});
-
-/**
- * @param {Date} moment
- * @returns {string} The day on the device's own clock as 2027-01-05, which sorts in order.
- */
-export const dayKey = (moment) =>
-  Object.values(localDate(moment))
-    .map((part) => String(part).padStart(2, '0'))
-    .join('-');
+/** @typedef {import('../../core/rules/dayKeys.js').CalendarDate} CalendarDate */
 
 /**
  * The Umm al-Qura date. The offset moves the day first, so months keep their published lengths.

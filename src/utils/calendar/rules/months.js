@@ -1,5 +1,6 @@
 import { hijriToGregorian } from '@tabby_ai/hijri-converter';
-import { localDate, toHijri } from './hijri.js';
+import { localDate } from '../../core/rules/dayKeys.js';
+import { toHijri } from './hijri.js';
 
 /** @typedef {{ year: number, month: number }} HijriMonth */
 /** @typedef {(typeof OCCASIONS)[number]['id'] | 'whiteDays'} Occasion */

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { dayKey, localDate, toHijri } from './hijri';
+import { dayKey, localDate } from '../../core/rules/dayKeys';
+import { toHijri } from './hijri';
 import { addMonths, daysOfMonth, occasionsIn, toWeeks, YEARS } from './months';
 
 const anyMonth = fc.record({ year: fc.integer(YEARS), month: fc.integer({ min: 1, max: 12 }) });

@@ -1,6 +1,7 @@
+import { localDate } from '../../core/rules/dayKeys.js';
 import { stringsFor } from '../../core/strings/common.js';
 import { defineStrings } from '../../core/strings/defineStrings.js';
-import { localDate, toHijri } from '../rules/hijri.js';
+import { toHijri } from '../rules/hijri.js';
 
 export const momentStrings = defineStrings((n, digits) => ({
   /** @type {(moment: Date, hijriOffset: number) => string} */

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { dayKey } from '../../calendar/rules/hijri';
+import { dayKey } from '../rules/dayKeys';
 import { useToday } from './useToday';
 
 /** Today as 2027-01-05. It is kept, because in a new time zone the same moment may fall on another day. */

@@ -3,7 +3,7 @@
  * @template T
  * @param {() => Promise<T>} load
  */
-export function keep(load) {
+export function loadOnce(load) {
   /** @type {Promise<T> | undefined} */
   let kept;
   return () =>

@@ -6,7 +6,7 @@ import { countingIn } from './plural.js';
 
 /** @typedef {import('../../quran/rules/quran.js').AyahRef} AyahRef */
 /** @typedef {import('../../quran/rules/quran.js').Surah} Surah */
-/** @typedef {import('../../calendar/rules/hijri.js').CalendarDate} CalendarDate */
+/** @typedef {import('../rules/dayKeys.js').CalendarDate} CalendarDate */
 
 /** @param {(number: number | string) => string} n Writes a number in the chosen digits. */
 function createStrings(n) {
@@ -126,7 +126,7 @@ function createStrings(n) {
       failed: 'تعذّر فتح المصحف',
       failedHelp: 'علاماتك وموضع قراءتك لم تتغير.',
       ayahHint: 'يفتح خيارات الآية',
-      veiledHint: 'المس مطوّلًا لتفتح خيارات الآية',
+      hiddenHint: 'المس مطوّلًا لتفتح خيارات الآية',
       recited: 'تُتلى الآن',
       hideAll: 'أخفِ الآيات للتسميع',
       showAll: 'أظهر الآيات',

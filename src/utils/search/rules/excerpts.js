@@ -7,7 +7,7 @@ import { keyOf, LETTERS, MARKS, splitWords } from './words.js';
 const WORDS_BEFORE = 5;
 const EXCERPT_WORDS = 18;
 /** More than an excerpt's worth of characters. Some chapters have 70,000. */
-const REACH = 600;
+const CONTEXT_LENGTH = 600;
 const WHOLE_AYAH_WORDS = 24;
 const PAUSE = /[\u06d6-\u06d8\u06da]/;
 
@@ -115,14 +115,14 @@ export function createMarker(keys, phrase, readings) {
       /** @param {number} end */
       const wordsUpTo = (end) =>
         text
-          .slice(Math.max(0, index - REACH), end)
+          .slice(Math.max(0, index - CONTEXT_LENGTH), end)
           .trimStart()
           .split(/\s+/);
       const first = wordsUpTo(index).length - 1;
       const last = quoted ? wordsUpTo(index + quoted[0].length).length - 1 : Infinity;
-      const words = wordsUpTo(index + REACH).filter(Boolean);
+      const words = wordsUpTo(index + CONTEXT_LENGTH).filter(Boolean);
       // Where the text goes on, the outermost word may be only part of one, so an ellipsis always stands for it.
-      const [least, most] = [Number(index > REACH), words.length - Number(index + REACH < text.length)];
+      const [least, most] = [Number(index > CONTEXT_LENGTH), words.length - Number(index + CONTEXT_LENGTH < text.length)];
       let start = first <= WORDS_BEFORE + 2 ? least : first - WORDS_BEFORE;
       let end = Math.min(most, start + EXCERPT_WORDS);
       while (start > least && isBadCut(words[start - 1], words[start])) start -= 1;

@@ -1,7 +1,7 @@
 import { filterSpeakers } from '../../audio/rules/filter.js';
 import { DEFAULT_RECORDING_ID, groupBySpeaker, recitationTrackId } from '../../audio/rules/track.js';
 import { findTracks, listCollections, readTracks } from '../../audio/sql/catalog.js';
-import { keep } from '../../core/rules/loadOnce.js';
+import { loadOnce } from '../../core/rules/loadOnce.js';
 import { closestSurahs } from '../../quran/rules/surahFilter.js';
 import { recordingMatch } from './recordingMatch.js';
 
@@ -52,7 +52,7 @@ const groupOf = (type, results) => ({
  * @param {import('./sources.js').Read} read
  */
 export function createAudioSource(read) {
-  const loadReciters = keep(async () =>
+  const loadReciters = loadOnce(async () =>
     groupBySpeaker(await read('catalog', (db) => listCollections(db, 'recitation'))),
   );
   return {

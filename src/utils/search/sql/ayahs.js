@@ -1,4 +1,4 @@
-import { keep } from '../../core/rules/loadOnce.js';
+import { loadOnce } from '../../core/rules/loadOnce.js';
 import { stringsFor } from '../../core/strings/common.js';
 import { SURAHS } from '../../quran/rules/quran.js';
 import { firstAyahOf, readAllAyahs, readWordsOfAyahs } from '../../quran/sql.js';
@@ -42,8 +42,8 @@ function shownWords({ shownAt, ayahStarts }, { ayah, places }) {
  * @returns {import('./sources.js').Source}
  */
 export function createAyahSource(read) {
-  const loadIndex = keep(() => read('quran', readIndex));
-  const loadTexts = keep(() => read('quran', readAllAyahs));
+  const loadIndex = loadOnce(() => read('quran', readIndex));
+  const loadTexts = loadOnce(() => read('quran', readAllAyahs));
   /** @type {import('../../quran/rules/quran.js').AyahRef[]} */
   const refs = [];
   for (const { number: surah, ayahCount } of SURAHS) {

@@ -1,4 +1,4 @@
-import { keep } from '../../core/rules/loadOnce.js';
+import { loadOnce } from '../../core/rules/loadOnce.js';
 import { SECTIONS } from '../../library/rules/library.js';
 import { readSearched, SEARCHED_TEXT } from '../../library/sql/texts.js';
 import { createMarker } from '../rules/excerpts.js';
@@ -53,7 +53,7 @@ const readItems = (db, columns, matches) =>
  */
 export function createItemSource(read, database) {
   const types = Object.entries(SECTIONS).flatMap(([section, rules]) => (rules.database === database ? [section] : []));
-  const loadIndex = keep(() => read(database, readIndex));
+  const loadIndex = loadOnce(() => read(database, readIndex));
   /** @type {<Row>(columns: string, matches: ItemMatch[]) => Promise<Row[]>} */
   const load = (columns, matches) => read(database, (db) => readItems(db, columns, matches));
 

@@ -18,7 +18,7 @@ export const createImportedSettings = ({ storage, random, country }, { user, set
    * @param {import('../sql/database').Database} db In the import's transaction.
    * @param {Pick<import('./rules/file').Backup, 'settings' | 'readingPlace'>} backup With the place that was chosen.
    */
-  async setAside(db, backup) {
+  async stage(db, backup) {
     const stamp = 1 + Math.floor(random() * 2 ** 30);
     await storage.setItem(KEY, JSON.stringify({ stamp, settings: backup.settings, place: backup.readingPlace }));
     await db.execAsync(`PRAGMA application_id = ${stamp}`);

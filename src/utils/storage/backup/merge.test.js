@@ -8,8 +8,7 @@ import {
   readPreferences,
   readRemembered,
 } from '../../audio/sql/playback';
-import { dayKey } from '../../calendar/rules/hijri';
-import { addDays } from '../../core/rules/dayKeys';
+import { addDays, dayKey } from '../../core/rules/dayKeys';
 import { wordsKey } from '../../core/rules/note';
 import { dailyPercent, deedsOn } from '../../deeds/rules/deeds';
 import { listDeeds, readDeedRecords, saveDeed, setEntry } from '../../deeds/sql';

@@ -1,5 +1,5 @@
-import { dayKey } from '../../calendar/rules/hijri';
 import { logged } from '../../core/log';
+import { dayKey } from '../../core/rules/dayKeys';
 import { device } from '../../platform/device';
 import { sha256 } from '../../platform/digest';
 import { restoreReadingPlace } from '../../quran/rules/readingPlace';
@@ -65,7 +65,7 @@ export function createBackup({ get, user, settings, place, importedSettings, now
       return user
         .write(EVERYTHING, async (db) => {
           const { rows, gains, readingPlace } = await merge(db, backup, choices);
-          await importedSettings.setAside(db, { settings: backup.settings, readingPlace });
+          await importedSettings.stage(db, { settings: backup.settings, readingPlace });
           await putRows(db, rows);
           return gains;
         })

@@ -1,4 +1,4 @@
-export const LIBRARY_TABLES = `
+export default `
   CREATE TABLE favourite (
     type TEXT NOT NULL,
     item_id TEXT NOT NULL,

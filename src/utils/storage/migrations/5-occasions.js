@@ -69,4 +69,4 @@ const DEEDS = `${remake(
     WHERE deed_plan.deed_id = deed_entry.deed_id AND since <= day ORDER BY since DESC LIMIT 1
   )`;
 
-export const FORMAT_5 = [BOOKMARKS, DHIKR_COUNTS, TASBIH, DEEDS].join(';');
+export default [BOOKMARKS, DHIKR_COUNTS, TASBIH, DEEDS].join(';');

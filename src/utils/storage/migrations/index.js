@@ -1,28 +1,12 @@
 import { inTransaction } from '../sql/database.js';
-import { LIBRARY_TABLES } from './2-library.js';
-import { DOWNLOAD_TABLES } from './3-listening.js';
-import { DEEDS_TABLES } from './4-practice.js';
-import { FORMAT_5 } from './5-occasions.js';
-import { PARADISE_TABLES } from './paradise.js';
-import { PLAYBACK_TABLES } from './playback.js';
-import { QUIZ_TABLES } from './quiz.js';
-import { TASBIH_TABLES } from './tasbih.js';
+import bookmarks from './1-bookmarks.js';
+import library from './2-library.js';
+import listening from './3-listening.js';
+import practice from './4-practice.js';
+import occasions from './5-occasions.js';
 
-/** Entry N takes the user database from format N to N + 1. A released entry never changes. */
-export const MIGRATIONS = [
-  `CREATE TABLE bookmark (
-    id TEXT PRIMARY KEY NOT NULL,
-    surah INTEGER NOT NULL,
-    ayah INTEGER NOT NULL,
-    note TEXT NOT NULL CHECK (length(note) <= 200),
-    created_at INTEGER NOT NULL,
-    UNIQUE (surah, ayah)
-  )`,
-  LIBRARY_TABLES,
-  [DOWNLOAD_TABLES, PLAYBACK_TABLES].join(';'),
-  [TASBIH_TABLES, PARADISE_TABLES, DEEDS_TABLES, QUIZ_TABLES].join(';'),
-  FORMAT_5,
-];
+/** Step N takes the user's database to format N. A released step never changes. */
+export const MIGRATIONS = [bookmarks, library, listening, practice, occasions];
 
 export class NewerFormatError extends Error {}
 

@@ -2,7 +2,7 @@ import { mediaAddress, onBackend } from '../../core/backend';
 import { openFolder } from '../../platform/folder';
 import { openDatabaseFile, sha256OfFile } from '../../platform/packFile';
 import { isLaterRelease } from '../rules';
-import { isSound, readEdition } from '../sql/contentVersion';
+import { isSound, readContentVersion } from '../sql/contentVersion';
 import { TransferError } from '../transfer/rules';
 import { createTransfer } from '../transfer/service';
 import { parsePack, UpdateError } from './rules';
@@ -95,7 +95,7 @@ export function createPacks(services, { folder = openFolder('packs'), silenceMs 
       const name = nameOf(file);
       const isIntact =
         (await folder.sizeOf(name)) === file.size && (await sha256OfFile(await folder.addressOf(name))) === file.sha256;
-      const found = isIntact && (await withDatabase(file, async (db) => (await isSound(db)) && readEdition(db)));
+      const found = isIntact && (await withDatabase(file, async (db) => (await isSound(db)) && readContentVersion(db)));
       if (!found) throw new UpdateError('damaged');
       const held = await services.content.edition(file.name);
       // Only its additions are taken from an earlier release, and their tables need not be this one's.

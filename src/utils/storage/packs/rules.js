@@ -60,7 +60,7 @@ export function parsePack(json) {
 /**
  * Whether a pack's file has anything for this device. A catalog has its additions, whatever its age. A library is
  * nothing but books, so only a later release's is worth its download.
- * @type {(file: PackFile, held: import('../rules.js').Edition, bundled: import('../rules.js').Bundled) => boolean}
+ * @type {(file: PackFile, held: import('../rules.js').ContentVersion, bundled: import('../rules.js').Bundled) => boolean}
  */
 export const isWanted = ({ name, edition, release }, held, bundled) =>
   name === 'catalog'

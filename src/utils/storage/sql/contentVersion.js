@@ -1,5 +1,5 @@
 /** @typedef {import('./database.js').Database} Database */
-/** @typedef {import('../rules.js').Edition} Edition */
+/** @typedef {import('../rules.js').ContentVersion} ContentVersion */
 
 /** How SQLite says that a file is empty, cut or overwritten. */
 const DAMAGE = /no such table|not a database|malformed|unsupported file format/i;
@@ -10,13 +10,13 @@ const ifDamaged = (verdict) => (error) => {
   return verdict;
 };
 
-/** @type {(db: Database) => Promise<Edition | null>} Null for a file too damaged to say. */
-export const readEdition = (db) =>
+/** @type {(db: Database) => Promise<ContentVersion | null>} Null for a file too damaged to say. */
+export const readContentVersion = (db) =>
   db
     .getAllAsync('SELECT * FROM edition', [])
     .then(([edition]) => /** @type {any} */ (edition) ?? null, ifDamaged(null));
 
-/** @type {(db: Database, pack: Pick<Edition, 'version' | 'pack'>) => Promise<unknown>} */
+/** @type {(db: Database, pack: Pick<ContentVersion, 'version' | 'pack'>) => Promise<unknown>} */
 export const markAsPack = (db, { version, pack }) =>
   db.runAsync('UPDATE edition SET version = ?, pack = ?', [version, pack]);
 

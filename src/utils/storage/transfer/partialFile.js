@@ -1,9 +1,9 @@
 import { readJson } from './jsonFile';
 
-/** @typedef {import('./rules').Edition} Edition */
+/** @typedef {import('./rules').FileVersion} FileVersion */
 
 /**
- * An unfinished file, with a note beside it of the edition that it is the start of.
+ * An unfinished file, with a note beside it that says which version of the file it belongs to.
  * @param {import('../../platform/folder').Folder} folder
  * @param {string} finalName
  */
@@ -23,15 +23,15 @@ export function partialFile(folder, finalName) {
     size,
     discard,
     /**
-     * A phone appends a reply before it can be judged, so until then the note vouches only for the earlier bytes.
-     * @param {Edition} edition
+     * A phone appends a reply before it can be judged, so until then only the earlier bytes count as valid.
+     * @param {FileVersion} fileVersion
      * @param {number} [upTo]
      */
-    vouchFor: ({ version, totalBytes }, upTo) =>
+    markValid: ({ version, totalBytes }, upTo) =>
       folder.writeText(noteName, JSON.stringify({ version, totalBytes, upTo })),
     /**
-     * Drops every byte that the note does not vouch for.
-     * @returns {Promise<Edition & { offset: number } | null>} Where to resume, if anywhere.
+     * Drops every byte that is not known to be valid.
+     * @returns {Promise<FileVersion & { offset: number } | null>} Where to resume, if anywhere.
      */
     async recover() {
       const note = await readJson(folder, noteName);

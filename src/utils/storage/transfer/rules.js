@@ -9,8 +9,8 @@
  */
 
 /**
- * What tells one edition of a file from another. Without both, it cannot be resumed.
- * @typedef {{ version: string | null, totalBytes: number | null }} Edition
+ * What tells one version of a file from another. Without both, it cannot be resumed.
+ * @typedef {{ version: string | null, totalBytes: number | null }} FileVersion
  */
 
 export class TransferError extends Error {
@@ -52,11 +52,11 @@ export const extensionOf = (/** @type {string} */ url) =>
   /\.(mp3|m4a|mp4|aac|ogg|opus|wav|flac)$/i.exec(splitAddress(url).name ?? '')?.[1].toLowerCase() ?? 'mp3';
 
 /**
- * The edition that a reply's body belongs to, or null if a resumed file must start again. Throws on a bad reply.
+ * The version that a reply's body belongs to, or null if a resumed file must start again. Throws on a bad reply.
  * @param {string} url
  * @param {Head} head
- * @param {Edition & { offset: number } | null} kept What is already on the disk.
- * @returns {Edition | null}
+ * @param {FileVersion & { offset: number } | null} kept What is already on the disk.
+ * @returns {FileVersion | null}
  */
 export function judgeReply(url, { status, addresses, headers }, kept) {
   if (status === 404 || status === 410) throw new TransferError('notFound');
@@ -84,3 +84,9 @@ export function judgeReply(url, { status, addresses, headers }, kept) {
 /** Error pages and Wi-Fi sign-in pages also come labelled as audio. */
 export const isMarkup = (/** @type {number[]} */ firstBytes) =>
   /^(\xef\xbb\xbf)?\s*</.test(String.fromCharCode(...firstBytes));
+
+/** @typedef {'offline' | 'cellular'} Obstacle What holds up every transfer. */
+
+/** @type {(network: { isOnline: boolean, isCellular: boolean }, wifiOnly: boolean) => Obstacle | null} */
+export const obstacleOf = ({ isOnline, isCellular }, wifiOnly) =>
+  !isOnline ? 'offline' : isCellular && wifiOnly ? 'cellular' : null;

@@ -64,7 +64,7 @@ export function createTransfer() {
     let totalBytes = kept?.totalBytes ?? null;
     const remaining = (written = 0) => Math.max((totalBytes ?? expectedBytes) - offset - written, 0);
     await claim(job, remaining());
-    if (kept) await part.vouchFor(kept, offset);
+    if (kept) await part.markValid(kept, offset);
     onProgress?.(offset, totalBytes);
 
     const connection = new AbortController();
@@ -85,13 +85,13 @@ export function createTransfer() {
         async onHead(head) {
           keepWaiting();
           onReply?.();
-          const edition = judgeReply(url, head, kept);
-          if (!edition) throw new CannotResume();
+          const fileVersion = judgeReply(url, head, kept);
+          if (!fileVersion) throw new CannotResume();
           const claimed = remaining();
-          totalBytes = edition.totalBytes;
+          totalBytes = fileVersion.totalBytes;
           onProgress?.(offset, totalBytes);
           if (remaining() > claimed) await claim(job, remaining());
-          await part.vouchFor(edition);
+          await part.markValid(fileVersion);
         },
         onBytes(written) {
           keepWaiting();

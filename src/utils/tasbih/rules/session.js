@@ -1,4 +1,4 @@
-import { dayKey } from '../../calendar/rules/hijri.js';
+import { dayKey } from '../../core/rules/dayKeys.js';
 import { typedLength } from '../../core/rules/note.js';
 import { isInRange } from '../../core/rules/range.js';
 
