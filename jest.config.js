@@ -1,8 +1,8 @@
 /** What draws a screen or drives a device library. It runs as each phone, and everything else runs once. */
 const ON_EACH_PHONE = [
   'src/(components|navigation|screens)/',
-  'src/utils/(hooks|platform)/',
-  'src/utils/services/(player|updates)',
+  'src/utils/platform/',
+  'src/utils/(audio/player|storage/packs/service)',
 ].join('|');
 
 /** @type {(displayName: string, platform: string, ignored: string) => object} */

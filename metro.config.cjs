@@ -1,6 +1,4 @@
 const { execFileSync } = require('node:child_process');
-const { readdirSync } = require('node:fs');
-const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 // Gradle and Xcode bundle a release with this command, and a release must have every book.
@@ -27,14 +25,9 @@ config.resolver.resolveRequest = (context, name, platform) =>
     ? { type: 'sourceFile', filePath: require.resolve('./src/utils/platform/sqliteRepairs.web.js') }
     : context.resolveRequest(context, name, platform);
 
-// A module runs at its first use, so launch pays only for the first screen. The screens that are readied after launch
-// run their imports with them, or a tap would still have to.
-const AT_LAUNCH = /^(home|launch|quran|reader(?!.Ayah(List|Row|Sheet)))/;
-const screens = path.join(__dirname, 'src/screens');
-const readied = readdirSync(screens, { recursive: true, encoding: 'utf8' }).filter((file) => !AT_LAUNCH.test(file));
-const blockList = Object.fromEntries(readied.map((file) => [path.join(screens, file), true]));
+// A module runs at its first use, so launch pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
+  transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
 module.exports = config;

@@ -33,7 +33,10 @@ test("the schema follows the search index's rules, and not their comments", (t) 
   assert.equal(schemaAfter('src/utils/core/rules/arabic.js', '/** ', '/** Reworded. '), editions.catalog.schema);
   assert.notEqual(schemaAfter('src/utils/core/rules/arabic.js', "'ك'", "'ق'"), editions.catalog.schema);
   assert.notEqual(schemaAfter('src/utils/search/rules/varints.js', '>>= 7', '>>= 6'), editions.catalog.schema);
-  assert.notEqual(schemaAfter('src/utils/core/rules/searchKey.js', 'toLowerCase', 'toUpperCase'), editions.catalog.schema);
+  assert.notEqual(
+    schemaAfter('src/utils/core/rules/searchKey.js', 'toLowerCase', 'toUpperCase'),
+    editions.catalog.schema,
+  );
 });
 
 test("the books' hash follows the texts, and not the lists of recordings", () => {

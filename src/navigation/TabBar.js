@@ -9,18 +9,11 @@ import { Touchable } from '../components/ui/Touchable';
 import { useStrings } from '../utils/core/hooks/services';
 import { TAB_ROLE } from '../utils/platform/access';
 import { keepFocus } from '../utils/platform/focus';
+import { TABS } from './routes';
 
-/** @typedef {keyof import('../utils/core/hooks/routes').TabRoutes} TabName */
+/** @typedef {keyof import('./routes').TabRoutes} TabName */
 /** @typedef {import('@react-navigation/bottom-tabs').BottomTabBarProps['navigation']} Navigation */
 
-/** Each tab's string, icon and icon when chosen. */
-const TABS = /** @type {const} */ ({
-  Home: ['home', 'home-outline', 'home'],
-  Index: ['quran', 'book-open-page-variant-outline', 'book-open-page-variant'],
-  Listen: ['listen', 'headphones', 'headphones'],
-  Watch: ['watch', 'play-box-outline', 'play-box'],
-  Me: ['me', 'account-outline', 'account'],
-});
 /** Five labels fit a 320-point screen up to this scale. */
 const LARGEST_LABEL_SCALE = 1.35;
 
@@ -47,8 +40,8 @@ export const TabBar = memo(function TabBar(/** @type {{ chosen: string, navigati
 const Tab = memo(function Tab(
   /** @type {{ name: TabName, isChosen: boolean, navigation: Navigation }} */ { name, isChosen, navigation },
 ) {
-  const [key, icon, chosenIcon] = TABS[name];
-  const title = useStrings().tabs[key];
+  const [icon, chosenIcon] = TABS[name].icons;
+  const title = useStrings().tabs[TABS[name].title];
   const color = isChosen ? 'accent' : 'muted';
   return (
     <Touchable

@@ -1,13 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { IndexScreen } from '../screens/quran/IndexScreen';
 import { useWasShown } from '../utils/core/hooks/useWasShown';
-import { later } from './later';
+import { TABS } from './routes';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
-import { useIsWarm } from './useWarmUp';
 
-/** @type {ReturnType<typeof createBottomTabNavigator<import('../utils/core/hooks/routes').TabRoutes>>} */
+/** @type {ReturnType<typeof createBottomTabNavigator<import('./routes').TabRoutes>>} */
 const Tab = createBottomTabNavigator();
 
 const LAYOUT = screenLayout({ isAboveTabs: true });
@@ -19,14 +16,11 @@ const drawBar = ({ state, navigation }) => <TabBar chosen={state.routes[state.in
 export const Tabs = () => (useWasShown() ? <ShownTabs /> : null);
 
 function ShownTabs() {
-  const lazy = !useIsWarm();
   return (
-    <Tab.Navigator screenLayout={LAYOUT} tabBar={drawBar} screenOptions={{ headerShown: false, lazy }}>
-      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
-      <Tab.Screen name="Index" getComponent={() => IndexScreen} />
-      <Tab.Screen name="Listen" getComponent={() => later('Listen')} />
-      <Tab.Screen name="Watch" getComponent={() => later('Watch')} />
-      <Tab.Screen name="Me" getComponent={() => later('Me')} />
+    <Tab.Navigator screenLayout={LAYOUT} tabBar={drawBar} screenOptions={{ headerShown: false }}>
+      {Object.entries(TABS).map(([name, { screen }]) => (
+        <Tab.Screen key={name} name={/** @type {keyof typeof TABS} */ (name)} getComponent={screen} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -1,18 +1,17 @@
 import { getLaunchLink } from '../utils/platform/system';
 import { parseAyahRef } from '../utils/quran/rules/quran';
-import { LINKS } from './links';
+import { SCREENS, TABS } from './routes';
 
-/** @type {import('@react-navigation/native').LinkingOptions<import('../utils/core/hooks/routes').Routes>} */
+/** @param {Record<string, { link: string }>} routes */
+const linksOf = (routes) => Object.fromEntries(Object.entries(routes).map(([name, { link }]) => [name, link]));
+
+/** @type {import('@react-navigation/native').LinkingOptions<import('./routes').Routes>} */
 export const linking = {
   prefixes: ['qurancompanion://'],
   config: {
     // Puts the tabs under any linked screen, so that "back" has somewhere to go.
     initialRouteName: 'Tabs',
-    screens: {
-      Tabs: { screens: { Home: '', Index: 'quran', Listen: 'listen', Watch: 'watch', Me: 'me' } },
-      ...LINKS,
-      NotFound: '*',
-    },
+    screens: { Tabs: { screens: linksOf(TABS) }, ...linksOf(SCREENS) },
   },
 };
 

@@ -1,6 +1,4 @@
-import { createPlayer } from './audio/player';
 import { createBookmarks } from './bookmarks/service';
-import { hasBackend } from './core/backend';
 import { createLog, logError, logged } from './core/log';
 import { isDiskFull } from './core/rules/diskFull';
 import { createStore } from './core/store';
@@ -8,7 +6,6 @@ import { createStoredValue } from './core/storedValue';
 import { stringsFor } from './core/strings/common';
 import { DISK_FULL } from './core/strings/diskFull';
 import { createUndo } from './core/undo';
-import { createDownloads } from './downloads/service';
 import { deleteDocumentCopies } from './platform/documents';
 import { watchForeground } from './platform/system';
 import { restoreReadingPlace } from './quran/rules/readingPlace';
@@ -17,9 +14,7 @@ import { digitsIn } from './settings/rules/region';
 import { restoreSettings } from './settings/rules/settings';
 import { createImportedSettings } from './storage/backup/importedSettings';
 import { createContent } from './storage/content';
-import { createUpdates } from './storage/packs/service';
 import { createUserData } from './storage/userData';
-import { createTasbih } from './tasbih/service';
 
 /**
  * What the services need from the device. Tests pass their own.
@@ -39,8 +34,22 @@ import { createTasbih } from './tasbih/service';
 /** @typedef {'starting' | 'otherTab' | 'failed' | 'ready'} LaunchStatus */
 /** @typedef {ReturnType<typeof createServices>} Services */
 
-/** @param {Device} device */
-export function createServices(device) {
+/**
+ * A feature's part in the work that spans the app. Its route registers it.
+ * @typedef {object} Feature
+ * @property {(services: Services) => unknown} [resume] Carries on with what the last launch left unfinished.
+ * @property {(services: Services) => unknown} [clear] Forgets whatever it keeps outside the user's database.
+ * @property {(services: Services) => unknown} [flush] Saves what is waiting, before an export or an import.
+ * @property {(services: Services, tables: import('./storage/backup/sql').Tables) => void} [addUnsaved] Adds to an
+ *   export what a full disk keeps out of the database.
+ * @property {import('./storage/backup/rules/merge').MergeRules} [backup]
+ */
+
+/**
+ * @param {Device} device
+ * @param {Feature[]} features
+ */
+export function createServices(device, features) {
   const log = createLog(device);
   const launch = createStore(/** @type {LaunchStatus} */ ('starting'));
   const notice = createStore(/** @type {Notice | null} */ (null));
@@ -66,7 +75,7 @@ export function createServices(device) {
   const quran = createQuranText(content);
   const bookmarks = createBookmarks(user, device);
   /** @type {Map<unknown, any>} */
-  const features = new Map();
+  const made = new Map();
 
   /** @param {Promise<number | undefined>} [linkedSurah] */
   async function openStorage(linkedSurah) {
@@ -79,6 +88,7 @@ export function createServices(device) {
   }
 
   const services = {
+    features,
     launch,
     log,
     notice,
@@ -128,18 +138,15 @@ export function createServices(device) {
       const isUsual = old.digits === digitsIn(old.country ?? device.country());
       return settings.save({ ...old, country, digits: isUsual ? digitsIn(country ?? device.country()) : old.digits });
     },
-    /** Carries on with what the last launch left unfinished. @returns {void} */
+    /** @returns {void} */
     resume() {
-      get(createDownloads).load();
-      if (hasBackend()) get(createUpdates).start();
+      for (const feature of features) feature.resume?.(all);
       // Whoever makes room on a full disk leaves the app to do so.
-      watchForeground(() => [settings, place, features.get(createTasbih)].forEach((kept) => kept?.catchUp()));
+      watchForeground(() => [settings, place].forEach((kept) => kept.catchUp()));
     },
     /** @returns {Promise<void>} */
     async clearAllData() {
-      features.get(createPlayer)?.stop();
-      await get(createDownloads).clear();
-      await get(createTasbih).forgetUnsaved();
+      for (const feature of features) await feature.clear?.(all);
       deleteDocumentCopies();
       // A waiting "undo" would bring a bookmark back.
       undo.forget();
@@ -163,9 +170,11 @@ export function createServices(device) {
    * @returns {T}
    */
   function get(create) {
-    if (!features.has(create)) features.set(create, create(all));
-    return features.get(create);
+    if (!made.has(create)) made.set(create, create(all));
+    return made.get(create);
   }
-  const all = { ...services, get };
+  /** @type {<T>(create: (services: any) => T) => T | undefined} The same, only if it has been made. */
+  const running = (create) => made.get(create);
+  const all = { ...services, get, running };
   return all;
 }

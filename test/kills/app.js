@@ -1,4 +1,5 @@
 // One launch of the app, as a process of its own. The test describes it in JSON.
+import { FEATURES } from '../../src/navigation/routes';
 import { config } from '../../src/utils/platform/config';
 import { device } from '../../src/utils/platform/device';
 import { createServices } from '../../src/utils/services';
@@ -15,11 +16,14 @@ async function launch(job) {
   // Time and ids move only with the work, so that every launch of one job stores the same.
   let confirmed = 0;
   let ids = 0;
-  const services = createServices({
-    ...device,
-    now: () => new Date(job.time + confirmed),
-    newId: () => (job.kind === 'download' ? `file-${(ids += 1)}` : `id-${confirmed}`),
-  });
+  const services = createServices(
+    {
+      ...device,
+      now: () => new Date(job.time + confirmed),
+      newId: () => (job.kind === 'download' ? `file-${(ids += 1)}` : `id-${confirmed}`),
+    },
+    FEATURES,
+  );
   const work = WORK[job.kind];
   const look = async () => say({ found: await work.look(services, device) });
   await services.start();

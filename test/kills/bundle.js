@@ -7,6 +7,7 @@ const STAND_INS = [
   [/\/netinfo$/, 'test/netInfo.js'],
   [/\/utils\/nativeModule$/, 'test/blobUtil.js'],
   [/\/async-storage$/, 'test/kills/asyncStorage.js'],
+  [/^\.\.\/(screens|components)\//, 'test/kills/system.cjs'],
   [/^(react-native(-localize)?|expo-.*|\.\/fonts)$/, 'test/kills/system.cjs'],
 ];
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { useOpenReader } from '../../utils/core/hooks/routes';
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useOpenReader } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 import { row, space, themedStyles } from '../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -15,7 +16,7 @@ import { AyahExcerpt } from './AyahExcerpt';
  */
 export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAyah, ref }) {
   const styles = useStyles();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const openReader = useOpenReader();
   return (
     <View style={styles.row}>

@@ -1,4 +1,5 @@
-import { useServices, useStrings } from '../../utils/core/hooks/services';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { quranStrings } from '../../utils/quran/strings';
 import { Failure, Loading, Message } from '../ui/Message';
 
 /**
@@ -7,7 +8,7 @@ import { Failure, Loading, Message } from '../ui/Message';
  */
 export function NoBookmarks({ status, inline }) {
   const { load } = useServices().bookmarks;
-  const t = useStrings().bookmarks;
+  const t = useStringsOf(quranStrings).bookmarks;
   if (status === 'loading') return inline ? null : <Loading />;
   if (status === 'ready') return <Message inline={inline} icon="bookmark-outline" title={t.empty} help={t.emptyHelp} />;
   const help = status === 'newerFormat' ? t.newerFormatHelp : t.failedHelp;

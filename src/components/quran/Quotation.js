@@ -1,8 +1,8 @@
-import { useOpenReader } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { takeTap } from '../../utils/core/taps';
 import { spokenQuran } from '../../utils/library/rules/markedText';
 import { libraryStrings } from '../../utils/library/strings';
+import { useOpenReader } from '../../utils/quran/hooks';
 import { Text } from '../ui/Text';
 
 /** @typedef {import('../../utils/library/rules/markedText').Quotation} Quotation */

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useOpenReader } from '../../utils/core/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { ayahsIn } from '../../utils/library/rules/markedText';
 import { libraryStrings } from '../../utils/library/strings';
-import { useSurahText } from '../../utils/quran/hooks';
+import { useOpenReader, useSurahText } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 import { space, themedStyles } from '../theme';
 import { Button } from '../ui/Button';
 import { Failure, Loading } from '../ui/Message';
@@ -41,7 +41,7 @@ export function QuotationSheet({ words, quotation: { kind, places }, onClose }) 
 /** @param {{ place: import('../../utils/library/rules/markedText').Span, onClose: () => void }} props */
 function Place({ place, onClose }) {
   const styles = useStyles();
-  const { reader } = useStrings();
+  const { reader } = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings);
   const openReader = useOpenReader();
   const { ayahs, failed, reload } = useSurahText(place.surah);

@@ -1,7 +1,8 @@
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { toArabicDigits } from '../../utils/core/rules/arabic';
 import { Spoken } from '../../utils/platform/Spoken';
 import { BASMALA, FIRST_AYAH } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
 import { usePlainText } from '../../utils/quran/usePlainText';
 import { useColors } from '../theme';
 import { Text } from '../ui/Text';
@@ -45,7 +46,7 @@ export function QuranText({ text, number, size, isHidden, spoken, style, ...prop
  * @param {Parameters<typeof QuranText>[0] & { at: import('../../utils/quran/rules/quran').AyahRef }} props
  */
 export function Ayah({ at, ...props }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const plainText = usePlainText();
   return <QuranText {...props} number={at.ayah} spoken={plainText && t.spokenAyah(at.ayah, plainText(at))} />;
 }

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { meStrings } from '../../utils/settings/strings/me';
 import { IconButton } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { FontSizeStepper } from './FontSizeStepper';
 
 export function FontSizeButton() {
-  const label = useStrings().me.fontSize;
+  const label = useStringsOf(meStrings).me.fontSize;
   const [isOpen, setOpen] = useState(false);
   return (
     <>

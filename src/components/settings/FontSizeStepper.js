@@ -1,10 +1,11 @@
-import { useServices, useSetting, useStrings } from '../../utils/core/hooks/services';
+import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { FONT_SIZES } from '../../utils/settings/rules/settings';
+import { meStrings } from '../../utils/settings/strings/me';
 import { Stepper } from '../ui/Stepper';
 
 export function FontSizeStepper() {
   const { changeSettings } = useServices();
-  const t = useStrings();
+  const t = useStringsOf(meStrings);
   const size = useSetting('fontSize');
   return (
     <Stepper

@@ -1,10 +1,11 @@
-import { useServices, useSetting, useStrings } from '../../utils/core/hooks/services';
+import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { HIJRI_OFFSETS } from '../../utils/settings/rules/settings';
+import { meStrings } from '../../utils/settings/strings/me';
 import { Stepper } from '../ui/Stepper';
 
 export function HijriOffsetStepper() {
   const { changeSettings } = useServices();
-  const t = useStrings().me;
+  const t = useStringsOf(meStrings).me;
   const offset = useSetting('hijriOffset');
   return (
     <Stepper

@@ -13,7 +13,7 @@ import { UnseenStatus } from './UnseenStatus';
 /** Copies the log of failures, under the app's version. It answers in place, since a fault can take the notices too. */
 export function CopyDetails() {
   const { log } = useServices();
-  const { copyFailed } = useStrings().reader;
+  const { copyFailed } = useStrings();
   const t = useStringsOf(faultStrings);
   const [outcome, setOutcome] = useState('');
   async function copy() {

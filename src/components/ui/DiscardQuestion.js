@@ -11,8 +11,8 @@ export function DiscardQuestion({ question, onKeep, onDiscard }) {
   return (
     <>
       <AlertText>{question}</AlertText>
-      <Button label={t.bookmarks.keepWriting} onPress={onKeep} />
-      <Button kind="danger" label={t.bookmarks.discard} onPress={onDiscard} />
+      <Button label={t.keepWriting} onPress={onKeep} />
+      <Button kind="danger" label={t.discard} onPress={onDiscard} />
     </>
   );
 }

@@ -5,10 +5,11 @@ import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useService, useStringsOf } from '../../utils/core/hooks/services';
 import { isDiskFull } from '../../utils/core/rules/diskFull';
 import { DISK_FULL } from '../../utils/core/strings/diskFull';
 import { deleteDocumentCopies, pickDocument, saveDocument } from '../../utils/platform/documents';
+import { meStrings } from '../../utils/settings/strings/me';
 import { BackupRefused } from '../../utils/storage/backup/rules/file';
 import { createBackup } from '../../utils/storage/backup/service';
 import { backupStrings } from '../../utils/storage/backup/strings';
@@ -19,7 +20,7 @@ import { useTask } from './useTask';
 export function BackupScreen() {
   const navigation = useAppNavigation();
   return (
-    <Screen title={useStrings().me.backup} onBack={navigation.goBack} scrolls>
+    <Screen title={useStringsOf(meStrings).me.backup} onBack={navigation.goBack} scrolls>
       <Export />
       <Import />
     </Screen>

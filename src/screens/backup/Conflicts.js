@@ -5,13 +5,14 @@ import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Heading, Text } from '../../components/ui/Text';
-import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { openingWords } from '../../utils/core/rules/arabic';
 import { deedsStrings } from '../../utils/deeds/strings';
 import { useSummaries } from '../../utils/library/hooks';
 import { sectionOf } from '../../utils/library/rules/library';
 import { BOOK_PLACES } from '../../utils/library/sql/bookPlaces';
 import { libraryStrings } from '../../utils/library/strings';
+import { quranStrings } from '../../utils/quran/strings';
 import { backupStrings } from '../../utils/storage/backup/strings';
 
 /** @typedef {import('../../utils/storage/backup/rules/choices').Conflict} Conflict */
@@ -78,7 +79,7 @@ export function Conflicts({ conflicts, choices, onChange }) {
 
 /** @type {(conflicts: Conflict[]) => Record<Conflict['kind'], (version: any) => [subject: string, value: string]>} */
 function useDescriptions(conflicts) {
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(backupStrings);
   const deeds = useStringsOf(deedsStrings);
   const library = useStringsOf(libraryStrings);

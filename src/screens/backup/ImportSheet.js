@@ -7,6 +7,7 @@ import { AlertText, Heading, Text } from '../../components/ui/Text';
 import { useService, useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { localDate } from '../../utils/core/rules/dayKeys';
 import { isSameAyah } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
 import { createBackup } from '../../utils/storage/backup/service';
 import { backupStrings } from '../../utils/storage/backup/strings';
 import { Conflicts } from './Conflicts';
@@ -26,13 +27,13 @@ import { useTask } from './useTask';
  */
 export function ImportSheet({ backup, conflicts, explain, onClose }) {
   const backups = useService(createBackup);
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(backupStrings);
   const place = useStore(useServices().place);
   const [placeBefore] = useState(place);
   const [choices, setChoices] = useState(() => Object.fromEntries(conflicts.map(({ id, kept }) => [id, kept])));
   const [gains, setGains] = useState(/** @type {Record<string, number> | null} */ (null));
-  const date = shared.home.gregorian(localDate(new Date(backup.exportedAt)));
+  const date = shared.date.gregorian(localDate(new Date(backup.exportedAt)));
   const { start, outcome, isBusy } = useTask(
     'import',
     async (say) => {

@@ -4,13 +4,14 @@ import { NoBookmarks } from '../../components/quran/NoBookmarks';
 import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStore, useStrings } from '../../utils/core/hooks/services';
+import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { quranStrings } from '../../utils/quran/strings';
 import { RemovableBookmark } from './RemovableBookmark';
 import { RemovalFocus, useRemovalFocus } from './removalFocus';
 
 export function BookmarksScreen() {
   const navigation = useAppNavigation();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const { status, items } = useStore(useServices().bookmarks);
   const focus = useRemovalFocus();
   return (

@@ -2,13 +2,14 @@ import { use } from 'react';
 import { BookmarkRow } from '../../components/quran/BookmarkRow';
 import { IconButton } from '../../components/ui/Button';
 import { useRemoveBookmark } from '../../utils/bookmarks/hooks';
-import { useServices, useStrings } from '../../utils/core/hooks/services';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { quranStrings } from '../../utils/quran/strings';
 import { RemovalFocus } from './removalFocus';
 import { SwipeToRemove } from './SwipeToRemove';
 
 /** @param {{ item: import('../../utils/bookmarks/sql').Bookmark }} props */
 export function RemovableBookmark({ item: bookmark }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const { reportFailedSave } = useServices();
   const removeBookmark = useRemoveBookmark();
   const focus = use(RemovalFocus);

@@ -10,11 +10,12 @@ import { toHijri } from '../../utils/calendar/rules/hijri';
 import { addMonths, daysOfMonth, occasionsIn } from '../../utils/calendar/rules/months';
 import { calendarStrings } from '../../utils/calendar/strings/calendar';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useSetting, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
 import { useToday } from '../../utils/core/hooks/useToday';
 import { localDate } from '../../utils/core/rules/dayKeys';
 import { moveFocus } from '../../utils/platform/focus';
+import { meStrings } from '../../utils/settings/strings/me';
 import { DayMark, MonthGrid } from './MonthGrid';
 
 /** @typedef {import('../../utils/calendar/rules/months').HijriMonth} HijriMonth */
@@ -98,7 +99,7 @@ function Month({ month, today, onTurn, titleRef }) {
         </View>
       ))}
       <View style={styles.offset}>
-        <Text variant="label">{useStrings().me.hijriOffset}</Text>
+        <Text variant="label">{useStringsOf(meStrings).me.hijriOffset}</Text>
         <HijriOffsetStepper />
         <Text variant="caption">{t.method}</Text>
       </View>

@@ -7,17 +7,15 @@ import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { Text } from '../../components/ui/Text';
 import { useWeekStart } from '../../utils/calendar/useWeekStart';
-import { createAnswers } from '../../utils/core/answers';
 import { useUserData } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
 import { useTodayKey } from '../../utils/core/hooks/useTodayKey';
-import { addDays, dayKey, weekOf } from '../../utils/core/rules/dayKeys';
+import { addDays, weekOf } from '../../utils/core/rules/dayKeys';
 import { deedsOn } from '../../utils/deeds/rules/deeds';
 import { DEEDS, readDeedRecords } from '../../utils/deeds/sql';
 import { deedsStrings } from '../../utils/deeds/strings';
-import { weekStartIn } from '../../utils/settings/rules/region';
 import { AddDeed } from './AddDeed';
 import { DayView } from './DayView';
 import { DeedSheet } from './DeedSheet';
@@ -111,12 +109,5 @@ export function DeedsScreen() {
     </Screen>
   );
 }
-
-/** @param {import('../../utils/services').Services} services */
-DeedsScreen.readAhead = ({ get, now, country }) => {
-  const today = dayKey(now());
-  const week = weekOf(today, weekStartIn(country()));
-  get(createAnswers).readAhead('user', readDeedRecords, week[0], week[6], today);
-};
 
 const styles = StyleSheet.create({ page: { gap: space.md, paddingTop: space.lg }, period: { flex: 1 } });

@@ -10,7 +10,6 @@ import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { Star } from '../../components/ui/Star';
 import { Heading, Text } from '../../components/ui/Text';
-import { createAnswers } from '../../utils/core/answers';
 import { useContent, useUserData } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -44,12 +43,6 @@ export function ParadiseScreen() {
     </Screen>
   );
 }
-
-/** @param {import('../../utils/services').Services} services */
-ParadiseScreen.readAhead = ({ get }) => {
-  get(createAnswers).readAhead('catalog', listActs);
-  get(createAnswers).readAhead('user', sumUnits);
-};
 
 /** @param {{ acts: Act[], units: import('../../utils/garden/rules').UnitsByAct }} props */
 function GardenAndActs({ acts, units }) {

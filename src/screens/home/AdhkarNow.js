@@ -3,8 +3,9 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { useMomentIn } from '../../utils/core/hooks/useToday';
+import { homeStrings } from '../../utils/home/strings';
 import { adhkarTimeAt } from '../../utils/library/rules/adhkarTime';
 
 /** The morning or the evening adhkar, by the hour. */
@@ -19,7 +20,7 @@ export function AdhkarNow() {
     >
       <Icon name={time === 'morning' ? 'weather-sunset-up' : 'weather-night'} color="gold" size={28} />
       <Text variant="title" style={styles.title}>
-        {useStrings().home.adhkar[time]}
+        {useStringsOf(homeStrings).home.adhkar[time]}
       </Text>
       <Icon name="arrow-left" size={20} />
     </Touchable>

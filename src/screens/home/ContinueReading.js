@@ -5,14 +5,15 @@ import { Icon } from '../../components/ui/Icon';
 import { NumberStar } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { useOpenReader } from '../../utils/core/hooks/routes';
-import { useServices, useStore, useStrings } from '../../utils/core/hooks/services';
+import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { homeStrings } from '../../utils/home/strings';
 import { hasAds } from '../../utils/platform/ads';
+import { useOpenReader } from '../../utils/quran/hooks';
 import { FIRST_AYAH } from '../../utils/quran/rules/quran';
 
 export function ContinueReading() {
   const styles = useStyles();
-  const t = useStrings();
+  const t = useStringsOf(homeStrings);
   const openReader = useOpenReader();
   const place = useStore(useServices().place);
   const at = place ?? FIRST_AYAH;

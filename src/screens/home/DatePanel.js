@@ -31,13 +31,13 @@ export function DatePanel() {
       </Svg>
       <View accessible style={styles.frame}>
         <Text variant="strong" color="gilt" center>
-          {t.home.weekday(today)}
+          {t.date.weekday(today)}
         </Text>
         <Text testID="hijri-date" role="heading" variant="display" color="onBinding" center>
-          {t.home.hijri(hijri)}
+          {t.date.hijri(hijri)}
         </Text>
         <Text color="onBinding" center>
-          {t.home.gregorian(date)}
+          {t.date.gregorian(date)}
         </Text>
       </View>
     </View>

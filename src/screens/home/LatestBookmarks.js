@@ -5,14 +5,15 @@ import { row, TARGET } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Heading } from '../../components/ui/Text';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStore, useStrings } from '../../utils/core/hooks/services';
+import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { homeStrings } from '../../utils/home/strings';
 import { hasAds } from '../../utils/platform/ads';
 
 const SHOWN = 3;
 
 export function LatestBookmarks() {
   const navigation = useAppNavigation();
-  const t = useStrings();
+  const t = useStringsOf(homeStrings);
   const { status, items } = useStore(useServices().bookmarks);
   return (
     <View>

@@ -3,7 +3,8 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { homeStrings } from '../../utils/home/strings';
 
 export function SearchBar() {
   const styles = useStyles();
@@ -12,7 +13,7 @@ export function SearchBar() {
     <Touchable onPress={() => navigation.navigate('Search', {})} style={styles.bar}>
       <Icon name="magnify" color="muted" />
       <Text color="muted" style={styles.label}>
-        {useStrings().home.search}
+        {useStringsOf(homeStrings).home.search}
       </Text>
     </Touchable>
   );

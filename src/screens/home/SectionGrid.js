@@ -5,7 +5,8 @@ import { Star } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { homeStrings } from '../../utils/home/strings';
 import { useFontScale } from '../../utils/platform/access';
 
 const BOOKS = /** @type {const} */ ([
@@ -27,7 +28,7 @@ const LARGE_TEXT = 1.4;
 
 export function SectionGrid() {
   const navigation = useAppNavigation();
-  const t = useStrings();
+  const t = useStringsOf(homeStrings);
   return (
     <View style={styles.grid}>
       {BOOKS.map(([section, icon]) => (

@@ -11,13 +11,14 @@ import { Text } from '../../components/ui/Text';
 import { UnseenStatus } from '../../components/ui/UnseenStatus';
 import { useContent } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { logged } from '../../utils/core/log';
 import { openingWords } from '../../utils/core/rules/arabic';
 import { createAdhkar } from '../../utils/library/adhkarService';
 import { SECTIONS } from '../../utils/library/rules/library';
 import { readContents } from '../../utils/library/sql/texts';
 import { libraryStrings } from '../../utils/library/strings';
+import { quranStrings } from '../../utils/quran/strings';
 import { EntryRow } from './EntryRow';
 import { GoToHadith } from './GoToHadith';
 import { Missing } from './Missing';
@@ -58,7 +59,7 @@ export function Contents({ section, category }) {
 }
 
 function GoToButton() {
-  const label = useStrings().goTo.short;
+  const label = useStringsOf(quranStrings).goTo.short;
   const [isOpen, setOpen] = useState(false);
   const open = () => setOpen(true);
   return (

@@ -3,12 +3,13 @@ import { Button } from '../../components/ui/Button';
 import { Field } from '../../components/ui/Field';
 import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
-import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { logged } from '../../utils/core/log';
 import { openingWords, parseWholeNumber } from '../../utils/core/rules/arabic';
 import { previewOf } from '../../utils/library/rules/library';
 import { findHadith } from '../../utils/library/sql/texts';
 import { libraryStrings } from '../../utils/library/strings';
+import { quranStrings } from '../../utils/quran/strings';
 import { useOpenText } from './useOpenText';
 
 /** @typedef {{ error?: string, records?: import('../../utils/library/sql/texts').Summary[] }} Outcome */
@@ -16,7 +17,7 @@ import { useOpenText } from './useOpenText';
 /** @param {{ onClose: () => void }} props */
 export function GoToHadith({ onClose }) {
   const { content } = useServices();
-  const common = useStrings();
+  const common = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings).hadith;
   const { readItem } = useOpenText('bukhari');
   const [typed, setTyped] = useState('');

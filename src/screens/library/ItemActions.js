@@ -10,7 +10,7 @@ import { copyText, shareText } from '../../utils/platform/sharing';
 /** @param {{ item: import('../../utils/library/sql/texts').Item, name?: string }} props */
 export function ItemActions({ item, name }) {
   const { notice, reportAs } = useServices();
-  const t = useStrings().reader;
+  const t = useStrings();
   const { citation, named, session } = useStringsOf(libraryStrings);
   /** @param {typeof shareText} send */
   const quote = (send) =>

@@ -19,7 +19,7 @@ import { Missing } from './Missing';
 import { PageBar } from './PageBar';
 import { useShownPage } from './useShownPage';
 
-/** @param {{ route: { params: import('../../utils/core/hooks/routes').Routes['LibraryItem'] } }} props */
+/** @param {{ route: { params: import('../../navigation/routes').Routes['LibraryItem'] } }} props */
 export function ItemScreen({ route: { params } }) {
   const section = parseSection(params.section);
   if (!section) return <NotFound />;

@@ -1,11 +1,9 @@
 import { NotFound } from '../../components/ui/NotFound';
-import { createAnswers } from '../../utils/core/answers';
-import { isSession, parseSection, SECTIONS } from '../../utils/library/rules/library';
-import { readContents } from '../../utils/library/sql/texts';
+import { isSession, parseSection } from '../../utils/library/rules/library';
 import { Contents } from './Contents';
 import { Session } from './Session';
 
-/** @param {{ route: { params: import('../../utils/core/hooks/routes').Routes['Library'] } }} props */
+/** @param {{ route: { params: import('../../navigation/routes').Routes['Library'] } }} props */
 export function LibraryScreen({ route: { params } }) {
   const section = parseSection(params.section);
   const category = params.category ? String(params.category) : null;
@@ -18,10 +16,3 @@ export function LibraryScreen({ route: { params } }) {
     <Contents key={key} section={section} category={category} />
   );
 }
-
-/** @param {import('../../utils/services').Services} services */
-LibraryScreen.readAhead = ({ get }) => {
-  for (const section of /** @type {(keyof typeof SECTIONS)[]} */ (Object.keys(SECTIONS))) {
-    if (section !== 'tafsir') get(createAnswers).readAhead(SECTIONS[section].database, readContents, section, null);
-  }
-};

@@ -19,6 +19,7 @@ import { listenStrings } from '../../utils/audio/strings/listen';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
+import { quranStrings } from '../../utils/quran/strings';
 
 /** @typedef {import('../../utils/audio/rules/track').Collection} Collection */
 /** @typedef {{ id: string, Row: import('react').ComponentType<{ item: any }>, value: unknown }} Entry */
@@ -141,7 +142,7 @@ function CollectionRow({ item }) {
 /** @param {{ tracks: import('../../utils/audio/rules/track').Track[], title: string }} props */
 export function TrackList({ tracks, title }) {
   const t = useStringsOf(listenStrings);
-  const surahFilter = useStrings().index.filter;
+  const surahFilter = useStringsOf(quranStrings).index.filter;
   useWarmPlayer();
   // The queue is the whole collection, whatever the filter leaves.
   const find = (/** @type {string} */ filter) =>

@@ -1,10 +1,11 @@
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
-import { useServices, useStrings } from '../../utils/core/hooks/services';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { meStrings } from '../../utils/settings/strings/me';
 
 /** @param {{ onClose: () => void }} props */
 export function ClearDataSheet({ onClose }) {
   const { clearAllData, notice } = useServices();
-  const t = useStrings().me;
+  const t = useStringsOf(meStrings).me;
   return (
     <ConfirmSheet
       question={t.clearQuestion}

@@ -11,14 +11,16 @@ import { UpdateRow } from '../../components/video/UpdateRow';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { downloadStrings } from '../../utils/downloads/strings';
+import { quranStrings } from '../../utils/quran/strings';
 import { useReadAhead } from '../../utils/quran/useReadAhead';
+import { meStrings } from '../../utils/settings/strings/me';
 import { ClearDataSheet } from './ClearDataSheet';
 import { OnlineSearchRow } from './OnlineSearchRow';
 import { Preferences } from './Preferences';
 import { RegionRow } from './RegionRow';
 
 export function MeScreen() {
-  const t = useStrings();
+  const t = useStringsOf(meStrings);
   // The top of the page is painted first.
   const isSettled = useDeferredValue(true, false);
   useReadAhead();
@@ -35,7 +37,7 @@ export function MeScreen() {
 }
 
 function LowerRows() {
-  const t = useStrings();
+  const t = useStringsOf(meStrings);
   const [isClearing, setClearing] = useState(false);
   return (
     <>
@@ -63,7 +65,7 @@ function LowerRows() {
 
 /** Counting them also has them read by the time they are opened. */
 function BookmarksRow() {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const { length } = useStore(useServices().bookmarks).items;
   return <LinkRow to="Bookmarks" title={t.bookmarks.title} icon="bookmark-multiple-outline" count={length} />;
 }

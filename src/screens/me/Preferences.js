@@ -4,14 +4,15 @@ import { HijriOffsetStepper } from '../../components/settings/HijriOffsetStepper
 import { RADIUS, space, themedStyles } from '../../components/theme';
 import { Segments } from '../../components/ui/Segments';
 import { toHijri } from '../../utils/calendar/rules/hijri';
-import { useServices, useStore, useStrings } from '../../utils/core/hooks/services';
+import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { useToday } from '../../utils/core/hooks/useToday';
 import { localDate } from '../../utils/core/rules/dayKeys';
+import { meStrings } from '../../utils/settings/strings/me';
 import { Preference } from './Preference';
 
 export function Preferences() {
   const styles = useStyles();
-  const t = useStrings();
+  const t = useStringsOf(meStrings);
   const { settings, changeSettings } = useServices();
   const { fontSize, theme, digits, hijriOffset } = useStore(settings);
   const hijri = toHijri(localDate(useToday()), hijriOffset);
@@ -37,7 +38,7 @@ export function Preferences() {
           onChange={(value) => changeSettings({ digits: value })}
         />
       </Preference>
-      <Preference label={t.me.hijriOffset} detail={t.home.hijri(hijri)}>
+      <Preference label={t.me.hijriOffset} detail={t.date.hijri(hijri)}>
         <HijriOffsetStepper />
       </Preference>
     </>

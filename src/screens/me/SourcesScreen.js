@@ -9,16 +9,17 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { openLink } from '../../utils/platform/system';
 import { creditStrings } from '../../utils/settings/strings/credits';
+import { meStrings } from '../../utils/settings/strings/me';
 
 const FIRST_PAINTED = 4;
 
 export function SourcesScreen() {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const t = useStrings();
+  const t = useStringsOf(meStrings);
   const [isOpen, setOpen] = useState(false);
   const shownCount = useDeferredValue(credits.length, FIRST_PAINTED);
   const chevron = <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="muted" />;

@@ -5,9 +5,10 @@ import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
 import { createAds } from '../../utils/ads/service';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useService, useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { hasAds } from '../../utils/platform/ads';
 import { config } from '../../utils/platform/config';
+import { meStrings } from '../../utils/settings/strings/me';
 import { privacyStrings } from '../../utils/settings/strings/privacy';
 
 /** @param {string} url */
@@ -18,7 +19,7 @@ export function PrivacyScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(privacyStrings);
   return (
-    <Screen title={useStrings().me.privacyPage} onBack={navigation.goBack} scrolls>
+    <Screen title={useStringsOf(meStrings).me.privacyPage} onBack={navigation.goBack} scrolls>
       <Topic {...t.stays} />
       <Topic {...t.media} />
       {config.backendUrl ? <Topic {...t.backend(hostOf(config.backendUrl))} /> : null}

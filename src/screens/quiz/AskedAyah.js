@@ -1,9 +1,10 @@
 import { Ayah, QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
 import { themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
-import { useSetting, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { Spoken } from '../../utils/platform/Spoken';
 import { quizStrings } from '../../utils/quiz/strings';
+import { quranStrings } from '../../utils/quran/strings';
 import { usePlainText } from '../../utils/quran/usePlainText';
 
 // One width for every word, so that the gap does not give its length away.
@@ -15,7 +16,7 @@ const GAP = `${'\u00a0'.repeat(7)}؟${'\u00a0'.repeat(7)}`;
  */
 export function AskedAyah({ text, asked, hidden }) {
   const styles = useStyles();
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const size = useSetting('fontSize');
   const plainText = usePlainText();

@@ -4,14 +4,15 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useDateAndTime } from '../../utils/calendar/hooks';
 import { useUserData } from '../../utils/core/hooks/queries';
-import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { QUIZ, readAttempt } from '../../utils/quiz/sql';
 import { quizStrings } from '../../utils/quiz/strings';
+import { quranStrings } from '../../utils/quran/strings';
 import { Result } from './Result';
 
-/** @param {import('@react-navigation/stack').StackScreenProps<import('../../utils/core/hooks/routes').Routes, 'QuizAttempt'>} props */
+/** @param {import('@react-navigation/stack').StackScreenProps<import('../../navigation/routes').Routes, 'QuizAttempt'>} props */
 export function AttemptScreen({ navigation, route }) {
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const dateAndTime = useDateAndTime();
   const query = useUserData(QUIZ, readAttempt, route.params.id);

@@ -3,9 +3,10 @@ import { RecordRow } from '../../components/ui/RecordRow';
 import { Screen } from '../../components/ui/Screen';
 import { useDateAndTime } from '../../utils/calendar/hooks';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { QUIZ, listAttempts } from '../../utils/quiz/sql';
 import { quizStrings } from '../../utils/quiz/strings';
+import { quranStrings } from '../../utils/quran/strings';
 
 export function HistoryScreen() {
   const navigation = useAppNavigation();
@@ -26,7 +27,7 @@ export function HistoryScreen() {
 /** @param {{ item: Awaited<ReturnType<typeof listAttempts>>[number] }} props */
 function AttemptRow({ item: attempt }) {
   const navigation = useAppNavigation();
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const dateAndTime = useDateAndTime();
   return (

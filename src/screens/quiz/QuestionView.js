@@ -3,10 +3,11 @@ import { ScrollView, View } from 'react-native';
 import { Ayah, Basmala } from '../../components/quran/QuranText';
 import { column, space, themedStyles } from '../../components/theme';
 import { Heading, Text } from '../../components/ui/Text';
-import { useSetting, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
 import { WHOLE_AYAH } from '../../utils/quiz/rules/quiz';
 import { quizStrings } from '../../utils/quiz/strings';
+import { quranStrings } from '../../utils/quran/strings';
 import { AskedAyah } from './AskedAyah';
 import { Choice } from './Choice';
 import { ReaderLink } from './ReaderLink';
@@ -19,7 +20,7 @@ import { ReaderLink } from './ReaderLink';
  */
 export function QuestionView({ question, ayahs, chosen, onChoose }) {
   const styles = useStyles();
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const size = useSetting('fontSize');
   const scroller = useRef(/** @type {ScrollView | null} */ (null));

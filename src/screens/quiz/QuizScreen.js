@@ -1,9 +1,6 @@
 import { useState } from 'react';
-import { createAnswers } from '../../utils/core/answers';
 import { useServices } from '../../utils/core/hooks/services';
-import { dayKey } from '../../utils/core/rules/dayKeys';
 import { createExaminer, surahsNeededFor } from '../../utils/quiz/rules/questions';
-import { readOverview } from '../../utils/quiz/sql';
 import { QuizRun } from './QuizRun';
 import { Setup } from './Setup';
 
@@ -27,6 +24,3 @@ export function QuizScreen() {
   if (run) return <QuizRun run={run} onEnd={() => setRun(null)} />;
   return <Setup draft={draft} onChange={setDraft} onStart={start} />;
 }
-
-/** @param {import('../../utils/services').Services} services */
-QuizScreen.readAhead = ({ get, now }) => get(createAnswers).readAhead('user', readOverview, dayKey(now()));

@@ -2,9 +2,10 @@ import { StyleSheet } from 'react-native';
 import { row, space } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { useOpenReader } from '../../utils/core/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { quizStrings } from '../../utils/quiz/strings';
+import { useOpenReader } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 
 /**
  * A mistake's reference, which opens it in the Reader.
@@ -12,7 +13,7 @@ import { quizStrings } from '../../utils/quiz/strings';
  */
 export function ReaderLink({ at, title }) {
   const openReader = useOpenReader();
-  const reference = useStrings().reference(at);
+  const reference = useStringsOf(quranStrings).reference(at);
   const t = useStringsOf(quizStrings);
   return (
     <Touchable

@@ -4,10 +4,11 @@ import { space, themedStyles } from '../../components/theme';
 import { Failure, Loading } from '../../components/ui/Message';
 import { ProgressRing } from '../../components/ui/ProgressRing';
 import { AlertText, Heading, Text } from '../../components/ui/Text';
-import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
 import { quizStrings } from '../../utils/quiz/strings';
 import { useSurahText } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 import { AskedAyah } from './AskedAyah';
 import { ReaderLink } from './ReaderLink';
 
@@ -52,7 +53,7 @@ export function Result({ correct, total, mistakes, isFresh, children }) {
 /** @param {{ asked: Asked }} props */
 function Mistake({ asked }) {
   const styles = useStyles();
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const { ayahs, failed, reload } = useSurahText(asked.surah);
   return (
     <View style={styles.mistake}>

@@ -3,11 +3,12 @@ import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { useUserData } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { useTodayKey } from '../../utils/core/hooks/useTodayKey';
 import { drawItems } from '../../utils/quiz/rules/quiz';
 import { listDueMistakes, QUIZ, readOverview } from '../../utils/quiz/sql';
 import { quizStrings } from '../../utils/quiz/strings';
+import { quranStrings } from '../../utils/quran/strings';
 import { ReviewCard } from './ReviewCard';
 import { firstDraft, SetupForm } from './SetupForm';
 
@@ -18,7 +19,7 @@ import { firstDraft, SetupForm } from './SetupForm';
 export function Setup({ draft, onChange, onStart }) {
   const navigation = useAppNavigation();
   const { user, place, reportAs, random } = useServices();
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const today = useTodayKey();
   const overview = useUserData(QUIZ, readOverview, today);

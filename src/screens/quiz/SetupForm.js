@@ -8,12 +8,13 @@ import { NumberField, numberIn } from '../../components/ui/NumberField';
 import { Segments } from '../../components/ui/Segments';
 import { NumberStar } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
-import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { prepareSurah } from '../../utils/quiz/rules/questions';
 import { mostQuestions, QUESTION_COUNTS, rangeProblem } from '../../utils/quiz/rules/quiz';
 import { quizStrings } from '../../utils/quiz/strings';
 import { useSurahText } from '../../utils/quran/hooks';
 import { getSurah } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
 import { usePlainText } from '../../utils/quran/usePlainText';
 import { SurahSheet } from './SurahSheet';
 
@@ -39,7 +40,7 @@ export function firstDraft(last, reading, n) {
 
 /** @param {{ draft: Draft, onChange: (draft: Draft) => void, onStart: (scope: Scope, count: number) => void }} props */
 export function SetupForm({ draft, onChange, onStart }) {
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const [isChoosing, setChoosing] = useState(false);
   const { surah, mode } = draft;

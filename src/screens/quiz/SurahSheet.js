@@ -5,15 +5,16 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Message } from '../../components/ui/Message';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
-import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { quizStrings } from '../../utils/quiz/strings';
 import { filterSurahs } from '../../utils/quran/rules/surahFilter';
+import { quranStrings } from '../../utils/quran/strings';
 
 const FIRST_ROWS = 14;
 
 /** @param {{ onChoose: (surah: number) => void, onClose: () => void }} props */
 export function SurahSheet({ onChoose, onClose }) {
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const { height } = useWindowDimensions();
   const [filter, setFilter] = useState('');

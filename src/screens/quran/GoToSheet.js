@@ -3,15 +3,16 @@ import { Button } from '../../components/ui/Button';
 import { Field } from '../../components/ui/Field';
 import { Segments } from '../../components/ui/Segments';
 import { Sheet } from '../../components/ui/Sheet';
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { parseAyahRef, parsePage } from '../../utils/quran/rules/quran';
 import { closestSurahs } from '../../utils/quran/rules/surahFilter';
+import { quranStrings } from '../../utils/quran/strings';
 
 const MOST_SUGGESTIONS = 4;
 
 /** @param {{ onGo: (ref: import('../../utils/quran/rules/quran').AyahRef) => void, onClose: () => void }} props */
 export function GoToSheet({ onGo, onClose }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const [mode, setMode] = useState(/** @type {'ayah' | 'page'} */ ('ayah'));
   const [typed, setTyped] = useState({ surah: '', ayah: '', page: '' });
   const [errors, setErrors] = useState(/** @type {Partial<typeof typed>} */ ({}));

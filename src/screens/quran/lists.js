@@ -6,17 +6,18 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Message } from '../../components/ui/Message';
 import { NumberStar } from '../../components/ui/Star';
 import { LiveText, Text } from '../../components/ui/Text';
-import { useOpenReader } from '../../utils/core/hooks/routes';
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
+import { useOpenReader } from '../../utils/quran/hooks';
 import { JUZ_STARTS, pageOf } from '../../utils/quran/rules/quran';
 import { filterSurahs } from '../../utils/quran/rules/surahFilter';
+import { quranStrings } from '../../utils/quran/strings';
 
 const LARGE_TEXT = 1.4;
 
 /** @param {{ filter: string }} props */
 export function SurahList({ filter }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const entries = useMemo(
     () =>
       filterSurahs(filter).map((surah) => ({
@@ -41,7 +42,7 @@ export function SurahList({ filter }) {
 }
 
 export function JuzList() {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const entries = JUZ_STARTS.map((start, index) => {
     const number = index + 1;
     return { id: `juz-${number}`, number, title: t.juz(number), detail: t.reference(start), start };
@@ -55,7 +56,7 @@ export function JuzList() {
  * }} props
  */
 function IndexRow({ item: { id, number, start, title, detail } }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const openReader = useOpenReader();
   const page = t.page(pageOf(start));
   const isCrowded = useFontScale() > LARGE_TEXT;

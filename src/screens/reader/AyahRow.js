@@ -6,9 +6,10 @@ import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
 import { usePlayback } from '../../utils/audio/hooks/player';
 import { useBookmarkAt } from '../../utils/bookmarks/hooks';
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { skippedByTab } from '../../utils/platform/focus';
 import { isSajda } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
 import { usePlainText } from '../../utils/quran/usePlainText';
 import { useHiddenAyah } from './hiddenAyahs';
 import { SajdaMark } from './marks';
@@ -18,7 +19,7 @@ import { SajdaMark } from './marks';
 /** @param {{ at: AyahRef, text: string, size: number, focus: import('./useAyahFocus').AyahFocus, onOpen: (ref: AyahRef) => void }} props */
 export function AyahRow({ at, text, size, focus, onOpen }) {
   const styles = useStyles();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const isMarked = useBookmarkAt(at) !== undefined;
   const isRecited = usePlayback((playback) => playback?.track.surah === at.surah && playback.ayah === at.ayah);
   const hiding = useHiddenAyah(at);
@@ -26,7 +27,9 @@ export function AyahRow({ at, text, size, focus, onOpen }) {
   // The list asks for it.
   const plainText = usePlainText(false);
   const states = [isMarked && t.bookmarks.marked, isRecited && t.reader.recited, isSajda(at) && t.reader.sajda];
-  const label = hiding?.isHidden ? t.reader.hiddenAyah(at.ayah) : t.spokenAyah(at.ayah, plainText?.(at) ?? text, states);
+  const label = hiding?.isHidden
+    ? t.reader.hiddenAyah(at.ayah)
+    : t.spokenAyah(at.ayah, plainText?.(at) ?? text, states);
   const wasHeld = useRef(false);
   function hold() {
     wasHeld.current = true;

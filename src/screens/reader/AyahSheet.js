@@ -8,12 +8,14 @@ import { ErrorText } from '../../components/ui/Field';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { useBookmarkAt, useRemoveBookmark } from '../../utils/bookmarks/hooks';
-import { readerParams, useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStrings } from '../../utils/core/hooks/services';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { logged } from '../../utils/core/log';
 import { cleanNote } from '../../utils/core/rules/note';
 import { moveFocus } from '../../utils/platform/focus';
 import { copyText, shareText } from '../../utils/platform/sharing';
+import { readerParams } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 import { AyahAudio } from './AyahAudio';
 import { NoteForm } from './NoteForm';
 import { RepeatForm } from './RepeatForm';
@@ -22,7 +24,7 @@ import { RepeatForm } from './RepeatForm';
 export function AyahSheet({ ayah, isOverTafsir, onClose }) {
   const navigation = useAppNavigation();
   const { bookmarks, notice, quran, explainFailedSave } = useServices();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const bookmark = useBookmarkAt(ayah);
   const removeBookmark = useRemoveBookmark();
   const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard'} */ ('actions'));
@@ -41,13 +43,13 @@ export function AyahSheet({ ayah, isOverTafsir, onClose }) {
   /** @param {typeof shareText} send */
   async function quote(send) {
     const how = await send(t.quotation((await quran.load(ayah.surah, 'tanzil'))[ayah.ayah - 1], ayah));
-    if (how === 'copied') notice.set({ message: t.reader.copied });
+    if (how === 'copied') notice.set({ message: t.copied });
   }
   // Safari lets a page copy or share only straight after the tap, so the text is read ahead.
   useEffect(() => void quran.load(ayah.surah, 'tanzil').catch(logged('read the text to copy')), [quran, ayah.surah]);
 
-  const copy = () => closeAfter(quote(copyText), logged('send an ayah', t.reader.copyFailed));
-  const share = () => closeAfter(quote(shareText), logged('send an ayah', t.reader.copyFailed));
+  const copy = () => closeAfter(quote(copyText), logged('send an ayah', t.copyFailed));
+  const share = () => closeAfter(quote(shareText), logged('send an ayah', t.copyFailed));
   const announceSaved = () => notice.set({ message: t.bookmarks.saved });
   const save = () => closeAfter(bookmarks.save(ayah, draft).then(announceSaved), explainFailedSave);
   function openTafsir() {
@@ -75,8 +77,8 @@ export function AyahSheet({ ayah, isOverTafsir, onClose }) {
             {!isOverTafsir && (
               <Button grow kind="outlined" icon="book-open-outline" label={t.reader.tafsir} onPress={openTafsir} />
             )}
-            <Button grow kind="outlined" icon="content-copy" label={t.reader.copy} onPress={copy} />
-            <Button grow kind="outlined" icon="share-variant-outline" label={t.reader.share} onPress={share} />
+            <Button grow kind="outlined" icon="content-copy" label={t.copy} onPress={copy} />
+            <Button grow kind="outlined" icon="share-variant-outline" label={t.share} onPress={share} />
           </View>
           {bookmark && (
             <Button

@@ -1,14 +1,15 @@
 import { Button } from '../../components/ui/Button';
 import { Field } from '../../components/ui/Field';
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { MAX_NOTE_LENGTH, typedLength } from '../../utils/core/rules/note';
+import { quranStrings } from '../../utils/quran/strings';
 
 /**
  * A long paste is kept whole and refused: `maxLength` would cut it without a word.
  * @param {{ note: string, onChange: (note: string) => void, onSave: () => void }} props
  */
 export function NoteForm({ note, onChange, onSave }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const length = typedLength(note);
   const isTooLong = length > MAX_NOTE_LENGTH;
   return (

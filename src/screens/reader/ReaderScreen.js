@@ -7,21 +7,22 @@ import { Failure, Loading } from '../../components/ui/Message';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useSetting, useStrings } from '../../utils/core/hooks/services';
+import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
 import { moveFocus } from '../../utils/platform/focus';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { useSurahText } from '../../utils/quran/hooks';
 import { parseAyahRef } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
 import { AyahList } from './AyahList';
 import { AyahSheet } from './AyahSheet';
 import { useHiding, HidingContext } from './hiddenAyahs';
 import { useReaderPosition } from './useReaderPosition';
 import { VisitBar } from './VisitBar';
 
-/** @param {{ route: { params: import('../../utils/core/hooks/routes').Routes['Reader'] } }} props */
+/** @param {{ route: { params: import('../../navigation/routes').Routes['Reader'] } }} props */
 export function ReaderScreen({ route: { params } }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const parsed = parseAyahRef(params.surah, params.ayah);
   if (!parsed.problem) return <Reader address={parsed.ref} isVisit={Boolean(params.visit)} />;
   const help = parsed.problem === 'ayah' ? t.noSuchAyah(parsed.surah) : t.noSuchSurah;
@@ -31,7 +32,7 @@ export function ReaderScreen({ route: { params } }) {
 /** @param {{ address: import('../../utils/quran/rules/quran').AyahRef, isVisit: boolean }} props */
 function Reader({ address, isVisit }) {
   const navigation = useAppNavigation();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const size = useSetting('fontSize');
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import { space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
-import { useStore, useStrings } from '../../utils/core/hooks/services';
+import { useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { SURAHS } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
 
 // Leaving this much out keeps the button on screen at the very end of the scroll.
 const LAST_LINE = 34;
@@ -15,7 +16,7 @@ const LAST_LINE = 34;
  * }} props
  */
 export function SurahEnd({ surah, pageHeight, onTurn }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const minHeight = useStore(pageHeight) - LAST_LINE;
   const next = (surah % SURAHS.length) + 1;
   const label = next > surah ? t.reader.next(next) : t.reader.startAgain;

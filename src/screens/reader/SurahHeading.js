@@ -4,8 +4,9 @@ import { Basmala } from '../../components/quran/QuranText';
 import { centered, space, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
 import { Heading, Text } from '../../components/ui/Text';
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { getSurah, hasBasmalaHeading } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
 
 const WIDTH = 360;
 const HEIGHT = 72;
@@ -22,7 +23,7 @@ const JEWELS = flankingStars(7) + [66, WIDTH - 66].flatMap((x) => [starPath(x, 1
 /** @param {{ surah: number, size: number, ref: import('react').Ref<any> }} props */
 export function SurahHeading({ surah, size, ref }) {
   const colors = useColors();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   return (
     <View style={styles.heading}>
       <View style={styles.band}>

@@ -4,7 +4,8 @@ import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStrings } from '../../utils/core/hooks/services';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { quranStrings } from '../../utils/quran/strings';
 
 /**
  * Says that this is a visit, and offers to make it the reading place.
@@ -14,7 +15,7 @@ export function VisitBar({ keepFocus }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { notice } = useServices();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const bottom = useFootInset();
 
   function continueHere() {

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { row, space, themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
-import { useStrings } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { quranStrings } from '../../utils/quran/strings';
 
 /** @param {{ number: number }} props */
 export function JuzMark({ number }) {
@@ -10,7 +11,7 @@ export function JuzMark({ number }) {
     <View style={styles.mark}>
       <View style={styles.diamond} />
       <Text variant="title" color="gold" center>
-        {useStrings().juz(number)}
+        {useStringsOf(quranStrings).juz(number)}
       </Text>
       <View style={styles.diamond} />
     </View>
@@ -28,7 +29,7 @@ export function PageMark({ number }) {
       <View style={styles.rule} />
       <View style={styles.diamond} />
       <Text variant="caption" color="gold" center>
-        {useStrings().page(number)}
+        {useStringsOf(quranStrings).page(number)}
       </Text>
       <View style={styles.diamond} />
       <View style={styles.rule} />
@@ -40,7 +41,7 @@ export function SajdaMark() {
   const styles = useStyles();
   return (
     <Text variant="label" color="gold" center style={styles.sajda}>
-      {useStrings().reader.sajda}
+      {useStringsOf(quranStrings).reader.sajda}
     </Text>
   );
 }

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { readerParams, useAppNavigation } from '../../utils/core/hooks/routes';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices } from '../../utils/core/hooks/services';
 import { watchForeground } from '../../utils/platform/system';
+import { readerParams } from '../../utils/quran/hooks';
 import { isSameAyah } from '../../utils/quran/rules/quran';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */

@@ -6,10 +6,11 @@ import { space, themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { VideoRow } from '../../components/video/VideoRow';
-import { useOpenReader } from '../../utils/core/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { libraryStrings } from '../../utils/library/strings';
 import { useVisitItem } from '../../utils/library/useVisitItem';
+import { useOpenReader } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 import { usePlainText } from '../../utils/quran/usePlainText';
 
 const AYAH_SIZE = 21;
@@ -28,7 +29,7 @@ export const ResultRow = memo(
 function AyahRow({ result: { id, ref, excerpt, start, end } }) {
   const styles = useStyles();
   const openReader = useOpenReader();
-  const reference = useStrings().reference(ref);
+  const reference = useStringsOf(quranStrings).reference(ref);
   const plainText = usePlainText();
   return (
     <Touchable
@@ -53,7 +54,7 @@ function AyahRow({ result: { id, ref, excerpt, start, end } }) {
 function ItemRow({ result: { id, item, title, excerpt } }) {
   const styles = useStyles();
   const visit = useVisitItem();
-  const { reference } = useStrings();
+  const { reference } = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings);
   const { section } = item;
   const [, surah, ayah] = id.split(':').map(Number);

@@ -7,9 +7,10 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Failure } from '../../components/ui/Message';
 import { Text } from '../../components/ui/Text';
 import { UnseenStatus } from '../../components/ui/UnseenStatus';
-import { useOpenReader } from '../../utils/core/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { listProps } from '../../utils/platform/shell';
+import { useOpenReader } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 import { searchStrings } from '../../utils/search/strings/search';
 import { Advice } from './Advice';
 import { GroupFilter } from './GroupFilter';
@@ -136,7 +137,7 @@ function SurahShortcut({ surah }) {
     <ListRow
       variant="title"
       color="accent"
-      title={useStrings().surahTitle(surah)}
+      title={useStringsOf(quranStrings).surahTitle(surah)}
       detail={useStringsOf(searchStrings).openSurah}
       leading={<Icon name="book-open-page-variant-outline" />}
       onPress={() => openReader({ surah, ayah: 1 }, { visit: true })}

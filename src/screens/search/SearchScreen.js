@@ -4,9 +4,11 @@ import { column, row, space } from '../../components/theme';
 import { IconButton } from '../../components/ui/Button';
 import { FilterBox } from '../../components/ui/FilterBox';
 import { Screen } from '../../components/ui/Screen';
-import { useAppNavigation, useOpenReader } from '../../utils/core/hooks/routes';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useService, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
+import { useOpenReader } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 import { isSearchable, parseQuery } from '../../utils/search/rules/query';
 import { createSearch } from '../../utils/search/service';
 import { searchStrings } from '../../utils/search/strings/search';
@@ -58,7 +60,7 @@ export function SearchScreen({ route }) {
 
 /** @param {{ query: Exclude<import('../../utils/search/rules/query').Query, import('../../utils/search/sql/sources').Searchable> }} props */
 function Unsearchable({ query }) {
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(searchStrings);
   const [title, help] =
     query.kind === 'noSuchAyah'

@@ -5,13 +5,15 @@ import { Loaded } from '../../components/ui/Loaded';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
 import { useContentQuery } from '../../utils/core/hooks/queries';
-import { readerParams, useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { joinMarked } from '../../utils/library/rules/markedText';
 import { readTafsir } from '../../utils/library/sql/texts';
 import { libraryStrings } from '../../utils/library/strings';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { readerParams } from '../../utils/quran/hooks';
 import { parseAyahRef } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
 import { PageBar } from '../library/PageBar';
 import { useShownPage } from '../library/useShownPage';
 import { AyahSheet } from '../reader/AyahSheet';
@@ -19,9 +21,9 @@ import { TafsirText } from './TafsirText';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
-/** @param {{ route: { params: import('../../utils/core/hooks/routes').Routes['Tafsir'] } }} props */
+/** @param {{ route: { params: import('../../navigation/routes').Routes['Tafsir'] } }} props */
 export function TafsirScreen({ route: { params } }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const parsed = parseAyahRef(params.surah, params.ayah);
   if (!parsed.problem) return <Tafsir address={parsed.ref} />;
   const help = parsed.problem === 'ayah' ? t.noSuchAyah(parsed.surah) : t.noSuchSurah;
@@ -46,7 +48,7 @@ function asItem({ span, items }, at, title) {
 function Tafsir({ address }) {
   const navigation = useAppNavigation();
   const { content, quran } = useServices();
-  const { surahTitle } = useStrings();
+  const { surahTitle } = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings);
   const [openAyah, setOpenAyah] = useState(/** @type {AyahRef | null} */ (null));
   useFocusEffect(keepScreenAwake);

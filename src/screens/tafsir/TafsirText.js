@@ -6,10 +6,11 @@ import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { useOpenReader } from '../../utils/core/hooks/routes';
-import { useSetting, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { ayahsIn } from '../../utils/library/rules/markedText';
 import { libraryStrings } from '../../utils/library/strings';
+import { useOpenReader } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 import { usePlainText } from '../../utils/quran/usePlainText';
 import { Blocks } from '../library/Blocks';
 
@@ -36,7 +37,7 @@ export function TafsirText({ item, ...props }) {
 /** @param {Omit<Props, 'item'>} props */
 function Ayahs({ at, span, ayahs, onOpenAyah }) {
   const styles = useStyles();
-  const { spokenAyah, reader } = useStrings();
+  const { spokenAyah, reader } = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings).tafsir;
   const size = useSetting('fontSize');
   const plainText = usePlainText();

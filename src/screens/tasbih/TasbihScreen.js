@@ -13,7 +13,6 @@ import { useFootInset } from '../../utils/audio/hooks/useFootInset';
 import { useQuery } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { logged } from '../../utils/core/log';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { EVERYTHING } from '../../utils/storage/userData';
 import { isComplete } from '../../utils/tasbih/rules/session';
@@ -42,9 +41,6 @@ export function TasbihScreen() {
     </Screen>
   );
 }
-
-/** @param {import('../../utils/services').Services} services */
-TasbihScreen.readAhead = ({ get }) => get(createTasbih).load().catch(logged('read the tasbih ahead'));
 
 const Counter = memo(function Counter() {
   const t = useStringsOf(tasbihStrings);

@@ -2,14 +2,7 @@ import { logged } from '../core/log';
 import { createStore } from '../core/store';
 import { EVERYTHING } from '../storage/userData';
 import { resumePoint } from './rules/playback';
-import {
-  markLatest,
-  PLAYER_PREFERENCES,
-  POSITIONS,
-  putPosition,
-  putPreference,
-  readRemembered,
-} from './sql/playback';
+import { markLatest, PLAYER_PREFERENCES, POSITIONS, putPosition, putPreference, readRemembered } from './sql/playback';
 
 /** @typedef {import('./rules/playback').Progress} Progress */
 /** @typedef {{ id: string }} Played A track or a video. */

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { useServices, useStrings } from '../core/hooks/services';
+import { useServices, useStringsOf } from '../core/hooks/services';
+import { quranStrings } from '../quran/strings';
 
 /** @param {import('../quran/rules/quran').AyahRef} ref */
 export function useBookmarkAt(ref) {
@@ -10,7 +11,7 @@ export function useBookmarkAt(ref) {
 /** Returns a function that removes a bookmark and offers to undo that. It rejects on failure. */
 export function useRemoveBookmark() {
   const { bookmarks, undo } = useServices();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   /** @param {import('./sql').Bookmark} bookmark */
   return async (bookmark) => {
     await bookmarks.remove(bookmark);

@@ -29,6 +29,7 @@ export function createStoredValue(storage, key, restore, onSaveFailed = logged(`
   return {
     get: store.get,
     subscribe: store.subscribe,
+    restore,
     async load() {
       const stored = await storage
         .getItem(key)

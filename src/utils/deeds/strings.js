@@ -12,7 +12,7 @@ export const deedsStrings = defineStrings((n, digits) => {
   /** @type {Of<number>} */
   const percent = (value) => `${n(value)}${digits === 'arabic' ? '٪' : '%'}`;
   /** @type {Of<string>} */
-  const date = (day) => stringsFor(digits).home.gregorian(dateOf(day));
+  const date = (day) => stringsFor(digits).date.gregorian(dateOf(day));
   /** @type {Of<string>} */
   const weekday = (day) => WEEKDAYS[weekdayOf(day)];
   /** @type {Of<number | null>} */

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useAppNavigation } from '../core/hooks/routes';
 import { useServices } from '../core/hooks/services';
 import { logged } from '../core/log';
 
@@ -23,4 +24,15 @@ export function useSurahText(surah) {
   }, [quran, surah, isWanted]);
 
   return { ayahs, failed: !ayahs && !isWanted, reload: () => setOutcome(null) };
+}
+
+/** @param {import('./rules/quran').AyahRef} ref */
+export const readerParams = ({ surah, ayah }) => ({ surah: String(surah), ayah: String(ayah) });
+
+/** A visit leaves the reading place alone. */
+export function useOpenReader() {
+  const navigation = useAppNavigation();
+  /** @param {import('./rules/quran').AyahRef} ref */
+  return (ref, { visit = false } = {}) =>
+    navigation.navigate('Reader', { ...readerParams(ref), ...(visit && { visit: '1' }) });
 }

@@ -20,7 +20,10 @@ function frond(turns, length) {
     const length = 1 + 5.4 * Math.sin((Math.PI * step) / (STEPS + 0.5));
     edges.forEach((edge, side) => {
       const turn = side ? 1 : -1;
-      edge.push(around(x, y, 0.5, heading + turn / 4).join(' '), around(x, y, length, heading + turn * 0.085).join(' '));
+      edge.push(
+        around(x, y, 0.5, heading + turn / 4).join(' '),
+        around(x, y, length, heading + turn * 0.085).join(' '),
+      );
     });
     [x, y] = around(x, y, length / STEPS, heading);
   }

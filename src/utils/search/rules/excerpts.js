@@ -122,7 +122,10 @@ export function createMarker(keys, phrase, readings) {
       const last = quoted ? wordsUpTo(index + quoted[0].length).length - 1 : Infinity;
       const words = wordsUpTo(index + CONTEXT_LENGTH).filter(Boolean);
       // Where the text goes on, the outermost word may be only part of one, so an ellipsis always stands for it.
-      const [least, most] = [Number(index > CONTEXT_LENGTH), words.length - Number(index + CONTEXT_LENGTH < text.length)];
+      const [least, most] = [
+        Number(index > CONTEXT_LENGTH),
+        words.length - Number(index + CONTEXT_LENGTH < text.length),
+      ];
       let start = first <= WORDS_BEFORE + 2 ? least : first - WORDS_BEFORE;
       let end = Math.min(most, start + EXCERPT_WORDS);
       while (start > least && isBadCut(words[start - 1], words[start])) start -= 1;

@@ -1,7 +1,7 @@
 import { loadOnce } from '../../core/rules/loadOnce.js';
-import { stringsFor } from '../../core/strings/common.js';
 import { SURAHS } from '../../quran/rules/quran.js';
 import { firstAyahOf, readAllAyahs, readWordsOfAyahs } from '../../quran/sql.js';
+import { quranStrings } from '../../quran/strings.js';
 import { matchAyahs } from '../rules/ayahMatches.js';
 import { excerptAyah } from '../rules/excerpts.js';
 import { COST } from '../rules/readings.js';
@@ -74,7 +74,7 @@ export function createAyahSource(read) {
           list: async () =>
             matches
               .map(identify)
-              .map(({ id, ref }) => ({ type: 'ayah', id, title: stringsFor('arabic').reference(ref) })),
+              .map(({ id, ref }) => ({ type: 'ayah', id, title: quranStrings('arabic').reference(ref) })),
           async page(start, end) {
             const texts = await loadTexts();
             return matches.slice(start, end).map((match) => ({

@@ -1,19 +1,16 @@
-import { restoreReadingPlace } from '../../quran/rules/readingPlace';
-import { restoreSettings } from '../../settings/rules/settings';
-
 const KEY = 'importedSettings';
 
 /**
- * A backup's settings and reading place go to key-value storage, which no transaction covers. So they are set aside
- * first, with a stamp that the import's transaction also puts in the database's header. They take effect only if the
+ * A backup's settings and reading place go to key-value storage, which no transaction covers. So they are stored under
+ * a key of their own first, with a stamp that the import's transaction also puts in the database's header. They take effect only if the
  * two match, at once or at the launch after a kill.
  * @param {import('../../services').Device} device
  * @param {object} stores
  * @param {ReturnType<typeof import('../userData').createUserData>} stores.user
  * @param {import('../../core/storedValue').StoredValue<import('../../settings/rules/settings').Settings>} stores.settings
- * @param {import('../../core/storedValue').StoredValue<ReturnType<typeof restoreReadingPlace>>} stores.place
+ * @param {import('../../core/storedValue').StoredValue<import('../../quran/rules/readingPlace').ReadingPlace | null>} stores.place
  */
-export const createImportedSettings = ({ storage, random, country }, { user, settings, place }) => ({
+export const createImportedSettings = ({ storage, random }, { user, settings, place }) => ({
   /**
    * @param {import('../sql/database').Database} db In the import's transaction.
    * @param {Pick<import('./rules/file').Backup, 'settings' | 'readingPlace'>} backup With the place that was chosen.
@@ -24,12 +21,12 @@ export const createImportedSettings = ({ storage, random, country }, { user, set
     await db.execAsync(`PRAGMA application_id = ${stamp}`);
   },
   async settle() {
-    const aside = JSON.parse((await storage.getItem(KEY)) ?? 'null');
-    if (!aside) return;
+    const staged = JSON.parse((await storage.getItem(KEY)) ?? 'null');
+    if (!staged) return;
     const stamped = 'SELECT 1 FROM pragma_application_id WHERE application_id = ?';
-    if ((await user.read((db) => db.getAllAsync(stamped, [aside.stamp]))).length > 0) {
-      await settings.save(restoreSettings(aside.settings, country()));
-      const chosen = restoreReadingPlace(aside.place);
+    if ((await user.read((db) => db.getAllAsync(stamped, [staged.stamp]))).length > 0) {
+      await settings.save(settings.restore(staged.settings));
+      const chosen = place.restore(staged.place);
       if (chosen) await place.save(chosen);
     }
     await storage.removeItem(KEY);

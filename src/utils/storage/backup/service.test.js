@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 import { exportOf, importInto, launchAfresh, openBackup, stateOf } from '../../../../test/backups';
 import { openDatabaseAsync } from '../../../../test/expoSqlite';
 import { launch } from '../../../../test/phone';
+import { FEATURES } from '../../../navigation/routes';
 import { sha256 } from '../../platform/digest';
 import { migrate, MIGRATIONS } from '../migrations';
 import { writeBackup } from './rules/file';
-import { MERGE_RULES } from './rules/merge';
 import { putRows, readTables, upgradeTables } from './sql';
 
 const int = (min, max) => fc.integer({ min, max });
@@ -96,7 +96,10 @@ const [SAMPLE] = fc.sample(anyTables, 1);
 
 test('every table of a backup has a rule for merging, and random data', async () => {
   const names = Object.keys(await (await launch()).user.read(readTables)).sort();
-  expect([Object.keys(MERGE_RULES).sort(), Object.keys(ROWS).sort()]).toEqual([names, names]);
+  expect([
+    FEATURES.flatMap(({ backup }) => Object.keys(backup?.tables ?? {})).sort(),
+    Object.keys(ROWS).sort(),
+  ]).toEqual([names, names]);
 });
 
 test('export, clear and import restores random data exactly, and a second import changes nothing', async () => {

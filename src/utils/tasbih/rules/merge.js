@@ -24,7 +24,10 @@ export function prepareTasbih(device, file) {
   const takesOver =
     theirCurrent &&
     (!myCurrent || (!mine.has(idOf(theirCurrent.id)) && countUnderWay(theirCurrent) > countUnderWay(myCurrent)));
-  const withOwnId = (/** @type {import('../../storage/backup/rules/choices.js').Row} */ row) => ({ ...row, id: idOf(row.id) });
+  const withOwnId = (/** @type {import('../../storage/backup/rules/choices.js').Row} */ row) => ({
+    ...row,
+    id: idOf(row.id),
+  });
   return {
     tasbih_session: [...theirs.values()]
       .filter((row) => row.count > 0 || (takesOver && row === theirCurrent))

@@ -8,9 +8,19 @@
  * }} Conflict
  */
 /** @typedef {(conflict: Omit<Conflict, 'kept'>, suggested: Side) => Side} Choose */
+/** @typedef {(device: Row, file: Row, context: { now: number, choose: Choose }) => Row} Join */
 
 /** @type {(device: Row, file: Row) => Side} */
 export const laterSide = (device, file) => (file.updated_at > device.updated_at ? 'file' : 'device');
+
+/** @type {Join} */
+export const keepDevice = (device) => device;
+/** @type {Join} */
+export const keepFile = (_device, file) => file;
+/** @type {Join} */
+export const keepLater = (device, file) => (laterSide(device, file) === 'file' ? file : device);
+/** @type {(column: string) => Join} */
+export const keepLarger = (column) => (device, file) => (file[column] > device[column] ? file : device);
 
 /**
  * The chosen one of two versions. The device's becomes the later, so that the same file cannot undo the choice.
