@@ -3,15 +3,16 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../components/theme';
+import { useAds } from '../utils/ads/hooks';
 import { allowsAds } from '../utils/ads/rules';
-import { createAds, isAudioOn } from '../utils/ads/service';
+import { isAudioOn } from '../utils/ads/service';
 import { usePlayback } from '../utils/audio/hooks/player';
-import { useService, useServices, useStore } from '../utils/core/hooks/services';
+import { useServices, useStore } from '../utils/core/hooks/services';
 import { Banner } from '../utils/platform/ads';
 
 /** @param {{ place: import('../utils/ads/rules').Place, isAboveTabs: boolean }} props */
 export function Ads({ place, isAboveTabs }) {
-  const ads = useService(createAds);
+  const ads = useAds();
   const { bottom } = useSafeAreaInsets();
   useFocusEffect(useCallback(() => ads.visit(place), [ads, place]));
   return useIsFocused() && allowsAds(place) ? <AdBanner bottomInset={isAboveTabs ? 0 : bottom} /> : null;
@@ -21,7 +22,7 @@ export function Ads({ place, isAboveTabs }) {
 function AdBanner({ bottomInset }) {
   const styles = useStyles();
   const { country } = useServices();
-  const { isGiven } = useStore(useService(createAds).consent);
+  const { isGiven } = useStore(useAds().consent);
   const isListening = usePlayback(isAudioOn);
   const [failed, setFailed] = useState(false);
   if (!isGiven || isListening || failed) return null;

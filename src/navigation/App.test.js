@@ -37,7 +37,7 @@ test("copy and share send Tanzil's encoding with the reference", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
   const { quran } = await openSheetAt112();
   const [portable] = await quran.load(112, 'tanzil');
-  expect(portable).not.toBe(quran.peek(112)[0]);
+  expect(portable).not.toBe((await quran.load(112))[0]);
 
   await press('نسخ');
   expect(Clipboard.setString).toHaveBeenCalledWith(`﴿${portable}﴾ [الإخلاص: ١]`);

@@ -1,5 +1,7 @@
+import { linkedSurah } from '../navigation/linking';
 import { createBookmarks } from './bookmarks/service';
 import { createLog, logError, logged } from './core/log';
+import { createQueryClient, refresh } from './core/queryClient';
 import { isDiskFull } from './core/rules/diskFull';
 import { createStore } from './core/store';
 import { createStoredValue } from './core/storedValue';
@@ -70,9 +72,11 @@ export function createServices(device, features) {
   const place = createStoredValue(device.storage, 'readingPlace', restoreReadingPlace, reportFailedSave);
   const lastInterstitial = createStoredValue(device.storage, 'lastInterstitial', (time) => Number(time) || 0);
   const content = createContent(device.sqlite, () => notice.set({ message: DISK_FULL.open }));
-  const user = createUserData(device, reportFailedSave);
+  const queries = createQueryClient();
+  content.watch((name) => refresh(queries, [name]));
+  const user = createUserData(device, reportFailedSave, (topics) => refresh(queries, topics));
   const importedSettings = createImportedSettings(device, { user, settings, place });
-  const quran = createQuranText(content);
+  const quran = createQuranText(content, queries);
   const bookmarks = createBookmarks(user, device);
   /** @type {Map<unknown, any>} */
   const made = new Map();
@@ -97,6 +101,7 @@ export function createServices(device, features) {
     place,
     lastInterstitial,
     importedSettings,
+    queries,
     content,
     user,
     quran,

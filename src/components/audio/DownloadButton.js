@@ -1,9 +1,8 @@
 import { useState, useSyncExternalStore } from 'react';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
-import { useDownload } from '../../utils/downloads/hooks';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useDownload, useDownloads } from '../../utils/downloads/hooks';
 import { fractionOf, isPending } from '../../utils/downloads/rules';
-import { createDownloads } from '../../utils/downloads/service';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { centered } from '../theme';
 import { Button } from '../ui/Button';
@@ -23,7 +22,7 @@ import { RemoveDownloadsSheet } from './RemoveDownloadsSheet';
 export function DownloadButton({ track, doneIcon = 'check-circle' }) {
   const t = useStringsOf(downloadStrings);
   const { reportFailedSave } = useServices();
-  const { enqueue, remove } = useService(createDownloads);
+  const { enqueue, remove } = useDownloads();
   const download = useDownload(track.id);
   const [isAsking, setIsAsking] = useState(false);
   const start = () => enqueue([track]);
@@ -61,7 +60,7 @@ export function DownloadAllButton({ tracks }) {
   const t = useStringsOf(downloadStrings);
   const { cancel } = useStrings();
   const navigation = useAppNavigation();
-  const { subscribe, find, enqueue } = useService(createDownloads);
+  const { subscribe, find, enqueue } = useDownloads();
   const [isAsking, setIsAsking] = useState(false);
   /** @param {(download: import('../../utils/downloads/rules').Download) => boolean} test */
   const count = (test) => tracks.flatMap(({ id }) => find(id) ?? []).filter(test).length;

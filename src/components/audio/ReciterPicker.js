@@ -1,15 +1,13 @@
 import { Fragment, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useOwnReciters } from '../../utils/audio/hooks/catalog';
+import { useOwnReciters, useRecordingsOf } from '../../utils/audio/hooks/catalog';
+import { useTimings } from '../../utils/audio/hooks/player';
 import { filterRecordings, putFirst } from '../../utils/audio/rules/filter';
 import { groupReciters, hasCheckedTimings } from '../../utils/audio/rules/reciters';
 import { recitationTrackId } from '../../utils/audio/rules/track';
-import { listRecordings } from '../../utils/audio/sql/catalog';
 import { listenStrings } from '../../utils/audio/strings/listen';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { createTimings } from '../../utils/audio/timings';
-import { useContent } from '../../utils/core/hooks/queries';
-import { useService, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { useIsDownloaded, useOfflineRecordings } from '../../utils/downloads/hooks';
 import { row, space, themedStyles } from '../theme';
 import { Button } from '../ui/Button';
@@ -37,7 +35,7 @@ const PAGE = 30;
 export function ReciterPicker({ onClose, ...choice }) {
   const { surah, chosenId } = choice;
   const t = useStringsOf(listenStrings);
-  const recordings = useContent('catalog', listRecordings, surah);
+  const recordings = useRecordingsOf(surah);
   const own = useOwnReciters();
   const playable = useOfflineRecordings(surah);
   const [filter, setFilter] = useState('');
@@ -99,7 +97,7 @@ function Recording({ recording, isOutOfReach, surah, chosenId, onChoose }) {
   const { offline } = useStringsOf(playerStrings);
   const { id, speaker } = recording;
   const isDownloaded = useIsDownloaded(id, surah);
-  const isFollowed = useService(createTimings).verdictOn(recitationTrackId(id, surah)) ?? hasCheckedTimings(id, surah);
+  const isFollowed = useTimings().verdictOn(recitationTrackId(id, surah)) ?? hasCheckedTimings(id, surah);
   const title = id === chosenId ? t.chosen(recording) : recording.title;
   return (
     <Touchable testID={id} onPress={() => onChoose(recording)} style={styles.recording}>

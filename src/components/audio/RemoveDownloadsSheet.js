@@ -1,13 +1,13 @@
-import { useService, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useDownloads } from '../../utils/downloads/hooks';
 import { summarise } from '../../utils/downloads/rules';
-import { createDownloads } from '../../utils/downloads/service';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 /** @param {{ downloads: import('../../utils/downloads/rules').Download[], onClose: () => void }} props */
 export function RemoveDownloadsSheet({ downloads, onClose }) {
   const t = useStringsOf(downloadStrings);
-  const { remove } = useService(createDownloads);
+  const { remove } = useDownloads();
   const [{ track }] = downloads;
   return (
     <ConfirmSheet

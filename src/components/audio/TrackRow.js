@@ -2,8 +2,7 @@ import { View } from 'react-native';
 import { useLazyPlayer, useRemembered, useTrackState } from '../../utils/audio/hooks/player';
 import { knownDuration } from '../../utils/audio/rules/playback';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { useService, useStore, useStringsOf } from '../../utils/core/hooks/services';
-import { createNetwork } from '../../utils/core/network';
+import { useNetwork, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { useDownload, useDownloadStatus } from '../../utils/downloads/hooks';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { row, space, themedStyles } from '../theme';
@@ -28,7 +27,7 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
   const status = useDownloadStatus(download);
   const { size } = useStringsOf(downloadStrings);
   const duration = useRemembered((memory) => track.durationSec ?? knownDuration(memory.progressOf(track)));
-  const isOutOfReach = !useStore(useService(createNetwork)).isOnline && download?.state !== 'done';
+  const isOutOfReach = !useStore(useNetwork()).isOnline && download?.state !== 'done';
 
   const isSounding = state === 'playing' || state === 'loading';
   const isRecitation = track.kind === 'recitation';

@@ -1,15 +1,13 @@
 import { View } from 'react-native';
 import { openingWords } from '../../utils/core/rules/arabic';
-import { useSurahText } from '../../utils/quran/hooks';
-import { usePlainText } from '../../utils/quran/usePlainText';
+import { usePlainText } from '../../utils/quran/hooks';
 import { QURAN_LINE_HEIGHT, QuranText } from './QuranText';
 
 /**
  * The first words of an ayah, to follow its reference. A line's space is held while the text loads, so nothing jumps.
- * @param {{ at: import('../../utils/quran/rules/quran').AyahRef, size?: number, center?: boolean }} props
+ * @param {{ at: import('../../utils/quran/rules/quran').AyahRef, text?: string, size?: number, center?: boolean }} props
  */
-export function AyahExcerpt({ at, size = 19, center }) {
-  const text = useSurahText(at.surah).ayahs?.[at.ayah - 1];
+export function AyahExcerpt({ at, text, size = 19, center }) {
   const plainText = usePlainText(Boolean(text));
   const opening = text && openingWords(text);
   const spoken = opening && plainText?.(at, 0, opening.split(' ').length);

@@ -10,7 +10,7 @@ import { AyahExcerpt } from './AyahExcerpt';
 
 /**
  * @param {{
- *   bookmark: import('../../utils/bookmarks/sql').Bookmark, trailing?: import('react').ReactNode,
+ *   bookmark: import('../../utils/bookmarks/sql').Bookmark & { text?: string }, trailing?: import('react').ReactNode,
  *   canOpen?: () => boolean, hidesAyah?: boolean, ref?: import('react').Ref<View>,
  * }} props
  */
@@ -27,7 +27,7 @@ export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAya
             {t.reference(bookmark)}
           </Text>
         </View>
-        {!hidesAyah && <AyahExcerpt at={bookmark} />}
+        {!hidesAyah && <AyahExcerpt at={bookmark} text={bookmark.text} />}
         {bookmark.note !== '' && <Text color="muted">{bookmark.note}</Text>}
       </Touchable>
       {trailing}

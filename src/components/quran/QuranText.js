@@ -1,9 +1,9 @@
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { toArabicDigits } from '../../utils/core/rules/arabic';
 import { Spoken } from '../../utils/platform/Spoken';
+import { usePlainText } from '../../utils/quran/hooks';
 import { BASMALA, FIRST_AYAH } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
-import { usePlainText } from '../../utils/quran/usePlainText';
 import { useColors } from '../theme';
 import { Text } from '../ui/Text';
 

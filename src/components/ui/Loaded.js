@@ -3,17 +3,16 @@ import { NewerFormatError } from '../../utils/storage/migrations';
 import { Failure, Loading } from './Message';
 
 /**
- * A query's loading and failed states, and then its value.
+ * A query's loading and failed states, and then its data.
  * @template T
  * @param {{
  *   query: import('../../utils/core/hooks/queries').Query<T>, inline?: boolean,
- *   children: (value: T) => import('react').ReactNode,
+ *   children: (data: T) => import('react').ReactNode,
  * }} props `inline` is for a parent that scrolls by itself.
  */
-export function Loaded({ query: { value, error, reload }, inline, children }) {
+export function Loaded({ query: { data, error, refetch }, inline, children }) {
   const t = useStrings();
-  if (value !== undefined) return children(value);
-  if (!error) return <Loading />;
+  if (!error) return data === undefined ? <Loading /> : children(data);
   const help = error instanceof NewerFormatError ? t.newerFormatHelp : t.loadFailedHelp;
-  return <Failure inline={inline} title={t.loadFailed} help={help} onRetry={reload} />;
+  return <Failure inline={inline} title={t.loadFailed} help={help} onRetry={refetch} />;
 }

@@ -1,8 +1,8 @@
 import { ActivityIndicator, View } from 'react-native';
 import { hasBackend } from '../../utils/core/backend';
-import { useService, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
-import { createUpdates } from '../../utils/storage/packs/service';
+import { useUpdates } from '../../utils/storage/packs/hooks';
 import { updateStrings } from '../../utils/storage/packs/strings';
 import { useColors } from '../theme';
 import { Icon } from '../ui/Icon';
@@ -15,7 +15,7 @@ export const UpdateRow = () => (hasBackend() ? <Row /> : null);
 function Row() {
   const t = useStringsOf(updateStrings);
   const colors = useColors();
-  const updates = useService(createUpdates);
+  const updates = useUpdates();
   const { state, catalogVersion, fraction } = useStore(updates.status);
   const isBusy = state === 'checking' || state === 'downloading' || state === 'applying';
   return (

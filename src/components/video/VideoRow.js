@@ -3,8 +3,7 @@ import { useRemembered } from '../../utils/audio/hooks/player';
 import { isFinished, knownDuration, resumePoint } from '../../utils/audio/rules/playback';
 import { playerStrings } from '../../utils/audio/strings/player';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
-import { createNetwork } from '../../utils/core/network';
+import { useNetwork, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { useFontScale } from '../../utils/platform/access';
 import { watchStrings } from '../../utils/video/strings';
@@ -31,7 +30,7 @@ export function VideoRow({ item: video, action }) {
   const t = useStringsOf(watchStrings);
   const { clock, spokenDuration } = useStringsOf(playerStrings);
   const { size } = useStringsOf(downloadStrings);
-  const { isOnline } = useStore(useService(createNetwork));
+  const { isOnline } = useStore(useNetwork());
   const saved = useRemembered((memory) => memory.progressOf(video));
 
   const byline = video.part ? '' : number(t.byline(video));
@@ -75,7 +74,7 @@ export function VideoRow({ item: video, action }) {
 /** @param {{ url: string | null, icon: import('../ui/Icon').IconName, isLarge?: boolean }} props The icon stands in for the picture. */
 export function Thumbnail({ url, icon, isLarge }) {
   const styles = useStyles();
-  const { isOnline } = useStore(useService(createNetwork));
+  const { isOnline } = useStore(useNetwork());
   return (
     // A picture that failed offline is asked for again.
     <Picture key={String(isOnline)} url={url} style={[styles.picture, isLarge ? styles.large : styles.small]}>

@@ -5,13 +5,13 @@ import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { isDiskFull } from '../../utils/core/rules/diskFull';
 import { DISK_FULL } from '../../utils/core/strings/diskFull';
 import { deleteDocumentCopies, pickDocument, saveDocument } from '../../utils/platform/documents';
 import { meStrings } from '../../utils/settings/strings/me';
+import { useBackup } from '../../utils/storage/backup/hooks';
 import { BackupRefused } from '../../utils/storage/backup/rules/file';
-import { createBackup } from '../../utils/storage/backup/service';
 import { backupStrings } from '../../utils/storage/backup/strings';
 import { ImportSheet } from './ImportSheet';
 import { TaskOutcome } from './TaskOutcome';
@@ -28,7 +28,7 @@ export function BackupScreen() {
 }
 
 function Export() {
-  const backups = useService(createBackup);
+  const backups = useBackup();
   const t = useStringsOf(backupStrings);
   const { start, outcome } = useTask(
     'export',
@@ -57,7 +57,7 @@ function Export() {
 }
 
 function Import() {
-  const backups = useService(createBackup);
+  const backups = useBackup();
   const t = useStringsOf(backupStrings);
   const [opened, setOpened] = useState(/** @type {import('./ImportSheet').Opened | null} */ (null));
   /** @param {unknown} error */

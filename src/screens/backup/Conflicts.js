@@ -8,9 +8,8 @@ import { Heading, Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { openingWords } from '../../utils/core/rules/arabic';
 import { deedsStrings } from '../../utils/deeds/strings';
-import { useSummaries } from '../../utils/library/hooks';
+import { useSummaries } from '../../utils/library/hooks/summaries';
 import { sectionOf } from '../../utils/library/rules/library';
-import { BOOK_PLACES } from '../../utils/library/sql/bookPlaces';
 import { libraryStrings } from '../../utils/library/strings';
 import { quranStrings } from '../../utils/quran/strings';
 import { backupStrings } from '../../utils/storage/backup/strings';
@@ -83,9 +82,9 @@ function useDescriptions(conflicts) {
   const t = useStringsOf(backupStrings);
   const deeds = useStringsOf(deedsStrings);
   const library = useStringsOf(libraryStrings);
-  const items = useSummaries(BOOK_PLACES, async () =>
+  const items = useSummaries(
     conflicts.flatMap(({ kind, device, file }) => (kind === 'bookPlace' ? [device.item_id, file.item_id] : [])),
-  ).value;
+  );
   return {
     readingPlace: (place) => [t.readingPlace, shared.reference(place)],
     note: (bookmark) => [t.noteAt(shared.reference(bookmark)), bookmark.note],

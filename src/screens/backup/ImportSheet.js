@@ -4,11 +4,11 @@ import { row, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
 import { AlertText, Heading, Text } from '../../components/ui/Text';
-import { useService, useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { localDate } from '../../utils/core/rules/dayKeys';
 import { isSameAyah } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
-import { createBackup } from '../../utils/storage/backup/service';
+import { useBackup } from '../../utils/storage/backup/hooks';
 import { backupStrings } from '../../utils/storage/backup/strings';
 import { Conflicts } from './Conflicts';
 import { TaskOutcome } from './TaskOutcome';
@@ -26,7 +26,7 @@ import { useTask } from './useTask';
  * @param {Opened & { explain: (error: unknown) => string, onClose: () => void }} props
  */
 export function ImportSheet({ backup, conflicts, explain, onClose }) {
-  const backups = useService(createBackup);
+  const backups = useBackup();
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(backupStrings);
   const place = useStore(useServices().place);

@@ -3,8 +3,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { NoBookmarks } from '../../components/quran/NoBookmarks';
 import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
+import { useBookmarks } from '../../utils/bookmarks/hooks';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { quranStrings } from '../../utils/quran/strings';
 import { RemovableBookmark } from './RemovableBookmark';
 import { RemovalFocus, useRemovalFocus } from './removalFocus';
@@ -12,7 +13,7 @@ import { RemovalFocus, useRemovalFocus } from './removalFocus';
 export function BookmarksScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(quranStrings);
-  const { status, items } = useStore(useServices().bookmarks);
+  const { status, items } = useBookmarks();
   const focus = useRemovalFocus();
   return (
     <Screen title={t.bookmarks.title} onBack={navigation.goBack}>

@@ -8,8 +8,8 @@ import { ProgressRing } from '../../components/ui/ProgressRing';
 import { LiveText, Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useDeedActions } from '../../utils/deeds/hooks';
 import { completion, dailyPercent, isDone } from '../../utils/deeds/rules/deeds';
-import { addOneToEntry, DEEDS, setEntry } from '../../utils/deeds/sql';
 import { deedsStrings } from '../../utils/deeds/strings';
 import { Summary } from './Summary';
 
@@ -40,7 +40,8 @@ export function DayView({ day, deeds, onType }) {
 
 const DeedRow = memo(function DeedRow(/** @type {DeedOnDay & { day: string, onType: OnType }} */ props) {
   const styles = useStyles();
-  const { user, now, reportFailedSave } = useServices();
+  const { reportFailedSave } = useServices();
+  const actions = useDeedActions();
   const t = useStringsOf(deedsStrings);
   const { day, onType, ...deed } = props;
   const { id, title, target, value } = deed;
@@ -54,7 +55,7 @@ const DeedRow = memo(function DeedRow(/** @type {DeedOnDay & { day: string, onTy
   );
 
   if (target === null) {
-    const toggle = () => user.write(DEEDS, (db) => setEntry(db, id, day, done ? 0 : 1, now())).catch(reportFailedSave);
+    const toggle = () => actions.record(id, day, done ? 0 : 1).catch(reportFailedSave);
     return (
       <Touchable
         role="checkbox"
@@ -69,7 +70,7 @@ const DeedRow = memo(function DeedRow(/** @type {DeedOnDay & { day: string, onTy
       </Touchable>
     );
   }
-  const addOne = () => user.write(DEEDS, (db) => addOneToEntry(db, id, day, now())).catch(reportFailedSave);
+  const addOne = () => actions.addOne(id, day).catch(reportFailedSave);
   const progress = t.progress(value, target);
   return (
     <View style={[row, styles.ruled]}>

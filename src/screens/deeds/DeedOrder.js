@@ -4,21 +4,22 @@ import { row, space, themedStyles } from '../../components/theme';
 import { IconButton } from '../../components/ui/Button';
 import { LiveText, Text } from '../../components/ui/Text';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { DEEDS, moveDeed } from '../../utils/deeds/sql';
+import { useDeedActions } from '../../utils/deeds/hooks';
 import { deedsStrings } from '../../utils/deeds/strings';
 
 /** @param {{ deeds: import('../../utils/deeds/rules/deeds').Deed[] }} props */
 export function DeedOrder({ deeds }) {
   const styles = useStyles();
-  const { user, reportFailedSave } = useServices();
+  const { reportFailedSave } = useServices();
+  const actions = useDeedActions();
   const t = useStringsOf(deedsStrings);
   const [outcome, setOutcome] = useState(t.orderHelp);
   /** @type {(index: number, step: 1 | -1) => { disabled: boolean, onPress: () => void }} */
   const moves = (index, step) => ({
     disabled: !deeds[index + step],
     onPress: () =>
-      user
-        .write(DEEDS, (db) => moveDeed(db, deeds[index].id, step))
+      actions
+        .move(deeds[index].id, step)
         .then(() => setOutcome(t.moved(deeds[index].title, index + step + 1, deeds.length)), reportFailedSave),
   });
   return (

@@ -11,8 +11,8 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { cleanLine } from '../../utils/core/rules/note';
+import { useDeedActions } from '../../utils/deeds/hooks';
 import { TARGETS, titleProblem } from '../../utils/deeds/rules/deeds';
-import { countRecordedDays, DEEDS, deleteDeed, saveDeed } from '../../utils/deeds/sql';
 import { deedsStrings } from '../../utils/deeds/strings';
 
 /** @typedef {import('../../utils/deeds/rules/deeds').Deed} Deed */
@@ -24,7 +24,8 @@ const USUAL_TARGET = 10;
  * @param {{ deed: Deed, onClose: () => void }} props
  */
 export function DeedSheet({ deed, onClose }) {
-  const { user, now, explainFailedSave } = useServices();
+  const { explainFailedSave } = useServices();
+  const actions = useDeedActions();
   const shared = useStrings();
   const t = useStringsOf(deedsStrings);
   const [title, setTitle] = useState(deed.title);
@@ -50,11 +51,10 @@ export function DeedSheet({ deed, onClose }) {
     setSubmitted(true);
     // The form says what is wrong.
     if (problem || (kind === 'number' && target === null)) setRemoval(null);
-    else user.write(DEEDS, (db) => saveDeed(db, { ...deed, title, target, archived }, now())).then(onClose, fail);
+    else actions.save({ ...deed, title, target, archived }).then(onClose, fail);
   }
   const submit = () => save(deed.archived);
-  const askToRemove = () =>
-    user.read((db) => countRecordedDays(db, deed.id)).then((days) => setRemoval({ days }), fail);
+  const askToRemove = () => actions.countDays(deed.id).then((days) => setRemoval({ days }), fail);
 
   if (removal) {
     return (
@@ -62,7 +62,7 @@ export function DeedSheet({ deed, onClose }) {
         <Confirmation
           warning={t.removeWarning(deed.title, removal.days)}
           confirm={t.removeConfirm}
-          onConfirm={() => user.write(DEEDS, (db) => deleteDeed(db, deed.id)).then(onClose)}
+          onConfirm={() => actions.remove(deed.id).then(onClose)}
           onClose={() => setRemoval(null)}
         >
           {!deed.archived && (

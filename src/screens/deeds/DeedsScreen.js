@@ -7,14 +7,13 @@ import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { Text } from '../../components/ui/Text';
 import { useWeekStart } from '../../utils/calendar/useWeekStart';
-import { useUserData } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
 import { useTodayKey } from '../../utils/core/hooks/useTodayKey';
 import { addDays, weekOf } from '../../utils/core/rules/dayKeys';
+import { useDeedRecords } from '../../utils/deeds/hooks';
 import { deedsOn } from '../../utils/deeds/rules/deeds';
-import { DEEDS, readDeedRecords } from '../../utils/deeds/sql';
 import { deedsStrings } from '../../utils/deeds/strings';
 import { AddDeed } from './AddDeed';
 import { DayView } from './DayView';
@@ -34,8 +33,8 @@ export function DeedsScreen() {
   const [typing, setTyping] = useState(/** @type {Omit<Parameters<typeof ValueSheet>[0], 'onClose'> | null} */ (null));
   const day = pastDay && pastDay < today ? pastDay : today;
   const week = weekOf(day, useWeekStart());
-  const query = useUserData(DEEDS, readDeedRecords, week[0], week[6], today);
-  const isEmpty = query.value?.length === 0;
+  const query = useDeedRecords(week, today);
+  const isEmpty = query.data?.length === 0;
 
   /** @param {string} wanted */
   const show = (wanted) => setPastDay(wanted < today ? wanted : null);

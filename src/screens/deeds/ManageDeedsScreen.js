@@ -6,10 +6,9 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Heading } from '../../components/ui/Text';
-import { useUserData } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
-import { DEEDS, listDeeds } from '../../utils/deeds/sql';
+import { useDeeds } from '../../utils/deeds/hooks';
 import { deedsStrings } from '../../utils/deeds/strings';
 import { AddDeed } from './AddDeed';
 import { DeedOrder } from './DeedOrder';
@@ -22,11 +21,11 @@ const FIRST_ROWS = 12;
 export function ManageDeedsScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(deedsStrings);
-  const query = useUserData(DEEDS, listDeeds);
+  const query = useDeeds();
   const [editing, setEditing] = useState(/** @type {Deed | null} */ (null));
   const [isOrdering, setOrdering] = useState(false);
-  const active = query.value?.filter((deed) => !deed.archived) ?? [];
-  const archived = query.value?.filter((deed) => deed.archived) ?? [];
+  const active = query.data?.filter((deed) => !deed.archived) ?? [];
+  const archived = query.data?.filter((deed) => deed.archived) ?? [];
 
   return (
     <Screen

@@ -4,13 +4,14 @@ import { ErrorText } from '../../components/ui/Field';
 import { NumberField, numberIn } from '../../components/ui/NumberField';
 import { Sheet } from '../../components/ui/Sheet';
 import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useDeedActions } from '../../utils/deeds/hooks';
 import { VALUES } from '../../utils/deeds/rules/deeds';
-import { DEEDS, setEntry } from '../../utils/deeds/sql';
 import { deedsStrings } from '../../utils/deeds/strings';
 
 /** @param {{ deed: import('../../utils/deeds/rules/deeds').DeedOnDay, day: string, onClose: () => void }} props */
 export function ValueSheet({ deed, day, onClose }) {
-  const { user, now, explainFailedSave } = useServices();
+  const { explainFailedSave } = useServices();
+  const actions = useDeedActions();
   const shared = useStrings();
   const t = useStringsOf(deedsStrings);
   const [typed, setTyped] = useState(shared.number(deed.value));
@@ -18,9 +19,7 @@ export function ValueSheet({ deed, day, onClose }) {
   const value = numberIn(typed, VALUES);
   function save() {
     if (value !== null)
-      user
-        .write(DEEDS, (db) => setEntry(db, deed.id, day, value, now()))
-        .then(onClose, (error) => setFailure(explainFailedSave(error)));
+      actions.record(deed.id, day, value).then(onClose, (error) => setFailure(explainFailedSave(error)));
   }
   return (
     <Sheet title={deed.title} onClose={onClose}>

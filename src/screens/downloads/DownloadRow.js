@@ -7,9 +7,8 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useLazyPlayer, useTrackState } from '../../utils/audio/hooks/player';
-import { useService, useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
-import { useDownloadStatus } from '../../utils/downloads/hooks';
-import { createDownloads } from '../../utils/downloads/service';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useDownloads, useDownloadStatus } from '../../utils/downloads/hooks';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { groupDownloads } from './groups';
 
@@ -28,7 +27,7 @@ export const DownloadRow = memo(
     const t = useStringsOf(downloadStrings);
     const { number } = useStrings();
     const { reportFailedSave } = useServices();
-    const { get, remove } = useService(createDownloads);
+    const { get, remove } = useDownloads();
     const player = useLazyPlayer();
     const { id, track, state } = download;
     const trackState = useTrackState(id);

@@ -8,9 +8,9 @@ import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { useWarmPlayer } from '../../utils/audio/hooks/player';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { useDownloads } from '../../utils/downloads/hooks';
 import { summarise } from '../../utils/downloads/rules';
-import { createDownloads } from '../../utils/downloads/service';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { DownloadRow } from './DownloadRow';
 import { GroupActions, GroupRow } from './GroupRow';
@@ -29,13 +29,13 @@ const MOST_SHOWN_AT_FIRST = 10;
 export function DownloadsScreen() {
   const t = useStringsOf(downloadStrings);
   const navigation = useAppNavigation();
-  const service = useService(createDownloads);
+  const service = useDownloads();
   const state = useStore(service);
   const subtitle = state.value?.length ? t.used(summarise(state.value).bytes) : undefined;
   const browse = { label: t.browse, onPress: () => navigation.popTo('Tabs', { screen: 'Listen' }) };
   return (
     <Screen title={t.title} subtitle={subtitle} onBack={navigation.goBack}>
-      <Loaded query={{ ...state, reload: service.load }}>
+      <Loaded query={{ data: state.value, error: state.error, refetch: service.load }}>
         {(downloads) =>
           downloads.length > 0 ? (
             <Groups groups={groupDownloads(downloads)} />

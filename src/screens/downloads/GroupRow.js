@@ -7,12 +7,10 @@ import { Icon } from '../../components/ui/Icon';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { LiveText, Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { readCollectionTitle } from '../../utils/audio/sql/catalog';
-import { useContent } from '../../utils/core/hooks/queries';
-import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { useObstacle } from '../../utils/downloads/hooks';
+import { useCollectionTitle } from '../../utils/audio/hooks/catalog';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useDownloads, useObstacle } from '../../utils/downloads/hooks';
 import { fractionOf, isPending, summarise } from '../../utils/downloads/rules';
-import { createDownloads } from '../../utils/downloads/service';
 import { downloadStrings } from '../../utils/downloads/strings';
 
 /** @typedef {import('./groups').Group} Group */
@@ -23,7 +21,7 @@ export function GroupRow({ group: { id, title, downloads }, isOpen, onToggle }) 
   const t = useStringsOf(downloadStrings);
   const obstacle = useObstacle();
   // Tells two recordings by one reciter apart. The row does without it if the catalog has none.
-  const collectionTitle = useContent('catalog', readCollectionTitle, id).value;
+  const collectionTitle = useCollectionTitle(id);
   const summary = summarise(downloads);
   const waiting = downloads.find(
     ({ state, problem }) => state === 'queued' && (obstacle || problem === 'space' || problem === 'connection'),
@@ -65,7 +63,7 @@ export function GroupActions({ group: { title, downloads } }) {
   const styles = useStyles();
   const t = useStringsOf(downloadStrings);
   const { reportFailedSave } = useServices();
-  const { enqueue, remove } = useService(createDownloads);
+  const { enqueue, remove } = useDownloads();
   const [isAsking, setIsAsking] = useState(false);
   const failed = downloads.filter(({ state }) => state === 'failed').map(({ track }) => track);
   const pending = downloads.filter(isPending).map(({ id }) => id);

@@ -1,8 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { List } from '../../components/ui/List';
-import { Loaded } from '../../components/ui/Loaded';
-import { Message } from '../../components/ui/Message';
+import { QueryList } from '../../components/ui/QueryList';
 import { FocusHolder } from './RemoveFavourite';
 
 /**
@@ -12,20 +10,15 @@ import { FocusHolder } from './RemoveFavourite';
  *   rowHeight: number, empty: { noFavourites: string, noFavouritesHelp: string },
  * }} props
  */
-export function FavouriteList({ query, empty, ...props }) {
+export function FavouriteList({ empty, ...props }) {
   const holder = useRef(/** @type {View | null} */ (null));
   return (
     <FocusHolder value={holder}>
       <View ref={holder} tabIndex={-1} style={styles.holder}>
-        <Loaded query={query}>
-          {(items) =>
-            items.length > 0 ? (
-              <List items={items} {...props} />
-            ) : (
-              <Message icon="heart-outline" title={empty.noFavourites} help={empty.noFavouritesHelp} />
-            )
-          }
-        </Loaded>
+        <QueryList
+          {...props}
+          empty={{ icon: 'heart-outline', title: empty.noFavourites, help: empty.noFavouritesHelp }}
+        />
       </View>
     </FocusHolder>
   );

@@ -4,17 +4,16 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { openingWords } from '../../utils/core/rules/arabic';
-import { FAVOURITES, listFavourites } from '../../utils/favourites/sql';
-import { useSummaries } from '../../utils/library/hooks';
+import { useFavouriteTexts } from '../../utils/favourites/hooks';
+import { useVisitItem } from '../../utils/library/hooks/useVisitItem';
 import { previewOf, SECTIONS } from '../../utils/library/rules/library';
 import { libraryStrings } from '../../utils/library/strings';
-import { useVisitItem } from '../../utils/library/useVisitItem';
 import { FavouriteList } from './FavouriteList';
 import { RemoveFavourite } from './RemoveFavourite';
 
 export function FavouriteTexts() {
   const t = useStringsOf(libraryStrings).favourites;
-  const query = useSummaries(FAVOURITES, (db) => listFavourites(db, 'content'));
+  const query = useFavouriteTexts();
   return <FavouriteList query={query} Row={FavouriteText} rowHeight={100} empty={t} />;
 }
 

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { IconButton } from '../../components/ui/Button';
 import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
-import { addFavourite, FAVOURITES, removeFavourite } from '../../utils/favourites/sql';
+import { useFavourites } from '../../utils/favourites/hooks';
 import { libraryStrings } from '../../utils/library/strings';
 
 /** What takes the focus from a row that is about to go. */
@@ -14,16 +14,16 @@ export const FocusHolder = createContext(
  * @param {{ type: import('../../utils/favourites/sql').FavouriteType, id: string, name: string }} props
  */
 export function RemoveFavourite({ type, id, name }) {
-  const { user, undo, reportFailedSave } = useServices();
+  const { undo, reportFailedSave } = useServices();
+  const favourites = useFavourites();
   const { favourite } = useStrings();
   const t = useStringsOf(libraryStrings);
   const holder = use(FocusHolder);
 
   async function remove() {
-    const createdAt = await user.write(FAVOURITES, (db) => removeFavourite(db, type, id));
-    if (createdAt === undefined) return;
+    const restore = await favourites.remove(type, id);
+    if (!restore) return;
     holder.current?.focus();
-    const restore = () => user.write(FAVOURITES, (db) => addFavourite(db, type, id, createdAt));
     undo.offer({ message: t.favourites.removed, restore });
   }
   return (

@@ -7,10 +7,9 @@ import { Loaded } from '../../components/ui/Loaded';
 import { NumberField, numberIn } from '../../components/ui/NumberField';
 import { Sheet } from '../../components/ui/Sheet';
 import { Heading, Text } from '../../components/ui/Text';
-import { useContent } from '../../utils/core/hooks/queries';
 import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useEvidence, useGardenActions } from '../../utils/garden/hooks';
 import { rewardsOf, UNITS, unitsToNext } from '../../utils/garden/rules';
-import { listEvidence, PARADISE, saveEntry } from '../../utils/garden/sql';
 import { paradiseStrings } from '../../utils/garden/strings';
 
 /**
@@ -23,8 +22,9 @@ export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
   const styles = useStyles();
   const t = useStringsOf(paradiseStrings);
   const { number } = useStrings();
-  const { user, notice, now, newId, explainFailedSave } = useServices();
-  const evidence = useContent('catalog', listEvidence, act.id);
+  const { notice, now, newId, explainFailedSave } = useServices();
+  const { save } = useGardenActions();
+  const evidence = useEvidence(act.id);
   const [id] = useState(newId);
   const [text, setText] = useState(number(unitsToNext(act, 0)));
   const [failure, setFailure] = useState('');
@@ -33,7 +33,7 @@ export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
   async function record() {
     if (!units) return;
     try {
-      await user.write(PARADISE, (db) => saveEntry(db, { id, actId: act.id, units, createdAt: now().getTime() }));
+      await save({ id, actId: act.id, units, createdAt: now().getTime() });
     } catch (error) {
       setFailure(explainFailedSave(error));
       return;

@@ -1,14 +1,13 @@
 import { createContext, use } from 'react';
 import { IconButton } from '../../components/ui/Button';
 import { Loaded } from '../../components/ui/Loaded';
-import { PagedRecords } from '../../components/ui/PagedRecords';
+import { QueryList } from '../../components/ui/QueryList';
 import { RecordRow } from '../../components/ui/RecordRow';
 import { Screen } from '../../components/ui/Screen';
 import { useDateAndTime } from '../../utils/calendar/hooks';
-import { useContent } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { listActs, listEntries, PARADISE, removeEntry, saveEntry } from '../../utils/garden/sql';
+import { useActs, useGardenActions, useGardenLog } from '../../utils/garden/hooks';
 import { paradiseStrings } from '../../utils/garden/strings';
 
 const Acts = createContext(/** @type {import('../../utils/garden/rules').Act[]} */ ([]));
@@ -16,15 +15,15 @@ const Acts = createContext(/** @type {import('../../utils/garden/rules').Act[]} 
 export function ParadiseLogScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(paradiseStrings);
-  const catalog = useContent('catalog', listActs);
+  const catalog = useActs();
+  const log = useGardenLog();
   return (
     <Screen title={t.log} onBack={navigation.goBack}>
       <Loaded query={catalog}>
         {(acts) => (
           <Acts value={acts}>
-            <PagedRecords
-              topic={PARADISE}
-              read={listEntries}
+            <QueryList
+              query={log}
               empty={{ icon: 'sprout', title: t.noEntries, help: t.noEntriesHelp }}
               Row={EntryRow}
               rowHeight={70}
@@ -41,16 +40,15 @@ function EntryRow({ item: entry }) {
   // A backup can name an act that this catalog lacks.
   const act = use(Acts).find(({ id }) => id === entry.actId);
   const t = useStringsOf(paradiseStrings);
-  const { user, undo, reportFailedSave } = useServices();
+  const { undo, reportFailedSave } = useServices();
+  const actions = useGardenActions();
   const title = act?.title ?? t.unknownAct;
   const amount = t.amount(entry.units, act?.unit ?? 'time');
   const when = useDateAndTime()(entry.createdAt);
 
-  const restore = () => user.write(PARADISE, (db) => saveEntry(db, entry));
+  const restore = () => actions.save(entry);
   const remove = () =>
-    user
-      .write(PARADISE, (db) => removeEntry(db, entry.id))
-      .then(() => undo.offer({ message: t.removed, restore }), reportFailedSave);
+    actions.remove(entry.id).then(() => undo.offer({ message: t.removed, restore }), reportFailedSave);
 
   return (
     <RecordRow

@@ -10,11 +10,10 @@ import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { Star } from '../../components/ui/Star';
 import { Heading, Text } from '../../components/ui/Text';
-import { useContent, useUserData } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
+import { useActs, useUnitsByAct } from '../../utils/garden/hooks';
 import { totalRewards, unitsToNext } from '../../utils/garden/rules';
-import { listActs, PARADISE, sumUnits } from '../../utils/garden/sql';
 import { paradiseStrings } from '../../utils/garden/strings';
 import { libraryStrings } from '../../utils/library/strings';
 import { ActSheet } from './ActSheet';
@@ -29,8 +28,8 @@ const FIRST_ROWS = 2;
 export function ParadiseScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(paradiseStrings);
-  const acts = useContent('catalog', listActs);
-  const units = useUserData(PARADISE, sumUnits);
+  const acts = useActs();
+  const units = useUnitsByAct();
   return (
     <Screen
       title={t.title}

@@ -4,32 +4,26 @@ import { Icon } from '../../components/ui/Icon';
 import { Star } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { useUnfinishedTrack } from '../../utils/audio/hooks/catalog';
 import { useLazyPlayer, useProgress, useTrackState } from '../../utils/audio/hooks/player';
 import { resumePoint } from '../../utils/audio/rules/playback';
-import { POSITIONS, readLatestPosition } from '../../utils/audio/sql/playback';
-import { readQueued } from '../../utils/audio/sql/queues';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { useContent, useUserData } from '../../utils/core/hooks/queries';
 import { useStringsOf } from '../../utils/core/hooks/services';
 
 /** @typedef {import('../../utils/audio/rules/playback').Progress} Progress */
 
-/** The last track left unfinished. Someone who has never listened sees nothing, and opens no catalog. */
+/** Someone who has left nothing unfinished sees nothing. */
 export function ContinueListening() {
-  const latest = useUserData(POSITIONS, readLatestPosition).value;
-  return latest ? <Card latest={latest} /> : null;
+  const unfinished = useUnfinishedTrack();
+  return unfinished && <Card {...unfinished} />;
 }
 
-/** @param {{ latest: Progress & { trackId: string } }} props */
-function Card({ latest }) {
+/** @param {NonNullable<ReturnType<typeof useUnfinishedTrack>>} props */
+function Card({ saved, track, queue }) {
   const styles = useStyles();
   const t = useStringsOf(playerStrings);
   const player = useLazyPlayer();
-  const state = useTrackState(latest.trackId);
-  const found = useContent('catalog', readQueued, latest.trackId).value;
-  if (!found) return null;
-
-  const { track, queue } = found;
+  const state = useTrackState(saved.trackId);
   const isOn = state === 'loading' || state === 'playing';
   return (
     <Touchable
@@ -51,7 +45,7 @@ function Card({ latest }) {
         {isOn ? (
           <Text variant="caption">{track.speaker}</Text>
         ) : (
-          <StartingPoint speaker={track.speaker} saved={latest} isInPlayer={state === 'paused'} />
+          <StartingPoint speaker={track.speaker} saved={saved} isInPlayer={state === 'paused'} />
         )}
       </View>
     </Touchable>

@@ -8,7 +8,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { homeStrings } from '../../utils/home/strings';
 import { hasAds } from '../../utils/platform/ads';
-import { useOpenReader } from '../../utils/quran/hooks';
+import { useOpenReader, useSurahText } from '../../utils/quran/hooks';
 import { FIRST_AYAH } from '../../utils/quran/rules/quran';
 
 export function ContinueReading() {
@@ -17,6 +17,7 @@ export function ContinueReading() {
   const openReader = useOpenReader();
   const place = useStore(useServices().place);
   const at = place ?? FIRST_AYAH;
+  const text = useSurahText(at.surah).ayahs?.[at.ayah - 1];
   return (
     <Touchable testID="continue-reading" onPress={() => openReader(at)} style={styles.card}>
       <View style={styles.heading}>
@@ -27,7 +28,7 @@ export function ContinueReading() {
         </View>
       </View>
       {/* Home may have a banner, and no ayah is shown beside one. */}
-      {!hasAds && <AyahExcerpt at={at} size={22} center />}
+      {!hasAds && <AyahExcerpt at={at} text={text} size={22} center />}
       <View style={styles.action}>
         <Text variant="strong" color="onAccent">
           {place ? t.home.continueReading : t.home.startReading}

@@ -2,7 +2,6 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../components/theme';
 import { Screen } from '../../components/ui/Screen';
-import { useReadAhead } from '../../utils/quran/useReadAhead';
 import { AdhkarNow } from './AdhkarNow';
 import { ContinueListening } from './ContinueListening';
 import { ContinueReading } from './ContinueReading';
@@ -12,7 +11,6 @@ import { SearchBar } from './SearchBar';
 import { SectionGrid } from './SectionGrid';
 
 export function HomeScreen() {
-  useReadAhead();
   // The top of the page is painted first.
   const isSettled = useDeferredValue(true, false);
   return (

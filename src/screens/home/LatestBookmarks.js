@@ -4,8 +4,9 @@ import { NoBookmarks } from '../../components/quran/NoBookmarks';
 import { row, TARGET } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Heading } from '../../components/ui/Text';
+import { useBookmarks } from '../../utils/bookmarks/hooks';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { homeStrings } from '../../utils/home/strings';
 import { hasAds } from '../../utils/platform/ads';
 
@@ -14,7 +15,7 @@ const SHOWN = 3;
 export function LatestBookmarks() {
   const navigation = useAppNavigation();
   const t = useStringsOf(homeStrings);
-  const { status, items } = useStore(useServices().bookmarks);
+  const { status, items } = useBookmarks(SHOWN);
   return (
     <View>
       <View style={styles.heading}>
@@ -24,7 +25,7 @@ export function LatestBookmarks() {
         )}
       </View>
       {items.length === 0 && <NoBookmarks status={status} inline />}
-      {items.slice(0, SHOWN).map((bookmark) => (
+      {items.map((bookmark) => (
         <BookmarkRow key={bookmark.id} bookmark={bookmark} hidesAyah={hasAds} />
       ))}
     </View>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, space } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
@@ -9,14 +9,11 @@ import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { UnseenStatus } from '../../components/ui/UnseenStatus';
-import { useContent } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { logged } from '../../utils/core/log';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { openingWords } from '../../utils/core/rules/arabic';
-import { createAdhkar } from '../../utils/library/adhkarService';
+import { useContents } from '../../utils/library/hooks/texts';
 import { SECTIONS } from '../../utils/library/rules/library';
-import { readContents } from '../../utils/library/sql/texts';
 import { libraryStrings } from '../../utils/library/strings';
 import { quranStrings } from '../../utils/quran/strings';
 import { EntryRow } from './EntryRow';
@@ -39,12 +36,12 @@ const LONGEST_TITLE = 32;
 export function Contents({ section, category }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(libraryStrings);
-  const query = useContent(SECTIONS[section].database, readContents, section, category);
-  const trail = query.value?.trail ?? [];
+  const query = useContents(section, category);
+  const trail = query.data?.trail ?? [];
   const [own, parent] = [t.sections[section], ...trail.map(({ name }) => name)].reverse();
   // Some of Bukhari's chapter names run to a paragraph.
   const [title, subtitle] = own.length > LONGEST_TITLE ? [parent, openingWords(own)] : [own, parent];
-  const canGoTo = section === 'bukhari' && query.value?.entries.length !== 0;
+  const canGoTo = section === 'bukhari' && query.data?.entries.length !== 0;
   return (
     <Screen title={title} subtitle={subtitle} onBack={navigation.goBack} actions={canGoTo && <GoToButton />}>
       <Loaded query={query}>
@@ -74,7 +71,7 @@ function GoToButton() {
   );
 }
 
-/** @param {{ section: Section } & Awaited<ReturnType<typeof readContents>>} props */
+/** @param {{ section: Section } & NonNullable<ReturnType<typeof useContents>['data']>} props */
 function Entries({ section, trail, entries }) {
   const t = useStringsOf(libraryStrings);
   const navigation = useAppNavigation();
@@ -86,13 +83,6 @@ function Entries({ section, trail, entries }) {
   // A new filter starts from the top, where its best match is.
   const list = useMemo(() => <List key={filter} items={found} Row={EntryRow} rowHeight={57} />, [filter, found]);
   const searchTexts = { label: t.searchTexts, onPress: () => navigation.navigate('Search', { q: typed }) };
-  const services = useServices();
-  useEffect(() => {
-    if (section !== 'dhikr') return;
-    // A failure shows when the chapter is opened.
-    for (const { id } of entries)
-      services.get(createAdhkar).loadChapter(section, id).catch(logged('read the adhkar ahead'));
-  }, [services, section, entries]);
   const note = trail.at(-1)?.note ?? t.bylines[section];
   const titleCount = entries.reduce((count, { itemCount }) => count + (section === 'dhikr' ? 1 : (itemCount ?? 1)), 0);
   const bookDepth = SECTIONS[section].hasWorks ? 1 : 0;
@@ -117,7 +107,7 @@ function Entries({ section, trail, entries }) {
               onFocus={begin}
               maxLength={MOST_TYPED}
             />
-            <UnseenStatus>{filter && deeper.value ? t.matches(found.length) : ''}</UnseenStatus>
+            <UnseenStatus>{filter && deeper.data ? t.matches(found.length) : ''}</UnseenStatus>
           </View>
         )}
       </View>

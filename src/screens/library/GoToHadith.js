@@ -3,11 +3,10 @@ import { Button } from '../../components/ui/Button';
 import { Field } from '../../components/ui/Field';
 import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
-import { useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { logged } from '../../utils/core/log';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { openingWords, parseWholeNumber } from '../../utils/core/rules/arabic';
+import { useFindHadith } from '../../utils/library/hooks/texts';
 import { previewOf } from '../../utils/library/rules/library';
-import { findHadith } from '../../utils/library/sql/texts';
 import { libraryStrings } from '../../utils/library/strings';
 import { quranStrings } from '../../utils/quran/strings';
 import { useOpenText } from './useOpenText';
@@ -16,7 +15,7 @@ import { useOpenText } from './useOpenText';
 
 /** @param {{ onClose: () => void }} props */
 export function GoToHadith({ onClose }) {
-  const { content } = useServices();
+  const find = useFindHadith();
   const common = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings).hadith;
   const { readItem } = useOpenText('bukhari');
@@ -31,7 +30,7 @@ export function GoToHadith({ onClose }) {
 
   async function submit() {
     const number = parseWholeNumber(typed) ?? 0;
-    const found = await content.read('library', (db) => findHadith(db, number)).catch(logged('find a hadith', null));
+    const found = await find(number);
     if (!found) setOutcome({ error: common.loadFailed });
     else if (found.records.length === 1) open(found.records[0].id);
     else if (found.records.length > 1) setOutcome(found);

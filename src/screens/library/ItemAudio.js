@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space, TARGET } from '../../components/theme';
-import { trackOfItem } from '../../utils/audio/sql/catalog';
-import { useContent } from '../../utils/core/hooks/queries';
+import { useTrackOfItem } from '../../utils/audio/hooks/catalog';
 import { PlayButton } from './PlayButton';
 
 /**
@@ -9,7 +8,7 @@ import { PlayButton } from './PlayButton';
  * @param {{ item: { id: string, hasAudio?: number }, name?: string, style?: import('react-native').ViewStyle }} props
  */
 export function ItemAudio({ item, name, style }) {
-  const track = useContent('catalog', trackOfItem, item.id).value;
+  const track = useTrackOfItem(item.id);
   if (!track && !item.hasAudio) return null;
   return <View style={[styles.audio, style]}>{track && <PlayButton track={track} name={name} />}</View>;
 }

@@ -4,20 +4,16 @@ import { FontSizeButton } from '../../components/settings/FontSizeButton';
 import { Loaded } from '../../components/ui/Loaded';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
-import { useContentQuery } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { logged } from '../../utils/core/log';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { openingWords } from '../../utils/core/rules/arabic';
-import { ayahOfTafsir, parseSection, SECTIONS } from '../../utils/library/rules/library';
-import { listBookPlaces } from '../../utils/library/sql/bookPlaces';
-import { readPage } from '../../utils/library/sql/texts';
+import { usePage } from '../../utils/library/hooks/texts';
+import { ayahOfTafsir, parseSection } from '../../utils/library/rules/library';
 import { libraryStrings } from '../../utils/library/strings';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { ItemText } from './ItemText';
 import { Missing } from './Missing';
 import { PageBar } from './PageBar';
-import { useShownPage } from './useShownPage';
 
 /** @param {{ route: { params: import('../../navigation/routes').Routes['LibraryItem'] } }} props */
 export function ItemScreen({ route: { params } }) {
@@ -37,19 +33,11 @@ function ToTafsir({ id }) {
 /** @param {{ section: import('../../utils/library/rules/library').Section, id: string, isReading: boolean }} props */
 function Book({ section, id, isReading }) {
   const navigation = useAppNavigation();
-  const { content, user } = useServices();
   const t = useStringsOf(libraryStrings);
   useFocusEffect(keepScreenAwake);
 
-  const query = useContentQuery(id, async () => {
-    const [page, places] = await Promise.all([
-      content.read(SECTIONS[section].database, (db) => readPage(db, section, id)),
-      // A text can be read even if the places cannot.
-      isReading ? user.read(listBookPlaces).catch(logged('read the places', [])) : [],
-    ]);
-    return page && { ...page, openAt: places.find((place) => place.id === id)?.position ?? 0 };
-  });
-  const page = useShownPage(query);
+  const query = usePage(section, id, isReading);
+  const page = query.data;
   /** @param {string} [other] */
   const turnTo = (other) => (other ? () => navigation.setParams({ id: other }) : undefined);
 
@@ -70,7 +58,7 @@ function Book({ section, id, isReading }) {
         )
       }
     >
-      <Loaded query={{ ...query, value: page }}>
+      <Loaded query={query}>
         {(shown) =>
           shown ? (
             <ItemText key={shown.item.id} page={shown} openAt={shown.openAt} isReading={isReading} />

@@ -6,17 +6,17 @@ import { Button } from '../../components/ui/Button';
 import { Heading, Text } from '../../components/ui/Text';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { wordsKey } from '../../utils/core/rules/note';
+import { useCounts } from '../../utils/library/hooks/adhkar';
+import { useSavePlace } from '../../utils/library/hooks/useSavePlace';
 import { stepsOf } from '../../utils/library/rules/dhikrSteps';
 import { SECTIONS } from '../../utils/library/rules/library';
 import { paragraphsOf } from '../../utils/library/rules/markedText';
 import { libraryStrings } from '../../utils/library/strings';
 import { openLink } from '../../utils/platform/system';
 import { Blocks } from './Blocks';
-import { useCounts } from './Counter';
 import { blocksOfSteps, Grading } from './Dhikr';
 import { ItemAudio } from './ItemAudio';
 import { useOpenText } from './useOpenText';
-import { useSavePlace } from './useSavePlace';
 
 /** @typedef {import('../../utils/library/sql/texts').Page} Page */
 

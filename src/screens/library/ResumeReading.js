@@ -7,9 +7,8 @@ import { useFootInset } from '../../utils/audio/hooks/useFootInset';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { openingWords } from '../../utils/core/rules/arabic';
 import { homeStrings } from '../../utils/home/strings';
-import { useSummaries } from '../../utils/library/hooks';
-import { sectionOf, SECTIONS } from '../../utils/library/rules/library';
-import { BOOK_PLACES, listBookPlaces } from '../../utils/library/sql/bookPlaces';
+import { useBookPlace } from '../../utils/library/hooks/summaries';
+import { SECTIONS } from '../../utils/library/rules/library';
 import { libraryStrings } from '../../utils/library/strings';
 import { useHasRoom } from './useHasRoom';
 import { useOpenText } from './useOpenText';
@@ -26,11 +25,7 @@ export function ResumeReading({ section, work }) {
   const t = useStringsOf(libraryStrings);
   const { openCategory, readItem } = useOpenText(section);
   const hasRoom = useHasRoom();
-  const item = useSummaries(BOOK_PLACES, async (db) =>
-    (await listBookPlaces(db))
-      .filter(({ book, id }) => (work ? book === work : sectionOf(id) === section))
-      .map(({ id }) => id),
-  ).value?.[0];
+  const item = useBookPlace(section, work);
   if (!item) return null;
   const chapter = SECTIONS[section].isRecited ? item.trail.at(-1) : undefined;
   const where = `${home.continueReading}: ${t.origin(item)}`;

@@ -10,19 +10,16 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Screen } from '../../components/ui/Screen';
 import { LiveText } from '../../components/ui/Text';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
-import { useContentQuery } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { createAdhkar } from '../../utils/library/adhkarService';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useAdhkar, useChapter, useCounts } from '../../utils/library/hooks/adhkar';
+import { useSavePlace } from '../../utils/library/hooks/useSavePlace';
 import { sessionProgress, stepsOf } from '../../utils/library/rules/dhikrSteps';
-import { DHIKR_COUNTS, resetCounts } from '../../utils/library/sql/dhikrCounts';
 import { libraryStrings } from '../../utils/library/strings';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { Blocks } from './Blocks';
-import { useCounts } from './Counter';
 import { blocksOfDhikr } from './Dhikr';
 import { Missing } from './Missing';
-import { useSavePlace } from './useSavePlace';
 
 /** @typedef {import('../../utils/library/sql/texts').Item} Item */
 
@@ -33,15 +30,14 @@ import { useSavePlace } from './useSavePlace';
 export function Session({ section, category }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(libraryStrings);
-  const adhkar = useService(createAdhkar);
-  const query = useContentQuery(category, () => adhkar.loadChapter(section, category));
-  const items = query.value ?? adhkar.keptChapter(section, category);
+  const query = useChapter(section, category);
+  const items = query.data;
   const counts = useCounts();
   const title = items?.[0]?.trail.at(-1)?.name ?? t.sections[section];
   useFocusEffect(keepScreenAwake);
   return (
     <Screen title={title} onBack={navigation.goBack} actions={<FontSizeButton />}>
-      <Loaded query={{ ...query, value: items && counts ? { items, counts } : undefined }}>
+      <Loaded query={{ ...query, data: items && counts ? { items, counts } : undefined }}>
         {(loaded) => (loaded.items.length > 0 ? <Recitation title={title} {...loaded} /> : <Missing />)}
       </Loaded>
     </Screen>
@@ -50,7 +46,7 @@ export function Session({ section, category }) {
 
 /** @param {{ title: string, items: Item[], counts: Record<string, number> }} props */
 function Recitation({ title, items, counts }) {
-  const { user } = useServices();
+  const adhkar = useAdhkar();
   const t = useStringsOf(libraryStrings).session;
   const bottom = useFootInset();
   const [isResetting, setResetting] = useState(false);
@@ -95,7 +91,7 @@ function Recitation({ title, items, counts }) {
           question={t.resetQuestion}
           warning={t.resetWarning}
           confirm={t.resetConfirm}
-          onConfirm={() => user.write(DHIKR_COUNTS, (db) => resetCounts(db, ids))}
+          onConfirm={() => adhkar.reset(ids)}
           onClose={() => setResetting(false)}
         />
       )}

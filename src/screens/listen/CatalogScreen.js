@@ -15,7 +15,7 @@ import { useAppNavigation } from '../../utils/core/hooks/routes';
  */
 export function CatalogScreen({ query, title = '', subtitle, reciterId, children }) {
   const navigation = useAppNavigation();
-  if (query.value === null) return <NotFound />;
+  if (query.data === null) return <NotFound />;
   return (
     <Screen
       title={title}

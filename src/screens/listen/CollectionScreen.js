@@ -1,6 +1,5 @@
-import { readCollection } from '../../utils/audio/sql/catalog';
+import { useCollection } from '../../utils/audio/hooks/catalog';
 import { listenStrings } from '../../utils/audio/strings/listen';
-import { useContent } from '../../utils/core/hooks/queries';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
 import { CatalogScreen } from './CatalogScreen';
@@ -12,8 +11,8 @@ const LARGEST_SUBTITLE_SCALE = 1.4;
 /** @param {{ route: { params: { id: string } } }} props */
 export function CollectionScreen({ route }) {
   const t = useStringsOf(listenStrings);
-  const query = useContent('catalog', readCollection, route.params.id);
-  const found = query.value;
+  const query = useCollection(route.params.id);
+  const found = query.data;
   const isLarge = useFontScale() > LARGEST_SUBTITLE_SCALE;
   // A recording is known by its reciter, and a series by its title.
   const isRecording = found?.kind === 'recitation';

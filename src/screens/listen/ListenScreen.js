@@ -6,16 +6,15 @@ import { Loaded } from '../../components/ui/Loaded';
 import { Loading, Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
-import { useOwnReciters } from '../../utils/audio/hooks/catalog';
-import { readSegment } from '../../utils/audio/sql/catalog';
+import { useOwnReciters, useSegment } from '../../utils/audio/hooks/catalog';
 import { listenStrings } from '../../utils/audio/strings/listen';
 import { hasBackend } from '../../utils/core/backend';
-import { useContent } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { CollectionList, ReciterList, SpeakerList, TrackList } from './lists';
 
 /** @typedef {import('../../utils/audio/rules/track').TrackKind} Segment */
+/** @typedef {NonNullable<ReturnType<typeof useSegment>['data']>} Listed */
 
 export function ListenScreen() {
   const navigation = useAppNavigation();
@@ -41,9 +40,9 @@ export function ListenScreen() {
   );
 }
 
-/** Apart from the screen, so that its answers render no title bar again. @param {{ segment: Segment }} props */
+/** Apart from the screen, so that its data's arrival does not draw the title bar again. @param {{ segment: Segment }} props */
 function Contents({ segment }) {
-  const contents = useContent('catalog', readSegment, segment);
+  const contents = useSegment(segment);
   const own = useOwnReciters();
   return (
     <Loaded query={contents}>
@@ -54,7 +53,7 @@ function Contents({ segment }) {
 
 /**
  * Reciters, collections or tracks: the first level that offers a choice.
- * @param {Awaited<ReturnType<typeof readSegment>> & { own: ReturnType<typeof useOwnReciters> }} props
+ * @param {Listed & { own: ReturnType<typeof useOwnReciters> }} props
  */
 function SegmentList({ collections, only, own }) {
   const t = useStringsOf(listenStrings);
@@ -66,7 +65,7 @@ function SegmentList({ collections, only, own }) {
   return <CollectionList key={kind} collections={collections} title={isByOne ? speaker : undefined} />;
 }
 
-/** Always by speaker, even if there is one. @param {Awaited<ReturnType<typeof readSegment>>} props */
+/** Always by speaker, even if there is one. @param {Listed} props */
 function Sermons({ collections }) {
   const t = useStringsOf(listenStrings).sermons;
   if (collections.length > 0) return <SpeakerList collections={collections} />;

@@ -12,7 +12,6 @@ import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { quranStrings } from '../../utils/quran/strings';
-import { useReadAhead } from '../../utils/quran/useReadAhead';
 import { meStrings } from '../../utils/settings/strings/me';
 import { ClearDataSheet } from './ClearDataSheet';
 import { OnlineSearchRow } from './OnlineSearchRow';
@@ -23,7 +22,6 @@ export function MeScreen() {
   const t = useStringsOf(meStrings);
   // The top of the page is painted first.
   const isSettled = useDeferredValue(true, false);
-  useReadAhead();
   return (
     <Screen title={t.tabs.me} scrolls>
       <LinkRow to="Favourites" title={t.favourite.title} icon="heart-outline" />

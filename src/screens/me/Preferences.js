@@ -7,6 +7,7 @@ import { toHijri } from '../../utils/calendar/rules/hijri';
 import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { useToday } from '../../utils/core/hooks/useToday';
 import { localDate } from '../../utils/core/rules/dayKeys';
+import { usePlainText } from '../../utils/quran/hooks';
 import { meStrings } from '../../utils/settings/strings/me';
 import { Preference } from './Preference';
 
@@ -16,6 +17,7 @@ export function Preferences() {
   const { settings, changeSettings } = useServices();
   const { fontSize, theme, digits, hijriOffset } = useStore(settings);
   const hijri = toHijri(localDate(useToday()), hijriOffset);
+  usePlainText();
   return (
     <>
       <Preference label={t.me.fontSize} below={<Basmala size={fontSize} style={styles.sample} />}>

@@ -7,10 +7,10 @@ import { Icon } from '../../components/ui/Icon';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { createPlayer } from '../../utils/audio/player';
+import { usePlayer } from '../../utils/audio/hooks/player';
 import { SLEEP_MINUTES } from '../../utils/audio/rules/playback';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 
 /** @typedef {import('../../utils/audio/nowPlaying').Playback} Playback */
 
@@ -18,7 +18,7 @@ import { useService, useServices, useStringsOf } from '../../utils/core/hooks/se
 export function Options({ playback: { speed, repeatsTrack, sleepAt } }) {
   const styles = useStyles();
   const t = useStringsOf(playerStrings);
-  const player = useService(createPlayer);
+  const player = usePlayer();
   const [isChoosingSleep, setChoosingSleep] = useState(false);
   const minutesLeft = useMinutesUntil(sleepAt);
   const sleep = sleepAt === 'trackEnd' ? t.sleepAtTrackEnd : minutesLeft > 0 && t.sleepAfter(minutesLeft);

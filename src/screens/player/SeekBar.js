@@ -2,12 +2,10 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { row, TARGET, themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
-import { useProgress } from '../../utils/audio/hooks/player';
-import { createNowPlaying } from '../../utils/audio/nowPlaying';
-import { createPlayer } from '../../utils/audio/player';
+import { useNowPlaying, usePlayer, useProgress } from '../../utils/audio/hooks/player';
 import { SKIP_SEC } from '../../utils/audio/rules/playback';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { useService, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 
 /** @typedef {import('react-native').GestureResponderEvent} Touch */
 
@@ -29,7 +27,7 @@ const KEY_SKIPS = {
 export function SeekBar() {
   const styles = useStyles();
   const t = useStringsOf(playerStrings);
-  const player = useService(createPlayer);
+  const player = usePlayer();
   const { position: played, duration } = useProgress();
   const [dragged, setDragged] = useState(/** @type {number | null} */ (null));
   const frame = useRef({ left: 0, width: 1 });
@@ -37,7 +35,7 @@ export function SeekBar() {
   // A screen reader says each new value of a focused slider, so under the keyboard's focus only a move gives one.
   const [held, setHeld] = useState(/** @type {number | null} */ (null));
   const spoken = Math.min(held ?? played, duration);
-  const { progress } = useService(createNowPlaying);
+  const { progress } = useNowPlaying();
 
   /** @param {number} seconds */
   function seek(seconds) {

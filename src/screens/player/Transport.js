@@ -5,10 +5,10 @@ import { IconButton } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { createPlayer } from '../../utils/audio/player';
+import { usePlayer } from '../../utils/audio/hooks/player';
 import { neighbour, SKIP_SEC } from '../../utils/audio/rules/playback';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { useService, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 
 /**
  * Time runs leftwards, so "previous" and "next" wear each other's icons.
@@ -16,7 +16,7 @@ import { useService, useStringsOf } from '../../utils/core/hooks/services';
  */
 export function Transport({ playback }) {
   const t = useStringsOf(playerStrings);
-  const player = useService(createPlayer);
+  const player = usePlayer();
   return (
     <View style={styles.transport}>
       <IconButton repeats icon="skip-next" label={t.previous} onPress={player.previous} />
@@ -36,7 +36,7 @@ export function Transport({ playback }) {
 
 /** @param {{ seconds: number, label: string }} props */
 function Skip({ seconds, label }) {
-  const player = useService(createPlayer);
+  const player = usePlayer();
   return (
     <Touchable repeats aria-label={label} onPress={() => player.skip(seconds)} style={centered}>
       <View style={seconds > 0 && styles.mirrored}>

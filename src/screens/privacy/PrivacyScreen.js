@@ -3,9 +3,9 @@ import { space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
-import { createAds } from '../../utils/ads/service';
+import { useAds } from '../../utils/ads/hooks';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { hasAds } from '../../utils/platform/ads';
 import { config } from '../../utils/platform/config';
 import { meStrings } from '../../utils/settings/strings/me';
@@ -37,7 +37,7 @@ export function PrivacyScreen() {
 function ConsentButton() {
   const { reportAs } = useServices();
   const t = useStringsOf(privacyStrings);
-  const ads = useService(createAds);
+  const ads = useAds();
   const change = () => ads.changeConsent().catch(reportAs('change the consent', t.consentFailed));
   return useStore(ads.consent).canChange && <Button kind="outlined" label={t.changeConsent} onPress={change} />;
 }

@@ -4,8 +4,8 @@ import { Text } from '../../components/ui/Text';
 import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { Spoken } from '../../utils/platform/Spoken';
 import { quizStrings } from '../../utils/quiz/strings';
+import { usePlainText } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
-import { usePlainText } from '../../utils/quran/usePlainText';
 
 // One width for every word, so that the gap does not give its length away.
 const GAP = `${'\u00a0'.repeat(7)}؟${'\u00a0'.repeat(7)}`;

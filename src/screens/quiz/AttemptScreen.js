@@ -3,9 +3,8 @@ import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useDateAndTime } from '../../utils/calendar/hooks';
-import { useUserData } from '../../utils/core/hooks/queries';
 import { useStringsOf } from '../../utils/core/hooks/services';
-import { QUIZ, readAttempt } from '../../utils/quiz/sql';
+import { useAttempt } from '../../utils/quiz/hooks';
 import { quizStrings } from '../../utils/quiz/strings';
 import { quranStrings } from '../../utils/quran/strings';
 import { Result } from './Result';
@@ -15,9 +14,9 @@ export function AttemptScreen({ navigation, route }) {
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const dateAndTime = useDateAndTime();
-  const query = useUserData(QUIZ, readAttempt, route.params.id);
-  if (query.value === null) return <NotFound />;
-  const subtitle = query.value && shared.surahTitle(query.value.attempt.surah);
+  const query = useAttempt(route.params.id);
+  if (query.data === null) return <NotFound />;
+  const subtitle = query.data && shared.surahTitle(query.data.attempt.surah);
   return (
     <Screen title={t.result} subtitle={subtitle} onBack={navigation.goBack} scrolls>
       <Loaded query={query} inline>

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { CUT, isCut } from '../../utils/quiz/rules/questions';
 import { quizStrings } from '../../utils/quiz/strings';
-import { usePlainText } from '../../utils/quran/usePlainText';
+import { usePlainText } from '../../utils/quran/hooks';
 
 const OPENING_SCALE = 0.8;
 

@@ -1,10 +1,10 @@
-import { PagedRecords } from '../../components/ui/PagedRecords';
+import { QueryList } from '../../components/ui/QueryList';
 import { RecordRow } from '../../components/ui/RecordRow';
 import { Screen } from '../../components/ui/Screen';
 import { useDateAndTime } from '../../utils/calendar/hooks';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
-import { QUIZ, listAttempts } from '../../utils/quiz/sql';
+import { useAttempts } from '../../utils/quiz/hooks';
 import { quizStrings } from '../../utils/quiz/strings';
 import { quranStrings } from '../../utils/quran/strings';
 
@@ -13,9 +13,8 @@ export function HistoryScreen() {
   const t = useStringsOf(quizStrings);
   return (
     <Screen title={t.history} onBack={navigation.goBack}>
-      <PagedRecords
-        topic={QUIZ}
-        read={listAttempts}
+      <QueryList
+        query={useAttempts()}
         empty={{ icon: 'history', title: t.noHistory, help: t.noHistoryHelp }}
         Row={AttemptRow}
         rowHeight={90}
@@ -24,7 +23,7 @@ export function HistoryScreen() {
   );
 }
 
-/** @param {{ item: Awaited<ReturnType<typeof listAttempts>>[number] }} props */
+/** @param {{ item: NonNullable<ReturnType<typeof useAttempts>['data']>[number] }} props */
 function AttemptRow({ item: attempt }) {
   const navigation = useAppNavigation();
   const shared = useStringsOf(quranStrings);

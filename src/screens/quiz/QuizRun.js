@@ -9,12 +9,11 @@ import { Screen } from '../../components/ui/Screen';
 import { LiveText, Text } from '../../components/ui/Text';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { recordMistake, recordRightAnswer, saveAttempt } from '../../utils/quiz/sql';
+import { useSaveAnswers } from '../../utils/quiz/hooks';
 import { quizStrings } from '../../utils/quiz/strings';
 import { quranStrings } from '../../utils/quran/strings';
 import { QuestionView } from './QuestionView';
 import { Result } from './Result';
-import { useSaveAnswers } from './useSaveAnswers';
 
 /** @typedef {import('../../utils/quiz/rules/quiz').Asked} Asked */
 /** @typedef {import('../../utils/quiz/rules/questions').Question} Question */
@@ -59,10 +58,8 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
     setChosen(choice);
     setMistakes(all);
     const score = { total, correct: total - all.length, createdAt: moment.getTime() };
-    save(async (db) => {
-      await (isRight ? recordRightAnswer : recordMistake)(db, asked, moment);
-      if (isLast && scope) await saveAttempt(db, { ...scope, ...score, id: newId() }, all);
-    });
+    const finished = isLast && scope ? { attempt: { ...scope, ...score, id: newId() }, mistakes: all } : undefined;
+    save({ asked, isRight, moment, finished });
   }
 
   function next() {

@@ -13,7 +13,7 @@ export function QuizScreen() {
   /** @type {import('./Setup').Start} */
   async function start(items, scope) {
     const surahs = [...new Set(items.flatMap(({ surah }) => surahsNeededFor(surah)))];
-    const load = async (/** @type {number} */ surah) => [surah, quran.peek(surah) ?? (await quran.load(surah))];
+    const load = async (/** @type {number} */ surah) => [surah, await quran.load(surah)];
     const texts = Object.fromEntries(await Promise.all(surahs.map(load)));
     const ask = createExaminer(texts, random);
     const first = ask(items[0]);

@@ -1,12 +1,11 @@
 import { IconButton } from '../../components/ui/Button';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
-import { useUserData } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { useTodayKey } from '../../utils/core/hooks/useTodayKey';
+import { useDueMistakes, useOverview } from '../../utils/quiz/hooks';
 import { drawItems } from '../../utils/quiz/rules/quiz';
-import { listDueMistakes, QUIZ, readOverview } from '../../utils/quiz/sql';
 import { quizStrings } from '../../utils/quiz/strings';
 import { quranStrings } from '../../utils/quran/strings';
 import { ReviewCard } from './ReviewCard';
@@ -18,17 +17,14 @@ import { firstDraft, SetupForm } from './SetupForm';
 /** @param {{ draft: Draft | null, onChange: (draft: Draft) => void, onStart: Start }} props */
 export function Setup({ draft, onChange, onStart }) {
   const navigation = useAppNavigation();
-  const { user, place, reportAs, random } = useServices();
+  const { place, reportAs, random } = useServices();
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const today = useTodayKey();
-  const overview = useUserData(QUIZ, readOverview, today);
+  const overview = useOverview(today);
+  const readDue = useDueMistakes();
   const reportFailure = reportAs('start a test', shared.reader.failed);
-  const startReview = () =>
-    user
-      .read((db) => listDueMistakes(db, today))
-      .then(onStart)
-      .catch(reportFailure);
+  const startReview = () => readDue(today).then(onStart).catch(reportFailure);
 
   return (
     <Screen

@@ -12,10 +12,9 @@ import { useStringsOf } from '../../utils/core/hooks/services';
 import { prepareSurah } from '../../utils/quiz/rules/questions';
 import { mostQuestions, QUESTION_COUNTS, rangeProblem } from '../../utils/quiz/rules/quiz';
 import { quizStrings } from '../../utils/quiz/strings';
-import { useSurahText } from '../../utils/quran/hooks';
+import { usePlainText, useSurahText } from '../../utils/quran/hooks';
 import { getSurah } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
-import { usePlainText } from '../../utils/quran/usePlainText';
 import { SurahSheet } from './SurahSheet';
 
 /** @typedef {import('../../utils/quiz/rules/quiz').Scope} Scope */

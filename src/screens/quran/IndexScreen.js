@@ -10,7 +10,6 @@ import { useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
 import { useOpenReader } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
-import { useReadAhead } from '../../utils/quran/useReadAhead';
 import { GoToSheet } from './GoToSheet';
 import { JuzList, SurahList } from './lists';
 
@@ -25,7 +24,6 @@ export function IndexScreen() {
   const [isGoToOpen, setGoToOpen] = useState(false);
   const isCrowded = useFontScale() > LARGE_TEXT;
   const goTo = { label: t.goTo.short, onPress: () => setGoToOpen(true) };
-  useReadAhead();
   return (
     <Screen
       title={t.index.title}

@@ -7,15 +7,10 @@ import { ErrorText } from '../../components/ui/Field';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
+import { useListeningChoices, useRecitation } from '../../utils/audio/hooks/ayah';
 import { useLazyPlayer } from '../../utils/audio/hooks/player';
-import { DEFAULT_RECORDING_ID } from '../../utils/audio/rules/track';
-import { PLAYER_PREFERENCES, putPreference, readPreferences } from '../../utils/audio/sql/playback';
-import { readRecitation } from '../../utils/audio/sql/queues';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { createTimings } from '../../utils/audio/timings';
-import { useQuery, useUserData } from '../../utils/core/hooks/queries';
-import { useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { useOfflineRecordings } from '../../utils/downloads/hooks';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { AyahTafsir } from './AyahTafsir';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
@@ -26,40 +21,24 @@ import { AyahTafsir } from './AyahTafsir';
  * @param {{ ayah: AyahRef, onRepeat: (recitation: Queued) => void, onDone: () => void }} props
  */
 export function AyahAudio({ ayah, onRepeat, onDone }) {
-  const { content, get, user, reportFailedSave } = useServices();
   const t = useStringsOf(playerStrings);
   const player = useLazyPlayer();
   const [isChoosing, setChoosing] = useState(false);
-  const stored = useUserData(PLAYER_PREFERENCES, readPreferences);
-  const preferences = stored.error ? {} : stored.value;
-  const chosenId = preferences && (preferences.recording ?? null);
-  const playable = useOfflineRecordings(ayah.surah);
-  const standInId = playable?.includes(chosenId ?? DEFAULT_RECORDING_ID) ? undefined : playable?.[0];
-  const recordingId = chosenId === undefined ? undefined : (standInId ?? chosenId);
-  const found = useQuery(`${recordingId} ${ayah.surah}`, async () =>
-    recordingId === undefined ? null : content.read('catalog', (db) => readRecitation(db, recordingId, ayah.surah)),
-  );
-  const recitation = found.value;
-  // For someone who only reads, opening an ayah must not reach the network: their first tap finds out instead.
-  const isUntimed = useQuery(`${recitation?.track.id} ${playable}`, async () =>
-    Boolean(recitation && recordingId && !(await get(createTimings).load(recitation.track))),
-  ).value;
+  const { recordingId, tafsirId, prefer } = useListeningChoices();
+  const { recitation, error, isUntimed, isStandIn } = useRecitation(recordingId, ayah.surah);
 
   /** @type {(queued: Queued | null | undefined, cue?: import('../../utils/audio/player').Cue) => void} */
   function play(queued, cue) {
     if (queued) player().play(queued.track, { queue: queued.queue, ...cue });
     onDone();
   }
-  /** @type {(name: 'recording' | 'tafsir', id: string) => unknown} */
-  const prefer = (name, id) =>
-    user.write(PLAYER_PREFERENCES, (db) => putPreference(db, name, id)).catch(reportFailedSave);
   /** @param {{ id: string }} recording */
   function choose({ id }) {
     setChoosing(false);
     prefer('recording', id);
   }
 
-  if (found.error) return <ErrorText>{t.noCatalog}</ErrorText>;
+  if (error) return <ErrorText>{t.noCatalog}</ErrorText>;
   const speaker = recitation?.track.speaker ?? '\u00a0';
   return (
     <>
@@ -71,7 +50,7 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
         trailing={<Icon name="chevron-left" color="muted" />}
         onPress={() => setChoosing(true)}
       />
-      {standInId && <Text variant="caption">{t.standIn}</Text>}
+      {isStandIn && <Text variant="caption">{t.standIn}</Text>}
       <View style={styles.buttons}>
         <Button
           grow
@@ -94,7 +73,7 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
       {isUntimed && <Text variant="caption">{t.untimed}</Text>}
       <AyahTafsir
         ayah={ayah}
-        chosenId={preferences && (preferences.tafsir ?? null)}
+        chosenId={tafsirId}
         onChoose={(id) => prefer('tafsir', id)}
         onPlay={(queued) => play(queued, { isIrreplaceable: true })}
       />

@@ -8,9 +8,9 @@ import { usePlayback } from '../../utils/audio/hooks/player';
 import { useBookmarkAt } from '../../utils/bookmarks/hooks';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { skippedByTab } from '../../utils/platform/focus';
+import { usePlainText } from '../../utils/quran/hooks';
 import { isSajda } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
-import { usePlainText } from '../../utils/quran/usePlainText';
 import { useHiddenAyah } from './hiddenAyahs';
 import { SajdaMark } from './marks';
 

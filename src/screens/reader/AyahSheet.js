@@ -14,7 +14,7 @@ import { logged } from '../../utils/core/log';
 import { cleanNote } from '../../utils/core/rules/note';
 import { moveFocus } from '../../utils/platform/focus';
 import { copyText, shareText } from '../../utils/platform/sharing';
-import { readerParams } from '../../utils/quran/hooks';
+import { readerParams, useSurahText } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
 import { AyahAudio } from './AyahAudio';
 import { NoteForm } from './NoteForm';
@@ -25,6 +25,7 @@ export function AyahSheet({ ayah, isOverTafsir, onClose }) {
   const navigation = useAppNavigation();
   const { bookmarks, notice, quran, explainFailedSave } = useServices();
   const t = useStringsOf(quranStrings);
+  const text = useSurahText(ayah.surah).ayahs?.[ayah.ayah - 1];
   const bookmark = useBookmarkAt(ayah);
   const removeBookmark = useRemoveBookmark();
   const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard'} */ ('actions'));
@@ -70,7 +71,7 @@ export function AyahSheet({ ayah, isOverTafsir, onClose }) {
     <Sheet title={t.reference(ayah)} onClose={hasUnsavedNote ? () => setStep('discard') : onClose}>
       {isAtActions ? (
         <>
-          <AyahExcerpt at={ayah} size={22} />
+          <AyahExcerpt at={ayah} text={text} size={22} />
           {savedNote !== '' && <Text color="muted">{savedNote}</Text>}
           <Button icon="bookmark-outline" label={bookmark ? t.bookmarks.edit : t.bookmarks.add} onPress={writeNote} />
           <View style={styles.pair}>

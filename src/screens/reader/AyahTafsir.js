@@ -6,10 +6,9 @@ import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
-import { readTafsir } from '../../utils/audio/sql/queues';
+import { useAudioTafsir } from '../../utils/audio/hooks/ayah';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { useContentQuery } from '../../utils/core/hooks/queries';
-import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 
 /**
  * Plays the chosen audio tafsir of an ayah, and changes that choice.
@@ -19,12 +18,9 @@ import { useServices, useStringsOf } from '../../utils/core/hooks/services';
  * }} props `chosenId` is undefined while it loads.
  */
 export function AyahTafsir({ ayah, chosenId, onChoose, onPlay }) {
-  const { content } = useServices();
   const t = useStringsOf(playerStrings).tafsir;
   const [isChoosing, setChoosing] = useState(false);
-  const found = useContentQuery(`${chosenId} ${ayah.surah}:${ayah.ayah}`, async () =>
-    chosenId === undefined ? null : content.read('catalog', (db) => readTafsir(db, ayah, chosenId)),
-  ).value;
+  const found = useAudioTafsir(ayah, chosenId);
   const { works = [], chosen, queued } = found ?? {};
   if (found && !chosen) return null;
 

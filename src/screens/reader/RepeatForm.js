@@ -4,10 +4,10 @@ import { row, space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Stepper } from '../../components/ui/Stepper';
 import { Text } from '../../components/ui/Text';
-import { createPlayer } from '../../utils/audio/player';
+import { usePlayer } from '../../utils/audio/hooks/player';
 import { REPEAT_TIMES } from '../../utils/audio/rules/playback';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { useService, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { getSurah } from '../../utils/quran/rules/quran';
 
 const USUAL_TIMES = 3;
@@ -20,7 +20,7 @@ const USUAL_TIMES = 3;
  */
 export function RepeatForm({ ayah: { surah, ayah }, recitation: { track, queue }, onDone }) {
   const t = useStringsOf(playerStrings).repeat;
-  const player = useService(createPlayer);
+  const player = usePlayer();
   const [repeat, setRepeat] = useState({ from: ayah, to: ayah, times: USUAL_TIMES });
   const { from, to, times } = repeat;
   const ayahs = { min: 1, max: getSurah(surah).ayahCount, step: 1 };

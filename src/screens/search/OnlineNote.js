@@ -17,7 +17,7 @@ const ICONS = /** @type {const} */ ({
 
 /**
  * It keeps its height in every state, so that the results below it stay still.
- * @param {{ status: import('./useOnlineSearch').OnlineStatus, onAsk: () => void }} props
+ * @param {{ status: import('../../utils/search/hooks/useOnlineSearch').OnlineStatus, onAsk: () => void }} props
  */
 export function OnlineNote({ status, onAsk }) {
   const styles = useStyles();

@@ -7,11 +7,10 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { VideoRow } from '../../components/video/VideoRow';
 import { useStringsOf } from '../../utils/core/hooks/services';
+import { useVisitItem } from '../../utils/library/hooks/useVisitItem';
 import { libraryStrings } from '../../utils/library/strings';
-import { useVisitItem } from '../../utils/library/useVisitItem';
-import { useOpenReader } from '../../utils/quran/hooks';
+import { useOpenReader, usePlainText } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
-import { usePlainText } from '../../utils/quran/usePlainText';
 
 const AYAH_SIZE = 21;
 

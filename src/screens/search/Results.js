@@ -11,18 +11,18 @@ import { useStringsOf } from '../../utils/core/hooks/services';
 import { listProps } from '../../utils/platform/shell';
 import { useOpenReader } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
+import { useMerged } from '../../utils/search/hooks/useMerged';
+import { useOutcome } from '../../utils/search/hooks/useOutcome';
 import { searchStrings } from '../../utils/search/strings/search';
 import { Advice } from './Advice';
 import { GroupFilter } from './GroupFilter';
 import { GroupHeading } from './GroupHeading';
 import { ResultRow } from './ResultRow';
-import { useMerged } from './useMerged';
-import { useOutcome } from './useOutcome';
 import { WholeGroup } from './WholeGroup';
 
 /** @typedef {import('../../utils/search/online').ShownGroup} ShownGroup */
 
-/** @param {{ query: import('../../utils/search/sql/sources').Searchable, hits?: import('./useMerged').Hits }} props */
+/** @param {{ query: import('../../utils/search/sql/sources').Searchable, hits?: import('../../utils/search/hooks/useMerged').Hits }} props */
 export function Results({ query, hits }) {
   const t = useStringsOf(searchStrings);
   const { outcome: local, retry } = useOutcome(query);

@@ -5,18 +5,18 @@ import { IconButton } from '../../components/ui/Button';
 import { FilterBox } from '../../components/ui/FilterBox';
 import { Screen } from '../../components/ui/Screen';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
 import { useOpenReader } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
+import { useOnlineSearch } from '../../utils/search/hooks/useOnlineSearch';
+import { useSearch } from '../../utils/search/hooks/useOutcome';
 import { isSearchable, parseQuery } from '../../utils/search/rules/query';
-import { createSearch } from '../../utils/search/service';
 import { searchStrings } from '../../utils/search/strings/search';
 import { Advice } from './Advice';
 import { OnlineNote } from './OnlineNote';
 import { Results } from './Results';
 import { useLinkedText } from './useLinkedText';
-import { useOnlineSearch } from './useOnlineSearch';
 
 /** @param {{ route: { params?: { q?: string } } }} props */
 export function SearchScreen({ route }) {
@@ -24,7 +24,7 @@ export function SearchScreen({ route }) {
   const openReader = useOpenReader();
   const { back } = useStrings();
   const t = useStringsOf(searchStrings);
-  const search = useService(createSearch);
+  const search = useSearch();
   useEffect(() => void search.prepare(), [search]);
 
   const { text, setText } = useLinkedText(String(route.params?.q ?? ''));

@@ -3,10 +3,10 @@ import { space } from '../../components/theme';
 import { List } from '../../components/ui/List';
 import { Failure, Loading } from '../../components/ui/Message';
 import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { usePages } from '../../utils/search/hooks/usePages';
 import { searchStrings } from '../../utils/search/strings/search';
 import { GroupHeading } from './GroupHeading';
 import { ResultRow } from './ResultRow';
-import { usePages } from './usePages';
 
 /** @typedef {import('react').ReactNode} ReactNode */
 
@@ -21,7 +21,7 @@ export function WholeGroup({ group, lead, failure }) {
   const t = useStringsOf(searchStrings);
   const { results, page, loadMore } = usePages(group);
   const more = page.error ? (
-    <Failure inline title={t.failed} help={shared.loadFailedHelp} onRetry={page.reload} />
+    <Failure inline title={t.failed} help={shared.loadFailedHelp} onRetry={page.refetch} />
   ) : (
     <View style={styles.more}>
       <Loading />

@@ -4,18 +4,16 @@ import { FontSizeButton } from '../../components/settings/FontSizeButton';
 import { Loaded } from '../../components/ui/Loaded';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
-import { useContentQuery } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useTafsir } from '../../utils/library/hooks/texts';
 import { joinMarked } from '../../utils/library/rules/markedText';
-import { readTafsir } from '../../utils/library/sql/texts';
 import { libraryStrings } from '../../utils/library/strings';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { readerParams } from '../../utils/quran/hooks';
 import { parseAyahRef } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
 import { PageBar } from '../library/PageBar';
-import { useShownPage } from '../library/useShownPage';
 import { AyahSheet } from '../reader/AyahSheet';
 import { TafsirText } from './TafsirText';
 
@@ -44,25 +42,26 @@ function asItem({ span, items }, at, title) {
   return { ...items[at.ayah - span.first], title, body: text, marks: { body: marks }, remark };
 }
 
+/**
+ * @param {NonNullable<ReturnType<typeof useTafsir>['data']>} found
+ * @param {(span: import('../../utils/library/rules/markedText').Span) => string} titleOf
+ */
+function pageOf({ at, passage, ayahs }, titleOf) {
+  const span = passage?.span ?? { surah: at.surah, first: at.ayah, last: at.ayah };
+  const item = passage && asItem(passage, at, titleOf(span));
+  return { at, span, ayahs, item, previous: passage?.previous, next: passage?.next };
+}
+
 /** @param {{ address: AyahRef }} props */
 function Tafsir({ address }) {
   const navigation = useAppNavigation();
-  const { content, quran } = useServices();
   const { surahTitle } = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings);
   const [openAyah, setOpenAyah] = useState(/** @type {AyahRef | null} */ (null));
   useFocusEffect(keepScreenAwake);
 
-  const query = useContentQuery(JSON.stringify(address), async () => {
-    const [passage, ayahs] = await Promise.all([
-      content.read('library', (db) => readTafsir(db, address)),
-      quran.load(address.surah),
-    ]);
-    const span = passage?.span ?? { surah: address.surah, first: address.ayah, last: address.ayah };
-    const item = passage && asItem(passage, address, t.tafsir.span(span));
-    return { at: address, span, ayahs, item, previous: passage?.previous, next: passage?.next };
-  });
-  const page = useShownPage(query);
+  const query = useTafsir(address);
+  const page = query.data && pageOf(query.data, t.tafsir.span);
   /** @param {AyahRef | null} [other] */
   const turnTo = (other) => (other ? () => navigation.setParams(readerParams(other)) : undefined);
 
@@ -83,7 +82,7 @@ function Tafsir({ address }) {
         )
       }
     >
-      <Loaded query={{ ...query, value: page }}>
+      <Loaded query={{ ...query, data: page }}>
         {({ at, span, ayahs, item }) => (
           <TafsirText key={JSON.stringify(span)} {...{ at, span, ayahs, item }} onOpenAyah={setOpenAyah} />
         )}

@@ -9,9 +9,8 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { ayahsIn } from '../../utils/library/rules/markedText';
 import { libraryStrings } from '../../utils/library/strings';
-import { useOpenReader } from '../../utils/quran/hooks';
+import { useOpenReader, usePlainText } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
-import { usePlainText } from '../../utils/quran/usePlainText';
 import { Blocks } from '../library/Blocks';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */

@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
 import { Button } from '../../components/ui/Button';
-import { useContent, useUserData } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useActs, useGardenEntry } from '../../utils/garden/hooks';
 import { actOfPhrase, entryOfSession } from '../../utils/garden/rules';
-import { findEntry, listActs, PARADISE } from '../../utils/garden/sql';
-import { createTasbih } from '../../utils/tasbih/service';
+import { useSession, useTasbih } from '../../utils/tasbih/hooks';
 import { tasbihStrings } from '../../utils/tasbih/strings';
-import { useSession } from './useSession';
 
 /**
  * Offers to log a complete session in the garden, if its phrase is one of the acts.
@@ -16,10 +14,10 @@ import { useSession } from './useSession';
 export function GardenOffer({ phrase }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
-  const { current, sendToGarden } = useService(createTasbih);
+  const { current, sendToGarden } = useTasbih();
   const id = useSession((session) => session.id) ?? '';
-  const acts = useContent('catalog', listActs).value;
-  const sent = useUserData(PARADISE, findEntry, id).value;
+  const acts = useActs().data;
+  const sent = useGardenEntry(id);
   const match = useMemo(() => acts && actOfPhrase(acts, phrase), [acts, phrase]);
   // Not the count itself, so that a tap does not draw this again.
   const isAllSent = useSession(({ count }) => count * (match?.unitsPerSaying ?? 0) <= (sent?.units ?? 0));

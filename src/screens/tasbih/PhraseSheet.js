@@ -5,11 +5,10 @@ import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
-import { useUserData } from '../../utils/core/hooks/queries';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { cleanLine, typedLength, wordsKey } from '../../utils/core/rules/note';
+import { useRecentPhrases } from '../../utils/tasbih/hooks';
 import { MAX_PHRASE_LENGTH } from '../../utils/tasbih/rules/session';
-import { listRecentPhrases, TASBIH } from '../../utils/tasbih/sql';
 import { PHRASES, tasbihStrings } from '../../utils/tasbih/strings';
 
 const OWN_PHRASES_SHOWN = 5;
@@ -22,7 +21,7 @@ const OWN_PHRASES_SHOWN = 5;
  */
 export function PhraseSheet({ phrase, warning, draft, onDraft, onChoose, onClose }) {
   const t = useStringsOf(tasbihStrings);
-  const recent = useUserData(TASBIH, listRecentPhrases).value ?? [];
+  const recent = useRecentPhrases() ?? [];
   const own = recent.map((row) => row.phrase).filter((used) => !PHRASES.includes(used));
   const typed = cleanLine(draft);
   const length = typedLength(typed);

@@ -4,13 +4,12 @@ import { centered, RADIUS, space, themedStyles, useColors } from '../../componen
 import { starPath } from '../../components/theme/star';
 import { ProgressRing } from '../../components/ui/ProgressRing';
 import { LiveText, Text } from '../../components/ui/Text';
-import { useService, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { takeTap } from '../../utils/core/taps';
 import { useFontScale } from '../../utils/platform/access';
 import { Path } from '../../utils/platform/shapes';
-import { createTasbih } from '../../utils/tasbih/service';
+import { useSession, useTasbih } from '../../utils/tasbih/hooks';
 import { tasbihStrings } from '../../utils/tasbih/strings';
-import { useSession } from './useSession';
 
 /** @typedef {{ target: number, isDone: boolean }} Props */
 
@@ -24,7 +23,7 @@ const INNER_STAR = starPath(50, 50, 40.5);
 export function TapArea({ target, isDone }) {
   const styles = useStyles();
   const t = useStringsOf(tasbihStrings);
-  const { tap } = useService(createTasbih);
+  const { tap } = useTasbih();
   return (
     <Pressable
       testID="tasbih-tap"

@@ -1,17 +1,15 @@
 import { createContext, use, useDeferredValue } from 'react';
 import { IconButton } from '../../components/ui/Button';
-import { PagedRecords } from '../../components/ui/PagedRecords';
+import { QueryList } from '../../components/ui/QueryList';
 import { RecordRow } from '../../components/ui/RecordRow';
 import { Screen } from '../../components/ui/Screen';
 import { useDateAndTime } from '../../utils/calendar/hooks';
-import { useContent } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useActs } from '../../utils/garden/hooks';
 import { entryOfSession } from '../../utils/garden/rules';
-import { listActs } from '../../utils/garden/sql';
+import { usePastSessions, useTasbih } from '../../utils/tasbih/hooks';
 import { isComplete } from '../../utils/tasbih/rules/session';
-import { createTasbih } from '../../utils/tasbih/service';
-import { listSessions, TASBIH } from '../../utils/tasbih/sql';
 import { tasbihStrings } from '../../utils/tasbih/strings';
 
 /** @typedef {import('../../utils/tasbih/sql').PastSession} PastSession */
@@ -23,10 +21,9 @@ export function TasbihHistoryScreen() {
   const t = useStringsOf(tasbihStrings);
   return (
     <Screen title={t.history} onBack={navigation.goBack}>
-      <Acts value={useContent('catalog', listActs).value}>
-        <PagedRecords
-          topic={TASBIH}
-          read={listSessions}
+      <Acts value={useActs().data}>
+        <QueryList
+          query={usePastSessions()}
           empty={{ icon: 'history', title: t.noHistory, help: t.noHistoryHelp }}
           Row={SessionRow}
           rowHeight={70}
@@ -61,7 +58,7 @@ function SessionRow({ item: session }) {
 /** @param {{ session: PastSession, name: string }} props */
 function SendToGarden({ session, name }) {
   const t = useStringsOf(tasbihStrings);
-  const { sendToGarden } = useService(createTasbih);
+  const { sendToGarden } = useTasbih();
   const acts = use(Acts);
   const entry = acts && entryOfSession(acts, session);
   if (!entry || entry.units <= (session.gardenUnits ?? 0)) return null;
@@ -74,7 +71,7 @@ function Resume({ session, name }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
   const { reportFailedSave } = useServices();
-  const tasbih = useService(createTasbih);
+  const tasbih = useTasbih();
   const resume = () => tasbih.resume(session).then(() => navigation.popTo('Tasbih'), reportFailedSave);
   return <IconButton icon="play" label={`${t.resume}: ${name}`} onPress={resume} />;
 }

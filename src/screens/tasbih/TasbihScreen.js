@@ -10,26 +10,21 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
-import { useQuery } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
-import { EVERYTHING } from '../../utils/storage/userData';
+import { useCounterReady, useSession, useTasbih } from '../../utils/tasbih/hooks';
 import { isComplete } from '../../utils/tasbih/rules/session';
-import { createTasbih } from '../../utils/tasbih/service';
 import { tasbihStrings } from '../../utils/tasbih/strings';
 import { GardenOffer } from './GardenOffer';
 import { PhraseSheet } from './PhraseSheet';
 import { TapArea } from './TapArea';
 import { TargetSheet } from './TargetSheet';
-import { useSession } from './useSession';
 
 export function TasbihScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
-  const { user } = useServices();
-  const loading = useQuery('tasbih', useService(createTasbih).load, (reload) => user.watch(EVERYTHING, reload));
-  const isReady = useSession(Boolean);
+  const ready = useCounterReady();
   useFocusEffect(keepScreenAwake);
   return (
     <Screen
@@ -37,14 +32,14 @@ export function TasbihScreen() {
       onBack={navigation.goBack}
       actions={<IconButton icon="history" label={t.history} onPress={() => navigation.navigate('TasbihHistory')} />}
     >
-      <Loaded query={{ ...loading, value: isReady || undefined }}>{() => <Counter />}</Loaded>
+      <Loaded query={ready}>{() => <Counter />}</Loaded>
     </Screen>
   );
 }
 
 const Counter = memo(function Counter() {
   const t = useStringsOf(tasbihStrings);
-  const tasbih = useService(createTasbih);
+  const tasbih = useTasbih();
   const bottom = useFootInset();
   const [sheet, setSheet] = useState(/** @type {'phrase' | 'target' | 'reset' | null} */ (null));
   const [draft, setDraft] = useState('');

@@ -2,12 +2,10 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Loading, Message } from '../../components/ui/Message';
 import { isDeadAddress } from '../../utils/audio/deadAddress';
-import { useLazyPlayer, useRemembered } from '../../utils/audio/hooks/player';
-import { createNowPlaying, wantsSound } from '../../utils/audio/nowPlaying';
-import { createPlayerMemory } from '../../utils/audio/playerMemory';
+import { useLazyPlayer, useNowPlaying, usePlayerMemory, useRemembered } from '../../utils/audio/hooks/player';
+import { wantsSound } from '../../utils/audio/nowPlaying';
 import { mediaAddress } from '../../utils/core/backend';
-import { useService, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
-import { createNetwork } from '../../utils/core/network';
+import { useNetwork, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { VideoSurface } from '../../utils/platform/video';
 import { watchStrings } from '../../utils/video/strings';
 import { usePlaceKeeper } from './usePlaceKeeper';
@@ -20,8 +18,8 @@ const LONGEST_WAIT_MS = 20_000;
 export function Stream({ video }) {
   const t = useStringsOf(watchStrings);
   const { retry } = useStrings();
-  const network = useService(createNetwork);
-  const memory = useService(createPlayerMemory);
+  const network = useNetwork();
+  const memory = usePlayerMemory();
   const { isOnline } = useStore(network);
   const [{ hasFailed, startAt, isDead }, setAttempt] = useState(() => ({
     hasFailed: !isOnline,
@@ -48,7 +46,7 @@ export function Stream({ video }) {
 
 /** @param {{ video: Video, startAt: number, onFail: (position: number, wasRefused: boolean) => void }} props */
 function Attempt({ video, startAt, onFail }) {
-  const { playback } = useService(createNowPlaying);
+  const { playback } = useNowPlaying();
   const player = useLazyPlayer();
   const surface = useRef(/** @type {import('../../utils/platform/video').VideoControl | null} */ (null));
   const place = usePlaceKeeper(video, startAt);

@@ -9,13 +9,11 @@ import { Loaded } from '../../components/ui/Loaded';
 import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
-import { useRemembered } from '../../utils/audio/hooks/player';
-import { createPlayerMemory } from '../../utils/audio/playerMemory';
+import { usePlayerMemory, useRemembered } from '../../utils/audio/hooks/player';
 import { isFinished } from '../../utils/audio/rules/playback';
-import { useContent } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useStrings, useStringsOf } from '../../utils/core/hooks/services';
-import { readNextPart, readVideo } from '../../utils/video/sql';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useNextPart, useVideo } from '../../utils/video/hooks';
 import { watchStrings } from '../../utils/video/strings';
 import { Stream } from './Stream';
 
@@ -24,8 +22,8 @@ export function VideoScreen({ route }) {
   const navigation = useAppNavigation();
   const { back, number } = useStrings();
   const t = useStringsOf(watchStrings);
-  const query = useContent('catalog', readVideo, route.params.id);
-  const video = query.value;
+  const query = useVideo(route.params.id);
+  const video = query.data;
   const isShown = useIsFocused();
   const { width, height } = useWindowDimensions();
   const isSideways = width > height;
@@ -73,10 +71,10 @@ export function VideoScreen({ route }) {
 function Controls({ video, isSideways }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(watchStrings);
-  const memory = useService(createPlayerMemory);
+  const memory = usePlayerMemory();
   const speed = useRemembered((remembered) => remembered.speed('videoSpeed'));
   const hasEnded = useRemembered((remembered) => isFinished(remembered.progressOf(video)));
-  const next = useContent('catalog', readNextPart, video.id).value;
+  const next = useNextPart(video.id);
   return (
     <View style={[styles.controls, isSideways && styles.sideways]}>
       {next && (

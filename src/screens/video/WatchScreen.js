@@ -2,24 +2,23 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, row, space } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
-import { PagedList } from '../../components/ui/PagedList';
+import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { AlertText } from '../../components/ui/Text';
 import { VIDEO_ROW_HEIGHT } from '../../components/video/VideoRow';
 import { hasBackend } from '../../utils/core/backend';
-import { useService, useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
-import { createNetwork } from '../../utils/core/network';
-import { listSection, readSeries } from '../../utils/video/sql';
+import { useNetwork, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { useVideoSection } from '../../utils/video/hooks';
 import { watchStrings } from '../../utils/video/strings';
-import { entriesOf, EntryRow } from './entries';
+import { EntryRow } from './entries';
 
 /** @typedef {import('../../utils/video/sql').VideoSection} VideoSection */
 
 export function WatchScreen() {
   const t = useStringsOf(watchStrings);
   const [section, setSection] = useState(/** @type {VideoSection} */ ('teaching'));
-  const { isOnline } = useStore(useService(createNetwork));
+  const { isOnline } = useStore(useNetwork());
   return (
     <Screen title={t.title}>
       <View style={styles.controls}>
@@ -38,24 +37,12 @@ export function WatchScreen() {
   );
 }
 
-/**
- * Series and single videos, or the parts of the only series: the first level that offers a choice.
- * @type {(...args: Parameters<typeof listSection>) => Promise<import('./entries').Entry[]>}
- */
-async function readEntries(db, section, limit) {
-  const listed = await listSection(db, section, limit);
-  const only = listed.length === 1 && 'partCount' in listed[0] && (await readSeries(db, listed[0].id));
-  return only ? entriesOf(only) : listed;
-}
-
 /** @param {{ section: VideoSection }} props */
 function Section({ section }) {
   const t = useStringsOf(watchStrings);
-  const { content } = useServices();
   return (
-    <PagedList
-      load={(limit) => content.read('catalog', (db) => readEntries(db, section, limit))}
-      watch={content.watch}
+    <QueryList
+      query={useVideoSection(section)}
       empty={{ icon: 'play-box-outline', title: t.empty, help: hasBackend() ? t.emptyHelp : t.emptyForGoodHelp }}
       Row={EntryRow}
       rowHeight={VIDEO_ROW_HEIGHT}

@@ -13,19 +13,7 @@ import { watchStrings } from '../../utils/video/strings';
 
 /** @typedef {import('../../utils/video/sql').Series} Series */
 /** @typedef {import('../../utils/video/sql').FullSeries} FullSeries */
-/** @typedef {Series | FullSeries | Parameters<typeof VideoRow>[0]['item']} Entry A row of Watch, or of a series' page. */
-
-/** @type {(series: FullSeries) => Entry[]} Its head, then its parts. One with no picture of its own has its number. */
-export const entriesOf = (series) => [
-  series,
-  ...series.parts.map((video, at) => ({
-    ...video,
-    part: at + 1,
-    thumbUrl: video.thumbUrl === series.thumbUrl ? null : video.thumbUrl,
-  })),
-];
-
-/** @param {{ item: Entry }} props */
+/** @param {{ item: import('../../utils/video/hooks').Entry }} props */
 export function EntryRow({ item }) {
   if ('parts' in item) return <SeriesHead series={item} />;
   return 'partCount' in item ? <SeriesRow series={item} /> : <VideoRow item={item} />;

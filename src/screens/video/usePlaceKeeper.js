@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
+import { usePlayerMemory } from '../../utils/audio/hooks/player';
 import { createPlayerMemory } from '../../utils/audio/playerMemory';
-import { useService } from '../../utils/core/hooks/services';
 
 const SAVE_EVERY_SEC = 5;
 
@@ -43,7 +43,7 @@ function createPlaceKeeper(memory, video, startAt) {
  * @type {(video: { id: string }, startAt: number) => PlaceKeeper}
  */
 export function usePlaceKeeper(video, startAt) {
-  const memory = useService(createPlayerMemory);
+  const memory = usePlayerMemory();
   const [keeper] = useState(() => createPlaceKeeper(memory, video, startAt));
   useEffect(() => keeper.save, [keeper]);
   return keeper;

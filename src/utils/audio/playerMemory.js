@@ -1,6 +1,6 @@
 import { logged } from '../core/log';
+import { EVERYTHING } from '../core/queryClient';
 import { createStore } from '../core/store';
-import { EVERYTHING } from '../storage/userData';
 import { resumePoint } from './rules/playback';
 import { markLatest, PLAYER_PREFERENCES, POSITIONS, putPosition, putPreference, readRemembered } from './sql/playback';
 

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { useServices, useStringsOf } from '../core/hooks/services';
+import { useServices, useStore, useStringsOf } from '../core/hooks/services';
+import { useAyahTexts } from '../quran/hooks';
 import { quranStrings } from '../quran/strings';
 
 /** @param {import('../quran/rules/quran').AyahRef} ref */
@@ -16,5 +17,16 @@ export function useRemoveBookmark() {
   return async (bookmark) => {
     await bookmarks.remove(bookmark);
     undo.offer({ message: t.bookmarks.removed, restore: () => bookmarks.restore(bookmark) });
+  };
+}
+
+/** @param {number} [most] The newest bookmarks, each with its ayah's text once that has been read. */
+export function useBookmarks(most) {
+  const { status, items } = useStore(useServices().bookmarks);
+  const shown = items.slice(0, most);
+  const texts = useAyahTexts(shown);
+  return {
+    status,
+    items: shown.map((bookmark) => ({ ...bookmark, text: texts?.[`${bookmark.surah}:${bookmark.ayah}`] })),
   };
 }

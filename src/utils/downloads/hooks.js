@@ -1,24 +1,25 @@
 import { useSyncExternalStore } from 'react';
 import { putFirst } from '../audio/rules/filter';
 import { recitationTrackId } from '../audio/rules/track';
-import { useService, useSetting, useStore, useStringsOf } from '../core/hooks/services';
-import { createNetwork } from '../core/network';
+import { useNetwork, useService, useSetting, useStore, useStringsOf } from '../core/hooks/services';
 import { obstacleOf } from '../storage/transfer/rules';
 import { createDownloads } from './service';
 import { downloadStrings } from './strings';
+
+export const useDownloads = () => useService(createDownloads);
 
 /**
  * Renders again only when this track's download changes. Undefined if it has none.
  * @param {string} trackId
  */
 export function useDownload(trackId) {
-  const { subscribe, find } = useService(createDownloads);
+  const { subscribe, find } = useDownloads();
   return useSyncExternalStore(subscribe, () => find(trackId));
 }
 
 /** @type {(recordingId: string, surah: number) => boolean} */
 export function useIsDownloaded(recordingId, surah) {
-  const { subscribe, find } = useService(createDownloads);
+  const { subscribe, find } = useDownloads();
   return useSyncExternalStore(subscribe, () => find(recitationTrackId(recordingId, surah))?.state === 'done');
 }
 
@@ -27,8 +28,8 @@ export function useIsDownloaded(recordingId, surah) {
  * @param {number} surah
  */
 export function useOfflineRecordings(surah) {
-  const { isOnline } = useStore(useService(createNetwork));
-  const { subscribe, get } = useService(createDownloads);
+  const { isOnline } = useStore(useNetwork());
+  const { subscribe, get } = useDownloads();
   // Nothing is downloaded offline, so the list is all but still.
   const downloads = useSyncExternalStore(subscribe, () => (isOnline ? undefined : get().value));
   if (isOnline) return null;
@@ -39,7 +40,7 @@ export function useOfflineRecordings(surah) {
 }
 
 /** What holds the whole queue, if anything. */
-export const useObstacle = () => obstacleOf(useStore(useService(createNetwork)), useSetting('wifiOnly'));
+export const useObstacle = () => obstacleOf(useStore(useNetwork()), useSetting('wifiOnly'));
 
 /**
  * One line on a download: its size, its progress, or why it waits or failed.

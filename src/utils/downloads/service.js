@@ -1,12 +1,12 @@
 import { isSameSound } from '../audio/rules/track';
 import { readTracks } from '../audio/sql/catalog';
 import { logError, logged } from '../core/log';
+import { EVERYTHING } from '../core/queryClient';
 import { createQueue } from '../core/queue';
 import { createStore } from '../core/store';
 import { openFolder } from '../platform/folder';
 import { extensionOf } from '../storage/transfer/rules';
 import { createTransfer } from '../storage/transfer/service';
-import { EVERYTHING } from '../storage/userData';
 import { createDownloadRunner } from './runner';
 import { deleteDownloads, DOWNLOADS, listDownloads, putDownloads } from './sql';
 import { downloadStrings } from './strings';

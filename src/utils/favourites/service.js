@@ -23,5 +23,12 @@ export function createFavourites({ user, now, reportFailedSave }) {
       user
         .write(FAVOURITES, (db) => (isOn ? addFavourite(db, type, id, now().getTime()) : removeFavourite(db, type, id)))
         .catch(reportFailedSave),
+    /** @type {(type: FavouriteType, id: string) => Promise<(() => Promise<unknown>) | null>} Gives its undoing. */
+    async remove(type, id) {
+      const createdAt = await user.write(FAVOURITES, (db) => removeFavourite(db, type, id));
+      return createdAt === undefined
+        ? null
+        : () => user.write(FAVOURITES, (db) => addFavourite(db, type, id, createdAt));
+    },
   };
 }

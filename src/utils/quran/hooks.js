@@ -1,29 +1,38 @@
-import { useEffect, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useData } from '../core/hooks/queries';
 import { useAppNavigation } from '../core/hooks/routes';
-import { useServices } from '../core/hooks/services';
+import { useServices, useStore } from '../core/hooks/services';
 import { logged } from '../core/log';
+import { isWanted } from '../storage/packs/rules';
+import { readChosenAyahs } from './sql';
 
 /** @param {number} surah */
 export function useSurahText(surah) {
+  const { quran, queries } = useServices();
+  const { data, error, refetch } = useQuery(quran.surahQuery(surah), queries);
+  return { ayahs: data, failed: Boolean(error), reload: refetch };
+}
+
+/** @param {import('./rules/quran').AyahRef[]} refs From any surahs, in one read. Their texts come by id, as in "2:255". */
+export function useAyahTexts(refs) {
+  const ids = refs.map(({ surah, ayah }) => `${surah}:${ayah}`);
+  const options = { placeholderData: keepPreviousData, enabled: ids.length > 0, gcTime: 0 };
+  return useData(['ayahs', ids], [], ({ content }) => content.read('quran', (db) => readChosenAyahs(db, refs)), options)
+    .data;
+}
+
+/**
+ * The Qur'an for screen readers, which garble the King Fahd encoding. One read serves the whole app. Until it has
+ * come, or if it fails, there is nothing, and the displayed text is spoken instead.
+ * @param {boolean} [isWanted] False puts the read off, while something more urgent is drawn.
+ */
+export function usePlainText(isWanted = true) {
   const { quran } = useServices();
-  const [outcome, setOutcome] = useState(/** @type {{ surah: number, ayahs?: string[] } | null} */ (null));
-  const settled = outcome?.surah === surah ? outcome : null;
-  const ayahs = settled?.ayahs ?? quran.peek(surah);
-  const isWanted = !ayahs && !settled;
-
   useEffect(() => {
-    if (!isWanted) return undefined;
-    let isCurrent = true;
-    quran
-      .load(surah)
-      .catch(logged('read a surah'))
-      .then((loaded) => isCurrent && setOutcome({ surah, ayahs: loaded }));
-    return () => {
-      isCurrent = false;
-    };
-  }, [quran, surah, isWanted]);
-
-  return { ayahs, failed: !ayahs && !isWanted, reload: () => setOutcome(null) };
+    if (isWanted) quran.loadPlainText().catch(logged('read the plain text'));
+  }, [quran, isWanted]);
+  return useStore(quran.plainText) ?? undefined;
 }
 
 /** @param {import('./rules/quran').AyahRef} ref */

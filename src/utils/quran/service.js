@@ -1,33 +1,27 @@
 import { loadOnce } from '../core/rules/loadOnce';
 import { createStore } from '../core/store';
-import { SURAHS } from './rules/quran';
-import { firstAyahOf, readAllAyahs, readPlainText, readSurah } from './sql';
+import { readPlainText, readSurah } from './sql';
 
 /** @typedef {import('./sql').Encoding} Encoding */
 
 /**
- * The one way to the Qur'an's text. What has been read is kept: the whole of it is under 2 MB in each encoding.
+ * The one way to the Qur'an's text.
  * @param {ReturnType<typeof import('../storage/content').createContent>} content
+ * @param {import('@tanstack/react-query').QueryClient} queries
  */
-export function createQuranText(content) {
-  /** @type {Record<Encoding, (string[] | undefined)[]>} */
-  const loaded = { kingFahd: [], tanzil: [] };
+export function createQuranText(content, queries) {
   const plainText = createStore(/** @type {import('./sql').PlainText | null} */ (null));
-  const loadPlainText = loadOnce(() => content.read('quran', readPlainText).then(plainText.set));
+  /** A surah is kept once it is read: the whole text is under 2 MB in each encoding. */
+  const surahQuery = (/** @type {number} */ surah, /** @type {Encoding} */ encoding = 'kingFahd') => ({
+    queryKey: ['surah', surah, encoding],
+    queryFn: () => content.read('quran', (db) => readSurah(db, surah, encoding)),
+    gcTime: Infinity,
+  });
   return {
     plainText,
-    loadPlainText,
-    /** @type {(surah: number) => string[] | undefined} */
-    peek: (surah) => loaded.kingFahd[surah],
+    loadPlainText: loadOnce(() => content.read('quran', readPlainText).then(plainText.set)),
+    surahQuery,
     /** @type {(surah: number, encoding?: Encoding) => Promise<string[]>} */
-    load: (surah, encoding = 'kingFahd') =>
-      content.read('quran', async (db) => (loaded[encoding][surah] ??= await readSurah(db, surah, encoding))),
-    loadAll: loadOnce(async () => {
-      const ayahs = await content.read('quran', readAllAyahs);
-      for (const { number } of SURAHS) {
-        loaded.kingFahd[number] ??= ayahs.slice(firstAyahOf(number), firstAyahOf(number + 1));
-      }
-      await loadPlainText();
-    }),
+    load: (surah, encoding) => queries.fetchQuery(surahQuery(surah, encoding)),
   };
 }

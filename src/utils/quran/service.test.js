@@ -6,6 +6,7 @@ import { launch } from '../../../test/phone';
 import { readReference, referenceTest } from '../../../test/reference';
 import { toArabicDigits } from '../core/rules/arabic';
 import { BASMALA, hasBasmalaHeading, SURAHS } from './rules/quran';
+import { readAllAyahs, readChosenAyahs } from './sql';
 
 const BUNDLED = readFileSync('content/quran.db');
 const SOURCE = JSON.parse(readFileSync('node_modules/@ghoran/text/json/quran-text-hafs.json', 'utf8'));
@@ -52,11 +53,13 @@ referenceTest("every ayah for copying has Tanzil's letters and vowels", async ()
   );
 });
 
-test('read all at once, each surah is the same', async () => {
-  const { quran } = await launch();
-  await quran.loadAll();
-  expect(SURAHS.map(({ number }) => quran.peek(number).length)).toEqual(SURAHS.map(({ ayahCount }) => ayahCount));
-  expect(SURAHS.flatMap(({ number }) => quran.peek(number))).toEqual(SOURCE);
+test('read all at once, each ayah is the same', async () => {
+  const ayahs = await readEveryAyah('kingFahd');
+  const { content } = await launch();
+  const chosen = await content.read('quran', (db) => readChosenAyahs(db, ayahs));
+  expect(Object.keys(chosen)).toHaveLength(6236);
+  expect(ayahs.map(({ surah, ayah }) => chosen[`${surah}:${ayah}`])).toEqual(SOURCE);
+  expect(await content.read('quran', readAllAyahs)).toEqual(SOURCE);
 });
 
 test('the text is installed once', async () => {

@@ -75,3 +75,14 @@ async function readAyahs(db, encoding, firstSurah, lastSurah) {
   if (ayahs.length !== firstAyahOf(lastSurah + 1) - firstAyahOf(firstSurah)) throw new Error('Ayahs are missing');
   return ayahs;
 }
+
+/** @type {(db: Database, refs: import('./rules/quran.js').AyahRef[]) => Promise<Record<string, string>>} By id. */
+export async function readChosenAyahs(db, refs) {
+  /** @type {{ texts: string }[]} */
+  const [{ texts }] = await db.getAllAsync(
+    `SELECT json_group_object(surah || ':' || ayah, text) AS texts
+     FROM json_each(?) CROSS JOIN ayah WHERE encoding = 'kingFahd' AND surah = value ->> 0 AND ayah = value ->> 1`,
+    [JSON.stringify(refs.map(({ surah, ayah }) => [surah, ayah]))],
+  );
+  return JSON.parse(texts);
+}

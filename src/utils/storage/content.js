@@ -126,7 +126,6 @@ function createContentDatabase(sqlite, name, announce) {
           return task(await connection.get());
         }
       }),
-    isInstalled: () => inTurn(async () => isKept(await identify())),
     /** @returns {Promise<ContentVersion>} */
     edition: () =>
       inTurn(async () => {
@@ -156,12 +155,8 @@ function createContentDatabase(sqlite, name, announce) {
 export function createContent(sqlite, onDiskFull) {
   /** @type {Set<(name: ContentName) => void>} */
   const watchers = new Set();
-  let revision = 0;
   const open = (/** @type {ContentName} */ name) =>
-    createContentDatabase(sqlite, name, () => {
-      revision += 1;
-      watchers.forEach((listener) => listener(name));
-    });
+    createContentDatabase(sqlite, name, () => watchers.forEach((listener) => listener(name)));
   const databases = { quran: open('quran'), catalog: open('catalog'), library: open('library') };
   return {
     /**
@@ -173,12 +168,8 @@ export function createContent(sqlite, onDiskFull) {
         if (isDiskFull(error)) onDiskFull();
         throw error;
       }),
-    /** Changes when a pack comes or is lost. */
-    revision: () => revision,
     /** @type {(name: ContentName) => import('./rules').Bundled} */
     bundled: (name) => editions[name],
-    /** @type {(name: ContentName) => Promise<boolean>} */
-    isInstalled: (name) => databases[name].isInstalled(),
     /** @type {(name: ContentName) => Promise<ContentVersion>} What a read would find. It installs nothing. */
     edition: (name) => databases[name].edition(),
     /**

@@ -1,3 +1,4 @@
+import { EVERYTHING } from '../core/queryClient';
 import { createQueue } from '../core/queue';
 import { isDiskFull } from '../core/rules/diskFull';
 import { createConnection } from './connection';
@@ -6,22 +7,19 @@ import { inTransaction } from './sql/database';
 
 /** @typedef {import('./sql/database').Database} Database */
 
-/** The topic of a write after which every reader must read again. */
-export const EVERYTHING = '*';
-
 /**
  * The one way to the user's database. Tasks take turns, so a task must not wait for another.
  * @param {import('../services').Device} device
  * @param {(error: unknown) => void} onDiskFull Called once, until a write succeeds again.
+ * @param {(topics: string[]) => void} onChange
  */
-export function createUserData({ sqlite, protectStorage }, onDiskFull) {
+export function createUserData({ sqlite, protectStorage }, onDiskFull, onChange) {
   const connection = createConnection(sqlite, 'user.db');
   const inTurn = createQueue();
   /** @type {Set<{ topic: string, listener: () => void }>} */
   const watchers = new Set();
   let isMigrated = false;
   let isFull = false;
-  let revision = 0;
 
   async function open() {
     const db = await connection.get();
@@ -43,14 +41,12 @@ export function createUserData({ sqlite, protectStorage }, onDiskFull) {
   /** @param {string | string[]} topics */
   function announce(topics) {
     const changed = [topics].flat();
-    revision += 1;
+    onChange(changed);
     watchers.forEach(({ topic, listener }) => (topics === EVERYTHING || changed.includes(topic)) && listener());
   }
 
   return {
     read: withDatabase,
-    /** Changes with every write. */
-    revision: () => revision,
     /**
      * Runs a task as one transaction, then tells the watchers of its topic or topics.
      * @type {<T>(topic: string | string[], task: (db: Database) => Promise<T>) => Promise<T>}

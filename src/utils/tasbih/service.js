@@ -1,11 +1,11 @@
 import { logged } from '../core/log';
+import { EVERYTHING } from '../core/queryClient';
 import { createStore } from '../core/store';
 import { createStoredValue } from '../core/storedValue';
 import { entryOfSession } from '../garden/rules';
 import { findEntry, listActs, lowerEntry, PARADISE, saveEntry } from '../garden/sql';
 import { device } from '../platform/device';
 import { vibrate } from '../platform/system';
-import { EVERYTHING } from '../storage/userData';
 import { isComplete, isOver, newSession, restoreSession, USUAL_TARGETS, withCount } from './rules/session';
 import { findCurrentSession, saveCurrentSession, TASBIH } from './sql';
 import { PHRASES } from './strings';

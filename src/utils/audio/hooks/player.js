@@ -4,10 +4,16 @@ import { createNowPlaying } from '../nowPlaying';
 import { createPlayer } from '../player';
 import { createPlayerMemory } from '../playerMemory';
 import { ayahAt, shareOf } from '../rules/timings';
+import { createTimings } from '../timings';
 
 /** @typedef {import('../nowPlaying').Playback} Playback */
 
 const AFTER_OPENING_MS = 250;
+
+export const useTimings = () => useService(createTimings);
+export const usePlayerMemory = () => useService(createPlayerMemory);
+export const useNowPlaying = () => useService(createNowPlaying);
+export const usePlayer = () => useService(createPlayer);
 
 /**
  * Renders again only when the selected value changes, and never on a tick.
@@ -15,7 +21,7 @@ const AFTER_OPENING_MS = 250;
  * @param {(playback: Playback | null) => T} select
  */
 export function usePlayback(select) {
-  const { shown } = useService(createNowPlaying);
+  const { shown } = useNowPlaying();
   return useSyncExternalStore(shown.subscribe, () => select(shown.get()));
 }
 
@@ -35,13 +41,13 @@ export const useTrackState = (trackId) =>
  * @param {(memory: ReturnType<typeof createPlayerMemory>) => T} select
  */
 export function useRemembered(select) {
-  const memory = useService(createPlayerMemory);
+  const memory = usePlayerMemory();
   return useSyncExternalStore(memory.subscribe, () => select(memory));
 }
 
 /** In whole seconds, so that it renders once a second. */
 export function useProgress() {
-  const { progress } = useService(createNowPlaying);
+  const { progress } = useNowPlaying();
   const position = useSyncExternalStore(progress.subscribe, () => Math.floor(progress.get().position));
   const duration = useSyncExternalStore(progress.subscribe, () => Math.floor(progress.get().duration));
   return { position, duration };
@@ -61,7 +67,7 @@ function readRecited({ playback, progress }) {
  * @returns {() => number} The share now.
  */
 export function useAyahShare(onTick) {
-  const nowPlaying = useService(createNowPlaying);
+  const nowPlaying = useNowPlaying();
   const tick = useEffectEvent(onTick);
   useEffect(() => {
     let last = readRecited(nowPlaying);

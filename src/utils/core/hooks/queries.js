@@ -1,111 +1,58 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { createAnswers } from '../answers';
-import { logError } from '../log';
-import { useService, useServices } from './services';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useServices } from './services';
 
 /** @typedef {import('../../storage/sql/database').Database} Database */
-
+/** @typedef {import('../../services').Services} Services */
 /**
- * With neither a value nor an error, it is still loading.
+ * With neither data nor an error, it is still loading. One that is read in pages has `loadMore` while there may be more.
  * @template T
- * @typedef {{ value: T | undefined, error: unknown, reload: () => void }} Query
+ * @typedef {{ data: T | undefined, error: unknown, refetch: () => unknown, loadMore?: () => void }} Query
  */
 
+const FIRST_PAGE = 30;
+
 /**
- * Loads again when the key changes, and keeps the old value on screen during a reload under the same key.
  * @template T
- * @param {string} key
- * @param {() => Promise<T>} load Gives null, never undefined, for "nothing".
- * @param {(reload: () => void) => () => void} [watch]
- * @param {() => T | undefined} [peek] The value, where it is known without loading.
+ * @param {unknown[]} queryKey A name that no other query has, then whatever the result depends on.
+ * @param {string[]} sources The content databases and the topics of the user's that it reads. A change loads it again.
+ * @param {(services: Services) => Promise<T>} load Gives null, never undefined, for "nothing".
+ * @param {Omit<import('@tanstack/react-query').UseQueryOptions<T>, 'queryKey'>} [options]
  * @returns {Query<T>}
  */
-export function useQuery(key, load, watch, peek) {
-  /** @type {() => { key: string, value?: T, error?: unknown }} */
-  const known = () => ({ key, value: peek?.() });
-  const [outcome, setOutcome] = useState(known);
-  const settled = outcome.key === key ? outcome : known();
-  if (settled !== outcome) setOutcome(settled);
-  const [reloads, setReloads] = useState(0);
-  const reload = () => setReloads((count) => count + 1);
-  const isKnown = useEffectEvent(() => settled.value !== undefined && settled.value === peek?.());
-  const startLoading = useEffectEvent(load);
-  const startWatching = useEffectEvent(() => watch?.(reload));
-
-  useEffect(() => {
-    if (isKnown()) return undefined;
-    let isCurrent = true;
-    startLoading().then(
-      (value) => isCurrent && setOutcome({ key, value }),
-      (error) => {
-        logError('load a screen', error);
-        if (isCurrent) setOutcome({ key, error });
-      },
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [key, reloads]);
-  useEffect(() => startWatching(), [key]);
-
-  return { value: settled.value, error: settled.error, reload };
+export function useData(queryKey, sources, load, options) {
+  const services = useServices();
+  const queryFn = () => load(services);
+  const { data, error, refetch } = useQuery({ queryKey, queryFn, meta: { sources }, ...options }, services.queries);
+  return { data, error, refetch };
 }
 
 /**
- * Content that takes more than one read. It loads again after an update, and after each write to the user's topic.
- * @template T
- * @param {string} key
- * @param {() => Promise<T>} load
- * @param {string} [topic]
+ * @type {<T, Args extends unknown[]>(name: string, database: import('../../storage/content').ContentName,
+ *   read: (db: Database, ...args: Args) => Promise<T>, ...args: Args) => Query<T>}
  */
-export function useContentQuery(key, load, topic) {
-  const { content, user } = useServices();
-  return useQuery(key, load, (reload) => {
-    const stops = [content.watch(reload), ...(topic ? [user.watch(topic, reload)] : [])];
-    return () => stops.forEach((stop) => stop());
+export const useContent = (name, database, read, ...args) =>
+  useData([name, ...args], [database], ({ content }) => content.read(database, (db) => read(db, ...args)));
+
+/**
+ * @type {<T, Args extends unknown[]>(name: string, topic: string,
+ *   read: (db: Database, ...args: Args) => Promise<T>, ...args: Args) => Query<T>}
+ */
+export const useUserData = (name, topic, read, ...args) =>
+  useData([name, ...args], [topic], ({ user }) => user.read((db) => read(db, ...args)));
+
+/**
+ * Reads twice as many rows at each `loadMore`, so a list opens as fast with ten thousand as with ten.
+ * @type {<T>(key: unknown[], sources: string[], load: (services: Services, limit: number) => Promise<T[]>) => Query<T[]>}
+ */
+export function usePaged(key, sources, load) {
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const query = useData([...key, limit], sources, (services) => load(services, limit), {
+    placeholderData: keepPreviousData,
   });
+  return { ...query, loadMore: query.data?.length === limit ? () => setLimit(2 * limit) : undefined };
 }
 
-/**
- * Reads from a content database, again after it is updated and whenever the arguments change.
- * @template T
- * @template {unknown[]} Args
- * @param {import('../../storage/content').ContentName} name
- * @param {(db: Database, ...args: Args) => Promise<T>} read
- * @param {Args} args
- */
-export function useContent(name, read, ...args) {
-  const { content } = useServices();
-  return useAnswer(name, read, args, (reload) => content.watch((changed) => changed === name && reload()));
-}
-
-/**
- * Reads from the user's database, again after each write to the topic and whenever the arguments change.
- * @template T
- * @template {unknown[]} Args
- * @param {string} topic
- * @param {(db: Database, ...args: Args) => Promise<T>} read
- * @param {Args} args
- */
-export function useUserData(topic, read, ...args) {
-  const { user } = useServices();
-  return useAnswer('user', read, args, (reload) => user.watch(topic, reload));
-}
-
-/**
- * @template T
- * @param {import('../answers').Source} source
- * @param {(db: Database, ...args: any) => Promise<T>} read
- * @param {unknown[]} args
- * @param {(reload: () => void) => () => void} watch
- * @returns {Query<T>}
- */
-function useAnswer(source, read, args, watch) {
-  const { ask, peek } = useService(createAnswers);
-  return useQuery(
-    JSON.stringify([source, args]),
-    () => ask(source, read, args),
-    watch,
-    () => peek(source, read, args),
-  );
-}
+/** @type {<T>(name: string, topic: string, read: (db: Database, limit: number) => Promise<T[]>) => Query<T[]>} */
+export const useHistory = (name, topic, read) =>
+  usePaged([name], [topic], ({ user }, limit) => user.read((db) => read(db, limit)));

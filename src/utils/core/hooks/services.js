@@ -1,4 +1,5 @@
 import { createContext, use, useSyncExternalStore } from 'react';
+import { createNetwork } from '../network';
 import { stringsFor } from '../strings/common';
 
 /** @typedef {import('../../services').Services} Services */
@@ -39,3 +40,5 @@ export const useStrings = () => useStringsOf(stringsFor);
  * @param {(services: Services) => T} create
  */
 export const useService = (create) => useServices().get(create);
+
+export const useNetwork = () => useService(createNetwork);

@@ -1,9 +1,9 @@
 import { logged } from '../../core/log';
+import { EVERYTHING } from '../../core/queryClient';
 import { dayKey } from '../../core/rules/dayKeys';
 import { device } from '../../platform/device';
 import { sha256 } from '../../platform/digest';
 import { MIGRATIONS } from '../migrations';
-import { EVERYTHING } from '../userData';
 import { readBackup, writeBackup } from './rules/file';
 import { mergeBackup } from './rules/merge';
 import { putRows, readTables, upgradeTables } from './sql';

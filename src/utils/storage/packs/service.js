@@ -1,5 +1,6 @@
 import { logError, logged } from '../../core/log';
 import { createNetwork } from '../../core/network';
+import { EVERYTHING } from '../../core/queryClient';
 import { createQueue } from '../../core/queue';
 import { isDiskFull } from '../../core/rules/diskFull';
 import { createStore } from '../../core/store';
@@ -7,7 +8,6 @@ import { createStoredValue } from '../../core/storedValue';
 import { device } from '../../platform/device';
 import { watchForeground } from '../../platform/system';
 import { obstacleOf } from '../transfer/rules';
-import { EVERYTHING } from '../userData';
 import { createPacks } from './files';
 import { isCheckDue, isWanted, PACKED, restoreUpdateRecord, UpdateError } from './rules';
 

@@ -1,17 +1,19 @@
 import { startTransition, useCallback, useEffect, useState } from 'react';
-import { useService, useServices } from '../../utils/core/hooks/services';
-import { createSearch } from '../../utils/search/service';
+import { useService, useServices } from '../../core/hooks/services';
+import { createSearch } from '../service';
 
-/** @typedef {import('../../utils/search/sql/sources').Searchable} Searchable */
-/** @typedef {import('../../utils/search/service').Outcome & { query: Searchable }} Answer */
+/** @typedef {import('../sql/sources').Searchable} Searchable */
+/** @typedef {import('../service').Outcome & { query: Searchable }} Found */
+
+export const useSearch = () => useService(createSearch);
 
 /**
  * The latest results. Until a source has answered, its groups for the query before stay, so nothing blinks.
  * @param {Searchable} query
  */
 export function useOutcome(query) {
-  const search = useService(createSearch);
-  const [outcome, setOutcome] = useState(/** @type {Answer | null} */ (null));
+  const search = useSearch();
+  const [outcome, setOutcome] = useState(/** @type {Found | null} */ (null));
   const [tries, setTries] = useState(0);
   const { content } = useServices();
   const retry = useCallback(() => setTries((count) => count + 1), []);

@@ -1,10 +1,10 @@
-import { useAppNavigation } from '../core/hooks/routes';
-import { ayahOfTafsir } from './rules/library';
+import { useAppNavigation } from '../../core/hooks/routes';
+import { ayahOfTafsir } from '../rules/library';
 
 /** Opens an item of any section, and leaves its book's place alone. */
 export function useVisitItem() {
   const navigation = useAppNavigation();
-  /** @param {import('./sql/texts').Summary} item */
+  /** @param {import('../sql/texts').Summary} item */
   return ({ section, id }) =>
     section === 'tafsir'
       ? navigation.navigate('Tafsir', ayahOfTafsir(id))

@@ -1,20 +1,20 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../utils/core/hooks/services';
-import { addHits } from '../../utils/search/online';
+import { useServices } from '../../core/hooks/services';
+import { addHits } from '../online';
 
-/** @typedef {import('./useOutcome').Answer} Answer */
-/** @typedef {import('../../utils/search/online').ShownGroup[]} Groups */
-/** @typedef {import('../../utils/search/sql/onlineRequest').OnlineHit[]} Hits */
+/** @typedef {import('./useOutcome').Found} Found */
+/** @typedef {import('../online').ShownGroup[]} Groups */
+/** @typedef {import('../sql/onlineRequest').OnlineHit[]} Hits */
 
 /**
  * The outcome with the service's hits, once the device has found all of its own.
- * @param {Answer | null} outcome
+ * @param {Found | null} outcome
  * @param {Hits | undefined} hits
  */
 export function useMerged(outcome, hits) {
   const { content } = useServices();
   const [merged, setMerged] = useState(
-    /** @type {{ outcome: Answer, hits: Hits, shown: Omit<Answer, 'groups'> & { groups: Groups } } | null} */ (null),
+    /** @type {{ outcome: Found, hits: Hits, shown: Omit<Found, 'groups'> & { groups: Groups } } | null} */ (null),
   );
 
   useEffect(() => {

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useServices } from '../../utils/core/hooks/services';
-import { bookOf } from '../../utils/library/rules/library';
-import { BOOK_PLACES, putBookPlace } from '../../utils/library/sql/bookPlaces';
+import { useServices } from '../../core/hooks/services';
+import { bookOf } from '../rules/library';
+import { BOOK_PLACES, putBookPlace } from '../sql/bookPlaces';
 
 const SETTLE_MS = 250;
 
 /**
  * Makes an item its book's place. Returns a function to call as it scrolls.
- * @param {import('../../utils/library/sql/texts').Summary | null} item null saves nothing. It must not change.
+ * @param {import('../sql/texts').Summary | null} item null saves nothing. It must not change.
  * @param {number} openAt
  */
 export function useSavePlace(item, openAt) {

@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { useService, useSetting, useStore } from '../../utils/core/hooks/services';
-import { logged } from '../../utils/core/log';
-import { createNetwork } from '../../utils/core/network';
-import { config } from '../../utils/platform/config';
-import { askService } from '../../utils/search/sql/onlineRequest';
+import { useNetwork, useSetting, useStore } from '../../core/hooks/services';
+import { logged } from '../../core/log';
+import { config } from '../../platform/config';
+import { askService } from '../sql/onlineRequest';
 
-/** @typedef {import('../../utils/search/rules/query').Query} Query */
+/** @typedef {import('../rules/query').Query} Query */
 /** @typedef {'offline' | 'idle' | 'asking' | 'answered' | 'failed'} OnlineStatus */
-/** @typedef {{ query: Query, status: OnlineStatus, hits?: import('../../utils/search/sql/onlineRequest').OnlineHit[] }} Asked */
+/** @typedef {{ query: Query, status: OnlineStatus, hits?: import('../sql/onlineRequest').OnlineHit[] }} Asked */
 
 /**
  * What the search service has said of this query. Only `ask` ever sends anything.
@@ -15,7 +14,7 @@ import { askService } from '../../utils/search/sql/onlineRequest';
  */
 export function useOnlineSearch(query) {
   const isOn = useSetting('onlineSearch') && Boolean(config.searchUrl);
-  const { isOnline } = useStore(useService(createNetwork));
+  const { isOnline } = useStore(useNetwork());
   const [asked, setAsked] = useState(/** @type {Asked | null} */ (null));
   const current = isOn && asked?.query === query ? asked : null;
   /** @type {OnlineStatus} */

@@ -1,0 +1,23 @@
+import { useContent } from '../../core/hooks/queries';
+import { useService, useStore } from '../../core/hooks/services';
+import { useMomentIn } from '../../core/hooks/useToday';
+import { createAdhkar } from '../adhkarService';
+import { stillCounts } from '../rules/adhkarTime';
+import { readChapter } from '../sql/texts';
+
+export const useAdhkar = () => useService(createAdhkar);
+
+const minuteOf = (/** @type {Date} */ moment) => moment.toISOString().slice(0, 16);
+
+/** The counts of the occasions under way, by item. Null until they have been read. */
+export function useCounts() {
+  const now = useMomentIn(minuteOf).getTime();
+  const running = useStore(useAdhkar().counts)?.filter(([, , endsAt]) => stillCounts(endsAt, now));
+  return running ? Object.fromEntries(running.map(([id, count]) => [id, count])) : null;
+}
+
+/**
+ * @param {import('../rules/library').Section} section
+ * @param {string} category
+ */
+export const useChapter = (section, category) => useContent('chapter', 'catalog', readChapter, section, category);

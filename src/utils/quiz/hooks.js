@@ -1,0 +1,63 @@
+import { useRef } from 'react';
+import { useHistory, useUserData } from '../core/hooks/queries';
+import { useServices, useStrings } from '../core/hooks/services';
+import {
+  listAttempts,
+  listDueMistakes,
+  QUIZ,
+  readAttempt,
+  readOverview,
+  recordMistake,
+  recordRightAnswer,
+  saveAttempt,
+} from './sql';
+
+/** @typedef {import('./rules/quiz').Asked} Asked */
+/**
+ * `finished` comes with a test's last answer.
+ * @typedef {{
+ *   asked: Asked, isRight: boolean, moment: Date,
+ *   finished?: { attempt: Parameters<typeof saveAttempt>[1], mistakes: Asked[] },
+ * }} Answer
+ */
+
+/** @param {string} today */
+export const useOverview = (today) => useUserData('quiz overview', QUIZ, readOverview, today);
+
+export const useAttempts = () => useHistory('quiz history', QUIZ, listAttempts);
+
+/** @param {string} id */
+export const useAttempt = (id) => useUserData('quiz attempt', QUIZ, readAttempt, id);
+
+/** Returns a function that reads the mistakes that are due on a day. */
+export function useDueMistakes() {
+  const { user } = useServices();
+  return (/** @type {string} */ day) => user.read((db) => listDueMistakes(db, day));
+}
+
+/** Returns a function that saves an answer. One that fails is tried again with the next, or on request. */
+export function useSaveAnswers() {
+  const { user, notice, reportFailedSave } = useServices();
+  const t = useStrings();
+  const unsaved = useRef(/** @type {Answer[]} */ ([]));
+
+  /** @param {...Answer} added */
+  return function save(...added) {
+    const answers = [...unsaved.current.splice(0), ...added];
+    user
+      .write(QUIZ, async (db) => {
+        for (const { asked, isRight, moment, finished } of answers) {
+          await (isRight ? recordRightAnswer : recordMistake)(db, asked, moment);
+          if (finished) await saveAttempt(db, finished.attempt, finished.mistakes);
+        }
+      })
+      .catch((error) => {
+        unsaved.current.push(...answers);
+        function run() {
+          notice.set(null);
+          save();
+        }
+        reportFailedSave(error, { label: t.retry, run });
+      });
+  };
+}
