@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { noteSchemeInUse, SchemeContext } from '../components/theme';
+import { SchemeContext } from '../components/theme';
 import { PALETTES } from '../components/theme/tokens';
 import { NoticeTimers } from '../components/ui/NoticeBar';
 import { LaunchProblem } from '../screens/launch/LaunchProblem';
@@ -46,7 +46,6 @@ function Themed({ children }) {
   const systemScheme = useSystemScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   useEffect(() => paintShell(scheme, PALETTES[scheme].paper), [scheme]);
-  useEffect(() => noteSchemeInUse(scheme), [scheme]);
   useEffect(afterLaunch, []);
   return (
     <SchemeContext value={scheme}>

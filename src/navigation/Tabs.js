@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useWasShown } from '../utils/core/hooks/useWasShown';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { TABS } from './routes';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
@@ -13,7 +14,12 @@ const LAYOUT = screenLayout({ isAboveTabs: true });
 const drawBar = ({ state, navigation }) => <TabBar chosen={state.routes[state.index].name} navigation={navigation} />;
 
 /** Under a screen that a link opened, the tabs cost nothing until they are first shown. */
-export const Tabs = () => (useWasShown() ? <ShownTabs /> : null);
+export function Tabs() {
+  const isFocused = useIsFocused();
+  const [wasShown, setWasShown] = useState(isFocused);
+  if (isFocused && !wasShown) setWasShown(true);
+  return wasShown ? <ShownTabs /> : null;
+}
 
 function ShownTabs() {
   return (

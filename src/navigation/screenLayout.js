@@ -1,6 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { use, useDeferredValue } from 'react';
-import { SchemeContext } from '../components/theme';
 import { hasAds } from '../utils/platform/ads';
 import { Ads } from './Ads';
 import { FaultBoundary } from './FaultBoundary';
@@ -15,15 +12,8 @@ export const screenLayout = ({ isAboveTabs }) =>
   function layout(/** @type {Layout} */ { route, children }) {
     return (
       <FaultBoundary>
-        {isAboveTabs ? <RecolouredInTurn>{children}</RecolouredInTurn> : children}
+        {children}
         {hasAds && route.name !== 'Tabs' && <Ads place={route} isAboveTabs={isAboveTabs} />}
       </FaultBoundary>
     );
   };
-
-/** @param {import('react').PropsWithChildren} props A new theme reaches the covered tabs after the one in front. */
-function RecolouredInTurn({ children }) {
-  const scheme = use(SchemeContext);
-  const lagging = useDeferredValue(scheme);
-  return <SchemeContext value={useNavigation().isFocused() ? scheme : lagging}>{children}</SchemeContext>;
-}

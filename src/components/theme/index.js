@@ -1,15 +1,10 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { PALETTES } from './tokens';
+import { PALETTES, RADIUS, TARGET, TYPE } from './tokens';
 
 export { centered, column, RADIUS, row, space, TARGET, TYPE } from './tokens';
 
 export const SchemeContext = createContext(/** @type {keyof typeof PALETTES} */ ('light'));
-
-/** @type {keyof typeof PALETTES | undefined} */
-let schemeInUse;
-/** @param {keyof typeof PALETTES} scheme */
-export const noteSchemeInUse = (scheme) => void (schemeInUse = scheme);
 
 export const useColors = () => PALETTES[use(SchemeContext)];
 
@@ -24,8 +19,6 @@ export function themedStyles(define) {
   const sheets = {};
   const sheetFor = (/** @type {keyof typeof PALETTES} */ scheme) =>
     (sheets[scheme] ??= StyleSheet.create(define(PALETTES[scheme])));
-  // A browser restyles at every new rule, so a module that is readied ahead of its screen adds its rules then.
-  if (schemeInUse) sheetFor(schemeInUse);
   return function useStyles() {
     return sheetFor(use(SchemeContext));
   };

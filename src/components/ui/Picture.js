@@ -1,6 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { mediaAddress } from '../../utils/core/backend';
-import { useWasShown } from '../../utils/core/hooks/useWasShown';
 import { centered } from '../theme';
 
 /**
@@ -13,13 +12,11 @@ export function Picture({ url, style, children }) {
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {children}
-      {url ? <Fetched url={url} /> : null}
+      {url ? (
+        <Image key={url} source={{ uri: mediaAddress(url) }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }
-
-/** @param {{ url: string }} props No server is asked for the pictures of a tab that the user has not opened. */
-const Fetched = ({ url }) =>
-  useWasShown() && <Image source={{ uri: mediaAddress(url) }} resizeMethod="resize" style={StyleSheet.absoluteFill} />;
 
 const styles = StyleSheet.create({ frame: { ...centered, overflow: 'hidden' } });

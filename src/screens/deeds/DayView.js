@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { row, space, themedStyles } from '../../components/theme';
 import { IconButton } from '../../components/ui/Button';
@@ -17,12 +17,10 @@ import { Summary } from './Summary';
 /** @typedef {(typing: { deed: DeedOnDay, day: string }) => void} OnType */
 
 const MARK_SIZE = 32;
-const FIRST_ROWS = 8;
 
 /** @param {{ day: string, deeds: DeedOnDay[], onType: OnType }} props */
 export function DayView({ day, deeds, onType }) {
   const t = useStringsOf(deedsStrings);
-  const shown = deeds.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   const percent = dailyPercent(deeds);
   if (percent === null) return <Message inline icon="calendar-blank-outline" title={t.blank.day} help={t.blankHelp} />;
   const detail = t.completed(deeds.filter(isDone).length, deeds.length);
@@ -30,7 +28,7 @@ export function DayView({ day, deeds, onType }) {
     <>
       <Summary key={day} percent={percent} title={t.dayResult} detail={detail} />
       <View>
-        {shown.map((deed) => (
+        {deeds.map((deed) => (
           <DeedRow key={deed.id} {...deed} day={day} onType={onType} />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
@@ -15,8 +15,6 @@ import { DeedOrder } from './DeedOrder';
 import { DeedSheet } from './DeedSheet';
 
 /** @typedef {import('../../utils/deeds/rules/deeds').Deed} Deed */
-
-const FIRST_ROWS = 12;
 
 export function ManageDeedsScreen() {
   const navigation = useAppNavigation();
@@ -61,11 +59,10 @@ export function ManageDeedsScreen() {
 /** @param {{ heading?: string, deeds: Deed[], onEdit: (deed: Deed) => void }} props */
 function DeedList({ heading, deeds, onEdit }) {
   const t = useStringsOf(deedsStrings);
-  const shown = deeds.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   return (
     <View>
       {heading && <Heading>{heading}</Heading>}
-      {shown.map((deed) => (
+      {deeds.map((deed) => (
         <ListRow
           key={deed.id}
           testID="managed-deed"

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { row, space, themedStyles } from '../../components/theme';
 import { Message } from '../../components/ui/Message';
@@ -9,9 +8,6 @@ import { averagePercent, dailyPercent, deedsOn, isDone } from '../../utils/deeds
 import { deedsStrings } from '../../utils/deeds/strings';
 import { Summary } from './Summary';
 
-/** The chart leaves room for no more on a phone. */
-const FIRST_ROWS = 4;
-
 /**
  * @param {{
  *   records: import('../../utils/deeds/rules/deeds').DeedRecord[], week: string[], today: string,
@@ -21,7 +17,6 @@ const FIRST_ROWS = 4;
 export function WeekView({ records, week, today, onOpenDay }) {
   const styles = useStyles();
   const t = useStringsOf(deedsStrings);
-  const shown = records.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   const days = week.map((day) => (day <= today ? deedsOn(records, day) : []));
   const percents = days.map(dailyPercent);
   const average = averagePercent(percents);
@@ -57,7 +52,7 @@ export function WeekView({ records, week, today, onOpenDay }) {
         })}
       </View>
       <View>
-        {shown.map(({ id, title }) => {
+        {records.map(({ id, title }) => {
           const counted = days.flatMap((deeds) => deeds.find((deed) => deed.id === id) ?? []);
           if (counted.length === 0) return null;
           return (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space } from '../../components/theme';
@@ -21,9 +21,6 @@ import { Garden } from './Garden';
 import { REWARD_ICONS, RewardTotals } from './RewardTotals';
 
 /** @typedef {import('../../utils/garden/rules').Act} Act */
-
-/** The garden leaves room for no more on a phone. */
-const FIRST_ROWS = 2;
 
 export function ParadiseScreen() {
   const navigation = useAppNavigation();
@@ -51,7 +48,6 @@ function GardenAndActs({ acts, units }) {
   const page = useRef(/** @type {ScrollView | null} */ (null));
   const [chosen, setChosen] = useState(/** @type {Act | null} */ (null));
   const [growths, setGrowths] = useState(0);
-  const shown = acts.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   const totals = totalRewards(acts, units);
 
   // In an effect, since a closing sheet scrolls back to the row that opened it.
@@ -75,7 +71,7 @@ function GardenAndActs({ acts, units }) {
         {t.encouragement}
       </Text>
       <Heading style={styles.heading}>{t.acts}</Heading>
-      {shown.map((act) => (
+      {acts.map((act) => (
         <ListRow
           key={act.id}
           aria-label={`${act.title}، ${describe(act)}`}

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../components/theme';
 import { Screen } from '../../components/ui/Screen';
@@ -11,22 +10,16 @@ import { SearchBar } from './SearchBar';
 import { SectionGrid } from './SectionGrid';
 
 export function HomeScreen() {
-  // The top of the page is painted first.
-  const isSettled = useDeferredValue(true, false);
   return (
     <Screen scrolls>
       <View style={styles.parts}>
         <DatePanel />
         <SearchBar />
         <ContinueReading />
-        {isSettled && <ContinueListening />}
+        <ContinueListening />
         <AdhkarNow />
-        {isSettled && (
-          <>
-            <SectionGrid />
-            <LatestBookmarks />
-          </>
-        )}
+        <SectionGrid />
+        <LatestBookmarks />
       </View>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Prose } from '../../components/quran/Prose';
 import { row, space, TARGET, themedStyles } from '../../components/theme';
@@ -37,7 +37,7 @@ export const blocksOfSteps = (item, steps, counts, name) =>
   }));
 
 /**
- * A dhikr in its chapter: its steps, and then its notes, which the first screenful may do without.
+ * A dhikr in its chapter: its steps, and then its notes.
  * @type {(item: Item, steps: Step[], counts: Record<string, number>, name: string) => import('./Blocks').Block[]}
  */
 export const blocksOfDhikr = (item, steps, counts, name) => [
@@ -87,8 +87,6 @@ const Notes = memo(
     const styles = useStyles();
     const t = useStringsOf(libraryStrings);
     const [isSourceShown, setSourceShown] = useState(false);
-    // The text and its counter are painted first. The row keeps its room meanwhile.
-    const hasButtons = useDeferredValue(true, false);
     return (
       <View role="group" aria-label={name} style={styles.notes}>
         {item.remark ? (
@@ -98,23 +96,19 @@ const Notes = memo(
         ) : null}
         {item.grading ? <Grading grading={item.grading} /> : null}
         <View style={styles.actions}>
-          {hasButtons && (
-            <>
-              <ItemActions item={item} name={name} />
-              <Touchable
-                aria-label={t.named(t.source, name)}
-                aria-expanded={isSourceShown}
-                onPress={() => setSourceShown(!isSourceShown)}
-                style={styles.source}
-              >
-                <Text variant="strong" color="accent">
-                  {t.source}
-                </Text>
-                <Icon name={isSourceShown ? 'chevron-up' : 'chevron-down'} size={20} />
-              </Touchable>
-              <ItemAudio item={item} name={name} style={styles.audio} />
-            </>
-          )}
+          <ItemActions item={item} name={name} />
+          <Touchable
+            aria-label={t.named(t.source, name)}
+            aria-expanded={isSourceShown}
+            onPress={() => setSourceShown(!isSourceShown)}
+            style={styles.source}
+          >
+            <Text variant="strong" color="accent">
+              {t.source}
+            </Text>
+            <Icon name={isSourceShown ? 'chevron-up' : 'chevron-down'} size={20} />
+          </Touchable>
+          <ItemAudio item={item} name={name} style={styles.audio} />
         </View>
         {isSourceShown && (
           <Prose small color="muted">

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WifiOnlyRow } from '../../components/settings/WifiOnlyRow';
 import { space } from '../../components/theme';
@@ -20,8 +20,7 @@ import { RegionRow } from './RegionRow';
 
 export function MeScreen() {
   const t = useStringsOf(meStrings);
-  // The top of the page is painted first.
-  const isSettled = useDeferredValue(true, false);
+  const [isClearing, setClearing] = useState(false);
   return (
     <Screen title={t.tabs.me} scrolls>
       <LinkRow to="Favourites" title={t.favourite.title} icon="heart-outline" />
@@ -29,16 +28,6 @@ export function MeScreen() {
       <LinkRow to="Downloads" title={useStringsOf(downloadStrings).title} icon="download-outline" />
       <Heading style={styles.group}>{t.me.groups.display}</Heading>
       <Preferences />
-      {isSettled && <LowerRows />}
-    </Screen>
-  );
-}
-
-function LowerRows() {
-  const t = useStringsOf(meStrings);
-  const [isClearing, setClearing] = useState(false);
-  return (
-    <>
       <RegionRow />
       <Heading style={styles.group}>{t.me.groups.network}</Heading>
       <WifiOnlyRow />
@@ -57,11 +46,10 @@ function LowerRows() {
         onPress={() => setClearing(true)}
       />
       {isClearing && <ClearDataSheet onClose={() => setClearing(false)} />}
-    </>
+    </Screen>
   );
 }
 
-/** Counting them also has them read by the time they are opened. */
 function BookmarksRow() {
   const t = useStringsOf(quranStrings);
   const { length } = useStore(useServices().bookmarks).items;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import credits from '../../../content/credits';
 import licences from '../../../content/licences';
@@ -14,18 +14,15 @@ import { openLink } from '../../utils/platform/system';
 import { creditStrings } from '../../utils/settings/strings/credits';
 import { meStrings } from '../../utils/settings/strings/me';
 
-const FIRST_PAINTED = 4;
-
 export function SourcesScreen() {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const t = useStringsOf(meStrings);
   const [isOpen, setOpen] = useState(false);
-  const shownCount = useDeferredValue(credits.length, FIRST_PAINTED);
   const chevron = <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="muted" />;
   return (
     <Screen title={t.me.sources} onBack={navigation.goBack} scrolls>
-      {credits.slice(0, shownCount).map((source) => (
+      {credits.map((source) => (
         <Credit key={source.id} source={source} />
       ))}
       <ListRow title={t.me.libraries} aria-expanded={isOpen} trailing={chevron} onPress={() => setOpen(!isOpen)} />

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { space, themedStyles } from '../../components/theme';
 import { Failure, Loading } from '../../components/ui/Message';
@@ -14,8 +13,6 @@ import { ReaderLink } from './ReaderLink';
 
 /** @typedef {import('../../utils/quiz/rules/quiz').Asked} Asked */
 
-const FIRST_MISTAKES = 3;
-
 /**
  * @param {import('react').PropsWithChildren<{ correct: number, total: number, mistakes: Asked[], isFresh?: boolean }>} props
  *   A fresh result has just replaced the last question, so it is announced and takes the focus.
@@ -23,7 +20,6 @@ const FIRST_MISTAKES = 3;
 export function Result({ correct, total, mistakes, isFresh, children }) {
   const styles = useStyles();
   const t = useStringsOf(quizStrings);
-  const shown = mistakes.slice(0, useDeferredValue(Infinity, FIRST_MISTAKES));
   const Score = isFresh ? AlertText : Text;
   return (
     <>
@@ -43,7 +39,7 @@ export function Result({ correct, total, mistakes, isFresh, children }) {
         {children}
       </View>
       {mistakes.length > 0 && <Heading>{t.mistakes}</Heading>}
-      {shown.map((asked) => (
+      {mistakes.map((asked) => (
         <Mistake key={`${asked.surah}:${asked.ayah}`} asked={asked} />
       ))}
     </>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
@@ -9,10 +9,8 @@ import { Segments } from '../../components/ui/Segments';
 import { NumberStar } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
-import { prepareSurah } from '../../utils/quiz/rules/questions';
 import { mostQuestions, QUESTION_COUNTS, rangeProblem } from '../../utils/quiz/rules/quiz';
 import { quizStrings } from '../../utils/quiz/strings';
-import { usePlainText, useSurahText } from '../../utils/quran/hooks';
 import { getSurah } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
 import { SurahSheet } from './SurahSheet';
@@ -43,7 +41,6 @@ export function SetupForm({ draft, onChange, onStart }) {
   const t = useStringsOf(quizStrings);
   const [isChoosing, setChoosing] = useState(false);
   const { surah, mode } = draft;
-  const isPainted = useDeferredValue(true, false);
 
   const ayahs = { min: 1, max: getSurah(surah).ayahCount };
   const from = numberIn(draft.from, ayahs);
@@ -102,7 +99,6 @@ export function SetupForm({ draft, onChange, onStart }) {
         <Text variant="caption">{t.modeHelp[mode]}</Text>
       </View>
       <Button label={t.start} disabled={!start} onPress={() => start?.()} />
-      {isPainted && <Preparation surah={surah} />}
       {isChoosing && (
         <SurahSheet
           onChoose={(chosen) => onChange({ ...draft, ...wholeSurah(chosen, shared.number) })}
@@ -111,17 +107,6 @@ export function SetupForm({ draft, onChange, onStart }) {
       )}
     </View>
   );
-}
-
-/**
- * Readies the text while the form is filled in, so that "start" need not wait for it.
- * @param {{ surah: number }} props
- */
-function Preparation({ surah }) {
-  const { ayahs } = useSurahText(surah);
-  usePlainText(Boolean(ayahs));
-  useEffect(() => void (ayahs && prepareSurah(ayahs)), [ayahs]);
-  return null;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FilterBox } from '../../components/ui/FilterBox';
 import { ListRow } from '../../components/ui/ListRow';
@@ -10,16 +10,13 @@ import { quizStrings } from '../../utils/quiz/strings';
 import { filterSurahs } from '../../utils/quran/rules/surahFilter';
 import { quranStrings } from '../../utils/quran/strings';
 
-const FIRST_ROWS = 14;
-
 /** @param {{ onChoose: (surah: number) => void, onClose: () => void }} props */
 export function SurahSheet({ onChoose, onClose }) {
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const { height } = useWindowDimensions();
   const [filter, setFilter] = useState('');
-  // The sheet opens on a screenful, and the other rows follow.
-  const surahs = filterSurahs(filter).slice(0, useDeferredValue(Infinity, FIRST_ROWS));
+  const surahs = filterSurahs(filter);
   /** @param {number} surah */
   function choose(surah) {
     onChoose(surah);

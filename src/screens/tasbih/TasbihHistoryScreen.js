@@ -1,4 +1,4 @@
-import { createContext, use, useDeferredValue } from 'react';
+import { createContext, use } from 'react';
 import { IconButton } from '../../components/ui/Button';
 import { QueryList } from '../../components/ui/QueryList';
 import { RecordRow } from '../../components/ui/RecordRow';
@@ -40,8 +40,6 @@ function SessionRow({ item: session }) {
   const amount = t.progress(session);
   const isDone = isComplete(session);
   const Action = isDone ? SendToGarden : Resume;
-  // The records are painted first. Their buttons' room is kept meanwhile.
-  const hasButton = useDeferredValue(true, false);
   return (
     <RecordRow
       testID={isDone ? 'tasbih-session' : 'tasbih-unfinished'}
@@ -50,7 +48,7 @@ function SessionRow({ item: session }) {
       title={session.phrase}
       amount={amount}
       detail={!isDone ? t.unfinished(when) : session.gardenUnits ? t.inGarden(when) : when}
-      action={hasButton && <Action session={session} name={`${session.phrase}، ${amount}`} />}
+      action={<Action session={session} name={`${session.phrase}، ${amount}`} />}
     />
   );
 }

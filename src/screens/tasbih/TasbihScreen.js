@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { centered, column, row, space } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
@@ -47,8 +47,6 @@ const Counter = memo(function Counter() {
   const target = useSession((session) => session.target) ?? 0;
   const isDone = useSession(isComplete) ?? false;
   const isBegun = useSession((session) => session.count > 0);
-  // The offer opens the catalog, which must not hold up the count.
-  const isOffering = useDeferredValue(isDone, false) && isDone;
   const close = () => setSheet(null);
   // Both at once, so that the focus can leave the disabled button as the sheet goes.
   function reset() {
@@ -77,7 +75,7 @@ const Counter = memo(function Counter() {
         <Icon name="chevron-down" color="gold" />
       </Touchable>
       <TapArea target={target} isDone={isDone} />
-      <View style={styles.offer}>{isOffering && <GardenOffer phrase={phrase} />}</View>
+      <View style={styles.offer}>{isDone && <GardenOffer phrase={phrase} />}</View>
       <View style={styles.controls}>
         <IconButton repeats icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />
         <View style={styles.target}>
