@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../components/theme';
@@ -14,7 +14,7 @@ import { Banner } from '../utils/platform/ads';
 export function Ads({ place, isAboveTabs }) {
   const ads = useAds();
   const { bottom } = useSafeAreaInsets();
-  useFocusEffect(useCallback(() => ads.visit(place), [ads, place]));
+  useFocusEffect(() => ads.visit(place));
   return useIsFocused() && allowsAds(place) ? <AdBanner bottomInset={isAboveTabs ? 0 : bottom} /> : null;
 }
 

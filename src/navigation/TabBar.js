@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MiniPlayer } from '../components/audio/MiniPlayer';
@@ -17,8 +16,8 @@ import { TABS } from './routes';
 /** Five labels fit a 320-point screen up to this scale. */
 const LARGEST_LABEL_SCALE = 1.35;
 
-/** The navigator's own bar draws every icon twice, and all of them again at each step of navigation. */
-export const TabBar = memo(function TabBar(/** @type {{ chosen: string, navigation: Navigation }} */ props) {
+/** The navigator's own bar draws every icon twice, and all of them again at each step of navigation. @param {{ chosen: string, navigation: Navigation }} props */
+export function TabBar(props) {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   return (
@@ -35,11 +34,10 @@ export const TabBar = memo(function TabBar(/** @type {{ chosen: string, navigati
       </View>
     </View>
   );
-});
+}
 
-const Tab = memo(function Tab(
-  /** @type {{ name: TabName, isChosen: boolean, navigation: Navigation }} */ { name, isChosen, navigation },
-) {
+/** @param {{ name: TabName, isChosen: boolean, navigation: Navigation }} props */
+function Tab({ name, isChosen, navigation }) {
   const [icon, chosenIcon] = TABS[name].icons;
   const title = useStrings().tabs[TABS[name].title];
   const color = isChosen ? 'accent' : 'muted';
@@ -57,7 +55,7 @@ const Tab = memo(function Tab(
       </Text>
     </Touchable>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },

@@ -1,5 +1,4 @@
 import { useRoute } from '@react-navigation/native';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLazyPlayer, useProgress } from '../../utils/audio/hooks/player';
@@ -14,9 +13,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { PlayPause } from './PlayPause';
 
-export const MiniPlayerBar = memo(function MiniPlayerBar(
-  /** @type {{ playback: import('../../utils/audio/nowPlaying').Playback }} */ { playback: { track, status, repeat } },
-) {
+/** @param {{ playback: import('../../utils/audio/nowPlaying').Playback }} props */
+export function MiniPlayerBar({ playback: { track, status, repeat } }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const t = useStringsOf(playerStrings);
@@ -55,7 +53,7 @@ export const MiniPlayerBar = memo(function MiniPlayerBar(
       </View>
     </View>
   );
-});
+}
 
 function ProgressLine() {
   const styles = useStyles();

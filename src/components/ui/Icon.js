@@ -1,5 +1,4 @@
 import { createIconSet } from '@react-native-vector-icons/common';
-import { memo } from 'react';
 import glyphs from '../../../content/icons';
 import { useColors } from '../theme';
 
@@ -9,6 +8,7 @@ const Glyph = createIconSet(glyphs, { postScriptName: 'MaterialDesignIcons', fon
 
 /** @typedef {{ name: IconName, color?: import('../theme/tokens').Color, size?: number }} Props */
 
-export const Icon = memo(function Icon(/** @type {Props} */ { name, color = 'accent', size = 24 }) {
+/** @param {Props} props */
+export function Icon({ name, color = 'accent', size = 24 }) {
   return <Glyph aria-hidden name={name} size={size} color={useColors()[color]} />;
-});
+}

@@ -19,6 +19,9 @@ export const VIDEO_ROW_HEIGHT = 89;
 /** With less room than this at the usual text size, the title goes under the picture. */
 const TEXTS_WIDTH = 100;
 
+/** @param {unknown[]} facts */
+const joined = (...facts) => facts.filter(Boolean).join('، ');
+
 /**
  * @param {{ item: import('../../utils/video/sql').Video & { part?: number }, action?: import('react').ReactNode }} props
  * With a `part`, it is listed under its series, which it then does not name.
@@ -38,8 +41,6 @@ export function VideoRow({ item: video, action }) {
   const bytes = video.sizeBytes && size(video.sizeBytes);
   const place = saved ? resumePoint(saved) : 0;
   const watched = isFinished(saved) && t.watched;
-  /** @param {unknown[]} facts */
-  const joined = (...facts) => facts.filter(Boolean).join('، ');
   const detail = joined(duration && clock(duration), bytes, watched, place && t.stoppedAt(clock(place)));
   return (
     <View testID={video.id} style={styles.row}>

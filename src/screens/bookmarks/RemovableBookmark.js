@@ -25,7 +25,7 @@ export function RemovableBookmark({ item: bookmark }) {
   }
 
   return (
-    <SwipeToRemove onRemove={remove}>
+    <SwipeToRemove key={bookmark.id} onRemove={remove}>
       {(isSwiping) => (
         <BookmarkRow
           ref={focus?.refOf(bookmark.id)}

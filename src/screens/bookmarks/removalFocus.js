@@ -1,4 +1,4 @@
-import { createContext, useMemo } from 'react';
+import { createContext, useState } from 'react';
 import { useServices } from '../../utils/core/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
 
@@ -7,7 +7,7 @@ import { moveFocus } from '../../utils/platform/focus';
 /** Hands the focus of a bookmark that is going to its neighbour, or after the last one to the page. */
 export function useRemovalFocus() {
   const { bookmarks } = useServices();
-  return useMemo(() => {
+  const [focus] = useState(() => {
     /** @type {Map<string, View | null>} */
     const views = new Map();
     return {
@@ -24,7 +24,8 @@ export function useRemovalFocus() {
         moveFocus(views.get(ids[at + 1]) ?? views.get(ids[at - 1]) ?? views.get('page'));
       },
     };
-  }, [bookmarks]);
+  });
+  return focus;
 }
 
 export const RemovalFocus = createContext(/** @type {ReturnType<typeof useRemovalFocus> | null} */ (null));

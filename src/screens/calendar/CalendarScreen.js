@@ -20,6 +20,9 @@ import { DayMark, MonthGrid } from './MonthGrid';
 
 /** @typedef {import('../../utils/calendar/rules/months').HijriMonth} HijriMonth */
 
+/** @type {(a: HijriMonth, b: HijriMonth | null) => boolean} */
+const isSameMonth = (a, b) => a.year === b?.year && a.month === b.month;
+
 export function CalendarScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(calendarStrings);
@@ -29,7 +32,7 @@ export function CalendarScreen() {
   const [turnedTo, setTurnedTo] = useState(/** @type {HijriMonth | null} */ (null));
   const thisMonth = hijri && addMonths(hijri, 0);
   const month = turnedTo ?? thisMonth;
-  const isAway = month?.year !== thisMonth?.year || month?.month !== thisMonth?.month;
+  const isAway = turnedTo !== null && !isSameMonth(turnedTo, thisMonth);
   const title = useRef(/** @type {View | null} */ (null));
   function backToToday() {
     setTurnedTo(null);

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { row, space, themedStyles } from '../../components/theme';
 import { IconButton } from '../../components/ui/Button';
@@ -36,7 +35,8 @@ export function DayView({ day, deeds, onType }) {
   );
 }
 
-const DeedRow = memo(function DeedRow(/** @type {DeedOnDay & { day: string, onType: OnType }} */ props) {
+/** @param {DeedOnDay & { day: string, onType: OnType }} props */
+function DeedRow(props) {
   const styles = useStyles();
   const { reportFailedSave } = useServices();
   const actions = useDeedActions();
@@ -90,7 +90,7 @@ const DeedRow = memo(function DeedRow(/** @type {DeedOnDay & { day: string, onTy
       <IconButton repeats icon="plus" label={t.addOne(title)} onPress={addOne} />
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   ruled: { borderBottomWidth: 1, borderColor: colors.line },

@@ -10,7 +10,7 @@ import { useWeekStart } from '../../utils/calendar/useWeekStart';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
-import { useTodayKey } from '../../utils/core/hooks/useTodayKey';
+import { useTodayKey } from '../../utils/core/hooks/useToday';
 import { addDays, weekOf } from '../../utils/core/rules/dayKeys';
 import { useDeedRecords } from '../../utils/deeds/hooks';
 import { deedsOn } from '../../utils/deeds/rules/deeds';

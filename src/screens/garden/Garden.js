@@ -1,4 +1,4 @@
-import { memo, use } from 'react';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import { SchemeContext } from '../../components/theme';
@@ -9,7 +9,8 @@ import { Path } from '../../utils/platform/shapes';
 import { drawGarden } from './drawing/scene';
 import { HEIGHT, WIDTH } from './drawing/setting';
 
-export const Garden = memo(function Garden(/** @type {import('../../utils/garden/rules').Totals} */ totals) {
+/** @param {import('../../utils/garden/rules').Totals} totals */
+export function Garden(totals) {
   const t = useStringsOf(paradiseStrings);
   const hour = use(SchemeContext) === 'dark' ? 1 : 0;
   /** @param {import('../../components/theme/pigments').Pigment} [pigment] */
@@ -25,7 +26,7 @@ export const Garden = memo(function Garden(/** @type {import('../../utils/garden
       </Svg>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   picture: { width: '100%', maxWidth: 480, aspectRatio: WIDTH / HEIGHT, alignSelf: 'center' },

@@ -4,7 +4,7 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
-import { useMomentIn } from '../../utils/core/hooks/useToday';
+import { usePeriod } from '../../utils/core/hooks/useToday';
 import { homeStrings } from '../../utils/home/strings';
 import { adhkarTimeAt } from '../../utils/library/rules/adhkarTime';
 
@@ -12,7 +12,7 @@ import { adhkarTimeAt } from '../../utils/library/rules/adhkarTime';
 export function AdhkarNow() {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const time = adhkarTimeAt(useMomentIn(adhkarTimeAt));
+  const time = usePeriod(adhkarTimeAt).name;
   return (
     <Touchable
       onPress={() => navigation.navigate('Library', { section: 'dhikr', category: `dhikr:${time}` })}

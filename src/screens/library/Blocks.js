@@ -1,4 +1,4 @@
-import { memo, startTransition, useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useProseType } from '../../components/quran/Prose';
 import { column, space } from '../../components/theme';
@@ -76,17 +76,14 @@ function Scroller({ label, blocks, view, fillFrom, getPosition, onScrollTo }) {
     return () => clearTimeout(timer);
   }, [drawn, next]);
 
-  const measure = useCallback(
-    (/** @type {number} */ index, /** @type {number} */ height) => {
-      // A browser reports no height for a screen that another covers.
-      if (height > 0) heights.current[index] = height;
-      const y = isPlaced ? NaN : offsetAt(heights.current, openAt);
-      if (Number.isNaN(y)) return;
-      view.current?.scrollTo({ y, animated: false });
-      setPlaced(true);
-    },
-    [isPlaced, openAt, view],
-  );
+  const measure = (/** @type {number} */ index, /** @type {number} */ height) => {
+    // A browser reports no height for a screen that another covers.
+    if (height > 0) heights.current[index] = height;
+    const y = isPlaced ? NaN : offsetAt(heights.current, openAt);
+    if (Number.isNaN(y)) return;
+    view.current?.scrollTo({ y, animated: false });
+    setPlaced(true);
+  };
 
   return (
     <ScrollView
@@ -109,12 +106,10 @@ function Scroller({ label, blocks, view, fillFrom, getPosition, onScrollTo }) {
   );
 }
 
-const Measured = memo(
-  /** @param {{ index: number, content: Block['content'], onHeight: (index: number, height: number) => void }} props */
-  function Measured({ index, content, onHeight }) {
-    return <View onLayout={({ nativeEvent }) => onHeight(index, nativeEvent.layout.height)}>{content}</View>;
-  },
-);
+/** @param {{ index: number, content: Block['content'], onHeight: (index: number, height: number) => void }} props */
+function Measured({ index, content, onHeight }) {
+  return <View onLayout={({ nativeEvent }) => onHeight(index, nativeEvent.layout.height)}>{content}</View>;
+}
 
 const styles = StyleSheet.create({
   content: { ...column, paddingHorizontal: MARGIN, paddingBottom: space.xxl },

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, space } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
@@ -79,9 +79,7 @@ function Entries({ section, trail, entries }) {
   const [typed, setTyped] = useState('');
   const filter = useDeferredValue(typed);
   const { find, deeper, begin } = useTitleFilter(section, trail.at(-1)?.id ?? null, entries);
-  const found = useMemo(() => find(filter), [find, filter]);
-  // A new filter starts from the top, where its best match is.
-  const list = useMemo(() => <List key={filter} items={found} Row={EntryRow} rowHeight={57} />, [filter, found]);
+  const found = find(filter);
   const searchTexts = { label: t.searchTexts, onPress: () => navigation.navigate('Search', { q: typed }) };
   const note = trail.at(-1)?.note ?? t.bylines[section];
   const titleCount = entries.reduce((count, { itemCount }) => count + (section === 'dhikr' ? 1 : (itemCount ?? 1)), 0);
@@ -112,7 +110,8 @@ function Entries({ section, trail, entries }) {
         )}
       </View>
       {found.length > 0 ? (
-        list
+        // A new filter starts from the top, where its best match is.
+        <List key={filter} items={found} Row={EntryRow} rowHeight={57} />
       ) : (
         <Loaded query={deeper}>
           {() => <Message icon="magnify" title={t.noMatch} help={t.noMatchHelp} action={searchTexts} />}

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Prose } from '../../components/quran/Prose';
 import { row, space, TARGET, themedStyles } from '../../components/theme';
@@ -45,34 +45,30 @@ export const blocksOfDhikr = (item, steps, counts, name) => [
   { length: item.remark?.length ?? 0, extra: ACTIONS_HEIGHT, content: <Notes item={item} name={name} /> },
 ];
 
-const CountedStep = memo(
-  /** @param {{ item: Item, step: Step, rank?: number, name?: string, count: number }} props */
-  function CountedStep({ item: { trail }, step, rank, name, count }) {
-    const t = useStringsOf(libraryStrings);
-    const { id, repeat, grading } = step;
-    // The same element at every count, so that a tap does not lay the text out again.
-    const text = useMemo(
-      () =>
-        paragraphsOf(step.text, step.marks).map((paragraph, index) => (
-          <Prose key={index} selectable marks={paragraph.marks}>
-            {paragraph.text}
-          </Prose>
-        )),
-      [step],
-    );
-    const chapterId = trail[trail.length - 1].id;
-    return (
-      // An item's own page gives this test id to its title.
-      <View testID={name && id} style={useStyles().dhikr}>
-        {text}
-        {repeat ? (
-          <Counter {...{ id, chapterId, count }} name={rank ? t.session.step(name, rank) : name} target={repeat} />
-        ) : null}
-        {grading ? <Grading grading={grading} /> : null}
-      </View>
-    );
-  },
-);
+/** @param {{ item: Item, step: Step, rank?: number, name?: string, count: number }} props */
+function CountedStep({ item: { trail }, step, rank, name, count }) {
+  const t = useStringsOf(libraryStrings);
+  const { id, repeat, grading } = step;
+  const chapterId = trail[trail.length - 1].id;
+  return (
+    // An item's own page gives this test id to its title.
+    <View testID={name && id} style={useStyles().dhikr}>
+      <StepText step={step} />
+      {repeat ? (
+        <Counter {...{ id, chapterId, count }} name={rank ? t.session.step(name, rank) : name} target={repeat} />
+      ) : null}
+      {grading ? <Grading grading={grading} /> : null}
+    </View>
+  );
+}
+
+/** Apart from the counter, so that a tap does not lay the text out again. @param {{ step: Step }} props */
+const StepText = ({ step }) =>
+  paragraphsOf(step.text, step.marks).map((paragraph, index) => (
+    <Prose key={index} selectable marks={paragraph.marks}>
+      {paragraph.text}
+    </Prose>
+  ));
 
 /** @param {{ grading: string }} props */
 export const Grading = ({ grading }) => (
@@ -81,44 +77,42 @@ export const Grading = ({ grading }) => (
   </Text>
 );
 
-const Notes = memo(
-  /** @param {{ item: Item, name: string }} props */
-  function Notes({ item, name }) {
-    const styles = useStyles();
-    const t = useStringsOf(libraryStrings);
-    const [isSourceShown, setSourceShown] = useState(false);
-    return (
-      <View role="group" aria-label={name} style={styles.notes}>
-        {item.remark ? (
-          <Prose small color="gold" style={styles.remark}>
-            {item.remark}
-          </Prose>
-        ) : null}
-        {item.grading ? <Grading grading={item.grading} /> : null}
-        <View style={styles.actions}>
-          <ItemActions item={item} name={name} />
-          <Touchable
-            aria-label={t.named(t.source, name)}
-            aria-expanded={isSourceShown}
-            onPress={() => setSourceShown(!isSourceShown)}
-            style={styles.source}
-          >
-            <Text variant="strong" color="accent">
-              {t.source}
-            </Text>
-            <Icon name={isSourceShown ? 'chevron-up' : 'chevron-down'} size={20} />
-          </Touchable>
-          <ItemAudio item={item} name={name} style={styles.audio} />
-        </View>
-        {isSourceShown && (
-          <Prose small color="muted">
-            {item.source ?? t.origin(item)}
-          </Prose>
-        )}
+/** @param {{ item: Item, name: string }} props */
+function Notes({ item, name }) {
+  const styles = useStyles();
+  const t = useStringsOf(libraryStrings);
+  const [isSourceShown, setSourceShown] = useState(false);
+  return (
+    <View role="group" aria-label={name} style={styles.notes}>
+      {item.remark ? (
+        <Prose small color="gold" style={styles.remark}>
+          {item.remark}
+        </Prose>
+      ) : null}
+      {item.grading ? <Grading grading={item.grading} /> : null}
+      <View style={styles.actions}>
+        <ItemActions item={item} name={name} />
+        <Touchable
+          aria-label={t.named(t.source, name)}
+          aria-expanded={isSourceShown}
+          onPress={() => setSourceShown(!isSourceShown)}
+          style={styles.source}
+        >
+          <Text variant="strong" color="accent">
+            {t.source}
+          </Text>
+          <Icon name={isSourceShown ? 'chevron-up' : 'chevron-down'} size={20} />
+        </Touchable>
+        <ItemAudio item={item} name={name} style={styles.audio} />
       </View>
-    );
-  },
-);
+      {isSourceShown && (
+        <Prose small color="muted">
+          {item.source ?? t.origin(item)}
+        </Prose>
+      )}
+    </View>
+  );
+}
 
 const useStyles = themedStyles((colors) => ({
   dhikr: { paddingTop: space.lg },

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Prose } from '../../components/quran/Prose';
 import { row, space, themedStyles } from '../../components/theme';
@@ -26,13 +25,12 @@ const TITLE_HEIGHT = 60;
 /** @typedef {{ page: Page, openAt: number, isReading: boolean }} Props */
 
 /** @param {Props} props */
-export const ItemText = (props) => (props.page.item.repeat ? <CountedText {...props} /> : <PlainText {...props} />);
+export const ItemText = (props) =>
+  props.page.item.repeat ? <CountedText {...props} steps={stepsOf(props.page.item)} /> : <PlainText {...props} />;
 
-/** @param {Props} props */
-function CountedText(props) {
-  const { item } = props.page;
-  const steps = useMemo(() => stepsOf(item), [item]);
-  return <TextPage {...props} body={blocksOfSteps(item, steps, useCounts() ?? {})} />;
+/** @param {Props & { steps: ReturnType<typeof stepsOf> }} props */
+function CountedText({ steps, ...props }) {
+  return <TextPage {...props} body={blocksOfSteps(props.page.item, steps, useCounts() ?? {})} />;
 }
 
 /** @param {Props} props */

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FontSizeButton } from '../../components/settings/FontSizeButton';
 import { column, row, space, TARGET } from '../../components/theme';
@@ -31,26 +31,25 @@ export function Session({ section, category }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(libraryStrings);
   const query = useChapter(section, category);
-  const items = query.data;
+  const chapter = query.data;
   const counts = useCounts();
-  const title = items?.[0]?.trail.at(-1)?.name ?? t.sections[section];
+  const title = chapter?.items[0]?.trail.at(-1)?.name ?? t.sections[section];
   useFocusEffect(keepScreenAwake);
   return (
     <Screen title={title} onBack={navigation.goBack} actions={<FontSizeButton />}>
-      <Loaded query={{ ...query, data: items && counts ? { items, counts } : undefined }}>
+      <Loaded query={{ ...query, data: chapter && counts ? { ...chapter, counts } : undefined }}>
         {(loaded) => (loaded.items.length > 0 ? <Recitation title={title} {...loaded} /> : <Missing />)}
       </Loaded>
     </Screen>
   );
 }
 
-/** @param {{ title: string, items: Item[], counts: Record<string, number> }} props */
-function Recitation({ title, items, counts }) {
+/** @param {{ title: string, items: Item[], steps: ReturnType<typeof stepsOf>[], counts: Record<string, number> }} props */
+function Recitation({ title, items, steps, counts }) {
   const adhkar = useAdhkar();
   const t = useStringsOf(libraryStrings).session;
   const bottom = useFootInset();
   const [isResetting, setResetting] = useState(false);
-  const steps = useMemo(() => items.map(stepsOf), [items]);
   const { done, total, isBegun, resumeAt } = sessionProgress(steps, counts);
   useSavePlace(items[0].section === 'fortress' ? items[0] : null, 0);
   // What was finished earlier is left out, so that going on costs no more than beginning.

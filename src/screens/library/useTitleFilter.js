@@ -1,5 +1,4 @@
 import { useRoute } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useDeeperEntries } from '../../utils/library/hooks/texts';
 import { createFilter } from '../../utils/library/rules/library';
@@ -17,10 +16,8 @@ export function useTitleFilter(section, category, entries) {
   // The route says so because deeper titles quote ayahs, beside which no ad may show.
   const isBegun = 'filtering' in (useRoute().params ?? {});
   const deeper = useDeeperEntries(section, category, isBegun);
-  const find = useMemo(() => {
-    const inSection = (/** @type {Entry} */ entry) => ({ ...entry, section });
-    return createFilter(entries.map(inSection), deeper.data?.map(inSection));
-  }, [entries, deeper.data, section]);
+  const inSection = (/** @type {Entry} */ entry) => ({ ...entry, section });
+  const find = createFilter(entries.map(inSection), deeper.data?.map(inSection));
   return {
     find,
     deeper,

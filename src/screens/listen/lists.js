@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DownloadAllButton } from '../../components/audio/DownloadButton';
 import { SpeakerRow } from '../../components/audio/SpeakerRow';
@@ -90,13 +90,11 @@ const Summary = ({ item: { title, action } }) => (
 /** @param {{ collections: Collection[], own: Parameters<typeof groupReciters>[1] }} props */
 export function ReciterList({ collections, own }) {
   const t = useStringsOf(listenStrings);
-  const reciters = useMemo(() => {
-    const speakers = groupBySpeaker(collections).map((one) => ({
-      ...one,
-      isFavourite: own.favourites.includes(one.id),
-    }));
-    return groupReciters(speakers, own, (speaker) => speaker.collections);
-  }, [collections, own]);
+  const speakers = groupBySpeaker(collections).map((one) => ({
+    ...one,
+    isFavourite: own.favourites.includes(one.id),
+  }));
+  const reciters = groupReciters(speakers, own, (speaker) => speaker.collections);
   return (
     <FilteredList
       label={t.reciterFilter}
@@ -111,7 +109,7 @@ export function ReciterList({ collections, own }) {
 /** @param {{ collections: Collection[] }} props Of sermons. */
 export function SpeakerList({ collections }) {
   const t = useStringsOf(listenStrings);
-  const speakers = useMemo(() => groupBySpeaker(collections), [collections]);
+  const speakers = groupBySpeaker(collections);
   const find = (/** @type {string} */ filter) => filterSpeakers(speakers, filter);
   return <FilteredList label={t.sermons.filter} find={find} Row={SpeakerRow} rowHeight={79} />;
 }

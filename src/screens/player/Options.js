@@ -83,13 +83,14 @@ function Option({ icon, text, isOn, ...props }) {
 /** @param {Playback['sleepAt']} time */
 function useMinutesUntil(time) {
   const { now } = useServices();
-  const [, setTicks] = useState(0);
+  const [{ moment, timed }, setClock] = useState(() => ({ moment: now(), timed: time }));
+  if (timed !== time) setClock({ moment: now(), timed: time });
   useEffect(() => {
     if (typeof time !== 'number') return undefined;
-    const timer = setInterval(() => setTicks((ticks) => ticks + 1), 5000);
+    const timer = setInterval(() => setClock({ moment: now(), timed: time }), 5000);
     return () => clearInterval(timer);
-  }, [time]);
-  return typeof time === 'number' ? Math.ceil((time - now().getTime()) / 60_000) : 0;
+  }, [now, time]);
+  return typeof time === 'number' ? Math.ceil((time - moment.getTime()) / 60_000) : 0;
 }
 
 const useStyles = themedStyles((colors) => ({

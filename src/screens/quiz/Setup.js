@@ -3,7 +3,7 @@ import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { useTodayKey } from '../../utils/core/hooks/useTodayKey';
+import { useTodayKey } from '../../utils/core/hooks/useToday';
 import { useDueMistakes, useOverview } from '../../utils/quiz/hooks';
 import { drawItems } from '../../utils/quiz/rules/quiz';
 import { quizStrings } from '../../utils/quiz/strings';

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { column, space } from '../../components/theme';
 import { List } from '../../components/ui/List';
@@ -18,17 +17,13 @@ const LARGE_TEXT = 1.4;
 /** @param {{ filter: string }} props */
 export function SurahList({ filter }) {
   const t = useStringsOf(quranStrings);
-  const entries = useMemo(
-    () =>
-      filterSurahs(filter).map((surah) => ({
-        id: `surah-${surah.number}`,
-        number: surah.number,
-        title: surah.name,
-        detail: t.surahFacts(surah),
-        start: { surah: surah.number, ayah: 1 },
-      })),
-    [filter, t],
-  );
+  const entries = filterSurahs(filter).map((surah) => ({
+    id: `surah-${surah.number}`,
+    number: surah.number,
+    title: surah.name,
+    detail: t.surahFacts(surah),
+    start: { surah: surah.number, ayah: 1 },
+  }));
   if (entries.length === 0) return <Message icon="magnify" title={t.index.noMatch} help={t.index.noMatchHelp} />;
   return (
     <>

@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { QURAN_LINE_HEIGHT } from '../../components/quran/QuranText';
 import { column, space } from '../../components/theme';
@@ -44,32 +44,31 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
   const [pageHeight] = useState(() => createStore(height));
   const em = size * useFontScale();
 
-  // The title bar follows every ayah that passes; the list must not render again with it.
-  const ayahList = useMemo(() => {
-    const openingIndex = openingRowIndex(rows, openingAyah);
-    const line = em * QURAN_LINE_HEIGHT;
-    const page = { ems: (Math.min(width, column.maxWidth) - MARGINS) / em, lines: height / line };
+  const openingIndex = openingRowIndex(rows, openingAyah);
+  const line = em * QURAN_LINE_HEIGHT;
+  const page = { ems: (Math.min(width, column.maxWidth) - MARGINS) / em, lines: height / line };
 
-    async function place() {
-      // The first scroll lands on estimated heights; this one, on measured ones.
-      if (openingIndex > 0) await list.current?.scrollToIndex({ index: openingIndex, animated: false });
-      isPlaced.current = true;
-      setLanded(true);
-      focus.onMove(openingAyah);
-    }
+  async function place() {
+    // The first scroll lands on estimated heights; this one, on measured ones.
+    if (openingIndex > 0) await list.current?.scrollToIndex({ index: openingIndex, animated: false });
+    isPlaced.current = true;
+    setLanded(true);
+    focus.onMove(openingAyah);
+  }
 
-    function reportTopAyah() {
-      if (!isPlaced.current || !list.current) return;
-      const { start, scroll, positionAtIndex } = list.current.getState();
-      // An ayah is left behind once less than half of its last line shows.
-      let index = Math.max(start ?? 0, 0);
-      while (index + 1 < rows.length && positionAtIndex(index + 1) <= scroll + size) index += 1;
-      onScrollTo({ surah, ayah: rows[index].place });
-      focus.onMove(rows[index].place);
-      scrolls.set(scroll);
-    }
+  function reportTopAyah() {
+    if (!isPlaced.current || !list.current) return;
+    const { start, scroll, positionAtIndex } = list.current.getState();
+    // An ayah is left behind once less than half of its last line shows.
+    let index = Math.max(start ?? 0, 0);
+    while (index + 1 < rows.length && positionAtIndex(index + 1) <= scroll + size) index += 1;
+    onScrollTo({ surah, ayah: rows[index].place });
+    focus.onMove(rows[index].place);
+    scrolls.set(scroll);
+  }
 
-    return (
+  return (
+    <View style={styles.list} onLayout={({ nativeEvent }) => pageHeight.set(nativeEvent.layout.height)}>
       <LegendList
         ref={list}
         data={rows}
@@ -100,29 +99,6 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
         onScroll={reportTopAyah}
         style={styles.list}
       />
-    );
-  }, [
-    surah,
-    rows,
-    ayahs,
-    size,
-    em,
-    width,
-    height,
-    openingAyah,
-    scrolls,
-    pageHeight,
-    pinned,
-    focus,
-    onScrollTo,
-    onTurn,
-    onOpenAyah,
-    headingRef,
-  ]);
-
-  return (
-    <View style={styles.list} onLayout={({ nativeEvent }) => pageHeight.set(nativeEvent.layout.height)}>
-      {ayahList}
       {isReciting && hasLanded && (
         <FollowRecitation
           surah={surah}

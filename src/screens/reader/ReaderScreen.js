@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FontSizeButton } from '../../components/settings/FontSizeButton';
 import { IconButton } from '../../components/ui/Button';
@@ -47,18 +47,15 @@ function Reader({ address, isVisit }) {
   const page = useRef(/** @type {View | null} */ (null));
   const keepFocus = () => moveFocus(page.current);
   const isTurning = useRef(false);
-  const onTurn = useCallback(
-    (/** @type {typeof address} */ ref) => {
-      isTurning.current = true;
-      onJump(ref);
-    },
-    [onJump],
-  );
-  const headingRef = useCallback((/** @type {View | null} */ heading) => {
+  const onTurn = (/** @type {typeof address} */ ref) => {
+    isTurning.current = true;
+    onJump(ref);
+  };
+  const headingRef = (/** @type {View | null} */ heading) => {
     if (!heading || !isTurning.current) return;
     isTurning.current = false;
     moveFocus(heading);
-  }, []);
+  };
 
   // After a jump, or a change to every row's height, the list starts afresh at the ayah on top.
   const listKey = [jumps, size, width, fontScale].join();

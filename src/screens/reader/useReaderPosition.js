@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices } from '../../utils/core/hooks/services';
 import { watchForeground } from '../../utils/platform/system';
@@ -20,14 +20,9 @@ export function useReaderPosition(address, isVisit) {
   const { savePlace, place } = useServices();
   // `jumps` counts the moves that scrolling did not make.
   const [{ top, jumps }, setPosition] = useState({ top: address, jumps: 0 });
-  const onJump = useCallback(
-    (/** @type {AyahRef} */ ref) => setPosition((last) => ({ top: ref, jumps: last.jumps + 1 })),
-    [],
-  );
-  const onScrollTo = useCallback(
-    (/** @type {AyahRef} */ ref) => setPosition((last) => (isSameAyah(last.top, ref) ? last : { ...last, top: ref })),
-    [],
-  );
+  const onJump = (/** @type {AyahRef} */ ref) => setPosition((last) => ({ top: ref, jumps: last.jumps + 1 }));
+  const onScrollTo = (/** @type {AyahRef} */ ref) =>
+    setPosition((last) => (isSameAyah(last.top, ref) ? last : { ...last, top: ref }));
 
   // An address that this hook did not write is a link opened over the Reader.
   const [knownAddress, setKnownAddress] = useState(address);

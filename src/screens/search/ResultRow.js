@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { SpeakerRow } from '../../components/audio/SpeakerRow';
 import { TrackRow } from '../../components/audio/TrackRow';
 import { QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
@@ -14,15 +13,13 @@ import { quranStrings } from '../../utils/quran/strings';
 
 const AYAH_SIZE = 21;
 
-export const ResultRow = memo(
-  /** @param {{ result: import('../../utils/search/sql/sources').Result }} props */
-  function ResultRow({ result }) {
-    if ('video' in result) return <VideoRow item={result.video} />;
-    if ('track' in result) return <TrackRow track={result.track} showsSpeaker />;
-    if ('reciter' in result) return <SpeakerRow item={result.reciter} />;
-    return 'ref' in result ? <AyahRow result={result} /> : <ItemRow result={result} />;
-  },
-);
+/** @param {{ result: import('../../utils/search/sql/sources').Result }} props */
+export function ResultRow({ result }) {
+  if ('video' in result) return <VideoRow item={result.video} />;
+  if ('track' in result) return <TrackRow track={result.track} showsSpeaker />;
+  if ('reciter' in result) return <SpeakerRow item={result.reciter} />;
+  return 'ref' in result ? <AyahRow result={result} /> : <ItemRow result={result} />;
+}
 
 /** @param {{ result: import('../../utils/search/sql/sources').AyahResult }} props */
 function AyahRow({ result: { id, ref, excerpt, start, end } }) {

@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space } from '../../components/theme';
@@ -36,62 +36,56 @@ export function Results({ query, hits }) {
   );
 }
 
-const Groups = memo(
-  /** @param {{ outcome: NonNullable<ReturnType<typeof useMerged>>, onRetry: () => void }} props */
-  function Groups({ outcome: { query, groups, pending, failed }, onRetry }) {
-    const t = useStringsOf(searchStrings);
-    const [chosenType, choose] = useState(/** @type {string | null} */ (null));
-    const [options] = useState(() => /** @type {Map<string | null, import('react-native').View | null>} */ (new Map()));
-    const showAll = useCallback(
-      (/** @type {string} */ type) => {
-        // The button that was pressed is about to go.
-        options.get(type)?.focus();
-        choose(type);
-      },
-      [options],
-    );
+/** @param {{ outcome: NonNullable<ReturnType<typeof useMerged>>, onRetry: () => void }} props */
+function Groups({ outcome: { query, groups, pending, failed }, onRetry }) {
+  const t = useStringsOf(searchStrings);
+  const [chosenType, choose] = useState(/** @type {string | null} */ (null));
+  const [options] = useState(() => /** @type {Map<string | null, import('react-native').View | null>} */ (new Map()));
+  const showAll = (/** @type {string} */ type) => {
+    // The button that was pressed is about to go.
+    options.get(type)?.focus();
+    choose(type);
+  };
 
-    const isFinal = pending.length === 0;
-    const lead = query.kind === 'words' && query.surah ? <SurahShortcut surah={query.surah} /> : null;
-    const failure = failed.length > 0 && (
-      <Failure inline title={t.failed} help={t.failedHelp(failed)} onRetry={onRetry} />
-    );
-    if (groups.length === 0 && isFinal && !lead && !failure) {
-      const [title, help] = query.kind === 'noWords' ? [t.noWords, t.noWordsHelp] : [t.nothing, t.nothingHelp];
-      return <Advice title={title} help={help} />;
-    }
+  const isFinal = pending.length === 0;
+  const lead = query.kind === 'words' && query.surah ? <SurahShortcut surah={query.surah} /> : null;
+  const failure = failed.length > 0 && (
+    <Failure inline title={t.failed} help={t.failedHelp(failed)} onRetry={onRetry} />
+  );
+  if (groups.length === 0 && isFinal && !lead && !failure) {
+    const [title, help] = query.kind === 'noWords' ? [t.noWords, t.noWordsHelp] : [t.nothing, t.nothingHelp];
+    return <Advice title={title} help={help} />;
+  }
 
-    const chosen =
-      groups.find(({ type }) => type === chosenType) ?? (groups.length === 1 && isFinal ? groups[0] : null);
-    return (
-      <>
-        <GroupFilter
-          groups={groups}
-          chosen={chosen?.type ?? null}
-          isFinal={isFinal}
-          onChoose={choose}
-          onDrawn={(type, option) => options.set(type, option)}
-        />
-        {chosen ? (
-          <WholeGroup key={`${chosen.type} ${chosen.serial}`} group={chosen} lead={lead} failure={failure} />
-        ) : (
-          <Overview query={query}>
-            {lead}
-            {groups.map((group) => (
-              <Preview key={group.type} group={group} onShowAll={showAll} />
+  const chosen = groups.find(({ type }) => type === chosenType) ?? (groups.length === 1 && isFinal ? groups[0] : null);
+  return (
+    <>
+      <GroupFilter
+        groups={groups}
+        chosen={chosen?.type ?? null}
+        isFinal={isFinal}
+        onChoose={choose}
+        onDrawn={(type, option) => options.set(type, option)}
+      />
+      {chosen ? (
+        <WholeGroup key={`${chosen.type} ${chosen.serial}`} group={chosen} lead={lead} failure={failure} />
+      ) : (
+        <Overview query={query}>
+          {lead}
+          {groups.map((group) => (
+            <Preview key={group.type} group={group} onShowAll={showAll} />
+          ))}
+          {failure ||
+            (!isFinal && (
+              <Text variant="caption" center style={styles.searching}>
+                {t.searching}
+              </Text>
             ))}
-            {failure ||
-              (!isFinal && (
-                <Text variant="caption" center style={styles.searching}>
-                  {t.searching}
-                </Text>
-              ))}
-          </Overview>
-        )}
-      </>
-    );
-  },
-);
+        </Overview>
+      )}
+    </>
+  );
+}
 
 /**
  * Its few rows change a group at a time. A list would measure them all again for every query.
@@ -116,19 +110,17 @@ function Overview({ query, children }) {
   );
 }
 
-const Preview = memo(
-  /** @param {{ group: ShownGroup, onShowAll: (type: string) => void }} props */
-  function Preview({ group, onShowAll }) {
-    return (
-      <>
-        <GroupHeading group={group} onShowAll={() => onShowAll(group.type)} />
-        {group.preview.map((result) => (
-          <ResultRow key={result.id} result={result} />
-        ))}
-      </>
-    );
-  },
-);
+/** @param {{ group: ShownGroup, onShowAll: (type: string) => void }} props */
+function Preview({ group, onShowAll }) {
+  return (
+    <>
+      <GroupHeading group={group} onShowAll={() => onShowAll(group.type)} />
+      {group.preview.map((result) => (
+        <ResultRow key={result.id} result={result} />
+      ))}
+    </>
+  );
+}
 
 /** @param {{ surah: number }} props */
 function SurahShortcut({ surah }) {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, row, space } from '../../components/theme';
 import { IconButton } from '../../components/ui/Button';
@@ -27,10 +27,9 @@ export function SearchScreen({ route }) {
   const search = useSearch();
   useEffect(() => void search.prepare(), [search]);
 
-  const { text, setText } = useLinkedText(String(route.params?.q ?? ''));
+  const { text, asked, setText } = useLinkedText(String(route.params?.q ?? ''));
   const [startsEmpty] = useState(text === '');
-  const asked = text.trim();
-  const query = useMemo(() => parseQuery(asked), [asked]);
+  const query = parseQuery(asked);
   const online = useOnlineSearch(query);
   const submit = () => (query.kind === 'reference' ? openReader(query.ref, { visit: true }) : online.ask());
 

@@ -27,5 +27,5 @@ export function useLinkedText(linked) {
     return () => clearTimeout(timer);
   }, [navigation, text, linked]);
 
-  return { text, setText };
+  return { text, asked: text.trim(), setText };
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Button } from '../../components/ui/Button';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -18,7 +17,7 @@ export function GardenOffer({ phrase }) {
   const id = useSession((session) => session.id) ?? '';
   const acts = useActs().data;
   const sent = useGardenEntry(id);
-  const match = useMemo(() => acts && actOfPhrase(acts, phrase), [acts, phrase]);
+  const match = acts && actOfPhrase(acts, phrase);
   // Not the count itself, so that a tap does not draw this again.
   const isAllSent = useSession(({ count }) => count * (match?.unitsPerSaying ?? 0) <= (sent?.units ?? 0));
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { centered, column, row, space } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
@@ -37,7 +37,7 @@ export function TasbihScreen() {
   );
 }
 
-const Counter = memo(function Counter() {
+function Counter() {
   const t = useStringsOf(tasbihStrings);
   const tasbih = useTasbih();
   const bottom = useFootInset();
@@ -96,7 +96,7 @@ const Counter = memo(function Counter() {
       )}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   counter: { ...column, flexGrow: 1, paddingHorizontal: space.lg },

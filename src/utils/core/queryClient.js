@@ -24,7 +24,7 @@ export const createQueryClient = () =>
 export async function refresh(client, changed) {
   /** @param {{ meta?: { sources?: string[] } }} query */
   const predicate = ({ meta }) =>
-    Boolean(meta?.sources?.some((one) => changed.includes(one) || changed[0] === EVERYTHING));
+    Boolean(meta?.sources?.some((one) => changed.includes(one) || changed.includes(EVERYTHING)));
   client.removeQueries({ predicate, type: 'inactive' });
   // A first load that is under way would otherwise be taken for fresh.
   await client.cancelQueries({ predicate });

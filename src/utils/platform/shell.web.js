@@ -7,7 +7,7 @@ export const initialMetrics = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
-/** A screen's option. A browser gives a detached screen no layout, where a phone keeps it. */
+/** A screen's option. A browser gives a detached screen no layout, and a list whose rows measure zero draws more for ever. */
 export const keepLayoutBelow = { detachPreviousScreen: false };
 
 export const listProps = {};

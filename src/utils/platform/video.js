@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { Platform, StatusBar, StyleSheet } from 'react-native';
 import Video from 'react-native-video';
 import { logError, logged } from '../core/log';
@@ -22,7 +22,7 @@ export function VideoSurface({ ref, url, startAt, speed, ...handlers }) {
   useImperativeHandle(ref, () => ({ pause }), []);
   // On returning to the app, Android would start even a video that the user had paused.
   useEffect(() => watchForeground((isInFront) => !isInFront && Platform.OS === 'android' && pause()), []);
-  const source = useMemo(() => ({ uri: url, startPosition: Math.round(startAt * 1000) }), [url, startAt]);
+  const source = { uri: url, startPosition: Math.round(startAt * 1000) };
 
   const hasLoaded = useRef(false);
 

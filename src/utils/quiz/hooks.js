@@ -42,7 +42,7 @@ export function useSaveAnswers() {
   const unsaved = useRef(/** @type {Answer[]} */ ([]));
 
   /** @param {...Answer} added */
-  return function save(...added) {
+  function save(...added) {
     const answers = [...unsaved.current.splice(0), ...added];
     user
       .write(QUIZ, async (db) => {
@@ -59,5 +59,6 @@ export function useSaveAnswers() {
         }
         reportFailedSave(error, { label: t.retry, run });
       });
-  };
+  }
+  return save;
 }

@@ -1,30 +1,34 @@
 import { useEffect, useState } from 'react';
 import { watchForeground } from '../../platform/system';
+import { dayKey } from '../rules/dayKeys';
 import { useServices } from './services';
 
 const MINUTE_MS = 60_000;
 
-/** @param {Date} moment */
-const dayOf = (moment) => moment.toDateString();
-
 /** A moment in the current local day. */
-export const useToday = () => useMomentIn(dayOf);
+export const useToday = () => usePeriod(dayKey).moment;
+
+/** Today as 2027-01-05. */
+export const useTodayKey = () => usePeriod(dayKey).name;
 
 /**
- * A moment in the current period. Checked each minute, since the time zone can change too.
- * @param {(moment: Date) => string} periodOf
+ * The current period's name, and a moment in it. Checked each minute, since the time zone can change too.
+ * @template {string} Name
+ * @param {(moment: Date) => Name} nameOf
  */
-export function useMomentIn(periodOf) {
+export function usePeriod(nameOf) {
   const { now } = useServices();
-  const [shown, setShown] = useState(now);
+  const [shown, setShown] = useState(() => {
+    const moment = now();
+    return { moment, name: nameOf(moment) };
+  });
 
   useEffect(() => {
     /** @type {ReturnType<typeof setTimeout>} */
     let timer;
-    const shownPeriod = periodOf(shown);
     function check() {
       const moment = now();
-      if (periodOf(moment) !== shownPeriod) setShown(moment);
+      if (nameOf(moment) !== shown.name) setShown({ moment, name: nameOf(moment) });
       clearTimeout(timer);
       timer = setTimeout(check, MINUTE_MS - (moment.getTime() % MINUTE_MS));
     }
@@ -34,7 +38,7 @@ export function useMomentIn(periodOf) {
       stopWatching();
       clearTimeout(timer);
     };
-  }, [now, shown, periodOf]);
+  }, [now, shown, nameOf]);
 
   return shown;
 }

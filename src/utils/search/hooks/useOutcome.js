@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useService, useServices } from '../../core/hooks/services';
 import { createSearch } from '../service';
 
@@ -16,7 +16,7 @@ export function useOutcome(query) {
   const [outcome, setOutcome] = useState(/** @type {Found | null} */ (null));
   const [tries, setTries] = useState(0);
   const { content } = useServices();
-  const retry = useCallback(() => setTries((count) => count + 1), []);
+  const retry = () => setTries((count) => count + 1);
   useEffect(() => content.watch(retry), [content, retry]);
 
   useEffect(
