@@ -34,7 +34,7 @@ const ZONES = [
   },
   {
     target: INTERFACE,
-    from: ['src/utils/**/sql.js', 'src/utils/**/sql/**', 'src/utils/core/hooks/queries.js'],
+    from: ['src/utils/**/sql.js', 'src/utils/**/sql/**', 'src/utils/core/hooks/queries.*'],
     message: throughHooks,
   },
 ];

@@ -1,4 +1,3 @@
-import { linkedSurah } from '../navigation/linking';
 import { createBookmarks } from './bookmarks/service';
 import { createLog, logError, logged } from './core/log';
 import { createQueryClient, refresh } from './core/queryClient';

@@ -1,6 +1,5 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { PALETTES, RADIUS, TARGET, TYPE } from './tokens';
 
 export { centered, column, RADIUS, row, space, TARGET, TYPE } from './tokens';
 

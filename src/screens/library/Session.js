@@ -14,7 +14,7 @@ import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useAdhkar, useChapter, useCounts } from '../../utils/library/hooks/adhkar';
 import { useSavePlace } from '../../utils/library/hooks/useSavePlace';
-import { sessionProgress, stepsOf } from '../../utils/library/rules/dhikrSteps';
+import { sessionProgress } from '../../utils/library/rules/dhikrSteps';
 import { libraryStrings } from '../../utils/library/strings';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { Blocks } from './Blocks';
@@ -44,7 +44,7 @@ export function Session({ section, category }) {
   );
 }
 
-/** @param {{ title: string, items: Item[], steps: ReturnType<typeof stepsOf>[], counts: Record<string, number> }} props */
+/** @param {{ title: string, items: Item[], steps: import('../../utils/library/rules/dhikrSteps').Step[][], counts: Record<string, number> }} props */
 function Recitation({ title, items, steps, counts }) {
   const adhkar = useAdhkar();
   const t = useStringsOf(libraryStrings).session;

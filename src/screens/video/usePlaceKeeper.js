@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 import { usePlayerMemory } from '../../utils/audio/hooks/player';
-import { createPlayerMemory } from '../../utils/audio/playerMemory';
 
 const SAVE_EVERY_SEC = 5;
 
-/** @type {(memory: ReturnType<typeof createPlayerMemory>, video: { id: string }, startAt: number) => PlaceKeeper} */
+/** @type {(memory: ReturnType<typeof usePlayerMemory>, video: { id: string }, startAt: number) => PlaceKeeper} */
 function createPlaceKeeper(memory, video, startAt) {
   let [position, duration] = [startAt, 0];
   // Until it has moved there is nothing to save, so a video that is only opened keeps its place.

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useHistory, useUserData } from '../core/hooks/queries';
 import { useServices, useStrings } from '../core/hooks/services';
 import {
@@ -35,15 +35,23 @@ export function useDueMistakes() {
   return (/** @type {string} */ day) => user.read((db) => listDueMistakes(db, day));
 }
 
-/** Returns a function that saves an answer. One that fails is tried again with the next, or on request. */
-export function useSaveAnswers() {
-  const { user, notice, reportFailedSave } = useServices();
-  const t = useStrings();
-  const unsaved = useRef(/** @type {Answer[]} */ ([]));
+/**
+ * Returns a function that saves an answer. One that fails is tried again with the next, or on request.
+ * @param {import('../services').Services} services
+ * @param {string} retryLabel
+ */
+function createAnswerSaver({ user, notice, reportFailedSave }, retryLabel) {
+  /** @type {Answer[]} */
+  const unsaved = [];
+
+  function retry() {
+    notice.set(null);
+    save();
+  }
 
   /** @param {...Answer} added */
   function save(...added) {
-    const answers = [...unsaved.current.splice(0), ...added];
+    const answers = [...unsaved.splice(0), ...added];
     user
       .write(QUIZ, async (db) => {
         for (const { asked, isRight, moment, finished } of answers) {
@@ -52,13 +60,16 @@ export function useSaveAnswers() {
         }
       })
       .catch((error) => {
-        unsaved.current.push(...answers);
-        function run() {
-          notice.set(null);
-          save();
-        }
-        reportFailedSave(error, { label: t.retry, run });
+        unsaved.push(...answers);
+        reportFailedSave(error, { label: retryLabel, run: retry });
       });
   }
+
   return save;
+}
+
+export function useSaveAnswers() {
+  const services = useServices();
+  const { retry } = useStrings();
+  return useState(() => createAnswerSaver(services, retry))[0];
 }

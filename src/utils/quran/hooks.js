@@ -4,7 +4,6 @@ import { useData } from '../core/hooks/queries';
 import { useAppNavigation } from '../core/hooks/routes';
 import { useServices, useStore } from '../core/hooks/services';
 import { logged } from '../core/log';
-import { isWanted } from '../storage/packs/rules';
 import { readChosenAyahs } from './sql';
 
 /** @param {number} surah */

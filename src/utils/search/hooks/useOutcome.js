@@ -17,7 +17,7 @@ export function useOutcome(query) {
   const [tries, setTries] = useState(0);
   const { content } = useServices();
   const retry = () => setTries((count) => count + 1);
-  useEffect(() => content.watch(retry), [content, retry]);
+  useEffect(() => content.watch(() => setTries((count) => count + 1)), [content]);
 
   useEffect(
     () =>
