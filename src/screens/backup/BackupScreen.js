@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { Heading, Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
-import { BackupRefused } from '../../utils/domain/backupFile';
-import { isDiskFull } from '../../utils/domain/diskFull';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { backupStrings } from '../../utils/i18n/backup';
-import { DISK_FULL } from '../../utils/i18n/storage';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { Heading, Text } from '../../components/ui/Text';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useService, useStringsOf } from '../../utils/core/hooks/services';
+import { isDiskFull } from '../../utils/core/rules/diskFull';
+import { DISK_FULL } from '../../utils/core/strings/diskFull';
 import { deleteDocumentCopies, pickDocument, saveDocument } from '../../utils/platform/documents';
-import { createBackup } from '../../utils/services/backup';
+import { meStrings } from '../../utils/settings/strings/me';
+import { BackupRefused } from '../../utils/storage/backup/rules/file';
+import { createBackup } from '../../utils/storage/backup/service';
+import { backupStrings } from '../../utils/storage/backup/strings';
 import { ImportSheet } from './ImportSheet';
 import { TaskOutcome } from './TaskOutcome';
 import { useTask } from './useTask';
@@ -19,7 +20,7 @@ import { useTask } from './useTask';
 export function BackupScreen() {
   const navigation = useAppNavigation();
   return (
-    <Screen title={useStrings().me.backup} onBack={navigation.goBack} scrolls>
+    <Screen title={useStringsOf(meStrings).me.backup} onBack={navigation.goBack} scrolls>
       <Export />
       <Import />
     </Screen>

@@ -1,14 +1,15 @@
 import { use } from 'react';
-import { BookmarkRow } from '../../components/BookmarkRow';
-import { IconButton } from '../../components/Button';
-import { useRemoveBookmark } from '../../utils/hooks/bookmarks';
-import { useServices, useStrings } from '../../utils/hooks/services';
+import { BookmarkRow } from '../../components/quran/BookmarkRow';
+import { IconButton } from '../../components/ui/Button';
+import { useRemoveBookmark } from '../../utils/bookmarks/hooks';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { quranStrings } from '../../utils/quran/strings';
 import { RemovalFocus } from './removalFocus';
 import { SwipeToRemove } from './SwipeToRemove';
 
-/** @param {{ item: import('../../utils/data/bookmarks').Bookmark }} props */
+/** @param {{ item: import('../../utils/bookmarks/sql').Bookmark }} props */
 export function RemovableBookmark({ item: bookmark }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const { reportFailedSave } = useServices();
   const removeBookmark = useRemoveBookmark();
   const focus = use(RemovalFocus);

@@ -1,18 +1,19 @@
 import { View } from 'react-native';
-import { AyahExcerpt } from '../../components/AyahExcerpt';
-import { Icon } from '../../components/Icon';
-import { NumberStar } from '../../components/Star';
-import { Text } from '../../components/Text';
+import { AyahExcerpt } from '../../components/quran/AyahExcerpt';
 import { centered, RADIUS, row, space, TARGET, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { FIRST_AYAH } from '../../utils/domain/quran';
-import { useOpenReader } from '../../utils/hooks/routes';
-import { useServices, useStore, useStrings } from '../../utils/hooks/services';
+import { Icon } from '../../components/ui/Icon';
+import { NumberStar } from '../../components/ui/Star';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { homeStrings } from '../../utils/home/strings';
 import { hasAds } from '../../utils/platform/ads';
+import { useOpenReader } from '../../utils/quran/hooks';
+import { FIRST_AYAH } from '../../utils/quran/rules/quran';
 
 export function ContinueReading() {
   const styles = useStyles();
-  const t = useStrings();
+  const t = useStringsOf(homeStrings);
   const openReader = useOpenReader();
   const place = useStore(useServices().place);
   const at = place ?? FIRST_AYAH;

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
-import { Text } from '../../components/Text';
 import { RADIUS, space, themedStyles, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
-import { localDate, toHijri } from '../../utils/domain/hijri';
-import { useSetting, useStrings } from '../../utils/hooks/services';
-import { useToday } from '../../utils/hooks/useToday';
+import { Text } from '../../components/ui/Text';
+import { toHijri } from '../../utils/calendar/rules/hijri';
+import { useSetting, useStrings } from '../../utils/core/hooks/services';
+import { useToday } from '../../utils/core/hooks/useToday';
+import { localDate } from '../../utils/core/rules/dayKeys';
 
 const TILE = 56;
 const LATTICE = [TILE / 2, TILE / 4].map((radius) => starPath(TILE / 2, TILE / 2, radius)).join('');
@@ -30,13 +31,13 @@ export function DatePanel() {
       </Svg>
       <View accessible style={styles.frame}>
         <Text variant="strong" color="gilt" center>
-          {t.home.weekday(today)}
+          {t.date.weekday(today)}
         </Text>
         <Text testID="hijri-date" role="heading" variant="display" color="onBinding" center>
-          {t.home.hijri(hijri)}
+          {t.date.hijri(hijri)}
         </Text>
         <Text color="onBinding" center>
-          {t.home.gregorian(date)}
+          {t.date.gregorian(date)}
         </Text>
       </View>
     </View>

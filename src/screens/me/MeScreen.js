@@ -1,24 +1,26 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CopyDetails } from '../../components/CopyDetails';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { OnlineSearchRow } from '../../components/OnlineSearchRow';
-import { Screen } from '../../components/Screen';
-import { Heading, Text } from '../../components/Text';
+import { WifiOnlyRow } from '../../components/settings/WifiOnlyRow';
 import { space } from '../../components/theme';
-import { UpdateRow } from '../../components/UpdateRow';
-import { WifiOnlyRow } from '../../components/WifiOnlyRow';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStore, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useReadAhead } from '../../utils/hooks/useReadAhead';
-import { downloadStrings } from '../../utils/i18n/downloads';
+import { CopyDetails } from '../../components/ui/CopyDetails';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { Heading, Text } from '../../components/ui/Text';
+import { UpdateRow } from '../../components/video/UpdateRow';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { downloadStrings } from '../../utils/downloads/strings';
+import { quranStrings } from '../../utils/quran/strings';
+import { useReadAhead } from '../../utils/quran/useReadAhead';
+import { meStrings } from '../../utils/settings/strings/me';
 import { ClearDataSheet } from './ClearDataSheet';
+import { OnlineSearchRow } from './OnlineSearchRow';
 import { Preferences } from './Preferences';
 import { RegionRow } from './RegionRow';
 
 export function MeScreen() {
-  const t = useStrings();
+  const t = useStringsOf(meStrings);
   // The top of the page is painted first.
   const isSettled = useDeferredValue(true, false);
   useReadAhead();
@@ -35,7 +37,7 @@ export function MeScreen() {
 }
 
 function LowerRows() {
-  const t = useStrings();
+  const t = useStringsOf(meStrings);
   const [isClearing, setClearing] = useState(false);
   return (
     <>
@@ -63,7 +65,7 @@ function LowerRows() {
 
 /** Counting them also has them read by the time they are opened. */
 function BookmarksRow() {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const { length } = useStore(useServices().bookmarks).items;
   return <LinkRow to="Bookmarks" title={t.bookmarks.title} icon="bookmark-multiple-outline" count={length} />;
 }
@@ -71,7 +73,7 @@ function BookmarksRow() {
 /**
  * @param {{
  *   to: 'Favourites' | 'Bookmarks' | 'Downloads' | 'Backup' | 'Privacy' | 'Sources',
- *   title: string, icon: import('../../components/Icon').IconName, count?: number,
+ *   title: string, icon: import('../../components/ui/Icon').IconName, count?: number,
  * }} props
  */
 function LinkRow({ to, title, icon, count }) {

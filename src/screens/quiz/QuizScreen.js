@@ -1,9 +1,6 @@
 import { useState } from 'react';
-import { readOverview } from '../../utils/data/quiz';
-import { dayKey } from '../../utils/domain/hijri';
-import { createExaminer, surahsNeededFor } from '../../utils/domain/quizQuestions';
-import { useServices } from '../../utils/hooks/services';
-import { createAnswers } from '../../utils/services/answers';
+import { useServices } from '../../utils/core/hooks/services';
+import { createExaminer, surahsNeededFor } from '../../utils/quiz/rules/questions';
 import { QuizRun } from './QuizRun';
 import { Setup } from './Setup';
 
@@ -27,6 +24,3 @@ export function QuizScreen() {
   if (run) return <QuizRun run={run} onEnd={() => setRun(null)} />;
   return <Setup draft={draft} onChange={setDraft} onStart={start} />;
 }
-
-/** @param {import('../../utils/services').Services} services */
-QuizScreen.readAhead = ({ get, now }) => get(createAnswers).readAhead('user', readOverview, dayKey(now()));

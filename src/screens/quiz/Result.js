@@ -1,17 +1,18 @@
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { Failure, Loading } from '../../components/Message';
-import { ProgressRing } from '../../components/ProgressRing';
-import { AlertText, Heading, Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useSurahText } from '../../utils/hooks/useSurahText';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { Failure, Loading } from '../../components/ui/Message';
+import { ProgressRing } from '../../components/ui/ProgressRing';
+import { AlertText, Heading, Text } from '../../components/ui/Text';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
+import { quizStrings } from '../../utils/quiz/strings';
+import { useSurahText } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 import { AskedAyah } from './AskedAyah';
 import { ReaderLink } from './ReaderLink';
 
-/** @typedef {import('../../utils/domain/quiz').Asked} Asked */
+/** @typedef {import('../../utils/quiz/rules/quiz').Asked} Asked */
 
 const FIRST_MISTAKES = 3;
 
@@ -52,7 +53,7 @@ export function Result({ correct, total, mistakes, isFresh, children }) {
 /** @param {{ asked: Asked }} props */
 function Mistake({ asked }) {
   const styles = useStyles();
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const { ayahs, failed, reload } = useSurahText(asked.surah);
   return (
     <View style={styles.mistake}>

@@ -1,37 +1,38 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { FontSizeButton } from '../../components/FontSizeButton';
-import { Failure, Loading } from '../../components/Message';
-import { NotFound } from '../../components/NotFound';
-import { Screen } from '../../components/Screen';
-import { parseAyahRef } from '../../utils/domain/quran';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useSetting, useStrings } from '../../utils/hooks/services';
-import { useSurahText } from '../../utils/hooks/useSurahText';
+import { FontSizeButton } from '../../components/settings/FontSizeButton';
+import { IconButton } from '../../components/ui/Button';
+import { Failure, Loading } from '../../components/ui/Message';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
 import { moveFocus } from '../../utils/platform/focus';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { useSurahText } from '../../utils/quran/hooks';
+import { parseAyahRef } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
 import { AyahList } from './AyahList';
 import { AyahSheet } from './AyahSheet';
+import { useHiding, HidingContext } from './hiddenAyahs';
 import { useReaderPosition } from './useReaderPosition';
-import { useVeil, VeilContext } from './veil';
 import { VisitBar } from './VisitBar';
 
-/** @param {{ route: { params: import('../../utils/hooks/routes').Routes['Reader'] } }} props */
+/** @param {{ route: { params: import('../../navigation/routes').Routes['Reader'] } }} props */
 export function ReaderScreen({ route: { params } }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const parsed = parseAyahRef(params.surah, params.ayah);
   if (!parsed.problem) return <Reader address={parsed.ref} isVisit={Boolean(params.visit)} />;
   const help = parsed.problem === 'ayah' ? t.noSuchAyah(parsed.surah) : t.noSuchSurah;
   return <NotFound title={t.notFound.ayah} help={help} />;
 }
 
-/** @param {{ address: import('../../utils/domain/quran').AyahRef, isVisit: boolean }} props */
+/** @param {{ address: import('../../utils/quran/rules/quran').AyahRef, isVisit: boolean }} props */
 function Reader({ address, isVisit }) {
   const navigation = useAppNavigation();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const size = useSetting('fontSize');
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
@@ -39,7 +40,7 @@ function Reader({ address, isVisit }) {
   const { ayahs, failed, reload } = useSurahText(top.surah);
   const [openAyah, setOpenAyah] = useState(/** @type {typeof address | null} */ (null));
   const { notice } = useServices();
-  const [veil, toggleVeil] = useVeil();
+  const [hiding, toggleHiding] = useHiding();
   useFocusEffect(keepScreenAwake);
 
   // The bars' buttons go away when pressed, and leave the focus with the page. The next surah's heading takes it.
@@ -62,14 +63,14 @@ function Reader({ address, isVisit }) {
   // After a jump, or a change to every row's height, the list starts afresh at the ayah on top.
   const listKey = [jumps, size, width, fontScale].join();
   function hideOrShow() {
-    notice.set(veil ? null : { message: t.reader.hiddenHelp });
-    toggleVeil();
+    notice.set(hiding ? null : { message: t.reader.hiddenHelp });
+    toggleHiding();
   }
   const actions = (
     <>
       <IconButton
-        icon={veil ? 'eye' : 'eye-off-outline'}
-        label={veil ? t.reader.showAll : t.reader.hideAll}
+        icon={hiding ? 'eye' : 'eye-off-outline'}
+        label={hiding ? t.reader.showAll : t.reader.hideAll}
         onPress={hideOrShow}
       />
       <FontSizeButton />
@@ -85,7 +86,7 @@ function Reader({ address, isVisit }) {
     >
       {ayahs && (
         <View ref={page} collapsable={false} style={styles.page}>
-          <VeilContext value={veil}>
+          <HidingContext value={hiding}>
             <AyahList
               key={listKey}
               ayahs={ayahs}
@@ -98,7 +99,7 @@ function Reader({ address, isVisit }) {
               keepFocus={keepFocus}
               onOpenAyah={setOpenAyah}
             />
-          </VeilContext>
+          </HidingContext>
         </View>
       )}
       {!ayahs && !failed && <Loading />}

@@ -1,27 +1,29 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
-import { FontSizeButton } from '../../components/FontSizeButton';
-import { Loaded } from '../../components/Loaded';
-import { NotFound } from '../../components/NotFound';
-import { Screen } from '../../components/Screen';
-import { readTafsir } from '../../utils/data/library';
-import { joinMarked } from '../../utils/domain/markedText';
-import { parseAyahRef } from '../../utils/domain/quran';
-import { useContentQuery } from '../../utils/hooks/queries';
-import { readerParams, useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
+import { FontSizeButton } from '../../components/settings/FontSizeButton';
+import { Loaded } from '../../components/ui/Loaded';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { useContentQuery } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { joinMarked } from '../../utils/library/rules/markedText';
+import { readTafsir } from '../../utils/library/sql/texts';
+import { libraryStrings } from '../../utils/library/strings';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { readerParams } from '../../utils/quran/hooks';
+import { parseAyahRef } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
 import { PageBar } from '../library/PageBar';
 import { useShownPage } from '../library/useShownPage';
 import { AyahSheet } from '../reader/AyahSheet';
 import { TafsirText } from './TafsirText';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
-/** @param {{ route: { params: import('../../utils/hooks/routes').Routes['Tafsir'] } }} props */
+/** @param {{ route: { params: import('../../navigation/routes').Routes['Tafsir'] } }} props */
 export function TafsirScreen({ route: { params } }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const parsed = parseAyahRef(params.surah, params.ayah);
   if (!parsed.problem) return <Tafsir address={parsed.ref} />;
   const help = parsed.problem === 'ayah' ? t.noSuchAyah(parsed.surah) : t.noSuchSurah;
@@ -30,7 +32,7 @@ export function TafsirScreen({ route: { params } }) {
 
 /**
  * A whole passage as one item, under the id of the ayah that was asked for.
- * @type {(passage: import('../../utils/data/library').Passage, at: AyahRef, title: string) => import('../../utils/data/library').Item}
+ * @type {(passage: import('../../utils/library/sql/texts').Passage, at: AyahRef, title: string) => import('../../utils/library/sql/texts').Item}
  */
 function asItem({ span, items }, at, title) {
   const distinct = items.filter(({ body }, index) => body !== items[index - 1]?.body);
@@ -46,7 +48,7 @@ function asItem({ span, items }, at, title) {
 function Tafsir({ address }) {
   const navigation = useAppNavigation();
   const { content, quran } = useServices();
-  const { surahTitle } = useStrings();
+  const { surahTitle } = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings);
   const [openAyah, setOpenAyah] = useState(/** @type {AyahRef | null} */ (null));
   useFocusEffect(keepScreenAwake);

@@ -1,24 +1,23 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { memo, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Icon } from '../../components/Icon';
-import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { centered, column, row, space } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { isComplete } from '../../utils/domain/tasbih';
-import { useQuery } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
-import { useFootInset } from '../../utils/hooks/useFootInset';
-import { tasbihStrings } from '../../utils/i18n/tasbih';
+import { Button, IconButton } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { Icon } from '../../components/ui/Icon';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useFootInset } from '../../utils/audio/hooks/useFootInset';
+import { useQuery } from '../../utils/core/hooks/queries';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
-import { logged } from '../../utils/services/log';
-import { createTasbih } from '../../utils/services/tasbih';
-import { EVERYTHING } from '../../utils/services/userData';
+import { EVERYTHING } from '../../utils/storage/userData';
+import { isComplete } from '../../utils/tasbih/rules/session';
+import { createTasbih } from '../../utils/tasbih/service';
+import { tasbihStrings } from '../../utils/tasbih/strings';
 import { GardenOffer } from './GardenOffer';
 import { PhraseSheet } from './PhraseSheet';
 import { TapArea } from './TapArea';
@@ -42,9 +41,6 @@ export function TasbihScreen() {
     </Screen>
   );
 }
-
-/** @param {import('../../utils/services').Services} services */
-TasbihScreen.readAhead = ({ get }) => get(createTasbih).load().catch(logged('read the tasbih ahead'));
 
 const Counter = memo(function Counter() {
   const t = useStringsOf(tasbihStrings);
