@@ -1,4 +1,4 @@
-// One query a line in; one line of JSON out. See docs/search.md.
+// One query a line in; one line of JSON out. See docs/development.md.
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';

@@ -31,7 +31,7 @@ export async function startDaemon([program, ...args], url, { cwd, env, killSigna
     },
   });
   await once(child, 'spawn').catch(() =>
-    Promise.reject(new Error(`${program} is not installed: see docs/backend.md.`)),
+    Promise.reject(new Error(`${program} is not installed: see docs/development.md.`)),
   );
   let output = '';
   [child.stdout, child.stderr].forEach((stream) =>

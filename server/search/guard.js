@@ -40,6 +40,6 @@ async function check(address, key) {
 }
 
 await check(process.env.EXPO_PUBLIC_SEARCH_URL, process.env.EXPO_PUBLIC_SEARCH_KEY).catch((error) => {
-  console.error(`${error.message}\nOnly a search-only key may be bundled. See docs/online-search.md.`);
+  console.error(`${error.message}\nOnly a search-only key may be bundled. See docs/backend.md.`);
   process.exitCode = 1;
 });
