@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
+import { PALETTES } from './tokens';
 
 export { centered, column, RADIUS, row, space, TARGET, TYPE } from './tokens';
 
