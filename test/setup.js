@@ -22,6 +22,12 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
+// React Native's own stand-in for a native view keeps its tag in a field that the renderer does not read.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => {
+  const renderer = jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation');
+  return { ...renderer, findNodeHandle: (view) => view?._nativeTag ?? renderer.findNodeHandle(view) };
+});
+
 afterEach(() => {
   require('./blobUtil').disk.erase();
   require('./netInfo').forgetListeners();
