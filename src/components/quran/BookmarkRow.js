@@ -11,7 +11,7 @@ import { AyahExcerpt } from './AyahExcerpt';
 /**
  * @param {{
  *   bookmark: import('../../utils/bookmarks/sql').Bookmark & { text?: string }, trailing?: import('react').ReactNode,
- *   canOpen?: () => boolean, hidesAyah?: boolean, ref?: import('react').Ref<View>,
+ *   canOpen?: () => boolean, hidesAyah?: boolean, ref?: import('react').Ref<import('react-native').ViewInstance>,
  * }} props
  */
 export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAyah, ref }) {

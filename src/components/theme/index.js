@@ -4,14 +4,16 @@ import { PALETTES } from './tokens';
 
 export { centered, column, RADIUS, row, space, TARGET, TYPE } from './tokens';
 
+/** @typedef {Parameters<typeof StyleSheet.create>[0]} NamedStyles */
+
 export const SchemeContext = createContext(/** @type {keyof typeof PALETTES} */ ('light'));
 
 export const useColors = () => PALETTES[use(SchemeContext)];
 
 /**
  * Returns a hook that gives the styles for the current theme.
- * @template {StyleSheet.NamedStyles<any>} Styles
- * @param {(colors: import('./tokens').Palette) => Styles & StyleSheet.NamedStyles<any>} define
+ * @template {NamedStyles} Styles
+ * @param {(colors: import('./tokens').Palette) => Styles & NamedStyles} define
  * @returns {() => Styles}
  */
 export function themedStyles(define) {

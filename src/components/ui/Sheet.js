@@ -18,7 +18,7 @@ export function Sheet({ title, onClose, children, undimmed }) {
   const styles = useStyles();
   const t = useStrings();
   const { top, bottom } = useSafeAreaInsets();
-  const body = useRef(/** @type {ScrollView | null} */ (null));
+  const body = useRef(/** @type {import('react-native').ScrollViewInstance | null} */ (null));
   const shownTitle = useRef(title);
   useEffect(() => {
     // A new title is a new step, which is read from its start.

@@ -7,7 +7,7 @@ import { TARGET } from '../theme';
  * Whatever can be tapped: large enough for a thumb, visibly pressed, and acting once at a double tap.
  * @param {Omit<import('react-native').PressableProps, 'style'> & {
  *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
- *   ref?: import('react').Ref<import('react-native').View>, repeats?: boolean,
+ *   ref?: import('react').Ref<import('react-native').ViewInstance>, repeats?: boolean,
  * }} props `repeats` is for a counter or a stepper, which takes every tap.
  */
 export function Touchable({ style, repeats, onPress, ...props }) {

@@ -2,7 +2,7 @@ import { createContext, useState } from 'react';
 import { useServices } from '../../utils/core/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
 
-/** @typedef {import('react-native').View} View */
+/** @typedef {import('react-native').ViewInstance} View */
 
 /** Hands the focus of a bookmark that is going to its neighbour, or after the last one to the page. */
 export function useRemovalFocus() {

@@ -33,7 +33,7 @@ export function CalendarScreen() {
   const thisMonth = hijri && addMonths(hijri, 0);
   const month = turnedTo ?? thisMonth;
   const isAway = turnedTo !== null && !isSameMonth(turnedTo, thisMonth);
-  const title = useRef(/** @type {View | null} */ (null));
+  const title = useRef(/** @type {import('react-native').ViewInstance | null} */ (null));
   function backToToday() {
     setTurnedTo(null);
     moveFocus(title.current);
@@ -62,7 +62,7 @@ export function CalendarScreen() {
 /**
  * @param {{
  *   month: HijriMonth, today: Date, onTurn: (months: number) => void,
- *   titleRef: import('react').Ref<View>,
+ *   titleRef: import('react').Ref<import('react-native').ViewInstance>,
  * }} props
  */
 function Month({ month, today, onTurn, titleRef }) {

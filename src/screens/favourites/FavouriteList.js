@@ -11,7 +11,7 @@ import { FocusHolder } from './RemoveFavourite';
  * }} props
  */
 export function FavouriteList({ empty, ...props }) {
-  const holder = useRef(/** @type {View | null} */ (null));
+  const holder = useRef(/** @type {import('react-native').ViewInstance | null} */ (null));
   return (
     <FocusHolder value={holder}>
       <View ref={holder} tabIndex={-1} style={styles.holder}>

@@ -6,7 +6,7 @@ import { libraryStrings } from '../../utils/library/strings';
 
 /** What takes the focus from a row that is about to go. */
 export const FocusHolder = createContext(
-  /** @type {{ current: import('react-native').View | null }} */ ({ current: null }),
+  /** @type {{ current: import('react-native').ViewInstance | null }} */ ({ current: null }),
 );
 
 /**

@@ -45,7 +45,7 @@ function GardenAndActs({ acts, units }) {
   const t = useStringsOf(paradiseStrings);
   const { notInstalled, notInstalledHelp } = useStringsOf(libraryStrings);
   const { bottom } = useSafeAreaInsets();
-  const page = useRef(/** @type {ScrollView | null} */ (null));
+  const page = useRef(/** @type {import('react-native').ScrollViewInstance | null} */ (null));
   const [chosen, setChosen] = useState(/** @type {Act | null} */ (null));
   const [growths, setGrowths] = useState(0);
   const totals = totalRewards(acts, units);

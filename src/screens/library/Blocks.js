@@ -38,7 +38,7 @@ export function Blocks({ openAt = 0, onScrollTo, autoFocus, ...props }) {
   const perLine = (Math.min(width, column.maxWidth) - 2 * MARGIN) / (fontSize * scale * CHARACTER_WIDTH);
   const guesses = props.blocks.map(({ length, extra }) => Math.ceil(length / perLine) * lineHeight * scale + extra);
   const position = useRef(Math.min(openAt, guesses.length - 1));
-  const view = useRef(/** @type {ScrollView | null} */ (null));
+  const view = useRef(/** @type {import('react-native').ScrollViewInstance | null} */ (null));
   useEffect(() => {
     if (autoFocus) view.current?.getNativeScrollRef()?.focus();
   }, [autoFocus]);
@@ -59,7 +59,8 @@ export function Blocks({ openAt = 0, onScrollTo, autoFocus, ...props }) {
 
 /**
  * @param {Pick<Required<Props>, 'label' | 'blocks' | 'onScrollTo'> & {
- *   view: import('react').RefObject<ScrollView | null>, fillFrom: (start: number) => number, getPosition: () => number,
+ *   view: import('react').RefObject<import('react-native').ScrollViewInstance | null>,
+ *   fillFrom: (start: number) => number, getPosition: () => number,
  * }} props
  */
 function Scroller({ label, blocks, view, fillFrom, getPosition, onScrollTo }) {

@@ -49,7 +49,7 @@ function RecitedAyah({ surah, ayah }) {
   const styles = useStyles();
   const t = useStringsOf(playerStrings);
   const size = useSetting('fontSize');
-  const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  const scroller = useRef(/** @type {import('react-native').ScrollViewInstance | null} */ (null));
   const frame = useRef({ scroll: 0, height: 0, textHeight: 0 });
   function placeOfText() {
     const { scroll, height, textHeight } = frame.current;

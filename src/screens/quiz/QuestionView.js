@@ -23,7 +23,7 @@ export function QuestionView({ question, ayahs, chosen, onChoose }) {
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const size = useSetting('fontSize');
-  const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  const scroller = useRef(/** @type {import('react-native').ScrollViewInstance | null} */ (null));
   const { surah, ayah, word, shownFrom, choices, origins, answer } = question;
   const isWord = word !== WHOLE_AYAH;
   // A first ayah of one word has nothing else to know it by.

@@ -44,14 +44,14 @@ function Reader({ address, isVisit }) {
   useFocusEffect(keepScreenAwake);
 
   // The bars' buttons go away when pressed, and leave the focus with the page. The next surah's heading takes it.
-  const page = useRef(/** @type {View | null} */ (null));
+  const page = useRef(/** @type {import('react-native').ViewInstance | null} */ (null));
   const keepFocus = () => moveFocus(page.current);
   const isTurning = useRef(false);
   const onTurn = (/** @type {typeof address} */ ref) => {
     isTurning.current = true;
     onJump(ref);
   };
-  const headingRef = (/** @type {View | null} */ heading) => {
+  const headingRef = (/** @type {import('react-native').ViewInstance | null} */ heading) => {
     if (!heading || !isTurning.current) return;
     isTurning.current = false;
     moveFocus(heading);

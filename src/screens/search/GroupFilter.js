@@ -10,7 +10,8 @@ import { searchStrings } from '../../utils/search/strings/search';
  * Each group with its total, to show one alone.
  * @param {{
  *   groups: { type: string, total: number }[], chosen: string | null, isFinal: boolean,
- *   onChoose: (type: string | null) => void, onDrawn: (type: string | null, option: View | null) => void,
+ *   onChoose: (type: string | null) => void,
+ *   onDrawn: (type: string | null, option: import('react-native').ViewInstance | null) => void,
  * }} props
  */
 export function GroupFilter({ groups, chosen, isFinal, onChoose, onDrawn }) {
@@ -27,7 +28,9 @@ export function GroupFilter({ groups, chosen, isFinal, onChoose, onDrawn }) {
           {[...all, ...options].map(({ type, name, total }) => (
             <Touchable
               key={type ?? 'all'}
-              {...{ ref: (/** @type {View | null} */ option) => void onDrawn(type, option) }}
+              {...{
+                ref: (/** @type {import('react-native').ViewInstance | null} */ option) => void onDrawn(type, option),
+              }}
               role="radio"
               aria-checked={type === chosen}
               aria-label={t.filterLabel(name, total)}

@@ -23,7 +23,7 @@ export function OnlineNote({ status, onAsk }) {
   const styles = useStyles();
   const t = useStringsOf(onlineSearchStrings);
   const { retry } = useStrings();
-  const note = useRef(/** @type {View | null} */ (null));
+  const note = useRef(/** @type {import('react-native').ViewInstance | null} */ (null));
   function ask() {
     // The button is about to go.
     note.current?.focus();

@@ -40,7 +40,9 @@ export function Results({ query, hits }) {
 function Groups({ outcome: { query, groups, pending, failed }, onRetry }) {
   const t = useStringsOf(searchStrings);
   const [chosenType, choose] = useState(/** @type {string | null} */ (null));
-  const [options] = useState(() => /** @type {Map<string | null, import('react-native').View | null>} */ (new Map()));
+  const [options] = useState(
+    () => /** @type {Map<string | null, import('react-native').ViewInstance | null>} */ (new Map()),
+  );
   const showAll = (/** @type {string} */ type) => {
     // The button that was pressed is about to go.
     options.get(type)?.focus();
@@ -92,7 +94,7 @@ function Groups({ outcome: { query, groups, pending, failed }, onRetry }) {
  * @param {import('react').PropsWithChildren<{ query: unknown }>} props
  */
 function Overview({ query, children }) {
-  const view = useRef(/** @type {ScrollView | null} */ (null));
+  const view = useRef(/** @type {import('react-native').ScrollViewInstance | null} */ (null));
   const isScrolled = useRef(false);
   useEffect(() => {
     if (isScrolled.current) view.current?.scrollTo({ y: 0, animated: false });

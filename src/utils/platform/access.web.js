@@ -14,7 +14,7 @@ export const useFontScale = () => fontScale;
 export function scaleText(style, { allowFontScaling = true, maxFontSizeMultiplier }) {
   if (fontScale === 1 || !allowFontScaling) return style;
   const scale = Math.min(fontScale, maxFontSizeMultiplier ?? Infinity);
-  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  const { fontSize, lineHeight } = StyleSheet.flatten(style) ?? {};
   return [style, { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale }];
 }
 

@@ -19,11 +19,14 @@ export const hasKeyboardFocus = () => false;
 
 /**
  * Looks after the focus inside a page or a sheet. A phone's screen reader moves to a neighbour by itself.
- * @type {(area: import('react-native').View | null) => void}
+ * @type {(area: import('react-native').ViewInstance | null) => void}
  */
 export const keepFocus = () => {};
 
-/** @type {(page: import('react-native').View, title: import('react-native').Text | null) => void} For a page that comes to the front. */
+/**
+ * For a page that comes to the front.
+ * @type {(page: import('react-native').ViewInstance, title: import('react-native').TextInstance | null) => void}
+ */
 export const enterPage = (_page, title) => moveFocus(title);
 
 /** Gives the focus back to what opened a sheet, as a phone does by itself. */
