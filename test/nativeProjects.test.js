@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 const read = (file) => readFileSync(file, 'utf8');
+const readPlist = (name) => read(`ios/MuslimQuranCompanion/${name}`).replace(/>\s+</g, '><');
 const { version } = JSON.parse(read('package.json'));
 
 test('the Android project has the name, forces right to left, and asks only for what it uses', () => {
@@ -42,7 +43,7 @@ test("an Android release is signed by the owner's settings alone, and a debug bu
 });
 
 test('the iOS project has the name, forces right to left, and asks only for what it uses', () => {
-  const plist = read('ios/MuslimQuranCompanion/Info.plist').replace(/>\s+</g, '><');
+  const plist = readPlist('Info.plist');
   expect(plist).toMatch('<key>CFBundleDisplayName</key><string>رفيق المسلم</string>');
   expect(plist).toMatch(`<key>CFBundleShortVersionString</key><string>${version}</string>`);
   expect(plist).toMatch('<key>ExpoLocalization_forcesRTL</key><true/>');
@@ -51,14 +52,33 @@ test('the iOS project has the name, forces right to left, and asks only for what
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSMicrophoneUsageDescription',
+    'NSPhotoLibraryUsageDescription',
   ]);
+  expect(plist).toMatch(/<key>NSPhotoLibraryUsageDescription<\/key><string>لا يطّلع التطبيق على صورك/);
+  expect(plist).not.toMatch(/UsageDescription<\/key><string>[^<]*[a-z]/i);
   expect(plist).toMatch('<key>GADDelayAppMeasurementInit</key><true/>');
   expect(plist).toMatch('<key>UIBackgroundModes</key><array><string>audio</string></array>');
   expect(read('ios/MuslimQuranCompanion/AppDelegate.swift')).toMatch('isExcludedFromBackup = true');
 });
 
+test("iOS starts the app in a scene, whose delegate is Expo's, which hands links to React Native", () => {
+  const plist = readPlist('Info.plist');
+  expect(plist).toMatch('<key>UISceneDelegateClassName</key><string>$(PRODUCT_MODULE_NAME).SceneDelegate</string>');
+  expect(plist).toMatch('<key>CFBundleURLSchemes</key><array><string>qurancompanion</string>');
+  expect(read('ios/MuslimQuranCompanion.xcodeproj/project.pbxproj')).toMatch('SceneDelegate.swift in Sources');
+
+  const scene = read('ios/MuslimQuranCompanion/SceneDelegate.swift');
+  expect(scene).toMatch('class SceneDelegate: ExpoAppSceneDelegate');
+  // An override of `scene(_:…)` would take the links away from Expo's delegate.
+  expect(scene).not.toMatch('func scene(');
+  // Expo's delegate stops the app unless this gives it React Native.
+  expect(read('ios/MuslimQuranCompanion/AppDelegate.swift')).toMatch(
+    'class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider',
+  );
+});
+
 test('the iOS app carries a privacy manifest with a reason for each API that Apple asks about', () => {
-  const manifest = read('ios/MuslimQuranCompanion/PrivacyInfo.xcprivacy').replace(/>\s+</g, '><');
+  const manifest = readPlist('PrivacyInfo.xcprivacy');
   expect(manifest).toMatch('<key>NSPrivacyTracking</key><false/>');
   expect(manifest.match(/(?<=APICategory)\w+/g)).toEqual([
     'DiskSpace',
