@@ -2,6 +2,7 @@ const { appendFileSync, copyFileSync } = require('node:fs');
 const path = require('node:path');
 const {
   AndroidConfig,
+  withAndroidManifest,
   withAppBuildGradle,
   withDangerousMod,
   withMainApplication,
@@ -22,7 +23,7 @@ const withArabicName = (config) =>
     return mod;
   });
 
-/** @type {Plugin} expo-localization makes this call too, but at a first launch the root view may be measured before. */
+/** @type {Plugin} JavaScript's `forceRTL` would apply only from the second launch. */
 const withRightToLeft = (config) =>
   withMainApplication(config, (mod) => {
     mod.modResults.contents = replaceOnce(
@@ -30,6 +31,14 @@ const withRightToLeft = (config) =>
       /( *)super\.onCreate\(\)\n/,
       '$&$1com.facebook.react.modules.i18nmanager.I18nUtil.instance.forceRTL(this, true)\n',
     );
+    return mod;
+  });
+
+/** @type {Plugin} The app is Arabic in any language, so a change of the phone's need not restart its screen. */
+const withoutRestartForLanguage = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults);
+    activity.$['android:configChanges'] += '|locale|layoutDirection';
     return mod;
   });
 
@@ -58,4 +67,5 @@ const withConsentKept = (config) =>
   ]);
 
 /** @type {Plugin} */
-module.exports = (config) => withPlugins(config, [withArabicName, withRightToLeft, withOwnersKey, withConsentKept]);
+module.exports = (config) =>
+  withPlugins(config, [withArabicName, withRightToLeft, withoutRestartForLanguage, withOwnersKey, withConsentKept]);

@@ -3,6 +3,11 @@ const { replaceOnce } = require('./replaceOnce.cjs');
 
 /** @typedef {import('expo/config-plugins').ConfigPlugin} Plugin */
 
+const FORCE_RIGHT_TO_LEFT = `
+    // JavaScript's forceRTL would apply only from the second launch.
+    RCTI18nUtil.sharedInstance()?.forceRTL(true)
+`;
+
 const KEEP_OUT_OF_BACKUPS = `
     // Personal data stays on the device, so the databases are left out of iCloud backups.
     var databases = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
@@ -17,13 +22,13 @@ const KEEP_OUT_OF_BACKUPS = `
 /** Apple's codes for: room for a download, the app's own files, measuring time, and the app's own settings. */
 const API_REASONS = { DiskSpace: 'E174.1', FileTimestamp: 'C617.1', SystemBootTime: '35F9.1', UserDefaults: 'CA92.1' };
 
-/** @type {Plugin} */
-const withoutBackups = (config) =>
+/** @type {Plugin} Runs both before React Native starts. */
+const withLaunchSteps = (config) =>
   withAppDelegate(config, (mod) => {
     mod.modResults.contents = replaceOnce(
       mod.modResults.contents,
       /\n( *let delegate = ReactNativeDelegate\(\))/,
-      `${KEEP_OUT_OF_BACKUPS}$1`,
+      `${FORCE_RIGHT_TO_LEFT}${KEEP_OUT_OF_BACKUPS}$1`,
     );
     return mod;
   });
@@ -43,4 +48,4 @@ const withPrivacyManifest = (config) =>
   });
 
 /** @type {Plugin} */
-module.exports = (config) => withPlugins(config, [withoutBackups, withPrivacyManifest]);
+module.exports = (config) => withPlugins(config, [withLaunchSteps, withPrivacyManifest]);

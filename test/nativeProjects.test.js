@@ -5,9 +5,7 @@ const readPlist = (name) => read(`ios/MuslimQuranCompanion/${name}`).replace(/>\
 const { version } = JSON.parse(read('package.json'));
 
 test('the Android project has the name, forces right to left, and asks only for what it uses', () => {
-  const strings = read('android/app/src/main/res/values/strings.xml');
-  expect(strings).toMatch('"app_name">رفيق المسلم<');
-  expect(strings).toMatch(/"ExpoLocalization_forcesRTL"[^>]*>true</);
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch('"app_name">رفيق المسلم<');
   expect(read('android/app/src/main/java/app/muslimqurancompanion/MainApplication.kt')).toMatch(
     /super.onCreate\(\)\s+\S+I18nUtil.instance.forceRTL\(this, true\)\n/,
   );
@@ -26,6 +24,9 @@ test('the Android project has the name, forces right to left, and asks only for 
     'MODIFY_AUDIO_SETTINGS',
     'VIBRATE',
   ]);
+  // Without this, React Native ignores `forceRTL`.
+  expect(manifest).toMatch('android:supportsRtl="true"');
+  expect(manifest).toMatch(/android:configChanges="[^"]*\|locale\|layoutDirection"/);
   expect(manifest).toMatch('android:allowBackup="false"');
 
   const gradle = read('android/app/build.gradle');
@@ -46,7 +47,10 @@ test('the iOS project has the name, forces right to left, and asks only for what
   const plist = readPlist('Info.plist');
   expect(plist).toMatch('<key>CFBundleDisplayName</key><string>رفيق المسلم</string>');
   expect(plist).toMatch(`<key>CFBundleShortVersionString</key><string>${version}</string>`);
-  expect(plist).toMatch('<key>ExpoLocalization_forcesRTL</key><true/>');
+  expect(plist).toMatch('<key>CFBundleLocalizations</key><array><string>ar</string></array>');
+  expect(read('ios/MuslimQuranCompanion/AppDelegate.swift')).toMatch(
+    /didFinishLaunching.*RCTI18nUtil\.sharedInstance\(\)\?\.forceRTL\(true\)\n.*ExpoReactNativeFactory\(/s,
+  );
   // The App Store wants a sentence for each call that a library links. Only the second is ever made.
   expect(plist.match(/\w+UsageDescription/g)).toEqual([
     'NSLocationAlwaysAndWhenInUseUsageDescription',
