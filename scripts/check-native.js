@@ -5,6 +5,7 @@ import { cpSync, existsSync, mkdtempSync, readdirSync, rmSync, symlinkSync } fro
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runExpo } from './lib/expo.js';
+import { appLibraries } from './lib/libraries.js';
 import { readManifest } from './lib/manifest.js';
 
 /** @param {string[]} args */
@@ -28,7 +29,7 @@ function staleFiles() {
 assert.deepEqual(staleFiles(), [], 'Run `npm run generate:native`, and commit android/ and ios/');
 console.log('android/ and ios/ are what app.json and the plugins generate');
 
-const libraries = Object.keys(readManifest('.').dependencies).filter((name) => name !== 'react-native');
+const libraries = appLibraries().filter((name) => name !== 'react-native');
 const codegenOf = (/** @type {string} */ name) => readManifest(`node_modules/${name}`).codegenConfig;
 const specs = libraries.flatMap((name) => codegenOf(name)?.name ?? []);
 assert.notEqual(specs.length, 0, 'No library declares a codegen spec');

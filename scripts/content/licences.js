@@ -1,23 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { readManifest } from '../lib/manifest.js';
-
-const SERVER_ONLY = [
-  '@exodus/bytes',
-  '@fastify/cors',
-  'aws4fetch',
-  'better-sqlite3',
-  'csv-parse',
-  'fastify',
-  'file-type',
-  'music-metadata',
-  'send',
-];
+import { appLibraries } from '../lib/libraries.js';
 
 /** The licence notices of the libraries and fonts that the app depends on directly. */
 export function collectLicences() {
-  const names = Object.keys(readManifest('.').dependencies).filter((name) => !SERVER_ONLY.includes(name));
-  return names.map((name) => {
+  return appLibraries().map((name) => {
     const folder = path.join('node_modules', name);
     const notices = readdirSync(folder)
       .filter((file) => /^licen[cs]e/i.test(file))
