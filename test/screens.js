@@ -12,7 +12,7 @@ NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation((_id, _
   setTimeout(() => onEnd({ finished: true, value: toValue }), 16),
 );
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2025, 2, 29, 23, 59) }));
+beforeEach(() => jest.useFakeTimers({ now: new Date(2025, 2, 29, 23, 59), doNotFake: ['queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
 // The app survives a screen that throws, but a test must not.

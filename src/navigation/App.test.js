@@ -7,6 +7,7 @@ import { Linking, Share } from 'react-native';
 import { importDatabaseFromAssetAsync, openDatabaseAsync, pathOf } from '../../test/expoSqlite';
 import { launch } from '../../test/phone';
 import { layOutLists, openApp, press, settle } from '../../test/screens';
+import { TAB_ROLE } from '../utils/platform/access';
 import { MIGRATIONS } from '../utils/storage/migrations';
 
 async function openSheetAt112() {
@@ -100,8 +101,10 @@ test('an ayah is spoken as its number, its state and its plain text', async () =
   expect(screen.getByLabelText(new RegExp(plain))).toBeOnTheScreen();
 });
 
-test('once the index has been idle, a surah opens with no read', async () => {
-  const { content } = await openApp('quran');
+test('a surah that has been read opens again with no read', async () => {
+  const { content } = await openApp('quran/4');
+  await press('رجوع');
+  await press('القرآن', TAB_ROLE);
   const read = jest.spyOn(content, 'read');
   fireEvent.press(screen.getByTestId('surah-4'));
   await layOutLists();

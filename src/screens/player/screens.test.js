@@ -65,7 +65,9 @@ referenceTest(
     expect(Touchable).not.toHaveBeenCalled();
 
     await listen(4);
-    expect(QuranText.mock.calls.map(([{ number }]) => number).sort()).toEqual([2, 3]);
+    const labels = Touchable.mock.calls.map(([props]) => props['aria-label']);
+    expect(labels.flatMap((label) => label.match(/^الآية (.)/)?.[1] ?? []).sort()).toEqual(['٢', '٣']);
+    expect(QuranText).not.toHaveBeenCalled();
     expect(LegendList).not.toHaveBeenCalled();
   },
 );
