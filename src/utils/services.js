@@ -145,7 +145,7 @@ export function createServices(device, features) {
     /** @returns {void} */
     resume() {
       for (const feature of features) feature.resume?.(all);
-      // Whoever makes room on a full disk leaves the app to do so.
+      // A user frees disk space outside the app, so failed saves are tried again on return.
       watchForeground(() => [settings, place].forEach((kept) => kept.catchUp()));
     },
     /** @returns {Promise<void>} */

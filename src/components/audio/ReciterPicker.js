@@ -80,7 +80,7 @@ function Choices({ recordings, playable, ...choice }) {
           {recording.group && recording.group !== recordings[at - 1]?.group && (
             <GroupLabel>{t.reciterGroups[recording.group]}</GroupLabel>
           )}
-          <Recording recording={recording} isOutOfReach={playable?.includes(recording.id) === false} {...choice} />
+          <Recording recording={recording} isUnavailable={playable?.includes(recording.id) === false} {...choice} />
         </Fragment>
       ))}
       {count < recordings.length && (
@@ -90,8 +90,8 @@ function Choices({ recordings, playable, ...choice }) {
   );
 }
 
-/** @param {Choice & { recording: Collection, isOutOfReach: boolean }} props */
-function Recording({ recording, isOutOfReach, surah, chosenId, onChoose }) {
+/** @param {Choice & { recording: Collection, isUnavailable: boolean }} props */
+function Recording({ recording, isUnavailable, surah, chosenId, onChoose }) {
   const styles = useStyles();
   const t = useStringsOf(listenStrings);
   const { offline } = useStringsOf(playerStrings);
@@ -103,7 +103,7 @@ function Recording({ recording, isOutOfReach, surah, chosenId, onChoose }) {
     <Touchable testID={id} onPress={() => onChoose(recording)} style={styles.recording}>
       <View style={styles.texts}>
         <Text>{speaker}</Text>
-        <Text variant="caption">{isOutOfReach ? `${title}، ${offline}` : title}</Text>
+        <Text variant="caption">{isUnavailable ? `${title}، ${offline}` : title}</Text>
         {(isFollowed || isDownloaded) && (
           <View style={styles.marks}>
             {isFollowed && <Mark icon="book-open-page-variant-outline" text={t.followed} />}

@@ -27,7 +27,7 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
   const status = useDownloadStatus(download);
   const { size } = useStringsOf(downloadStrings);
   const duration = useRemembered((memory) => track.durationSec ?? knownDuration(memory.progressOf(track)));
-  const isOutOfReach = !useStore(useNetwork()).isOnline && download?.state !== 'done';
+  const isUnavailable = !useStore(useNetwork()).isOnline && download?.state !== 'done';
 
   const isSounding = state === 'playing' || state === 'loading';
   const isRecitation = track.kind === 'recitation';
@@ -37,7 +37,7 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
     [
       showsSpeaker && track.speaker,
       duration && length(duration),
-      isOutOfReach ? t.offline : (status ?? (track.sizeBytes && size(track.sizeBytes))),
+      isUnavailable ? t.offline : (status ?? (track.sizeBytes && size(track.sizeBytes))),
     ].filter(Boolean);
   const detail = details(t.clock).join('، ');
   return (
@@ -48,20 +48,20 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
         style={styles.body}
       >
         <Star>
-          {isRecitation && track.surah && state === 'idle' && !isOutOfReach ? (
+          {isRecitation && track.surah && state === 'idle' && !isUnavailable ? (
             <Text variant="label" color="accent" center maxFontSizeMultiplier={1.2}>
               {t.number(track.surah)}
             </Text>
           ) : (
             <Icon
-              name={isSounding ? 'pause' : isOutOfReach ? 'cloud-off-outline' : 'play'}
-              color={isOutOfReach ? 'muted' : 'accent'}
+              name={isSounding ? 'pause' : isUnavailable ? 'cloud-off-outline' : 'play'}
+              color={isUnavailable ? 'muted' : 'accent'}
               size={20}
             />
           )}
         </Star>
         <View style={styles.texts}>
-          <Text variant={isRecitation ? 'title' : 'body'} color={isOutOfReach ? 'muted' : 'ink'}>
+          <Text variant={isRecitation ? 'title' : 'body'} color={isUnavailable ? 'muted' : 'ink'}>
             {title}
           </Text>
           {detail !== '' && <Text variant="caption">{detail}</Text>}

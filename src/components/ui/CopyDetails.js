@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { UnseenStatus } from './UnseenStatus';
 
-/** Copies the log of failures, under the app's version. It answers in place, since a fault can take the notices too. */
+/** Copies the log of failures, under the app's version. It shows the outcome in its own row, since the notices may have failed too. */
 export function CopyDetails() {
   const { log } = useServices();
   const { copyFailed } = useStrings();

@@ -24,7 +24,7 @@ export function AyahRow({ at, text, size, focus, onOpen }) {
   const isRecited = usePlayback((playback) => playback?.track.surah === at.surah && playback.ayah === at.ayah);
   const hiding = useHiddenAyah(at);
   const isPassed = useSyncExternalStore(focus.top.subscribe, () => at.ayah < focus.top.get());
-  // The list asks for it.
+  // The list loads it, once the page is drawn.
   const plainText = usePlainText(false);
   const states = [isMarked && t.bookmarks.marked, isRecited && t.reader.recited, isSajda(at) && t.reader.sajda];
   const label = hiding?.isHidden

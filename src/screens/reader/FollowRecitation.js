@@ -12,7 +12,7 @@ import { openingRowIndex } from '../../utils/quran/rules/readerRows';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
-// The page is the reader's for this long after they move it.
+// Following waits this long after the user scrolls.
 const HANDS_OFF_MS = 1500;
 const SCROLL_SETTLES_MS = 300;
 
@@ -90,7 +90,7 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus
     const { top, bottom } = place;
     if (top >= 0 && bottom <= COMFORTABLE) return;
     if (!(isLong(place) && top < 0 && bottom > 0)) {
-      // A glide across unmeasured rows would land on an estimate.
+      // An animated scroll across unmeasured rows would land on an estimate.
       const animated = Math.abs(top) < 2;
       await scrollOwn(top, () => list.current?.scrollToIndex({ index: openingRowIndex(rows, ayah), animated }));
       // The reader may have taken over meanwhile.
@@ -112,7 +112,7 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus
     }
   });
   const onScroll = useEffectEvent(() => {
-    // The page's own scrolls go towards the ayah, so one that goes a page further from it is the reader's.
+    // The page's own scrolls go towards the ayah, so one that goes a page further from it is the user's.
     const isLeaving = Math.abs(placeOf(ayah).top) > memory.current.ownDistance + 1;
     if (!isWatched || (isOwnScroll() && !isLeaving)) return;
     Object.assign(memory.current, { ownScrollsUntil: 0, movedAt: now().getTime(), isLineOwed: false });
@@ -121,7 +121,7 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus
 
   useEffect(() => watchForeground(setInFront), []);
   useEffect(() => scrolls.subscribe(() => onScroll()), [scrolls]);
-  // Unwatched, the page and with it the reading place stay put, and catch up on return.
+  // While the Reader is covered or in the background it does not scroll, so the reading place stays.
   useEffect(() => {
     if (isWatched) follow();
   }, [recitedSurah, ayah, isWatched]);

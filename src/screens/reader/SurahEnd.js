@@ -9,7 +9,7 @@ import { quranStrings } from '../../utils/quran/strings';
 const LAST_LINE = 34;
 
 /**
- * The way on. It is as high as the page, so that the last ayah can reach the top.
+ * The button to the next surah. It is as high as the page, so that the last ayah can reach the top.
  * @param {{
  *   surah: number, pageHeight: import('../../utils/core/store').Readable<number>,
  *   onTurn: (ref: import('../../utils/quran/rules/quran').AyahRef) => void,

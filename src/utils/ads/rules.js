@@ -4,11 +4,11 @@
 const INTERSTITIAL_GAP_MS = 5 * 60_000;
 const LAUNCH_QUIET_MS = 60_000;
 
-/** Ads are allowed by list, so a new screen has none. None of these shows an ayah or a dhikr. */
+/** Only the screens listed here may show ads, so a new screen has none. None of these shows an ayah or a dhikr. */
 const WITH_ADS = ['Home', 'Listen', 'Watch', 'Library'];
 
 /**
- * Inside a book's category come texts and a dhikr's session, and its filter finds titles that quote ayahs.
+ * A category shows texts or adhkar, and the filter shows titles that quote ayahs, so neither has ads.
  * @param {Place | undefined} place
  */
 export const allowsAds = (place) =>

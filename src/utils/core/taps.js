@@ -11,7 +11,7 @@ let lastTap;
  */
 export function takeTap(event, repeats = false) {
   const touch = event?.nativeEvent?.changedTouches?.[0] ?? event?.nativeEvent;
-  // A key or a screen reader names its control, and has no point.
+  // A press by key or screen reader has no position, and is never half of a double tap.
   if (!event || !(touch?.pageX || touch?.pageY)) return true;
   // The finger's own time, since drawing what the first tap opened can hold up the second.
   const tap = { x: touch.pageX, y: touch.pageY, time: touch.timestamp ?? event.timeStamp, repeats };

@@ -56,7 +56,7 @@ export const saveEntry = (db, { id, actId, units, createdAt }) =>
 /** @type {(db: Database, id: string) => Promise<unknown>} */
 export const removeEntry = (db, id) => db.runAsync('DELETE FROM paradise_entry WHERE id = ?', [id]);
 
-/** @type {(db: Database, entry: Pick<Entry, 'id' | 'units'>) => Promise<unknown>} Leaves an entry at most these units. */
+/** @type {(db: Database, entry: Pick<Entry, 'id' | 'units'>) => Promise<unknown>} Lowers an entry to these units, if it has more. */
 export const lowerEntry = (db, { id, units }) =>
   units > 0
     ? db.runAsync('UPDATE paradise_entry SET units = min(units, ?) WHERE id = ?', [units, id])

@@ -44,7 +44,7 @@ export const scrollerProps = { tabIndex: 0 };
 
 /** @type {typeof import('./access').watchUndoKey} */
 export function watchUndoKey(action) {
-  // The key's place, since an Arabic layout gives it another letter. A field has its own undo.
+  // By the key's position, since an Arabic layout gives it another letter. A field has its own undo.
   const listen = (/** @type {KeyboardEvent} */ { code, ctrlKey, metaKey }) =>
     code === 'KeyZ' && (ctrlKey || metaKey) && !document.activeElement?.matches('input, textarea') && action();
   addEventListener('keydown', listen);

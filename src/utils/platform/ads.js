@@ -22,7 +22,7 @@ const unitsIn = (country) => ({
   ...unitsFor(Platform.OS === 'ios' ? config.ios : config.android, country),
 });
 
-/** Shows the consent form where one is due. Offline it fails, and the last answer stands. */
+/** Shows the consent form where one is due. Offline it fails, and the user's last choice still applies. */
 export const gatherConsent = () => AdsConsent.gatherConsent().then(Boolean, Boolean);
 
 export const changeConsent = () => AdsConsent.showPrivacyOptionsForm().then(Boolean);

@@ -13,7 +13,7 @@ export function deleteDocumentCopies() {
 
 /**
  * @param {{ name: string, text: string }} document
- * @returns {Promise<'saved' | 'dismissed' | 'offered'>} Android does not say what became of an offer.
+ * @returns {Promise<'saved' | 'dismissed' | 'offered'>} Android does not say whether the file was sent.
  */
 export async function saveDocument({ name, text }) {
   deleteDocumentCopies();

@@ -22,7 +22,7 @@ const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 /** @param {import('../services').Services} services */
 export function createSearch({ content }) {
   let sources = createSources(content.read);
-  // Their indexes are of the content before an update.
+  // The sources' indexes are out of date after a content update.
   content.watch(() => (sources = createSources(content.read)));
   const types = sources.flatMap((source) => source.types);
   let groupCount = 0;

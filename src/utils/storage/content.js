@@ -29,12 +29,12 @@ function createContentDatabase(sqlite, name, announce) {
   let known = null;
   let isFresh = false;
 
-  /** The file's edition, or null if it cannot say. */
+  /** The file's version, or null if it cannot be read. */
   async function identify() {
     known ??= await readContentVersion(await connection.get()).catch((error) => {
       // Rolling back a killed swap can need room, and the file is whole once it has.
       if (isDiskFull(error)) throw error;
-      logError('read an edition', error);
+      logError('read a content version', error);
       return null;
     });
     return known;
@@ -47,7 +47,7 @@ function createContentDatabase(sqlite, name, announce) {
   /** @type {(found: ContentVersion) => boolean} */
   const hasAdditions = (found) => name === 'catalog' && found.pack > 0;
 
-  /** A first launch, a new edition and a damaged or half-copied file all have this one cure. */
+  /** Copies the bundled file: at a first launch, after an upgrade, or in place of a damaged one. */
   async function install() {
     const losesPack = Boolean(known?.pack);
     known = null;

@@ -24,7 +24,7 @@ export function isLaterRelease(release = '0.0.0', than = '0.0.0') {
 }
 
 /**
- * Whether a pack's database would take no book backwards by replacing the bundled one. Within one release
+ * Whether a pack's books are at least as new as the bundled ones. Within one release
  * nothing says which books are the newer, so the app's own stay.
  * @type {(packed: Bundled, bundled: Bundled) => boolean}
  */

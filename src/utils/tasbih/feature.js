@@ -5,7 +5,7 @@ import { createTasbih } from './service';
 
 /** @type {import('../services').Feature} */
 export const tasbih = {
-  // Whoever makes room on a full disk leaves the app to do so.
+  // A user frees disk space outside the app, so failed saves are tried again on return.
   resume: ({ running }) => watchForeground(() => running(createTasbih)?.catchUp()),
   clear: ({ get }) => get(createTasbih).forgetUnsaved(),
   flush: ({ get }) => get(createTasbih).load(),

@@ -16,7 +16,7 @@ export const findCurrentSession = async (db) =>
     await db.getAllAsync(`SELECT ${COLUMNS} FROM tasbih_session WHERE id = ${CURRENT_ID}`, [])
   )[0];
 
-/** @type {(db: Database, limit: number) => Promise<PastSession[]>} Whatever was counted, but for the count under way. */
+/** @type {(db: Database, limit: number) => Promise<PastSession[]>} Every session with a count, except the one under way. */
 export const listSessions = (db, limit) =>
   db.getAllAsync(
     `SELECT ${COLUMNS}, (SELECT units FROM paradise_entry WHERE id = tasbih_session.id) AS gardenUnits

@@ -7,7 +7,7 @@ const HONORIFICS = ['الشيخ', 'القارئ', 'فضيلة', 'بن', 'ابن'
 
 /**
  * @param {string} text
- * @returns {string[]} What a key must all hold to match. Past the length limit, something that none holds.
+ * @returns {string[]} The words that a search key must contain. A filter that is too long gives one that no key contains.
  */
 export function queryWords(text) {
   if (text.length > MAX_FILTER_LENGTH) return [' '];

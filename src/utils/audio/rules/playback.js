@@ -10,7 +10,7 @@ const RESUME_MARGIN_SEC = 10;
 /** @param {Progress} progress */
 export const isAtEnd = ({ position, duration }) => duration > 0 && duration - position < 0.05;
 
-/** @param {Progress} [saved] It stands at its very end only once it has been played to there. */
+/** @param {Progress} [saved] Only a track that has been played to the end is stored with its position equal to its duration. */
 export const isFinished = (saved) => saved !== undefined && saved.position >= saved.duration;
 
 /** @param {Progress} [saved] A track that has only been marked as the next is stored as one second long. */

@@ -3,7 +3,7 @@
 export const DOUBLE_TAP = { ms: 350, distance: 30 };
 
 /**
- * Whether a tap only doubles the one before it. It was aimed at what was there then, not at what is there now.
+ * Whether a tap only doubles the one before it. Such a tap was aimed at the old screen, so the new one must not take it.
  * @type {(before: Tap, tap: Tap) => boolean}
  */
 export const isSecondOfDouble = (before, tap) =>

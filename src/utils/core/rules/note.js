@@ -8,19 +8,19 @@ const PUNCTUATION = /[!-/:-@[-`{-~«»·،؛؟٪-٭۔\u2010-\u2027\u2212\ufd3e\u
 const MOST_STORED_PER_CHARACTER = 4;
 
 /**
- * What is stored of a typed note. SQLite's text functions stop at a NUL.
+ * A typed note as it is stored. SQLite's text functions stop at a NUL.
  * @param {string} typed
  */
 export const cleanNote = (typed) => typed.replaceAll('\0', '').trim();
 
 /**
- * What is stored of a typed name or phrase.
+ * A typed name or phrase as it is stored.
  * @param {string} typed
  */
 export const cleanLine = (typed) => cleanNote(typed).replace(/\s+/g, ' ');
 
 /**
- * The length that a limit is held to. An emoji is one character, and vowels are free.
+ * A text's length as limits count it: an emoji is one character, and vowels do not count.
  * @param {string} typed
  */
 export function typedLength(typed) {

@@ -5,7 +5,7 @@ import { cleanLine, typedLength } from '../../core/rules/note.js';
 /** @typedef {{ target: number | null, archived: boolean }} Plan No target means a yes or no. */
 /** @typedef {Plan & { id: string, title: string }} Deed */
 /** @typedef {Plan & { since: string }} DatedPlan It holds until the deed's next one. */
-/** @typedef {{ value: number, ticked: number }} Entry A day's number, and its tick. Its plan says which one counts. */
+/** @typedef {{ value: number, ticked: number }} Entry A day's number, and its tick. The deed's plan for that day says which one counts. */
 /** @typedef {{ id: string, title: string, plans: DatedPlan[], entries: Record<string, Entry> }} DeedRecord */
 /** @typedef {Deed & { value: number }} DeedOnDay */
 
@@ -14,7 +14,7 @@ export const MAX_TITLE_LENGTH = 60;
 export const TARGETS = { min: 1, max: 10_000 };
 export const VALUES = { min: 0, max: 99_999 };
 
-/** Entries this many days ahead mean that the clock has gone back. Further ones were made when it was ahead. */
+/** Entries this many days ahead mean that the clock has gone back. Entries further off were made while it ran fast. */
 const CLOCK_BEHIND_DAYS = 366;
 
 /**
@@ -41,7 +41,7 @@ export const isSamePlan = (a, b) => a?.target === b?.target && a?.archived === b
 export const valueOf = (entry, { target }) => (target === null ? entry?.ticked : entry?.value) ?? 0;
 
 /**
- * The days that an edit must leave alone. They exist when the clock has been wrong, or has flown west.
+ * The days that an edit must leave alone. They exist after a wrong clock, or travel to an earlier time zone.
  * @param {string} today
  * @param {string[]} recorded The days from today on that have an entry of any deed, in order.
  */

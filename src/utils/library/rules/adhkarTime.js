@@ -7,7 +7,7 @@ const PAUSE_MINUTES = 30;
 /** Shorter than the time from one prayer's adhkar to the next one's. */
 const SITTING_MINUTES = 45;
 const BEDTIME_MINUTES = 180;
-/** The texts say of these counts that they are a day's. */
+/** The texts prescribe these counts once a day. */
 const DAILY_TARGET = 100;
 
 /** No occasion lasts longer, so a count that ends later was made under a wrong clock. */

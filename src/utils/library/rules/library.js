@@ -77,7 +77,7 @@ export function createFilter(listed, deeper = []) {
 }
 
 /**
- * Whether a category is counted through, and is not a list.
+ * Whether a category opens as one page of counters, rather than as a list.
  * @type {(section: Section, category: string) => boolean}
  */
 export const isSession = (section, category) => Boolean(SECTIONS[section].isRecited) && !category.includes(':group:');

@@ -13,7 +13,7 @@ import { spell, splitWords } from '../../search/rules/words.js';
  */
 
 /** @typedef {{ kind: 'differs', places: Span[] }} Differing A quotation that is only like the ayahs at its place. */
-/** @typedef {{ kind: 'saying' }} Saying Reported words, as against their chain. */
+/** @typedef {{ kind: 'saying' }} Saying A hadith's reported words, without its chain of narrators. */
 /** @typedef {{ start: number, end: number }} Extent As for `slice`. It takes in a quotation's brackets. */
 /** @typedef {(Verified | Differing) & Extent} Quotation It never crosses a paragraph or another quotation. */
 /** @typedef {Quotation | (Saying & Extent)} Mark */

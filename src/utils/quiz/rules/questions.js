@@ -59,7 +59,7 @@ export const surahsNeededFor = (surah) =>
   getSurah(surah).ayahCount < DISTRACTORS + 2 ? [surah, surah - 1, surah + 1] : [surah];
 
 /**
- * Takes the likest candidates. How many of them are shorter than the answer is left to chance, so that
+ * Takes the candidates most like the answer. How many of them are shorter than the answer is left to chance, so that
  * the answer is about as often the longest or the shortest choice as it is in the middle.
  * @template {{ likeness: number }} Candidate
  * @param {Candidate[]} candidates
@@ -116,7 +116,7 @@ function askAyah([own, ...neighbours], index, random) {
   const candidatesIn = ({ surah, ayahs, keys }) =>
     keys.flatMap((key, place) => {
       if (key === prompt) return [];
-      // Memory slips to an ayah that starts alike, follows a like ending, or lies close by.
+      // People confuse an ayah with one that starts alike, follows a similar ending, or lies close by.
       const alike = sharedStart(key, answerKey) + sharedEnd(keys[place - 1] ?? '', prompt);
       const likeness = Math.sqrt(alike) + 2 / (1 + Math.abs(place - index)) + random();
       return { surah, place, ayah: ayahs[place], likeness };
@@ -172,7 +172,7 @@ function askWord({ surah, ayahs, keys, keyWords }, index, word, random) {
       rivals.push(place);
     }
     others.forEach((key, at) => {
-      // Memory slips to a word that looks alike, or that elsewhere has the same neighbours.
+      // People confuse a word with one that looks alike, or that elsewhere has the same neighbours.
       const neighbours = Number(others[at - 1] === wordKeys[gap - 1]) + Number(others[at + 1] === wordKeys[gap + 1]);
       const known = candidates.get(key);
       if (key === answerKey || (known && neighbours === 0)) return;
@@ -195,7 +195,7 @@ function askWord({ surah, ayahs, keys, keyWords }, index, word, random) {
 const prepared = new WeakMap();
 
 /**
- * Readies a surah for questions, once. Calling it early makes the first question quicker.
+ * Prepares a surah for questions, once.
  * @param {string[]} ayahs
  */
 export function prepareSurah(ayahs) {

@@ -11,7 +11,7 @@ const LINE_AFTER_SCROLL = 0.35;
 /** @param {Place} place */
 export const isLong = ({ top, bottom }) => bottom - top > LONG;
 
-/** @type {(place: Place, share: number) => number} Timings say nothing of words, so this goes by the time passed. */
+/** @type {(place: Place, share: number) => number} Timings do not time single words, so this goes by the time passed. */
 const lineOf = ({ top, bottom }, share) => top + share * (bottom - top);
 
 /** @type {(place: Place, share: number) => boolean} Any of a short ayah, or the recited line of a long one. */

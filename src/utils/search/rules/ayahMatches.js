@@ -130,7 +130,7 @@ function matchAnywhere({ spellings, keys, wordOfKey, text, ayahStarts }, phrase)
   const reader = createReader(keys, phrase, { anyPrefix: true });
   reader.dropPrefixes();
   if (new Set(reader.readings.map(({ from }) => from)).size < words.length) return [];
-  /** For each word of the Qur'an, a bit for each typed word that it answers. */
+  /** For each word of the Qur'an, a bit for each typed word that it matches. */
   const typedAs = new Uint8Array(spellings.length);
   for (const { from, entry } of reader.readings) {
     typedAs[wordOfKey[entry]] |= 1 << words.findIndex((word) => word.from === from);

@@ -11,7 +11,7 @@
  * @property {number} to
  * @property {number} entry The word's place among the index's sorted keys.
  * @property {number} cost
- * @property {string} stem The part of that word that answers the letters.
+ * @property {string} stem The part of that word that matches the letters.
  */
 
 export const COST = { respaced: 2, prefixed: 6, respelt: 8, completed: 16, scattered: 100, typo: 10000 };
@@ -169,7 +169,7 @@ export function createReader(keys, { letters, words }, { anyPrefix }) {
       }
     },
 
-    /** Reads a word as any that is one letter away. Says false where one typo cannot be the trouble. */
+    /** Reads a word as any that is one letter away. Returns false if one typo cannot explain the lack of matches. */
     allowTypo() {
       const suspects = unknown.length > 0 ? unknown : words;
       if (unknown.length > 2 || suspects.length > 8 || letters.length < 3) return false;

@@ -45,7 +45,7 @@ export const createSources = (read) => [
 ];
 
 /**
- * One letter away from a word or two lies some other word, so such a group is only a guess.
+ * Almost any short query is one letter from some other word, so a corrected group is only a guess.
  * @param {Group} group
  * @param {Searchable} query
  */

@@ -107,7 +107,7 @@ export function createUpdates(services, { storage = device.storage, ...options }
   /** @param {Pack} pack */
   async function consider(pack) {
     const held = await Promise.all(PACKED.map(content.edition));
-    if (pack.version <= catalogVersion() || held.some((edition) => edition.pack > pack.version)) return standStill();
+    if (pack.version <= catalogVersion() || held.some((edition) => edition.pack > pack.version)) return finishAsCurrent();
     // A later build may know the schema.
     const fingerprint = [...pack.databases.map(({ sha256 }) => sha256), ...held.map(({ schema }) => schema)].join();
     const outcome = fingerprint === record.get().refused ? Promise.reject(new UpdateError('schema')) : apply(pack);
@@ -123,7 +123,7 @@ export function createUpdates(services, { storage = device.storage, ...options }
     await remember({ unfinished: null });
   }
 
-  async function standStill() {
+  async function finishAsCurrent() {
     if (record.get().unfinished) await abandon();
     show({ state: 'current' });
   }
@@ -133,9 +133,9 @@ export function createUpdates(services, { storage = device.storage, ...options }
     const { failures, unfinished } = record.get();
     try {
       const pack = await packs.ask(catalogVersion());
-      // One write, or a kill could leave the day's check spent and its answer lost.
+      // One write, or a kill could record the day's check but lose its result.
       await remember({ checkedAt: now().getTime(), failures: 0, unfinished: pack ?? unfinished });
-      await (pack ? consider(pack) : standStill());
+      await (pack ? consider(pack) : finishAsCurrent());
     } catch (error) {
       if (!WAITING.includes(causeOf(error))) await remember({ checkedAt: now().getTime(), failures: failures + 1 });
       throw error;
@@ -183,7 +183,7 @@ export function createUpdates(services, { storage = device.storage, ...options }
       settings.subscribe(followObstacle);
       watchForeground((isInFront) => isInFront && checkIfDue());
       content.watch(() => status.get().state !== 'applying' && checkIfDue());
-      // The content is no one's data and stays, but the time of a check says when the app was used.
+      // Clearing keeps the content, which is not personal, but forgets the check's time, which shows when the app was used.
       user.watch(EVERYTHING, () => loaded.then(() => remember({ checkedAt: 0, failures: 0 })));
       return checkIfDue();
     },

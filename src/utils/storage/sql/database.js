@@ -12,7 +12,7 @@
 /** For an upsert. A row's time only moves forward, so an import can tell its later version even if the clock went back. */
 export const TOUCH = 'updated_at = max(excluded.updated_at, updated_at + 1)';
 
-/** @param {string} table For one whose latest row is what to go on with. It takes the time, and outranks a wrong clock's rows. */
+/** @param {string} table For a table whose latest row is the one to resume. It takes the time, or a later one if a wrong clock left later rows. */
 export const timeAfterAll = (table) => `max(?, (SELECT coalesce(max(updated_at) + 1, 0) FROM ${table}))`;
 
 /**

@@ -5,7 +5,7 @@ function dropRepeats(table) {
   const from = (/** @type {string} */ origin) =>
     `FROM ${table} WHERE id GLOB '${table === 'track' ? 'sermon' : 'video'}:${origin}:*'`;
   const titleAndSpeaker = "substr(search_key, 1, instr(search_key, '|'))";
-  // An imported file gives way, so that what users have stored about the starter's row still applies. The operator's
+  // The starter row replaces an imported one, so that users' places and favourites still apply. The operator's
   // own copy has another address, and is known only by a title and a speaker that name one item.
   return `
     DELETE ${from('islamhouse')} AND (
