@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { PanGestureHandler, State } from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { row, space, themedStyles } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 
@@ -9,7 +9,7 @@ const SLOP = 10;
 const SLIDE_MS = 150;
 
 /**
- * A row that either swipe removes. The library's Swipeable draws a dozen views for each row, twice, which drops frames.
+ * A row that either swipe removes. The library's ready-made row would need Reanimated, a native library, for this alone.
  * @param {{ onRemove: () => Promise<boolean>, children: (isSwiping: boolean) => import('react').ReactNode }} props
  *   `onRemove` says whether the row went.
  */
@@ -23,26 +23,24 @@ export function SwipeToRemove({ onRemove, children }) {
   const slide = (toValue) =>
     new Promise((done) => Animated.timing(shift, { toValue, duration: SLIDE_MS, useNativeDriver: false }).start(done));
 
-  /** @param {import('react-native-gesture-handler').PanGestureHandlerStateChangeEvent} event */
-  async function follow({ nativeEvent: { state, oldState, translationX } }) {
-    if (state === State.ACTIVE) setSwiping(true);
-    if (oldState !== State.ACTIVE) return;
-    if (state === State.END && Math.abs(translationX) >= SWIPE_TO_REMOVE) {
-      slide(Math.sign(translationX) * width);
-      if (await onRemove()) return;
-    }
-    await slide(0);
-    setSwiping(false);
-  }
+  const pan = usePanGesture({
+    testID: 'swipe-to-remove',
+    activeOffsetX: [-SLOP, SLOP],
+    failOffsetY: [-SLOP, SLOP],
+    onActivate: () => setSwiping(true),
+    onUpdate: ({ translationX }) => shift.setValue(translationX),
+    async onDeactivate({ translationX, canceled }) {
+      if (!canceled && Math.abs(translationX) >= SWIPE_TO_REMOVE) {
+        slide(Math.sign(translationX) * width);
+        if (await onRemove()) return;
+      }
+      await slide(0);
+      setSwiping(false);
+    },
+  });
 
   return (
-    <PanGestureHandler
-      activeOffsetX={[-SLOP, SLOP]}
-      failOffsetY={[-SLOP, SLOP]}
-      touchAction="pan-y"
-      onGestureEvent={({ nativeEvent }) => shift.setValue(nativeEvent.translationX)}
-      onHandlerStateChange={follow}
-    >
+    <GestureDetector gesture={pan} touchAction="pan-y">
       <View style={styles.frame}>
         {isSwiping && (
           <View style={styles.underlay}>
@@ -52,7 +50,7 @@ export function SwipeToRemove({ onRemove, children }) {
         )}
         <Animated.View style={{ transform: [{ translateX: shift }] }}>{children(isSwiping)}</Animated.View>
       </View>
-    </PanGestureHandler>
+    </GestureDetector>
   );
 }
 
