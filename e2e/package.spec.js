@@ -40,9 +40,9 @@ test('the installed package is under 120 MB, publishes a pack, and serves it bes
 
   const server = spawn(process.execPath, [command()], { ...options, stdio: ['ignore', 'pipe', 'inherit'] });
   try {
-    const [url] = String(await once(server.stdout, 'data')).match(/http:\S+/);
-    expect(await (await fetch(`${url}/catalog`)).json()).toMatchObject({ version: 1 });
-    await page.goto(`${url}/quran/2/255`);
+    const [port] = String(await once(server.stdout, 'data')).match(/(?<=:)\d+/);
+    expect(await (await fetch(`http://127.0.0.1:${port}/catalog`)).json()).toMatchObject({ version: 1 });
+    await page.goto(`http://localhost:${port}/quran/2/255`);
     await expect(ayah(page, '2:255')).toBeVisible();
   } finally {
     server.kill();
