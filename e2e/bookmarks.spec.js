@@ -23,6 +23,24 @@ for (const [direction, from, step] of [
   });
 }
 
+test('after a swipe the next bookmark is in its place, and opens', async ({ page }) => {
+  await addBookmark(page, '2:255');
+  await addBookmark(page, '1:2');
+  await page.goto('/bookmarks');
+  const { y } = await button(page, /^سورة الفاتحة/).boundingBox();
+  await touch(
+    page,
+    Array.from({ length: 12 }, (_, index) => ({ x: 320 - index * 20, y: y + 30 })),
+  );
+  await expect(button(page, /^سورة الفاتحة/)).toHaveCount(0);
+  await expect(row(page)).toBeInViewport({ ratio: 1 });
+
+  await button(page, 'تراجع').click();
+  await expect(button(page, /^سورة الفاتحة/)).toBeInViewport({ ratio: 1 });
+  await row(page).click();
+  await expect(ayah(page, '2:255')).toBeInViewport();
+});
+
 test('a short drag neither deletes nor opens, and a tap still opens', async ({ page }) => {
   await addBookmark(page, '2:255');
   await page.goto('/bookmarks');
