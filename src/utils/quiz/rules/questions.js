@@ -198,7 +198,7 @@ const prepared = new WeakMap();
  * Prepares a surah for questions, once.
  * @param {string[]} ayahs
  */
-export function prepareSurah(ayahs) {
+function prepareSurah(ayahs) {
   let source = prepared.get(ayahs);
   if (!source) {
     const keys = ayahs.map(keyOf);
