@@ -1,8 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from './app.js';
 
-const CONTROL =
-  /^\s*- '?(button|link|tab|radio|checkbox|switch|slider|textbox|searchbox|combobox|progressbar|dialog)\b(.*)/;
+const CONTROL = /^\s*- '?(button|tab|radio|checkbox|switch|slider|textbox|searchbox|combobox|progressbar|dialog)\b(.*)/;
 const ARABIC_NAME = /^ "[^"]*\p{Script=Arabic}/u;
 
 /** Doubles the browser's font size, as 200% system text does on a phone. Call it before the page loads. */
@@ -34,6 +33,8 @@ export async function expectAccessible(page) {
   }
   const lines = (await page.locator('body').ariaSnapshot()).split('\n');
   expect(lines.filter((line) => CONTROL.test(line) && !ARABIC_NAME.test(line.match(CONTROL)[2]))).toEqual([]);
+  // The snapshot leaves out a name of over 900 characters, which a link of several ayahs has.
+  for (const link of await page.getByRole('link').all()) await expect(link).toHaveAccessibleName(/[ء-ي]/);
 }
 
 /** Presses Tab until the control has the focus. */
