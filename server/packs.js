@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readdir, readFile } from 'node:fs/promises';
 import Database from 'better-sqlite3';
 
 /**
@@ -9,6 +10,9 @@ import Database from 'better-sqlite3';
 
 /** Names the current pack. Replacing it is what publishes one. */
 export const PACK_KEY = 'catalog.json';
+
+const BUILT_CONTENT = new URL('../content/', import.meta.url);
+const APP_CONTENT = new URL('../dist/assets/content/', import.meta.url);
 
 /** @type {(store: import('./store.js').Store) => Promise<Pack | null>} */
 export async function readPack(store) {
@@ -27,7 +31,12 @@ export function withDatabase(bytes, task) {
 }
 
 /** @param {DatabaseName | 'quran'} name */
-export const readBundled = (name) => readFile(new URL(`../content/${name}.db`, import.meta.url));
+export async function readBundled(name) {
+  if (existsSync(BUILT_CONTENT)) return readFile(new URL(`${name}.db`, BUILT_CONTENT));
+  // An installed package holds each database once, in the browser app, as NAME.HASH.db.
+  const file = (await readdir(APP_CONTENT)).find((asset) => asset.startsWith(`${name}.`));
+  return readFile(new URL(file ?? `${name}.db`, APP_CONTENT));
+}
 
 /**
  * @param {import('./store.js').Store} store
