@@ -41,6 +41,19 @@ test('after a swipe the next bookmark is in its place, and opens', async ({ page
   await expect(ayah(page, '2:255')).toBeInViewport();
 });
 
+test('a finger on a bookmark scrolls the list', async ({ page }) => {
+  for (const id of ['2:255', '1:2', '112:1']) await addBookmark(page, id);
+  await page.setViewportSize({ width: 390, height: 220 });
+  await page.goto('/bookmarks');
+  await expect(button(page, /^سورة الإخلاص/)).toBeInViewport();
+  await expect(row(page)).not.toBeInViewport();
+  await touch(
+    page,
+    Array.from({ length: 12 }, (_, index) => ({ x: 200, y: 200 - index * 12 })),
+  );
+  await expect(row(page)).toBeInViewport();
+});
+
 test('a short drag neither deletes nor opens, and a tap still opens', async ({ page }) => {
   await addBookmark(page, '2:255');
   await page.goto('/bookmarks');

@@ -7,6 +7,8 @@ import { Icon } from '../../components/ui/Icon';
 const SWIPE_TO_REMOVE = 110;
 const SLOP = 10;
 const SLIDE_MS = 150;
+// This is meant to be a prop of the detector, but gesture-handler 3.3 forgets it there and the list cannot scroll.
+const SCROLLS_IN_BROWSER = { touchAction: 'pan-y' };
 
 /**
  * A row that either swipe removes. The library's ready-made row would need Reanimated, a native library, for this alone.
@@ -24,6 +26,7 @@ export function SwipeToRemove({ onRemove, children }) {
     new Promise((done) => Animated.timing(shift, { toValue, duration: SLIDE_MS, useNativeDriver: false }).start(done));
 
   const pan = usePanGesture({
+    ...SCROLLS_IN_BROWSER,
     testID: 'swipe-to-remove',
     activeOffsetX: [-SLOP, SLOP],
     failOffsetY: [-SLOP, SLOP],
@@ -40,7 +43,7 @@ export function SwipeToRemove({ onRemove, children }) {
   });
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={pan}>
       <View style={styles.frame}>
         {isSwiping && (
           <View style={styles.underlay}>
