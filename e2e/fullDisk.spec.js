@@ -56,6 +56,7 @@ test('a first visit on a full disk says so, and a retry opens the Reader', async
   const makeRoom = await leaveRoom(page, 1_000_000);
   await page.goto('/quran/1');
   await expect(shownText(page, 'لأن مساحة التخزين ممتلئة')).toBeVisible();
+  await expect(button(page, 'أعد المحاولة')).toBeVisible();
   await makeRoom();
   await button(page, 'أعد المحاولة').click();
   await expect(ayah(page, '1:1')).toBeVisible();
