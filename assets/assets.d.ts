@@ -7,3 +7,7 @@ declare module '*.db' {
   const id: number;
   export = id;
 }
+declare module '*.mp3' {
+  const id: number;
+  export = id;
+}

@@ -27,6 +27,11 @@ test.beforeEach(({ context }) =>
         window.sound = this;
       }
     };
+    // Nothing else can press the system's media buttons.
+    window.mediaButtons = {};
+    const setHandler = navigator.mediaSession.setActionHandler.bind(navigator.mediaSession);
+    navigator.mediaSession.setActionHandler = (name, handler) =>
+      setHandler(name, (window.mediaButtons[name] = handler));
   }),
 );
 
@@ -38,12 +43,14 @@ const sound = (page) =>
 const time = async (page) => (await sound(page)).time;
 const expectSound = (page, expected) => expect.poll(() => sound(page)).toMatchObject(expected);
 const exactly = (page, name) => page.getByRole('button', { name, exact: true }).filter({ visible: true });
+const miniPlayer = (page) => page.getByTestId('mini-player').filter({ visible: true });
 const slider = (page) => page.getByRole('slider', { name: 'موضع التشغيل' });
 const continueCard = (page) => page.getByTestId('continue-listening').filter({ visible: true });
 const recited = (page) => page.locator('[aria-current=true]').getByTestId(/^ayah-/);
 const tapAyah = (page, id) => ayah(page, id).click({ position: { x: 150, y: 20 } });
 /** As the lock screen's seek bar does. */
 const seekFromOutside = (page, seconds) => page.evaluate((to) => (window.sound.currentTime = to), seconds);
+const pressMediaButton = (page, name) => page.evaluate((action) => void window.mediaButtons[action]({ action }), name);
 
 async function openSheet(page, id, reciter = SHURAIM) {
   await page.goto(`/quran/${id.replace(':', '/')}`);
@@ -431,9 +438,32 @@ test('a failed stream offers a retry', async ({ page, media }) => {
   await expectSound(page, { paused: true });
 });
 
+test("the system's buttons retry, pause, and go to the next and previous surah", async ({ page, media }) => {
+  media.put(recitationPath('shuraim', 2), FATIHA);
+  media.misbehave(recitationPath('shuraim', 1), { status: 503 });
+  await page.goto('/listen/recitation:31');
+  await button(page.getByTestId('recitation:31:1'), /^شغّل/).click();
+  await expect(page.getByRole('alert')).toHaveText('تعذّر تشغيل هذا المقطع');
+  media.misbehave(recitationPath('shuraim', 1), {});
+  await pressMediaButton(page, 'play');
+  await expect.poll(() => time(page)).toBeGreaterThan(0);
+
+  await pressMediaButton(page, 'nexttrack');
+  await expectSound(page, { file: '/shuraim/002.mp3', paused: false });
+  await expect.poll(() => time(page)).toBeGreaterThan(0);
+  expect(await page.evaluate(() => navigator.mediaSession.metadata.title)).toBe('سورة البقرة');
+  await pressMediaButton(page, 'pause');
+  await expect(button(miniPlayer(page), 'شغّل')).toBeVisible();
+  await seekFromOutside(page, 20);
+  await page.waitForFunction(() => !window.sound.seeking);
+  await pressMediaButton(page, 'previoustrack');
+  await expectSound(page, { file: '/shuraim/002.mp3', time: 0, paused: true });
+  await pressMediaButton(page, 'previoustrack');
+  await expectSound(page, { file: '/shuraim/001.mp3', paused: false });
+});
+
 test.describe('on a failing network', () => {
   const PATH = recitationPath('shuraim', 1);
-  const miniPlayer = (page) => page.getByTestId('mini-player').filter({ visible: true });
 
   /** A long file that stops arriving. Chromium starts only once it has about a megabyte. */
   async function playUntilSilent(page, media) {

@@ -1,7 +1,7 @@
 // The player's screens with the phone's adapters, which the browser tests never load.
 import { LegendList } from '@legendapp/list/react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createAudioPlayer, speaker } from '../../../test/expoAudio';
+import { createAudioPlaylist, speaker } from '../../../test/expoAudio';
 import { referenceTest } from '../../../test/reference';
 import { layOutLists, openApp, press, settle } from '../../../test/screens';
 import { QuranText } from '../../components/quran/QuranText';
@@ -51,7 +51,7 @@ test.each(['', 'quran/112'])('launching at "%s" makes no player', async (link) =
   await openApp(link);
   expect(screen.getByTestId(link ? 'ayah-112-1' : 'hijri-date')).toBeTruthy();
   expect(createPlayer).not.toHaveBeenCalled();
-  expect(createAudioPlayer).not.toHaveBeenCalled();
+  expect(createAudioPlaylist).not.toHaveBeenCalled();
 });
 
 referenceTest(

@@ -6,7 +6,7 @@ const TIMEOUT_MS = 10_000;
 /**
  * A player's error does not say why a file would not load, so its host is asked. A host that is busy, silent or out of
  * reach proves nothing. It never rejects.
- * @param {string} url A catalog's.
+ * @param {string} url As the catalog gives it.
  */
 export async function isDeadAddress(url) {
   const request = new AbortController();
@@ -17,7 +17,7 @@ export async function isDeadAddress(url) {
   // host answers, and that what it sends does not play.
   const reply = await ask('cors')
     .catch(() => ask('no-cors'))
-    .catch(logged('ask after a file', null));
+    .catch(logged('check an address', null));
   clearTimeout(timer);
   if (!reply) return false;
   const isPage = reply.status === 200 && /html/i.test(reply.headers.get('content-type') ?? '');

@@ -7,14 +7,14 @@ import { createStore } from '../core/store';
  * @typedef {object} Playback
  * @property {Track} track
  * @property {Track[]} queue
- * @property {'loading' | 'playing' | 'paused' | 'failed' | 'dead' | 'offline'} status `dead` is a failure that is the address's.
+ * @property {'loading' | 'playing' | 'paused' | 'failed' | 'dead' | 'offline'} status `dead`: the host has no such file.
  * @property {number} speed
  * @property {boolean} repeatsTrack
  * @property {number | 'trackEnd' | null} sleepAt
  * @property {import('./rules/timings').Timings | null} timings Set once they are known to fit the file.
  * @property {number} ayah The one being recited, or 0.
  * @property {AyahRepeat & { round: number } | null} repeat
- * @property {number} savedPlace In a track that began from its start unasked, the later place that is kept. Else 0.
+ * @property {number} savedPlace The later saved position of a track that started by itself, or 0.
  */
 
 // A short wait is not drawn: a spinner would only flash, and drawing it would hold up the sound.
@@ -37,7 +37,7 @@ export function createNowPlaying() {
     if (status === 'loading') {
       timer ??= setTimeout(show, UNSEEN_WAIT_MS);
     } else if (status === 'playing' && timer) {
-      // The sound is starting in this very turn, and goes first.
+      // Drawing now would delay the sound, which is about to start.
       clearTimeout(timer);
       timer = setTimeout(show);
     } else {

@@ -8,15 +8,14 @@ import { playerStrings } from './strings/player';
 
 /** @typedef {import('./rules/track').Track} Track */
 /** @typedef {import('./nowPlaying').Playback} Playback */
-/** @typedef {import('./playerOutput').Cue} Cue */
 
-// Reports are about twice this far apart, so a range turns at the one nearest to its end.
-const TURN_EARLY_SEC = 0.12;
+// Half the time between reports, so that a repeat goes back at the report nearest to the range's end.
+const REPEAT_EARLY_SEC = 0.12;
 // Later than this, "previous" first returns to the start of the track.
 const JUST_BEGUN_SEC = 5;
 // A seek stops this short of the end, so that every platform then ends the track in its usual way.
 const LAST_MOMENT_SEC = 0.3;
-// After this many, the fault is the whole list's.
+// After this many, the rest of the list is probably dead too.
 const MOST_DEAD_IN_A_ROW = 3;
 
 /**
@@ -27,19 +26,21 @@ const MOST_DEAD_IN_A_ROW = 3;
 export function createPlayer(services) {
   const { get, now, notice, settings } = services;
   const { playback, progress, update } = get(createNowPlaying);
-  const output = createOutput(services, onReport, passOverDead);
+  const output = createOutput(services, { onReport, skipDeadAddress, onButton: (button) => buttons[button]() });
+  const buttons = { play: resume, next: () => step(1), previous };
 
   /** @param {import('../platform/audio').Report} report */
   function onReport({ state, position }) {
     const last = /** @type {Playback} */ (playback.get());
     const { repeat, timings } = last;
     const isActive = wantsSound(last.status);
-    const isAsleep = endSleepIfDue() && isActive;
+    const isSleepDue = endSleepIfDue() && isActive;
     const hasEnded = state === 'ended' && isActive;
-    const isPastRange = repeat && timings && position >= timings[repeat.to - 1].end - TURN_EARLY_SEC;
+    const isPastRange = repeat && timings && position >= timings[repeat.to - 1].end - REPEAT_EARLY_SEC;
 
-    if (hasEnded && !repeat) endTrack(last, isAsleep || last.sleepAt === 'trackEnd');
-    else if (isAsleep || state === 'paused') output.pause();
+    if (hasEnded && !repeat) endTrack(last, isSleepDue || last.sleepAt === 'trackEnd');
+    else if (isSleepDue) output.pause();
+    else if (state === 'paused') output.showPause();
     else if (repeat && timings && (hasEnded || (isPastRange && isActive))) endRound(repeat, timings);
     else if (state === 'playing') update({ status: 'playing' });
     else if (state === 'waiting' && isActive) update({ status: 'loading' });
@@ -56,18 +57,18 @@ export function createPlayer(services) {
     }
   }
 
-  /** @type {(last: Playback, isAsleep: boolean) => void} Asleep, it stands paused at what would have come next. */
-  function endTrack(last, isAsleep) {
+  /** @type {(last: Playback, isSleepDue: boolean) => void} If the sleep timer is due, the next track waits paused. */
+  function endTrack(last, isSleepDue) {
     const { track, queue, repeatsTrack } = last;
     const memory = get(createPlayerMemory);
     const { duration } = progress.get();
     const next = repeatsTrack ? track : neighbour(last, 1);
-    if (isAsleep || !next) {
+    if (isSleepDue || !next) {
       output.pause();
       update({ sleepAt: null });
     }
     if (next && !repeatsTrack) {
-      output.run().isOver = true;
+      output.attempt().isOver = true;
       output.start(next, queue, { seconds: 0, keepsPause: true, keepsPlace: true });
     } else {
       replayFrom(0);
@@ -76,9 +77,9 @@ export function createPlayer(services) {
     if (next) memory.markLatest(next);
   }
 
-  function passOverDead() {
+  function skipDeadAddress() {
     const last = /** @type {Playback} */ (playback.get());
-    const { ayah, repeat, isIrreplaceable, deadBefore = 0 } = output.run().cue;
+    const { ayah, repeat, isIrreplaceable, deadBefore = 0 } = output.attempt().options;
     const next = neighbour(last, 1);
     if (!next || ayah || repeat || isIrreplaceable || deadBefore + 1 >= MOST_DEAD_IN_A_ROW) return false;
     notice.set({ message: playerStrings(settings.get().digits).passedOver(last.track) });
@@ -88,10 +89,10 @@ export function createPlayer(services) {
 
   /** @param {number} seconds */
   async function replayFrom(seconds) {
-    const run = output.run();
+    const attempt = output.attempt();
     await output.moveTo(seconds);
     // A player that reached the end of its file has stopped.
-    if (output.run() === run && wantsSound(playback.get()?.status)) output.sound();
+    if (output.attempt() === attempt && wantsSound(playback.get()?.status)) output.play();
   }
 
   function endSleepIfDue() {
@@ -106,47 +107,47 @@ export function createPlayer(services) {
     const status = playback.get()?.status;
     if (!status || wantsSound(status)) return;
     endSleepIfDue();
-    const { isCued, isOver } = output.run();
+    const { isReady, isOver } = output.attempt();
     if (status !== 'paused') {
       await output.retry();
     } else if (isOver) {
       await step(1);
     } else {
-      update({ status: isCued && progress.get().duration > 0 ? 'playing' : 'loading' });
-      if (isCued && isAtEnd(progress.get())) await replayFrom(0);
-      else output.sound();
+      update({ status: isReady && progress.get().duration > 0 ? 'playing' : 'loading' });
+      if (isReady && isAtEnd(progress.get())) await replayFrom(0);
+      else output.play();
     }
   }
 
   /**
    * @param {Track} track
-   * @param {Cue & { queue?: Track[] }} [options] Previous and next walk the queue.
+   * @param {import('./playerOutput').StartOptions & { queue?: Track[] }} [options] Previous and next walk the queue.
    */
-  async function play(track, { queue = [track], ...cue } = {}) {
+  async function play(track, { queue = [track], ...options } = {}) {
     endSleepIfDue();
     const last = playback.get();
-    const { isCued, isOver } = output.run();
-    const ayah = cue.repeat?.from ?? cue.ayah;
+    const { isReady, isOver } = output.attempt();
+    const ayah = options.repeat?.from ?? options.ayah;
     const isInPlayer = last && isSameSound(last.track, track) && !isOver;
-    const isRetry = hasFailed(last?.status) && !ayah && cue.seconds === undefined;
-    if (!isInPlayer || !(isCued || isRetry) || (ayah && !last.timings)) return output.start(track, queue, cue);
+    const isRetry = hasFailed(last?.status) && !ayah && options.seconds === undefined;
+    if (!isInPlayer || !(isReady || isRetry) || (ayah && !last.timings)) return output.start(track, queue, options);
 
     output.cancelStart();
     update({ queue });
     if (ayah && last.timings) {
-      update({ repeat: cue.repeat ? { round: 1, ...cue.repeat } : null });
+      update({ repeat: options.repeat ? { round: 1, ...options.repeat } : null });
       output.moveTo(last.timings[ayah - 1].start);
-    } else if (cue.seconds !== undefined) {
-      seek(cue.seconds);
+    } else if (options.seconds !== undefined) {
+      seek(options.seconds);
     }
-    return cue.keepsPause && last.status === 'paused' ? undefined : resume();
+    return options.keepsPause && last.status === 'paused' ? undefined : resume();
   }
 
   /** @param {number} seconds */
   function seek(seconds) {
     const last = playback.get();
     const { duration } = progress.get();
-    if (!last || !output.run().isCued || duration === 0) return;
+    if (!last || !output.attempt().isReady || duration === 0) return;
     const position = Math.min(Math.max(seconds, 0), duration - LAST_MOMENT_SEC);
     const ayah = last.timings ? ayahAt(last.timings, position) : 0;
     if (last.repeat && (ayah < last.repeat.from || ayah > last.repeat.to)) update({ repeat: null });
@@ -160,6 +161,13 @@ export function createPlayer(services) {
     if (track) await play(track, { queue: last.queue });
   }
 
+  async function previous() {
+    const last = playback.get();
+    const hasJustBegun = !output.attempt().isReady || progress.get().position < JUST_BEGUN_SEC;
+    if (last && neighbour(last, -1) && hasJustBegun) await step(-1);
+    else seek(0);
+  }
+
   return {
     play,
     pause: output.pause,
@@ -168,13 +176,8 @@ export function createPlayer(services) {
     seek,
     /** @param {number} seconds Negative to go back. */
     skip: (seconds) => seek(progress.get().position + seconds),
-    next: () => step(1),
-    async previous() {
-      const last = playback.get();
-      const hasJustBegun = !output.run().isCued || progress.get().position < JUST_BEGUN_SEC;
-      if (last && neighbour(last, -1) && hasJustBegun) await step(-1);
-      else seek(0);
-    },
+    next: buttons.next,
+    previous,
     setSpeed: output.setSpeed,
     /** @param {boolean} repeatsTrack */
     setRepeatsTrack: (repeatsTrack) => update({ repeatsTrack }),

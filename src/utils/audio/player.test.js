@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { createAudioPlayer, speaker } from '../../../test/expoAudio';
+import { Platform } from 'react-native';
+import { createAudioPlaylist, speaker } from '../../../test/expoAudio';
 import { connectTo } from '../../../test/netInfo';
 import { launch } from '../../../test/phone';
 import { createDownloads } from '../downloads/service';
@@ -58,6 +59,18 @@ async function listen(seconds) {
   }
 }
 
+/** iOS says nothing of it, so there the app has to look again after a moment. */
+async function breakStream() {
+  await speaker.player.breakStream();
+  jest.advanceTimersByTime(500);
+  await settle();
+}
+
+async function press(button) {
+  speaker.player.press(button);
+  await settle();
+}
+
 async function open() {
   const services = await launch({ now: () => new Date(clock) });
   const player = services.get(createPlayer);
@@ -66,6 +79,7 @@ async function open() {
     services,
     player,
     state: services.get(createNowPlaying).playback.get,
+    position: () => services.get(createNowPlaying).progress.get().position,
     saved: () => services.user.read(readLatestPosition),
     play: (track, options) => (player.play(track, { queue, ...options }), settle()),
   };
@@ -80,7 +94,7 @@ describe('playing', () => {
     expect(speaker.mode).toEqual({
       playsInSilentMode: true,
       shouldPlayInBackground: true,
-      interruptionMode: 'doNotMix',
+      interruptionMode: 'doNotMixPersistent',
     });
   });
 
@@ -102,7 +116,7 @@ describe('playing', () => {
     await listen(61);
     expect(state()).toMatchObject({ track: third, status: 'paused' });
     expect(speaker.player).toMatchObject({ isSounding: false, position: 0 });
-    expect(createAudioPlayer).toHaveBeenCalledTimes(1);
+    expect(createAudioPlaylist).toHaveBeenCalledTimes(1);
     expect(await saved()).toBeNull();
   });
 
@@ -141,16 +155,39 @@ describe('playing', () => {
     expect([state().status, speaker.player.isSounding]).toEqual(['paused', false]);
   });
 
-  test('a call pauses it and saves the position, and the lock screen resumes it', async () => {
+  test('the lock screen pauses it and saves the position, and resumes it', async () => {
     const { play, state, saved } = await open();
     await play(first);
     await listen(13);
-    speaker.player.pause();
+    speaker.player.pauseFromOutside();
     await settle();
     expect([state().status, (await saved()).position]).toEqual(['paused', 13]);
-    speaker.player.play();
+    speaker.player.press('play');
     await settle();
     expect(state().status).toBe('playing');
+  });
+
+  test('a call shows as a pause and saves the position, and its end resumes the sound at its speed', async () => {
+    const { play, player, state, saved } = await open();
+    await play(first);
+    await listen(13);
+    player.setSpeed(1.5);
+    const hangUp = await speaker.player.receiveCall();
+    await settle();
+    expect([state().status, (await saved()).position]).toEqual(['paused', 13]);
+    await hangUp();
+    expect([state().status, speaker.player.isSounding, speaker.player.speed]).toEqual(['playing', true, 1.5]);
+  });
+
+  test('unplugging headphones shows as a pause, which a returning network does not end', async () => {
+    const { play, state } = await open();
+    await play(first);
+    await listen(2);
+    await speaker.player.pauseFromOutside();
+    ['none', 'wifi'].forEach(connectTo);
+    jest.advanceTimersByTime(60_000);
+    await settle();
+    expect([state().status, speaker.player.isSounding]).toEqual(['paused', false]);
   });
 
   test('it stays paused when the system refuses sound', async () => {
@@ -167,6 +204,84 @@ describe('playing', () => {
     await settle();
     await (await open()).play(second);
     expect(speaker.player).toMatchObject({ uri: second.url, speed: 1.5 });
+  });
+});
+
+describe('the lock screen', () => {
+  const pause = ({ player }) => player.pause();
+  const play = (track, seconds, then) => async (app) => {
+    await app.play(track);
+    await listen(seconds);
+    await then?.(app);
+  };
+
+  describe.each([
+    ['the app', ({ player }, button) => (player[button](), settle())],
+    ['the lock screen', (_, button) => press(button)],
+  ])('has the same buttons as the app. In %s', (_, tap) => {
+    test.each([
+      ['next', 'plays the next track', play(first, 8), [second, 0, true]],
+      ['next', 'plays it after a pause', play(first, 8, pause), [second, 0, true]],
+      ['next', 'ignores repeat-one', play(first, 8, (app) => app.player.setRepeatsTrack(true)), [second, 0, true]],
+      ['next', 'resumes a saved position', play(second, 30, play(first, 8)), [second, 30, true]],
+      ['next', 'leaves the last track playing', play(third, 8), [third, 8, true]],
+      ['next', 'leaves the last track paused', play(third, 8, pause), [third, 8, false]],
+      ['previous', 'restarts the track after 5 s', play(second, 8), [second, 0, true]],
+      ['previous', 'restarts a paused track silently', play(second, 8, pause), [second, 0, false]],
+      ['previous', 'plays the track before within 5 s', play(second, 4), [first, 0, true]],
+      ['previous', 'restarts the first track', play(first, 4), [first, 0, true]],
+    ])('%s %s', async (button, _name, arrange, [track, position, isSounding]) => {
+      const app = await open();
+      await arrange(app);
+      await tap(app, button);
+      expect(app.state()).toMatchObject({ track, status: isSounding ? 'playing' : 'paused' });
+      expect(speaker.player).toMatchObject({ uri: track.url, position, isSounding });
+    });
+
+    test.each(['silent', 'broken'])('next leaves a track that is %s', async (file) => {
+      const app = await open();
+      speaker.files[first.url] = file;
+      await app.play(first);
+      await tap(app, 'next');
+      expect(speaker.player).toMatchObject({ uri: second.url, isSounding: true });
+    });
+  });
+
+  test('its play button starts the last track again once the list has ended', async () => {
+    const app = await open();
+    await play(third, 61)(app);
+    await press('play');
+    await listen(1);
+    expect([app.state().status, speaker.player.uri, speaker.player.position]).toEqual(['playing', third.url, 1]);
+  });
+
+  test('its play button retries as often as it is pressed, and closing leaves no native player', async () => {
+    const app = await open();
+    speaker.files[first.url] = 'broken';
+    await app.play(first);
+    await press('play');
+    await press('play');
+    expect([app.state().status, speaker.player.lockScreen.title]).toEqual(['failed', 'surah ١٠٨']);
+    delete speaker.files[first.url];
+    await press('play');
+    expect(speaker.player).toMatchObject({ uri: first.url, isSounding: true });
+    app.player.stop();
+    expect(speaker.unreleased.size).toBe(0);
+  });
+
+  test('next, pressed again and again on the last track, keeps its place', async () => {
+    const app = await open();
+    await play(third, 30)(app);
+    for (let times = 0; times < 3; times += 1) await press('next');
+    expect([speaker.player.position, (await app.saved()).position]).toEqual([30, 30]);
+  });
+
+  test('a last track that is shorter than it claims does not loop at its end', async () => {
+    const app = await open();
+    await app.play(third);
+    speaker.player.realDuration = 50;
+    await listen(52);
+    expect([app.state().status, speaker.player.isSounding]).toEqual(['paused', false]);
   });
 });
 
@@ -246,7 +361,7 @@ describe('the position', () => {
       ['ten minutes of playing', () => listen(600), 3005],
       ['a pause', ({ player }) => player.pause(), 3005],
       ['going back to the track before', ({ player }) => player.previous().then(player.previous), 3005],
-      ['a reconnection', () => speaker.player.emit({ error: 'Source error' }).then(() => listen(6)), 3005],
+      ['a reconnection', () => breakStream().then(() => listen(6)), 3005],
       ['a pause after five minutes', ({ player }) => listen(300).then(player.pause), 307],
       ['a seek far into it', ({ player }) => player.seek(1200), 1200],
       ['playing past it', () => speaker.player.seekTo(3002).then(() => listen(5.2)), 3007],
@@ -345,27 +460,27 @@ describe('failures', () => {
     await play(first, cue);
     await listen(4);
     connectTo(network);
-    await speaker.player.emit({ error: 'Source error' });
+    await breakStream();
     await settle();
   }
 
-  test('a stream that breaks is taken up again by itself, on the same native player', async () => {
+  test('a stream that breaks is reconnected by itself, on a new native player only where the old one is unusable', async () => {
     const app = await open();
     await breakOff(app);
     expect(app.state().status).toBe('playing');
     expect(speaker.player).toMatchObject({ position: 4, isSounding: true });
-    expect(createAudioPlayer).toHaveBeenCalledTimes(1);
+    expect(createAudioPlaylist).toHaveBeenCalledTimes(Platform.OS === 'android' ? 2 : 1);
   });
 
   test.each([
     ['the button', ({ player }) => player.resume()],
     ['a tap on its row', ({ play }) => play(first)],
-    ['the lock screen', () => speaker.player.play()],
+    ['the lock screen', () => speaker.player.press('play')],
     ['a change of network', () => connectTo('cellular')],
   ])('one that breaks again at once has failed, and %s goes on from there', async (_, retry) => {
     const app = await open();
     await breakOff(app);
-    await speaker.player.emit({ error: 'Source error' });
+    await breakStream();
     await settle();
     expect([app.state().status, speaker.player.isSounding]).toEqual(['failed', false]);
     retry(app);
@@ -387,7 +502,8 @@ describe('failures', () => {
     connectTo('cellular');
     await settle();
     expect(app.state()?.status).toBe(status);
-    expect(speaker.player).toMatchObject({ position: 4, isSounding: status === 'playing' });
+    expect([app.position(), speaker.player.isSounding]).toEqual([4, status === 'playing']);
+    if (status === 'playing') expect(speaker.player.position).toBe(4);
   });
 
   test('a returning network wakes nobody whose sleep timer has run out', async () => {
@@ -407,7 +523,7 @@ describe('failures', () => {
     await breakOff(app, 'wifi', { repeat: { from: 3, to: 3, times: 3 } });
     expect(speaker.player).toMatchObject({ position: 24, isSounding: true });
     await listen(4);
-    await speaker.player.emit({ error: 'Source error' });
+    await breakStream();
     expect(app.state().status).toBe('failed');
   });
 
@@ -577,7 +693,7 @@ describe('the sleep timer', () => {
     player.pause();
     await settle();
     clock += 3_600_000;
-    speaker.player.play();
+    speaker.player.press('play');
     await listen(2);
     expect(state()).toMatchObject({ status: 'playing', sleepAt: null });
   });
@@ -723,7 +839,8 @@ test('whatever is pressed, and however fast, what is shown is what sounds', asyn
     () => player.setSleep('trackEnd'),
     () => player.seek(59.7),
     () => speaker.player?.tick(),
-    () => speaker.player?.pause(),
+    () => speaker.player?.pauseFromOutside(),
+    ...['play', 'next', 'previous'].map((button) => () => speaker.player?.lockScreen && speaker.player.press(button)),
     () => connectTo('none'),
     () => connectTo('wifi'),
   ];

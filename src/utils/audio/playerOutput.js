@@ -3,9 +3,9 @@ import { logError, logged } from '../core/log';
 import { createNetwork } from '../core/network';
 import { createDownloads } from '../downloads/service';
 import { createAudio } from '../platform/audio';
-import { isDeadAddress } from './deadAddress';
 import { createNowPlaying, hasFailed, wantsSound } from './nowPlaying';
 import { createPlayerMemory } from './playerMemory';
+import { createRecovery } from './playerRecovery';
 import { ayahAt } from './rules/timings';
 import { playerStrings } from './strings/player';
 import { createTimings } from './timings';
@@ -13,90 +13,74 @@ import { createTimings } from './timings';
 /** @typedef {import('./rules/track').Track} Track */
 /** @typedef {import('../platform/audio').Report} Report */
 /**
- * How to begin. With no `seconds`, `ayah` or `repeat`, at the saved position.
- * @typedef {object} Cue
+ * With no `seconds`, `ayah` or `repeat`, a track starts at its saved position.
+ * @typedef {object} StartOptions
  * @property {number} [seconds]
  * @property {number} [ayah]
  * @property {import('./nowPlaying').AyahRepeat & { round?: number }} [repeat]
- * @property {boolean} [keepsPause] A paused player stays silent.
- * @property {boolean} [keepsPlace] The listener did not choose this beginning, so a later saved position stays.
- * @property {boolean} [isIrreplaceable] If its address is dead, the next track is no answer.
- * @property {number} [deadBefore] How many dead addresses in a row have led to it.
+ * @property {boolean} [keepsPause] A paused player stays paused.
+ * @property {boolean} [keepsPlace] The listener did not choose where it starts, so a later saved position is kept.
+ * @property {boolean} [isIrreplaceable] If its address is dead, the next track must not play instead.
+ * @property {number} [deadBefore] How many dead addresses in a row were skipped to reach it.
  */
 
 const SAVE_EVERY_MS = 5000;
-// Between two reports, only a seek from the lock screen goes this far.
+// Between two reports, only a seek from the lock screen moves this far.
 const JUMP_SEC = 3;
-// Whoever pauses or seeks this far into a track that began by itself is listening to it afresh.
-const TAKEN_UP_SEC = 5 * 60;
+// A pause or seek this far into a track that started by itself replaces the later position that was kept.
+const REPLACES_KEPT_PLACE_SEC = 5 * 60;
 const ASK_FOR_TIMINGS_EVERY_MS = 30_000;
-// Reports are at most half a second apart, so this is a wait for bytes.
-const HESITATION_MS = 2000;
-const STALL_MS = 20_000;
-// A stream that breaks again this near to its last break would only loop if it were reconnected.
-const SAME_PLACE_SEC = 1;
-// A longer silence is not broken unasked: the listener has turned to something else.
-const RESUME_WITHIN_MS = 5 * 60_000;
 
-/**
- * A run is one loading of one file. It is cued once it stands where it should begin, and over once the queue is
- * moving on from it. Work that was waiting gives up when it finds another run in its place.
- * @param {Cue} cue
- */
-const newRun = (cue, isDownload = false) => ({
-  cue,
+/** @param {StartOptions} options One loading of one file. Work that waited stops if another has begun meanwhile. */
+const newAttempt = (options, isDownload = false, isReconnecting = false) => ({
+  options,
   isDownload,
-  isCued: false,
+  isReconnecting,
+  /** It stands where it should start. */
+  isReady: false,
+  /** It has ended, and the next track is on its way. */
   isOver: false,
-  isReconnecting: false,
   askedForTimingsAt: 0,
   savedAt: 0,
 });
+/** @typedef {ReturnType<typeof newAttempt>} Attempt */
 
 /**
- * Gets one file to sound from the right place, keeps that place, and comes back to it when the stream breaks.
+ * Plays one file from the right position, and saves that position as it moves.
  * @param {import('../services').Services} services
- * @param {(report: Report) => void} onReport Hears of a file that is cued and has not failed.
- * @param {() => boolean} onDead Hears of a dead address while its sound is wanted, and says whether it has moved on.
+ * @param {object} player
+ * @param {(report: Report) => void} player.onReport Called only for a file that is ready and has not failed.
+ * @param {Parameters<typeof createAudio>[1]} player.onButton
+ * @param {() => boolean} player.skipDeadAddress Returns false if it stays on this track.
  */
-export function createOutput({ get, notice, settings, now }, onReport, onDead) {
+export function createOutput(services, { onReport, onButton, skipDeadAddress }) {
+  const { get, notice, settings, now } = services;
   const { playback, progress, update } = get(createNowPlaying);
   const downloads = get(createDownloads);
-  const network = get(createNetwork);
   const memory = get(createPlayerMemory);
-  const audio = createAudio(hear);
-  let run = newRun({});
+  const network = get(createNetwork);
+  const audio = createAudio(handleReport, onButton);
+  let attempt = newAttempt({});
   let requests = 0;
-  let brokeAt = 0;
-  /** Until when a returning network starts the sound again. */
-  let resumeBy = 0;
-  /** @type {ReturnType<typeof setTimeout>[]} */
-  let stallTimers = [];
+  const recovery = createRecovery(services, {
+    attempt: () => attempt,
+    requests: () => requests,
+    abandon,
+    retry,
+    skipDeadAddress,
+  });
 
   const strings = () => playerStrings(settings.get().digits);
+  const metadataOf = (/** @type {Track} */ track) => ({ title: strings().titleOf(track), artist: track.speaker });
   const isOn = () => wantsSound(playback.get()?.status);
   /** @type {(time: number, ms: number) => boolean} The clock may also have been set back. */
   const isOlderThan = (time, ms) => Math.abs(now().getTime() - time) >= ms;
 
-  function isDownloaded() {
-    const track = playback.get()?.track;
-    return Boolean(track && downloads.has(track));
-  }
-  /** The track began as a stream, and has been downloaded since. */
-  const canTurnToFile = () => isDownloaded() && !run.isDownload && !run.isOver && !run.isReconnecting;
-
-  network.subscribe(() => network.get().isOnline && now().getTime() < resumeBy && retry());
-  downloads.subscribe(() => {
-    if (!canTurnToFile()) return;
-    if (playback.get()?.status === 'loading') fail();
-    else if (now().getTime() < resumeBy) retry();
-  });
-
   /**
-   * Nothing is awaited that is already known, so a stream is usually asked for, and told to play, within the tap.
-   * @type {(track: Track, queue: Track[], cue: Cue) => Promise<void>}
+   * It awaits nothing that is already known, so that a stream is usually requested within the tap.
+   * @type {(track: Track, queue: Track[], options: StartOptions) => Promise<void>}
    */
-  async function start(track, queue, cue) {
+  async function start(track, queue, options) {
     const request = ++requests;
     const mayBeLocal = !downloads.get().value || downloads.has(track);
     const file = mayBeLocal ? await downloads.localSource(track.id).catch(logged('open a download', null)) : null;
@@ -104,41 +88,37 @@ export function createOutput({ get, notice, settings, now }, onReport, onDead) {
     const isDownload = downloads.has(track);
     const source = isDownload ? file : null;
     const isReachable = Boolean(source) || network.get().isOnline;
-    if (!isReachable && !run.isOver && !run.isReconnecting) {
+    if (!isReachable && !attempt.isOver && !attempt.isReconnecting) {
       // Whatever is playing goes on.
       notice.set({ message: isDownload ? strings().failed : strings().offline });
       return;
     }
 
-    const loaded =
-      isReachable &&
-      audio.load(source ?? mediaAddress(track.url), { title: strings().titleOf(track), artist: track.speaker });
+    const loaded = isReachable && audio.load(source ?? mediaAddress(track.url), metadataOf(track));
     if (isOn()) savePosition();
-    run = newRun(cue, isDownload);
-    resumeBy = 0;
+    attempt = newAttempt(options, isDownload);
+    recovery.cancelResume();
     const kept = { speed: 1, repeatsTrack: false, sleepAt: null, ...playback.get() };
-    if (track !== kept.track) brokeAt = 0;
     // A retry leaves the seek bar where it is.
-    if (track !== kept.track || !cue.seconds) progress.set({ position: 0, duration: 0 });
-    const status = cue.keepsPause && kept.status === 'paused' ? 'paused' : 'loading';
+    if (track !== kept.track || !options.seconds) progress.set({ position: 0, duration: 0 });
+    const status = options.keepsPause && kept.status === 'paused' ? 'paused' : 'loading';
     playback.set({ ...kept, track, queue, status, timings: null, ayah: 0, repeat: null, savedPlace: 0 });
-    if (loaded) await cueUp(track, loaded);
-    else fail();
+    if (loaded) await prepare(track, loaded);
+    else recovery.fail();
   }
 
-  /** @type {(track: Track, loaded: Promise<number>) => Promise<void>} */
-  async function cueUp(track, loaded) {
-    const mine = run;
-    const { cue } = run;
-    watchForStall();
+  /** @type {(track: Track, loaded: Promise<number>) => Promise<void>} Moves to where it should start, and plays. */
+  async function prepare(track, loaded) {
+    const mine = attempt;
+    const { options } = attempt;
+    recovery.watchForStall();
     if (memory.reading()) await memory.reading();
-    const ayah = cue.repeat?.from ?? cue.ayah;
+    const ayah = options.repeat?.from ?? options.ayah;
     const timings = ayah ? await findTimings(track, await loaded, mine) : null;
     const saved = memory.resumePoint(track);
-    const asked = ayah ? (timings?.[ayah - 1].start ?? 0) : cue.seconds;
-    // iOS may drop a seek in a file that has not loaded.
+    const asked = ayah ? (timings?.[ayah - 1].start ?? 0) : options.seconds;
     const duration = (asked ?? saved) > 0 ? await loaded : 0;
-    if (run !== mine) return;
+    if (attempt !== mine) return;
     // The file may have been replaced by a shorter one.
     const seconds = asked ?? (saved < duration ? saved : 0);
 
@@ -146,141 +126,106 @@ export function createOutput({ get, notice, settings, now }, onReport, onDead) {
     if (lacksTimings) notice.set({ message: strings().noTimings });
     update({
       speed: memory.speed(),
-      repeat: timings && cue.repeat ? { round: 1, ...cue.repeat } : null,
-      savedPlace: cue.keepsPlace || lacksTimings ? saved : 0,
+      repeat: timings && options.repeat ? { round: 1, ...options.repeat } : null,
+      savedPlace: options.keepsPlace || lacksTimings ? saved : 0,
     });
     audio.setSpeed(memory.speed());
     if (seconds > 0) {
       progress.set({ position: seconds, duration });
       await moveTo(seconds);
-      if (run !== mine) return;
+      if (attempt !== mine) return;
     }
-    mine.isCued = true;
-    if (isOn()) sound();
+    mine.isReady = true;
+    if (isOn()) play();
     else if (seconds > 0) savePosition();
   }
 
-  /** @type {(track: Track, duration: number, mine: typeof run) => Promise<import('./rules/timings').Timings | null>} */
+  /** @type {(track: Track, duration: number, mine: Attempt) => Promise<import('./rules/timings').Timings | null>} */
   async function findTimings(track, duration, mine) {
     mine.askedForTimingsAt = now().getTime();
     const timings = await get(createTimings).fitting(track, duration);
-    if (run === mine) update({ timings });
+    if (attempt === mine) update({ timings });
     return timings;
   }
 
-  function sound() {
-    watchForStall();
-    if (run.isCued)
-      audio.play().catch((error) => {
-        logError('start the sound', error);
-        pause();
-      });
+  function play() {
+    recovery.watchForStall();
+    if (!attempt.isReady) return;
+    audio.play().catch((error) => {
+      logError('start the sound', error);
+      pause();
+    });
+  }
+
+  /** For a pause that the system made. Pausing the native player too would stop Android resuming after a call. */
+  function showPause() {
+    recovery.cancelResume();
+    if (!isOn()) return;
+    // Between two tracks, the next one must not start.
+    if (attempt.isOver) requests += 1;
+    update({ status: 'paused' });
+    savePosition({ isChosen: true });
   }
 
   function pause() {
-    resumeBy = 0;
-    if (!isOn()) return;
-    // Between two tracks, the next one must not start.
-    if (run.isOver) requests += 1;
-    update({ status: 'paused' });
+    showPause();
     audio.pause();
-    savePosition({ isChosen: true });
   }
 
   /** @param {number} position */
   function moveTo(position) {
-    show({ ...progress.get(), position });
+    showProgress({ ...progress.get(), position });
     savePosition({ isChosen: true });
     return audio.seek(position);
   }
 
   /** @param {import('./rules/playback').Progress} next */
-  function show(next) {
+  function showProgress(next) {
     progress.set(next);
     const { timings, repeat } = playback.get() ?? {};
     if (timings) update({ ayah: Math.min(ayahAt(timings, next.position), repeat?.to ?? Infinity) });
   }
 
   /** @param {Report} report */
-  function hear(report) {
+  function handleReport(report) {
     const { state, position, duration } = report;
     const last = playback.get();
-    if (!last || run.isOver) return;
-    if (hasFailed(last.status)) {
-      // The lock screen's play button is a retry.
-      if (state !== 'playing') return;
-      audio.pause();
-      retry();
-    } else if (state === 'failed') {
-      const hasNotLoaded = !run.isDownload && progress.get().duration === 0;
-      fail();
-      if (hasNotLoaded && playback.get()?.status === 'failed') judgeAddress(last.track);
-    } else if (run.isCued) {
-      const distance = Math.abs(position - progress.get().position);
-      const hasMoved = state === 'playing' && distance > 0;
-      if (hasMoved) watchForStall();
-      show({ position, duration });
-      // Neither of these holds up the first sound.
-      const wantsTimings = !last.timings && isOlderThan(run.askedForTimingsAt, ASK_FOR_TIMINGS_EVERY_MS);
-      if (position > 0 && wantsTimings) findTimings(last.track, duration, run);
-      if (distance >= JUMP_SEC || (hasMoved && isOlderThan(run.savedAt, SAVE_EVERY_MS))) savePosition();
-      onReport(report);
-    }
+    if (!last || attempt.isOver || hasFailed(last.status)) return;
+    if (state === 'failed') return void recovery.failAndCheckAddress(last.track);
+    if (!attempt.isReady) return;
+    const distance = Math.abs(position - progress.get().position);
+    const hasMoved = state === 'playing' && distance > 0;
+    if (hasMoved) recovery.watchForStall();
+    showProgress({ position, duration });
+    // Timings and saving wait for the first sound, so that they do not delay it.
+    const wantsTimings = !last.timings && isOlderThan(attempt.askedForTimingsAt, ASK_FOR_TIMINGS_EVERY_MS);
+    if (position > 0 && wantsTimings) findTimings(last.track, duration, attempt);
+    if (distance >= JUMP_SEC || (hasMoved && isOlderThan(attempt.savedAt, SAVE_EVERY_MS))) savePosition();
+    onReport(report);
   }
 
-  /** Neither a browser nor iOS reports a stream that merely stops arriving. */
-  function watchForStall() {
-    stallTimers.forEach(clearTimeout);
-    stallTimers = [
-      setTimeout(() => isOn() && (canTurnToFile() ? fail() : update({ status: 'loading' })), HESITATION_MS),
-      setTimeout(() => isOn() && fail(), STALL_MS),
-    ];
-  }
-
-  /** The native player stays, since Android could not make another from the background. */
-  function fail() {
-    const { repeat, sleepAt, savedPlace } = playback.get() ?? {};
-    const { position, duration } = progress.get();
-    const { isOnline } = network.get();
-    const wasOn = isOn();
-    const isMidway = run.isCued && duration > 0;
-    const isReconnecting =
-      canTurnToFile() || (wasOn && isOnline && isMidway && Math.abs(position - brokeAt) >= SAME_PLACE_SEC);
-    if (isMidway) brokeAt = position;
+  /** @type {(track: Track, options: StartOptions, isReconnecting: boolean) => void} `retry` will use these options. */
+  function abandon(track, options, isReconnecting) {
     savePosition();
-    const cue = isMidway
-      ? { ...(repeat ? { repeat } : { seconds: position }), keepsPlace: Boolean(savedPlace) }
-      : run.cue;
-    run = { ...newRun(cue, run.isDownload), isReconnecting };
+    attempt = newAttempt(options, attempt.isDownload, isReconnecting);
     audio.pause();
-    if (wasOn) resumeBy = Math.min(now().getTime() + RESUME_WITHIN_MS, Number(sleepAt) || Infinity);
-    if (isReconnecting) retry();
-    else update({ status: isOnline || isDownloaded() ? 'failed' : 'offline' });
-  }
-
-  /** @param {Track} track */
-  async function judgeAddress(track) {
-    const [mine, request] = [run, requests];
-    if (!(await isDeadAddress(track.url)) || run !== mine || request !== requests) return;
-    const isWanted = now().getTime() < resumeBy;
-    resumeBy = 0;
-    if (!isWanted || !onDead()) update({ status: 'dead' });
+    if (!isReconnecting) audio.offerRetry(metadataOf(track));
   }
 
   async function retry() {
     const last = playback.get();
-    if (last) await start(last.track, last.queue, { ...run.cue, keepsPause: true, deadBefore: 0 });
+    if (last) await start(last.track, last.queue, { ...attempt.options, keepsPause: true, deadBefore: 0 });
   }
 
-  /** @param {{ isChosen?: boolean }} [how] By a pause or a seek. */
+  /** @param {{ isChosen?: boolean }} [how] `isChosen` is for a pause or a seek. */
   function savePosition({ isChosen } = {}) {
     const { track, savedPlace = 0 } = playback.get() ?? {};
     const { position, duration } = progress.get();
-    if (!track || !run.isCued || run.isOver || duration === 0) return;
-    const isFirst = run.savedAt === 0;
-    run.savedAt = now().getTime();
+    if (!track || !attempt.isReady || attempt.isOver || duration === 0) return;
+    const isFirst = attempt.savedAt === 0;
+    attempt.savedAt = now().getTime();
     if (isFirst && track.kind === 'recitation') memory.saveRecording(track);
-    if (position >= savedPlace || (isChosen && position >= TAKEN_UP_SEC)) {
+    if (position >= savedPlace || (isChosen && position >= REPLACES_KEPT_PLACE_SEC)) {
       update({ savedPlace: 0 });
       memory.savePosition(track, { position, duration });
     } else if (isFirst) {
@@ -289,11 +234,12 @@ export function createOutput({ get, notice, settings, now }, onReport, onDead) {
   }
 
   return {
-    run: () => run,
+    attempt: () => attempt,
     start,
     retry,
-    sound,
+    play,
     pause,
+    showPause,
     moveTo,
     /** Drops a start that is still looking for its file. */
     cancelStart: () => void (requests += 1),
@@ -306,9 +252,8 @@ export function createOutput({ get, notice, settings, now }, onReport, onDead) {
     /** Forgets the track, and saves nothing. */
     stop() {
       requests += 1;
-      resumeBy = 0;
-      run = newRun({});
-      stallTimers.forEach(clearTimeout);
+      attempt = newAttempt({});
+      recovery.stop();
       audio.unload();
       playback.set(null);
     },

@@ -6,7 +6,7 @@ import { fitsFile, parseTimings } from './rules/timings';
 /** @typedef {import('./rules/track').Track} Track */
 /** @typedef {import('./rules/timings').Timings} Timings */
 
-// Shorter than the player's patience with a silent stream, since "play from here" waits for this.
+// Shorter than the player's limit for a silent stream, since "play from here" waits for this.
 const TIMEOUT_MS = 10_000;
 
 class Offline extends Error {}
@@ -41,7 +41,7 @@ export function createTimings({ get }) {
     }
   }
 
-  /** @param {Track} track A verdict is remembered; a failure to get a reply is not. */
+  /** @param {Track} track A reply is remembered, good or bad. A failed request is made again. */
   async function load({ id, surah, timingsUrl }) {
     if (!surah || !timingsUrl) return null;
     const timings = known.get(id) ?? readReply(id, timingsUrl).then((reply) => parseTimings(reply, surah));

@@ -1,8 +1,8 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Asset } from 'expo-asset';
+import { createAudioPlayer, createAudioPlaylist, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 import { isAtEnd } from '../audio/rules/playback';
 import { logError, logged } from '../core/log';
-import { startSound } from './startSound';
 
 /**
  * `waiting` is for bytes. `paused` includes a call, the lock screen and unplugged headphones.
@@ -10,147 +10,227 @@ import { startSound } from './startSound';
  *   state: 'playing' | 'waiting' | 'paused' | 'ended' | 'failed',
  * }} Report
  */
+/** @typedef {{ title: string, artist: string }} Metadata For the lock screen. */
+/** @typedef {import('expo-audio').AudioPlaylist} Playlist */
 
-/** @typedef {import('expo-audio').AudioStatus} Status */
-
-/**
- * @typedef {object} File
- * @property {(duration: number) => void} [onLoad] Until it has loaded.
- * @property {number} seeks Under way. Events may then hold the position from before.
- * @property {boolean} [endedInSeek]
- * @property {boolean} [wantsSound]
- * @property {boolean} [isStarting] Its silence is no pause: it has yet to be told to play.
- */
-
-/** Reports come from the native player, so they keep coming while JavaScript's timers are frozen. */
+// expo-audio gives next and previous only to a playlist, and reports no press: it just moves to another item.
+// So the playlist is a loop of two silences and the track, and the silence that it moves to shows which was pressed.
+const [NEXT, TRACK] = [0, 2];
+// The end of a track also moves to NEXT. This near to the end, that is taken to be the cause.
+const NEAR_END_SEC = 2;
+const SAME_PLACE_SEC = 0.5;
 const REPORT_MS = 200;
+// Between two items, iOS's playlist is empty for less time than this.
+const EMPTY_MS = 500;
+// Unless told otherwise, iOS shows a file that is still loading as a live stream.
+const CONTROLS = { showNextTrack: true, showPreviousTrack: true, isLiveStream: false };
 
-// Lock-screen controls need `doNotMix`.
+const silence = Asset.fromModule(require('../../../assets/silence.mp3'));
+const SILENCE = { uri: silence.localUri ?? silence.uri };
+
+// With plain `doNotMix`, an app that we interrupted would resume at our every pause.
 const setMode = () =>
-  setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' }).catch(
-    logged('set the audio mode'),
-  );
+  setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMixPersistent',
+  }).catch(logged('set the audio mode'));
+
+/** @type {(playlist?: Playlist) => void} */
+function release(playlist) {
+  playlist?.destroy();
+  playlist?.release();
+}
+
+const newFile = (uri = '', /** @type {Metadata} */ metadata = { title: '', artist: '' }) => ({
+  uri,
+  metadata,
+  position: 0,
+  duration: 0,
+  /** While it is `closed`, a third silence has its place in the playlist. */
+  stage: /** @type {'closed' | 'loading' | 'loaded'} */ ('closed'),
+  onLoad: /** @type {((duration: number) => void)[]} */ ([]),
+  pendingSeeks: 0,
+  wantsSound: false,
+  /** It has yet to be told to play, so its silence is not a pause. */
+  isStarting: true,
+  lastLeftAt: -Infinity,
+});
 
 /**
- * One file at a time, with the same reports on both phones and in a browser.
- * @param {(report: Report) => void} onReport Hears of a file once it has loaded, or failed to.
+ * Plays one file at a time. Reports come from the native player, so they go on while JavaScript's timers are frozen.
+ * @param {(report: Report) => void} onReport Called once a file has loaded, or failed to.
+ * @param {(button: 'play' | 'next' | 'previous') => Promise<unknown>} onButton For the lock screen and headsets.
  */
-export function createAudio(onReport) {
+export function createAudio(onReport, onButton) {
   const modeIsSet = setMode();
+  /** @type {Playlist | undefined} */
+  let playlist;
+  /** @type {Playlist | undefined} Releasing it before its successor has the lock screen would end Android's service. */
+  let replaced;
   /** @type {import('expo-audio').AudioPlayer | undefined} */
-  let player;
-  /** @type {File} */
-  let file = { seeks: 0 };
+  let errorProbe;
+  let needsNewPlaylist = false;
+  let file = newFile();
   let speed = 1;
-  let wasSounding = false;
 
-  /** @param {number} wanted A browser keeps the voice's pitch only at the `high` quality. */
-  function setSpeed(wanted) {
-    speed = wanted;
-    player?.setPlaybackRate(speed, 'high');
+  function closeProbe() {
+    errorProbe?.remove();
+    errorProbe?.release();
+    errorProbe = undefined;
   }
 
-  /** @param {Status} event Restores what the library forgets when the sound goes on by itself. */
-  function afterSilence({ playing, isBuffering }) {
-    const isSounding = playing && !isBuffering;
-    const hasResumed = isSounding && !wasSounding;
-    wasSounding = isSounding;
-    if (!hasResumed) return;
-    // After a call, iOS goes on at the usual speed.
-    if (Platform.OS === 'ios') setSpeed(speed);
-    // Android gives up the audio focus at every seek, wait and pause, and only `play` takes it again.
-    // Without it, a call does not pause the recitation and other apps play over it.
-    if (Platform.OS === 'android' && player?.playing) player.play();
+  /** @param {'closed' | 'loading'} stage Puts the file in the playlist, or takes it out. Either way it is paused. */
+  function enter(stage) {
+    Object.assign(file, { stage, isStarting: true });
+    closeProbe();
+    playlist?.pause();
+    if (playlist && !needsNewPlaylist) {
+      playlist.remove(TRACK);
+      playlist.updateLockScreenMetadata(file.metadata);
+    } else {
+      release(replaced);
+      replaced = playlist;
+      replaced?.removeAllListeners('playlistStatusUpdate');
+      needsNewPlaylist = false;
+      playlist = createAudioPlaylist({ sources: [SILENCE, SILENCE], loop: 'all', updateInterval: REPORT_MS });
+      playlist.playbackRate = speed;
+      playlist.addListener('playlistStatusUpdate', onStatus);
+      playlist.setActiveForLockScreen(true, file.metadata, CONTROLS);
+    }
+    playlist.add(stage === 'closed' ? SILENCE : { uri: file.uri });
+    playlist.skipTo(TRACK);
+    if (stage === 'loading' && Platform.OS === 'ios') {
+      // iOS's playlist reports no errors, so a plain player opens the file too, until it has loaded.
+      const probe = (errorProbe = createAudioPlayer({ uri: file.uri }));
+      probe.addListener('playbackStatusUpdate', ({ error }) => error && probe === errorProbe && fail(error));
+    }
   }
 
-  /** @param {Pick<Status, 'error' | 'didJustFinish' | 'playing'> & Partial<Status>} event */
-  function report(event) {
-    if (!player) return;
-    if (event.error) {
-      logError('play audio', event.error);
-      onReport({ position: 0, duration: 0, state: 'failed' });
-      return;
-    }
-    if (file.seeks > 0) {
-      file.endedInSeek ||= event.didJustFinish;
-      return;
-    }
-    // An event arrives late: it may be about the file before, or a silence that is over. Asking costs more,
-    // so an ordinary tick is believed.
-    const status = event.playing && !file.onLoad ? /** @type {Status} */ (event) : player.currentStatus;
-    const progress = { position: Math.max(status.currentTime, 0), duration: status.duration };
-    if (progress.duration === 0) return;
-    const isNew = Boolean(file.onLoad);
-    file.onLoad?.(progress.duration);
-    file.onLoad = undefined;
+  /** @param {string} error */
+  function fail(error) {
+    logError('play audio', error);
+    onReport({ position: 0, duration: 0, state: 'failed' });
+  }
 
-    /** @type {Report['state']} */
-    let state = 'waiting';
-    if (event.didJustFinish && !isNew) state = 'ended';
-    else if (status.playing && !status.isBuffering) state = 'playing';
-    // A browser never says that it is buffering, and iOS may stop at the end before it says why.
-    else if (!status.isBuffering && player.paused && !file.isStarting && !isAtEnd(progress)) state = 'paused';
-    if (state !== 'waiting') file.isStarting = state === 'ended';
-    onReport({ ...progress, state });
+  /** @param {import('expo-audio').AudioPlaylistStatus & { error?: { message: string } }} event */
+  function onStatus(event) {
+    if (!playlist) return;
+    // Android's playlist cannot be made to load anything after an error.
+    needsNewPlaylist ||= Boolean(event.error);
+    if (event.error) return void fail(event.error.message);
+    // An event arrives late, and may no longer be true. Asking costs more, so an ordinary tick is believed.
+    const isTick = event.playing && event.currentIndex === TRACK && file.wantsSound && file.stage === 'loaded';
+    const status = isTick ? event : playlist.currentStatus;
+    if (status.currentIndex !== TRACK) {
+      if (event.currentIndex !== TRACK) onLeave(status.currentIndex);
+    } else if (file.stage === 'closed') {
+      if (!status.playing) return;
+      playlist.pause();
+      onButton('play');
+    } else if (status.duration > 0) {
+      report(status);
+    } else if (file.stage === 'loaded') {
+      setTimeout(() => file.stage === 'loaded' && playlist?.duration === 0 && fail('iOS dropped the file'), EMPTY_MS);
+    }
+  }
+
+  /** @param {import('expo-audio').AudioPlaylistStatus} status */
+  function report({ currentTime, duration, playing, isBuffering }) {
+    closeProbe();
+    Object.assign(file, { stage: 'loaded', duration });
+    file.onLoad.splice(0).forEach((resolve) => resolve(duration));
+    // Until a seek ends, the position may be the one from before it.
+    if (file.pendingSeeks > 0) return;
+    file.position = Math.max(currentTime, 0);
+    // iOS may stop at the end before it moves on.
+    const isWaiting = isBuffering || (!playing && (file.isStarting || isAtEnd(file)));
+    if (!isWaiting) Object.assign(file, { wantsSound: playing, isStarting: false });
+    onReport({ position: file.position, duration, state: isWaiting ? 'waiting' : playing ? 'playing' : 'paused' });
+  }
+
+  /** @param {number} index The silence that the playlist has moved to. */
+  async function onLeave(index) {
+    const left = file;
+    const { position, duration, stage, lastLeftAt } = left;
+    enter('closed');
+    if (index === NEXT && stage === 'loaded' && duration - position < NEAR_END_SEC) {
+      Object.assign(left, { wantsSound: false, position: duration });
+      return onReport({ position: duration, duration, state: 'ended' });
+    }
+    await onButton(index === NEXT ? 'next' : 'previous');
+    if (left !== file || stage === 'closed' || left.stage !== 'closed') return;
+    // The press led to no other track, so this one goes on. But a file that is shorter than it claims would
+    // end again at once, for ever, so leaving twice at one place pauses it.
+    left.lastLeftAt = position;
+    if (stage === 'loaded' && Math.abs(position - lastLeftAt) < SAME_PLACE_SEC) {
+      left.wantsSound = false;
+      onReport({ position, duration, state: 'paused' });
+    }
+    await seek(position);
+  }
+
+  /** @type {() => Promise<number>} */
+  function open() {
+    enter('loading');
+    return new Promise((resolve) => file.onLoad.push(resolve));
+  }
+
+  /** A phone that refuses to play, as during a call, says nothing. The report shows it as a pause. */
+  function startAndReport() {
+    if (!playlist || file.stage === 'closed' || file.pendingSeeks > 0) return;
+    if (file.wantsSound && file.isStarting) {
+      playlist.play();
+      file.isStarting = false;
+    }
+    onStatus(playlist.currentStatus);
+  }
+
+  /** @param {number} seconds */
+  async function seek(seconds) {
+    const sought = Object.assign(file, { position: seconds, pendingSeeks: file.pendingSeeks + 1 });
+    // iOS may drop a seek in a file that has not loaded.
+    if (file.stage === 'closed') await open();
+    else if (file.stage === 'loading') await new Promise((resolve) => file.onLoad.push(resolve));
+    if (sought === file) await playlist?.seekTo(seconds).catch(logged('seek'));
+    sought.pendingSeeks -= 1;
+    if (sought === file) startAndReport();
   }
 
   return {
-    /**
-     * @param {string} uri
-     * @param {{ title: string, artist: string }} metadata For the lock screen.
-     * @returns {Promise<number>} The duration. It stays pending if the file fails or is replaced.
-     */
-    load: (uri, metadata) =>
-      new Promise((onLoad) => {
-        file = { onLoad, seeks: 0, isStarting: true };
-        if (player) {
-          // One player serves every track: Android cannot start another's service from the background.
-          player.pause();
-          player.replace({ uri });
-          player.updateLockScreenMetadata(metadata);
-          return;
-        }
-        // Otherwise iOS gives up the session, and suspends the app, while the next track loads.
-        player = createAudioPlayer({ uri }, { updateInterval: REPORT_MS, keepAudioSessionActive: true });
-        player.addListener('playbackStatusUpdate', afterSilence);
-        player.addListener('playbackStatusUpdate', report);
-        player.setActiveForLockScreen(true, metadata, { showSeekBackward: true, showSeekForward: true });
-      }),
-    /** Rejects if the system allows no sound now, as during a call. */
+    /** @type {(uri: string, metadata: Metadata) => Promise<number>} The duration. Pending if it fails or is replaced. */
+    load(uri, metadata) {
+      file = newFile(uri, metadata);
+      return open();
+    },
+    /** @param {Metadata} metadata After a failure, keeps the lock screen's buttons working with no file loaded. */
+    offerRetry(metadata) {
+      file = newFile('', metadata);
+      enter('closed');
+    },
     async play() {
       const asked = Object.assign(file, { wantsSound: true, isStarting: true });
       // On iOS a video shares the session, and leaves it mixing with other apps.
       await (Platform.OS === 'ios' ? setMode() : modeIsSet);
-      if (player && asked === file && file.wantsSound) await startSound(player);
-      asked.isStarting = false;
+      if (asked === file) startAndReport();
     },
     pause() {
       file.wantsSound = false;
-      player?.pause();
+      playlist?.pause();
     },
-    /** @param {number} seconds */
-    async seek(seconds) {
-      const sought = file;
-      sought.seeks += 1;
-      // With no tolerances, iOS lands wherever is quickest.
-      await player?.seekTo(seconds, 0, 0).catch(logged('seek'));
-      sought.seeks -= 1;
-      if (!player || sought !== file || file.seeks > 0) return;
-      // Makes up for the events that were held back.
-      const didJustFinish =
-        Boolean(file.endedInSeek) && isAtEnd({ position: player.currentTime, duration: player.duration });
-      file.endedInSeek = false;
-      report({ error: null, playing: false, didJustFinish });
+    seek,
+    /** @param {number} wanted */
+    setSpeed(wanted) {
+      speed = wanted;
+      if (playlist) playlist.playbackRate = speed;
     },
-    setSpeed,
     unload() {
-      player?.removeAllListeners('playbackStatusUpdate');
-      player?.pause();
-      player?.clearLockScreenControls();
-      player?.remove();
-      player?.release();
-      player = undefined;
-      wasSounding = false;
+      closeProbe();
+      playlist?.removeAllListeners('playlistStatusUpdate');
+      playlist?.pause();
+      [playlist, replaced].forEach(release);
+      playlist = replaced = undefined;
+      file = newFile();
     },
   };
 }

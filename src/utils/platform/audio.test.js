@@ -7,7 +7,7 @@ let audio;
 let state;
 
 beforeEach(async () => {
-  audio = createAudio((report) => (state = report.state));
+  audio = createAudio((report) => (state = report.state), jest.fn());
   await audio.load('file:///a.mp3', { title: 'a', artist: 'b' });
   audio.setSpeed(1.5);
   await audio.play();
@@ -18,7 +18,7 @@ test.each([
   ['it began', async () => {}],
   ['a seek', () => audio.seek(30)],
   ['a wait for bytes', () => speaker.player.waitForBytes(true).then(() => speaker.player.waitForBytes(false))],
-  ['a start from the lock screen', () => (audio.pause(), speaker.player.playFromLockScreen())],
+  ['a start from the lock screen', () => (audio.pause(), speaker.player.press('play'))],
 ])('after %s, a call pauses the sound, which then goes on at its speed', async (_, happen) => {
   await happen();
   await flush();
@@ -36,6 +36,10 @@ test('a late report of sound does not undo a pause', async () => {
   expect([state, speaker.player.isSounding]).toEqual(['paused', false]);
 });
 
+test('the lock screen has next and previous, and is told that a loading file is not live', () => {
+  expect(speaker.player.controls).toEqual({ showNextTrack: true, showPreviousTrack: true, isLiveStream: false });
+});
+
 test('a wait for bytes is no pause', async () => {
   await speaker.player.waitForBytes(true);
   expect(state).toBe('waiting');
@@ -46,6 +50,6 @@ if (Platform.OS === 'ios') {
     audio.pause();
     speaker.mode = { interruptionMode: 'mixWithOthers' };
     await audio.play();
-    expect(speaker.mode.interruptionMode).toBe('doNotMix');
+    expect(speaker.mode.interruptionMode).toBe('doNotMixPersistent');
   });
 }

@@ -1,2 +1,0 @@
-/** @param {import('expo-audio').AudioPlayer} player */
-export const startSound = async (player) => player.play();
