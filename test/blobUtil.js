@@ -6,6 +6,7 @@ import fs from 'node:fs';
 import http from 'node:http';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { setTimeout as nativeTimeout } from 'node:timers';
 import { Platform } from 'react-native';
 
 const events = new EventEmitter().setMaxListeners(0);
@@ -36,13 +37,16 @@ export const disk = {
     constants.DocumentDir = moved;
   },
   requestCount: () => tasks.size,
+  /** The options of the requests that iOS would carry on while the app is suspended. */
+  backgroundRequests: () => [...tasks.values()].map(({ options }) => options).filter((o) => o.IOSBackgroundTask),
   /** The requests die with the process, and nobody hears of it. */
   killRequests: () => tasks.forEach((task) => task.kill()),
   erase() {
     disk.killRequests();
     disk.capacity = Infinity;
     disk.excludedFromBackup.clear();
-    if (constants.DocumentDir) fs.rmSync(constants.DocumentDir, { recursive: true, force: true });
+    const folders = constants.DocumentDir ? [constants.DocumentDir, `${constants.DocumentDir}-cache`] : [];
+    folders.forEach((path) => fs.rmSync(path, { recursive: true, force: true }));
     constants.DocumentDir = '';
   },
 };
@@ -54,6 +58,7 @@ function writeWhole(path, data) {
 }
 
 function fetchBlob(options, taskId, method, firstUrl, headers, _body, callback) {
+  const isInBackground = options.IOSBackgroundTask && !isAndroid();
   const redirects = [];
   let request;
   let file;
@@ -97,18 +102,35 @@ function fetchBlob(options, taskId, method, firstUrl, headers, _body, callback) 
     response.on('end', () => finish(null, 'path', options.path, isAndroid() ? info : { status: info.status }));
   }
 
+  // iOS's background session tells no headers, and adds to the file only once the whole body has come.
+  function receiveInBackground(response) {
+    const chunks = [];
+    response.on('data', (chunk) => {
+      chunks.push(chunk);
+      const progress = { taskId, written: Buffer.concat(chunks).length };
+      setImmediate(() => events.emit('ReactNativeBlobUtilProgress', progress));
+    });
+    response.on('error', () => setImmediate(end, 'The network connection was lost.'));
+    response.on('end', () => {
+      if (!tasks.has(taskId)) return;
+      const body = Buffer.concat(chunks).subarray(0, disk.freeBytes());
+      fs.writeFileSync(options.path, body, { flag: options.overwrite === false ? 'a' : 'w' });
+      setImmediate(end, null, 'path', options.path, { status: response.statusCode });
+    });
+  }
+
   function send(url) {
     if (new URL(url).hostname !== 'localhost') throw new Error(`A test asked for ${url}`);
     redirects.push(url);
     const sent = http.request(url, { method, headers, agent: false, family: 4 }, (response) => {
       if (!tasks.has(taskId)) return;
-      if (!response.headers.location) return void receive(response);
+      if (!response.headers.location) return void (isInBackground ? receiveInBackground : receive)(response);
       response.resume();
       send(new URL(response.headers.location, url).href);
     });
     request = sent.on('error', (error) => sent === request && setImmediate(end, error.message, null, null)).end();
   }
-  tasks.set(taskId, { kill, cancel: () => end(isAndroid() ? 'Canceled' : 'task cancelled') });
+  tasks.set(taskId, { options, kill, cancel: () => end(isAndroid() ? 'Canceled' : 'task cancelled') });
   send(firstUrl);
 }
 
@@ -131,6 +153,9 @@ const native = {
     get DocumentDir() {
       return documents();
     },
+    get CacheDir() {
+      return `${documents()}-cache`;
+    },
   }),
   fetchBlob,
   // The library warns at import without it.
@@ -149,7 +174,16 @@ const native = {
   }),
   mkdir: async (path) => fs.mkdirSync(path),
   slice: async (from, to, start, end) => writeWhole(to, fs.readFileSync(from).subarray(start, end)),
-  writeFile: async (path, _encoding, text) => writeWhole(path, Buffer.from(text)),
+  async writeFile(path, _encoding, text) {
+    fs.mkdirSync(dirname(path), { recursive: true });
+    writeWhole(path, Buffer.from(text));
+  },
+  // Android sleeps for `tick` ms after each piece, on a thread that no lock freezes. Here time runs 100 times as fast.
+  readStream(path, _encoding, bufferSize, tick, streamId) {
+    const pieces = Math.ceil((fs.statSync(path, { throwIfNoEntry: false })?.size ?? 0) / bufferSize);
+    const event = { streamId, event: pieces > 0 ? 'end' : 'error', detail: '' };
+    nativeTimeout(() => events.emit('ReactNativeBlobUtilFilesystem', event), (pieces * tick) / 100);
+  },
   readFile: async (path, encoding) =>
     encoding === 'ascii' ? [...Int8Array.from(fs.readFileSync(path))] : fs.readFileSync(path, 'utf8'),
   hash: async (path, algorithm) => createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),

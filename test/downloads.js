@@ -2,17 +2,25 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { createDownloads } from '../src/utils/downloads/service';
+import { AppState } from 'react-native';
 import { openFolder } from '../src/utils/platform/folder';
 import { disk } from './blobUtil';
 import { launch } from './phone';
 
-const WAITS = { retries: [2, 2, 2], space: 20, unreachable: 20, timings: 60_000, explanation: 15, silence: 60_000 };
+const WAITS = { retries: [2, 2, 2], space: 20, unreachable: 20, timings: 60_000, networkReport: 15, silence: 60_000 };
 
 // A killed app's long timers must not keep Jest waiting.
 const startTimer = setTimeout;
 global.setTimeout = (task, ms) => (ms >= 60_000 ? startTimer(task, ms).unref() : startTimer(task, ms));
 
-export const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+export const sleep = (ms) => new Promise((resolve) => startTimer(resolve, ms));
+
+/** @param {'active' | 'inactive' | 'background'} state */
+export function moveApp(state) {
+  AppState.currentState = state;
+  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
+}
+afterEach(() => (AppState.currentState = 'active'));
 
 /** Waits for an assertion to pass. */
 export async function eventually(assertion) {

@@ -1,11 +1,12 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { disk, requireNativeModule } from '../../../test/blobUtil';
 import {
   eventually,
   filesOnDisk,
   launchDownloads,
+  moveApp,
   pathOfSurah,
   sleep,
   soundOf,
@@ -162,7 +163,7 @@ describe.each(['android', 'ios'])('on %s', (system) => {
     await app.downloads.enqueue([...[2, 3, 4].map((surah) => trackOn(dead, surah)), track]);
     await expectDone();
     await app.downloads.remove(['31:1', '31:3', '31:4']);
-    await restart({ explanation: 2000, retries: [60_000] });
+    await restart({ networkReport: 2000, retries: [60_000] });
     await enqueue(5);
     await expectDone(5);
     await eventually(() => expect(rowOf(2).failures).toBeGreaterThan(0)).finally(dead.close);
@@ -311,7 +312,7 @@ describe.each(['android', 'ios'])('on %s', (system) => {
   });
 
   test('a network that drops midway, and says so only afterwards, spends no retry', async () => {
-    await restart({ explanation: 60_000 });
+    await restart({ networkReport: 60_000 });
     await stopMidway();
     server.dropConnections();
     await sleep(50);
@@ -325,7 +326,7 @@ describe.each(['android', 'ios'])('on %s', (system) => {
   test('a connection that the system broke in the background spends no retry', async () => {
     await stopMidway();
     server.misbehave(PATH, { holdAt: 600 });
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background'));
+    moveApp('background');
     server.dropConnections();
     await reaches({ state: 'downloading', bytes: 600, failures: 0 });
   });

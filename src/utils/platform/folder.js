@@ -9,8 +9,6 @@ import { TransferError } from '../storage/transfer/rules';
  * @property {string} name
  * @property {number} offset The file's present size. Above 0, the rest is asked for and appended.
  * @property {AbortSignal} signal
- * @property {(head: import('../storage/transfer/rules').Head) => Promise<void>} onHead Rejects to refuse the reply. A phone may
- *   have written some or all of it by then.
  * @property {(bytes: number) => void} onBytes This reply's bytes so far, a few times a second while they come.
  */
 
@@ -20,6 +18,38 @@ const { fs } = BlobUtil;
 
 /** Android refuses to delete what is not there. */
 const unlink = async (/** @type {string} */ path) => void ((await fs.exists(path)) && (await fs.unlink(path)));
+
+/**
+ * A request that breaks or is stopped is a `connection` problem.
+ * @param {string} path
+ * @param {FileRequest} request
+ * @param {import('react-native-blob-util').ReactNativeBlobUtilConfig} [options]
+ * @param {string} [ifRange]
+ */
+function send(path, { url, offset, signal, onBytes }, options, ifRange) {
+  if (signal.aborted) throw new TransferError('connection');
+  const task = BlobUtil.config({ ...options, path, overwrite: offset === 0 }).fetch('GET', url, {
+    'Accept-Encoding': 'identity',
+    'Cache-Control': 'no-store',
+    ...(offset > 0 && { Range: `bytes=${offset}-` }),
+    ...(ifRange && { 'If-Range': ifRange }),
+  });
+  const cancel = () => void task.cancel();
+  signal.addEventListener('abort', cancel);
+  // The library never removes its progress listener, so a report can follow a cancel.
+  let isOver = false;
+  task.progress({ interval: 250 }, (bytes) => isOver || onBytes(bytes));
+  const reply = task
+    .then(
+      (response) => response.info(),
+      (error) => Promise.reject(new TransferError(isDiskFull(error) ? 'space' : 'connection')),
+    )
+    .finally(() => {
+      isOver = true;
+      signal.removeEventListener('abort', cancel);
+    });
+  return { task, reply };
+}
 
 /**
  * A folder of the app's documents, kept out of backups. Callers hold only names: iOS moves the documents at an update.
@@ -51,6 +81,16 @@ export function openFolder(folderName) {
     return copy;
   }
 
+  /**
+   * Has iOS append the rest of a file, even while the app is suspended. Nothing is appended until all has arrived.
+   * @param {FileRequest & { ifRange: string, wifiOnly: boolean }} request
+   * @returns {Promise<number>} The reply's status. The library gives no headers here.
+   */
+  async function fetchInBackground({ ifRange, wifiOnly, ...request }) {
+    const { reply } = send(pathOf(request.name), request, { IOSBackgroundTask: true, wifiOnly }, ifRange);
+    return (await reply).status;
+  }
+
   return {
     /** @type {() => Promise<string[]>} */
     list: async () => ((await fs.exists(root())) ? fs.ls(root()) : []),
@@ -80,43 +120,28 @@ export function openFolder(folderName) {
       const { free, internal_free: androidFree } = await fs.df();
       return Number(free ?? androidFree);
     },
-    /** @type {(request: FileRequest) => Promise<void>} A request that breaks or is stopped is a `connection` problem. */
-    async fetchInto({ url, name, offset, signal, onHead, onBytes }) {
+    /**
+     * `onHead` rejects to refuse the reply. A phone may have written some or all of it by then.
+     * @param {FileRequest & { onHead: (head: import('../storage/transfer/rules').Head) => Promise<void> }} request
+     */
+    async fetchInto({ onHead, ...request }) {
       await create();
-      if (signal.aborted) throw new TransferError('connection');
-      const task = BlobUtil.config({ path: pathOf(name), overwrite: offset === 0 }).fetch('GET', url, {
-        'Accept-Encoding': 'identity',
-        'Cache-Control': 'no-store',
-        ...(offset > 0 && { Range: `bytes=${offset}-` }),
-      });
-      const cancel = () => void task.cancel();
-      signal.addEventListener('abort', cancel);
-
       /** @type {Promise<void> | undefined} */
-      let verdict;
+      let check;
       /** @param {import('react-native-blob-util').ReactNativeBlobUtilResponseInfo} info */
-      function judge({ status, redirects, headers }) {
+      function checkOnce({ status, redirects, headers }) {
+        if (check) return;
         const lowerCased = Object.entries(headers).map(([header, value]) => [header.toLowerCase(), value]);
-        verdict = onHead({ status, addresses: redirects, headers: Object.fromEntries(lowerCased) });
-        verdict.catch(cancel);
+        check = onHead({ status, addresses: redirects, headers: Object.fromEntries(lowerCased) });
+        check.catch(() => task.cancel());
       }
-      // The library's types omit this method. It hears every task's replies, and Android sends each twice.
+      const { task, reply } = send(pathOf(request.name), request);
+      // The library's types omit this method. It is called for every task's replies, and twice on Android.
       /** @type {any} */ (task).stateChange(
-        (/** @type {any} */ info) => info.taskId === Reflect.get(task, 'taskId') && !verdict && judge(info),
+        (/** @type {any} */ info) => info.taskId === Reflect.get(task, 'taskId') && checkOnce(info),
       );
-      // The library never removes its progress listener, so a report can follow a cancel.
-      let isOver = false;
-      task.progress({ interval: 250 }, (bytes) => isOver || onBytes(bytes));
-      try {
-        const response = await task.catch((error) => {
-          throw new TransferError(isDiskFull(error) ? 'space' : 'connection');
-        });
-        if (!verdict) judge(response.info());
-      } finally {
-        isOver = true;
-        signal.removeEventListener('abort', cancel);
-        await verdict;
-      }
+      await reply.then(checkOnce).finally(() => check);
     },
+    ...(Platform.OS === 'ios' && { fetchInBackground }),
   };
 }

@@ -23,7 +23,7 @@ export function partialFile(folder, finalName) {
     size,
     discard,
     /**
-     * A phone appends a reply before it can be judged, so until then only the earlier bytes count as valid.
+     * A phone appends a reply before it can be checked, so until then only the earlier bytes count as valid.
      * @param {FileVersion} fileVersion
      * @param {number} [upTo]
      */

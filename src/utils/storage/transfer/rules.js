@@ -21,7 +21,7 @@ export class TransferError extends Error {
   }
 }
 
-/** @param {string} url One on the backend is only a path. */
+/** @param {string} url An address on our backend has no host. */
 export function splitAddress(url) {
   const [, host = '', path = ''] = /^(?:\w+:\/\/([^/?#]*))?([^?#]*)/.exec(url) ?? [];
   const steps = path.split('/').filter(Boolean).map(decode);
@@ -58,12 +58,12 @@ export const extensionOf = (/** @type {string} */ url) =>
  * @param {FileVersion & { offset: number } | null} kept What is already on the disk.
  * @returns {FileVersion | null}
  */
-export function judgeReply(url, { status, addresses, headers }, kept) {
+export function checkReply(url, { status, addresses, headers }, kept) {
   if (status === 404 || status === 410) throw new TransferError('notFound');
   if (kept && status === 416) return null;
   if (status !== 200 && !(kept && status === 206)) throw new TransferError('server');
-  const isMisled = addresses.some((address, hop) => !isSameFile(addresses[hop - 1] ?? url, address));
-  if (isMisled || /html/i.test(headers['content-type'] ?? '')) throw new TransferError('wrongFile');
+  const isAnotherFile = addresses.some((address, hop) => !isSameFile(addresses[hop - 1] ?? url, address));
+  if (isAnotherFile || /html/i.test(headers['content-type'] ?? '')) throw new TransferError('wrongFile');
 
   // Compared here rather than sent as If-Range, which servers may ignore and which needs a CORS preflight.
   const version = [headers.etag, headers['last-modified']].filter(Boolean).join(' ') || null;
@@ -80,6 +80,9 @@ export function judgeReply(url, { status, addresses, headers }, kept) {
     (!range || range.startsWith(`bytes ${kept.offset}-`));
   return isTheRest ? { version, totalBytes: kept.totalBytes } : null;
 }
+
+/** @param {FileVersion} fileVersion What If-Range accepts of it: a strong ETag, or else the date. */
+export const ifRangeOf = ({ version }) => /^"[^"]*"|\w{3}, .* GMT$/.exec(version ?? '')?.[0];
 
 /** Error pages and Wi-Fi sign-in pages also come labelled as audio. */
 export const isMarkup = (/** @type {number[]} */ firstBytes) =>

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { downloadStrings } from '../../downloads/strings';
-import { extensionOf, isMarkup, isSameFile, judgeReply } from './rules';
+import { checkReply, extensionOf, ifRangeOf, isMarkup, isSameFile } from './rules';
 
 test.each([
   ['https://server7.example/shur/001.mp3', 'https://cdn.example/audio/saud-shuraim/r1/001.mp3', true],
@@ -23,7 +23,7 @@ test('a resume goes on only from the right byte of the same edition', () => {
   const url = 'https://cdn.example/001.mp3';
   const kept = { version: '"a"', totalBytes: 1000, offset: 400 };
   const judge = (headers) =>
-    judgeReply(
+    checkReply(
       url,
       { status: 206, addresses: [url], headers: { etag: '"a"', 'content-length': '600', ...headers } },
       kept,
@@ -48,4 +48,13 @@ test.each([
   [1_250_000_000, '١٫٣ غ.ب'],
 ])('%i bytes read %s', (bytes, expected) => {
   expect(downloadStrings('arabic').status({ state: 'done', bytes }).replace('\u00a0', ' ')).toBe(expected);
+});
+
+test.each([
+  ['"abc" Tue, 05 Jan 2027 10:00:00 GMT', '"abc"'],
+  ['W/"abc" Tue, 05 Jan 2027 10:00:00 GMT', 'Tue, 05 Jan 2027 10:00:00 GMT'],
+  ['W/"abc"', undefined],
+  [null, undefined],
+])('If-Range for the version %s is %s', (version, expected) => {
+  expect(ifRangeOf({ version })).toBe(expected);
 });

@@ -1,10 +1,11 @@
 import { logError, logged } from '../../core/log';
 import { isDiskFull } from '../../core/rules/diskFull';
+import { finishInBackground } from './background';
+import { idleTimeout } from './idleTimeout';
 import { partialFile } from './partialFile';
-import { isMarkup, judgeReply, TransferError } from './rules';
+import { checkReply, isMarkup, TransferError } from './rules';
 
 export const SPARE_BYTES = 50_000_000;
-const SILENCE_MS = 20_000;
 // Catalogs round their sizes.
 const LEAST_OF_EXPECTED = 0.98;
 
@@ -16,8 +17,9 @@ const LEAST_OF_EXPECTED = 0.98;
  * @property {AbortSignal} signal
  * @property {number} [expectedBytes] An estimate, for until the server says.
  * @property {(bytes: number, totalBytes: number | null) => void} [onProgress]
- * @property {() => void} [onReply] The server has answered, however badly.
+ * @property {() => void} [onReply] Called for any reply, even an error.
  * @property {number} [silenceMs]
+ * @property {{ wifiOnly: boolean }} [background] The app is about to be suspended, so the system should finish the file.
  */
 
 class CannotResume extends Error {}
@@ -37,19 +39,19 @@ async function problemOf(error, folder) {
 
 /**
  * Gives the function that fetches one file to disk, resuming what an earlier call left. It resolves with the size, or
- * rejects with a TransferError. It is a service so that all transfers share one account of the free space.
+ * rejects with a TransferError. It is a service so that two transfers never count the same free space.
  */
 export function createTransfer() {
   /** @type {Map<Job, number>} The bytes that each running job has yet to write. */
-  const claims = new Map();
+  const reserved = new Map();
 
   /** @type {(job: Job, bytes: number) => Promise<void>} */
-  async function claim(job, bytes) {
+  async function reserve(job, bytes) {
     const free = await job.folder.freeBytes();
-    claims.delete(job);
-    const claimed = [...claims.values()].reduce((sum, other) => sum + other, 0);
-    if (free - claimed < bytes + SPARE_BYTES) throw new TransferError('space');
-    claims.set(job, bytes);
+    reserved.delete(job);
+    const others = [...reserved.values()].reduce((sum, other) => sum + other, 0);
+    if (free - others < bytes + SPARE_BYTES) throw new TransferError('space');
+    reserved.set(job, bytes);
   }
 
   /**
@@ -57,53 +59,45 @@ export function createTransfer() {
    * @param {ReturnType<typeof partialFile>} part
    * @returns {Promise<number | null>} The size that the server promised.
    */
-  async function request(job, part) {
-    const { folder, url, signal, expectedBytes = 0, onProgress, onReply, silenceMs = SILENCE_MS } = job;
+  async function request(job, part, background = Boolean(job.background)) {
+    const { folder, url, expectedBytes = 0, onProgress, onReply } = job;
     const kept = await part.recover();
     const offset = kept?.offset ?? 0;
     let totalBytes = kept?.totalBytes ?? null;
     const remaining = (written = 0) => Math.max((totalBytes ?? expectedBytes) - offset - written, 0);
-    await claim(job, remaining());
+    await reserve(job, remaining());
     if (kept) await part.markValid(kept, offset);
     onProgress?.(offset, totalBytes);
+    if (kept && background) return (await finishInBackground(job, part, kept)) ? totalBytes : request(job, part, false);
 
-    const connection = new AbortController();
-    const hangUp = () => connection.abort();
-    let silence = setTimeout(hangUp, silenceMs);
-    function keepWaiting() {
-      clearTimeout(silence);
-      silence = setTimeout(hangUp, silenceMs);
-    }
-    signal.addEventListener('abort', hangUp);
-    if (signal.aborted) hangUp();
+    const timeout = idleTimeout(job);
+    timeout.restart();
     try {
       await folder.fetchInto({
         url,
         name: part.name,
         offset,
-        signal: connection.signal,
+        signal: timeout.signal,
         async onHead(head) {
-          keepWaiting();
+          timeout.restart();
           onReply?.();
-          const fileVersion = judgeReply(url, head, kept);
+          const fileVersion = checkReply(url, head, kept);
           if (!fileVersion) throw new CannotResume();
-          const claimed = remaining();
+          const expected = remaining();
           totalBytes = fileVersion.totalBytes;
           onProgress?.(offset, totalBytes);
-          if (remaining() > claimed) await claim(job, remaining());
+          if (remaining() > expected) await reserve(job, remaining());
           await part.markValid(fileVersion);
         },
         onBytes(written) {
-          keepWaiting();
-          if (claims.has(job)) claims.set(job, remaining(written));
+          timeout.restart();
+          if (reserved.has(job)) reserved.set(job, remaining(written));
           onProgress?.(offset + written, totalBytes);
         },
       });
       return totalBytes;
     } finally {
-      clearTimeout(silence);
-      signal.removeEventListener('abort', hangUp);
-      claims.delete(job);
+      timeout.end();
     }
   }
 
@@ -127,11 +121,12 @@ export function createTransfer() {
       await part.finish();
       return size;
     } catch (error) {
-      claims.delete(job);
       const problem = await problemOf(error, folder);
       const kept = await part.recover().catch(logged('keep the start of a file', null));
       onProgress?.(kept?.offset ?? 0, kept?.totalBytes ?? null);
       throw new TransferError(problem);
+    } finally {
+      reserved.delete(job);
     }
   };
 }
