@@ -3,8 +3,7 @@ import { useRemembered } from '../../utils/audio/hooks/player';
 import { isFinished, knownDuration, resumePoint } from '../../utils/audio/rules/playback';
 import { playerStrings } from '../../utils/audio/strings/player';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
-import { createNetwork } from '../../utils/core/network';
+import { useNetwork, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { useFontScale } from '../../utils/platform/access';
 import { watchStrings } from '../../utils/video/strings';
@@ -20,6 +19,9 @@ export const VIDEO_ROW_HEIGHT = 89;
 /** With less room than this at the usual text size, the title goes under the picture. */
 const TEXTS_WIDTH = 100;
 
+/** @param {unknown[]} facts */
+const joined = (...facts) => facts.filter(Boolean).join('، ');
+
 /**
  * @param {{ item: import('../../utils/video/sql').Video & { part?: number }, action?: import('react').ReactNode }} props
  * With a `part`, it is listed under its series, which it then does not name.
@@ -31,7 +33,7 @@ export function VideoRow({ item: video, action }) {
   const t = useStringsOf(watchStrings);
   const { clock, spokenDuration } = useStringsOf(playerStrings);
   const { size } = useStringsOf(downloadStrings);
-  const { isOnline } = useStore(useService(createNetwork));
+  const { isOnline } = useStore(useNetwork());
   const saved = useRemembered((memory) => memory.progressOf(video));
 
   const byline = video.part ? '' : number(t.byline(video));
@@ -39,8 +41,6 @@ export function VideoRow({ item: video, action }) {
   const bytes = video.sizeBytes && size(video.sizeBytes);
   const place = saved ? resumePoint(saved) : 0;
   const watched = isFinished(saved) && t.watched;
-  /** @param {unknown[]} facts */
-  const joined = (...facts) => facts.filter(Boolean).join('، ');
   const detail = joined(duration && clock(duration), bytes, watched, place && t.stoppedAt(clock(place)));
   return (
     <View testID={video.id} style={styles.row}>
@@ -75,7 +75,7 @@ export function VideoRow({ item: video, action }) {
 /** @param {{ url: string | null, icon: import('../ui/Icon').IconName, isLarge?: boolean }} props The icon stands in for the picture. */
 export function Thumbnail({ url, icon, isLarge }) {
   const styles = useStyles();
-  const { isOnline } = useStore(useService(createNetwork));
+  const { isOnline } = useStore(useNetwork());
   return (
     // A picture that failed offline is asked for again.
     <Picture key={String(isOnline)} url={url} style={[styles.picture, isLarge ? styles.large : styles.small]}>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
@@ -6,10 +6,9 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Heading } from '../../components/ui/Text';
-import { useUserData } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
-import { DEEDS, listDeeds } from '../../utils/deeds/sql';
+import { useDeeds } from '../../utils/deeds/hooks';
 import { deedsStrings } from '../../utils/deeds/strings';
 import { AddDeed } from './AddDeed';
 import { DeedOrder } from './DeedOrder';
@@ -17,16 +16,14 @@ import { DeedSheet } from './DeedSheet';
 
 /** @typedef {import('../../utils/deeds/rules/deeds').Deed} Deed */
 
-const FIRST_ROWS = 12;
-
 export function ManageDeedsScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(deedsStrings);
-  const query = useUserData(DEEDS, listDeeds);
+  const query = useDeeds();
   const [editing, setEditing] = useState(/** @type {Deed | null} */ (null));
   const [isOrdering, setOrdering] = useState(false);
-  const active = query.value?.filter((deed) => !deed.archived) ?? [];
-  const archived = query.value?.filter((deed) => deed.archived) ?? [];
+  const active = query.data?.filter((deed) => !deed.archived) ?? [];
+  const archived = query.data?.filter((deed) => deed.archived) ?? [];
 
   return (
     <Screen
@@ -62,11 +59,10 @@ export function ManageDeedsScreen() {
 /** @param {{ heading?: string, deeds: Deed[], onEdit: (deed: Deed) => void }} props */
 function DeedList({ heading, deeds, onEdit }) {
   const t = useStringsOf(deedsStrings);
-  const shown = deeds.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   return (
     <View>
       {heading && <Heading>{heading}</Heading>}
-      {shown.map((deed) => (
+      {deeds.map((deed) => (
         <ListRow
           key={deed.id}
           testID="managed-deed"

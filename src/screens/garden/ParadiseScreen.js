@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space } from '../../components/theme';
@@ -10,11 +10,10 @@ import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { Star } from '../../components/ui/Star';
 import { Heading, Text } from '../../components/ui/Text';
-import { useContent, useUserData } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
+import { useActs, useUnitsByAct } from '../../utils/garden/hooks';
 import { totalRewards, unitsToNext } from '../../utils/garden/rules';
-import { listActs, PARADISE, sumUnits } from '../../utils/garden/sql';
 import { paradiseStrings } from '../../utils/garden/strings';
 import { libraryStrings } from '../../utils/library/strings';
 import { ActSheet } from './ActSheet';
@@ -23,14 +22,11 @@ import { REWARD_ICONS, RewardTotals } from './RewardTotals';
 
 /** @typedef {import('../../utils/garden/rules').Act} Act */
 
-/** The garden leaves room for no more on a phone. */
-const FIRST_ROWS = 2;
-
 export function ParadiseScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(paradiseStrings);
-  const acts = useContent('catalog', listActs);
-  const units = useUserData(PARADISE, sumUnits);
+  const acts = useActs();
+  const units = useUnitsByAct();
   return (
     <Screen
       title={t.title}
@@ -52,7 +48,6 @@ function GardenAndActs({ acts, units }) {
   const page = useRef(/** @type {ScrollView | null} */ (null));
   const [chosen, setChosen] = useState(/** @type {Act | null} */ (null));
   const [growths, setGrowths] = useState(0);
-  const shown = acts.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   const totals = totalRewards(acts, units);
 
   // In an effect, since a closing sheet scrolls back to the row that opened it.
@@ -76,7 +71,7 @@ function GardenAndActs({ acts, units }) {
         {t.encouragement}
       </Text>
       <Heading style={styles.heading}>{t.acts}</Heading>
-      {shown.map((act) => (
+      {acts.map((act) => (
         <ListRow
           key={act.id}
           aria-label={`${act.title}، ${describe(act)}`}

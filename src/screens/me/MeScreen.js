@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WifiOnlyRow } from '../../components/settings/WifiOnlyRow';
 import { space } from '../../components/theme';
@@ -12,7 +12,6 @@ import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { quranStrings } from '../../utils/quran/strings';
-import { useReadAhead } from '../../utils/quran/useReadAhead';
 import { meStrings } from '../../utils/settings/strings/me';
 import { ClearDataSheet } from './ClearDataSheet';
 import { OnlineSearchRow } from './OnlineSearchRow';
@@ -21,9 +20,7 @@ import { RegionRow } from './RegionRow';
 
 export function MeScreen() {
   const t = useStringsOf(meStrings);
-  // The top of the page is painted first.
-  const isSettled = useDeferredValue(true, false);
-  useReadAhead();
+  const [isClearing, setClearing] = useState(false);
   return (
     <Screen title={t.tabs.me} scrolls>
       <LinkRow to="Favourites" title={t.favourite.title} icon="heart-outline" />
@@ -31,16 +28,6 @@ export function MeScreen() {
       <LinkRow to="Downloads" title={useStringsOf(downloadStrings).title} icon="download-outline" />
       <Heading style={styles.group}>{t.me.groups.display}</Heading>
       <Preferences />
-      {isSettled && <LowerRows />}
-    </Screen>
-  );
-}
-
-function LowerRows() {
-  const t = useStringsOf(meStrings);
-  const [isClearing, setClearing] = useState(false);
-  return (
-    <>
       <RegionRow />
       <Heading style={styles.group}>{t.me.groups.network}</Heading>
       <WifiOnlyRow />
@@ -59,11 +46,10 @@ function LowerRows() {
         onPress={() => setClearing(true)}
       />
       {isClearing && <ClearDataSheet onClose={() => setClearing(false)} />}
-    </>
+    </Screen>
   );
 }
 
-/** Counting them also has them read by the time they are opened. */
 function BookmarksRow() {
   const t = useStringsOf(quranStrings);
   const { length } = useStore(useServices().bookmarks).items;

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { SpeakerRow } from '../../components/audio/SpeakerRow';
 import { TrackRow } from '../../components/audio/TrackRow';
 import { QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
@@ -7,23 +6,20 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { VideoRow } from '../../components/video/VideoRow';
 import { useStringsOf } from '../../utils/core/hooks/services';
+import { useVisitItem } from '../../utils/library/hooks/useVisitItem';
 import { libraryStrings } from '../../utils/library/strings';
-import { useVisitItem } from '../../utils/library/useVisitItem';
-import { useOpenReader } from '../../utils/quran/hooks';
+import { useOpenReader, usePlainText } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
-import { usePlainText } from '../../utils/quran/usePlainText';
 
 const AYAH_SIZE = 21;
 
-export const ResultRow = memo(
-  /** @param {{ result: import('../../utils/search/sql/sources').Result }} props */
-  function ResultRow({ result }) {
-    if ('video' in result) return <VideoRow item={result.video} />;
-    if ('track' in result) return <TrackRow track={result.track} showsSpeaker />;
-    if ('reciter' in result) return <SpeakerRow item={result.reciter} />;
-    return 'ref' in result ? <AyahRow result={result} /> : <ItemRow result={result} />;
-  },
-);
+/** @param {{ result: import('../../utils/search/sql/sources').Result }} props */
+export function ResultRow({ result }) {
+  if ('video' in result) return <VideoRow item={result.video} />;
+  if ('track' in result) return <TrackRow track={result.track} showsSpeaker />;
+  if ('reciter' in result) return <SpeakerRow item={result.reciter} />;
+  return 'ref' in result ? <AyahRow result={result} /> : <ItemRow result={result} />;
+}
 
 /** @param {{ result: import('../../utils/search/sql/sources').AyahResult }} props */
 function AyahRow({ result: { id, ref, excerpt, start, end } }) {

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { centered, column, row, space } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
@@ -10,26 +10,21 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
-import { useQuery } from '../../utils/core/hooks/queries';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useService, useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
-import { EVERYTHING } from '../../utils/storage/userData';
+import { useCounterReady, useSession, useTasbih } from '../../utils/tasbih/hooks';
 import { isComplete } from '../../utils/tasbih/rules/session';
-import { createTasbih } from '../../utils/tasbih/service';
 import { tasbihStrings } from '../../utils/tasbih/strings';
 import { GardenOffer } from './GardenOffer';
 import { PhraseSheet } from './PhraseSheet';
 import { TapArea } from './TapArea';
 import { TargetSheet } from './TargetSheet';
-import { useSession } from './useSession';
 
 export function TasbihScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
-  const { user } = useServices();
-  const loading = useQuery('tasbih', useService(createTasbih).load, (reload) => user.watch(EVERYTHING, reload));
-  const isReady = useSession(Boolean);
+  const ready = useCounterReady();
   useFocusEffect(keepScreenAwake);
   return (
     <Screen
@@ -37,14 +32,14 @@ export function TasbihScreen() {
       onBack={navigation.goBack}
       actions={<IconButton icon="history" label={t.history} onPress={() => navigation.navigate('TasbihHistory')} />}
     >
-      <Loaded query={{ ...loading, value: isReady || undefined }}>{() => <Counter />}</Loaded>
+      <Loaded query={ready}>{() => <Counter />}</Loaded>
     </Screen>
   );
 }
 
-const Counter = memo(function Counter() {
+function Counter() {
   const t = useStringsOf(tasbihStrings);
-  const tasbih = useService(createTasbih);
+  const tasbih = useTasbih();
   const bottom = useFootInset();
   const [sheet, setSheet] = useState(/** @type {'phrase' | 'target' | 'reset' | null} */ (null));
   const [draft, setDraft] = useState('');
@@ -52,8 +47,6 @@ const Counter = memo(function Counter() {
   const target = useSession((session) => session.target) ?? 0;
   const isDone = useSession(isComplete) ?? false;
   const isBegun = useSession((session) => session.count > 0);
-  // The offer opens the catalog, which must not hold up the count.
-  const isOffering = useDeferredValue(isDone, false) && isDone;
   const close = () => setSheet(null);
   // Both at once, so that the focus can leave the disabled button as the sheet goes.
   function reset() {
@@ -82,7 +75,7 @@ const Counter = memo(function Counter() {
         <Icon name="chevron-down" color="gold" />
       </Touchable>
       <TapArea target={target} isDone={isDone} />
-      <View style={styles.offer}>{isOffering && <GardenOffer phrase={phrase} />}</View>
+      <View style={styles.offer}>{isDone && <GardenOffer phrase={phrase} />}</View>
       <View style={styles.controls}>
         <IconButton repeats icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />
         <View style={styles.target}>
@@ -103,7 +96,7 @@ const Counter = memo(function Counter() {
       )}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   counter: { ...column, flexGrow: 1, paddingHorizontal: space.lg },

@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
-import { createPlayerMemory } from '../../utils/audio/playerMemory';
-import { useService } from '../../utils/core/hooks/services';
+import { usePlayerMemory } from '../../utils/audio/hooks/player';
 
 const SAVE_EVERY_SEC = 5;
 
-/** @type {(memory: ReturnType<typeof createPlayerMemory>, video: { id: string }, startAt: number) => PlaceKeeper} */
+/** @type {(memory: ReturnType<typeof usePlayerMemory>, video: { id: string }, startAt: number) => PlaceKeeper} */
 function createPlaceKeeper(memory, video, startAt) {
   let [position, duration] = [startAt, 0];
   // Until it has moved there is nothing to save, so a video that is only opened keeps its place.
@@ -43,7 +42,7 @@ function createPlaceKeeper(memory, video, startAt) {
  * @type {(video: { id: string }, startAt: number) => PlaceKeeper}
  */
 export function usePlaceKeeper(video, startAt) {
-  const memory = useService(createPlayerMemory);
+  const memory = usePlayerMemory();
   const [keeper] = useState(() => createPlaceKeeper(memory, video, startAt));
   useEffect(() => keeper.save, [keeper]);
   return keeper;

@@ -1,11 +1,11 @@
 import { isSameSound } from '../audio/rules/track';
 import { readTracks } from '../audio/sql/catalog';
 import { logError, logged } from '../core/log';
+import { EVERYTHING } from '../core/queryClient';
 import { createQueue } from '../core/queue';
 import { openFolder } from '../platform/folder';
 import { extensionOf } from '../storage/transfer/rules';
 import { createTransfer } from '../storage/transfer/service';
-import { EVERYTHING } from '../storage/userData';
 import { createDownloadList } from './list';
 import { createDownloadRunner } from './runner';
 import { downloadStrings } from './strings';
