@@ -134,7 +134,11 @@ test.describe('from a reciter’s list', () => {
     for (const surah of surahs) await download(page, surah);
     await page.waitForTimeout(40_000);
     setFault({});
-    for (const surah of surahs) await expectDone(listRow(page, surah));
+    // The list draws only the rows near the screen, and stands at the last one.
+    for (const surah of surahs.reverse()) {
+      await listRow(page, surah).scrollIntoViewIfNeeded();
+      await expectDone(listRow(page, surah));
+    }
   });
 
   test('a move to another host is followed', async ({ page, media }) => {

@@ -399,7 +399,9 @@ test.describe('the full player', () => {
     await expect.poll(() => time(page)).toBeGreaterThan(0);
     await exactly(page, 'أوقف مؤقتًا').click();
     await seekFromOutside(page, 200);
-    await page.waitForFunction(() => !window.sound.seeking);
+    await page.evaluate(
+      () => window.sound.seeking && new Promise((resolve) => window.sound.addEventListener('seeked', () => resolve())),
+    );
     await button(page, /^شغّل: سورة الفاتحة/).click();
     await expectSound(page, { file: '/shuraim/001.mp3', paused: false });
     await button(page, 'افتح المشغّل').click();
@@ -453,9 +455,11 @@ test("the system's buttons retry, pause, and go to the next and previous surah",
   await expect.poll(() => time(page)).toBeGreaterThan(0);
   expect(await page.evaluate(() => navigator.mediaSession.metadata.title)).toBe('سورة البقرة');
   await pressMediaButton(page, 'pause');
-  await expect(button(miniPlayer(page), 'شغّل')).toBeVisible();
+  await expect(exactly(miniPlayer(page), 'شغّل')).toBeVisible();
   await seekFromOutside(page, 20);
-  await page.waitForFunction(() => !window.sound.seeking);
+  await page.evaluate(
+    () => window.sound.seeking && new Promise((resolve) => window.sound.addEventListener('seeked', () => resolve())),
+  );
   await pressMediaButton(page, 'previoustrack');
   await expectSound(page, { file: '/shuraim/002.mp3', time: 0, paused: true });
   await pressMediaButton(page, 'previoustrack');
