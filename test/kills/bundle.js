@@ -19,7 +19,7 @@ export const bundleApp = (outfile) =>
     bundle: true,
     platform: 'node',
     external: ['better-sqlite3'],
-    loader: { '.db': 'empty' },
+    loader: { '.db': 'empty', '.mp3': 'empty' },
     banner: { js: 'const self = globalThis, jest = { fn: (implementation) => implementation };' },
     logLevel: 'error',
     plugins: [

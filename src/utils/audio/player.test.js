@@ -472,6 +472,13 @@ describe('failures', () => {
     expect(createAudioPlaylist).toHaveBeenCalledTimes(Platform.OS === 'android' ? 2 : 1);
   });
 
+  test('a reconnected stream keeps its speed', async () => {
+    const app = await open();
+    app.player.setSpeed(1.5);
+    await breakOff(app);
+    expect(speaker.player).toMatchObject({ speed: 1.5, isSounding: true });
+  });
+
   test.each([
     ['the button', ({ player }) => player.resume()],
     ['a tap on its row', ({ play }) => play(first)],
