@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { pageProps } from '../utils/platform/access';
 import { TABS } from './routes';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
@@ -23,10 +25,14 @@ export function Tabs() {
 
 function ShownTabs() {
   return (
-    <Tab.Navigator screenLayout={LAYOUT} tabBar={drawBar} screenOptions={{ headerShown: false }}>
-      {Object.entries(TABS).map(([name, { screen }]) => (
-        <Tab.Screen key={name} name={/** @type {keyof typeof TABS} */ (name)} getComponent={screen} />
-      ))}
-    </Tab.Navigator>
+    <View {...pageProps} style={styles.tabs}>
+      <Tab.Navigator screenLayout={LAYOUT} tabBar={drawBar} screenOptions={{ headerShown: false }}>
+        {Object.entries(TABS).map(([name, { screen }]) => (
+          <Tab.Screen key={name} name={/** @type {keyof typeof TABS} */ (name)} getComponent={screen} />
+        ))}
+      </Tab.Navigator>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ tabs: { flex: 1 } });
