@@ -27,7 +27,7 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
   const { recordingId, tafsirId, prefer } = useListeningChoices();
   const { recitation, error, isUntimed, isStandIn } = useRecitation(recordingId, ayah.surah);
 
-  /** @type {(queued: Queued | null | undefined, cue?: import('../../utils/audio/player').Cue) => void} */
+  /** @type {(queued: Queued | null | undefined, cue?: import('../../utils/audio/playerOutput').StartOptions) => void} */
   function play(queued, cue) {
     if (queued) player().play(queued.track, { queue: queued.queue, ...cue });
     onDone();

@@ -65,7 +65,7 @@ export function useChangeReciter() {
   const { content, notice } = useServices();
   const t = useStringsOf(playerStrings);
   const player = usePlayer();
-  /** @type {(recordingId: string, surah: number, cue: import('../player').Cue) => Promise<void>} */
+  /** @type {(recordingId: string, surah: number, cue: import('../playerOutput').StartOptions) => Promise<void>} */
   async function change(recordingId, surah, cue) {
     const chosen = await content.read('catalog', (db) => readRecitation(db, recordingId, surah));
     if (!chosen) throw new Error('The catalog lacks a recording that it listed');
