@@ -6,6 +6,9 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { listenOnLoopback } from './webServer.js';
 
+/** Debian keeps nginx in /usr/sbin, and CI unpacks it into the cache. */
+export const DAEMON_PATH = `${process.env.PATH}:/usr/sbin:${path.resolve('.cache/nginx/usr/sbin')}`;
+
 /** @param {number} count */
 export async function freePorts(count) {
   const servers = Array.from({ length: count }, () => createServer());
@@ -21,12 +24,12 @@ export async function freePorts(count) {
  * @param {{ cwd?: string, env?: Record<string, string>, killSignal?: NodeJS.Signals }} [options]
  */
 export async function startDaemon([program, ...args], url, { cwd, env, killSignal } = {}) {
-  // It inherits no proxy and no cloud keys. Debian keeps nginx in /usr/sbin.
+  // It inherits no proxy and no cloud keys.
   const child = spawn(program, args, {
     cwd,
     env: {
       NODE_ENV: 'production',
-      PATH: `${process.env.PATH}:/usr/sbin:${path.resolve('.cache/nginx/usr/sbin')}`,
+      PATH: DAEMON_PATH,
       ...env,
     },
   });

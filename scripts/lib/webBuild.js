@@ -8,9 +8,10 @@ const LARGEST_CACHED_FILE = 48 * 1024 * 1024;
  * Exports the app for browsers, with a service worker that keeps every file for offline use.
  * @param {string} dist
  * @param {Record<string, string>} [settings] Environment variables.
+ * @param {string[]} [flags] For `expo export`.
  */
-export async function buildWeb(dist, settings) {
-  runExpo(['export', '--platform', 'web', '--output-dir', dist], settings);
+export async function buildWeb(dist, settings, flags = []) {
+  runExpo(['export', '--platform', 'web', '--output-dir', dist, ...flags], settings);
   const { count, warnings } = await generateSW({
     globDirectory: dist,
     globPatterns: ['**/*'],
