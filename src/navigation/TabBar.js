@@ -1,31 +1,23 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/Icon';
-import { MiniPlayer } from '../components/MiniPlayer';
-import { Text } from '../components/Text';
+import { MiniPlayer } from '../components/audio/MiniPlayer';
 import { centered, column, space, themedStyles } from '../components/theme';
-import { Touchable } from '../components/Touchable';
-import { useStrings } from '../utils/hooks/services';
+import { Icon } from '../components/ui/Icon';
+import { Text } from '../components/ui/Text';
+import { Touchable } from '../components/ui/Touchable';
+import { useStrings } from '../utils/core/hooks/services';
 import { TAB_ROLE } from '../utils/platform/access';
 import { keepFocus } from '../utils/platform/focus';
+import { TABS } from './routes';
 
-/** @typedef {keyof import('../utils/hooks/routes').TabRoutes} TabName */
+/** @typedef {keyof import('./routes').TabRoutes} TabName */
 /** @typedef {import('@react-navigation/bottom-tabs').BottomTabBarProps['navigation']} Navigation */
 
-/** Each tab's string, icon and icon when chosen. */
-const TABS = /** @type {const} */ ({
-  Home: ['home', 'home-outline', 'home'],
-  Index: ['quran', 'book-open-page-variant-outline', 'book-open-page-variant'],
-  Listen: ['listen', 'headphones', 'headphones'],
-  Watch: ['watch', 'play-box-outline', 'play-box'],
-  Me: ['me', 'account-outline', 'account'],
-});
 /** Five labels fit a 320-point screen up to this scale. */
 const LARGEST_LABEL_SCALE = 1.35;
 
-/** The navigator's own bar draws every icon twice, and all of them again at each step of navigation. */
-export const TabBar = memo(function TabBar(/** @type {{ chosen: string, navigation: Navigation }} */ props) {
+/** The navigator's own bar draws every icon twice, and all of them again at each step of navigation. @param {{ chosen: string, navigation: Navigation }} props */
+export function TabBar(props) {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   return (
@@ -42,13 +34,12 @@ export const TabBar = memo(function TabBar(/** @type {{ chosen: string, navigati
       </View>
     </View>
   );
-});
+}
 
-const Tab = memo(function Tab(
-  /** @type {{ name: TabName, isChosen: boolean, navigation: Navigation }} */ { name, isChosen, navigation },
-) {
-  const [key, icon, chosenIcon] = TABS[name];
-  const title = useStrings().tabs[key];
+/** @param {{ name: TabName, isChosen: boolean, navigation: Navigation }} props */
+function Tab({ name, isChosen, navigation }) {
+  const [icon, chosenIcon] = TABS[name].icons;
+  const title = useStrings().tabs[TABS[name].title];
   const color = isChosen ? 'accent' : 'muted';
   return (
     <Touchable
@@ -64,7 +55,7 @@ const Tab = memo(function Tab(
       </Text>
     </Touchable>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },

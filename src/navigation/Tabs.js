@@ -1,13 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { IndexScreen } from '../screens/quran/IndexScreen';
-import { useWasShown } from '../utils/hooks/useWasShown';
-import { later } from './later';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { TABS } from './routes';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
-import { useIsWarm } from './useWarmUp';
 
-/** @type {ReturnType<typeof createBottomTabNavigator<import('../utils/hooks/routes').TabRoutes>>} */
+/** @type {ReturnType<typeof createBottomTabNavigator<import('./routes').TabRoutes>>} */
 const Tab = createBottomTabNavigator();
 
 const LAYOUT = screenLayout({ isAboveTabs: true });
@@ -16,17 +14,19 @@ const LAYOUT = screenLayout({ isAboveTabs: true });
 const drawBar = ({ state, navigation }) => <TabBar chosen={state.routes[state.index].name} navigation={navigation} />;
 
 /** Under a screen that a link opened, the tabs cost nothing until they are first shown. */
-export const Tabs = () => (useWasShown() ? <ShownTabs /> : null);
+export function Tabs() {
+  const isFocused = useIsFocused();
+  const [wasShown, setWasShown] = useState(isFocused);
+  if (isFocused && !wasShown) setWasShown(true);
+  return wasShown ? <ShownTabs /> : null;
+}
 
 function ShownTabs() {
-  const lazy = !useIsWarm();
   return (
-    <Tab.Navigator screenLayout={LAYOUT} tabBar={drawBar} screenOptions={{ headerShown: false, lazy }}>
-      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
-      <Tab.Screen name="Index" getComponent={() => IndexScreen} />
-      <Tab.Screen name="Listen" getComponent={() => later('Listen')} />
-      <Tab.Screen name="Watch" getComponent={() => later('Watch')} />
-      <Tab.Screen name="Me" getComponent={() => later('Me')} />
+    <Tab.Navigator screenLayout={LAYOUT} tabBar={drawBar} screenOptions={{ headerShown: false }}>
+      {Object.entries(TABS).map(([name, { screen }]) => (
+        <Tab.Screen key={name} name={/** @type {keyof typeof TABS} */ (name)} getComponent={screen} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Heading, Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { BOOK_PLACES } from '../../utils/data/bookPlaces';
-import { openingWords } from '../../utils/domain/arabic';
-import { sectionOf } from '../../utils/domain/library';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useSummaries } from '../../utils/hooks/useSummaries';
-import { backupStrings } from '../../utils/i18n/backup';
-import { deedsStrings } from '../../utils/i18n/deeds';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Heading, Text } from '../../components/ui/Text';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { openingWords } from '../../utils/core/rules/arabic';
+import { deedsStrings } from '../../utils/deeds/strings';
+import { useSummaries } from '../../utils/library/hooks/summaries';
+import { sectionOf } from '../../utils/library/rules/library';
+import { libraryStrings } from '../../utils/library/strings';
+import { quranStrings } from '../../utils/quran/strings';
+import { backupStrings } from '../../utils/storage/backup/strings';
 
-/** @typedef {import('../../utils/domain/merge/choices').Conflict} Conflict */
-/** @typedef {import('../../utils/services/backup').Choices} Choices */
+/** @typedef {import('../../utils/storage/backup/rules/choices').Conflict} Conflict */
+/** @typedef {import('../../utils/storage/backup/service').Choices} Choices */
 
 const SIDES = /** @type {const} */ (['device', 'file']);
 const SHOWN_AT_A_TIME = 10;
@@ -78,13 +78,13 @@ export function Conflicts({ conflicts, choices, onChange }) {
 
 /** @type {(conflicts: Conflict[]) => Record<Conflict['kind'], (version: any) => [subject: string, value: string]>} */
 function useDescriptions(conflicts) {
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(backupStrings);
   const deeds = useStringsOf(deedsStrings);
   const library = useStringsOf(libraryStrings);
-  const items = useSummaries(BOOK_PLACES, async () =>
+  const items = useSummaries(
     conflicts.flatMap(({ kind, device, file }) => (kind === 'bookPlace' ? [device.item_id, file.item_id] : [])),
-  ).value;
+  );
   return {
     readingPlace: (place) => [t.readingPlace, shared.reference(place)],
     note: (bookmark) => [t.noteAt(shared.reference(bookmark)), bookmark.note],

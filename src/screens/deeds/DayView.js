@@ -1,28 +1,25 @@
-import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Message } from '../../components/Message';
-import { ProgressRing } from '../../components/ProgressRing';
-import { LiveText, Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { addOneToEntry, DEEDS, setEntry } from '../../utils/data/deeds';
-import { completion, dailyPercent, isDone } from '../../utils/domain/deeds';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { IconButton } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Message } from '../../components/ui/Message';
+import { ProgressRing } from '../../components/ui/ProgressRing';
+import { LiveText, Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useDeedActions } from '../../utils/deeds/hooks';
+import { completion, dailyPercent, isDone } from '../../utils/deeds/rules/deeds';
+import { deedsStrings } from '../../utils/deeds/strings';
 import { Summary } from './Summary';
 
-/** @typedef {import('../../utils/domain/deeds').DeedOnDay} DeedOnDay */
+/** @typedef {import('../../utils/deeds/rules/deeds').DeedOnDay} DeedOnDay */
 /** @typedef {(typing: { deed: DeedOnDay, day: string }) => void} OnType */
 
 const MARK_SIZE = 32;
-const FIRST_ROWS = 8;
 
 /** @param {{ day: string, deeds: DeedOnDay[], onType: OnType }} props */
 export function DayView({ day, deeds, onType }) {
   const t = useStringsOf(deedsStrings);
-  const shown = deeds.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   const percent = dailyPercent(deeds);
   if (percent === null) return <Message inline icon="calendar-blank-outline" title={t.blank.day} help={t.blankHelp} />;
   const detail = t.completed(deeds.filter(isDone).length, deeds.length);
@@ -30,7 +27,7 @@ export function DayView({ day, deeds, onType }) {
     <>
       <Summary key={day} percent={percent} title={t.dayResult} detail={detail} />
       <View>
-        {shown.map((deed) => (
+        {deeds.map((deed) => (
           <DeedRow key={deed.id} {...deed} day={day} onType={onType} />
         ))}
       </View>
@@ -38,9 +35,11 @@ export function DayView({ day, deeds, onType }) {
   );
 }
 
-const DeedRow = memo(function DeedRow(/** @type {DeedOnDay & { day: string, onType: OnType }} */ props) {
+/** @param {DeedOnDay & { day: string, onType: OnType }} props */
+function DeedRow(props) {
   const styles = useStyles();
-  const { user, now, reportFailedSave } = useServices();
+  const { reportFailedSave } = useServices();
+  const actions = useDeedActions();
   const t = useStringsOf(deedsStrings);
   const { day, onType, ...deed } = props;
   const { id, title, target, value } = deed;
@@ -54,7 +53,7 @@ const DeedRow = memo(function DeedRow(/** @type {DeedOnDay & { day: string, onTy
   );
 
   if (target === null) {
-    const toggle = () => user.write(DEEDS, (db) => setEntry(db, id, day, done ? 0 : 1, now())).catch(reportFailedSave);
+    const toggle = () => actions.record(id, day, done ? 0 : 1).catch(reportFailedSave);
     return (
       <Touchable
         role="checkbox"
@@ -69,7 +68,7 @@ const DeedRow = memo(function DeedRow(/** @type {DeedOnDay & { day: string, onTy
       </Touchable>
     );
   }
-  const addOne = () => user.write(DEEDS, (db) => addOneToEntry(db, id, day, now())).catch(reportFailedSave);
+  const addOne = () => actions.addOne(id, day).catch(reportFailedSave);
   const progress = t.progress(value, target);
   return (
     <View style={[row, styles.ruled]}>
@@ -91,7 +90,7 @@ const DeedRow = memo(function DeedRow(/** @type {DeedOnDay & { day: string, onTy
       <IconButton repeats icon="plus" label={t.addOne(title)} onPress={addOne} />
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   ruled: { borderBottomWidth: 1, borderColor: colors.line },

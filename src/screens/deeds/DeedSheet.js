@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Confirmation } from '../../components/ConfirmSheet';
-import { DiscardQuestion } from '../../components/DiscardQuestion';
-import { ErrorText, Field } from '../../components/Field';
-import { NumberField, numberIn } from '../../components/NumberField';
-import { Segments } from '../../components/Segments';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { countRecordedDays, DEEDS, deleteDeed, saveDeed } from '../../utils/data/deeds';
-import { TARGETS, titleProblem } from '../../utils/domain/deeds';
-import { cleanLine } from '../../utils/domain/note';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { Button } from '../../components/ui/Button';
+import { Confirmation } from '../../components/ui/ConfirmSheet';
+import { DiscardQuestion } from '../../components/ui/DiscardQuestion';
+import { ErrorText, Field } from '../../components/ui/Field';
+import { NumberField, numberIn } from '../../components/ui/NumberField';
+import { Segments } from '../../components/ui/Segments';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { cleanLine } from '../../utils/core/rules/note';
+import { useDeedActions } from '../../utils/deeds/hooks';
+import { TARGETS, titleProblem } from '../../utils/deeds/rules/deeds';
+import { deedsStrings } from '../../utils/deeds/strings';
 
-/** @typedef {import('../../utils/domain/deeds').Deed} Deed */
+/** @typedef {import('../../utils/deeds/rules/deeds').Deed} Deed */
 
 const USUAL_TARGET = 10;
 
@@ -24,7 +24,8 @@ const USUAL_TARGET = 10;
  * @param {{ deed: Deed, onClose: () => void }} props
  */
 export function DeedSheet({ deed, onClose }) {
-  const { user, now, explainFailedSave } = useServices();
+  const { explainFailedSave } = useServices();
+  const actions = useDeedActions();
   const shared = useStrings();
   const t = useStringsOf(deedsStrings);
   const [title, setTitle] = useState(deed.title);
@@ -50,11 +51,10 @@ export function DeedSheet({ deed, onClose }) {
     setSubmitted(true);
     // The form says what is wrong.
     if (problem || (kind === 'number' && target === null)) setRemoval(null);
-    else user.write(DEEDS, (db) => saveDeed(db, { ...deed, title, target, archived }, now())).then(onClose, fail);
+    else actions.save({ ...deed, title, target, archived }).then(onClose, fail);
   }
   const submit = () => save(deed.archived);
-  const askToRemove = () =>
-    user.read((db) => countRecordedDays(db, deed.id)).then((days) => setRemoval({ days }), fail);
+  const askToRemove = () => actions.countDays(deed.id).then((days) => setRemoval({ days }), fail);
 
   if (removal) {
     return (
@@ -62,7 +62,7 @@ export function DeedSheet({ deed, onClose }) {
         <Confirmation
           warning={t.removeWarning(deed.title, removal.days)}
           confirm={t.removeConfirm}
-          onConfirm={() => user.write(DEEDS, (db) => deleteDeed(db, deed.id)).then(onClose)}
+          onConfirm={() => actions.remove(deed.id).then(onClose)}
           onClose={() => setRemoval(null)}
         >
           {!deed.archived && (

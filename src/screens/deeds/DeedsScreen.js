@@ -1,24 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { Text } from '../../components/Text';
 import { row, space } from '../../components/theme';
-import { DEEDS, readDeedRecords } from '../../utils/data/deeds';
-import { addDays, weekOf } from '../../utils/domain/dayKeys';
-import { deedsOn } from '../../utils/domain/deeds';
-import { dayKey } from '../../utils/domain/hijri';
-import { weekStartIn } from '../../utils/domain/region';
-import { useUserData } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStringsOf } from '../../utils/hooks/services';
-import { useLive } from '../../utils/hooks/useSpoken';
-import { useTodayKey } from '../../utils/hooks/useTodayKey';
-import { useWeekStart } from '../../utils/hooks/useWeekStart';
-import { deedsStrings } from '../../utils/i18n/deeds';
-import { createAnswers } from '../../utils/services/answers';
+import { Button, IconButton } from '../../components/ui/Button';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { Segments } from '../../components/ui/Segments';
+import { Text } from '../../components/ui/Text';
+import { useWeekStart } from '../../utils/calendar/useWeekStart';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useLive } from '../../utils/core/hooks/useSpoken';
+import { useTodayKey } from '../../utils/core/hooks/useToday';
+import { addDays, weekOf } from '../../utils/core/rules/dayKeys';
+import { useDeedRecords } from '../../utils/deeds/hooks';
+import { deedsOn } from '../../utils/deeds/rules/deeds';
+import { deedsStrings } from '../../utils/deeds/strings';
 import { AddDeed } from './AddDeed';
 import { DayView } from './DayView';
 import { DeedSheet } from './DeedSheet';
@@ -32,13 +28,13 @@ export function DeedsScreen() {
   const [view, setView] = useState(/** @type {'day' | 'week'} */ ('day'));
   // With no past day chosen, the screen follows today across midnight.
   const [pastDay, setPastDay] = useState(/** @type {string | null} */ (null));
-  const [adding, setAdding] = useState(/** @type {import('../../utils/domain/deeds').Deed | null} */ (null));
+  const [adding, setAdding] = useState(/** @type {import('../../utils/deeds/rules/deeds').Deed | null} */ (null));
   // A number typed across midnight belongs to the day on which its sheet opened.
   const [typing, setTyping] = useState(/** @type {Omit<Parameters<typeof ValueSheet>[0], 'onClose'> | null} */ (null));
   const day = pastDay && pastDay < today ? pastDay : today;
   const week = weekOf(day, useWeekStart());
-  const query = useUserData(DEEDS, readDeedRecords, week[0], week[6], today);
-  const isEmpty = query.value?.length === 0;
+  const query = useDeedRecords(week, today);
+  const isEmpty = query.data?.length === 0;
 
   /** @param {string} wanted */
   const show = (wanted) => setPastDay(wanted < today ? wanted : null);
@@ -112,12 +108,5 @@ export function DeedsScreen() {
     </Screen>
   );
 }
-
-/** @param {import('../../utils/services').Services} services */
-DeedsScreen.readAhead = ({ get, now, country }) => {
-  const today = dayKey(now());
-  const week = weekOf(today, weekStartIn(country()));
-  get(createAnswers).readAhead('user', readDeedRecords, week[0], week[6], today);
-};
 
 const styles = StyleSheet.create({ page: { gap: space.md, paddingTop: space.lg }, period: { flex: 1 } });

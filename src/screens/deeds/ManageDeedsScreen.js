@@ -1,32 +1,29 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
-import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { Heading } from '../../components/Text';
 import { space } from '../../components/theme';
-import { DEEDS, listDeeds } from '../../utils/data/deeds';
-import { useUserData } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStringsOf } from '../../utils/hooks/services';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { Button } from '../../components/ui/Button';
+import { ListRow } from '../../components/ui/ListRow';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { Heading } from '../../components/ui/Text';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useDeeds } from '../../utils/deeds/hooks';
+import { deedsStrings } from '../../utils/deeds/strings';
 import { AddDeed } from './AddDeed';
 import { DeedOrder } from './DeedOrder';
 import { DeedSheet } from './DeedSheet';
 
-/** @typedef {import('../../utils/domain/deeds').Deed} Deed */
-
-const FIRST_ROWS = 12;
+/** @typedef {import('../../utils/deeds/rules/deeds').Deed} Deed */
 
 export function ManageDeedsScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(deedsStrings);
-  const query = useUserData(DEEDS, listDeeds);
+  const query = useDeeds();
   const [editing, setEditing] = useState(/** @type {Deed | null} */ (null));
   const [isOrdering, setOrdering] = useState(false);
-  const active = query.value?.filter((deed) => !deed.archived) ?? [];
-  const archived = query.value?.filter((deed) => deed.archived) ?? [];
+  const active = query.data?.filter((deed) => !deed.archived) ?? [];
+  const archived = query.data?.filter((deed) => deed.archived) ?? [];
 
   return (
     <Screen
@@ -62,11 +59,10 @@ export function ManageDeedsScreen() {
 /** @param {{ heading?: string, deeds: Deed[], onEdit: (deed: Deed) => void }} props */
 function DeedList({ heading, deeds, onEdit }) {
   const t = useStringsOf(deedsStrings);
-  const shown = deeds.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   return (
     <View>
       {heading && <Heading>{heading}</Heading>}
-      {shown.map((deed) => (
+      {deeds.map((deed) => (
         <ListRow
           key={deed.id}
           testID="managed-deed"

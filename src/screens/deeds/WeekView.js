@@ -1,27 +1,22 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { Message } from '../../components/Message';
-import { Text } from '../../components/Text';
 import { row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { averagePercent, dailyPercent, deedsOn, isDone } from '../../utils/domain/deeds';
-import { useStringsOf } from '../../utils/hooks/services';
-import { deedsStrings } from '../../utils/i18n/deeds';
+import { Message } from '../../components/ui/Message';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { averagePercent, dailyPercent, deedsOn, isDone } from '../../utils/deeds/rules/deeds';
+import { deedsStrings } from '../../utils/deeds/strings';
 import { Summary } from './Summary';
-
-/** The chart leaves room for no more on a phone. */
-const FIRST_ROWS = 4;
 
 /**
  * @param {{
- *   records: import('../../utils/domain/deeds').DeedRecord[], week: string[], today: string,
+ *   records: import('../../utils/deeds/rules/deeds').DeedRecord[], week: string[], today: string,
  *   onOpenDay: (day: string) => void,
  * }} props
  */
 export function WeekView({ records, week, today, onOpenDay }) {
   const styles = useStyles();
   const t = useStringsOf(deedsStrings);
-  const shown = records.slice(0, useDeferredValue(Infinity, FIRST_ROWS));
   const days = week.map((day) => (day <= today ? deedsOn(records, day) : []));
   const percents = days.map(dailyPercent);
   const average = averagePercent(percents);
@@ -57,7 +52,7 @@ export function WeekView({ records, week, today, onOpenDay }) {
         })}
       </View>
       <View>
-        {shown.map(({ id, title }) => {
+        {records.map(({ id, title }) => {
           const counted = days.flatMap((deeds) => deeds.find((deed) => deed.id === id) ?? []);
           if (counted.length === 0) return null;
           return (

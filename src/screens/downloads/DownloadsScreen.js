@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { List } from '../../components/List';
-import { Loaded } from '../../components/Loaded';
-import { Message } from '../../components/Message';
-import { Screen } from '../../components/Screen';
+import { WifiOnlyRow } from '../../components/settings/WifiOnlyRow';
 import { column, space } from '../../components/theme';
-import { WifiOnlyRow } from '../../components/WifiOnlyRow';
-import { summarise } from '../../utils/domain/download';
-import { useWarmPlayer } from '../../utils/hooks/player';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useService, useStore, useStringsOf } from '../../utils/hooks/services';
-import { downloadStrings } from '../../utils/i18n/downloads';
-import { createDownloads } from '../../utils/services/downloads';
+import { List } from '../../components/ui/List';
+import { Loaded } from '../../components/ui/Loaded';
+import { Message } from '../../components/ui/Message';
+import { Screen } from '../../components/ui/Screen';
+import { useWarmPlayer } from '../../utils/audio/hooks/player';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { useDownloads } from '../../utils/downloads/hooks';
+import { summarise } from '../../utils/downloads/rules';
+import { downloadStrings } from '../../utils/downloads/strings';
 import { DownloadRow } from './DownloadRow';
 import { GroupActions, GroupRow } from './GroupRow';
 import { groupDownloads } from './groups';
@@ -29,13 +29,13 @@ const MOST_SHOWN_AT_FIRST = 10;
 export function DownloadsScreen() {
   const t = useStringsOf(downloadStrings);
   const navigation = useAppNavigation();
-  const service = useService(createDownloads);
+  const service = useDownloads();
   const state = useStore(service);
   const subtitle = state.value?.length ? t.used(summarise(state.value).bytes) : undefined;
   const browse = { label: t.browse, onPress: () => navigation.popTo('Tabs', { screen: 'Listen' }) };
   return (
     <Screen title={t.title} subtitle={subtitle} onBack={navigation.goBack}>
-      <Loaded query={{ ...state, reload: service.load }}>
+      <Loaded query={{ data: state.value, error: state.error, refetch: service.load }}>
         {(downloads) =>
           downloads.length > 0 ? (
             <Groups groups={groupDownloads(downloads)} />

@@ -1,19 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ProgressBar } from '../../components/ProgressBar';
-import { RemoveDownloadsSheet } from '../../components/RemoveDownloadsSheet';
-import { LiveText, Text } from '../../components/Text';
+import { RemoveDownloadsSheet } from '../../components/audio/RemoveDownloadsSheet';
 import { row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { readCollectionTitle } from '../../utils/data/audioCatalog';
-import { fractionOf, isPending, summarise } from '../../utils/domain/download';
-import { useObstacle } from '../../utils/hooks/downloads';
-import { useContent } from '../../utils/hooks/queries';
-import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
-import { downloadStrings } from '../../utils/i18n/downloads';
-import { createDownloads } from '../../utils/services/downloads';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { LiveText, Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useCollectionTitle } from '../../utils/audio/hooks/catalog';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useDownloads, useObstacle } from '../../utils/downloads/hooks';
+import { fractionOf, isPending, summarise } from '../../utils/downloads/rules';
+import { downloadStrings } from '../../utils/downloads/strings';
 
 /** @typedef {import('./groups').Group} Group */
 
@@ -23,7 +21,7 @@ export function GroupRow({ group: { id, title, downloads }, isOpen, onToggle }) 
   const t = useStringsOf(downloadStrings);
   const obstacle = useObstacle();
   // Tells two recordings by one reciter apart. The row does without it if the catalog has none.
-  const edition = useContent('catalog', readCollectionTitle, id).value;
+  const collectionTitle = useCollectionTitle(id);
   const summary = summarise(downloads);
   const waiting = downloads.find(
     ({ state, problem }) => state === 'queued' && (obstacle || problem === 'space' || problem === 'connection'),
@@ -34,7 +32,7 @@ export function GroupRow({ group: { id, title, downloads }, isOpen, onToggle }) 
       <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.heading}>
         <View style={styles.texts}>
           <Text variant="title">{title}</Text>
-          {edition && <Text variant="caption">{edition}</Text>}
+          {collectionTitle && <Text variant="caption">{collectionTitle}</Text>}
           <View style={styles.facts}>
             {/* The size changes too often to be read out. */}
             <LiveText variant="caption">{t.summary(summary)}</LiveText>
@@ -65,11 +63,11 @@ export function GroupActions({ group: { title, downloads } }) {
   const styles = useStyles();
   const t = useStringsOf(downloadStrings);
   const { reportFailedSave } = useServices();
-  const { enqueue, remove } = useService(createDownloads);
+  const { enqueue, remove } = useDownloads();
   const [isAsking, setIsAsking] = useState(false);
   const failed = downloads.filter(({ state }) => state === 'failed').map(({ track }) => track);
   const pending = downloads.filter(isPending).map(({ id }) => id);
-  /** @type {(icon: import('../../components/Icon').IconName, label: string, onPress: () => void) => import('react').ReactNode} */
+  /** @type {(icon: import('../../components/ui/Icon').IconName, label: string, onPress: () => void) => import('react').ReactNode} */
   const action = (icon, label, onPress) => (
     <Button kind="plain" icon={icon} label={label} aria-label={t.forGroup(label, title)} onPress={onPress} />
   );

@@ -1,31 +1,16 @@
-import { VIDEO_ROW_HEIGHT, VideoRow } from '../../components/VideoRow';
-import { FAVOURITES, listFavourites } from '../../utils/data/favourites';
-import { readVideos } from '../../utils/data/videos';
-import { useContentQuery } from '../../utils/hooks/queries';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { watchStrings } from '../../utils/i18n/watch';
+import { VIDEO_ROW_HEIGHT, VideoRow } from '../../components/video/VideoRow';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useFavouriteVideos } from '../../utils/favourites/hooks';
+import { watchStrings } from '../../utils/video/strings';
 import { FavouriteList } from './FavouriteList';
 import { RemoveFavourite } from './RemoveFavourite';
 
-/** Newest first. One that a pack has removed is left out and stays stored, since a later pack may bring it back. */
 export function FavouriteVideos() {
-  const { user, content } = useServices();
   const t = useStringsOf(watchStrings);
-  async function load() {
-    const ids = await user.read((db) => listFavourites(db, 'video'));
-    return content.read('catalog', (db) => readVideos(db, ids));
-  }
-  return (
-    <FavouriteList
-      query={useContentQuery(FAVOURITES, load, FAVOURITES)}
-      Row={Row}
-      rowHeight={VIDEO_ROW_HEIGHT}
-      empty={t}
-    />
-  );
+  return <FavouriteList query={useFavouriteVideos()} Row={Row} rowHeight={VIDEO_ROW_HEIGHT} empty={t} />;
 }
 
-/** @param {{ item: import('../../utils/data/videos').Video }} props */
+/** @param {{ item: import('../../utils/video/sql').Video }} props */
 function Row({ item }) {
   const heart = <RemoveFavourite type="video" id={item.id} name={item.title} />;
   return <VideoRow item={item} action={heart} />;

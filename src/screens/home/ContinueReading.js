@@ -1,21 +1,23 @@
 import { View } from 'react-native';
-import { AyahExcerpt } from '../../components/AyahExcerpt';
-import { Icon } from '../../components/Icon';
-import { NumberStar } from '../../components/Star';
-import { Text } from '../../components/Text';
+import { AyahExcerpt } from '../../components/quran/AyahExcerpt';
 import { centered, RADIUS, row, space, TARGET, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { FIRST_AYAH } from '../../utils/domain/quran';
-import { useOpenReader } from '../../utils/hooks/routes';
-import { useServices, useStore, useStrings } from '../../utils/hooks/services';
+import { Icon } from '../../components/ui/Icon';
+import { NumberStar } from '../../components/ui/Star';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { homeStrings } from '../../utils/home/strings';
 import { hasAds } from '../../utils/platform/ads';
+import { useOpenReader, useSurahText } from '../../utils/quran/hooks';
+import { FIRST_AYAH } from '../../utils/quran/rules/quran';
 
 export function ContinueReading() {
   const styles = useStyles();
-  const t = useStrings();
+  const t = useStringsOf(homeStrings);
   const openReader = useOpenReader();
   const place = useStore(useServices().place);
   const at = place ?? FIRST_AYAH;
+  const text = useSurahText(at.surah).ayahs?.[at.ayah - 1];
   return (
     <Touchable testID="continue-reading" onPress={() => openReader(at)} style={styles.card}>
       <View style={styles.heading}>
@@ -26,7 +28,7 @@ export function ContinueReading() {
         </View>
       </View>
       {/* Home may have a banner, and no ayah is shown beside one. */}
-      {!hasAds && <AyahExcerpt at={at} size={22} center />}
+      {!hasAds && <AyahExcerpt at={at} text={text} size={22} center />}
       <View style={styles.action}>
         <Text variant="strong" color="onAccent">
           {place ? t.home.continueReading : t.home.startReading}

@@ -1,19 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import { BookmarkRow } from '../../components/BookmarkRow';
-import { Button } from '../../components/Button';
-import { NoBookmarks } from '../../components/NoBookmarks';
-import { Heading } from '../../components/Text';
+import { BookmarkRow } from '../../components/quran/BookmarkRow';
+import { NoBookmarks } from '../../components/quran/NoBookmarks';
 import { row, TARGET } from '../../components/theme';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStore, useStrings } from '../../utils/hooks/services';
+import { Button } from '../../components/ui/Button';
+import { Heading } from '../../components/ui/Text';
+import { useBookmarks } from '../../utils/bookmarks/hooks';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { homeStrings } from '../../utils/home/strings';
 import { hasAds } from '../../utils/platform/ads';
 
 const SHOWN = 3;
 
 export function LatestBookmarks() {
   const navigation = useAppNavigation();
-  const t = useStrings();
-  const { status, items } = useStore(useServices().bookmarks);
+  const t = useStringsOf(homeStrings);
+  const { status, items } = useBookmarks(SHOWN);
   return (
     <View>
       <View style={styles.heading}>
@@ -23,7 +25,7 @@ export function LatestBookmarks() {
         )}
       </View>
       {items.length === 0 && <NoBookmarks status={status} inline />}
-      {items.slice(0, SHOWN).map((bookmark) => (
+      {items.map((bookmark) => (
         <BookmarkRow key={bookmark.id} bookmark={bookmark} hidesAyah={hasAds} />
       ))}
     </View>

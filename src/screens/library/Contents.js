@@ -1,23 +1,21 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { FilterBox } from '../../components/FilterBox';
-import { List } from '../../components/List';
-import { Loaded } from '../../components/Loaded';
-import { Message } from '../../components/Message';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { column, space } from '../../components/theme';
-import { UnseenStatus } from '../../components/UnseenStatus';
-import { readContents } from '../../utils/data/library';
-import { openingWords } from '../../utils/domain/arabic';
-import { SECTIONS } from '../../utils/domain/library';
-import { useContent } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
-import { createAdhkar } from '../../utils/services/adhkar';
-import { logged } from '../../utils/services/log';
+import { Button, IconButton } from '../../components/ui/Button';
+import { FilterBox } from '../../components/ui/FilterBox';
+import { List } from '../../components/ui/List';
+import { Loaded } from '../../components/ui/Loaded';
+import { Message } from '../../components/ui/Message';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { UnseenStatus } from '../../components/ui/UnseenStatus';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { openingWords } from '../../utils/core/rules/arabic';
+import { useContents } from '../../utils/library/hooks/texts';
+import { SECTIONS } from '../../utils/library/rules/library';
+import { libraryStrings } from '../../utils/library/strings';
+import { quranStrings } from '../../utils/quran/strings';
 import { EntryRow } from './EntryRow';
 import { GoToHadith } from './GoToHadith';
 import { Missing } from './Missing';
@@ -25,7 +23,7 @@ import { ResumeReading } from './ResumeReading';
 import { useHasRoom } from './useHasRoom';
 import { useTitleFilter } from './useTitleFilter';
 
-/** @typedef {import('../../utils/domain/library').Section} Section */
+/** @typedef {import('../../utils/library/rules/library').Section} Section */
 
 const MOST_UNFILTERED = 12;
 const MOST_TYPED = 100;
@@ -38,12 +36,12 @@ const LONGEST_TITLE = 32;
 export function Contents({ section, category }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(libraryStrings);
-  const query = useContent(SECTIONS[section].database, readContents, section, category);
-  const trail = query.value?.trail ?? [];
+  const query = useContents(section, category);
+  const trail = query.data?.trail ?? [];
   const [own, parent] = [t.sections[section], ...trail.map(({ name }) => name)].reverse();
   // Some of Bukhari's chapter names run to a paragraph.
   const [title, subtitle] = own.length > LONGEST_TITLE ? [parent, openingWords(own)] : [own, parent];
-  const canGoTo = section === 'bukhari' && query.value?.entries.length !== 0;
+  const canGoTo = section === 'bukhari' && query.data?.entries.length !== 0;
   return (
     <Screen title={title} subtitle={subtitle} onBack={navigation.goBack} actions={canGoTo && <GoToButton />}>
       <Loaded query={query}>
@@ -58,7 +56,7 @@ export function Contents({ section, category }) {
 }
 
 function GoToButton() {
-  const label = useStrings().goTo.short;
+  const label = useStringsOf(quranStrings).goTo.short;
   const [isOpen, setOpen] = useState(false);
   const open = () => setOpen(true);
   return (
@@ -73,7 +71,7 @@ function GoToButton() {
   );
 }
 
-/** @param {{ section: Section } & Awaited<ReturnType<typeof readContents>>} props */
+/** @param {{ section: Section } & NonNullable<ReturnType<typeof useContents>['data']>} props */
 function Entries({ section, trail, entries }) {
   const t = useStringsOf(libraryStrings);
   const navigation = useAppNavigation();
@@ -81,17 +79,8 @@ function Entries({ section, trail, entries }) {
   const [typed, setTyped] = useState('');
   const filter = useDeferredValue(typed);
   const { find, deeper, begin } = useTitleFilter(section, trail.at(-1)?.id ?? null, entries);
-  const found = useMemo(() => find(filter), [find, filter]);
-  // A new filter starts from the top, where its best match is.
-  const list = useMemo(() => <List key={filter} items={found} Row={EntryRow} rowHeight={57} />, [filter, found]);
+  const found = find(filter);
   const searchTexts = { label: t.searchTexts, onPress: () => navigation.navigate('Search', { q: typed }) };
-  const services = useServices();
-  useEffect(() => {
-    if (section !== 'dhikr') return;
-    // A failure shows when the chapter is opened.
-    for (const { id } of entries)
-      services.get(createAdhkar).loadChapter(section, id).catch(logged('read the adhkar ahead'));
-  }, [services, section, entries]);
   const note = trail.at(-1)?.note ?? t.bylines[section];
   const titleCount = entries.reduce((count, { itemCount }) => count + (section === 'dhikr' ? 1 : (itemCount ?? 1)), 0);
   const bookDepth = SECTIONS[section].hasWorks ? 1 : 0;
@@ -116,12 +105,13 @@ function Entries({ section, trail, entries }) {
               onFocus={begin}
               maxLength={MOST_TYPED}
             />
-            <UnseenStatus>{filter && deeper.value ? t.matches(found.length) : ''}</UnseenStatus>
+            <UnseenStatus>{filter && deeper.data ? t.matches(found.length) : ''}</UnseenStatus>
           </View>
         )}
       </View>
       {found.length > 0 ? (
-        list
+        // A new filter starts from the top, where its best match is.
+        <List key={filter} items={found} Row={EntryRow} rowHeight={57} />
       ) : (
         <Loaded query={deeper}>
           {() => <Message icon="magnify" title={t.noMatch} help={t.noMatchHelp} action={searchTexts} />}

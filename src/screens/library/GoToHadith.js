@@ -1,22 +1,22 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
-import { findHadith } from '../../utils/data/library';
-import { openingWords, parseWholeNumber } from '../../utils/domain/arabic';
-import { previewOf } from '../../utils/domain/library';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
-import { logged } from '../../utils/services/log';
+import { Button } from '../../components/ui/Button';
+import { Field } from '../../components/ui/Field';
+import { ListRow } from '../../components/ui/ListRow';
+import { Sheet } from '../../components/ui/Sheet';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { openingWords, parseWholeNumber } from '../../utils/core/rules/arabic';
+import { useFindHadith } from '../../utils/library/hooks/texts';
+import { previewOf } from '../../utils/library/rules/library';
+import { libraryStrings } from '../../utils/library/strings';
+import { quranStrings } from '../../utils/quran/strings';
 import { useOpenText } from './useOpenText';
 
-/** @typedef {{ error?: string, records?: import('../../utils/data/library').Summary[] }} Outcome */
+/** @typedef {{ error?: string, records?: import('../../utils/library/sql/texts').Summary[] }} Outcome */
 
 /** @param {{ onClose: () => void }} props */
 export function GoToHadith({ onClose }) {
-  const { content } = useServices();
-  const common = useStrings();
+  const find = useFindHadith();
+  const common = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings).hadith;
   const { readItem } = useOpenText('bukhari');
   const [typed, setTyped] = useState('');
@@ -30,7 +30,7 @@ export function GoToHadith({ onClose }) {
 
   async function submit() {
     const number = parseWholeNumber(typed) ?? 0;
-    const found = await content.read('library', (db) => findHadith(db, number)).catch(logged('find a hadith', null));
+    const found = await find(number);
     if (!found) setOutcome({ error: common.loadFailed });
     else if (found.records.length === 1) open(found.records[0].id);
     else if (found.records.length > 1) setOutcome(found);

@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { PlayButton } from '../../components/PlayButton';
 import { space, TARGET } from '../../components/theme';
-import { trackOfItem } from '../../utils/data/audioCatalog';
-import { useContent } from '../../utils/hooks/queries';
+import { useTrackOfItem } from '../../utils/audio/hooks/catalog';
+import { PlayButton } from './PlayButton';
 
 /**
  * A play button, if the text has a recording. Where the text expects one, its room is kept so that nothing jumps.
  * @param {{ item: { id: string, hasAudio?: number }, name?: string, style?: import('react-native').ViewStyle }} props
  */
 export function ItemAudio({ item, name, style }) {
-  const track = useContent('catalog', trackOfItem, item.id).value;
+  const track = useTrackOfItem(item.id);
   if (!track && !item.hasAudio) return null;
   return <View style={[styles.audio, style]}>{track && <PlayButton track={track} name={name} />}</View>;
 }

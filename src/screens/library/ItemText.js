@@ -1,24 +1,23 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Prose } from '../../components/Prose';
-import { Heading, Text } from '../../components/Text';
+import { Prose } from '../../components/quran/Prose';
 import { row, space, themedStyles } from '../../components/theme';
-import { stepsOf } from '../../utils/domain/dhikrSteps';
-import { SECTIONS } from '../../utils/domain/library';
-import { paragraphsOf } from '../../utils/domain/markedText';
-import { wordsKey } from '../../utils/domain/note';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Button } from '../../components/ui/Button';
+import { Heading, Text } from '../../components/ui/Text';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { wordsKey } from '../../utils/core/rules/note';
+import { useCounts } from '../../utils/library/hooks/adhkar';
+import { useSavePlace } from '../../utils/library/hooks/useSavePlace';
+import { stepsOf } from '../../utils/library/rules/dhikrSteps';
+import { SECTIONS } from '../../utils/library/rules/library';
+import { paragraphsOf } from '../../utils/library/rules/markedText';
+import { libraryStrings } from '../../utils/library/strings';
 import { openLink } from '../../utils/platform/system';
 import { Blocks } from './Blocks';
-import { useCounts } from './Counter';
 import { blocksOfSteps, Grading } from './Dhikr';
 import { ItemAudio } from './ItemAudio';
 import { useOpenText } from './useOpenText';
-import { useSavePlace } from './useSavePlace';
 
-/** @typedef {import('../../utils/data/library').Page} Page */
+/** @typedef {import('../../utils/library/sql/texts').Page} Page */
 
 const LONGEST_HEADING = 120;
 const TITLE_HEIGHT = 60;
@@ -26,13 +25,12 @@ const TITLE_HEIGHT = 60;
 /** @typedef {{ page: Page, openAt: number, isReading: boolean }} Props */
 
 /** @param {Props} props */
-export const ItemText = (props) => (props.page.item.repeat ? <CountedText {...props} /> : <PlainText {...props} />);
+export const ItemText = (props) =>
+  props.page.item.repeat ? <CountedText {...props} steps={stepsOf(props.page.item)} /> : <PlainText {...props} />;
 
-/** @param {Props} props */
-function CountedText(props) {
-  const { item } = props.page;
-  const steps = useMemo(() => stepsOf(item), [item]);
-  return <TextPage {...props} body={blocksOfSteps(item, steps, useCounts() ?? {})} />;
+/** @param {Props & { steps: ReturnType<typeof stepsOf> }} props */
+function CountedText({ steps, ...props }) {
+  return <TextPage {...props} body={blocksOfSteps(props.page.item, steps, useCounts() ?? {})} />;
 }
 
 /** @param {Props} props */

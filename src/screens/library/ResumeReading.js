@@ -1,35 +1,31 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { column, row, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { BOOK_PLACES, listBookPlaces } from '../../utils/data/bookPlaces';
-import { openingWords } from '../../utils/domain/arabic';
-import { sectionOf, SECTIONS } from '../../utils/domain/library';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useFootInset } from '../../utils/hooks/useFootInset';
-import { useSummaries } from '../../utils/hooks/useSummaries';
-import { libraryStrings } from '../../utils/i18n/library';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useFootInset } from '../../utils/audio/hooks/useFootInset';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { openingWords } from '../../utils/core/rules/arabic';
+import { homeStrings } from '../../utils/home/strings';
+import { useBookPlace } from '../../utils/library/hooks/summaries';
+import { SECTIONS } from '../../utils/library/rules/library';
+import { libraryStrings } from '../../utils/library/strings';
 import { useHasRoom } from './useHasRoom';
 import { useOpenText } from './useOpenText';
 
 /**
  * The way back to where the reader stopped: in one work, or else in the section's book that was read last.
  * It sits below the contents, so that its arrival moves no row.
- * @param {{ section: import('../../utils/domain/library').Section, work?: string }} props
+ * @param {{ section: import('../../utils/library/rules/library').Section, work?: string }} props
  */
 export function ResumeReading({ section, work }) {
   const styles = useStyles();
   const bottom = useFootInset();
-  const { home } = useStrings();
+  const { home } = useStringsOf(homeStrings);
   const t = useStringsOf(libraryStrings);
   const { openCategory, readItem } = useOpenText(section);
   const hasRoom = useHasRoom();
-  const item = useSummaries(BOOK_PLACES, async (db) =>
-    (await listBookPlaces(db))
-      .filter(({ book, id }) => (work ? book === work : sectionOf(id) === section))
-      .map(({ id }) => id),
-  ).value?.[0];
+  const item = useBookPlace(section, work);
   if (!item) return null;
   const chapter = SECTIONS[section].isRecited ? item.trail.at(-1) : undefined;
   const where = `${home.continueReading}: ${t.origin(item)}`;

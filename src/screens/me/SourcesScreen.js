@@ -1,30 +1,28 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import credits from '../../../content/credits';
 import licences from '../../../content/licences';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { Heading, Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { creditStrings } from '../../utils/i18n/credits';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { Heading, Text } from '../../components/ui/Text';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { openLink } from '../../utils/platform/system';
-
-const FIRST_PAINTED = 4;
+import { creditStrings } from '../../utils/settings/strings/credits';
+import { meStrings } from '../../utils/settings/strings/me';
 
 export function SourcesScreen() {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const t = useStrings();
+  const t = useStringsOf(meStrings);
   const [isOpen, setOpen] = useState(false);
-  const shownCount = useDeferredValue(credits.length, FIRST_PAINTED);
   const chevron = <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="muted" />;
   return (
     <Screen title={t.me.sources} onBack={navigation.goBack} scrolls>
-      {credits.slice(0, shownCount).map((source) => (
+      {credits.map((source) => (
         <Credit key={source.id} source={source} />
       ))}
       <ListRow title={t.me.libraries} aria-expanded={isOpen} trailing={chevron} onPress={() => setOpen(!isOpen)} />

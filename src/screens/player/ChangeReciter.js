@@ -1,35 +1,23 @@
 import { useState } from 'react';
-import { IconButton } from '../../components/Button';
-import { ReciterPicker } from '../../components/ReciterPicker';
-import { readRecitation } from '../../utils/data/queues';
-import { isDiskFull } from '../../utils/domain/diskFull';
-import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
-import { DISK_FULL } from '../../utils/i18n/storage';
-import { logError } from '../../utils/services/log';
-import { createPlayer } from '../../utils/services/player';
+import { ReciterPicker } from '../../components/audio/ReciterPicker';
+import { IconButton } from '../../components/ui/Button';
+import { useChangeReciter } from '../../utils/audio/hooks/ayah';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useStringsOf } from '../../utils/core/hooks/services';
 
 /**
  * Goes on from the same ayah in another voice.
- * @param {{ playback: import('../../utils/services/nowPlaying').Playback, surah: number }} props
+ * @param {{ playback: import('../../utils/audio/nowPlaying').Playback, surah: number }} props
  */
 export function ChangeReciter({ playback: { track, ayah, repeat }, surah }) {
-  const { content, notice } = useServices();
   const t = useStringsOf(playerStrings);
-  const player = useService(createPlayer);
+  const changeReciter = useChangeReciter();
   const [isChoosing, setChoosing] = useState(false);
 
   /** @param {{ id: string }} recording */
-  async function choose({ id }) {
+  function choose({ id }) {
     setChoosing(false);
-    try {
-      const chosen = await content.read('catalog', (db) => readRecitation(db, id, surah));
-      if (!chosen) throw new Error('The catalog lacks a recording that it listed');
-      player.play(chosen.track, { queue: chosen.queue, ayah, repeat: repeat ?? undefined, keepsPause: true });
-    } catch (error) {
-      logError('change the reciter', error);
-      notice.set({ message: isDiskFull(error) ? DISK_FULL.open : t.noCatalog });
-    }
+    changeReciter(id, surah, { ayah, repeat: repeat ?? undefined });
   }
 
   return (

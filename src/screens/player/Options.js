@@ -1,24 +1,24 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Sheet } from '../../components/Sheet';
-import { Speeds } from '../../components/Speeds';
-import { Text } from '../../components/Text';
+import { Speeds } from '../../components/audio/Speeds';
 import { centered, RADIUS, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { SLEEP_MINUTES } from '../../utils/domain/playback';
-import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
-import { createPlayer } from '../../utils/services/player';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { usePlayer } from '../../utils/audio/hooks/player';
+import { SLEEP_MINUTES } from '../../utils/audio/rules/playback';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 
-/** @typedef {import('../../utils/services/nowPlaying').Playback} Playback */
+/** @typedef {import('../../utils/audio/nowPlaying').Playback} Playback */
 
 /** Speed, repeat and the sleep timer. @param {{ playback: Playback }} props */
 export function Options({ playback: { speed, repeatsTrack, sleepAt } }) {
   const styles = useStyles();
   const t = useStringsOf(playerStrings);
-  const player = useService(createPlayer);
+  const player = usePlayer();
   const [isChoosingSleep, setChoosingSleep] = useState(false);
   const minutesLeft = useMinutesUntil(sleepAt);
   const sleep = sleepAt === 'trackEnd' ? t.sleepAtTrackEnd : minutesLeft > 0 && t.sleepAfter(minutesLeft);
@@ -64,7 +64,7 @@ export function Options({ playback: { speed, repeatsTrack, sleepAt } }) {
 
 /**
  * @param {Parameters<typeof Touchable>[0] & {
- *   icon: import('../../components/Icon').IconName, text: string, isOn: boolean,
+ *   icon: import('../../components/ui/Icon').IconName, text: string, isOn: boolean,
  * }} props
  */
 function Option({ icon, text, isOn, ...props }) {
@@ -83,13 +83,14 @@ function Option({ icon, text, isOn, ...props }) {
 /** @param {Playback['sleepAt']} time */
 function useMinutesUntil(time) {
   const { now } = useServices();
-  const [, setTicks] = useState(0);
+  const [{ moment, timed }, setClock] = useState(() => ({ moment: now(), timed: time }));
+  if (timed !== time) setClock({ moment: now(), timed: time });
   useEffect(() => {
     if (typeof time !== 'number') return undefined;
-    const timer = setInterval(() => setTicks((ticks) => ticks + 1), 5000);
+    const timer = setInterval(() => setClock({ moment: now(), timed: time }), 5000);
     return () => clearInterval(timer);
-  }, [time]);
-  return typeof time === 'number' ? Math.ceil((time - now().getTime()) / 60_000) : 0;
+  }, [now, time]);
+  return typeof time === 'number' ? Math.ceil((time - moment.getTime()) / 60_000) : 0;
 }
 
 const useStyles = themedStyles((colors) => ({

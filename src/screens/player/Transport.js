@@ -1,22 +1,22 @@
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { PlayPause } from '../../components/PlayPause';
-import { Text } from '../../components/Text';
+import { PlayPause } from '../../components/audio/PlayPause';
 import { centered, row } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { neighbour, SKIP_SEC } from '../../utils/domain/playback';
-import { useService, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
-import { createPlayer } from '../../utils/services/player';
+import { IconButton } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { usePlayer } from '../../utils/audio/hooks/player';
+import { neighbour, SKIP_SEC } from '../../utils/audio/rules/playback';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useStringsOf } from '../../utils/core/hooks/services';
 
 /**
  * Time runs leftwards, so "previous" and "next" wear each other's icons.
- * @param {{ playback: import('../../utils/services/nowPlaying').Playback }} props
+ * @param {{ playback: import('../../utils/audio/nowPlaying').Playback }} props
  */
 export function Transport({ playback }) {
   const t = useStringsOf(playerStrings);
-  const player = useService(createPlayer);
+  const player = usePlayer();
   return (
     <View style={styles.transport}>
       <IconButton repeats icon="skip-next" label={t.previous} onPress={player.previous} />
@@ -36,7 +36,7 @@ export function Transport({ playback }) {
 
 /** @param {{ seconds: number, label: string }} props */
 function Skip({ seconds, label }) {
-  const player = useService(createPlayer);
+  const player = usePlayer();
   return (
     <Touchable repeats aria-label={label} onPress={() => player.skip(seconds)} style={centered}>
       <View style={seconds > 0 && styles.mirrored}>

@@ -1,14 +1,15 @@
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { Heading, Text } from '../../components/Text';
 import { space, themedStyles } from '../../components/theme';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useService, useServices, useStore, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { privacyStrings } from '../../utils/i18n/privacy';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { Heading, Text } from '../../components/ui/Text';
+import { useAds } from '../../utils/ads/hooks';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { hasAds } from '../../utils/platform/ads';
 import { config } from '../../utils/platform/config';
-import { createAds } from '../../utils/services/ads';
+import { meStrings } from '../../utils/settings/strings/me';
+import { privacyStrings } from '../../utils/settings/strings/privacy';
 
 /** @param {string} url */
 const hostOf = (url) => new URL(url).host;
@@ -18,7 +19,7 @@ export function PrivacyScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(privacyStrings);
   return (
-    <Screen title={useStrings().me.privacyPage} onBack={navigation.goBack} scrolls>
+    <Screen title={useStringsOf(meStrings).me.privacyPage} onBack={navigation.goBack} scrolls>
       <Topic {...t.stays} />
       <Topic {...t.media} />
       {config.backendUrl ? <Topic {...t.backend(hostOf(config.backendUrl))} /> : null}
@@ -36,7 +37,7 @@ export function PrivacyScreen() {
 function ConsentButton() {
   const { reportAs } = useServices();
   const t = useStringsOf(privacyStrings);
-  const ads = useService(createAds);
+  const ads = useAds();
   const change = () => ads.changeConsent().catch(reportAs('change the consent', t.consentFailed));
   return useStore(ads.consent).canChange && <Button kind="outlined" label={t.changeConsent} onPress={change} />;
 }

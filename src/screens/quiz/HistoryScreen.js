@@ -1,20 +1,20 @@
-import { PagedRecords } from '../../components/PagedRecords';
-import { RecordRow } from '../../components/RecordRow';
-import { Screen } from '../../components/Screen';
-import { QUIZ, listAttempts } from '../../utils/data/quiz';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { useDateAndTime } from '../../utils/hooks/useDateAndTime';
-import { quizStrings } from '../../utils/i18n/quiz';
+import { QueryList } from '../../components/ui/QueryList';
+import { RecordRow } from '../../components/ui/RecordRow';
+import { Screen } from '../../components/ui/Screen';
+import { useDateAndTime } from '../../utils/calendar/hooks';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useAttempts } from '../../utils/quiz/hooks';
+import { quizStrings } from '../../utils/quiz/strings';
+import { quranStrings } from '../../utils/quran/strings';
 
 export function HistoryScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(quizStrings);
   return (
     <Screen title={t.history} onBack={navigation.goBack}>
-      <PagedRecords
-        topic={QUIZ}
-        read={listAttempts}
+      <QueryList
+        query={useAttempts()}
         empty={{ icon: 'history', title: t.noHistory, help: t.noHistoryHelp }}
         Row={AttemptRow}
         rowHeight={90}
@@ -23,10 +23,10 @@ export function HistoryScreen() {
   );
 }
 
-/** @param {{ item: Awaited<ReturnType<typeof listAttempts>>[number] }} props */
+/** @param {{ item: NonNullable<ReturnType<typeof useAttempts>['data']>[number] }} props */
 function AttemptRow({ item: attempt }) {
   const navigation = useAppNavigation();
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const dateAndTime = useDateAndTime();
   return (

@@ -1,24 +1,22 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { FilterBox } from '../../components/FilterBox';
-import { ListRow } from '../../components/ListRow';
-import { Message } from '../../components/Message';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { filterSurahs } from '../../utils/domain/surahFilter';
-import { useStrings, useStringsOf } from '../../utils/hooks/services';
-import { quizStrings } from '../../utils/i18n/quiz';
-
-const FIRST_ROWS = 14;
+import { FilterBox } from '../../components/ui/FilterBox';
+import { ListRow } from '../../components/ui/ListRow';
+import { Message } from '../../components/ui/Message';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { quizStrings } from '../../utils/quiz/strings';
+import { filterSurahs } from '../../utils/quran/rules/surahFilter';
+import { quranStrings } from '../../utils/quran/strings';
 
 /** @param {{ onChoose: (surah: number) => void, onClose: () => void }} props */
 export function SurahSheet({ onChoose, onClose }) {
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const { height } = useWindowDimensions();
   const [filter, setFilter] = useState('');
-  // The sheet opens on a screenful, and the other rows follow.
-  const surahs = filterSurahs(filter).slice(0, useDeferredValue(Infinity, FIRST_ROWS));
+  const surahs = filterSurahs(filter);
   /** @param {number} surah */
   function choose(surah) {
     onChoose(surah);

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { FilterBox } from '../../components/FilterBox';
-import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
 import { column, space } from '../../components/theme';
-import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
-import { useStrings } from '../../utils/hooks/services';
-import { useReadAhead } from '../../utils/hooks/useReadAhead';
+import { Button, IconButton } from '../../components/ui/Button';
+import { FilterBox } from '../../components/ui/FilterBox';
+import { Screen } from '../../components/ui/Screen';
+import { Segments } from '../../components/ui/Segments';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
+import { useOpenReader } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 import { GoToSheet } from './GoToSheet';
 import { JuzList, SurahList } from './lists';
 
@@ -17,13 +18,12 @@ const LARGE_TEXT = 1.2;
 export function IndexScreen() {
   const navigation = useAppNavigation();
   const openReader = useOpenReader();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const [list, setList] = useState(/** @type {'surahs' | 'juzs'} */ ('surahs'));
   const [filter, setFilter] = useState('');
   const [isGoToOpen, setGoToOpen] = useState(false);
   const isCrowded = useFontScale() > LARGE_TEXT;
   const goTo = { label: t.goTo.short, onPress: () => setGoToOpen(true) };
-  useReadAhead();
   return (
     <Screen
       title={t.index.title}

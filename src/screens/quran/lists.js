@@ -1,33 +1,29 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { List } from '../../components/List';
-import { ListRow } from '../../components/ListRow';
-import { Message } from '../../components/Message';
-import { NumberStar } from '../../components/Star';
-import { LiveText, Text } from '../../components/Text';
 import { column, space } from '../../components/theme';
-import { JUZ_STARTS, pageOf } from '../../utils/domain/quran';
-import { filterSurahs } from '../../utils/domain/surahFilter';
-import { useOpenReader } from '../../utils/hooks/routes';
-import { useStrings } from '../../utils/hooks/services';
+import { List } from '../../components/ui/List';
+import { ListRow } from '../../components/ui/ListRow';
+import { Message } from '../../components/ui/Message';
+import { NumberStar } from '../../components/ui/Star';
+import { LiveText, Text } from '../../components/ui/Text';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
+import { useOpenReader } from '../../utils/quran/hooks';
+import { JUZ_STARTS, pageOf } from '../../utils/quran/rules/quran';
+import { filterSurahs } from '../../utils/quran/rules/surahFilter';
+import { quranStrings } from '../../utils/quran/strings';
 
 const LARGE_TEXT = 1.4;
 
 /** @param {{ filter: string }} props */
 export function SurahList({ filter }) {
-  const t = useStrings();
-  const entries = useMemo(
-    () =>
-      filterSurahs(filter).map((surah) => ({
-        id: `surah-${surah.number}`,
-        number: surah.number,
-        title: surah.name,
-        detail: t.surahFacts(surah),
-        start: { surah: surah.number, ayah: 1 },
-      })),
-    [filter, t],
-  );
+  const t = useStringsOf(quranStrings);
+  const entries = filterSurahs(filter).map((surah) => ({
+    id: `surah-${surah.number}`,
+    number: surah.number,
+    title: surah.name,
+    detail: t.surahFacts(surah),
+    start: { surah: surah.number, ayah: 1 },
+  }));
   if (entries.length === 0) return <Message icon="magnify" title={t.index.noMatch} help={t.index.noMatchHelp} />;
   return (
     <>
@@ -41,7 +37,7 @@ export function SurahList({ filter }) {
 }
 
 export function JuzList() {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const entries = JUZ_STARTS.map((start, index) => {
     const number = index + 1;
     return { id: `juz-${number}`, number, title: t.juz(number), detail: t.reference(start), start };
@@ -51,11 +47,11 @@ export function JuzList() {
 
 /**
  * @param {{
- *   item: { id: string, number: number, title: string, detail: string, start: import('../../utils/domain/quran').AyahRef },
+ *   item: { id: string, number: number, title: string, detail: string, start: import('../../utils/quran/rules/quran').AyahRef },
  * }} props
  */
 function IndexRow({ item: { id, number, start, title, detail } }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const openReader = useOpenReader();
   const page = t.page(pageOf(start));
   const isCrowded = useFontScale() > LARGE_TEXT;

@@ -1,32 +1,35 @@
 import { useRef, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { QuranText } from '../../components/QuranText';
+import { QuranText } from '../../components/quran/QuranText';
 import { RADIUS, space, themedStyles } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { isSajda } from '../../utils/domain/quran';
-import { useBookmarkAt } from '../../utils/hooks/bookmarks';
-import { usePlayback } from '../../utils/hooks/player';
-import { useStrings } from '../../utils/hooks/services';
-import { usePlainText } from '../../utils/hooks/usePlainText';
+import { Icon } from '../../components/ui/Icon';
+import { Touchable } from '../../components/ui/Touchable';
+import { usePlayback } from '../../utils/audio/hooks/player';
+import { useBookmarkAt } from '../../utils/bookmarks/hooks';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { skippedByTab } from '../../utils/platform/focus';
+import { usePlainText } from '../../utils/quran/hooks';
+import { isSajda } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
+import { useHiddenAyah } from './hiddenAyahs';
 import { SajdaMark } from './marks';
-import { useVeilOver } from './veil';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
-/** @param {{ at: AyahRef, text: string, size: number, reach: import('./useReach').Reach, onOpen: (ref: AyahRef) => void }} props */
-export function AyahRow({ at, text, size, reach, onOpen }) {
+/** @param {{ at: AyahRef, text: string, size: number, focus: import('./useAyahFocus').AyahFocus, onOpen: (ref: AyahRef) => void }} props */
+export function AyahRow({ at, text, size, focus, onOpen }) {
   const styles = useStyles();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const isMarked = useBookmarkAt(at) !== undefined;
   const isRecited = usePlayback((playback) => playback?.track.surah === at.surah && playback.ayah === at.ayah);
-  const veil = useVeilOver(at);
-  const isPassed = useSyncExternalStore(reach.top.subscribe, () => at.ayah < reach.top.get());
-  // The list asks for it.
+  const hiding = useHiddenAyah(at);
+  const isPassed = useSyncExternalStore(focus.top.subscribe, () => at.ayah < focus.top.get());
+  // The list loads it, once the page is drawn.
   const plainText = usePlainText(false);
   const states = [isMarked && t.bookmarks.marked, isRecited && t.reader.recited, isSajda(at) && t.reader.sajda];
-  const label = veil?.isHidden ? t.reader.hiddenAyah(at.ayah) : t.spokenAyah(at.ayah, plainText?.(at) ?? text, states);
+  const label = hiding?.isHidden
+    ? t.reader.hiddenAyah(at.ayah)
+    : t.spokenAyah(at.ayah, plainText?.(at) ?? text, states);
   const wasHeld = useRef(false);
   function hold() {
     wasHeld.current = true;
@@ -34,16 +37,16 @@ export function AyahRow({ at, text, size, reach, onOpen }) {
   }
   return (
     <Touchable
-      onPress={veil ? veil.toggle : () => onOpen(at)}
+      onPress={hiding ? hiding.toggle : () => onOpen(at)}
       onLongPress={hold}
       onTouchStart={() => (wasHeld.current = false)}
       // A browser would follow the lifted finger with a click on the sheet that has just opened.
       onTouchEnd={(event) => wasHeld.current && event.preventDefault()}
-      onFocus={(event) => reach.onFocus(at.ayah, event.target)}
+      onFocus={(event) => focus.onFocus(at.ayah, event.target)}
       // Tab enters the page at the ayah on top, and the title bar is never far behind it.
       {...(isPassed && skippedByTab)}
       aria-label={label}
-      accessibilityHint={veil ? t.reader.veiledHint : t.reader.ayahHint}
+      accessibilityHint={hiding ? t.reader.hiddenHint : t.reader.ayahHint}
       aria-current={isRecited || undefined}
       style={[styles.ayah, (isMarked || isRecited) && styles.marked]}
     >
@@ -53,7 +56,7 @@ export function AyahRow({ at, text, size, reach, onOpen }) {
         text={text}
         number={at.ayah}
         size={size}
-        isHidden={veil?.isHidden}
+        isHidden={hiding?.isHidden}
         center
       />
       {isSajda(at) && <SajdaMark />}

@@ -1,32 +1,35 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AyahExcerpt } from '../../components/AyahExcerpt';
-import { Button } from '../../components/Button';
-import { DiscardQuestion } from '../../components/DiscardQuestion';
-import { ErrorText } from '../../components/Field';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { AyahExcerpt } from '../../components/quran/AyahExcerpt';
 import { space } from '../../components/theme';
-import { cleanNote } from '../../utils/domain/note';
-import { useBookmarkAt, useRemoveBookmark } from '../../utils/hooks/bookmarks';
-import { readerParams, useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings } from '../../utils/hooks/services';
+import { Button } from '../../components/ui/Button';
+import { DiscardQuestion } from '../../components/ui/DiscardQuestion';
+import { ErrorText } from '../../components/ui/Field';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useBookmarkAt, useRemoveBookmark } from '../../utils/bookmarks/hooks';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { logged } from '../../utils/core/log';
+import { cleanNote } from '../../utils/core/rules/note';
 import { moveFocus } from '../../utils/platform/focus';
 import { copyText, shareText } from '../../utils/platform/sharing';
-import { logged } from '../../utils/services/log';
+import { readerParams, useSurahText } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
 import { AyahAudio } from './AyahAudio';
 import { NoteForm } from './NoteForm';
 import { RepeatForm } from './RepeatForm';
 
-/** @param {{ ayah: import('../../utils/domain/quran').AyahRef, isOverTafsir?: boolean, onClose: () => void }} props */
+/** @param {{ ayah: import('../../utils/quran/rules/quran').AyahRef, isOverTafsir?: boolean, onClose: () => void }} props */
 export function AyahSheet({ ayah, isOverTafsir, onClose }) {
   const navigation = useAppNavigation();
   const { bookmarks, notice, quran, explainFailedSave } = useServices();
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
+  const text = useSurahText(ayah.surah).ayahs?.[ayah.ayah - 1];
   const bookmark = useBookmarkAt(ayah);
   const removeBookmark = useRemoveBookmark();
   const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard'} */ ('actions'));
-  const [repeated, setRepeated] = useState(/** @type {import('../../utils/data/queues').Queued | null} */ (null));
+  const [repeated, setRepeated] = useState(/** @type {import('../../utils/audio/sql/queues').Queued | null} */ (null));
   const [draft, setDraft] = useState('');
   const [error, setError] = useState('');
   const savedNote = bookmark?.note ?? '';
@@ -41,13 +44,13 @@ export function AyahSheet({ ayah, isOverTafsir, onClose }) {
   /** @param {typeof shareText} send */
   async function quote(send) {
     const how = await send(t.quotation((await quran.load(ayah.surah, 'tanzil'))[ayah.ayah - 1], ayah));
-    if (how === 'copied') notice.set({ message: t.reader.copied });
+    if (how === 'copied') notice.set({ message: t.copied });
   }
   // Safari lets a page copy or share only straight after the tap, so the text is read ahead.
   useEffect(() => void quran.load(ayah.surah, 'tanzil').catch(logged('read the text to copy')), [quran, ayah.surah]);
 
-  const copy = () => closeAfter(quote(copyText), logged('send an ayah', t.reader.copyFailed));
-  const share = () => closeAfter(quote(shareText), logged('send an ayah', t.reader.copyFailed));
+  const copy = () => closeAfter(quote(copyText), logged('send an ayah', t.copyFailed));
+  const share = () => closeAfter(quote(shareText), logged('send an ayah', t.copyFailed));
   const announceSaved = () => notice.set({ message: t.bookmarks.saved });
   const save = () => closeAfter(bookmarks.save(ayah, draft).then(announceSaved), explainFailedSave);
   function openTafsir() {
@@ -68,15 +71,15 @@ export function AyahSheet({ ayah, isOverTafsir, onClose }) {
     <Sheet title={t.reference(ayah)} onClose={hasUnsavedNote ? () => setStep('discard') : onClose}>
       {isAtActions ? (
         <>
-          <AyahExcerpt at={ayah} size={22} />
+          <AyahExcerpt at={ayah} text={text} size={22} />
           {savedNote !== '' && <Text color="muted">{savedNote}</Text>}
           <Button icon="bookmark-outline" label={bookmark ? t.bookmarks.edit : t.bookmarks.add} onPress={writeNote} />
           <View style={styles.pair}>
             {!isOverTafsir && (
               <Button grow kind="outlined" icon="book-open-outline" label={t.reader.tafsir} onPress={openTafsir} />
             )}
-            <Button grow kind="outlined" icon="content-copy" label={t.reader.copy} onPress={copy} />
-            <Button grow kind="outlined" icon="share-variant-outline" label={t.reader.share} onPress={share} />
+            <Button grow kind="outlined" icon="content-copy" label={t.copy} onPress={copy} />
+            <Button grow kind="outlined" icon="share-variant-outline" label={t.share} onPress={share} />
           </View>
           {bookmark && (
             <Button

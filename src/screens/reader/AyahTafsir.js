@@ -1,30 +1,26 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { row } from '../../components/theme';
-import { readTafsir } from '../../utils/data/queues';
-import { useContentQuery } from '../../utils/hooks/queries';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
+import { Button, IconButton } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useAudioTafsir } from '../../utils/audio/hooks/ayah';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useStringsOf } from '../../utils/core/hooks/services';
 
 /**
  * Plays the chosen audio tafsir of an ayah, and changes that choice.
  * @param {{
- *   ayah: import('../../utils/domain/quran').AyahRef, chosenId: string | null | undefined,
- *   onChoose: (id: string) => void, onPlay: (queued: import('../../utils/data/queues').Queued) => void,
+ *   ayah: import('../../utils/quran/rules/quran').AyahRef, chosenId: string | null | undefined,
+ *   onChoose: (id: string) => void, onPlay: (queued: import('../../utils/audio/sql/queues').Queued) => void,
  * }} props `chosenId` is undefined while it loads.
  */
 export function AyahTafsir({ ayah, chosenId, onChoose, onPlay }) {
-  const { content } = useServices();
   const t = useStringsOf(playerStrings).tafsir;
   const [isChoosing, setChoosing] = useState(false);
-  const found = useContentQuery(`${chosenId} ${ayah.surah}:${ayah.ayah}`, async () =>
-    chosenId === undefined ? null : content.read('catalog', (db) => readTafsir(db, ayah, chosenId)),
-  ).value;
+  const found = useAudioTafsir(ayah, chosenId);
   const { works = [], chosen, queued } = found ?? {};
   if (found && !chosen) return null;
 

@@ -1,18 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { space } from '../../components/theme';
-import { COMFORTABLE, distanceToLine, isInSight, isLong } from '../../utils/domain/following';
-import { openingRowIndex } from '../../utils/domain/readerRows';
-import { useAyahShare, usePlayback } from '../../utils/hooks/player';
-import { useServices, useStringsOf } from '../../utils/hooks/services';
-import { playerStrings } from '../../utils/i18n/player';
+import { Button } from '../../components/ui/Button';
+import { useAyahShare, usePlayback } from '../../utils/audio/hooks/player';
+import { playerStrings } from '../../utils/audio/strings/player';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { watchForeground } from '../../utils/platform/system';
+import { COMFORTABLE, distanceToLine, isInSight, isLong } from '../../utils/quran/rules/following';
+import { openingRowIndex } from '../../utils/quran/rules/readerRows';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
-// The page is the reader's for this long after they move it.
+// Following waits this long after the user scrolls.
 const HANDS_OFF_MS = 1500;
 const SCROLL_SETTLES_MS = 300;
 
@@ -20,9 +20,9 @@ const SCROLL_SETTLES_MS = 300;
  * Keeps the recited ayah, or the recited part of a long one, in view for as long as the reader does. Once they scroll it off the page,
  * the page stays put and a button leads back.
  * @param {{
- *   surah: number, rows: import('../../utils/domain/readerRows').ReaderRow[],
+ *   surah: number, rows: import('../../utils/quran/rules/readerRows').ReaderRow[],
  *   list: import('react').RefObject<import('@legendapp/list/react-native').LegendListRef | null>,
- *   scrolls: import('../../utils/services/store').Readable<unknown>, onJump: (ref: AyahRef) => void,
+ *   scrolls: import('../../utils/core/store').Readable<unknown>, onJump: (ref: AyahRef) => void,
  *   keepFocus: () => void,
  * }} props
  */
@@ -90,7 +90,7 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus
     const { top, bottom } = place;
     if (top >= 0 && bottom <= COMFORTABLE) return;
     if (!(isLong(place) && top < 0 && bottom > 0)) {
-      // A glide across unmeasured rows would land on an estimate.
+      // An animated scroll across unmeasured rows would land on an estimate.
       const animated = Math.abs(top) < 2;
       await scrollOwn(top, () => list.current?.scrollToIndex({ index: openingRowIndex(rows, ayah), animated }));
       // The reader may have taken over meanwhile.
@@ -112,7 +112,7 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus
     }
   });
   const onScroll = useEffectEvent(() => {
-    // The page's own scrolls go towards the ayah, so one that goes a page further from it is the reader's.
+    // The page's own scrolls go towards the ayah, so one that goes a page further from it is the user's.
     const isLeaving = Math.abs(placeOf(ayah).top) > memory.current.ownDistance + 1;
     if (!isWatched || (isOwnScroll() && !isLeaving)) return;
     Object.assign(memory.current, { ownScrollsUntil: 0, movedAt: now().getTime(), isLineOwed: false });
@@ -121,7 +121,7 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus
 
   useEffect(() => watchForeground(setInFront), []);
   useEffect(() => scrolls.subscribe(() => onScroll()), [scrolls]);
-  // Unwatched, the page and with it the reading place stay put, and catch up on return.
+  // While the Reader is covered or in the background it does not scroll, so the reading place stays.
   useEffect(() => {
     if (isWatched) follow();
   }, [recitedSurah, ayah, isWatched]);

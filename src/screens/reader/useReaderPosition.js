@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { isSameAyah } from '../../utils/domain/quran';
-import { readerParams, useAppNavigation } from '../../utils/hooks/routes';
-import { useServices } from '../../utils/hooks/services';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useServices } from '../../utils/core/hooks/services';
 import { watchForeground } from '../../utils/platform/system';
+import { readerParams } from '../../utils/quran/hooks';
+import { isSameAyah } from '../../utils/quran/rules/quran';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
 const SETTLE_MS = 250;
 
@@ -19,14 +20,9 @@ export function useReaderPosition(address, isVisit) {
   const { savePlace, place } = useServices();
   // `jumps` counts the moves that scrolling did not make.
   const [{ top, jumps }, setPosition] = useState({ top: address, jumps: 0 });
-  const onJump = useCallback(
-    (/** @type {AyahRef} */ ref) => setPosition((last) => ({ top: ref, jumps: last.jumps + 1 })),
-    [],
-  );
-  const onScrollTo = useCallback(
-    (/** @type {AyahRef} */ ref) => setPosition((last) => (isSameAyah(last.top, ref) ? last : { ...last, top: ref })),
-    [],
-  );
+  const onJump = (/** @type {AyahRef} */ ref) => setPosition((last) => ({ top: ref, jumps: last.jumps + 1 }));
+  const onScrollTo = (/** @type {AyahRef} */ ref) =>
+    setPosition((last) => (isSameAyah(last.top, ref) ? last : { ...last, top: ref }));
 
   // An address that this hook did not write is a link opened over the Reader.
   const [knownAddress, setKnownAddress] = useState(address);

@@ -1,20 +1,22 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { FilterBox } from '../../components/FilterBox';
-import { Screen } from '../../components/Screen';
 import { column, row, space } from '../../components/theme';
-import { isSearchable, parseQuery } from '../../utils/domain/search/query';
-import { useAppNavigation, useOpenReader } from '../../utils/hooks/routes';
-import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { searchStrings } from '../../utils/i18n/search';
+import { IconButton } from '../../components/ui/Button';
+import { FilterBox } from '../../components/ui/FilterBox';
+import { Screen } from '../../components/ui/Screen';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
-import { createSearch } from '../../utils/services/search';
+import { useOpenReader } from '../../utils/quran/hooks';
+import { quranStrings } from '../../utils/quran/strings';
+import { useOnlineSearch } from '../../utils/search/hooks/useOnlineSearch';
+import { useSearch } from '../../utils/search/hooks/useOutcome';
+import { isSearchable, parseQuery } from '../../utils/search/rules/query';
+import { searchStrings } from '../../utils/search/strings/search';
 import { Advice } from './Advice';
 import { OnlineNote } from './OnlineNote';
 import { Results } from './Results';
 import { useLinkedText } from './useLinkedText';
-import { useOnlineSearch } from './useOnlineSearch';
 
 /** @param {{ route: { params?: { q?: string } } }} props */
 export function SearchScreen({ route }) {
@@ -22,13 +24,12 @@ export function SearchScreen({ route }) {
   const openReader = useOpenReader();
   const { back } = useStrings();
   const t = useStringsOf(searchStrings);
-  const search = useService(createSearch);
+  const search = useSearch();
   useEffect(() => void search.prepare(), [search]);
 
-  const { text, setText } = useLinkedText(String(route.params?.q ?? ''));
+  const { text, asked, setText } = useLinkedText(String(route.params?.q ?? ''));
   const [startsEmpty] = useState(text === '');
-  const asked = text.trim();
-  const query = useMemo(() => parseQuery(asked), [asked]);
+  const query = parseQuery(asked);
   const online = useOnlineSearch(query);
   const submit = () => (query.kind === 'reference' ? openReader(query.ref, { visit: true }) : online.ask());
 
@@ -56,9 +57,9 @@ export function SearchScreen({ route }) {
   );
 }
 
-/** @param {{ query: Exclude<import('../../utils/domain/search/query').Query, import('../../utils/data/search').Searchable> }} props */
+/** @param {{ query: Exclude<import('../../utils/search/rules/query').Query, import('../../utils/search/sql/sources').Searchable> }} props */
 function Unsearchable({ query }) {
-  const shared = useStrings();
+  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(searchStrings);
   const [title, help] =
     query.kind === 'noSuchAyah'

@@ -1,27 +1,27 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
-import { FontSizeButton } from '../../components/FontSizeButton';
-import { Loaded } from '../../components/Loaded';
-import { NotFound } from '../../components/NotFound';
-import { Screen } from '../../components/Screen';
-import { readTafsir } from '../../utils/data/library';
-import { joinMarked } from '../../utils/domain/markedText';
-import { parseAyahRef } from '../../utils/domain/quran';
-import { useContentQuery } from '../../utils/hooks/queries';
-import { readerParams, useAppNavigation } from '../../utils/hooks/routes';
-import { useServices, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { libraryStrings } from '../../utils/i18n/library';
+import { FontSizeButton } from '../../components/settings/FontSizeButton';
+import { Loaded } from '../../components/ui/Loaded';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useTafsir } from '../../utils/library/hooks/texts';
+import { joinMarked } from '../../utils/library/rules/markedText';
+import { libraryStrings } from '../../utils/library/strings';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { readerParams } from '../../utils/quran/hooks';
+import { parseAyahRef } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
 import { PageBar } from '../library/PageBar';
-import { useShownPage } from '../library/useShownPage';
 import { AyahSheet } from '../reader/AyahSheet';
 import { TafsirText } from './TafsirText';
 
-/** @typedef {import('../../utils/domain/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
-/** @param {{ route: { params: import('../../utils/hooks/routes').Routes['Tafsir'] } }} props */
+/** @param {{ route: { params: import('../../navigation/routes').Routes['Tafsir'] } }} props */
 export function TafsirScreen({ route: { params } }) {
-  const t = useStrings();
+  const t = useStringsOf(quranStrings);
   const parsed = parseAyahRef(params.surah, params.ayah);
   if (!parsed.problem) return <Tafsir address={parsed.ref} />;
   const help = parsed.problem === 'ayah' ? t.noSuchAyah(parsed.surah) : t.noSuchSurah;
@@ -30,7 +30,7 @@ export function TafsirScreen({ route: { params } }) {
 
 /**
  * A whole passage as one item, under the id of the ayah that was asked for.
- * @type {(passage: import('../../utils/data/library').Passage, at: AyahRef, title: string) => import('../../utils/data/library').Item}
+ * @type {(passage: import('../../utils/library/sql/texts').Passage, at: AyahRef, title: string) => import('../../utils/library/sql/texts').Item}
  */
 function asItem({ span, items }, at, title) {
   const distinct = items.filter(({ body }, index) => body !== items[index - 1]?.body);
@@ -42,25 +42,26 @@ function asItem({ span, items }, at, title) {
   return { ...items[at.ayah - span.first], title, body: text, marks: { body: marks }, remark };
 }
 
+/**
+ * @param {NonNullable<ReturnType<typeof useTafsir>['data']>} found
+ * @param {(span: import('../../utils/library/rules/markedText').Span) => string} titleOf
+ */
+function pageOf({ at, passage, ayahs }, titleOf) {
+  const span = passage?.span ?? { surah: at.surah, first: at.ayah, last: at.ayah };
+  const item = passage && asItem(passage, at, titleOf(span));
+  return { at, span, ayahs, item, previous: passage?.previous, next: passage?.next };
+}
+
 /** @param {{ address: AyahRef }} props */
 function Tafsir({ address }) {
   const navigation = useAppNavigation();
-  const { content, quran } = useServices();
-  const { surahTitle } = useStrings();
+  const { surahTitle } = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings);
   const [openAyah, setOpenAyah] = useState(/** @type {AyahRef | null} */ (null));
   useFocusEffect(keepScreenAwake);
 
-  const query = useContentQuery(JSON.stringify(address), async () => {
-    const [passage, ayahs] = await Promise.all([
-      content.read('library', (db) => readTafsir(db, address)),
-      quran.load(address.surah),
-    ]);
-    const span = passage?.span ?? { surah: address.surah, first: address.ayah, last: address.ayah };
-    const item = passage && asItem(passage, address, t.tafsir.span(span));
-    return { at: address, span, ayahs, item, previous: passage?.previous, next: passage?.next };
-  });
-  const page = useShownPage(query);
+  const query = useTafsir(address);
+  const page = query.data && pageOf(query.data, t.tafsir.span);
   /** @param {AyahRef | null} [other] */
   const turnTo = (other) => (other ? () => navigation.setParams(readerParams(other)) : undefined);
 
@@ -81,7 +82,7 @@ function Tafsir({ address }) {
         )
       }
     >
-      <Loaded query={{ ...query, value: page }}>
+      <Loaded query={{ ...query, data: page }}>
         {({ at, span, ayahs, item }) => (
           <TafsirText key={JSON.stringify(span)} {...{ at, span, ayahs, item }} onOpenAyah={setOpenAyah} />
         )}

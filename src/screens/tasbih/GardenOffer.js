@@ -1,13 +1,10 @@
-import { useMemo } from 'react';
-import { Button } from '../../components/Button';
-import { findEntry, listActs, PARADISE } from '../../utils/data/paradise';
-import { actOfPhrase, entryOfSession } from '../../utils/domain/paradise';
-import { useContent, useUserData } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useService, useStringsOf } from '../../utils/hooks/services';
-import { tasbihStrings } from '../../utils/i18n/tasbih';
-import { createTasbih } from '../../utils/services/tasbih';
-import { useSession } from './useSession';
+import { Button } from '../../components/ui/Button';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { useActs, useGardenEntry } from '../../utils/garden/hooks';
+import { actOfPhrase, entryOfSession } from '../../utils/garden/rules';
+import { useSession, useTasbih } from '../../utils/tasbih/hooks';
+import { tasbihStrings } from '../../utils/tasbih/strings';
 
 /**
  * Offers to log a complete session in the garden, if its phrase is one of the acts.
@@ -16,11 +13,11 @@ import { useSession } from './useSession';
 export function GardenOffer({ phrase }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
-  const { current, sendToGarden } = useService(createTasbih);
+  const { current, sendToGarden } = useTasbih();
   const id = useSession((session) => session.id) ?? '';
-  const acts = useContent('catalog', listActs).value;
-  const sent = useUserData(PARADISE, findEntry, id).value;
-  const match = useMemo(() => acts && actOfPhrase(acts, phrase), [acts, phrase]);
+  const acts = useActs().data;
+  const sent = useGardenEntry(id);
+  const match = acts && actOfPhrase(acts, phrase);
   // Not the count itself, so that a tap does not draw this again.
   const isAllSent = useSession(({ count }) => count * (match?.unitsPerSaying ?? 0) <= (sent?.units ?? 0));
 

@@ -1,16 +1,15 @@
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { listRecentPhrases, TASBIH } from '../../utils/data/tasbih';
-import { cleanLine, typedLength, wordsKey } from '../../utils/domain/note';
-import { MAX_PHRASE_LENGTH } from '../../utils/domain/tasbih';
-import { useUserData } from '../../utils/hooks/queries';
-import { useStringsOf } from '../../utils/hooks/services';
-import { PHRASES, tasbihStrings } from '../../utils/i18n/tasbih';
+import { Button } from '../../components/ui/Button';
+import { Field } from '../../components/ui/Field';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Sheet } from '../../components/ui/Sheet';
+import { Text } from '../../components/ui/Text';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { cleanLine, typedLength, wordsKey } from '../../utils/core/rules/note';
+import { useRecentPhrases } from '../../utils/tasbih/hooks';
+import { MAX_PHRASE_LENGTH } from '../../utils/tasbih/rules/session';
+import { PHRASES, tasbihStrings } from '../../utils/tasbih/strings';
 
 const OWN_PHRASES_SHOWN = 5;
 
@@ -22,7 +21,7 @@ const OWN_PHRASES_SHOWN = 5;
  */
 export function PhraseSheet({ phrase, warning, draft, onDraft, onChoose, onClose }) {
   const t = useStringsOf(tasbihStrings);
-  const recent = useUserData(TASBIH, listRecentPhrases).value ?? [];
+  const recent = useRecentPhrases() ?? [];
   const own = recent.map((row) => row.phrase).filter((used) => !PHRASES.includes(used));
   const typed = cleanLine(draft);
   const length = typedLength(typed);

@@ -1,16 +1,15 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { ProgressRing } from '../../components/ProgressRing';
-import { LiveText, Text } from '../../components/Text';
 import { centered, RADIUS, space, themedStyles, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
-import { useService, useStrings, useStringsOf } from '../../utils/hooks/services';
-import { tasbihStrings } from '../../utils/i18n/tasbih';
+import { ProgressRing } from '../../components/ui/ProgressRing';
+import { LiveText, Text } from '../../components/ui/Text';
+import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { takeTap } from '../../utils/core/taps';
 import { useFontScale } from '../../utils/platform/access';
 import { Path } from '../../utils/platform/shapes';
-import { takeTap } from '../../utils/services/taps';
-import { createTasbih } from '../../utils/services/tasbih';
-import { useSession } from './useSession';
+import { useSession, useTasbih } from '../../utils/tasbih/hooks';
+import { tasbihStrings } from '../../utils/tasbih/strings';
 
 /** @typedef {{ target: number, isDone: boolean }} Props */
 
@@ -24,7 +23,7 @@ const INNER_STAR = starPath(50, 50, 40.5);
 export function TapArea({ target, isDone }) {
   const styles = useStyles();
   const t = useStringsOf(tasbihStrings);
-  const { tap } = useService(createTasbih);
+  const { tap } = useTasbih();
   return (
     <Pressable
       testID="tasbih-tap"

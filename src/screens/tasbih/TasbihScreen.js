@@ -1,36 +1,30 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Icon } from '../../components/Icon';
-import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { centered, column, row, space } from '../../components/theme';
-import { Touchable } from '../../components/Touchable';
-import { isComplete } from '../../utils/domain/tasbih';
-import { useQuery } from '../../utils/hooks/queries';
-import { useAppNavigation } from '../../utils/hooks/routes';
-import { useService, useServices, useStringsOf } from '../../utils/hooks/services';
-import { useFootInset } from '../../utils/hooks/useFootInset';
-import { tasbihStrings } from '../../utils/i18n/tasbih';
+import { Button, IconButton } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { Icon } from '../../components/ui/Icon';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useFootInset } from '../../utils/audio/hooks/useFootInset';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
-import { logged } from '../../utils/services/log';
-import { createTasbih } from '../../utils/services/tasbih';
-import { EVERYTHING } from '../../utils/services/userData';
+import { useCounterReady, useSession, useTasbih } from '../../utils/tasbih/hooks';
+import { isComplete } from '../../utils/tasbih/rules/session';
+import { tasbihStrings } from '../../utils/tasbih/strings';
 import { GardenOffer } from './GardenOffer';
 import { PhraseSheet } from './PhraseSheet';
 import { TapArea } from './TapArea';
 import { TargetSheet } from './TargetSheet';
-import { useSession } from './useSession';
 
 export function TasbihScreen() {
   const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
-  const { user } = useServices();
-  const loading = useQuery('tasbih', useService(createTasbih).load, (reload) => user.watch(EVERYTHING, reload));
-  const isReady = useSession(Boolean);
+  const ready = useCounterReady();
   useFocusEffect(keepScreenAwake);
   return (
     <Screen
@@ -38,17 +32,14 @@ export function TasbihScreen() {
       onBack={navigation.goBack}
       actions={<IconButton icon="history" label={t.history} onPress={() => navigation.navigate('TasbihHistory')} />}
     >
-      <Loaded query={{ ...loading, value: isReady || undefined }}>{() => <Counter />}</Loaded>
+      <Loaded query={ready}>{() => <Counter />}</Loaded>
     </Screen>
   );
 }
 
-/** @param {import('../../utils/services').Services} services */
-TasbihScreen.readAhead = ({ get }) => get(createTasbih).load().catch(logged('read the tasbih ahead'));
-
-const Counter = memo(function Counter() {
+function Counter() {
   const t = useStringsOf(tasbihStrings);
-  const tasbih = useService(createTasbih);
+  const tasbih = useTasbih();
   const bottom = useFootInset();
   const [sheet, setSheet] = useState(/** @type {'phrase' | 'target' | 'reset' | null} */ (null));
   const [draft, setDraft] = useState('');
@@ -56,8 +47,6 @@ const Counter = memo(function Counter() {
   const target = useSession((session) => session.target) ?? 0;
   const isDone = useSession(isComplete) ?? false;
   const isBegun = useSession((session) => session.count > 0);
-  // The offer opens the catalog, which must not hold up the count.
-  const isOffering = useDeferredValue(isDone, false) && isDone;
   const close = () => setSheet(null);
   // Both at once, so that the focus can leave the disabled button as the sheet goes.
   function reset() {
@@ -86,7 +75,7 @@ const Counter = memo(function Counter() {
         <Icon name="chevron-down" color="gold" />
       </Touchable>
       <TapArea target={target} isDone={isDone} />
-      <View style={styles.offer}>{isOffering && <GardenOffer phrase={phrase} />}</View>
+      <View style={styles.offer}>{isDone && <GardenOffer phrase={phrase} />}</View>
       <View style={styles.controls}>
         <IconButton repeats icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />
         <View style={styles.target}>
@@ -107,7 +96,7 @@ const Counter = memo(function Counter() {
       )}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   counter: { ...column, flexGrow: 1, paddingHorizontal: space.lg },

@@ -1,0 +1,20 @@
+import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
+import { FONT_SIZES } from '../../utils/settings/rules/settings';
+import { meStrings } from '../../utils/settings/strings/me';
+import { Stepper } from '../ui/Stepper';
+
+export function FontSizeStepper() {
+  const { changeSettings } = useServices();
+  const t = useStringsOf(meStrings);
+  const size = useSetting('fontSize');
+  return (
+    <Stepper
+      value={size}
+      shown={t.number(size)}
+      range={FONT_SIZES}
+      lessLabel={t.me.smaller}
+      moreLabel={t.me.larger}
+      onChange={(fontSize) => changeSettings({ fontSize })}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { listProps } from '../../utils/platform/shell';
+import { column, space } from '../theme';
+
+/** The least that a title bar and its controls take from the window. */
+const BARS_HEIGHT = 120;
+
+/** @param {{ id: string }} item */
+const idOf = ({ id }) => id;
+
+/**
+ * A list that draws only the rows near the screen, in a readable column. `rowHeight` is an estimate. A row that scrolls
+ * away is given another item, so state that belongs to one item needs that item's key.
+ * @template {{ id: string }} Item
+ * @param {{
+ *   items: Item[], Row: import('react').ComponentType<{ item: Item }>, rowHeight: number, onEndReached?: () => void,
+ * }} props
+ */
+export function List({ items, Row, rowHeight, onEndReached }) {
+  const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <LegendList
+      {...listProps}
+      data={items}
+      keyExtractor={idOf}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <Row item={item} />
+        </View>
+      )}
+      recycleItems
+      showImmediately
+      estimatedItemSize={rowHeight}
+      estimatedListSize={{ width, height: height - BARS_HEIGHT }}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      style={styles.list}
+      contentContainerStyle={{ paddingBottom: bottom + space.lg }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 }, row: { ...column, paddingHorizontal: space.lg } });

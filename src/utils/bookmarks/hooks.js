@@ -1,0 +1,32 @@
+import { useSyncExternalStore } from 'react';
+import { useServices, useStore, useStringsOf } from '../core/hooks/services';
+import { useAyahTexts } from '../quran/hooks';
+import { quranStrings } from '../quran/strings';
+
+/** @param {import('../quran/rules/quran').AyahRef} ref */
+export function useBookmarkAt(ref) {
+  const { bookmarks } = useServices();
+  return useSyncExternalStore(bookmarks.subscribe, () => bookmarks.find(ref));
+}
+
+/** Returns a function that removes a bookmark and offers to undo that. It rejects on failure. */
+export function useRemoveBookmark() {
+  const { bookmarks, undo } = useServices();
+  const t = useStringsOf(quranStrings);
+  /** @param {import('./sql').Bookmark} bookmark */
+  return async (bookmark) => {
+    await bookmarks.remove(bookmark);
+    undo.offer({ message: t.bookmarks.removed, restore: () => bookmarks.restore(bookmark) });
+  };
+}
+
+/** @param {number} [most] The newest bookmarks, each with its ayah's text once that has been read. */
+export function useBookmarks(most) {
+  const { status, items } = useStore(useServices().bookmarks);
+  const shown = items.slice(0, most);
+  const texts = useAyahTexts(shown);
+  return {
+    status,
+    items: shown.map((bookmark) => ({ ...bookmark, text: texts?.[`${bookmark.surah}:${bookmark.ayah}`] })),
+  };
+}
