@@ -11,22 +11,52 @@
     <meta name="theme-color" content="#F8F2E4" />
     <title>رفيق المسلم</title>
     <script>
+      // Apart, and in old syntax, for a browser that cannot read the other scripts.
+      addEventListener('error', showFailure, true);
+      function showFailure(event) {
+        if (event.target === window || event.target.tagName === 'SCRIPT') document.documentElement.className = 'failed';
+      }
+    </script>
+    <script>
       // SQLite's files open in one tab only. The lock is taken here, while the app's code loads.
-      window.storageLock = new Promise((granted, failed) => {
-        const holdForever = () => new Promise(() => prepareFilePool().then(granted, failed));
-        navigator.locks.request('storage', holdForever).catch(failed);
+      // This gives the error if there is one, since nothing is there yet to catch it.
+      window.storageLock = new Promise((settle) => {
+        const holdForever = () => new Promise(() => prepareFilePool().then(settle, settle));
+        const request = async () => navigator.locks.request('storage', holdForever);
+        request().catch(refuse).catch(settle);
       });
 
+      // A browser says "never" in many ways: a missing API, a SecurityError, or an UnknownError in a private window.
+      function refuse(cause) {
+        if (cause.name === 'QuotaExceededError') throw cause;
+        throw Object.assign(new Error(`${cause.name}: ${cause.message}`), { name: 'NoStorageError' });
+      }
+
       async function prepareFilePool() {
-        const root = await navigator.storage.getDirectory();
+        const openRoot = async () => navigator.storage.getDirectory();
+        const root = await openRoot().catch(refuse);
         const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
-        // SQLite makes its six files once. A first visit cut short would leave it too few for good.
         let count = 0;
         for await (const _name of pool.keys()) count += 1;
+        // Where SQLite has made its files, the browser has already proved itself.
+        const error = count < 6 && (await inWorker(tryDirectAccess));
+        if (error) refuse(error);
+        // SQLite makes its six files once. A first visit cut short would leave it too few for good.
         for (; count > 0 && count < 6; count += 1) await pool.getFileHandle(crypto.randomUUID(), { create: true });
         // After a reload, the last page's SQLite can outlive its lock, and a start that meets it fails for good.
         if (sessionStorage.wasOpen) await inWorker(untilFilesAreFree);
         sessionStorage.wasOpen = true;
+      }
+
+      async function tryDirectAccess() {
+        const root = await navigator.storage.getDirectory();
+        const file = await root.getFileHandle(crypto.randomUUID(), { create: true });
+        try {
+          // Before Safari 16.4 these calls give promises, which SQLite cannot wait for.
+          if ((await file.createSyncAccessHandle()).close()) throw new TypeError('File access is asynchronous');
+        } finally {
+          await root.removeEntry(file.name);
+        }
       }
 
       async function untilFilesAreFree() {
@@ -40,18 +70,24 @@
         }
       }
 
-      function inWorker(task) {
-        const code = new Blob([`(${task})().finally(() => { postMessage('done'); close(); })`]);
-        return new Promise((done) => (new Worker(URL.createObjectURL(code)).onmessage = done));
+      // Gives the task's error, if it had one.
+      async function inWorker(task) {
+        const report = '.then(() => postMessage(null), ({ name, message }) => postMessage({ name, message }))';
+        const worker = new Worker(URL.createObjectURL(new Blob([`(${task})()${report}`])));
+        const { data } = await new Promise((onmessage, onerror) => Object.assign(worker, { onmessage, onerror }));
+        worker.terminate();
+        return data;
       }
     </script>
     <style>
       html {
         background: #f8f2e4;
+        color: #1d2721;
       }
       @media (prefers-color-scheme: dark) {
         html {
           background: #0f1211;
+          color: #ede6d4;
         }
       }
       html,
@@ -65,6 +101,18 @@
       #root {
         display: flex;
       }
+      #cannot-start {
+        display: none;
+        position: fixed;
+        top: 35%;
+        right: 24px;
+        left: 24px;
+        font: 1rem/1.7 sans-serif;
+        text-align: center;
+      }
+      .failed #cannot-start {
+        display: block;
+      }
       :focus-visible {
         outline: 2px solid #96762f;
         outline-offset: -2px;
@@ -77,6 +125,12 @@
   </head>
   <body>
     <noscript>يحتاج التطبيق إلى تفعيل JavaScript في المتصفح.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- The app takes its place as soon as it runs. -->
+      <p id="cannot-start" role="alert">
+        <strong>تعذّر تحميل التطبيق</strong><br />
+        تحقّق من اتصالك بالإنترنت ثم أعد تحميل الصفحة. إن تكرر ذلك فحدّث المتصفح، أو استخدم متصفحًا آخر.
+      </p>
+    </div>
   </body>
 </html>

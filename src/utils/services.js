@@ -23,7 +23,7 @@ import { createUserData } from './storage/userData';
  * @property {import('./platform/sqlite')['sqlite']} sqlite
  * @property {Pick<import('@react-native-async-storage/async-storage').AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem'>} storage
  * @property {() => Promise<unknown>} loadFonts
- * @property {(onBusy: () => void) => Promise<void>} claimStorage Resolves once no other copy of the app is using it.
+ * @property {typeof import('./platform/instance').claimStorage} claimStorage Resolves once this copy of the app may use it.
  * @property {() => void} protectStorage
  * @property {() => string} country
  * @property {() => Date} now
@@ -32,7 +32,7 @@ import { createUserData } from './storage/userData';
  */
 
 /** @typedef {{ message: string, action?: { label: string, run: () => void } }} Notice */
-/** @typedef {'starting' | 'otherTab' | 'failed' | 'ready'} LaunchStatus */
+/** @typedef {'starting' | import('./platform/instance').StorageProblem | 'failed' | 'ready'} LaunchStatus */
 /** @typedef {ReturnType<typeof createServices>} Services */
 
 /**
@@ -82,7 +82,7 @@ export function createServices(device, features) {
 
   /** @param {Promise<number | undefined>} [linkedSurah] */
   async function openStorage(linkedSurah) {
-    await device.claimStorage(() => settings.load().then(() => launch.set('otherTab')));
+    await device.claimStorage((problem) => settings.load().then(() => launch.set(problem)));
     // A head start for the Reader, which asks again and shows any failure. Home waits for no database.
     linkedSurah?.then((surah) => (surah ? quran.load(surah) : null)).catch(logged('read a linked surah'));
     await Promise.all([settings.load(), place.load()]);

@@ -1,8 +1,10 @@
+/** @typedef {'otherTab' | 'notSecure' | 'noStorage'} StorageProblem */
+
 /**
- * A phone runs one copy of the app.
- * @param {() => void} _onBusy
+ * A phone runs one copy of the app, and always has storage.
+ * @param {(problem: StorageProblem) => void} _onProblem
  */
-export async function claimStorage(_onBusy) {}
+export async function claimStorage(_onProblem) {}
 
 /**
  * Tries again what failed for want of storage or a bundled file.

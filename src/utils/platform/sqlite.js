@@ -7,7 +7,7 @@ const BUNDLED = {
   library: () => require('../../../content/library.db'),
 };
 
-// In a browser, two calls that overlap SQLite's start-up both try to lock its files, and fail.
+// In a browser, two opens that overlap pass their results through one variable, and can both get the same database.
 const inTurn = createQueue();
 
 export const sqlite = {
