@@ -63,7 +63,7 @@ export function createAttempts(services, { folder, show }, waits) {
         return { change: queued, waitMs: waits.unreachable, isHostUnreachable: true };
       }
       if (problem === 'space') return { change: queued, waitMs: waits.space };
-      if (problem !== 'blocked' && failures < MAX_RETRIES) {
+      if (problem !== 'blocked' && problem !== 'oldBrowser' && failures < MAX_RETRIES) {
         return { change: { ...queued, failures: failures + 1 }, waitMs: waits.retries[failures] };
       }
       mostKept.delete(file);

@@ -40,7 +40,7 @@ export function keepFocus(area) {
 
 /** @type {(page: HTMLElement, title: HTMLElement | null) => void} */
 export function enterPage(page, title) {
-  if (!navigator.userActivation.hasBeenActive) return;
+  if (!navigator.userActivation?.hasBeenActive) return;
   afterPaint(() => isFocusLost() && moveFocus(lastFocused.get(page) ?? title));
 }
 
@@ -55,5 +55,6 @@ const afterPaint = (task) => requestAnimationFrame(() => setTimeout(task));
 
 function isFocusLost() {
   const focused = document.activeElement;
-  return focused === document.body || !focused?.checkVisibility() || focused.matches(':disabled');
+  // Safari has `checkVisibility` from 17.4.
+  return !focused || focused === document.body || focused.checkVisibility?.() === false || focused.matches(':disabled');
 }

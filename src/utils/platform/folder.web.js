@@ -108,6 +108,8 @@ export function openFolder(folderName) {
       await (await navigator.storage.getDirectory()).removeEntry(folderName, { recursive: true }).catch(nullIfMissing);
     },
     async freeBytes() {
+      // Every transfer asks this first. Safari before 26 lets SQLite write files, but not a page.
+      if (!('createWritable' in FileSystemFileHandle.prototype)) throw new TransferError('oldBrowser');
       const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
       return quota - usage;
     },

@@ -18,6 +18,7 @@ const PROBLEMS = {
   notFound: 'server',
   server: 'server',
   blocked: 'server',
+  oldBrowser: 'oldBrowser',
 };
 
 /** Named by its hash, so that a partial file is never resumed with another's bytes. */

@@ -4,7 +4,7 @@ import { isLaterRelease } from '../rules.js';
 /** @typedef {{ name: PackedName, key: string, size: number, sha256: string, edition: string, release?: string }} PackFile */
 /** @typedef {{ version: number, databases: PackFile[] }} Pack */
 
-/** @typedef {'offline' | 'cellular' | 'connection' | 'server' | 'space' | 'damaged' | 'schema'} UpdateProblem */
+/** @typedef {'offline' | 'cellular' | 'connection' | 'server' | 'space' | 'damaged' | 'schema' | 'oldBrowser'} UpdateProblem */
 
 /** All that a pack may replace. The small one is first, so that a pack is refused before much is downloaded. */
 export const PACKED = /** @type {PackedName[]} */ (['catalog', 'library']);

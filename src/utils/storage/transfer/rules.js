@@ -1,4 +1,4 @@
-/** @typedef {'connection' | 'notFound' | 'server' | 'wrongFile' | 'blocked' | 'space' | 'unexpected'} TransferProblem */
+/** @typedef {'connection' | 'notFound' | 'server' | 'wrongFile' | 'blocked' | 'oldBrowser' | 'space' | 'unexpected'} TransferProblem */
 
 /**
  * The start of a server's reply.
