@@ -44,3 +44,8 @@ test('what a message quotes, addresses and Arabic never reach it', () => {
     }),
   );
 });
+
+test("Firefox's and Safari's stacks give their places, without the address", () => {
+  const stack = 'save@https://host.test/quran/2/255:12:34\nforEach@[native code]\npress@https://host.test/index.js:5:6';
+  expect(describeError(Object.assign(new Error('lost'), { stack }))).toBe('Error: lost < save 12:34 < press 5:6');
+});

@@ -10,6 +10,8 @@ const QUOTED_PROPERTY = /(property|reading) '(\w+)'/g;
 
 /** The function and its line, without the address, which names the screen's link in a browser. */
 const FRAME = /^\s*at ([\w$.<>]+) .*?(\d+:\d+)\)?$/gm;
+/** Firefox and Safari write `name@address`. */
+const AT_SIGN_FRAME = /^([\w$.<>]+)@.*?(\d+:\d+)$/gm;
 
 /**
  * An error's kind, its message up to any quotation and without addresses or Arabic, and where it was thrown.
@@ -21,7 +23,9 @@ export function describeError(error) {
     String(error).slice(0, MOST_MESSAGE_LENGTH).replace(QUOTED_PROPERTY, '$1 $2'),
   );
   const stack = error instanceof Error ? String(error.stack).replace(error.message, '') : '';
-  const frames = [...stack.matchAll(FRAME)].slice(0, MOST_FRAMES).map(([, name, line]) => `${name} ${line}`);
+  const frames = [...stack.matchAll(FRAME), ...stack.matchAll(AT_SIGN_FRAME)]
+    .slice(0, MOST_FRAMES)
+    .map(([, name, line]) => `${name} ${line}`);
   return [message.replace(/\s+/g, ' '), ...frames].join(' < ');
 }
 
