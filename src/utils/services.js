@@ -1,3 +1,5 @@
+import app from '../../app.json';
+import { linkedSurah } from '../navigation/linking';
 import { createBookmarks } from './bookmarks/service';
 import { createLog, logError, logged } from './core/log';
 import { createQueryClient, refresh } from './core/queryClient';
@@ -70,6 +72,14 @@ export function createServices(device, features) {
   );
   const place = createStoredValue(device.storage, 'readingPlace', restoreReadingPlace, reportFailedSave);
   const lastInterstitial = createStoredValue(device.storage, 'lastInterstitial', (time) => Number(time) || 0);
+  // Each release has its own shapes, so another's snapshot is dropped.
+  const { version } = app.expo;
+  const homeSnapshot = createStoredValue(
+    device.storage,
+    'homeSnapshot',
+    (/** @type {any} */ stored) =>
+      /** @type {import('./home/hooks').Snapshot} */ (stored?.version === version ? stored : { version }),
+  );
   const content = createContent(device.sqlite, () => notice.set({ message: DISK_FULL.open }));
   const queries = createQueryClient();
   content.watch((name) => refresh(queries, [name]));
@@ -85,7 +95,7 @@ export function createServices(device, features) {
     await device.claimStorage((problem) => settings.load().then(() => launch.set(problem)));
     // A head start for the Reader, which asks again and shows any failure. Home waits for no database.
     linkedSurah?.then((surah) => (surah ? quran.load(surah) : null)).catch(logged('read a linked surah'));
-    await Promise.all([settings.load(), place.load()]);
+    await Promise.all([settings.load(), place.load(), homeSnapshot.load()]);
     // A database that cannot be opened must not keep the user from the Qur'an.
     await importedSettings.settle().catch(logged('finish an import'));
   }
@@ -98,6 +108,7 @@ export function createServices(device, features) {
     undo,
     settings,
     place,
+    homeSnapshot,
     lastInterstitial,
     importedSettings,
     queries,
@@ -159,6 +170,7 @@ export function createServices(device, features) {
         user.clear(),
         place.clear(),
         settings.clear(),
+        homeSnapshot.clear(),
         lastInterstitial.clear(),
         importedSettings.clear(),
         log.clear(),

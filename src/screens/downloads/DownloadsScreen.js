@@ -6,6 +6,7 @@ import { List } from '../../components/ui/List';
 import { Loaded } from '../../components/ui/Loaded';
 import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
+import { useCollections } from '../../utils/audio/hooks/catalog';
 import { useWarmPlayer } from '../../utils/audio/hooks/player';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStore, useStringsOf } from '../../utils/core/hooks/services';
@@ -20,7 +21,7 @@ import { groupDownloads } from './groups';
 
 /**
  * @typedef {{ id: string } & ({ kind: 'setting' } | { kind: 'download', download: Group['downloads'][number] }
- *   | { kind: 'group', group: Group, isOpen: boolean, onToggle: () => void } | { kind: 'actions', group: Group })} Item
+ *   | { kind: 'group', group: Group, collectionTitle?: string, isOpen: boolean, onToggle: () => void } | { kind: 'actions', group: Group })} Item
  */
 
 // A longer group starts folded, so that a whole reciter is one row.
@@ -56,6 +57,8 @@ export function DownloadsScreen() {
 /** @param {{ groups: Group[] }} props */
 function Groups({ groups }) {
   useWarmPlayer();
+  // Their titles tell two recordings by one reciter apart.
+  const collections = useCollections(groups.map(({ id }) => id));
   const [chosen, setChosen] = useState(/** @type {Record<string, boolean>} */ ({}));
   /** @type {Item[]} */
   const items = [{ id: 'setting', kind: 'setting' }];
@@ -63,7 +66,8 @@ function Groups({ groups }) {
     const { id, downloads } = group;
     const isOpen = chosen[id] ?? downloads.length <= MOST_SHOWN_AT_FIRST;
     const onToggle = () => setChosen({ ...chosen, [id]: !isOpen });
-    items.push({ id: `group ${id}`, kind: 'group', group, isOpen, onToggle });
+    const collectionTitle = collections?.find((one) => one.id === id)?.title;
+    items.push({ id: `group ${id}`, kind: 'group', group, collectionTitle, isOpen, onToggle });
     if (!isOpen) continue;
     if (downloads.length > 1) items.push({ id: `actions ${id}`, kind: 'actions', group });
     for (const download of downloads) items.push({ id: `download ${download.id}`, kind: 'download', download });

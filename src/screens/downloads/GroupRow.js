@@ -7,7 +7,6 @@ import { Icon } from '../../components/ui/Icon';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { LiveText, Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { useCollectionTitle } from '../../utils/audio/hooks/catalog';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { useDownloads, useObstacle } from '../../utils/downloads/hooks';
 import { fractionOf, isPending, summarise } from '../../utils/downloads/rules';
@@ -15,13 +14,11 @@ import { downloadStrings } from '../../utils/downloads/strings';
 
 /** @typedef {import('./groups').Group} Group */
 
-/** @param {{ group: Group, isOpen: boolean, onToggle: () => void }} props */
-export function GroupRow({ group: { id, title, downloads }, isOpen, onToggle }) {
+/** @param {{ group: Group, collectionTitle?: string, isOpen: boolean, onToggle: () => void }} props */
+export function GroupRow({ group: { title, downloads }, collectionTitle, isOpen, onToggle }) {
   const styles = useStyles();
   const t = useStringsOf(downloadStrings);
   const obstacle = useObstacle();
-  // Tells two recordings by one reciter apart. The row does without it if the catalog has none.
-  const collectionTitle = useCollectionTitle(id);
   const summary = summarise(downloads);
   const waiting = downloads.find(
     ({ state, problem }) => state === 'queued' && (obstacle || problem === 'space' || problem === 'connection'),

@@ -4,31 +4,31 @@ import { Icon } from '../../components/ui/Icon';
 import { Star } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { useUnfinishedTrack } from '../../utils/audio/hooks/catalog';
 import { useLazyPlayer, useProgress, useTrackState } from '../../utils/audio/hooks/player';
 import { resumePoint } from '../../utils/audio/rules/playback';
 import { playerStrings } from '../../utils/audio/strings/player';
 import { useStringsOf } from '../../utils/core/hooks/services';
+import { useUnfinishedTrack } from '../../utils/home/hooks';
 
 /** @typedef {import('../../utils/audio/rules/playback').Progress} Progress */
 
 /** Someone who has left nothing unfinished sees nothing. */
 export function ContinueListening() {
   const unfinished = useUnfinishedTrack();
-  return unfinished && <Card {...unfinished} />;
+  return unfinished ? <Card {...unfinished} /> : null;
 }
 
 /** @param {NonNullable<ReturnType<typeof useUnfinishedTrack>>} props */
-function Card({ saved, track, queue }) {
+function Card({ saved, track, play }) {
   const styles = useStyles();
   const t = useStringsOf(playerStrings);
   const player = useLazyPlayer();
-  const state = useTrackState(saved.trackId);
+  const state = useTrackState(track.id);
   const isOn = state === 'loading' || state === 'playing';
   return (
     <Touchable
       testID="continue-listening"
-      onPress={() => (isOn ? player().pause() : player().play(track, { queue }))}
+      onPress={() => (isOn ? player().pause() : play(track))}
       accessibilityHint={isOn ? t.pause : t.play}
       style={styles.card}
     >

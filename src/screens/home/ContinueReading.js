@@ -6,9 +6,10 @@ import { NumberStar } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
+import { useTextAtPlace } from '../../utils/home/hooks';
 import { homeStrings } from '../../utils/home/strings';
 import { hasAds } from '../../utils/platform/ads';
-import { useOpenReader, useSurahText } from '../../utils/quran/hooks';
+import { useOpenReader } from '../../utils/quran/hooks';
 import { FIRST_AYAH } from '../../utils/quran/rules/quran';
 
 export function ContinueReading() {
@@ -17,7 +18,7 @@ export function ContinueReading() {
   const openReader = useOpenReader();
   const place = useStore(useServices().place);
   const at = place ?? FIRST_AYAH;
-  const text = useSurahText(at.surah).ayahs?.[at.ayah - 1];
+  const text = useTextAtPlace(place);
   return (
     <Touchable testID="continue-reading" onPress={() => openReader(at)} style={styles.card}>
       <View style={styles.heading}>

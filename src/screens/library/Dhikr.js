@@ -10,7 +10,7 @@ import { paragraphsOf } from '../../utils/library/rules/markedText';
 import { libraryStrings } from '../../utils/library/strings';
 import { Counter } from './Counter';
 import { ItemActions } from './ItemActions';
-import { ItemAudio } from './ItemAudio';
+import { PlayButton } from './PlayButton';
 
 /** @typedef {import('../../utils/library/sql/texts').Item} Item */
 /** @typedef {import('../../utils/library/rules/dhikrSteps').Step} Step */
@@ -103,7 +103,7 @@ function Notes({ item, name }) {
           </Text>
           <Icon name={isSourceShown ? 'chevron-up' : 'chevron-down'} size={20} />
         </Touchable>
-        <ItemAudio item={item} name={name} style={styles.audio} />
+        {item.track && <PlayButton track={item.track} name={name} style={styles.audio} />}
       </View>
       {isSourceShown && (
         <Prose small color="muted">

@@ -14,7 +14,7 @@ import { libraryStrings } from '../../utils/library/strings';
 import { openLink } from '../../utils/platform/system';
 import { Blocks } from './Blocks';
 import { blocksOfSteps, Grading } from './Dhikr';
-import { ItemAudio } from './ItemAudio';
+import { PlayButton } from './PlayButton';
 import { useOpenText } from './useOpenText';
 
 /** @typedef {import('../../utils/library/sql/texts').Page} Page */
@@ -62,7 +62,7 @@ function TextPage({ page, openAt, isReading, body }) {
       content: (
         <>
           <Title page={page} />
-          <ItemAudio item={item} style={styles.audio} />
+          {item.track && <PlayButton track={item.track} style={styles.audio} />}
           {item.lead ? (
             <>
               <View style={styles.question}>

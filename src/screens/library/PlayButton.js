@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { ErrorText } from '../../components/ui/Field';
 import { usePlayback, useLazyPlayer } from '../../utils/audio/hooks/player';
@@ -7,9 +9,10 @@ import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 
 /**
  * Plays and pauses the recording of a text.
- * @param {{ track: import('../../utils/audio/rules/track').Track, name?: string }} props `name` tells it from others.
+ * @param {{ track: import('../../utils/audio/rules/track').Track, name?: string, style: import('react-native').ViewStyle }} props
+ *   `name` tells it from others.
  */
-export function PlayButton({ track, name }) {
+export function PlayButton({ track, name, style }) {
   const t = useStringsOf(playerStrings);
   const { retry } = useStrings();
   const player = useLazyPlayer();
@@ -17,7 +20,7 @@ export function PlayButton({ track, name }) {
   const isOn = wantsSound(status);
   const label = isOn ? t.pause : hasFailed(status) ? retry : t.listen;
   return (
-    <>
+    <View style={[styles.frame, style]}>
       <Button
         kind="outlined"
         icon={isOn ? 'pause' : 'play'}
@@ -26,6 +29,8 @@ export function PlayButton({ track, name }) {
         onPress={() => (isOn ? player().pause() : player().play(track))}
       />
       {hasFailed(status) && <ErrorText>{t[status]}</ErrorText>}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { alignItems: 'flex-start', gap: space.xs } });

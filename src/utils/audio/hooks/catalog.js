@@ -1,17 +1,9 @@
-import { useContent, useData, useUserData } from '../../core/hooks/queries';
+import { useContent, useData } from '../../core/hooks/queries';
 import { useAppNavigation } from '../../core/hooks/routes';
 import { logged } from '../../core/log';
 import { FAVOURITES, listFavourites } from '../../favourites/sql';
-import {
-  listRecordings,
-  readCollection,
-  readCollectionTitle,
-  readSegment,
-  readSpeakers,
-  trackOfItem,
-} from '../sql/catalog';
-import { listRecentRecordings, PLAYER_PREFERENCES, POSITIONS, readLatestPosition } from '../sql/playback';
-import { readQueued } from '../sql/queues';
+import { listRecordings, readCollection, readCollections, readSegment, readSpeakers } from '../sql/catalog';
+import { listRecentRecordings, PLAYER_PREFERENCES } from '../sql/playback';
 
 export const RECITER = 'reciter';
 
@@ -21,8 +13,8 @@ export const useSegment = (segment) => useContent('segment', 'catalog', readSegm
 /** @param {string} id */
 export const useCollection = (id) => useContent('collection', 'catalog', readCollection, id);
 
-/** @param {string} id */
-export const useCollectionTitle = (id) => useContent('collection title', 'catalog', readCollectionTitle, id).data;
+/** @param {string[]} ids */
+export const useCollections = (ids) => useContent('collections', 'catalog', readCollections, [...ids].sort()).data;
 
 /** @param {string} id */
 export const useSpeaker = (id) =>
@@ -30,19 +22,6 @@ export const useSpeaker = (id) =>
 
 /** @param {number} surah */
 export const useRecordingsOf = (surah) => useContent('recordings', 'catalog', listRecordings, surah);
-
-/** @param {string} itemId */
-export const useTrackOfItem = (itemId) => useContent('track of item', 'catalog', trackOfItem, itemId).data;
-
-/** The last track left unfinished, with its queue. Someone who has never listened opens no catalog for it. */
-export function useUnfinishedTrack() {
-  const saved = useUserData('latest position', POSITIONS, readLatestPosition).data;
-  const trackId = saved?.trackId;
-  const queued = useData(['queued', trackId], ['catalog'], async ({ content }) =>
-    trackId ? content.read('catalog', (db) => readQueued(db, trackId)) : null,
-  ).data;
-  return saved && queued ? { saved, ...queued } : null;
-}
 
 /** Undefined while they load. Listening goes on without them if they cannot be read. */
 export const useOwnReciters = () =>

@@ -126,8 +126,9 @@ export const readCollectionOf = (db, trackId) =>
     recordingIdOf(trackId),
   ]);
 
-/** @type {(db: Database, id: string) => Promise<string | null>} */
-export const readCollectionTitle = async (db, id) => (await selectCollections(db, 'c.id = ?', [id]))[0]?.title ?? null;
+/** @type {(db: Database, ids: string[]) => Promise<Collection[]>} */
+export const readCollections = (db, ids) =>
+  selectCollections(db, 'c.id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
 
 /**
  * @param {Database} db
@@ -168,10 +169,19 @@ export const listTafsirsAt = (db, { surah, ayah }) =>
   );
 
 /**
- * The recording of a text item, such as a supplication or a fatwa.
- * @type {(db: Database, itemId: string) => Promise<Track | null>}
+ * The recordings of text items, such as supplications or fatwas, by the item's id.
+ * @type {(db: Database, itemIds: string[]) => Promise<Record<string, Track | undefined>>}
  */
-export const trackOfItem = async (db, itemId) => (await selectTracks(db, 't.item_id = ?', [itemId]))[0] ?? null;
+export async function readTracksOfItems(db, itemIds) {
+  /** @type {(Track & { itemId: string })[]} */
+  const tracks = await select(
+    db,
+    `${TRACK}, 'itemId', t.item_id`,
+    `track t JOIN ${COLLECTIONS} WHERE c.id = t.collection_id AND t.item_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(itemIds)],
+  );
+  return Object.fromEntries(tracks.map(({ itemId, ...track }) => [itemId, track]));
+}
 
 /**
  * Stored tracks, ranked.

@@ -13,6 +13,8 @@ import { DEFAULT_RECORDING_ID, groupBySpeaker } from '../rules/track';
 import * as catalog from './catalog';
 import { readQueued, readTafsir } from './queues';
 
+const trackOfItem = async (db, id) => (await catalog.readTracksOfItems(db, [id]))[id] ?? null;
+
 const file = new Database('content/catalog.db', { readonly: true });
 const db = { getAllAsync: async (sql, params) => file.prepare(sql).all(params) };
 afterAll(() => file.close());
@@ -133,9 +135,9 @@ referenceTest.each([
 });
 
 referenceTest("a supplication with another's address gets its chapter's recording", async () => {
-  expect((await catalog.trackOfItem(db, 'fortress:149')).url).toMatch(/Doors_051\.mp3$/);
+  expect((await trackOfItem(db, 'fortress:149')).url).toMatch(/Doors_051\.mp3$/);
   // That chapter has seven other items, so the text offers no play button.
-  expect(await catalog.trackOfItem(db, 'fortress:72')).toBeNull();
+  expect(await trackOfItem(db, 'fortress:72')).toBeNull();
   expect((await readQueued(db, 'supplication:fortress:72')).track.title).toContain('الباب كاملًا');
 });
 
@@ -143,7 +145,7 @@ referenceTest('every text with audio has a track at that address, which can be f
   const library = new Database('content/library.db', { readonly: true });
   const items = [file, library].flatMap((from) => from.prepare('SELECT * FROM item WHERE audio_url NOT NULL').all());
   library.close();
-  const tracks = await Promise.all(items.map(({ id }) => catalog.trackOfItem(db, id)));
+  const tracks = await Promise.all(items.map(({ id }) => trackOfItem(db, id)));
   expect(new Set(items.map(({ section }) => section))).toEqual(new Set(['dhikr', 'fortress', 'fatwa']));
   expect(tracks.map(({ url }) => url)).toEqual(items.map((item) => item.audio_url));
   expect(await catalog.readTracks(db, idsOf(tracks))).toEqual(tracks);

@@ -5,6 +5,7 @@ import { createAdhkar } from '../adhkarService';
 import { stillCounts } from '../rules/adhkarTime';
 import { stepsOf } from '../rules/dhikrSteps';
 import { readChapter } from '../sql/texts';
+import { withTracks } from './texts';
 
 export const useAdhkar = () => useService(createAdhkar);
 
@@ -23,6 +24,6 @@ export function useCounts() {
  */
 export const useChapter = (section, category) =>
   useData(['chapter', section, category], ['catalog'], async ({ content }) => {
-    const items = await content.read('catalog', (db) => readChapter(db, section, category));
+    const items = await withTracks(content, await content.read('catalog', (db) => readChapter(db, section, category)));
     return { items, steps: items.map(stepsOf) };
   });

@@ -1,12 +1,23 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { readTracksOfItems } from '../../audio/sql/catalog';
 import { useContent, useData } from '../../core/hooks/queries';
 import { useServices } from '../../core/hooks/services';
 import { logged } from '../../core/log';
+import { isWanted } from '../../storage/packs/rules';
 import { SECTIONS } from '../rules/library';
 import { listBookPlaces } from '../sql/bookPlaces';
 import { findHadith, readContents, readDeeperEntries, readPage, readTafsir } from '../sql/texts';
 
 /** @typedef {import('../rules/library').Section} Section */
+/** @typedef {import('../sql/texts').Item} Item */
+
+/** @type {(content: import('../../services').Services['content'], items: Item[]) => Promise<Item[]>} */
+export async function withTracks(content, items) {
+  const ids = items.map(({ id }) => id);
+  // A text can be read even if its recording cannot be found.
+  const tracks = await content.read('catalog', (db) => readTracksOfItems(db, ids)).catch(logged('find the recordings'));
+  return items.map((item) => ({ ...item, track: tracks?.[item.id] }));
+}
 
 /**
  * @param {Section} section
@@ -48,7 +59,10 @@ export const usePage = (section, id, isReading) =>
         // A text can be read even if the places cannot.
         isReading ? user.read(listBookPlaces).catch(logged('read the places', [])) : [],
       ]);
-      return page && { ...page, openAt: places.find((place) => place.id === id)?.position ?? 0 };
+      if (!page) return null;
+      const mayHaveTrack = page.item.hasAudio || SECTIONS[section].isRecited;
+      const [item] = mayHaveTrack ? await withTracks(content, [page.item]) : [page.item];
+      return { ...page, item, openAt: places.find((place) => place.id === id)?.position ?? 0 };
     },
     // The place moves as the page is read, so no copy is kept.
     { placeholderData: keepPreviousData, gcTime: 0 },

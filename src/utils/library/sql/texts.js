@@ -16,7 +16,8 @@ import { bookOf, keepTellingNotes } from '../rules/library.js';
 /**
  * @typedef {Summary & {
  *   lead: string | null, body: string, remark: string | null, source: string | null, link: string | null,
- *   repeat: number | null, hasAudio: number, marks: import('../rules/markedText.js').ItemMarks | null,
+ *   repeat: number | null, hasAudio: number, track?: import('../../audio/rules/track.js').Track,
+ *   marks: import('../rules/markedText.js').ItemMarks | null,
  *   steps: import('../rules/dhikrSteps.js').StoredStep[] | null, grading: string | null,
  * }} Item
  */
