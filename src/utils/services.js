@@ -1,5 +1,4 @@
 import app from '../../app.json';
-import { linkedSurah } from '../navigation/linking';
 import { createBookmarks } from './bookmarks/service';
 import { createLog, logError, logged } from './core/log';
 import { createQueryClient, refresh } from './core/queryClient';

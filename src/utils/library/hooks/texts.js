@@ -3,7 +3,6 @@ import { readTracksOfItems } from '../../audio/sql/catalog';
 import { useContent, useData } from '../../core/hooks/queries';
 import { useServices } from '../../core/hooks/services';
 import { logged } from '../../core/log';
-import { isWanted } from '../../storage/packs/rules';
 import { SECTIONS } from '../rules/library';
 import { listBookPlaces } from '../sql/bookPlaces';
 import { findHadith, readContents, readDeeperEntries, readPage, readTafsir } from '../sql/texts';
