@@ -28,8 +28,9 @@ const storedAudio = (page) =>
     .then((found) => found.map(([ending, bytes]) => [ending, Buffer.from(bytes ? bytes.split(',').map(Number) : [])]));
 
 async function expectOnlyStored(page, bytes) {
-  const stored = await storedAudio(page);
-  expect(stored.map(([ending, content]) => [ending, content.equals(bytes)])).toEqual([['.mp3', true]]);
+  // A cancelled row goes before its file does.
+  const compared = async () => (await storedAudio(page)).map(([ending, content]) => [ending, content.equals(bytes)]);
+  await expect(async () => expect(await compared()).toEqual([['.mp3', true]])).toPass({ timeout: 15_000 });
 }
 
 /** Leaves surah 1 waiting offline with 100,000 bytes stored, and the server mended. */

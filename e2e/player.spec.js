@@ -112,6 +112,17 @@ async function download(page, surah) {
   await expect(button(row, /^احذف/)).toBeVisible();
 }
 
+/** They are saved just after their recitation, and a reload in between would fetch them again. */
+const expectTimingsSaved = (page) =>
+  expect
+    .poll(() =>
+      page.evaluate(async () => {
+        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('downloads');
+        return (await Array.fromAsync(folder.keys())).some((name) => name.endsWith('.timings'));
+      }),
+    )
+    .toBe(true);
+
 test.describe('in the Reader', () => {
   test("Shuraim's al-Fatiha is highlighted in step", async ({ page }) => {
     await openSheet(page, '1:1');
@@ -223,6 +234,7 @@ test.describe('in the Reader', () => {
 
   test('a download keeps its timings for use offline', async ({ page, context, media }) => {
     await download(page, 1);
+    await expectTimingsSaved(page);
     await openSheet(page, '1:4');
     await context.setOffline(true);
     await button(page, 'استمع من هنا').click();
@@ -232,6 +244,7 @@ test.describe('in the Reader', () => {
 
   test('offline, "play from here" takes the reciter whose file is downloaded', async ({ page, context }) => {
     await download(page, 1);
+    await expectTimingsSaved(page);
     await page.goto('/quran/1');
     await tapAyah(page, '1:4');
     await expect(page.getByTestId('reciter')).toContainText('الحصري');

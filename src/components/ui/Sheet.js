@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../utils/core/hooks/services';
 import { takeTap } from '../../utils/core/taps';
 import { keepFocus, useFocusReturn } from '../../utils/platform/focus';
+import { SHEET_ANIMATION } from '../../utils/platform/shell';
 import { column, row, space, themedStyles } from '../theme';
 import { IconButton } from './Button';
 import { Heading } from './Text';
@@ -31,7 +32,7 @@ export function Sheet({ title, onClose, children, undimmed }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={SHEET_ANIMATION}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}

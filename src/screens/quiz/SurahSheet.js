@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FilterBox } from '../../components/ui/FilterBox';
 import { ListRow } from '../../components/ui/ListRow';
@@ -10,13 +10,16 @@ import { quizStrings } from '../../utils/quiz/strings';
 import { filterSurahs } from '../../utils/quran/rules/surahFilter';
 import { quranStrings } from '../../utils/quran/strings';
 
+const SCREENFUL = 14;
+
 /** @param {{ onChoose: (surah: number) => void, onClose: () => void }} props */
 export function SurahSheet({ onChoose, onClose }) {
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const { height } = useWindowDimensions();
   const [filter, setFilter] = useState('');
-  const surahs = filterSurahs(filter);
+  // A sheet draws every row that it is given, so those below the screen follow later.
+  const surahs = filterSurahs(filter).slice(0, useDeferredValue(Infinity, SCREENFUL));
   /** @param {number} surah */
   function choose(surah) {
     onChoose(surah);

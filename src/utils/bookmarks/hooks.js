@@ -20,13 +20,11 @@ export function useRemoveBookmark() {
   };
 }
 
-/** @param {number} [most] The newest bookmarks, each with its ayah's text once that has been read. */
+/** @param {number} [most] The newest bookmarks, each with its ayah's text. They come together, to be drawn once. */
 export function useBookmarks(most) {
   const { status, items } = useStore(useServices().bookmarks);
   const shown = items.slice(0, most);
   const texts = useAyahTexts(shown);
-  return {
-    status,
-    items: shown.map((bookmark) => ({ ...bookmark, text: texts?.[`${bookmark.surah}:${bookmark.ayah}`] })),
-  };
+  if (!texts) return { status: shown.length > 0 ? /** @type {const} */ ('loading') : status, items: [] };
+  return { status, items: shown.map((one) => ({ ...one, text: texts[`${one.surah}:${one.ayah}`] })) };
 }

@@ -9,6 +9,8 @@ export const rightToLeft = { viewProps: {}, textStart: /** @type {'left' | 'righ
 
 export const keepLayoutBelow = {};
 
+export const SHEET_ANIMATION = /** @type {'fade' | 'none'} */ ('fade');
+
 export const listProps = /** @type {const} */ ({ keyboardShouldPersistTaps: 'handled' });
 
 export function beforeLaunch() {

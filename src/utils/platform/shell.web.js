@@ -10,6 +10,9 @@ export const initialMetrics = {
 /** A screen's option. A browser gives a detached screen no layout, and a list whose rows measure zero draws more for ever. */
 export const keepLayoutBelow = { detachPreviousScreen: false };
 
+/** In a browser a sheet appears at once, as screens do. */
+export const SHEET_ANIMATION = 'none';
+
 export const listProps = {};
 
 export function beforeLaunch() {}

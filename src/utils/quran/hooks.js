@@ -17,8 +17,14 @@ export function useSurahText(surah) {
 export function useAyahTexts(refs) {
   const ids = refs.map(({ surah, ayah }) => `${surah}:${ayah}`);
   const options = { placeholderData: keepPreviousData, enabled: ids.length > 0, gcTime: 0 };
-  return useData(['ayahs', ids], [], ({ content }) => content.read('quran', (db) => readChosenAyahs(db, refs)), options)
-    .data;
+  const { data, error } = useData(
+    ['ayahs', ids],
+    [],
+    ({ content }) => content.read('quran', (db) => readChosenAyahs(db, refs)),
+    options,
+  );
+  // What holds these ayahs can be shown without their words.
+  return error ? {} : data;
 }
 
 /**
