@@ -194,6 +194,19 @@ test.describe('in the Reader', () => {
     await expect(ayah(page, '36:60')).toBeInViewport({ timeout: 30_000 });
   });
 
+  test('a turn of the wheel that the browser drops still stops the following', async ({ page, media }) => {
+    serveLongSurah(media);
+    await playFrom(page, '36:1');
+    await expect(ayah(page, '36:18')).toBeInViewport({ timeout: 30_000 });
+    await expect(async () => {
+      await page
+        .getByTestId(/^ayah-/)
+        .last()
+        .dispatchEvent('wheel', { deltaY: -100, bubbles: true });
+      await expect(button(page, 'عُد إلى الآية المتلوّة')).toBeVisible({ timeout: 400 });
+    }).toPass({ intervals: [0], timeout: 15_000 });
+  });
+
   test('the page catches up after the full player, which also opens the Reader at the ayah', async ({
     page,
     media,

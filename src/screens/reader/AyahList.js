@@ -33,6 +33,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
   const [{ surah, ayah: openingAyah }] = useState(openAt);
   const [rows] = useState(() => buildReaderRows(surah));
   const [scrolls] = useState(() => createStore(0));
+  const [gestures] = useState(() => createStore(0));
   const [hasLanded, setLanded] = useState(false);
   const isReciting = usePlayback((playback) => playback?.track.kind === 'recitation');
   const reach = useReach(list, rows, openingAyah);
@@ -98,6 +99,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
         initialScrollIndex={openingIndex || undefined}
         onLoad={place}
         onScroll={reportTopAyah}
+        onUserScroll={() => gestures.set(gestures.get() + 1)}
         style={styles.list}
       />
     );
@@ -111,6 +113,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
     height,
     openingAyah,
     scrolls,
+    gestures,
     pageHeight,
     pinned,
     reach,
@@ -129,6 +132,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
           rows={rows}
           list={list}
           scrolls={scrolls}
+          gestures={gestures}
           onJump={onJump}
           keepFocus={keepFocus}
         />

@@ -23,10 +23,10 @@ const SCROLL_SETTLES_MS = 300;
  *   surah: number, rows: import('../../utils/domain/readerRows').ReaderRow[],
  *   list: import('react').RefObject<import('@legendapp/list/react-native').LegendListRef | null>,
  *   scrolls: import('../../utils/services/store').Readable<unknown>, onJump: (ref: AyahRef) => void,
- *   keepFocus: () => void,
+ *   gestures: import('../../utils/services/store').Readable<unknown>, keepFocus: () => void,
  * }} props
  */
-export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus }) {
+export function FollowRecitation({ surah, rows, list, scrolls, gestures, onJump, keepFocus }) {
   const { now } = useServices();
   const t = useStringsOf(playerStrings);
   const recitedSurah = usePlayback((playback) => playback?.track.surah);
@@ -111,16 +111,24 @@ export function FollowRecitation({ surah, rows, list, scrolls, onJump, keepFocus
       else setAway(!isOnPage(ayah));
     }
   });
+  function leaveToUser() {
+    Object.assign(memory.current, { ownScrollsUntil: 0, movedAt: now().getTime(), isLineOwed: false });
+  }
+
+  // A gesture that meets one of the page's own scrolls may move nothing, so it would go unnoticed by position alone.
+  const onGesture = useEffectEvent(leaveToUser);
+
   const onScroll = useEffectEvent(() => {
     // The page's own scrolls go towards the ayah, so one that goes a page further from it is the reader's.
     const isLeaving = Math.abs(placeOf(ayah).top) > memory.current.ownDistance + 1;
     if (!isWatched || (isOwnScroll() && !isLeaving)) return;
-    Object.assign(memory.current, { ownScrollsUntil: 0, movedAt: now().getTime(), isLineOwed: false });
+    leaveToUser();
     setAway(!isInSight(placeOf(ayah), getShare()));
   });
 
   useEffect(() => watchForeground(setInFront), []);
   useEffect(() => scrolls.subscribe(() => onScroll()), [scrolls]);
+  useEffect(() => gestures.subscribe(() => onGesture()), [gestures]);
   // Unwatched, the page and with it the reading place stay put, and catch up on return.
   useEffect(() => {
     if (isWatched) follow();
