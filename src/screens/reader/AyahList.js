@@ -33,6 +33,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
   const [{ surah, ayah: openingAyah }] = useState(openAt);
   const [rows] = useState(() => buildReaderRows(surah));
   const [scrolls] = useState(() => createStore(0));
+  const [gestures] = useState(() => createStore(0));
   const [hasLanded, setLanded] = useState(false);
   const isReciting = usePlayback((playback) => playback?.track.kind === 'recitation');
   const focus = useAyahFocus(list, rows, openingAyah);
@@ -97,6 +98,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
         initialScrollIndex={openingIndex || undefined}
         onLoad={place}
         onScroll={reportTopAyah}
+        onUserScroll={() => gestures.set(gestures.get() + 1)}
         style={styles.list}
       />
       {isReciting && hasLanded && (
@@ -105,6 +107,7 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
           rows={rows}
           list={list}
           scrolls={scrolls}
+          gestures={gestures}
           onJump={onJump}
           keepFocus={keepFocus}
         />
