@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { pageProps } from '../utils/platform/access';
 import { TABS } from './routes';
@@ -10,6 +10,8 @@ import { TabBar } from './TabBar';
 /** @type {ReturnType<typeof createBottomTabNavigator<import('./routes').TabRoutes>>} */
 const Tab = createBottomTabNavigator();
 
+/** The first tab has the device to itself for this long. */
+const FIRST_TAB_MS = 100;
 const LAYOUT = screenLayout({ isAboveTabs: true });
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
@@ -24,11 +26,22 @@ export function Tabs() {
 }
 
 function ShownTabs() {
+  // A tab that is already drawn opens in under half the time. The transition gives way to any touch.
+  const [isIdle, setIdle] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setIdle(true)), FIRST_TAB_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <View {...pageProps} style={styles.tabs}>
       <Tab.Navigator screenLayout={LAYOUT} tabBar={drawBar} screenOptions={{ headerShown: false }}>
-        {Object.entries(TABS).map(([name, { screen }]) => (
-          <Tab.Screen key={name} name={/** @type {keyof typeof TABS} */ (name)} getComponent={screen} />
+        {Object.entries(TABS).map(([name, { screen, isDrawnAhead }]) => (
+          <Tab.Screen
+            key={name}
+            name={/** @type {keyof typeof TABS} */ (name)}
+            getComponent={screen}
+            options={{ lazy: !(isIdle && isDrawnAhead) }}
+          />
         ))}
       </Tab.Navigator>
     </View>

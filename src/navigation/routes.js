@@ -18,7 +18,12 @@ import { tasbih } from '../utils/tasbih/feature';
  * @property {import('../utils/services').Feature} [feature] What it does at launch, in a backup and in clearing.
  */
 
-/** @type {Record<keyof TabRoutes, Route & { title: 'home' | 'quran' | 'listen' | 'watch' | 'me', icons: IconName[] }>} */
+/**
+ * Watch is not drawn ahead of its use, since that would ask publishers for its pictures.
+ * @type {Record<keyof TabRoutes, Route & {
+ *   title: 'home' | 'quran' | 'listen' | 'watch' | 'me', icons: IconName[], isDrawnAhead?: boolean,
+ * }>}
+ */
 export const TABS = {
   Home: {
     link: '',
@@ -31,12 +36,14 @@ export const TABS = {
     title: 'quran',
     icons: ['book-open-page-variant-outline', 'book-open-page-variant'],
     screen: () => require('../screens/quran/IndexScreen').IndexScreen,
+    isDrawnAhead: true,
   },
   Listen: {
     link: 'listen',
     title: 'listen',
     icons: ['headphones', 'headphones'],
     screen: () => require('../screens/listen/ListenScreen').ListenScreen,
+    isDrawnAhead: true,
   },
   Watch: {
     link: 'watch',
@@ -49,6 +56,7 @@ export const TABS = {
     title: 'me',
     icons: ['account-outline', 'account'],
     screen: () => require('../screens/me/MeScreen').MeScreen,
+    isDrawnAhead: true,
   },
 };
 

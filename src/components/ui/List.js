@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { listProps } from '../../utils/platform/shell';
 import { column, space } from '../theme';
 
-/** The least that a title bar and its controls take from the window. */
-const BARS_HEIGHT = 120;
+/** About what a title bar and a filter take from the window. */
+const BARS_HEIGHT = 180;
 
 /** @param {{ id: string }} item */
 const idOf = ({ id }) => id;

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 import { useStrings } from '../../utils/core/hooks/services';
-import { Path } from '../../utils/platform/shapes';
+import { Path, Svg } from '../../utils/platform/shapes';
 import { centered, useColors } from '../theme';
 import { starPath } from '../theme/star';
 import { Text } from './Text';

@@ -11,6 +11,7 @@ import { Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { mostQuestions, QUESTION_COUNTS, rangeProblem } from '../../utils/quiz/rules/quiz';
 import { quizStrings } from '../../utils/quiz/strings';
+import { usePlainText, useSurahText } from '../../utils/quran/hooks';
 import { getSurah } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
 import { SurahSheet } from './SurahSheet';
@@ -41,6 +42,8 @@ export function SetupForm({ draft, onChange, onStart }) {
   const t = useStringsOf(quizStrings);
   const [isChoosing, setChoosing] = useState(false);
   const { surah, mode } = draft;
+  // The text loads while the form is filled in, so that "start" need not wait for it.
+  usePlainText(Boolean(useSurahText(surah).ayahs));
 
   const ayahs = { min: 1, max: getSurah(surah).ayahCount };
   const from = numberIn(draft.from, ayahs);

@@ -21,8 +21,7 @@ test.each(['Africa/Cairo', 'America/Santiago', 'Africa/Casablanca', 'Pacific/Kir
   (TZ) => {
     // A test cannot change its own process's time zone.
     const script = `
-      import { addDays, weekdayOf } from './src/utils/core/rules/dayKeys.js';
-      import { dayKey } from './src/utils/calendar/rules/hijri.js';
+      import { addDays, dayKey, weekdayOf } from './src/utils/core/rules/dayKeys.js';
       const hours = Array.from({ length: 365 * 24 }, (_, hour) => new Date(new Date(2027, 0, 1).getTime() + hour * 36e5));
       console.log(JSON.stringify({
         offset: hours[0].getTimezoneOffset(),
