@@ -16,7 +16,10 @@ import { TABS } from './routes';
 /** Five labels fit a 320-point screen up to this scale. */
 const LARGEST_LABEL_SCALE = 1.35;
 
-/** The navigator's own bar draws every icon twice, and all of them again at each step of navigation. @param {{ chosen: string, navigation: Navigation }} props */
+/**
+ * The navigator's own bar draws every icon twice, and all of them again at each step of navigation.
+ * @param {{ chosen: string, navigation: Navigation }} props
+ */
 export function TabBar(props) {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();

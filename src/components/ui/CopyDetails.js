@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { UnseenStatus } from './UnseenStatus';
 
-/** Copies the log of failures, under the app's version. It shows the outcome in its own row, since the notices may have failed too. */
+/** Copies the log of failures, with the app's version. The outcome shows in the row, as notices may have failed too. */
 export function CopyDetails() {
   const { log } = useServices();
   const { copyFailed } = useStrings();

@@ -2,8 +2,8 @@ const KEY = 'importedSettings';
 
 /**
  * A backup's settings and reading place go to key-value storage, which no transaction covers. So they are stored under
- * a key of their own first, with a stamp that the import's transaction also puts in the database's header. They take effect only if the
- * two match, at once or at the launch after a kill.
+ * a key of their own first, with a stamp that the import's transaction also puts in the database's header. They take
+ * effect only if the two match, at once or at the launch after a kill.
  * @param {import('../../services').Device} device
  * @param {object} stores
  * @param {ReturnType<typeof import('../userData').createUserData>} stores.user

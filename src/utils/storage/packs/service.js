@@ -107,7 +107,8 @@ export function createUpdates(services, { storage = device.storage, ...options }
   /** @param {Pack} pack */
   async function consider(pack) {
     const held = await Promise.all(PACKED.map(content.edition));
-    if (pack.version <= catalogVersion() || held.some((edition) => edition.pack > pack.version)) return finishAsCurrent();
+    if (pack.version <= catalogVersion() || held.some((edition) => edition.pack > pack.version))
+      return finishAsCurrent();
     // A later build may know the schema.
     const fingerprint = [...pack.databases.map(({ sha256 }) => sha256), ...held.map(({ schema }) => schema)].join();
     const outcome = fingerprint === record.get().refused ? Promise.reject(new UpdateError('schema')) : apply(pack);
@@ -183,7 +184,7 @@ export function createUpdates(services, { storage = device.storage, ...options }
       settings.subscribe(followObstacle);
       watchForeground((isInFront) => isInFront && checkIfDue());
       content.watch(() => status.get().state !== 'applying' && checkIfDue());
-      // Clearing keeps the content, which is not personal, but forgets the check's time, which shows when the app was used.
+      // Clearing keeps the content, but forgets the check's time, which shows when the app was used.
       user.watch(EVERYTHING, () => loaded.then(() => remember({ checkedAt: 0, failures: 0 })));
       return checkIfDue();
     },
