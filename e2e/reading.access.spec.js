@@ -167,3 +167,13 @@ test('at 200% text on a narrow screen, titles and settings keep their words whol
   await page.goto('/me');
   expect(await linesOf('المنطقة')).toBeCloseTo(1, 1);
 });
+
+test('Tab goes through a long list in order, though its rows are reused', async ({ page }) => {
+  await page.goto('/quran');
+  await page.getByTestId('surah-1').focus();
+  for (let surah = 2; surah <= 60; surah += 1) {
+    await expect(page.getByTestId(`surah-${surah}`)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(page.getByTestId(`surah-${surah}`)).toBeFocused();
+  }
+});
