@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Loading, Message } from '../../components/ui/Message';
 import { isDeadAddress } from '../../utils/audio/deadAddress';
 import { useLazyPlayer, useNowPlaying, usePlayerMemory, useRemembered } from '../../utils/audio/hooks/player';
-import { wantsSound } from '../../utils/audio/nowPlaying';
 import { mediaAddress } from '../../utils/core/backend';
 import { useNetwork, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { VideoSurface } from '../../utils/platform/video';
@@ -46,7 +45,7 @@ export function Stream({ video }) {
 
 /** @param {{ video: Video, startAt: number, onFail: (position: number, wasRefused: boolean) => void }} props */
 function Attempt({ video, startAt, onFail }) {
-  const { playback } = useNowPlaying();
+  const { playback, isOn: isAudioOn } = useNowPlaying();
   const player = useLazyPlayer();
   const surface = useRef(/** @type {import('../../utils/platform/video').VideoControl | null} */ (null));
   const place = usePlaceKeeper(video, startAt);
@@ -66,8 +65,8 @@ function Attempt({ video, startAt, onFail }) {
   const onOpen = useEffectEvent(pauseAudio);
   useEffect(() => {
     onOpen();
-    return playback.subscribe(() => wantsSound(playback.get()?.status) && surface.current?.pause());
-  }, [playback]);
+    return playback.subscribe(() => isAudioOn() && surface.current?.pause());
+  }, [playback, isAudioOn]);
 
   return (
     <>

@@ -51,6 +51,8 @@ export function createNowPlaying() {
     shown,
     /** The only store that changes with every tick. */
     progress: createStore({ position: 0, duration: 0 }),
+    /** Whether sound is playing, or is about to. */
+    isOn: () => wantsSound(playback.get()?.status),
     /** @param {Partial<Playback>} change */
     update(change) {
       const last = playback.get();

@@ -25,7 +25,7 @@ const MOST_DEAD_IN_A_ROW = 3;
  */
 export function createPlayer(services) {
   const { get, now, notice, settings } = services;
-  const { playback, progress, update } = get(createNowPlaying);
+  const { playback, progress, update, isOn } = get(createNowPlaying);
   const output = createOutput(services, { onReport, skipDeadAddress, onButton: (button) => buttons[button]() });
   const buttons = { play: resume, next: () => step(1), previous };
 
@@ -92,7 +92,7 @@ export function createPlayer(services) {
     const attempt = output.attempt();
     await output.moveTo(seconds);
     // A player that reached the end of its file has stopped.
-    if (output.attempt() === attempt && wantsSound(playback.get()?.status)) output.play();
+    if (output.attempt() === attempt && isOn()) output.play();
   }
 
   function endSleepIfDue() {

@@ -3,7 +3,7 @@ import { logError, logged } from '../core/log';
 import { createNetwork } from '../core/network';
 import { createDownloads } from '../downloads/service';
 import { createAudio } from '../platform/audio';
-import { createNowPlaying, hasFailed, wantsSound } from './nowPlaying';
+import { createNowPlaying, hasFailed } from './nowPlaying';
 import { createPlayerMemory } from './playerMemory';
 import { createRecovery } from './playerRecovery';
 import { ayahAt } from './rules/timings';
@@ -55,7 +55,7 @@ const newAttempt = (options, isDownload = false, isReconnecting = false) => ({
  */
 export function createOutput(services, { onReport, onButton, skipDeadAddress }) {
   const { get, notice, settings, now } = services;
-  const { playback, progress, update } = get(createNowPlaying);
+  const { playback, progress, update, isOn } = get(createNowPlaying);
   const downloads = get(createDownloads);
   const memory = get(createPlayerMemory);
   const network = get(createNetwork);
@@ -72,7 +72,6 @@ export function createOutput(services, { onReport, onButton, skipDeadAddress }) 
 
   const strings = () => playerStrings(settings.get().digits);
   const metadataOf = (/** @type {Track} */ track) => ({ title: strings().titleOf(track), artist: track.speaker });
-  const isOn = () => wantsSound(playback.get()?.status);
   /** @type {(time: number, ms: number) => boolean} The clock may also have been set back. */
   const isOlderThan = (time, ms) => Math.abs(now().getTime() - time) >= ms;
 

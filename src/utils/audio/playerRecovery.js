@@ -1,7 +1,7 @@
 import { createNetwork } from '../core/network';
 import { createDownloads } from '../downloads/service';
 import { isDeadAddress } from './deadAddress';
-import { createNowPlaying, wantsSound } from './nowPlaying';
+import { createNowPlaying } from './nowPlaying';
 
 /** @typedef {import('./rules/track').Track} Track */
 
@@ -24,7 +24,7 @@ const RESUME_WITHIN_MS = 5 * 60_000;
  * @param {() => boolean} output.skipDeadAddress
  */
 export function createRecovery({ get, now }, { attempt, requests, abandon, retry, skipDeadAddress }) {
-  const { playback, progress, update } = get(createNowPlaying);
+  const { playback, progress, update, isOn } = get(createNowPlaying);
   const downloads = get(createDownloads);
   const network = get(createNetwork);
   /** @type {{ track: Track, position: number } | undefined} */
@@ -34,7 +34,6 @@ export function createRecovery({ get, now }, { attempt, requests, abandon, retry
   /** @type {ReturnType<typeof setTimeout>[]} */
   let stallTimers = [];
 
-  const isOn = () => wantsSound(playback.get()?.status);
   const mayResume = () => now().getTime() < resumeBy;
   const cancelResume = () => void (resumeBy = 0);
 

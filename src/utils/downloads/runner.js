@@ -1,4 +1,4 @@
-import { createNowPlaying, wantsSound } from '../audio/nowPlaying';
+import { createNowPlaying } from '../audio/nowPlaying';
 import { mediaAddress } from '../core/backend';
 import { logError } from '../core/log';
 import { createNetwork } from '../core/network';
@@ -39,7 +39,7 @@ const hostOf = ({ track }) => splitAddress(mediaAddress(track.url)).host;
 export function createDownloadRunner(services, list, timings, waits = WAITS) {
   const { get, settings } = services;
   const network = get(createNetwork);
-  const { playback } = get(createNowPlaying);
+  const { playback, isOn: isAudioOn } = get(createNowPlaying);
   const attempts = createAttempts(services, list, waits);
   /** @type {Map<string, { stop: () => void, ended: Promise<void>, background?: { wifiOnly: boolean } }>} */
   const running = new Map();
@@ -53,7 +53,7 @@ export function createDownloadRunner(services, list, timings, waits = WAITS) {
 
   const obstacle = () => obstacleOf(network.get(), settings.get().wifiOnly);
   /** iOS suspends an app that is neither in front nor playing. */
-  const needsBackground = () => list.folder.fetchInBackground && !isInFront && !wantsSound(playback.get()?.status);
+  const needsBackground = () => list.folder.fetchInBackground && !isInFront && !isAudioOn();
 
   function advance() {
     if (obstacle()) running.forEach(({ stop }) => stop());
