@@ -1,4 +1,5 @@
 import { createContext, use, useState } from 'react';
+import { ayahId } from '../../utils/quran/rules/quran';
 
 /**
  * For reciting from memory: while it is on, an ayah's words are hidden until it is tapped.
@@ -21,8 +22,8 @@ export function useHiding() {
 }
 
 /** @param {import('../../utils/quran/rules/quran').AyahRef} ref */
-export function useHiddenAyah({ surah, ayah }) {
+export function useHiddenAyah(ref) {
   const hiding = use(HidingContext);
-  const id = `${surah}:${ayah}`;
+  const id = ayahId(ref);
   return hiding && { isHidden: !hiding.revealed.includes(id), toggle: () => hiding.toggle(id) };
 }

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useServices, useStore, useStringsOf } from '../core/hooks/services';
 import { useAyahTexts } from '../quran/hooks';
+import { ayahId } from '../quran/rules/quran';
 import { quranStrings } from '../quran/strings';
 
 /** @param {import('../quran/rules/quran').AyahRef} ref */
@@ -26,5 +27,5 @@ export function useBookmarks(most) {
   const shown = items.slice(0, most);
   const texts = useAyahTexts(shown);
   if (!texts) return { status: shown.length > 0 ? /** @type {const} */ ('loading') : status, items: [] };
-  return { status, items: shown.map((one) => ({ ...one, text: texts[`${one.surah}:${one.ayah}`] })) };
+  return { status, items: shown.map((one) => ({ ...one, text: texts[ayahId(one)] })) };
 }

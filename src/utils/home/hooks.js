@@ -6,7 +6,7 @@ import { useData, useUserData } from '../core/hooks/queries';
 import { useServices, useStore } from '../core/hooks/services';
 import { logged } from '../core/log';
 import { useSurahText } from '../quran/hooks';
-import { BASMALA, FIRST_AYAH } from '../quran/rules/quran';
+import { ayahId, BASMALA, FIRST_AYAH } from '../quran/rules/quran';
 
 /** @typedef {import('../audio/rules/track').Track} Track */
 /**
@@ -36,7 +36,7 @@ function useSnapshot(name, live) {
 /** @param {import('../quran/rules/quran').AyahRef | null} place With none, reading starts at the basmala. */
 export function useTextAtPlace(place) {
   const { surah, ayah } = place ?? FIRST_AYAH;
-  const id = `${surah}:${ayah}`;
+  const id = ayahId({ surah, ayah });
   const text = useSurahText(surah).ayahs?.[ayah - 1];
   const shown = useSnapshot('ayah', place && (text ? { id, text } : undefined));
   if (!place) return BASMALA;

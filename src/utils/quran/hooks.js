@@ -4,6 +4,7 @@ import { useData } from '../core/hooks/queries';
 import { useAppNavigation } from '../core/hooks/routes';
 import { useServices, useStore } from '../core/hooks/services';
 import { logged } from '../core/log';
+import { ayahId } from './rules/quran';
 import { readChosenAyahs } from './sql';
 
 /** @param {number} surah */
@@ -15,7 +16,7 @@ export function useSurahText(surah) {
 
 /** @param {import('./rules/quran').AyahRef[]} refs From any surahs, in one read. Their texts come by id, as in "2:255". */
 export function useAyahTexts(refs) {
-  const ids = refs.map(({ surah, ayah }) => `${surah}:${ayah}`);
+  const ids = refs.map(ayahId);
   const options = { placeholderData: keepPreviousData, enabled: ids.length > 0, gcTime: 0 };
   const { data, error } = useData(
     ['ayahs', ids],

@@ -32,6 +32,9 @@ const compare = (a, b) => a.surah - b.surah || a.ayah - b.ayah;
  */
 export const isSameAyah = (a, b) => compare(a, b) === 0;
 
+/** @param {AyahRef} ref */
+export const ayahId = ({ surah, ayah }) => `${surah}:${ayah}`;
+
 /**
  * @param {AyahRef[]} starts
  * @param {AyahRef} ref

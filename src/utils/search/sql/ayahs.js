@@ -1,5 +1,5 @@
 import { loadOnce } from '../../core/rules/loadOnce.js';
-import { SURAHS } from '../../quran/rules/quran.js';
+import { ayahId, SURAHS } from '../../quran/rules/quran.js';
 import { firstAyahOf, readAllAyahs, readWordsOfAyahs } from '../../quran/sql.js';
 import { quranStrings } from '../../quran/strings.js';
 import { matchAyahs } from '../rules/ayahMatches.js';
@@ -52,7 +52,7 @@ export function createAyahSource(read) {
   /** @param {AyahMatch} match */
   const identify = (match) => {
     const ref = refs[match.ayah];
-    return { id: `${ref.surah}:${ref.ayah}`, ref };
+    return { id: ayahId(ref), ref };
   };
 
   return {

@@ -1,7 +1,7 @@
 import { readTracks } from '../../audio/sql/catalog.js';
 import { parseSection, SECTIONS } from '../../library/rules/library.js';
 import { readSearched, readSummaries } from '../../library/sql/texts.js';
-import { parseAyahRef } from '../../quran/rules/quran.js';
+import { ayahId, parseAyahRef } from '../../quran/rules/quran.js';
 import { firstAyahOf, readAllAyahs } from '../../quran/sql.js';
 import { readVideos } from '../../video/sql.js';
 import { createStemMarker } from '../rules/stems.js';
@@ -18,7 +18,7 @@ async function findAyahs(read, ids, marker) {
   return ids.flatMap((id) => {
     const [surah, ayah] = id.split(':');
     const { ref } = parseAyahRef(surah, ayah);
-    if (!ref || id !== `${ref.surah}:${ref.ayah}`) return [];
+    if (!ref || id !== ayahId(ref)) return [];
     return async () => ({ id, ref, ...marker.ayah(texts[firstAyahOf(ref.surah) + ref.ayah - 1]) });
   });
 }
