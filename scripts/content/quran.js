@@ -1,3 +1,4 @@
+import { layOutPages } from './pageLines.js';
 import { indexAyahs } from './searchAyahs.js';
 import { readVerified, SOURCES } from './sources.js';
 
@@ -27,6 +28,8 @@ export async function buildQuran() {
   readVerified(SOURCES.divisions);
   const { HizbQuarterList, JuzList, PageList, SajdaList } = await import('quran-meta/hafs');
 
+  const pages = await layOutPages(readJson(SOURCES.pageLines), displayTexts, readVerified(SOURCES.font));
+
   const rows = [
     ...verses.map(({ surah, ayah }, index) => ({ encoding: 'kingFahd', surah, ayah, text: displayTexts[index] })),
     ...verses.map(({ surah, ayah, text }) => ({ encoding: 'tanzil', surah, ayah, text })),
@@ -43,6 +46,9 @@ export async function buildQuran() {
       db.exec(AYAH_TABLE);
       const insert = db.prepare('INSERT INTO ayah VALUES (@encoding, @surah, @ayah, @text)');
       rows.forEach((row) => insert.run(row));
+      db.exec('CREATE TABLE page (number INTEGER PRIMARY KEY, lines TEXT NOT NULL)');
+      const insertPage = db.prepare('INSERT INTO page VALUES (?, ?)');
+      pages.forEach((lines, index) => insertPage.run(index + 1, JSON.stringify(lines)));
       indexAyahs(
         db,
         verses.map(({ text }, at) => ({ plain: plainTexts[at], shown: displayTexts[at], copied: text })),

@@ -36,13 +36,14 @@ export const PACKAGE_FILES = MANIFEST.flatMap((source) => source.packageFiles ??
 const packageFile = (name) =>
   /** @type {SourceFile & { sha256: string }} */ (PACKAGE_FILES.find(({ file }) => file.endsWith(name)));
 
-/** Every file that the Qur'an's text, divisions and font come from. */
+/** Every file that the Qur'an's text, divisions, lines and font come from. */
 export const SOURCES = {
   displayText: packageFile('quran-text-hafs.json'),
   everydayText: packageFile('quran-text-tanzil-simple-clean.json'),
   font: packageFile('uthmanic-hafs-v22.ttf'),
   copyText: packageFile('quran-verses.json'),
   surahs: packageFile('quran-surahs.json'),
+  pageLines: packageFile('Madina05-Hafs-16px.json'),
   divisions: packageFile('quran-meta/dist/hafs.js'),
 };
 

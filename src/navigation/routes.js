@@ -70,6 +70,7 @@ export const SCREENS = {
     screen: () => require('../screens/reader/ReaderScreen').ReaderScreen,
     feature: quran,
   },
+  Page: { link: 'page/:page', screen: () => require('../screens/page/PageScreen').PageScreen },
   Tafsir: { link: 'tafsir/:surah/:ayah?', screen: () => require('../screens/tafsir/TafsirScreen').TafsirScreen },
   Bookmarks: {
     link: 'bookmarks',
@@ -132,6 +133,7 @@ export const FEATURES = Object.values(SCREENS).flatMap(({ feature }) => feature 
  * @property {{ section: string, category?: string, filtering?: string }} Library
  * @property {{ section: string, id: string, reading?: string }} LibraryItem Only `reading` moves the book's place.
  * @property {{ surah: string, ayah?: string, visit?: string }} Reader
+ * @property {{ page: string, ayah?: string, visit?: string }} Page `ayah` is an id, such as "2:255".
  * @property {{ surah: string, ayah?: string }} Tafsir
  * @property {{ q?: string } | undefined} Search
  * @property {{ id: string }} Speaker

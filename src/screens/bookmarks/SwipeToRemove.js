@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { row, space, themedStyles } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
+import { useSwipe } from '../../components/ui/useSwipe';
 
 const SWIPE_TO_REMOVE = 110;
-const SLOP = 10;
 const SLIDE_MS = 150;
-// This is meant to be a prop of the detector, but gesture-handler 3.3 forgets it there and the list cannot scroll.
-const SCROLLS_IN_BROWSER = { touchAction: 'pan-y' };
 
 /**
  * A row that either swipe removes. The library's ready-made row would need Reanimated, a native library, for this alone.
@@ -25,11 +23,8 @@ export function SwipeToRemove({ onRemove, children }) {
   const slide = (toValue) =>
     new Promise((done) => Animated.timing(shift, { toValue, duration: SLIDE_MS, useNativeDriver: false }).start(done));
 
-  const pan = usePanGesture({
-    ...SCROLLS_IN_BROWSER,
+  const pan = useSwipe({
     testID: 'swipe-to-remove',
-    activeOffsetX: [-SLOP, SLOP],
-    failOffsetY: [-SLOP, SLOP],
     onActivate: () => setSwiping(true),
     onUpdate: ({ translationX }) => shift.setValue(translationX),
     async onDeactivate({ translationX, canceled }) {

@@ -10,10 +10,10 @@ import { quranStrings } from '../../utils/quran/strings';
 
 const MOST_SUGGESTIONS = 4;
 
-/** @param {{ onGo: (ref: import('../../utils/quran/rules/quran').AyahRef) => void, onClose: () => void }} props */
-export function GoToSheet({ onGo, onClose }) {
+/** @param {{ onGo: (ref: import('../../utils/quran/rules/quran').AyahRef) => void, onClose: () => void, opensAt?: 'ayah' | 'page' }} props */
+export function GoToSheet({ onGo, onClose, opensAt = 'ayah' }) {
   const t = useStringsOf(quranStrings);
-  const [mode, setMode] = useState(/** @type {'ayah' | 'page'} */ ('ayah'));
+  const [mode, setMode] = useState(opensAt);
   const [typed, setTyped] = useState({ surah: '', ayah: '', page: '' });
   const [errors, setErrors] = useState(/** @type {Partial<typeof typed>} */ ({}));
   const candidates = closestSurahs(typed.surah);

@@ -14,8 +14,9 @@ const SETTLE_MS = 250;
  * and the route's address, so that a reloaded page opens where it was.
  * @param {AyahRef} address What the route names.
  * @param {boolean} isVisit
+ * @param {(ref: AyahRef) => object} [paramsOf] How the route names an ayah.
  */
-export function useReaderPosition(address, isVisit) {
+export function useReaderPosition(address, isVisit, paramsOf = readerParams) {
   const navigation = useAppNavigation();
   const { savePlace, place } = useServices();
   // `jumps` counts the moves that scrolling did not make.
@@ -39,7 +40,7 @@ export function useReaderPosition(address, isVisit) {
     save();
     if (isSameAyah(top, address) || !navigation.isFocused()) return;
     setKnownAddress(top);
-    navigation.setParams(readerParams(top));
+    navigation.setParams(paramsOf(top));
   });
 
   useEffect(() => {

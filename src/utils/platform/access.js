@@ -1,4 +1,5 @@
-import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, PixelRatio, Platform, useWindowDimensions } from 'react-native';
+import { LARGE_TEXT } from '../settings/rules/settings';
 
 /** @typedef {import('react-native').StyleProp<import('react-native').TextStyle>} TextStyle */
 /** @typedef {Pick<import('react-native').TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'>} Scaling */
@@ -22,6 +23,12 @@ export function speakChange(message) {
 /** How much larger than usual the user wants text. */
 export const useFontScale = () => useWindowDimensions().fontScale;
 
+let hasScreenReader = false;
+AccessibilityInfo.isScreenReaderEnabled().then((isOn) => (hasScreenReader = isOn));
+
+/** The printed page cannot be enlarged, and a screen reader has to turn it. */
+export const needsFlowingText = () => hasScreenReader || PixelRatio.getFontScale() >= LARGE_TEXT;
+
 /** @type {(style: TextStyle, scaling: Scaling) => TextStyle} A phone scales text by itself. */
 export const scaleText = (style) => style;
 
@@ -41,3 +48,6 @@ export const scrollerProps = {};
 
 /** @type {(action: () => void) => () => void} Calls an action at a keyboard's shortcut for undo, until stopped. */
 export const watchUndoKey = () => () => {};
+
+/** @type {(keys: Record<string, () => void>) => () => void} Calls a key's action when it is pressed, until stopped. */
+export const watchKeys = () => () => {};

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { LARGE_TEXT } from '../settings/rules/settings';
 
 const USUAL_FONT_SIZE = 16;
 // React Native for Web sizes text in pixels, which ignore the browser's font size.
@@ -9,6 +10,9 @@ export function speakAlert() {}
 export function speakChange() {}
 
 export const useFontScale = () => fontScale;
+
+/** A browser does not say whether a screen reader is on. */
+export const needsFlowingText = () => fontScale >= LARGE_TEXT;
 
 /** @type {typeof import('./access').scaleText} */
 export function scaleText(style, { allowFontScaling = true, maxFontSizeMultiplier }) {
@@ -47,6 +51,15 @@ export function watchUndoKey(action) {
   // By the key's position, since an Arabic layout gives it another letter. A field has its own undo.
   const listen = (/** @type {KeyboardEvent} */ { code, ctrlKey, metaKey }) =>
     code === 'KeyZ' && (ctrlKey || metaKey) && !document.activeElement?.matches('input, textarea') && action();
+  addEventListener('keydown', listen);
+  return () => removeEventListener('keydown', listen);
+}
+
+/** @type {typeof import('./access').watchKeys} */
+export function watchKeys(keys) {
+  // A sheet keeps its keys, and the browser its shortcuts for back and forward.
+  const listen = (/** @type {KeyboardEvent} */ { key, altKey, metaKey }) =>
+    altKey || metaKey || document.querySelector('[aria-modal=true]') || keys[key]?.();
   addEventListener('keydown', listen);
   return () => removeEventListener('keydown', listen);
 }

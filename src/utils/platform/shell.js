@@ -11,6 +11,8 @@ export const keepLayoutBelow = {};
 
 export const SHEET_ANIMATION = /** @type {'fade' | 'none'} */ ('fade');
 
+export const HAS_NATIVE_DRIVER = true;
+
 export const listProps = /** @type {const} */ ({ keyboardShouldPersistTaps: 'handled' });
 
 export function beforeLaunch() {

@@ -13,6 +13,8 @@ export const keepLayoutBelow = { detachPreviousScreen: false };
 /** In a browser a sheet appears at once, as screens do. */
 export const SHEET_ANIMATION = 'none';
 
+export const HAS_NATIVE_DRIVER = false;
+
 export const listProps = {};
 
 export function beforeLaunch() {}

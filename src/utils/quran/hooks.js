@@ -4,7 +4,8 @@ import { useData } from '../core/hooks/queries';
 import { useAppNavigation } from '../core/hooks/routes';
 import { useServices, useStore } from '../core/hooks/services';
 import { logged } from '../core/log';
-import { ayahId } from './rules/quran';
+import { needsFlowingText } from '../platform/access';
+import { ayahId, isSameAyah, PAGE_STARTS, pageOf } from './rules/quran';
 import { readChosenAyahs } from './sql';
 
 /** @param {number} surah */
@@ -12,6 +13,12 @@ export function useSurahText(surah) {
   const { quran, queries } = useServices();
   const { data, error, refetch } = useQuery(quran.surahQuery(surah), queries);
   return { ayahs: data, failed: Boolean(error), reload: refetch };
+}
+
+export function useMushaf() {
+  const { quran, queries } = useServices();
+  const { data, error, refetch } = useQuery(quran.mushafQuery, queries);
+  return { mushaf: data, failed: Boolean(error), reload: refetch };
 }
 
 /** @param {import('./rules/quran').AyahRef[]} refs From any surahs, in one read. Their texts come by id, as in "2:255". */
@@ -44,10 +51,28 @@ export function usePlainText(isWanted = true) {
 /** @param {import('./rules/quran').AyahRef} ref */
 export const readerParams = ({ surah, ayah }) => ({ surah: String(surah), ayah: String(ayah) });
 
-/** A visit leaves the reading place alone. */
+/** @param {import('./rules/quran').AyahRef} ref A page's first ayah goes without saying. */
+export function pageParams(ref) {
+  const page = pageOf(ref);
+  return { page: String(page), ayah: isSameAyah(ref, PAGE_STARTS[page - 1]) ? undefined : ayahId(ref) };
+}
+
+/** @type {(view: import('../settings/rules/settings').View, ref: import('./rules/quran').AyahRef, isVisit: boolean) => ['Page' | 'Reader', any]} */
+export function routeTo(view, ref, isVisit) {
+  const visit = isVisit ? { visit: '1' } : {};
+  return view === 'page' ? ['Page', { ...pageParams(ref), ...visit }] : ['Reader', { ...readerParams(ref), ...visit }];
+}
+
+/** Until a view is chosen, it is the page, except for those who already read in flowing text or need it. */
+export function useChosenView() {
+  const { settings, place } = useServices();
+  return () => settings.get().view ?? (place.get() || needsFlowingText() ? 'flow' : 'page');
+}
+
+/** Opens the chosen view. A visit leaves the reading place alone. */
 export function useOpenReader() {
   const navigation = useAppNavigation();
+  const chosenView = useChosenView();
   /** @param {import('./rules/quran').AyahRef} ref */
-  return (ref, { visit = false } = {}) =>
-    navigation.navigate('Reader', { ...readerParams(ref), ...(visit && { visit: '1' }) });
+  return (ref, { visit = false } = {}) => navigation.navigate(...routeTo(chosenView(), ref, visit));
 }

@@ -1,6 +1,6 @@
 import { loadOnce } from '../core/rules/loadOnce';
 import { createStore } from '../core/store';
-import { readPlainText, readSurah } from './sql';
+import { readMushaf, readPlainText, readSurah } from './sql';
 
 /** @typedef {import('./sql').Encoding} Encoding */
 
@@ -21,6 +21,7 @@ export function createQuranText(content, queries) {
     plainText,
     loadPlainText: loadOnce(() => content.read('quran', readPlainText).then(plainText.set)),
     surahQuery,
+    mushafQuery: { queryKey: ['mushaf'], queryFn: () => content.read('quran', readMushaf), gcTime: Infinity },
     /** @type {(surah: number, encoding?: Encoding) => Promise<string[]>} */
     load: (surah, encoding) => queries.fetchQuery(surahQuery(surah, encoding)),
   };

@@ -1,14 +1,8 @@
-import { getSurah, SURAHS } from './rules/quran.js';
+import { firstAyahOf, getSurah, SURAHS } from './rules/quran.js';
 
 /** @typedef {import('../storage/sql/database.js').Database} Database */
 
 /** @typedef {'kingFahd' | 'tanzil'} Encoding Tanzil's is for copying: other fonts draw King Fahd's tanween wrongly. */
-
-/**
- * How many ayahs come before a surah.
- * @param {number} surah
- */
-export const firstAyahOf = (surah) => SURAHS.slice(0, surah - 1).reduce((sum, { ayahCount }) => sum + ayahCount, 0);
 
 /**
  * The everyday spelling. It is stored once, as the run of numbered words that search reads.
@@ -59,6 +53,19 @@ export async function readSurah(db, surah, encoding) {
  * @param {Database} db
  */
 export const readAllAyahs = (db) => readAyahs(db, 'kingFahd', 1, SURAHS.length);
+
+/**
+ * All that the printed pages need, so that no turn or jump waits for the database.
+ * @type {(db: Database) => Promise<import('./rules/page.js').Mushaf>}
+ */
+export async function readMushaf(db) {
+  /** @type {[string[], { lines: string }[]]} */
+  const [ayahs, [{ lines }]] = await Promise.all([
+    readAllAyahs(db),
+    db.getAllAsync('SELECT group_concat(lines, char(10)) AS lines FROM (SELECT lines FROM page ORDER BY number)', []),
+  ]);
+  return { ayahs, lines: lines.split('\n') };
+}
 
 /**
  * The ayahs come as one row, since a browser is slow to pass many.

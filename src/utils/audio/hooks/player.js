@@ -25,6 +25,10 @@ export function usePlayback(select) {
   return useSyncExternalStore(shown.subscribe, () => select(shown.get()));
 }
 
+/** @param {import('../../quran/rules/quran').AyahRef} ref */
+export const useIsRecited = ({ surah, ayah }) =>
+  usePlayback((playback) => playback?.track.surah === surah && playback.ayah === ayah);
+
 /**
  * A track that failed is `paused`: playing it tries again.
  * @param {string} trackId

@@ -23,6 +23,12 @@ const SAJDAS = outline.sajdas.map(toRef);
 export const getSurah = (number) => SURAHS[number - 1];
 
 /**
+ * How many ayahs come before a surah.
+ * @param {number} surah
+ */
+export const firstAyahOf = (surah) => SURAHS.slice(0, surah - 1).reduce((sum, { ayahCount }) => sum + ayahCount, 0);
+
+/**
  * @param {AyahRef} a
  * @param {AyahRef} b
  */

@@ -1,6 +1,6 @@
 import { loadOnce } from '../../core/rules/loadOnce.js';
-import { ayahId, SURAHS } from '../../quran/rules/quran.js';
-import { firstAyahOf, readAllAyahs, readWordsOfAyahs } from '../../quran/sql.js';
+import { ayahId, firstAyahOf, SURAHS } from '../../quran/rules/quran.js';
+import { readAllAyahs, readWordsOfAyahs } from '../../quran/sql.js';
 import { quranStrings } from '../../quran/strings.js';
 import { matchAyahs } from '../rules/ayahMatches.js';
 import { excerptAyah } from '../rules/excerpts.js';

@@ -1,8 +1,8 @@
 import { readTracks } from '../../audio/sql/catalog.js';
 import { parseSection, SECTIONS } from '../../library/rules/library.js';
 import { readSearched, readSummaries } from '../../library/sql/texts.js';
-import { ayahId, parseAyahRef } from '../../quran/rules/quran.js';
-import { firstAyahOf, readAllAyahs } from '../../quran/sql.js';
+import { ayahId, firstAyahOf, parseAyahRef } from '../../quran/rules/quran.js';
+import { readAllAyahs } from '../../quran/sql.js';
 import { readVideos } from '../../video/sql.js';
 import { createStemMarker } from '../rules/stems.js';
 import { HITS_PER_TYPE } from './onlineRequest.js';

@@ -2,12 +2,18 @@ import { isInRange } from '../../core/rules/range.js';
 import { digitsIn } from './region.js';
 
 export const FONT_SIZES = { min: 18, max: 40, step: 2 };
+/** System text from this scale up counts as large. */
+export const LARGE_TEXT = 1.25;
 export const HIJRI_OFFSETS = { min: -2, max: 2, step: 1 };
 const THEMES = /** @type {const} */ (['system', 'light', 'dark']);
+const VIEWS = /** @type {const} */ (['page', 'flow']);
 const DIGITS = /** @type {const} */ (['arabic', 'western']);
+
+/** @typedef {(typeof VIEWS)[number]} View The printed page, or flowing text. */
 
 /**
  * @typedef {object} Settings
+ * @property {View | null} view null until one is chosen.
  * @property {number} fontSize
  * @property {number} hijriOffset
  * @property {(typeof THEMES)[number]} theme
@@ -24,6 +30,7 @@ const DIGITS = /** @type {const} */ (['arabic', 'western']);
  * @returns {Settings}
  */
 export const restoreSettings = (stored, deviceCountry) => ({
+  view: VIEWS.includes(stored?.view) ? stored.view : null,
   fontSize: isInRange(stored?.fontSize, FONT_SIZES) ? stored.fontSize : 26,
   hijriOffset: isInRange(stored?.hijriOffset, HIJRI_OFFSETS) ? stored.hijriOffset : 0,
   theme: THEMES.includes(stored?.theme) ? stored.theme : 'system',

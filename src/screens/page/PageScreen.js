@@ -1,0 +1,142 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Failure, Loading } from '../../components/ui/Message';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { useAppNavigation } from '../../utils/core/hooks/routes';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { moveFocus } from '../../utils/platform/focus';
+import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { pageParams, useMushaf } from '../../utils/quran/hooks';
+import { parsePageLink } from '../../utils/quran/rules/page';
+import { fitPages, pagesIn, spreadOf } from '../../utils/quran/rules/pageFit';
+import { ayahId, PAGE_STARTS, pageOf } from '../../utils/quran/rules/quran';
+import { quranStrings } from '../../utils/quran/strings';
+import { AyahSheet } from '../reader/AyahSheet';
+import { HidingButton, HidingContext, useHiding } from '../reader/hiddenAyahs';
+import { useReaderPosition } from '../reader/useReaderPosition';
+import { ViewButton } from '../reader/ViewButton';
+import { VisitBar } from '../reader/VisitBar';
+import { ChosenAyah } from './AyahRun';
+import { FollowPages } from './FollowPages';
+import { BARS_HEIGHT, PageBar, ShowBars } from './PageBar';
+import { Pager } from './Pager';
+import { Spread } from './Spread';
+
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
+
+/** @param {{ route: { params: import('../../navigation/routes').Routes['Page'] } }} props */
+export function PageScreen({ route: { params } }) {
+  const t = useStringsOf(quranStrings);
+  const address = parsePageLink(params.page, params.ayah);
+  if (!address) return <NotFound title={t.mushaf.noSuchPage} help={t.goTo.noSuchPage} />;
+  return <Mushaf address={address} isVisit={Boolean(params.visit)} isAyahNamed={Boolean(params.ayah)} />;
+}
+
+/** How the pages fit. Until their room is measured, it is what the usual bars leave, so most open in one pass. */
+function useFit() {
+  const window = useWindowDimensions();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const [measured, setMeasured] = useState(/** @type {number | null} */ (null));
+  const width = window.width - 2 * Math.max(left, right);
+  const { pagesAcross, scrolls, em } = fitPages(window, {
+    width,
+    height: measured ?? window.height - top - bottom - BARS_HEIGHT,
+  });
+  /** @param {import('react-native').LayoutChangeEvent} event */
+  function onLayout({ nativeEvent: { layout } }) {
+    if (layout.height > 0 && fitPages(window, { width, height: layout.height }).em !== em) setMeasured(layout.height);
+  }
+  return { width, pagesAcross, scrolls, em, onLayout };
+}
+
+/** @param {{ address: AyahRef, isVisit: boolean, isAyahNamed: boolean }} props */
+function Mushaf({ address, isVisit, isAyahNamed }) {
+  const navigation = useAppNavigation();
+  const t = useStringsOf(quranStrings);
+  const { mushaf, failed, reload } = useMushaf();
+  const { width, pagesAcross, scrolls, em, onLayout } = useFit();
+  const { top, onJump, onScrollTo } = useReaderPosition(address, isVisit, pageParams);
+  const [openAyah, setOpenAyah] = useState(/** @type {AyahRef | null} */ (null));
+  // The ayah that was asked for, or that the keyboard is at.
+  const [pointedAt, pointAt] = useState(isAyahNamed ? address : null);
+  const [hasBars, setBars] = useState(true);
+  const [hiding, toggleHiding] = useHiding();
+  const book = useRef(/** @type {import('react-native').ViewInstance | null} */ (null));
+  const keepFocus = () => moveFocus(book.current);
+  useFocusEffect(keepScreenAwake);
+
+  const spread = spreadOf(pageOf(top), pagesAcross);
+  const last = spreadOf(PAGE_STARTS.length, pagesAcross);
+  /** @param {number} to */
+  function turn(to) {
+    if (to < 0 || to > last) return;
+    pointAt(null);
+    onScrollTo(PAGE_STARTS[pagesIn(to, pagesAcross)[0] - 1]);
+  }
+  /** @param {AyahRef} ref */
+  function jump(ref) {
+    pointAt(pageParams(ref).ayah ? ref : null);
+    onJump(ref);
+  }
+  const toggleBars = () => setBars((had) => !had);
+
+  const chosen = openAyah ?? pointedAt;
+  const bar = <PageBar at={top} spread={spread} last={last} isVisit={isVisit} onTurn={turn} onJump={jump} />;
+  return (
+    <Screen
+      title={hasBars ? t.surahTitle(top.surah) : undefined}
+      subtitle={t.position(PAGE_STARTS[pageOf(top) - 1])}
+      onBack={navigation.goBack}
+      actions={
+        <>
+          <HidingButton isOn={Boolean(hiding)} onToggle={toggleHiding} />
+          <ViewButton to="flow" at={top} isVisit={isVisit} />
+        </>
+      }
+      footer={
+        hasBars ? (
+          <>
+            {bar}
+            {isVisit && <VisitBar keepFocus={keepFocus} />}
+          </>
+        ) : (
+          <ShowBars onPress={toggleBars} />
+        )
+      }
+    >
+      <View ref={book} collapsable={false} onLayout={onLayout} style={styles.book}>
+        {mushaf && (
+          <HidingContext value={hiding}>
+            <ChosenAyah value={chosen && ayahId(chosen)}>
+              <Pager key={pagesAcross} index={spread} last={last} width={width} onTurn={turn}>
+                {(index, isInSight) => (
+                  <Spread
+                    mushaf={mushaf}
+                    index={index}
+                    pagesAcross={pagesAcross}
+                    em={em}
+                    scrolls={scrolls}
+                    isInSight={isInSight}
+                    isOpen={index === spread}
+                    onOpenAyah={setOpenAyah}
+                    onPointAt={pointAt}
+                    onTap={toggleBars}
+                  />
+                )}
+              </Pager>
+            </ChosenAyah>
+          </HidingContext>
+        )}
+        {!mushaf && !failed && <Loading />}
+        {failed && <Failure title={t.reader.failed} help={t.reader.failedHelp} onRetry={reload} />}
+        <FollowPages spread={spread} pagesAcross={pagesAcross} onFollow={onScrollTo} keepFocus={keepFocus} />
+      </View>
+      {openAyah && <AyahSheet ayah={openAyah} onClose={() => setOpenAyah(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ book: { flex: 1, overflow: 'hidden' } });

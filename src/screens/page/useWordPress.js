@@ -1,0 +1,54 @@
+import { createContext, use, useRef } from 'react';
+import { SLOP } from '../../components/ui/useSwipe';
+import { takeTap } from '../../utils/core/taps';
+import { ayahId } from '../../utils/quran/rules/quran';
+import { HidingContext } from '../reader/hiddenAyahs';
+
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
+/** @typedef {{ ayah: AyahRef, isNumber?: boolean }} Touched A word, or the gap between two. */
+/** @typedef {import('react-native').GestureResponderEvent} Press */
+
+/** How the words tell their page that a finger is on them. */
+export const TouchedWord = createContext(/** @type {(touched: Touched) => void} */ (() => {}));
+
+/** @param {Press} event */
+const xOf = ({ nativeEvent }) => (nativeEvent.changedTouches?.[0] ?? nativeEvent).pageX;
+
+/**
+ * One control takes every press on a page, since a control for each word would be slow to draw. A long press on an ayah
+ * opens it, and so does a tap on its number. A tap on its words shows or hides them while ayahs are hidden.
+ * @param {(ref: AyahRef) => void} onOpenAyah
+ * @param {() => void} onTap Any other tap.
+ */
+export function useWordPress(onOpenAyah, onTap) {
+  const hiding = use(HidingContext);
+  const touched = useRef(/** @type {Touched | null} */ (null));
+  const press = useRef({ at: /** @type {Touched | null} */ (null), x: 0, wasHeld: false });
+
+  /** @type {import('react-native').PressableProps} */
+  const pressProps = {
+    onPressIn(event) {
+      press.current = { at: touched.current, x: xOf(event), wasHeld: false };
+      touched.current = null;
+    },
+    onPress(event) {
+      const { at, x } = press.current;
+      // A mouse that has dragged the page clicks as well.
+      if (Math.abs(xOf(event) - x) > SLOP || !takeTap(event)) return;
+      if (at?.isNumber) onOpenAyah(at.ayah);
+      else if (at && hiding) hiding.toggle(ayahId(at.ayah));
+      else onTap();
+    },
+    onLongPress() {
+      press.current.wasHeld = true;
+      if (press.current.at) onOpenAyah(press.current.at.ayah);
+    },
+    // A browser would follow the lifted finger with a click on the sheet that has just opened.
+    onTouchEnd: (event) => press.current.wasHeld && event.preventDefault(),
+  };
+  /** @param {Touched} at A word tells first, and then the run of words around it. */
+  function onTouch(at) {
+    touched.current = touched.current ?? at;
+  }
+  return { pressProps, onTouch };
+}
