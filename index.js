@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/navigation/App';
-import { linkedSurah } from './src/navigation/linking';
+import { linkedText } from './src/navigation/linking';
 import { FEATURES } from './src/navigation/routes';
 import { logged } from './src/utils/core/log';
 import { device } from './src/utils/platform/device';
@@ -10,6 +10,6 @@ import { createServices } from './src/utils/services';
 beforeLaunch();
 const services = createServices(device, FEATURES);
 watchUncaughtErrors(logged('uncaught'));
-services.start(linkedSurah());
+services.start(linkedText());
 
 registerRootComponent(() => <App services={services} />);

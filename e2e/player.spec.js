@@ -11,6 +11,7 @@ import {
   timingsPath,
   touch,
 } from './media.js';
+import { expectPage } from './page.js';
 
 const SHURAIM = 31;
 const HUDHAIFI = 74;
@@ -316,6 +317,31 @@ test.describe('in the Reader', () => {
     await expect(page.getByTestId('mini-player').filter({ visible: true })).toContainText('٩٠');
     await expect.poll(() => time(page)).toBeGreaterThan(0);
   });
+});
+
+test('the page plays from its first ayah, turns with the reciter, and stays where the reader turns it', async ({
+  page,
+  media,
+}) => {
+  serveLongSurah(media);
+  await storeSettings(page, { view: 'page' });
+  await openSheet(page, '36:1');
+  await page.goto('/page/441');
+  await exactly(page, 'استمع').click();
+  await expect(page.getByTestId(/^recited-36-/).first()).toBeInViewport();
+  expect(await page.evaluate(() => window.sound.played.start(0))).toBeCloseTo(12 * 0.44, 1);
+  await exactly(page, 'أوقف مؤقتًا').click();
+  await seekFromOutside(page, 27.5 * 0.44);
+  await expectPage(page, 442);
+  await expect(page.getByTestId('recited-36-28')).toHaveCount(2);
+
+  await page.keyboard.press('ArrowRight');
+  await expectPage(page, 441);
+  await seekFromOutside(page, 41.5 * 0.44);
+  await expect(page.getByTestId('recited-36-28')).toHaveCount(0);
+  await expectPage(page, 441);
+  await button(page, 'عُد إلى الآية المتلوّة').click();
+  await expectPage(page, 443);
 });
 
 test.describe('the full player', () => {

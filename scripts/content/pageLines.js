@@ -72,11 +72,11 @@ export async function layOutPages(print, ayahs, font) {
         return;
       }
       const words = wordsOf(texts.next().value ?? '');
-      for (const { l: number, t: piece, s: stretch } of pieces) {
+      for (const [at, { l: number, t: piece, s: stretch }] of pieces.entries()) {
         const line = (lines[number - 1] ??= { words: [], isCentred: stretch === -1 || page <= FRAMED_PAGES });
         if (typeof line === 'string') throw new InputError(`Page ${page} has an ayah on a heading's line.`);
         line.words.push(...takeWords(words, piece));
-        if (piece.includes('﴿')) line.words.push(toArabicDigits(index - 1));
+        if (at === pieces.length - 1) line.words.push(toArabicDigits(index - 1));
       }
       if (words.length > 0) throw new InputError(`The print lacks «${words.join(' ')}» on page ${page}.`);
     }),

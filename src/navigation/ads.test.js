@@ -22,14 +22,18 @@ async function openWithAds(link) {
   return services;
 }
 
-test('check 12: Home has a banner, and the Reader and the player have no ad', async () => {
+test.each([
+  ['page', 'الصفحة التالية'],
+  ['flow', 'حجم الخط'],
+])('check 12: Home has a banner, and the Reader (%s) and the player have no ad', async (view, control) => {
   const services = await openWithAds();
+  await act(() => services.changeSettings({ view }));
   expect(banner()).not.toBeNull();
   expect(screen.queryAllByText(/ٱللَّهِ/, { includeHiddenElements: true })).toEqual([]);
 
   fireEvent.press(screen.getByTestId('continue-reading'));
   await settle(10 * MINUTE);
-  expect(screen.getByLabelText('حجم الخط')).toBeVisible();
+  expect(screen.getByLabelText(control)).toBeVisible();
   expect(banner()).toBeNull();
   await press('رجوع');
   expect(banner()).not.toBeNull();
@@ -103,6 +107,7 @@ test('a failed load leaves no gap, and skips the interstitial', async () => {
 
 test.each([
   'quran/2',
+  'page/2',
   'tasbih',
   'quiz',
   'library/dhikr?category=dhikr:morning',

@@ -15,8 +15,8 @@ export const linking = {
   },
 };
 
-/** Read ahead of the navigators, so that the surah loads while they start. */
-export async function linkedSurah() {
-  const surah = (await getLaunchLink())?.match(/\/quran\/(\d+)/)?.[1];
-  return surah ? parseAyahRef(surah).ref?.surah : undefined;
+/** Read ahead of the navigators, so that the text loads while they start: a surah's number, or the pages. */
+export async function linkedText() {
+  const link = (await getLaunchLink()) ?? '';
+  return /\/page\/\d/.test(link) ? 'pages' : parseAyahRef(link.match(/\/quran\/(\d+)/)?.[1] ?? '').ref?.surah;
 }

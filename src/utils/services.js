@@ -89,11 +89,11 @@ export function createServices(device, features) {
   /** @type {Map<unknown, any>} */
   const made = new Map();
 
-  /** @param {Promise<number | undefined>} [linkedSurah] */
-  async function openStorage(linkedSurah) {
+  /** @param {Promise<number | 'pages' | undefined>} [linkedText] */
+  async function openStorage(linkedText) {
     await device.claimStorage((problem) => settings.load().then(() => launch.set(problem)));
     // A head start for the Reader, which asks again and shows any failure. Home waits for no database.
-    linkedSurah?.then((surah) => (surah ? quran.load(surah) : null)).catch(logged('read a linked surah'));
+    linkedText?.then(quran.readAhead);
     await Promise.all([settings.load(), place.load(), homeSnapshot.load()]);
     // A database that cannot be opened must not keep the user from the Qur'an.
     await importedSettings.settle().catch(logged('finish an import'));
@@ -126,9 +126,9 @@ export function createServices(device, features) {
       logError(task, error);
       notice.set({ message });
     },
-    /** @param {Promise<number | undefined>} [linkedSurah] The surah that the app was launched to show. */
-    start: (linkedSurah) =>
-      Promise.all([openStorage(linkedSurah), device.loadFonts()]).then(
+    /** @param {Promise<number | 'pages' | undefined>} [linkedText] What the app was launched to show. */
+    start: (linkedText) =>
+      Promise.all([openStorage(linkedText), device.loadFonts()]).then(
         () => launch.set('ready'),
         (error) => {
           logError('launch', error);

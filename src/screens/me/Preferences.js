@@ -7,7 +7,7 @@ import { toHijri } from '../../utils/calendar/rules/hijri';
 import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { useToday } from '../../utils/core/hooks/useToday';
 import { localDate } from '../../utils/core/rules/dayKeys';
-import { usePlainText } from '../../utils/quran/hooks';
+import { useChosenView, usePlainText } from '../../utils/quran/hooks';
 import { meStrings } from '../../utils/settings/strings/me';
 import { Preference } from './Preference';
 
@@ -16,10 +16,19 @@ export function Preferences() {
   const t = useStringsOf(meStrings);
   const { settings, changeSettings } = useServices();
   const { fontSize, theme, digits, hijriOffset } = useStore(settings);
+  const view = useChosenView();
   const hijri = toHijri(localDate(useToday()), hijriOffset);
   usePlainText();
   return (
     <>
+      <Preference label={t.mushaf.view}>
+        <Segments
+          label={t.mushaf.view}
+          options={t.mushaf.views}
+          value={view}
+          onChange={(value) => changeSettings({ view: value })}
+        />
+      </Preference>
       <Preference label={t.me.fontSize} below={<Basmala size={fontSize} style={styles.sample} />}>
         <FontSizeStepper />
       </Preference>

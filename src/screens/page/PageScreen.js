@@ -81,6 +81,11 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
     pointAt(pageParams(ref).ayah ? ref : null);
     onJump(ref);
   }
+  /** @param {AyahRef} ref It becomes the place, which a page alone cannot tell to the ayah. */
+  function open(ref) {
+    setOpenAyah(ref);
+    onScrollTo(ref);
+  }
   const toggleBars = () => setBars((had) => !had);
 
   const chosen = openAyah ?? pointedAt;
@@ -121,7 +126,7 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
                     scrolls={scrolls}
                     isInSight={isInSight}
                     isOpen={index === spread}
-                    onOpenAyah={setOpenAyah}
+                    onOpenAyah={open}
                     onPointAt={pointAt}
                     onTap={toggleBars}
                   />

@@ -24,7 +24,7 @@ export function Spread({ mushaf, index, pagesAcross, scrolls, onTap, ...props })
   const { pressProps, onTouch } = useWordPress(props.onOpenAyah, onTap);
   const pages = pagesIn(index, pagesAcross).map((number) => pageAt(mushaf, number));
   const content = (
-    <Pressable accessible={false} {...skippedByTab} {...pressProps} style={styles.spread}>
+    <Pressable testID="spread" accessible={false} {...skippedByTab} {...pressProps} style={styles.spread}>
       <TouchedWord value={onTouch}>
         {pages.map((page) => (
           <PrintedPage key={page.number} page={page} scrolls={scrolls} {...props} />

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useData } from '../core/hooks/queries';
 import { useAppNavigation } from '../core/hooks/routes';
 import { useServices, useStore } from '../core/hooks/services';
@@ -63,16 +63,19 @@ export function routeTo(view, ref, isVisit) {
   return view === 'page' ? ['Page', { ...pageParams(ref), ...visit }] : ['Reader', { ...readerParams(ref), ...visit }];
 }
 
-/** Until a view is chosen, it is the page, except for those who already read in flowing text or need it. */
+/** @param {import('../services').Services} services Until one is chosen, flowing text is for those who know or need it. */
+const chosenView = ({ settings, place }) =>
+  settings.get().view ?? (place.get() || needsFlowingText() ? 'flow' : 'page');
+
 export function useChosenView() {
-  const { settings, place } = useServices();
-  return () => settings.get().view ?? (place.get() || needsFlowingText() ? 'flow' : 'page');
+  const services = useServices();
+  return useSyncExternalStore(services.settings.subscribe, () => chosenView(services));
 }
 
 /** Opens the chosen view. A visit leaves the reading place alone. */
 export function useOpenReader() {
   const navigation = useAppNavigation();
-  const chosenView = useChosenView();
+  const services = useServices();
   /** @param {import('./rules/quran').AyahRef} ref */
-  return (ref, { visit = false } = {}) => navigation.navigate(...routeTo(chosenView(), ref, visit));
+  return (ref, { visit = false } = {}) => navigation.navigate(...routeTo(chosenView(services), ref, visit));
 }

@@ -17,11 +17,17 @@ export function createQuranText(content, queries) {
     queryFn: () => content.read('quran', (db) => readSurah(db, surah, encoding)),
     gcTime: Infinity,
   });
+  const mushafQuery = { queryKey: ['mushaf'], queryFn: () => content.read('quran', readMushaf), gcTime: Infinity };
   return {
     plainText,
     loadPlainText: loadOnce(() => content.read('quran', readPlainText).then(plainText.set)),
     surahQuery,
-    mushafQuery: { queryKey: ['mushaf'], queryFn: () => content.read('quran', readMushaf), gcTime: Infinity },
+    mushafQuery,
+    /** @param {number | 'pages' | undefined} wanted A surah's number, the pages, or nothing. */
+    async readAhead(wanted) {
+      if (wanted === 'pages') await queries.prefetchQuery(mushafQuery);
+      else if (wanted) await queries.prefetchQuery(surahQuery(wanted));
+    },
     /** @type {(surah: number, encoding?: Encoding) => Promise<string[]>} */
     load: (surah, encoding) => queries.fetchQuery(surahQuery(surah, encoding)),
   };

@@ -74,7 +74,7 @@ export const quranStrings = defineStrings((n, digits) => {
       tafsir: 'التفسير',
     },
     mushaf: {
-      views: { page: 'صفحات المصحف', flow: 'نص متصل' },
+      views: { page: 'صفحات', flow: 'نص متصل' },
       switchTo: { page: 'اعرض صفحة المصحف', flow: 'اعرض النص المتصل' },
       view: 'عرض القرآن',
       offer: 'يمكنك الآن القراءة في صفحات مصحف المدينة.',

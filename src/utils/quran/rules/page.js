@@ -2,7 +2,6 @@ import { toArabicDigits } from '../../core/rules/arabic.js';
 import {
   firstAyahOf,
   getSurah,
-  isSajda,
   isSameAyah,
   PAGE_STARTS,
   pageOf,
@@ -65,7 +64,7 @@ export function pageAt(mushaf, number) {
     if (waiting.length === 0) beginAyah(line + at / count);
     const word = /** @type {Word} */ (waiting.shift());
     page.ayahs[page.ayahs.length - 1].to = line + (at + 1) / count;
-    if (word.isNumber && isSajda(word.ayah)) page.marks.push({ line });
+    if (word.text.includes('۩')) page.marks.push({ line });
     return word;
   }
 
