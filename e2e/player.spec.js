@@ -536,7 +536,9 @@ test.describe('on a failing network', () => {
     await page.goto('/listen/recitation:31');
     const row = page.getByTestId('recitation:31:1');
     await button(row, /^شغّل/).click();
-    await expect.poll(() => time(page)).toBeGreaterThan(0);
+    // A download that ends while the stream is still starting takes over at once, from the beginning.
+    await expect.poll(() => time(page)).toBeGreaterThan(1);
+    await expect(exactly(page, 'أوقف مؤقتًا')).toHaveAttribute('aria-busy', 'false');
     await button(row, /^نزّل/).click();
     await expect(button(row, /^احذف/)).toBeVisible();
     await context.setOffline(true);
