@@ -85,10 +85,16 @@ async function open() {
   };
 }
 
+async function openPlaying(track, seconds = 0) {
+  const app = await open();
+  await app.play(track);
+  await listen(seconds);
+  return app;
+}
+
 describe('playing', () => {
   test('a track sounds in the background and on the lock screen', async () => {
-    const { play, state } = await open();
-    await play(first);
+    const { state } = await openPlaying(first);
     expect(state().status).toBe('playing');
     expect(speaker.player).toMatchObject({ uri: first.url, lockScreen: { title: 'surah ١٠٨', artist: 'reciter' } });
     expect(speaker.mode).toEqual({
@@ -108,9 +114,7 @@ describe('playing', () => {
   });
 
   test('it goes on to the next track on the same native player, and stops after the last', async () => {
-    const { play, state, saved } = await open();
-    await play(second);
-    await listen(61);
+    const { state, saved } = await openPlaying(second, 61);
     expect(state()).toMatchObject({ track: third, status: 'playing' });
     expect(speaker.player.lockScreen.title).toBe('surah ١١٠');
     await listen(61);
@@ -121,8 +125,7 @@ describe('playing', () => {
   });
 
   test('repeat-one plays the track again', async () => {
-    const { play, player, state } = await open();
-    await play(first);
+    const { player, state } = await openPlaying(first);
     player.setRepeatsTrack(true);
     await listen(62);
     expect(state()).toMatchObject({ track: first, status: 'playing' });
@@ -130,9 +133,7 @@ describe('playing', () => {
   });
 
   test('"previous" returns to the start, and from there to the track before', async () => {
-    const { play, player, state } = await open();
-    await play(second);
-    await listen(8);
+    const { player, state } = await openPlaying(second, 8);
     await player.previous();
     expect([state().track, speaker.player.position]).toEqual([second, 0]);
     await player.previous();
@@ -156,9 +157,7 @@ describe('playing', () => {
   });
 
   test('the lock screen pauses it and saves the position, and resumes it', async () => {
-    const { play, state, saved } = await open();
-    await play(first);
-    await listen(13);
+    const { state, saved } = await openPlaying(first, 13);
     speaker.player.pauseFromOutside();
     await settle();
     expect([state().status, (await saved()).position]).toEqual(['paused', 13]);
@@ -168,9 +167,7 @@ describe('playing', () => {
   });
 
   test('a call shows as a pause and saves the position, and its end resumes the sound at its speed', async () => {
-    const { play, player, state, saved } = await open();
-    await play(first);
-    await listen(13);
+    const { player, state, saved } = await openPlaying(first, 13);
     player.setSpeed(1.5);
     const hangUp = await speaker.player.receiveCall();
     await settle();
@@ -180,9 +177,7 @@ describe('playing', () => {
   });
 
   test('unplugging headphones shows as a pause, which a returning network does not end', async () => {
-    const { play, state } = await open();
-    await play(first);
-    await listen(2);
+    const { state } = await openPlaying(first, 2);
     await speaker.player.pauseFromOutside();
     ['none', 'wifi'].forEach(connectTo);
     jest.advanceTimersByTime(60_000);
@@ -198,8 +193,7 @@ describe('playing', () => {
   });
 
   test('the speed holds for the next track and the next launch', async () => {
-    const { play, player } = await open();
-    await play(first);
+    const { player } = await openPlaying(first);
     player.setSpeed(1.5);
     await settle();
     await (await open()).play(second);
@@ -277,8 +271,7 @@ describe('the lock screen', () => {
   });
 
   test('a last track that is shorter than it claims does not loop at its end', async () => {
-    const app = await open();
-    await app.play(third);
+    const app = await openPlaying(third);
     speaker.player.realDuration = 50;
     await listen(52);
     expect([app.state().status, speaker.player.isSounding]).toEqual(['paused', false]);
@@ -287,9 +280,7 @@ describe('the lock screen', () => {
 
 describe('the position', () => {
   test('is saved every 5 s, with the reciter', async () => {
-    const { play, saved, services } = await open();
-    await play(first);
-    await listen(14);
+    const { saved, services } = await openPlaying(first, 14);
     expect(await saved()).toEqual({ trackId: first.id, position: 10, duration: 60 });
     expect(await services.user.read(readPreferences)).toEqual({ recording: 'recitation:1' });
   });
@@ -300,9 +291,7 @@ describe('the position', () => {
     [49, 49],
     [50, 0],
   ])('paused at %i s of 60, it resumes at %i s after a kill', async (pausedAt, resumedAt) => {
-    const { play, player } = await open();
-    await play(first);
-    await listen(pausedAt);
+    const { player } = await openPlaying(first, pausedAt);
     player.pause();
     await settle();
     await (await open()).play(first);
@@ -324,9 +313,7 @@ describe('the position', () => {
   });
 
   test('is the latest even after the clock was set back', async () => {
-    const { play, saved } = await open();
-    await play(first);
-    await listen(1);
+    const { play, saved } = await openPlaying(first, 1);
     await play(third);
     clock -= 86_400_000;
     await listen(1);
@@ -334,9 +321,7 @@ describe('the position', () => {
   });
 
   test('is not used in a file that has become shorter than it', async () => {
-    const { play, player } = await open();
-    await play(first);
-    await listen(41);
+    const { play, player } = await openPlaying(first, 41);
     player.stop();
     speaker.files[first.url] = 30;
     await play(first);
@@ -381,9 +366,7 @@ describe('the position', () => {
   });
 
   test('outlasts a "play from here" that had to begin at the start', async () => {
-    const { play, player, saved } = await open();
-    await play(second);
-    await listen(31);
+    const { play, player, saved } = await openPlaying(second, 31);
     await play(first);
     await play(second, { ayah: 2 });
     await listen(6);
@@ -402,9 +385,7 @@ describe('the position', () => {
   });
 
   test('follows another track, an import and clearing', async () => {
-    const { play, services } = await open();
-    await play(first);
-    await listen(22);
+    const { play, services } = await openPlaying(first, 22);
     await play(second);
     await play(first);
     expect(speaker.player.position).toBe(22);
@@ -417,9 +398,7 @@ describe('the position', () => {
   });
 
   test('is not saved after stop, so cleared data stays cleared', async () => {
-    const { play, player, services, saved, state } = await open();
-    await play(first);
-    await listen(20);
+    const { player, services, saved, state } = await openPlaying(first, 20);
     player.play(second);
     player.stop();
     await services.clearAllData();
@@ -442,8 +421,7 @@ describe('the position', () => {
 
 describe('failures', () => {
   test('offline, a track that is not downloaded says so and leaves the present one playing', async () => {
-    const { play, services, state } = await open();
-    await play(first);
+    const { play, services, state } = await openPlaying(first);
     connectTo('none');
     await play(second);
     expect(services.notice.get().message).toBe('غير متاح دون اتصال');
@@ -514,8 +492,7 @@ describe('failures', () => {
   });
 
   test('a returning network wakes nobody whose sleep timer has run out', async () => {
-    const app = await open();
-    await app.play(first);
+    const app = await openPlaying(first);
     app.player.setSleep(15);
     clock += 14 * 60_000;
     await breakOff(app, 'none');
@@ -543,9 +520,7 @@ describe('failures', () => {
   });
 
   test('a stream that stops arriving is shown to be waiting', async () => {
-    const { play, state } = await open();
-    await play(first);
-    await listen(2);
+    const { state } = await openPlaying(first, 2);
     jest.advanceTimersByTime(2000);
     expect(state().status).toBe('loading');
     await listen(1);
@@ -553,9 +528,7 @@ describe('failures', () => {
   });
 
   test('a file that fails to load keeps its saved position', async () => {
-    const { play, player, saved, state } = await open();
-    await play(first);
-    await listen(30);
+    const { play, player, saved, state } = await openPlaying(first, 30);
     await play(second);
     await listen(1);
     player.stop();
@@ -569,8 +542,7 @@ describe('failures', () => {
   });
 
   test('a silent server fails after 20 s, but a long pause does not', async () => {
-    const { play, player, state } = await open();
-    await play(first);
+    const { play, player, state } = await openPlaying(first);
     player.pause();
     jest.advanceTimersByTime(60_000);
     expect(state().status).toBe('paused');
@@ -585,9 +557,7 @@ describe('failures', () => {
 
 describe('what is remembered', () => {
   test('a finished track keeps its duration for the next launch, and begins again from its start', async () => {
-    const { play, saved } = await open();
-    await play(third);
-    await listen(61);
+    const { saved } = await openPlaying(third, 61);
     expect(await saved()).toBeNull();
     const next = await open();
     expect(next.services.get(createPlayerMemory).progressOf(third).duration).toBe(60);
@@ -596,9 +566,7 @@ describe('what is remembered', () => {
   });
 
   test('a finished track is offered again when it is the next in its list', async () => {
-    const { play, player, saved } = await open();
-    await play(third);
-    await listen(61);
+    const { play, player, saved } = await openPlaying(third, 61);
     await play(second);
     player.setSleep('trackEnd');
     await listen(61);
@@ -606,8 +574,7 @@ describe('what is remembered', () => {
   });
 
   test('a pause in the last second has not finished a track, and a later video does not displace it', async () => {
-    const { play, player, saved, services } = await open();
-    await play(first);
+    const { player, saved, services } = await openPlaying(first);
     speaker.player.duration = 60.9;
     await listen(60.4);
     player.pause();
@@ -694,8 +661,7 @@ describe('the sleep timer', () => {
   });
 
   test('that ran out during a pause does not stop the next listening', async () => {
-    const { play, player, state } = await open();
-    await play(first);
+    const { player, state } = await openPlaying(first);
     player.setSleep(15);
     player.pause();
     await settle();
@@ -709,8 +675,7 @@ describe('the sleep timer', () => {
     ['waits for the end of the track', 'trackEnd'],
     ['runs out just as the track ends', 1],
   ])('that %s leaves the next one ready, also after a kill', async (_, sleep) => {
-    const { play, player, saved, state } = await open();
-    await play(first);
+    const { player, saved, state } = await openPlaying(first);
     player.setSleep(sleep);
     await listen(62);
     expect(state()).toMatchObject({ track: second, status: 'paused', sleepAt: null });
@@ -722,8 +687,7 @@ describe('the sleep timer', () => {
   });
 
   test('stops a repeating track at its start, and remembers it', async () => {
-    const { play, player, saved, state } = await open();
-    await play(first);
+    const { player, saved, state } = await openPlaying(first);
     player.setRepeatsTrack(true);
     player.setSleep('trackEnd');
     await listen(62);

@@ -1,47 +1,27 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createHash } from 'node:crypto';
-import { join } from 'node:path';
-import { Platform } from 'react-native';
 import { disk } from '../../../test/blobUtil';
 import {
-  eventually,
-  filesOnDisk,
-  launchDownloads,
-  moveApp,
-  pathOfSurah,
-  sleep,
-  soundOf,
-  trackOn,
-} from '../../../test/downloads';
-import { serveMedia } from '../../../test/mediaServer';
+  app,
+  enqueue,
+  expectDone,
+  launchOn,
+  onDisk,
+  PATH,
+  ranges,
+  reaches,
+  relaunch,
+  restart,
+  rowOf,
+  server,
+  stopMidway,
+} from '../../../test/downloadQueue';
+import { eventually, filesOnDisk, moveApp, pathOfSurah, sleep, soundOf, trackOn } from '../../../test/downloads';
 import { connectTo } from '../../../test/netInfo';
 import { createNowPlaying } from '../audio/nowPlaying';
 
 const SURAHS = [1, 2, 3, 4, 5, 6];
-const PATH = pathOfSurah(1);
-let server, app;
-
-async function launch(system, waits) {
-  Platform.OS = system;
-  server = await serveMedia(Object.fromEntries(SURAHS.map((surah) => [pathOfSurah(surah), soundOf(surah)])));
-  app = await launchDownloads(waits);
-}
-afterEach(async () => {
-  jest.restoreAllMocks();
-  await app.kill();
-  server.close();
-});
-
-const rowOf = (surah = 1) => app.downloads.find(`31:${surah}`);
-const reaches = (expected, surah) => eventually(() => expect(rowOf(surah)).toMatchObject(expected));
-const enqueue = (...surahs) => app.downloads.enqueue(surahs.map((surah) => trackOn(server, surah)));
-const ranges = () => server.requests.map(({ range }) => range);
-const onDisk = (name) => join(disk.documents(), 'downloads', name);
-
-async function expectDone(surah = 1, bytes = soundOf(surah)) {
-  await reaches({ state: 'done' }, surah);
-  expect((await app.bytesOf(trackOn(server, surah))).equals(bytes)).toBe(true);
-}
+const launch = (system, waits) => launchOn(system, SURAHS, waits);
 
 describe('on a locked Android phone, where no JavaScript timer fires', () => {
   beforeEach(async () => {
@@ -73,10 +53,7 @@ describe('on a locked iPhone', () => {
   /** Surah 1 has 400 of its 1,000 bytes. The next request meets this fault. */
   async function startDownload(fault, waits) {
     await launch('ios', waits);
-    server.misbehave(PATH, { holdAt: 400, times: 1 });
-    await enqueue(1);
-    await reaches({ state: 'downloading', bytes: 400 });
-    await eventually(() => readFileSync(onDisk(`${rowOf().file}.note`)));
+    await stopMidway();
     server.misbehave(PATH, { ...fault, times: 1 });
   }
   const lock = () => ['inactive', 'background'].forEach(moveApp);
@@ -118,7 +95,7 @@ describe('on a locked iPhone', () => {
   });
 
   test.each([
-    ['a kill', () => app.kill().then(async () => (app = await launchDownloads()))],
+    ['a kill', restart],
     ['20 s of silence with the app open', () => moveApp('active')],
     ['being offline', () => ['none', 'wifi'].forEach(connectTo)],
   ])('after %s it resumes from where the system took over', async (_, happen) => {
@@ -173,7 +150,7 @@ describe.each(['android', 'ios'])('on %s, what an earlier release left unfinishe
     mkdirSync(onDisk(''), { recursive: true });
     writeFileSync(onDisk('old.mp3.part'), part);
     if (note) writeFileSync(onDisk('old.mp3.note'), JSON.stringify(note));
-    app = await launchDownloads();
+    await relaunch();
     await expectDone();
     expect([ranges(), filesOnDisk().length]).toEqual([[range], 1]);
   });

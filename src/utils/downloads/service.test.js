@@ -1,65 +1,40 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { Platform } from 'react-native';
 import { disk, requireNativeModule } from '../../../test/blobUtil';
 import {
-  eventually,
-  filesOnDisk,
-  launchDownloads,
-  moveApp,
-  pathOfSurah,
-  sleep,
-  soundOf,
-  trackOn,
-} from '../../../test/downloads';
+  app,
+  enqueue,
+  expectDone,
+  launchOn,
+  onDisk,
+  PATH,
+  ranges,
+  reaches,
+  relaunch,
+  restart,
+  rowOf,
+  server,
+  stopMidway,
+} from '../../../test/downloadQueue';
+import { eventually, filesOnDisk, moveApp, pathOfSurah, sleep, soundOf, trackOn } from '../../../test/downloads';
 import { closeAll, pathOf } from '../../../test/expoSqlite';
 import { serveMedia } from '../../../test/mediaServer';
 import { connectTo } from '../../../test/netInfo';
 import { SPARE_BYTES } from '../storage/transfer/service';
 
 const SURAHS = [1, 2, 3, 4, 5, 41, 42, 43];
-const PATH = pathOfSurah(1);
-let server, app, track;
+let track;
 
-async function restart(waits) {
-  await app.kill();
-  app = await launchDownloads(waits);
-}
-const rowOf = (surah = 1) => app.downloads.find(`31:${surah}`);
-const reaches = (expected, surah) => eventually(() => expect(rowOf(surah)).toMatchObject(expected));
-const enqueue = (...surahs) => app.downloads.enqueue(surahs.map((surah) => trackOn(server, surah)));
-const ranges = () => server.requests.map(({ range }) => range);
 const message = () => app.services.notice.get()?.message;
-const onDisk = (name) => join(disk.documents(), 'downloads', name);
-
-async function expectDone(surah = 1, bytes = soundOf(surah)) {
-  await reaches({ state: 'done', bytes: bytes.length }, surah);
-  expect((await app.bytesOf(trackOn(server, surah))).equals(bytes)).toBe(true);
-}
 
 async function expectRefused(problem) {
   await reaches({ state: 'failed', problem });
   expect(await app.downloads.localSource(track.id)).toBeNull();
 }
 
-/** Leaves surah 1 running with 400 of its 1,000 bytes, and the server mended. */
-async function stopMidway() {
-  server.misbehave(PATH, { holdAt: 400, times: 1 });
-  await enqueue(1);
-  await reaches({ state: 'downloading', bytes: 400 });
-  await eventually(() => readFileSync(onDisk(`${rowOf().file}.note`)));
-}
-
 describe.each(['android', 'ios'])('on %s', (system) => {
   beforeEach(async () => {
-    Platform.OS = system;
-    server = await serveMedia(Object.fromEntries(SURAHS.map((surah) => [pathOfSurah(surah), soundOf(surah)])));
+    await launchOn(system, SURAHS);
     track = trackOn(server, 1);
-    app = await launchDownloads();
-  });
-  afterEach(async () => {
-    await app.kill();
-    server.close();
   });
 
   test('a download and its timings outlast a restart with no network and a move of the documents', async () => {
@@ -391,7 +366,7 @@ describe.each(['android', 'ios'])('on %s', (system) => {
     await app.kill();
     closeAll();
     writeFileSync(pathOf('user.db'), 'not a database, and long enough to be read as one'.repeat(50));
-    app = await launchDownloads();
+    await relaunch();
     await enqueue(2);
     expect([app.downloads.get().error, message()]).toEqual([expect.anything(), expect.stringContaining('تعذّر')]);
     expect(filesOnDisk()).toHaveLength(1);

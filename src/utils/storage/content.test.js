@@ -1,17 +1,15 @@
 // Content never goes backwards: what an app upgrade and an older pack do to one another.
 import fs from 'node:fs';
-import { runInThisContext } from 'node:vm';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Database from 'better-sqlite3';
 import editions from '../../../content/editions';
 import { writeRecordings } from '../../../scripts/content/media/tables';
 import RECORDINGS from '../../../test/catalog-0.6.0/recordings.json';
 import { backupDatabaseAsync, closeAll, importDatabaseFromAssetAsync, pathOf } from '../../../test/expoSqlite';
-import { serveMedia } from '../../../test/mediaServer';
+import { server } from '../../../test/packBackend';
 import { connectTo, forgetListeners } from '../../../test/netInfo';
 import { addItems, offerPack, oldCatalog, packedDatabase } from '../../../test/packs';
 import { launch } from '../../../test/phone';
-import { config } from '../platform/config';
 import { device } from '../platform/device';
 import { createUpdates } from './packs/service';
 import { RECORDING_TABLES } from './rules';
@@ -35,14 +33,6 @@ const SUMMARY = {
 const openBundled = (name) => new Database(fs.readFileSync(`content/${name}.db`));
 const BUNDLED_ITEMS = ['catalog', 'library'].map((name) => openBundled(name).prepare(SUMMARY.items).pluck().get());
 const UPGRADED = { items: BUNDLED_ITEMS, sermons: ADDED, videos: ['video:own:d'] };
-
-let server;
-beforeEach(async () => {
-  server = await serveMedia();
-  config.backendUrl = server.url;
-  globalThis.fetch = runInThisContext('fetch');
-});
-afterEach(() => server.close());
 
 async function start(overrides) {
   forgetListeners();

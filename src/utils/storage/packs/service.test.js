@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import { runInThisContext } from 'node:vm';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Database from 'better-sqlite3';
 import editions from '../../../../content/editions';
@@ -12,8 +11,8 @@ import {
   importDatabaseFromAssetAsync,
   pathOf,
 } from '../../../../test/expoSqlite';
-import { serveMedia } from '../../../../test/mediaServer';
 import { connectTo, forgetListeners } from '../../../../test/netInfo';
+import { server } from '../../../../test/packBackend';
 import { addItems, addVideos, offerPack, packedDatabase, sha256 } from '../../../../test/packs';
 import { launch } from '../../../../test/phone';
 import { referenceTest } from '../../../../test/reference';
@@ -29,8 +28,6 @@ import { createTransfer } from '../transfer/service';
 import { createUpdates } from './service';
 
 const DAY_MS = 86_400_000;
-// Jest's `fetch` is a stub, and Node's lies outside the sandbox.
-const nodeFetch = runInThisContext('fetch');
 
 /** Pack N has N videos and N library items, so its content says which it is. */
 const packOf = (n) => [packedDatabase('catalog', n, addVideos(n)), packedDatabase('library', n, addItems(n))];
@@ -39,15 +36,8 @@ const [CATALOG, LIBRARY] = PACKS[3];
 const LIBRARY_PATH = '/media/packs/3/library.db';
 const ASK_PATH = '/catalog?since=2';
 
-let server;
 let clock;
-beforeEach(async () => {
-  server = await serveMedia();
-  config.backendUrl = server.url;
-  clock = Date.UTC(2027, 0, 5);
-  globalThis.fetch = nodeFetch;
-});
-afterEach(() => server.close());
+beforeEach(() => (clock = Date.UTC(2027, 0, 5)));
 
 /** Starts the app. With `lifetime`, it dies before or after a call to the disk, storage or SQLite: that many steps in. */
 async function start({ lifetime = Infinity, silenceMs = 60_000 } = {}) {
