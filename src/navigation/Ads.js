@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../components/theme';
 import { useAds } from '../utils/ads/hooks';
 import { allowsAds } from '../utils/ads/rules';
-import { isAudioOn } from '../utils/ads/service';
 import { usePlayback } from '../utils/audio/hooks/player';
+import { wantsSound } from '../utils/audio/nowPlaying';
 import { useServices, useStore } from '../utils/core/hooks/services';
 import { Banner } from '../utils/platform/ads';
 
@@ -23,7 +23,7 @@ function AdBanner({ bottomInset }) {
   const styles = useStyles();
   const { country } = useServices();
   const { isGiven } = useStore(useAds().consent);
-  const isListening = usePlayback(isAudioOn);
+  const isListening = usePlayback((playback) => wantsSound(playback?.status));
   const [failed, setFailed] = useState(false);
   if (!isGiven || isListening || failed) return null;
   return (

@@ -12,7 +12,7 @@ const SETTLE_MS = 3000;
 /** @param {import('../services').Services} services */
 export function createAds({ get, now, country, lastInterstitial }) {
   const consent = createStore({ isGiven: false, canChange: false });
-  const { playback } = get(createNowPlaying);
+  const { isOn } = get(createNowPlaying);
   const launchedAt = now().getTime();
   /** @type {Place | undefined} */
   let place;
@@ -53,13 +53,10 @@ export function createAds({ get, now, country, lastInterstitial }) {
       if (!interstitial || !consent.get().isGiven) return;
       const move = { from, to, launchedAt, now: now().getTime(), lastShownAt: lastInterstitial.get() };
       if (!interstitial.loaded) interstitial.load();
-      else if (allowsInterstitial({ ...move, isAudioOn: isAudioOn(playback.get()) })) {
+      else if (allowsInterstitial({ ...move, isAudioOn: isOn() })) {
         lastInterstitial.save(move.now);
         interstitial.show().catch(logged('show an ad'));
       }
     },
   };
 }
-
-/** @param {import('../audio/nowPlaying').Playback | null} playback */
-export const isAudioOn = (playback) => playback?.status === 'playing' || playback?.status === 'loading';

@@ -1,5 +1,6 @@
 import { mediaAddress } from '../core/backend';
 import { logged } from '../core/log';
+import { withTimeout } from '../core/rules/withTimeout';
 
 const TIMEOUT_MS = 10_000;
 
@@ -9,16 +10,12 @@ const TIMEOUT_MS = 10_000;
  * @param {string} url As the catalog gives it.
  */
 export async function isDeadAddress(url) {
-  const request = new AbortController();
-  const timer = setTimeout(() => request.abort(), TIMEOUT_MS);
-  /** @param {RequestMode} mode */
-  const ask = (mode) => fetch(mediaAddress(url), { method: 'HEAD', mode, signal: request.signal });
+  /** @type {(mode: RequestMode, signal: AbortSignal) => Promise<Response>} */
+  const ask = (mode, signal) => fetch(mediaAddress(url), { method: 'HEAD', mode, signal });
   // A browser hides a reply that has no CORS headers, as error pages seldom do. Then all that can be known is that the
   // host answers, and that what it sends does not play.
-  const reply = await ask('cors')
-    .catch(() => ask('no-cors'))
-    .catch(logged('check an address', null));
-  clearTimeout(timer);
+  const askTwice = (/** @type {AbortSignal} */ signal) => ask('cors', signal).catch(() => ask('no-cors', signal));
+  const reply = await withTimeout(TIMEOUT_MS, askTwice).catch(logged('check an address', null));
   if (!reply) return false;
   const isPage = reply.status === 200 && /html/i.test(reply.headers.get('content-type') ?? '');
   return reply.status === 404 || reply.status === 410 || reply.type === 'opaque' || isPage;

@@ -1,5 +1,6 @@
 import { logError } from '../core/log';
 import { createNetwork } from '../core/network';
+import { withTimeout } from '../core/rules/withTimeout';
 import { createDownloads } from '../downloads/service';
 import { fitsFile, parseTimings } from './rules/timings';
 
@@ -26,19 +27,15 @@ export function createTimings({ get }) {
     const stored = await get(createDownloads).storedTimings(trackId);
     if (stored) return stored;
     if (!get(createNetwork).get().isOnline) throw new Offline();
-    const request = new AbortController();
-    const timer = setTimeout(() => request.abort(), TIMEOUT_MS);
-    try {
-      const response = await fetch(url, { signal: request.signal });
+    return withTimeout(TIMEOUT_MS, async (signal) => {
+      const response = await fetch(url, { signal });
       if (response.status === 404) return [];
       if (!response.ok) throw new Error(`HTTP ${response.status}`);
       const reply = await response.json();
       // A server may say "busy" with status 200.
       if (!Array.isArray(reply)) throw new Error('The timings are not a list');
       return reply;
-    } finally {
-      clearTimeout(timer);
-    }
+    });
   }
 
   /** @param {Track} track A reply is remembered, good or bad. A failed request is made again. */

@@ -4,24 +4,36 @@
  */
 
 /**
+ * @template T
+ * @typedef {{ emit: (event: T) => void, subscribe: (listener: (event: T) => void) => () => void }} Events
+ */
+
+/** @returns {Events<any>} */
+export function createEvents() {
+  const listeners = new Set();
+  return {
+    emit: (event) => listeners.forEach((listener) => listener(event)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+/**
  * A value that React can watch.
  * @template T
  * @param {T} value
  */
 export function createStore(value) {
-  /** @type {Set<() => void>} */
-  const listeners = new Set();
+  const { emit, subscribe } = /** @type {Events<void>} */ (createEvents());
   return {
     get: () => value,
     /** @param {T} next */
     set(next) {
       value = next;
-      listeners.forEach((listener) => listener());
+      emit();
     },
-    /** @param {() => void} listener */
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -1,18 +1,17 @@
+import { selectJson } from '../storage/sql/database.js';
+
 /** @typedef {import('../storage/sql/database.js').Database} Database */
 /** @typedef {import('./rules.js').Download} Download */
 
 export const DOWNLOADS = 'downloads';
 
 /** @type {(db: Database) => Promise<Download[]>} In the order asked for. */
-export async function listDownloads(db) {
-  /** @type {(Omit<Download, 'track'> & { track: string })[]} */
-  const rows = await db.getAllAsync(
-    `SELECT track_id AS id, track, file, state, bytes, total_bytes AS totalBytes, failures, problem
-     FROM download ORDER BY position`,
-    [],
+export const listDownloads = (db) =>
+  selectJson(
+    db,
+    `SELECT json_group_array(json_object('id', track_id, 'track', json(track), 'file', file, 'state', state,
+       'bytes', bytes, 'totalBytes', total_bytes, 'failures', failures, 'problem', problem) ORDER BY position) FROM download`,
   );
-  return rows.map((row) => ({ ...row, track: JSON.parse(row.track) }));
-}
 
 /** @type {(db: Database, downloads: Download[]) => Promise<unknown>} New ones go to the end of the queue. */
 export const putDownloads = (db, downloads) =>

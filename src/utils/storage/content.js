@@ -2,6 +2,7 @@ import editions from '../../../content/editions';
 import { logError, logged } from '../core/log';
 import { createQueue } from '../core/queue';
 import { isDiskFull } from '../core/rules/diskFull';
+import { createEvents } from '../core/store';
 import { createConnection } from './connection';
 import { isNoOlder } from './rules';
 import { readAdditions, writeAdditions } from './sql/additions';
@@ -153,10 +154,8 @@ function createContentDatabase(sqlite, name, announce) {
  * @param {() => void} onDiskFull
  */
 export function createContent(sqlite, onDiskFull) {
-  /** @type {Set<(name: ContentName) => void>} */
-  const watchers = new Set();
-  const open = (/** @type {ContentName} */ name) =>
-    createContentDatabase(sqlite, name, () => watchers.forEach((listener) => listener(name)));
+  const changes = /** @type {import('../core/store').Events<ContentName>} */ (createEvents());
+  const open = (/** @type {ContentName} */ name) => createContentDatabase(sqlite, name, () => changes.emit(name));
   const databases = { quran: open('quran'), catalog: open('catalog'), library: open('library') };
   return {
     /**
@@ -177,10 +176,7 @@ export function createContent(sqlite, onDiskFull) {
      * @type {(name: import('./packs/rules').PackedName, source: Database) => Promise<void>}
      */
     update: (name, source) => databases[name].update(source),
-    /** @type {(listener: (name: ContentName) => void) => () => void} Hears when a pack comes or is lost. */
-    watch(listener) {
-      watchers.add(listener);
-      return () => void watchers.delete(listener);
-    },
+    /** Hears when a pack comes or is lost. */
+    watch: changes.subscribe,
   };
 }

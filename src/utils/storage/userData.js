@@ -1,6 +1,7 @@
 import { EVERYTHING } from '../core/queryClient';
 import { createQueue } from '../core/queue';
 import { isDiskFull } from '../core/rules/diskFull';
+import { createEvents } from '../core/store';
 import { createConnection } from './connection';
 import { migrate } from './migrations';
 import { inTransaction } from './sql/database';
@@ -16,8 +17,8 @@ import { inTransaction } from './sql/database';
 export function createUserData({ sqlite, protectStorage }, onDiskFull, onChange) {
   const connection = createConnection(sqlite, 'user.db');
   const inTurn = createQueue();
-  /** @type {Set<{ topic: string, listener: () => void }>} */
-  const watchers = new Set();
+  const changes = /** @type {import('../core/store').Events<string[]>} */ (createEvents());
+  changes.subscribe(onChange);
   let isMigrated = false;
   let isFull = false;
 
@@ -38,13 +39,6 @@ export function createUserData({ sqlite, protectStorage }, onDiskFull, onChange)
       throw error;
     });
 
-  /** @param {string | string[]} topics */
-  function announce(topics) {
-    const changed = [topics].flat();
-    onChange(changed);
-    watchers.forEach(({ topic, listener }) => (topics === EVERYTHING || changed.includes(topic)) && listener());
-  }
-
   return {
     read: withDatabase,
     /**
@@ -56,20 +50,17 @@ export function createUserData({ sqlite, protectStorage }, onDiskFull, onChange)
         const result = await inTransaction(db, () => task(db));
         isFull = false;
         protectStorage();
-        announce(topic);
+        changes.emit([topic].flat());
         return result;
       }),
     /** @type {(topic: string, listener: () => void) => () => void} */
-    watch(topic, listener) {
-      const watcher = { topic, listener };
-      watchers.add(watcher);
-      return () => void watchers.delete(watcher);
-    },
+    watch: (topic, listener) =>
+      changes.subscribe((topics) => (topics.includes(topic) || topics.includes(EVERYTHING)) && listener()),
     /** Deletes the file, so that nothing lingers in a free page and a damaged file goes too. */
     clear: () =>
       inTurn(() => {
         isMigrated = false;
-        return connection.deleteFile().finally(() => announce(EVERYTHING));
+        return connection.deleteFile().finally(() => changes.emit([EVERYTHING]));
       }),
   };
 }

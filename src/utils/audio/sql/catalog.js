@@ -1,4 +1,5 @@
 import { getSurah } from '../../quran/rules/quran.js';
+import { selectJson } from '../../storage/sql/database.js';
 import { groupBySpeaker, recitationTrackId, recordingIdOf, starterIdOf } from '../rules/track.js';
 
 /** @typedef {import('../../storage/sql/database.js').Database} Database */
@@ -21,22 +22,10 @@ const WITH_TRACKS = `${RECORDING}, 'tracks', json((
     SELECT json_patch('{}', json_object(${TRACK})) AS track FROM track t WHERE t.collection_id = c.id ORDER BY t.position)))`;
 const IS_LISTED = 'c.kind = ? AND c.position NOT NULL';
 
-/**
- * All the rows come as one JSON text, which a browser's worker passes far faster. Null fields are left out.
- * @template Row
- * @param {Database} db
- * @param {string} fields
- * @param {string} from
- * @param {SqlValue[]} params
- * @returns {Promise<Row[]>}
- */
-async function select(db, fields, from, params) {
-  /** @type {{ json: string }[]} */
-  const [{ json }] = await db.getAllAsync(
-    `SELECT json_group_array(json(row)) AS json FROM (SELECT json_patch('{}', json_object(${fields})) AS row FROM ${from})`,
-    params,
-  );
-  return JSON.parse(json);
+/** @type {<Row>(db: Database, fields: string, from: string, params: SqlValue[]) => Promise<Row[]>} Null fields are left out. */
+function select(db, fields, from, params) {
+  const rows = `SELECT json_patch('{}', json_object(${fields})) AS row FROM ${from}`;
+  return selectJson(db, `SELECT json_group_array(json(row)) FROM (${rows})`, params);
 }
 
 /** @type {(db: Database, where: string, params: SqlValue[]) => Promise<Collection[]>} */
@@ -98,15 +87,9 @@ export async function readSpeakers(db, ids) {
   return groupBySpeaker(collections).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }
 
-/**
- * The complete Hafs recordings come first.
- * @param {Database} db
- * @param {number} [surah] Only the recordings that have it.
- */
+/** @type {(db: Database, surah: number) => Promise<Collection[]>} Those that have it, complete Hafs ones first. */
 export const listRecordings = (db, surah) =>
-  surah === undefined
-    ? listCollections(db, 'recitation')
-    : selectCollections(db, '? IN (SELECT value FROM json_each(c.surahs))', [surah]);
+  selectCollections(db, '? IN (SELECT value FROM json_each(c.surahs))', [surah]);
 
 /** @type {(db: Database, id: string, params: SqlValue[]) => Promise<FullCollection | null>} `id` is SQL. */
 async function selectFullCollection(db, id, params) {

@@ -20,7 +20,7 @@ const db = { getAllAsync: async (sql, params) => file.prepare(sql).all(params) }
 afterAll(() => file.close());
 
 const idsOf = (items) => items.map(({ id }) => id);
-const listReciters = async () => groupBySpeaker(await catalog.listRecordings(db));
+const listReciters = async () => groupBySpeaker(await catalog.listCollections(db, 'recitation'));
 
 async function search(text, type) {
   const source = createAudioSource((_, task) => task(db));
@@ -57,7 +57,7 @@ describe('recitations', () => {
 
   referenceTest('a surah that a recording lacks has no track, and the picker leaves that recording out', async () => {
     const withBaqarah = idsOf(await catalog.listRecordings(db, 2));
-    const without = idsOf(await catalog.listRecordings(db)).filter((id) => !withBaqarah.includes(id));
+    const without = idsOf(await catalog.listCollections(db, 'recitation')).filter((id) => !withBaqarah.includes(id));
     expect([withBaqarah.length, without.length]).toEqual([230, 51]);
     const found = await catalog.readTracks(
       db,
@@ -73,7 +73,7 @@ describe('recitations', () => {
         chapters.map(({ id, aya_timing }) => parseTimings(aya_timing, id) !== null),
       );
     }
-    const marked = (await catalog.listRecordings(db)).filter(({ id }) => hasCheckedTimings(id, 1));
+    const marked = (await catalog.listCollections(db, 'recitation')).filter(({ id }) => hasCheckedTimings(id, 1));
     expect(idsOf(marked).sort()).toEqual(['recitation:118', 'recitation:31']);
   });
 
@@ -227,7 +227,7 @@ referenceTest('a segment, and a track with its queue, each take one query', asyn
   expect(idsOf(tafsir.collections)).toEqual(['tafsir:1', 'tafsir:saadi', 'tafsir:mukhtasar']);
   expect([queued.track.id, queued.queue.length]).toEqual(['tafsir:1:11', 307]);
   expect(queued.queue).toEqual(await catalog.readTracks(db, idsOf(queued.queue)));
-  expect(recitations).toEqual({ collections: await catalog.listRecordings(db), only: undefined });
+  expect(recitations).toEqual({ collections: await catalog.listCollections(db, 'recitation'), only: undefined });
 });
 
 test('an unknown id is null', async () => {

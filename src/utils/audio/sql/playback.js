@@ -1,4 +1,4 @@
-import { timeAfterAll } from '../../storage/sql/database.js';
+import { selectJson, timeAfterAll } from '../../storage/sql/database.js';
 import { SPEEDS } from '../rules/playback.js';
 import { MOST_RECENT } from '../rules/reciters.js';
 
@@ -20,17 +20,14 @@ export const putPosition = (db, trackId, { position, duration }, time) =>
 
 /**
  * Makes a track the one to go on with, from its saved position or else from its beginning.
- * @type {(db: Database, trackId: string, time: number) => Promise<void>}
+ * @type {(db: Database, trackId: string, time: number) => Promise<unknown>}
  */
-export async function markLatest(db, trackId, time) {
-  /** @type {Progress[]} */
-  const [saved = { position: 0, duration: 0 }] = await db.getAllAsync(
-    `SELECT iif(position_sec < duration_sec, position_sec, 0) AS position, duration_sec AS duration
-     FROM playback_position WHERE track_id = ?`,
-    [trackId],
+export const markLatest = (db, trackId, time) =>
+  db.runAsync(
+    `INSERT INTO playback_position VALUES (?, 0, 1, ${timeAfterAll('playback_position')}) ON CONFLICT (track_id)
+     DO UPDATE SET position_sec = iif(position_sec < duration_sec, position_sec, 0), updated_at = excluded.updated_at`,
+    [trackId, time],
   );
-  await putPosition(db, trackId, saved, time);
-}
 
 /** @type {(db: Database) => Promise<Progress & { trackId: string } | null>} Of a track that is not finished. */
 export async function readLatestPosition(db) {
@@ -62,26 +59,20 @@ export async function readRemembered(db) {
 }
 
 /** @type {(db: Database) => Promise<string[]>} The recording that was last chosen or heard, then those heard before it. */
-export async function listRecentRecordings(db) {
-  /** @type {{ id: string }[]} */
-  const rows = await db.getAllAsync(
-    `SELECT id FROM (
+export const listRecentRecordings = (db) =>
+  selectJson(
+    db,
+    `SELECT json_group_array(id) FROM (SELECT id FROM (
        SELECT value AS id, NULL AS time FROM player_preference WHERE name = 'recording'
        UNION ALL SELECT rtrim(rtrim(track_id, '0123456789'), ':'), updated_at
        FROM playback_position WHERE track_id GLOB 'recitation:*'
-     ) GROUP BY id ORDER BY max(time IS NULL) DESC, max(time) DESC LIMIT ?`,
+     ) GROUP BY id ORDER BY max(time IS NULL) DESC, max(time) DESC LIMIT ?)`,
     [MOST_RECENT],
   );
-  return rows.map(({ id }) => id);
-}
 
 /** @type {(db: Database, name: Preference, value: string) => Promise<unknown>} */
 export const putPreference = (db, name, value) =>
   db.runAsync('INSERT OR REPLACE INTO player_preference VALUES (?, ?)', [name, value]);
 
 /** @type {(db: Database) => Promise<Partial<Record<Preference, string>>>} */
-export async function readPreferences(db) {
-  /** @type {{ name: Preference, value: string }[]} */
-  const rows = await db.getAllAsync('SELECT name, value FROM player_preference', []);
-  return Object.fromEntries(rows.map(({ name, value }) => [name, value]));
-}
+export const readPreferences = (db) => selectJson(db, 'SELECT json_group_object(name, value) FROM player_preference');

@@ -1,4 +1,5 @@
 import { mediaAddress, onBackend } from '../../core/backend';
+import { withTimeout } from '../../core/rules/withTimeout';
 import { openFolder } from '../../platform/folder';
 import { openDatabaseFile, sha256OfFile } from '../../platform/packFile';
 import { isLaterRelease } from '../rules';
@@ -24,19 +25,6 @@ const PROBLEMS = {
 /** Named by its hash, so that a partial file is never resumed with another's bytes. */
 const nameOf = (/** @type {PackFile} */ file) => `${file.sha256}.db`;
 
-/** @param {string} text */
-function readAnswer(text) {
-  let json;
-  try {
-    json = JSON.parse(text);
-  } catch (error) {
-    throw new UpdateError('server', error);
-  }
-  const pack = parsePack(json);
-  if (!pack) throw new UpdateError('server', 'not a pack');
-  return pack;
-}
-
 /**
  * The steps of an update. Each can be repeated after a kill, and fails with an UpdateError where it knows the cause.
  * @param {import('../../services').Services} services
@@ -52,18 +40,19 @@ export function createPacks(services, { folder = openFolder('packs'), silenceMs 
   return {
     /** @type {(since: number) => Promise<Pack | null>} Null if nothing is newer. */
     async ask(since) {
-      const request = new AbortController();
-      const timer = setTimeout(() => request.abort(), silenceMs);
-      const { status, text } = await fetch(onBackend(`/catalog?since=${since}`), {
-        signal: request.signal,
-        credentials: 'omit',
-      })
-        .then(async (reply) => ({ status: reply.status, text: reply.status === 200 ? await reply.text() : '' }))
-        .catch((error) => Promise.reject(new UpdateError('connection', error)))
-        .finally(() => clearTimeout(timer));
+      const { status, text } = await withTimeout(silenceMs, async (signal) => {
+        const reply = await fetch(onBackend(`/catalog?since=${since}`), { signal, credentials: 'omit' });
+        return { status: reply.status, text: reply.status === 200 ? await reply.text() : '' };
+      }).catch((error) => Promise.reject(new UpdateError('connection', error)));
       if (status === 204) return null;
       if (status !== 200) throw new UpdateError('server', status);
-      return readAnswer(text);
+      try {
+        const pack = parsePack(JSON.parse(text));
+        if (!pack) throw new Error('not a pack');
+        return pack;
+      } catch (error) {
+        throw new UpdateError('server', error);
+      }
     },
 
     isDownloaded: async (/** @type {PackFile} */ file) => (await folder.sizeOf(nameOf(file))) !== null,

@@ -1,6 +1,7 @@
 // A pack's additions are the sermons and videos that publishing wrote into its catalog. They are copied by column
 // name, so that they can go from the catalog of any release into this one's.
 import { recordingKey } from '../../core/rules/searchKey.js';
+import { selectJson } from './database.js';
 import { JOIN_WITH_STARTER_LISTS } from './starterLists.js';
 
 /** @typedef {import('./database.js').Database} Database */
@@ -27,25 +28,19 @@ export async function readAdditions(db) {
   };
 }
 
-/** @type {(db: Database, table: string, column: string) => Promise<Set<unknown>>} */
-async function valuesOf(db, table, column) {
-  /** @type {Row[]} */
-  const [{ json }] = await db.getAllAsync(`SELECT json_group_array(${column}) AS json FROM ${table}`, []);
-  return new Set(JSON.parse(json));
-}
+/** @type {(db: Database, table: string, column: string) => Promise<string[]>} */
+const valuesOf = (db, table, column) => selectJson(db, `SELECT json_group_array(${column}) FROM ${table}`);
 
 /** @type {(db: Database, table: string, rows: Row[]) => Promise<Row[]>} Those that the table lacks. */
 async function newTo(db, table, rows) {
-  const held = await valuesOf(db, table, 'id');
+  const held = new Set(await valuesOf(db, table, 'id'));
   return rows.filter(({ id }) => !held.has(id));
 }
 
 /** @type {(db: Database, table: string, rows: Row[]) => Promise<void>} Takes the columns that both sides have. */
 async function insert(db, table, rows) {
   if (rows.length === 0) return;
-  const columns = [...(await valuesOf(db, `pragma_table_info('${table}')`, 'name'))].filter(
-    (column) => String(column) in rows[0],
-  );
+  const columns = (await valuesOf(db, `pragma_table_info('${table}')`, 'name')).filter((column) => column in rows[0]);
   const values = columns.map((column) => `json_extract(value, '$.${column}')`);
   await db.runAsync(`INSERT INTO ${table} (${columns}) SELECT ${values} FROM json_each(?)`, [JSON.stringify(rows)]);
 }
