@@ -1,6 +1,6 @@
 import { logged } from '../core/log';
 import { EVERYTHING } from '../core/queryClient';
-import { createStore } from '../core/store';
+import { createEvents } from '../core/store';
 import { resumePoint } from './rules/playback';
 import { markLatest, PLAYER_PREFERENCES, POSITIONS, putPosition, putPreference, readRemembered } from './sql/playback';
 
@@ -18,8 +18,7 @@ export function createPlayerMemory({ user, now, reportFailedSave }) {
   /** @type {Promise<void> | undefined} */
   let reading;
   let warnedOf = '';
-  const changes = createStore(0);
-  const announce = () => changes.set(changes.get() + 1);
+  const { emit: announce, subscribe } = /** @type {import('../core/store').Events<void>} */ (createEvents());
 
   function read() {
     const meanwhile = (places = new Map());
@@ -65,7 +64,7 @@ export function createPlayerMemory({ user, now, reportFailedSave }) {
   }
 
   return {
-    subscribe: changes.subscribe,
+    subscribe,
     /** Undefined once it has been read. */
     reading: () => reading,
     speed: (/** @type {keyof typeof speeds} */ name = 'speed') => speeds[name],

@@ -1,5 +1,5 @@
 import { migrate } from '../migrations/index.js';
-import { inTransaction } from '../sql/database.js';
+import { inTransaction, selectJson } from '../sql/database.js';
 import { BackupRefused } from './rules/file.js';
 
 /** @typedef {import('../sql/database.js').Database} Database */
@@ -12,22 +12,20 @@ const ROWS_PER_STATEMENT = 10_000;
 /** Random ids reach every page of an index in turn, so with SQLite's usual 2 MB each row costs a read and a write. */
 const IMPORT_CACHE_KB = 64_000;
 
-/** @type {(db: Database) => Promise<Map<string, string[]>>} Each table's columns. */
-async function listTables(db) {
-  /** @type {{ name: string, columns: string }[]} */
-  const tables = await db.getAllAsync(
-    `SELECT name, (SELECT group_concat(name) FROM pragma_table_info(master.name)) AS columns
-     FROM sqlite_master AS master WHERE type = 'table' AND name NOT LIKE ? ORDER BY rowid`,
+/** @type {(db: Database) => Promise<[table: string, columns: string[]][]>} */
+const listTables = (db) =>
+  selectJson(
+    db,
+    `SELECT json_group_array(json_array(name, json((SELECT json_group_array(name) FROM pragma_table_info(master.name))))
+     ORDER BY master.rowid) FROM sqlite_master AS master WHERE type = 'table' AND name NOT LIKE ?`,
     [LEFT_OUT],
   );
-  return new Map(tables.map(({ name, columns }) => [name, columns.split(',')]));
-}
 
 /** @param {Database} db */
 export async function readTables(db) {
   /** @type {Tables} */
   const tables = {};
-  for (const name of (await listTables(db)).keys()) tables[name] = await db.getAllAsync(`SELECT * FROM "${name}"`, []);
+  for (const [name] of await listTables(db)) tables[name] = await db.getAllAsync(`SELECT * FROM "${name}"`, []);
   return tables;
 }
 
@@ -62,7 +60,7 @@ export async function putRows(db, tables) {
  */
 export async function upgradeTables(scratch, { format, tables }, migrations) {
   await migrate(scratch, migrations.slice(0, format));
-  const known = await listTables(scratch);
+  const known = new Map(await listTables(scratch));
   // Nothing in a file may be passed over in silence.
   if (Object.keys(tables).some((name) => !known.has(name))) throw new BackupRefused('damaged');
   if (format === migrations.length) return tables;
