@@ -33,14 +33,15 @@ export function createDownloadList({ user, reportFailedSave }, folder, onSavedCh
     return download;
   }
 
-  /** @param {(stem: string) => boolean} isUnwanted */
-  async function removeFiles(isUnwanted) {
-    for (const name of await folder.list()) if (isUnwanted(stemOf(name))) await folder.remove(name);
+  /** @type {(isUnwanted: (stem: string) => boolean, names?: Iterable<string>) => Promise<void>} */
+  async function removeFiles(isUnwanted, names) {
+    for (const name of names ?? (await folder.list())) if (isUnwanted(stemOf(name))) await folder.remove(name);
   }
 
-  async function removeStrayFiles() {
+  /** @param {Iterable<string>} [names] The folder's, if they are at hand: a browser lists them one by one. */
+  async function removeStrayFiles(names) {
     const stems = new Set([...items.values()].map(({ file }) => stemOf(file)));
-    await removeFiles((stem) => !stems.has(stem)).catch(logged('remove stray downloads'));
+    await removeFiles((stem) => !stems.has(stem), names).catch(logged('remove stray downloads'));
   }
 
   return {
@@ -52,13 +53,13 @@ export function createDownloadList({ user, reportFailedSave }, folder, onSavedCh
     /** Matches rows with files, since a kill, an import or the browser can remove one without the other. */
     async read() {
       items.clear();
-      const rows = await user.read(listDownloads);
-      const names = new Set(await folder.list());
+      const [rows, listed] = await Promise.all([user.read(listDownloads), folder.list()]);
+      const names = new Set(listed);
       for (const row of rows) {
         const isLost = row.state === 'done' && !names.has(row.file);
         items.set(row.id, isLost ? { ...row, state: 'failed', problem: 'lost', bytes: 0 } : row);
       }
-      await removeStrayFiles();
+      await removeStrayFiles(names);
       publish();
       return names;
     },

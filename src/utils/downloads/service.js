@@ -72,7 +72,7 @@ export function createDownloads(services, { folder = openFolder('downloads'), wa
       }
       await runner.whileStopped(
         changed.map(({ id }) => id),
-        () => list.put(changed.map(updated)).then(list.removeStrayFiles),
+        () => list.put(changed.map(updated)).then(() => list.removeStrayFiles()),
       );
     });
   }

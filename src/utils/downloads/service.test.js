@@ -1,4 +1,5 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import BlobUtil from 'react-native-blob-util';
 import { disk, requireNativeModule } from '../../../test/blobUtil';
 import {
   app,
@@ -35,6 +36,14 @@ describe.each(['android', 'ios'])('on %s', (system) => {
   beforeEach(async () => {
     await launchOn(system, SURAHS);
     track = trackOn(server, 1);
+  });
+
+  test('a launch lists the folder once', async () => {
+    await enqueue(1);
+    await expectDone();
+    const list = jest.spyOn(BlobUtil.fs, 'ls');
+    await restart();
+    expect(list).toHaveBeenCalledTimes(1);
   });
 
   test('a download and its timings outlast a restart with no network and a move of the documents', async () => {
