@@ -29,7 +29,7 @@ for (const name of ['jWrite', 'jTruncate', 'jSync']) {
 /** @param {unknown} module */
 export function Factory(module) {
   const api = createApi(module);
-  const { finalize, open_v2: open, vfs_register: register } = api;
+  const { deserialize, finalize, open_v2: open, vfs_register: register } = api;
   /** @type {any} */
   let pool;
   return Object.assign(api, {
@@ -44,6 +44,11 @@ export function Factory(module) {
       // On a full disk the database must still open for reading, and the first write names the cause.
       await Promise.allSettled([pool.addCapacity(pool.getSize() + SPARE_FILES - pool.getCapacity())]);
       return db;
+    },
+    /** @type {(db: number, schema: string, data: Uint8Array | string) => Promise<unknown>} It also takes a file's address. */
+    async deserialize(db, schema, data) {
+      const bytes = typeof data === 'string' ? new Uint8Array(await (await fetch(data)).arrayBuffer()) : data;
+      return deserialize(db, schema, bytes);
     },
     /** After a failed statement, the worker's "Error finalizing statement" would take the place of the cause. */
     finalize: (/** @type {number} */ statement) => finalize(statement).then(() => SQLITE_OK),
