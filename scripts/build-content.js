@@ -6,7 +6,7 @@ import { buildDatabase, buildFromParts, tryParts } from './content/database.js';
 import { decode } from './content/decode.js';
 import { basisOf, seal } from './content/edition.js';
 import { gather } from './content/gather.js';
-import { pickIcons } from './content/icons.js';
+import { fontOf, pickIcons } from './content/icons.js';
 import { collectLicences } from './content/licences.js';
 import { gatherIslamHouse, recordingsPart } from './content/media/bundled.js';
 import { checkMedia } from './content/media/check.js';
@@ -127,7 +127,9 @@ async function buildContent({ offline, release, out = 'content' }) {
   });
   write('credits.js', asModule(credits));
   write('licences.js', asModule(collectLicences()));
-  write('icons.js', asModule(pickIcons()));
+  const icons = pickIcons();
+  write('icons.js', asModule(icons));
+  write('icons.ttf', fontOf(icons));
   if (release) await refuseDeadSources(out, offline);
 }
 

@@ -1,7 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { keepOnly } from './iconFont.js';
 
-const GLYPH_MAP = 'node_modules/@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+const LIBRARY = 'node_modules/@react-native-vector-icons/material-design-icons';
+const GLYPH_MAP = `${LIBRARY}/glyphmaps/MaterialDesignIcons.json`;
+export const WHOLE_FONT = `${LIBRARY}/fonts/MaterialDesignIcons.ttf`;
 const FOLDERS = ['src/components', 'src/screens', 'src/navigation'];
 
 /** The icons whose names the interface's code quotes. Loading all 7,000 names would slow every launch. */
@@ -15,3 +18,6 @@ export function pickIcons() {
   const glyphs = Object.entries(JSON.parse(readFileSync(GLYPH_MAP, 'utf8')));
   return Object.fromEntries(glyphs.filter(([name]) => quoted.has(name)));
 }
+
+/** @param {Record<string, number>} icons The whole font weighs 0.6 MB gzipped, and these about 10 KB. */
+export const fontOf = (icons) => keepOnly(readFileSync(WHOLE_FONT), Object.values(icons));

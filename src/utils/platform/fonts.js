@@ -1,5 +1,4 @@
 import { loadAsync } from 'expo-font';
-import { iconFonts } from './iconFonts';
 
 export const loadFonts = () =>
   loadAsync({
@@ -8,5 +7,5 @@ export const loadFonts = () =>
     Naskh: require('@expo-google-fonts/amiri/400Regular/Amiri_400Regular.ttf'),
     Sans: require('@expo-google-fonts/ibm-plex-sans-arabic/400Regular/IBMPlexSansArabic_400Regular.ttf'),
     SansBold: require('@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold/IBMPlexSansArabic_600SemiBold.ttf'),
-    ...iconFonts,
+    MaterialDesignIcons: require('../../../content/icons.ttf'),
   });

@@ -1,3 +1,0 @@
-export const iconFonts = {
-  MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
-};
