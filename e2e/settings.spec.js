@@ -1,3 +1,4 @@
+import icons from '../content/icons.js';
 import { addBookmark, button, expect, shownText, tab, test } from './app.js';
 
 test.describe('in Riyadh', () => {
@@ -69,4 +70,20 @@ test('the sources are credited and the licences open', async ({ page }) => {
   await expect(button(page, 'tanzil.net')).toBeVisible();
   await button(page, 'تراخيص الخطوط').click();
   await expect(shownText(page, 'SIL OPEN FONT LICENSE')).toHaveCount(2);
+});
+
+test('the cut-down icon font draws every icon in use', async ({ page }) => {
+  await page.goto('/me');
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  const unused = 0xf0005;
+  const lacking = await page.evaluate(
+    (codePoints) => {
+      const pen = Object.assign(document.createElement('canvas').getContext('2d'), {
+        font: '40px MaterialDesignIcons',
+      });
+      return codePoints.filter((codePoint) => pen.measureText(String.fromCodePoint(codePoint)).width !== 40);
+    },
+    [...Object.values(icons), unused],
+  );
+  expect(lacking).toEqual([unused]);
 });

@@ -129,7 +129,7 @@ async function buildContent({ offline, release, out = 'content' }) {
   write('licences.js', asModule(collectLicences()));
   const icons = pickIcons();
   write('icons.js', asModule(icons));
-  write('icons.ttf', fontOf(icons));
+  write('icons.ttf', await fontOf(icons));
   if (release) await refuseDeadSources(out, offline);
 }
 

@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { keepOnly } from './iconFont.js';
+import subsetFont from 'subset-font';
 
 const LIBRARY = 'node_modules/@react-native-vector-icons/material-design-icons';
 const GLYPH_MAP = `${LIBRARY}/glyphmaps/MaterialDesignIcons.json`;
-export const WHOLE_FONT = `${LIBRARY}/fonts/MaterialDesignIcons.ttf`;
+const WHOLE_FONT = `${LIBRARY}/fonts/MaterialDesignIcons.ttf`;
 const FOLDERS = ['src/components', 'src/screens', 'src/navigation'];
 
 /** The icons whose names the interface's code quotes. Loading all 7,000 names would slow every launch. */
@@ -20,4 +20,4 @@ export function pickIcons() {
 }
 
 /** @param {Record<string, number>} icons The whole font weighs 0.6 MB gzipped, and these about 10 KB. */
-export const fontOf = (icons) => keepOnly(readFileSync(WHOLE_FONT), Object.values(icons));
+export const fontOf = (icons) => subsetFont(readFileSync(WHOLE_FONT), String.fromCodePoint(...Object.values(icons)));

@@ -4,7 +4,7 @@ import { readManifest } from './manifest.js';
 const TOOLS = [
   /^@(axe-core|babel|playwright|testing-library|types)\//,
   /^(babel|eslint|jest)(-|$)/,
-  /^(@ghoran\/text|quran-meta|quran-validator|diff|lzma)$/,
+  /^(@ghoran\/text|quran-meta|quran-validator|diff|lzma|subset-font)$/,
   /^(esbuild|globals|open|prettier|sirv|typescript|workbox-build)$/,
   /^(@react-native\/jest-preset|fast-check|hermes-engine-cli|minisearch|react-test-renderer|selenium-webdriver)$/,
 ];
