@@ -1,5 +1,5 @@
 import { Fragment, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOwnReciters, useRecordingsOf } from '../../utils/audio/hooks/catalog';
 import { useTimings } from '../../utils/audio/hooks/player';
 import { filterRecordings, putFirst } from '../../utils/audio/rules/filter';
@@ -9,16 +9,16 @@ import { listenStrings } from '../../utils/audio/strings/listen';
 import { playerStrings } from '../../utils/audio/strings/player';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useIsDownloaded, useOfflineRecordings } from '../../utils/downloads/hooks';
-import { row, space, themedStyles } from '../theme';
+import { row, space } from '../theme';
 import { Button } from '../ui/Button';
 import { FilterBox } from '../ui/FilterBox';
 import { GroupLabel } from '../ui/GroupLabel';
 import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Loading, Message } from '../ui/Message';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 /** @typedef {import('../../utils/audio/rules/track').Collection} Collection */
 /** @typedef {{ surah: number, chosenId?: string, onChoose: (recording: Collection) => void }} Choice */
@@ -92,34 +92,34 @@ function Choices({ recordings, playable, ...choice }) {
 
 /** @param {Choice & { recording: Collection, isUnavailable: boolean }} props */
 function Recording({ recording, isUnavailable, surah, chosenId, onChoose }) {
-  const styles = useStyles();
   const t = useStringsOf(listenStrings);
   const { offline } = useStringsOf(playerStrings);
   const { id, speaker } = recording;
   const isDownloaded = useIsDownloaded(id, surah);
   const isFollowed = useTimings().verdictOn(recitationTrackId(id, surah)) ?? hasCheckedTimings(id, surah);
   const title = id === chosenId ? t.chosen(recording) : recording.title;
+  const marks = (isFollowed || isDownloaded) && (
+    <View style={styles.marks}>
+      {isFollowed && <Mark icon="book-open-page-variant-outline" text={t.followed} />}
+      {isDownloaded && <Mark icon="check-circle" text={t.downloaded} />}
+    </View>
+  );
   return (
-    <Touchable testID={id} onPress={() => onChoose(recording)} style={styles.recording}>
-      <View style={styles.texts}>
-        <Text>{speaker}</Text>
-        <Text variant="caption">{isUnavailable ? `${title}، ${offline}` : title}</Text>
-        {(isFollowed || isDownloaded) && (
-          <View style={styles.marks}>
-            {isFollowed && <Mark icon="book-open-page-variant-outline" text={t.followed} />}
-            {isDownloaded && <Mark icon="check-circle" text={t.downloaded} />}
-          </View>
-        )}
-      </View>
-      {id === chosenId && <Icon name="check" />}
-    </Touchable>
+    <ListRow
+      testID={id}
+      title={speaker}
+      detail={isUnavailable ? `${title}، ${offline}` : title}
+      below={marks}
+      trailing={id === chosenId && <Icon name="check" />}
+      onPress={() => onChoose(recording)}
+    />
   );
 }
 
 /** @param {{ icon: import('../ui/Icon').IconName, text: string }} props */
 function Mark({ icon, text }) {
   return (
-    <View style={useStyles().mark}>
+    <View style={styles.mark}>
       <Icon name={icon} size={16} />
       <Text variant="label" color="accent">
         {text}
@@ -128,9 +128,7 @@ function Mark({ icon, text }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  recording: { ...row, gap: space.lg, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.line },
-  texts: { flex: 1 },
+const styles = StyleSheet.create({
   marks: { ...row, flexWrap: 'wrap', columnGap: space.md },
   mark: { ...row, gap: space.xs },
-}));
+});

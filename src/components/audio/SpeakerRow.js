@@ -17,7 +17,7 @@ export function SpeakerRow({ item: speaker }) {
   const facts = t.speakerFacts(speaker.collections);
   const initial = (
     <Star>
-      <Text variant="strong" color="accent" center maxFontSizeMultiplier={1.2}>
+      <Text variant="emphasis" center maxFontSizeMultiplier={1.2}>
         {speaker.name[0]}
       </Text>
     </Star>

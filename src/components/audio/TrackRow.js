@@ -5,7 +5,7 @@ import { playerStrings } from '../../utils/audio/strings/player';
 import { useNetwork, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { useDownload, useDownloadStatus } from '../../utils/downloads/hooks';
 import { downloadStrings } from '../../utils/downloads/strings';
-import { row, space, themedStyles } from '../theme';
+import { layout, row, ruled, space, themedStyles } from '../theme';
 import { Icon } from '../ui/Icon';
 import { Star } from '../ui/Star';
 import { Text } from '../ui/Text';
@@ -60,7 +60,7 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
             />
           )}
         </Star>
-        <View style={styles.texts}>
+        <View style={layout.fill}>
           <Text variant={isRecitation ? 'title' : 'body'} color={isUnavailable ? 'muted' : 'ink'}>
             {title}
           </Text>
@@ -74,8 +74,7 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { ...row, borderBottomWidth: 1, borderColor: colors.line },
+  row: { ...row, ...ruled(colors) },
   current: { backgroundColor: colors.tint, marginHorizontal: -space.sm, paddingHorizontal: space.sm },
   body: { ...row, flex: 1, gap: space.md, paddingVertical: space.sm },
-  texts: { flex: 1 },
 }));

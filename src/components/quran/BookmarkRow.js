@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useOpenReader } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
-import { row, space, themedStyles } from '../theme';
+import { layout, row, ruled, space, themedStyles } from '../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -23,7 +23,7 @@ export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAya
       <Touchable ref={ref} onPress={() => canOpen() && openReader(bookmark, { visit: true })} style={styles.body}>
         <View style={styles.heading}>
           <Icon name="bookmark" size={18} color="ornament" />
-          <Text variant="strong" color="accent" style={styles.reference}>
+          <Text variant="emphasis" style={layout.fill}>
             {t.reference(bookmark)}
           </Text>
         </View>
@@ -36,8 +36,7 @@ export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAya
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { ...row, backgroundColor: colors.paper, borderBottomWidth: 1, borderColor: colors.line },
+  row: { ...row, backgroundColor: colors.paper, ...ruled(colors) },
   body: { flex: 1, paddingVertical: space.md },
   heading: { ...row, gap: space.xs },
-  reference: { flex: 1 },
 }));

@@ -4,7 +4,7 @@ import { ayahsIn } from '../../utils/library/rules/markedText';
 import { libraryStrings } from '../../utils/library/strings';
 import { useOpenReader, useSurahText } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
-import { space, themedStyles } from '../theme';
+import { ruledAbove, space, themedStyles } from '../theme';
 import { Button } from '../ui/Button';
 import { Failure, Loading } from '../ui/Message';
 import { Sheet } from '../ui/Sheet';
@@ -18,16 +18,15 @@ const AYAH_SIZE = 22;
  * @param {{ words: string, quotation: import('../../utils/library/rules/markedText').Quotation, onClose: () => void }} props
  */
 export function QuotationSheet({ words, quotation: { kind, places }, onClose }) {
-  const styles = useStyles();
   const t = useStringsOf(libraryStrings).quotation;
   return (
     <Sheet title={kind === 'differs' ? t.compare : t.several} onClose={onClose}>
       {kind === 'differs' && (
         <View>
-          <Text role="heading" variant="label" color="gold">
+          <Text role="heading" variant="overline">
             {t.inBook}
           </Text>
-          <Text style={styles.words}>{words}</Text>
+          <Text variant="book">{words}</Text>
           <Text variant="caption">{t.differs}</Text>
         </View>
       )}
@@ -52,7 +51,7 @@ function Place({ place, onClose }) {
   }
   return (
     <View role="group" aria-label={t.quotation.place(place)} style={styles.place}>
-      <Text role="heading" variant="label" color="gold">
+      <Text role="heading" variant="overline">
         {t.quotation.place(place)}
       </Text>
       {ayahs && refs.map((at) => <Ayah key={at.ayah} at={at} text={ayahs[at.ayah - 1]} size={AYAH_SIZE} />)}
@@ -64,6 +63,5 @@ function Place({ place, onClose }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  words: { fontFamily: 'Naskh', fontSize: 20, lineHeight: 40 },
-  place: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+  place: { gap: space.sm, paddingTop: space.md, ...ruledAbove(colors) },
 }));

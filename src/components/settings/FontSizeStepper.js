@@ -1,12 +1,12 @@
-import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { FONT_SIZES } from '../../utils/settings/rules/settings';
 import { meStrings } from '../../utils/settings/strings/me';
 import { Stepper } from '../ui/Stepper';
+import { useSettingState } from './useSettingState';
 
 export function FontSizeStepper() {
-  const { changeSettings } = useServices();
   const t = useStringsOf(meStrings);
-  const size = useSetting('fontSize');
+  const [size, setSize] = useSettingState('fontSize');
   return (
     <Stepper
       value={size}
@@ -14,7 +14,7 @@ export function FontSizeStepper() {
       range={FONT_SIZES}
       lessLabel={t.me.smaller}
       moreLabel={t.me.larger}
-      onChange={(fontSize) => changeSettings({ fontSize })}
+      onChange={setSize}
     />
   );
 }

@@ -1,12 +1,12 @@
-import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { HIJRI_OFFSETS } from '../../utils/settings/rules/settings';
 import { meStrings } from '../../utils/settings/strings/me';
 import { Stepper } from '../ui/Stepper';
+import { useSettingState } from './useSettingState';
 
 export function HijriOffsetStepper() {
-  const { changeSettings } = useServices();
   const t = useStringsOf(meStrings).me;
-  const offset = useSetting('hijriOffset');
+  const [offset, setOffset] = useSettingState('hijriOffset');
   return (
     <Stepper
       value={offset}
@@ -14,7 +14,7 @@ export function HijriOffsetStepper() {
       range={HIJRI_OFFSETS}
       lessLabel={t.earlier}
       moreLabel={t.later}
-      onChange={(hijriOffset) => changeSettings({ hijriOffset })}
+      onChange={setOffset}
     />
   );
 }

@@ -1,16 +1,10 @@
-import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { SwitchRow } from '../ui/SwitchRow';
+import { useSettingState } from './useSettingState';
 
 export function WifiOnlyRow() {
   const t = useStringsOf(downloadStrings);
-  const { changeSettings } = useServices();
-  return (
-    <SwitchRow
-      title={t.wifiOnly}
-      detail={t.wifiOnlyHelp}
-      isOn={useSetting('wifiOnly')}
-      onChange={(wifiOnly) => changeSettings({ wifiOnly })}
-    />
-  );
+  const [isOn, setOn] = useSettingState('wifiOnly');
+  return <SwitchRow title={t.wifiOnly} detail={t.wifiOnlyHelp} isOn={isOn} onChange={setOn} />;
 }

@@ -1,10 +1,19 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { PALETTES } from './tokens';
+import { column, PALETTES, space } from './tokens';
 
-export { centered, column, RADIUS, row, space, TARGET, TYPE } from './tokens';
+export { card, centered, column, RADIUS, row, ruled, ruledAbove, space, TARGET, TYPE } from './tokens';
 
 /** @typedef {Parameters<typeof StyleSheet.create>[0]} NamedStyles */
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  /** Fills its line too, but starts from its own width, so that a wrapping row can move it down. */
+  stretch: { flexGrow: 1, flexShrink: 1 },
+  shrink: { flexShrink: 1 },
+  gutters: { ...column, paddingHorizontal: space.lg },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+});
 
 export const SchemeContext = createContext(/** @type {keyof typeof PALETTES} */ ('light'));
 

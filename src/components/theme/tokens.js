@@ -40,13 +40,23 @@ export const PALETTES = {
 /** @typedef {typeof PALETTES.light} Palette */
 /** @typedef {keyof Palette} Color */
 
-export const TYPE = {
+const FACES = {
   display: { fontFamily: 'Title', fontSize: 30, lineHeight: 54 },
   title: { fontFamily: 'Title', fontSize: 22, lineHeight: 40 },
   strong: { fontFamily: 'SansBold', fontSize: 16, lineHeight: 26 },
   body: { fontFamily: 'Sans', fontSize: 16, lineHeight: 26 },
   label: { fontFamily: 'SansBold', fontSize: 13, lineHeight: 22 },
   caption: { fontFamily: 'Sans', fontSize: 13, lineHeight: 22 },
+};
+
+export const TYPE = {
+  ...FACES,
+  // These three differ from their faces only in their usual colour.
+  emphasis: FACES.strong,
+  overline: FACES.label,
+  note: FACES.caption,
+  figure: { ...FACES.strong, fontSize: 20, lineHeight: 32 },
+  book: { fontFamily: 'Naskh', fontSize: 20, lineHeight: 40 },
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
@@ -57,3 +67,14 @@ export const TARGET = 48;
 export const column = /** @type {const} */ ({ width: '100%', maxWidth: 680, alignSelf: 'center' });
 export const row = /** @type {const} */ ({ flexDirection: 'row', alignItems: 'center' });
 export const centered = /** @type {const} */ ({ alignItems: 'center', justifyContent: 'center' });
+
+export const ruled = (/** @type {Palette} */ colors) => ({ borderBottomWidth: 1, borderColor: colors.line });
+export const ruledAbove = (/** @type {Palette} */ colors) => ({ borderTopWidth: 1, borderColor: colors.line });
+
+/** @type {(colors: Palette, border?: Color) => import('react-native').ViewStyle} */
+export const card = (colors, border = 'line') => ({
+  backgroundColor: colors.surface,
+  borderWidth: 1,
+  borderColor: colors[border],
+  borderRadius: RADIUS,
+});

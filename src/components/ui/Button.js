@@ -1,9 +1,13 @@
-import { centered, RADIUS, row, space, themedStyles } from '../theme';
+import { centered, layout, RADIUS, row, space, themedStyles } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** @typedef {import('./Icon').IconName} IconName */
+
+/** Props for the IconButtons that turn a page or a date. Time runs leftwards. */
+export const EARLIER = /** @type {const} */ ({ repeats: true, icon: 'chevron-right' });
+export const LATER = /** @type {const} */ ({ repeats: true, icon: 'chevron-left' });
 
 const LABEL_COLORS = /** @type {const} */ ({
   filled: 'onAccent',
@@ -23,7 +27,7 @@ export function Button({ label, icon, kind = 'filled', grow, ...props }) {
   return (
     <Touchable aria-label={label} {...props} style={[styles.button, styles[kind], grow && styles.grow]}>
       {icon && <Icon name={icon} size={20} color={LABEL_COLORS[kind]} />}
-      <Text variant="strong" color={LABEL_COLORS[kind]} center style={styles.label}>
+      <Text variant="strong" color={LABEL_COLORS[kind]} center style={layout.shrink}>
         {label}
       </Text>
     </Touchable>
@@ -58,5 +62,4 @@ const useStyles = themedStyles((colors) => ({
   danger: { borderWidth: 1, borderColor: colors.danger },
   plain: { paddingHorizontal: space.sm },
   grow: { flexGrow: 1 },
-  label: { flexShrink: 1 },
 }));

@@ -1,6 +1,6 @@
 import { TextInput, View } from 'react-native';
 import { scaleText } from '../../utils/platform/access';
-import { RADIUS, space, TARGET, themedStyles, TYPE, useColors } from '../theme';
+import { card, space, TARGET, themedStyles, TYPE, useColors } from '../theme';
 import { AlertText, Text } from './Text';
 
 /** @typedef {import('react-native').TextInputProps} TextInputProps */
@@ -55,10 +55,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TARGET,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: RADIUS,
+    ...card(colors, 'outline'),
   },
   multiline: { minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },

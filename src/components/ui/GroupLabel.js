@@ -4,7 +4,7 @@ import { Heading } from './Text';
 
 /** Names the rows under it. @param {{ children: string }} props */
 export const GroupLabel = ({ children }) => (
-  <Heading variant="label" color="gold" style={styles.label}>
+  <Heading variant="overline" style={styles.label}>
     {children}
   </Heading>
 );

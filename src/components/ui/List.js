@@ -1,8 +1,8 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { listProps } from '../../utils/platform/shell';
-import { column, space } from '../theme';
+import { layout, space } from '../theme';
 
 /** About what a title bar and a filter take from the window. */
 const BARS_HEIGHT = 180;
@@ -27,7 +27,7 @@ export function List({ items, Row, rowHeight, onEndReached }) {
       data={items}
       keyExtractor={idOf}
       renderItem={({ item }) => (
-        <View style={styles.row}>
+        <View style={layout.gutters}>
           <Row item={item} />
         </View>
       )}
@@ -37,10 +37,8 @@ export function List({ items, Row, rowHeight, onEndReached }) {
       estimatedListSize={{ width, height: height - BARS_HEIGHT }}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      style={styles.list}
+      style={layout.fill}
       contentContainerStyle={{ paddingBottom: bottom + space.lg }}
     />
   );
 }
-
-const styles = StyleSheet.create({ list: { flex: 1 }, row: { ...column, paddingHorizontal: space.lg } });

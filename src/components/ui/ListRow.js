@@ -1,24 +1,25 @@
 import { View } from 'react-native';
-import { row, space, themedStyles } from '../theme';
+import { layout, row, ruled, space, themedStyles } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
  * @param {Omit<Parameters<typeof Touchable>[0], 'style' | 'children'> & {
  *   title: string, detail?: string, variant?: 'title' | 'body', color?: import('../theme/tokens').Color,
- *   leading?: import('react').ReactNode, trailing?: import('react').ReactNode,
+ *   leading?: import('react').ReactNode, trailing?: import('react').ReactNode, below?: import('react').ReactNode,
  * }} props
  */
-export function ListRow({ title, detail, variant = 'body', color = 'ink', leading, trailing, ...props }) {
+export function ListRow({ title, detail, variant = 'body', color = 'ink', leading, trailing, below, ...props }) {
   const styles = useStyles();
   return (
     <Touchable {...props} style={styles.row}>
       {leading}
-      <View style={styles.texts}>
+      <View style={layout.fill}>
         <Text variant={variant} color={color}>
           {title}
         </Text>
         {detail && <Text variant="caption">{detail}</Text>}
+        {below}
       </View>
       {trailing}
     </Touchable>
@@ -26,13 +27,5 @@ export function ListRow({ title, detail, variant = 'body', color = 'ink', leadin
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: {
-    ...row,
-    gap: space.lg,
-    minHeight: 56,
-    paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
-  texts: { flex: 1 },
+  row: { ...row, gap: space.lg, minHeight: 56, paddingVertical: space.sm, ...ruled(colors) },
 }));

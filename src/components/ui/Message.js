@@ -5,7 +5,6 @@ import { useSpokenOnPhones } from '../../utils/core/hooks/useSpoken';
 import { retry } from '../../utils/platform/instance';
 import { centered, space, useColors } from '../theme';
 import { Button } from './Button';
-import { Icon } from './Icon';
 import { Star } from './Star';
 import { Text } from './Text';
 
@@ -23,9 +22,7 @@ export function Message({ icon, title, help, action, inline }) {
   useSpokenOnPhones(title);
   const content = (
     <View style={styles.message}>
-      <Star size={68}>
-        <Icon name={icon} size={26} />
-      </Star>
+      <Star size={68} icon={icon} iconSize={26} />
       <View role="status">
         <Text variant="strong" center>
           {title}

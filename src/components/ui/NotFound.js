@@ -11,7 +11,7 @@ export function NotFound({ title, help }) {
   const navigation = useAppNavigation();
   const t = useStrings();
   return (
-    <Screen title={t.appName} onBack={navigation.goBack}>
+    <Screen title={t.appName}>
       <Message
         icon="link-variant-off"
         title={title ?? t.notFound.title}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { row, space, TARGET, themedStyles } from '../theme';
+import { layout, row, ruled, space, TARGET, themedStyles } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,12 +19,10 @@ export function RecordRow({ title, amount, detail, action, ...props }) {
       accessible
       tabIndex={action ? undefined : 0}
       {...props}
-      style={[styles.record, action === undefined ? styles.ruled : styles.grow]}
+      style={[styles.record, action === undefined ? styles.ruled : layout.fill]}
     >
-      <Text style={styles.title}>{title}</Text>
-      <Text variant="strong" color="accent">
-        {amount}
-      </Text>
+      <Text style={layout.stretch}>{title}</Text>
+      <Text variant="emphasis">{amount}</Text>
       <Text variant="caption" style={styles.detail}>
         {detail}
       </Text>
@@ -42,9 +40,7 @@ export function RecordRow({ title, amount, detail, action, ...props }) {
 const useStyles = themedStyles((colors) => ({
   // Where the title and the amount do not fit one line, the amount goes below.
   record: { ...row, flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.md },
-  ruled: { borderBottomWidth: 1, borderColor: colors.line },
+  ruled: ruled(colors),
   action: { width: TARGET },
-  grow: { flex: 1 },
-  title: { flexGrow: 1, flexShrink: 1 },
   detail: { width: '100%' },
 }));

@@ -7,26 +7,35 @@ import { useStrings } from '../../utils/core/hooks/services';
 import { usePageFocus } from '../../utils/core/hooks/usePageFocus';
 import { pageProps, scrollerProps } from '../../utils/platform/access';
 import { MiniPlayer } from '../audio/MiniPlayer';
-import { column, row, space, themedStyles } from '../theme';
+import { column, layout, row, ruled, space, themedStyles } from '../theme';
 import { IconButton } from './Button';
+import { Loaded } from './Loaded';
 import { NoticeBar } from './NoticeBar';
 import { Heading, Text } from './Text';
+
+/** @typedef {import('react').ReactNode} ReactNode */
 
 /**
  * A page clear of the status bar and notches, with a title bar if it has a title. Its foot holds the notices, then its
  * own `footer`, which so never moves for one, then the mini-player.
- * @param {import('react').PropsWithChildren<{
- *   title?: string, subtitle?: string, onBack?: () => void, actions?: import('react').ReactNode, scrolls?: boolean,
- *   footer?: import('react').ReactNode, isPlayer?: boolean,
- * }>} props
+ * @template T
+ * @param {{
+ *   title?: string, subtitle?: string, onBack?: (() => void) | null, actions?: ReactNode, scrolls?: boolean,
+ *   footer?: ReactNode, isPlayer?: boolean,
+ * } & ({ query?: undefined, children?: ReactNode } | Parameters<typeof Loaded<T>>[0])} props Above the tabs, a title
+ *   bar goes back unless `onBack` says otherwise. With a `query`, the children are drawn as `Loaded` draws them.
  */
-export function Screen({ title, subtitle, onBack, actions, scrolls, footer, isPlayer, children }) {
+export function Screen({ title, subtitle, onBack: ownBack, actions, scrolls, footer, isPlayer, ...body }) {
   const styles = useStyles();
   const t = useStrings();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { page, heading } = usePageFocus();
-  const navigator = use(NavigationContext)?.getState().type;
-  const content = [styles.content, { paddingBottom: bottom + space.lg }];
+  const navigation = use(NavigationContext);
+  const navigator = navigation?.getState().type;
+  const usualBack = navigator === 'stack' && title !== undefined ? navigation?.goBack : undefined;
+  const onBack = ownBack === null ? undefined : (ownBack ?? usualBack);
+  const children = body.query ? <Loaded {...body} inline={scrolls} /> : body.children;
+  const content = [layout.gutters, { paddingBottom: bottom + space.lg }];
   return (
     <View
       {...pageProps}
@@ -37,7 +46,7 @@ export function Screen({ title, subtitle, onBack, actions, scrolls, footer, isPl
       {title !== undefined && (
         <View style={[styles.bar, onBack ? styles.ruled : styles.tabTitle]}>
           {onBack && <IconButton icon="arrow-right" label={t.back} onPress={onBack} />}
-          <View style={styles.titles}>
+          <View style={layout.fill}>
             <Heading ref={heading} variant={onBack ? 'title' : 'display'}>
               {title}
             </Heading>
@@ -67,7 +76,7 @@ export function Screen({ title, subtitle, onBack, actions, scrolls, footer, isPl
   );
 }
 
-/** @param {{ isAboveTabs: boolean, footer: import('react').ReactNode, isPlayer?: boolean }} props */
+/** @param {{ isAboveTabs: boolean, footer: ReactNode, isPlayer?: boolean }} props */
 function Foot({ isAboveTabs, footer, isPlayer }) {
   const { bottom } = useSafeAreaInsets();
   const inset = useFootInset();
@@ -83,9 +92,7 @@ function Foot({ isAboveTabs, footer, isPlayer }) {
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.paper },
   bar: { ...column, ...row, minHeight: 66, paddingHorizontal: space.xs },
-  ruled: { borderBottomWidth: 1, borderColor: colors.line },
+  ruled: ruled(colors),
   tabTitle: { paddingStart: space.lg, paddingVertical: space.sm },
-  titles: { flex: 1 },
   subtitle: { marginTop: -6, marginBottom: 6 },
-  content: { ...column, paddingHorizontal: space.lg },
 }));

@@ -5,7 +5,7 @@ import { useStrings } from '../../utils/core/hooks/services';
 import { takeTap } from '../../utils/core/taps';
 import { keepFocus, useFocusReturn } from '../../utils/platform/focus';
 import { SHEET_ANIMATION } from '../../utils/platform/shell';
-import { column, row, space, themedStyles } from '../theme';
+import { column, layout, row, space, themedStyles } from '../theme';
 import { IconButton } from './Button';
 import { Heading } from './Text';
 
@@ -46,7 +46,7 @@ export function Sheet({ title, onClose, children, undimmed }) {
         />
         <View ref={keepFocus} onAccessibilityEscape={onClose} style={styles.sheet}>
           <View style={styles.bar}>
-            <Heading style={styles.title}>{title}</Heading>
+            <Heading style={layout.fill}>{title}</Heading>
             <IconButton icon="close" color="muted" label={t.close} onPress={onClose} />
           </View>
           <ScrollView
@@ -67,6 +67,5 @@ const useStyles = themedStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
   sheet: { ...column, flexShrink: 1, backgroundColor: colors.surface, borderTopWidth: 2, borderColor: colors.ornament },
   bar: { ...row, paddingStart: space.lg, paddingEnd: space.xs, paddingVertical: space.sm },
-  title: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
 }));

@@ -3,6 +3,7 @@ import { useStrings } from '../../utils/core/hooks/services';
 import { Path, Svg } from '../../utils/platform/shapes';
 import { centered, useColors } from '../theme';
 import { starPath } from '../theme/star';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 const OUTER = starPath(24, 24, 23);
@@ -10,9 +11,9 @@ const INNER = starPath(24, 24, 20);
 
 /**
  * The eight-pointed star, around a number or an icon.
- * @param {{ size?: number, children?: import('react').ReactNode }} props
+ * @param {{ size?: number, icon?: import('./Icon').IconName, iconSize?: number, children?: import('react').ReactNode }} props
  */
-export function Star({ size = 46, children }) {
+export function Star({ size = 46, icon, iconSize = 20, children }) {
   const colors = useColors();
   return (
     <View style={[centered, { width: size, height: size }]}>
@@ -20,7 +21,7 @@ export function Star({ size = 46, children }) {
         <Path d={OUTER} fill="none" stroke={colors.ornament} strokeWidth={52 / size} />
         <Path d={INNER} fill="none" stroke={colors.ornament} strokeWidth={22 / size} />
       </Svg>
-      {children}
+      {icon ? <Icon name={icon} size={iconSize} /> : children}
     </View>
   );
 }

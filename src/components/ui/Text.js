@@ -7,7 +7,15 @@ import { themedStyles, TYPE } from '../theme';
 /** @typedef {import('../theme/tokens').Color} Color */
 
 /** @type {Partial<Record<keyof typeof TYPE, Color>>} */
-const USUAL_COLORS = { display: 'accent', title: 'accent', label: 'muted', caption: 'muted' };
+const USUAL_COLORS = {
+  display: 'accent',
+  title: 'accent',
+  emphasis: 'accent',
+  label: 'muted',
+  caption: 'muted',
+  overline: 'gold',
+  note: 'gold',
+};
 
 /** @type {Partial<Record<keyof typeof TYPE, number>>} Type that is large already grows less, as the system's does. */
 const LARGEST_SCALES = { display: 1.3, title: 1.6 };

@@ -7,9 +7,8 @@ import { useNetwork, useStore, useStrings, useStringsOf } from '../../utils/core
 import { downloadStrings } from '../../utils/downloads/strings';
 import { useFontScale } from '../../utils/platform/access';
 import { watchStrings } from '../../utils/video/strings';
-import { RADIUS, row, space, themedStyles } from '../theme';
+import { layout, RADIUS, row, ruled, space, themedStyles } from '../theme';
 import { FavouriteButton } from '../ui/FavouriteButton';
-import { Icon } from '../ui/Icon';
 import { Picture } from '../ui/Picture';
 import { NumberStar, Star } from '../ui/Star';
 import { Text } from '../ui/Text';
@@ -61,7 +60,7 @@ export function VideoRow({ item: video, action }) {
         ) : (
           <Thumbnail url={video.thumbUrl} icon="play" />
         )}
-        <View style={[styles.texts, { flexBasis: TEXTS_WIDTH * useFontScale() }]}>
+        <View style={[layout.stretch, { flexBasis: TEXTS_WIDTH * useFontScale() }]}>
           <Text color={isOnline ? 'ink' : 'muted'}>{number(video.title)}</Text>
           {byline !== '' && <Text variant="caption">{byline}</Text>}
           {detail !== '' && <Text variant="caption">{detail}</Text>}
@@ -79,18 +78,15 @@ export function Thumbnail({ url, icon, isLarge }) {
   return (
     // A picture that failed offline is asked for again.
     <Picture key={String(isOnline)} url={url} style={[styles.picture, isLarge ? styles.large : styles.small]}>
-      <Star size={isLarge ? 84 : undefined}>
-        <Icon name={isOnline ? icon : 'cloud-off-outline'} size={isLarge ? 32 : 20} />
-      </Star>
+      <Star icon={isOnline ? icon : 'cloud-off-outline'} {...(isLarge && { size: 84, iconSize: 32 })} />
     </Picture>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { ...row, borderBottomWidth: 1, borderColor: colors.line },
+  row: { ...row, ...ruled(colors) },
   body: { ...row, flex: 1, flexWrap: 'wrap', gap: space.md, paddingVertical: space.sm },
   picture: { borderRadius: RADIUS, backgroundColor: colors.tint },
   small: { width: 120, height: 72 },
   large: { width: '100%', maxWidth: 400, aspectRatio: 16 / 9 },
-  texts: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { space, themedStyles } from '../../components/theme';
+import { ruled, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { isDiskFull } from '../../utils/core/rules/diskFull';
 import { DISK_FULL } from '../../utils/core/strings/diskFull';
@@ -18,9 +17,8 @@ import { TaskOutcome } from './TaskOutcome';
 import { useTask } from './useTask';
 
 export function BackupScreen() {
-  const navigation = useAppNavigation();
   return (
-    <Screen title={useStringsOf(meStrings).me.backup} onBack={navigation.goBack} scrolls>
+    <Screen title={useStringsOf(meStrings).me.backup} scrolls>
       <Export />
       <Import />
     </Screen>
@@ -87,11 +85,5 @@ function Import() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  task: {
-    gap: space.md,
-    paddingTop: space.lg,
-    paddingBottom: space.xl,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
+  task: { gap: space.md, paddingTop: space.lg, paddingBottom: space.xl, ...ruled(colors) },
 }));

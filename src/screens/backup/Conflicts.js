@@ -48,9 +48,7 @@ export function Conflicts({ conflicts, choices, onChange }) {
         const [subject] = describe[conflict.kind](conflict.device);
         return (
           <View key={conflict.id} role="radiogroup" aria-label={subject}>
-            <Text variant="label" color="gold">
-              {subject}
-            </Text>
+            <Text variant="overline">{subject}</Text>
             {SIDES.map((side) => (
               <ListRow
                 key={side}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { row, space, themedStyles } from '../../components/theme';
+import { row, ruled, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
 import { AlertText, Heading, Text } from '../../components/ui/Text';
@@ -86,22 +86,13 @@ function Line({ label, value }) {
   return (
     <View accessible testID="backup-line" style={styles.line}>
       <Text style={styles.label}>{label}</Text>
-      <Text variant="strong" color="accent">
-        {value}
-      </Text>
+      <Text variant="emphasis">{value}</Text>
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   // The rule takes the place of the sheet's gap.
-  line: {
-    ...row,
-    flexWrap: 'wrap',
-    marginTop: -space.md,
-    paddingVertical: space.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
+  line: { ...row, flexWrap: 'wrap', marginTop: -space.md, paddingVertical: space.xs, ...ruled(colors) },
   label: { flexGrow: 1 },
 }));

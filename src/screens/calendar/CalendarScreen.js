@@ -1,15 +1,14 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { HijriOffsetStepper } from '../../components/settings/HijriOffsetStepper';
-import { RADIUS, row, space, themedStyles } from '../../components/theme';
-import { Button, IconButton } from '../../components/ui/Button';
+import { layout, RADIUS, row, ruled, space, themedStyles } from '../../components/theme';
+import { Button, EARLIER, IconButton, LATER } from '../../components/ui/Button';
 import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
 import { toHijri } from '../../utils/calendar/rules/hijri';
 import { addMonths, daysOfMonth, occasionsIn } from '../../utils/calendar/rules/months';
 import { calendarStrings } from '../../utils/calendar/strings/calendar';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
 import { useToday } from '../../utils/core/hooks/useToday';
@@ -24,7 +23,6 @@ import { DayMark, MonthGrid } from './MonthGrid';
 const isSameMonth = (a, b) => a.year === b?.year && a.month === b.month;
 
 export function CalendarScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(calendarStrings);
   const today = useToday();
   const hijri = toHijri(localDate(today), useSetting('hijriOffset'));
@@ -39,12 +37,7 @@ export function CalendarScreen() {
     moveFocus(title.current);
   }
   return (
-    <Screen
-      title={t.title}
-      onBack={navigation.goBack}
-      actions={isAway && <Button kind="plain" label={t.today} onPress={backToToday} />}
-      scrolls
-    >
+    <Screen title={t.title} actions={isAway && <Button kind="plain" label={t.today} onPress={backToToday} />} scrolls>
       {month ? (
         <Month
           titleRef={title}
@@ -69,19 +62,15 @@ function Month({ month, today, onTurn, titleRef }) {
   const styles = useStyles();
   const t = useStringsOf(calendarStrings);
   const days = daysOfMonth(month, useSetting('hijriOffset'));
-  /** @param {number} months */
-  const turns = (months) =>
-    /** @type {const} */ ({
-      repeats: true,
-      color: 'gilt',
-      disabled: !addMonths(month, months),
-      onPress: () => onTurn(months),
-    });
+  const turns = (/** @type {number} */ months) => ({
+    disabled: !addMonths(month, months),
+    onPress: () => onTurn(months),
+  });
   return (
     <>
       <View style={styles.head}>
-        <IconButton icon="chevron-right" label={t.previous} {...turns(-1)} />
-        <View ref={titleRef} accessible {...useLive(t.month(month))} style={styles.grow}>
+        <IconButton {...EARLIER} color="gilt" label={t.previous} {...turns(-1)} />
+        <View ref={titleRef} accessible {...useLive(t.month(month))} style={layout.fill}>
           <Heading color="onBinding" center>
             {t.month(month)}
           </Heading>
@@ -89,13 +78,13 @@ function Month({ month, today, onTurn, titleRef }) {
             {t.gregorianMonths(days[0], days[days.length - 1])}
           </Text>
         </View>
-        <IconButton icon="chevron-left" label={t.next} {...turns(1)} />
+        <IconButton {...LATER} color="gilt" label={t.next} {...turns(1)} />
       </View>
       <MonthGrid days={days} month={month} today={today} />
       {occasionsIn(days).map(({ occasion, first, last }) => (
         <View key={occasion} accessible style={styles.occasion}>
           <DayMark day={first} />
-          <View style={styles.grow}>
+          <View style={layout.fill}>
             <Text variant="strong">{t.occasions[occasion]}</Text>
             <Text variant="caption">{t.span(first, last)}</Text>
           </View>
@@ -118,7 +107,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.binding,
     borderRadius: RADIUS,
   },
-  grow: { flex: 1 },
-  occasion: { ...row, gap: space.md, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  occasion: { ...row, gap: space.md, paddingVertical: space.sm, ...ruled(colors) },
   offset: { gap: space.sm, paddingTop: space.lg },
 }));

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { centered, RADIUS, space, themedStyles } from '../../components/theme';
+import { centered, layout, RADIUS, ruled, space, themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
 import { toWeeks } from '../../utils/calendar/rules/months';
 import { calendarStrings, SHORT_WEEKDAYS } from '../../utils/calendar/strings/calendar';
@@ -52,7 +52,7 @@ export function MonthGrid({ days, month, today }) {
     <View {...dayGrid.grid(t.month(month))} style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {[...SHORT_WEEKDAYS.slice(weekStart), ...SHORT_WEEKDAYS.slice(0, weekStart)].map((name) => (
-          <Text key={name} variant="caption" center maxFontSizeMultiplier={1} style={styles.weekday}>
+          <Text key={name} variant="caption" center maxFontSizeMultiplier={1} style={layout.fill}>
             {name}
           </Text>
         ))}
@@ -77,9 +77,8 @@ export function DayMark({ day }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  grid: { gap: space.xs, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
+  grid: { gap: space.xs, paddingVertical: space.md, ...ruled(colors) },
   week: { flexDirection: 'row', gap: space.xs },
-  weekday: { flex: 1 },
   cell: {
     ...centered,
     flex: 1,

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { row, space, themedStyles } from '../../components/theme';
+import { layout, row, ruled, space, themedStyles } from '../../components/theme';
 import { IconButton } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Message } from '../../components/ui/Message';
@@ -64,7 +64,7 @@ function DeedRow(props) {
         style={[styles.main, styles.ruled]}
       >
         {mark}
-        <Text style={styles.grow}>{title}</Text>
+        <Text style={layout.fill}>{title}</Text>
       </Touchable>
     );
   }
@@ -76,10 +76,10 @@ function DeedRow(props) {
         aria-label={`${title}، ${progress}`}
         testID="deed"
         onPress={() => onType({ deed, day })}
-        style={[styles.main, styles.grow]}
+        style={[styles.main, layout.fill]}
       >
         {mark}
-        <View style={styles.grow}>
+        <View style={layout.fill}>
           <Text>{title}</Text>
           {/* The key keeps every row from speaking when the day is turned. */}
           <LiveText key={day} variant="caption">
@@ -93,7 +93,6 @@ function DeedRow(props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  ruled: { borderBottomWidth: 1, borderColor: colors.line },
+  ruled: ruled(colors),
   main: { ...row, gap: space.md, minHeight: 60, paddingVertical: space.sm },
-  grow: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { row, space, themedStyles } from '../../components/theme';
+import { layout, row, ruled, space, themedStyles } from '../../components/theme';
 import { IconButton } from '../../components/ui/Button';
 import { LiveText, Text } from '../../components/ui/Text';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
@@ -26,7 +26,7 @@ export function DeedOrder({ deeds }) {
     <View>
       {deeds.map(({ id, title }, index) => (
         <View key={id} style={styles.deed}>
-          <Text style={styles.title}>{title}</Text>
+          <Text style={layout.fill}>{title}</Text>
           <IconButton icon="arrow-up" label={t.moveUp(title)} {...moves(index, -1)} />
           <IconButton icon="arrow-down" label={t.moveDown(title)} {...moves(index, 1)} />
         </View>
@@ -39,7 +39,6 @@ export function DeedOrder({ deeds }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  deed: { ...row, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.line },
-  title: { flex: 1 },
+  deed: { ...row, paddingVertical: space.sm, ...ruled(colors) },
   outcome: { paddingTop: space.md },
 }));

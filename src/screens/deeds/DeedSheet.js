@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../components/theme';
+import { View } from 'react-native';
+import { layout } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Confirmation } from '../../components/ui/ConfirmSheet';
 import { DiscardQuestion } from '../../components/ui/DiscardQuestion';
@@ -104,7 +104,7 @@ export function DeedSheet({ deed, onClose }) {
           {failure !== '' && <ErrorText>{failure}</ErrorText>}
           <Button label={shared.save} onPress={submit} />
           {!isNew && (
-            <View style={styles.pair}>
+            <View style={layout.buttons}>
               <Button
                 grow
                 kind="outlined"
@@ -119,7 +119,3 @@ export function DeedSheet({ deed, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-});

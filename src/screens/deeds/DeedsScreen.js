@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { row, space } from '../../components/theme';
-import { Button, IconButton } from '../../components/ui/Button';
+import { layout, row, space } from '../../components/theme';
+import { Button, EARLIER, IconButton, LATER } from '../../components/ui/Button';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
@@ -40,7 +40,7 @@ export function DeedsScreen() {
   const show = (wanted) => setPastDay(wanted < today ? wanted : null);
   const isDay = view === 'day';
   const isCurrent = isDay ? day === today : week.includes(today);
-  const step = isDay ? 1 : 7;
+  const turn = (/** @type {1 | -1} */ way) => show(addDays(day, way * (isDay ? 1 : 7)));
   const [title, dates] = isDay
     ? [isCurrent ? t.today(day) : t.weekday(day), t.date(day)]
     : [isCurrent ? t.thisWeek : t.pastWeek, t.span(week[0], week[6])];
@@ -49,7 +49,6 @@ export function DeedsScreen() {
   return (
     <Screen
       title={t.title}
-      onBack={navigation.goBack}
       actions={<IconButton icon="playlist-edit" label={t.manage} onPress={() => navigation.navigate('ManageDeeds')} />}
       scrolls
     >
@@ -58,13 +57,8 @@ export function DeedsScreen() {
           <>
             <Segments label={t.period} options={t.views} value={view} onChange={setView} />
             <View style={row}>
-              <IconButton
-                repeats
-                icon="chevron-right"
-                label={t.earlier[view]}
-                onPress={() => show(addDays(day, -step))}
-              />
-              <View accessible {...live} testID="deeds-period" style={styles.period}>
+              <IconButton {...EARLIER} label={t.earlier[view]} onPress={() => turn(-1)} />
+              <View accessible {...live} testID="deeds-period" style={layout.fill}>
                 <Text variant="strong" center>
                   {title}
                 </Text>
@@ -72,13 +66,7 @@ export function DeedsScreen() {
                   {dates}
                 </Text>
               </View>
-              <IconButton
-                repeats
-                icon="chevron-left"
-                label={t.later[view]}
-                disabled={isCurrent}
-                onPress={() => show(addDays(day, step))}
-              />
+              <IconButton {...LATER} label={t.later[view]} disabled={isCurrent} onPress={() => turn(1)} />
             </View>
           </>
         )}
@@ -109,4 +97,4 @@ export function DeedsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ page: { gap: space.md, paddingTop: space.lg }, period: { flex: 1 } });
+const styles = StyleSheet.create({ page: { gap: space.md, paddingTop: space.lg } });

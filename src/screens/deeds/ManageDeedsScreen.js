@@ -6,7 +6,6 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Heading } from '../../components/ui/Text';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useDeeds } from '../../utils/deeds/hooks';
 import { deedsStrings } from '../../utils/deeds/strings';
@@ -17,7 +16,6 @@ import { DeedSheet } from './DeedSheet';
 /** @typedef {import('../../utils/deeds/rules/deeds').Deed} Deed */
 
 export function ManageDeedsScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(deedsStrings);
   const query = useDeeds();
   const [editing, setEditing] = useState(/** @type {Deed | null} */ (null));
@@ -28,7 +26,6 @@ export function ManageDeedsScreen() {
   return (
     <Screen
       title={t.manage}
-      onBack={navigation.goBack}
       actions={
         active.length > 1 && (
           <Button kind="plain" label={isOrdering ? t.ordered : t.order} onPress={() => setOrdering(!isOrdering)} />

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { card, layout, row, space, themedStyles } from '../../components/theme';
 import { ProgressRing } from '../../components/ui/ProgressRing';
 import { Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -14,18 +14,11 @@ export function Summary({ percent, title, detail }) {
   return (
     <View accessible {...live} style={styles.summary}>
       <ProgressRing fraction={percent / 100} size={88} thickness={6}>
-        <Text
-          testID="deeds-percent"
-          variant="strong"
-          color="accent"
-          center
-          maxFontSizeMultiplier={1.2}
-          style={styles.percent}
-        >
+        <Text testID="deeds-percent" variant="figure" color="accent" center maxFontSizeMultiplier={1.2}>
           {t.percent(percent)}
         </Text>
       </ProgressRing>
-      <View style={styles.texts}>
+      <View style={layout.fill}>
         <Text variant="strong">{title}</Text>
         <Text variant="caption">{detail}</Text>
       </View>
@@ -34,15 +27,5 @@ export function Summary({ percent, title, detail }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  summary: {
-    ...row,
-    gap: space.lg,
-    padding: space.lg,
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: RADIUS,
-  },
-  percent: { fontSize: 20, lineHeight: 32 },
-  texts: { flex: 1 },
+  summary: { ...row, gap: space.lg, padding: space.lg, ...card(colors) },
 }));

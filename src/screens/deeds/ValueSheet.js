@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { Button } from '../../components/ui/Button';
 import { ErrorText } from '../../components/ui/Field';
-import { NumberField, numberIn } from '../../components/ui/NumberField';
+import { NumberForm } from '../../components/ui/NumberForm';
 import { Sheet } from '../../components/ui/Sheet';
 import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { useDeedActions } from '../../utils/deeds/hooks';
@@ -14,26 +13,23 @@ export function ValueSheet({ deed, day, onClose }) {
   const actions = useDeedActions();
   const shared = useStrings();
   const t = useStringsOf(deedsStrings);
-  const [typed, setTyped] = useState(shared.number(deed.value));
   const [failure, setFailure] = useState('');
-  const value = numberIn(typed, VALUES);
-  function save() {
-    if (value !== null)
-      actions.record(deed.id, day, value).then(onClose, (error) => setFailure(explainFailedSave(error)));
-  }
+  /** @param {number} value */
+  const save = (value) =>
+    actions.record(deed.id, day, value).then(onClose, (error) => setFailure(explainFailedSave(error)));
   return (
     <Sheet title={deed.title} onClose={onClose}>
-      <NumberField
+      <NumberForm
         autoFocus
         label={t.value}
         hint={t.plan(deed.target)}
         range={VALUES}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={save}
-      />
-      {failure !== '' && <ErrorText>{failure}</ErrorText>}
-      <Button label={shared.save} disabled={value === null} onPress={save} />
+        initial={deed.value}
+        submitLabel={shared.save}
+        onSubmit={save}
+      >
+        {failure !== '' && <ErrorText>{failure}</ErrorText>}
+      </NumberForm>
     </Sheet>
   );
 }

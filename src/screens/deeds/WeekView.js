@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { row, space, themedStyles } from '../../components/theme';
+import { layout, row, ruledAbove, space, themedStyles } from '../../components/theme';
 import { Message } from '../../components/ui/Message';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -57,7 +57,7 @@ export function WeekView({ records, week, today, onOpenDay }) {
           if (counted.length === 0) return null;
           return (
             <View key={id} accessible style={styles.deed}>
-              <Text style={styles.title}>{title}</Text>
+              <Text style={layout.stretch}>{title}</Text>
               <Text variant="caption">{t.daysDone(counted.filter(isDone).length, counted.length)}</Text>
             </View>
           );
@@ -74,13 +74,5 @@ const useStyles = themedStyles((colors) => ({
   track: { width: 24, height: 140, justifyContent: 'flex-end', borderBottomWidth: 1, borderColor: colors.outline },
   counted: { backgroundColor: colors.tint },
   bar: { backgroundColor: colors.accent },
-  deed: {
-    ...row,
-    flexWrap: 'wrap',
-    columnGap: space.md,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
-  title: { flexGrow: 1, flexShrink: 1 },
+  deed: { ...row, flexWrap: 'wrap', columnGap: space.md, paddingVertical: space.md, ...ruledAbove(colors) },
 }));

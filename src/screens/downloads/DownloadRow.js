@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { DownloadButton } from '../../components/audio/DownloadButton';
-import { row, space, themedStyles } from '../../components/theme';
+import { row, ruled, space, themedStyles } from '../../components/theme';
 import { IconButton } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
@@ -78,7 +78,7 @@ export function DownloadRow({ download }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { ...row, borderBottomWidth: 1, borderColor: colors.line },
+  row: { ...row, ...ruled(colors) },
   main: { ...row, flex: 1, gap: space.md },
   texts: { flex: 1, paddingVertical: space.sm },
 }));

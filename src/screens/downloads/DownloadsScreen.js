@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { WifiOnlyRow } from '../../components/settings/WifiOnlyRow';
-import { column, space } from '../../components/theme';
+import { layout } from '../../components/theme';
 import { List } from '../../components/ui/List';
-import { Loaded } from '../../components/ui/Loaded';
 import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { useCollections } from '../../utils/audio/hooks/catalog';
@@ -33,23 +32,22 @@ export function DownloadsScreen() {
   const service = useDownloads();
   const state = useStore(service);
   const subtitle = state.value?.length ? t.used(summarise(state.value).bytes) : undefined;
+  const query = { data: state.value, error: state.error, refetch: service.load };
   const browse = { label: t.browse, onPress: () => navigation.popTo('Tabs', { screen: 'Listen' }) };
   return (
-    <Screen title={t.title} subtitle={subtitle} onBack={navigation.goBack}>
-      <Loaded query={{ data: state.value, error: state.error, refetch: service.load }}>
-        {(downloads) =>
-          downloads.length > 0 ? (
-            <Groups groups={groupDownloads(downloads)} />
-          ) : (
-            <>
-              <View style={styles.setting}>
-                <WifiOnlyRow />
-              </View>
-              <Message icon="download-outline" title={t.empty} help={t.emptyHelp} action={browse} />
-            </>
-          )
-        }
-      </Loaded>
+    <Screen title={t.title} subtitle={subtitle} query={query}>
+      {(downloads) =>
+        downloads.length > 0 ? (
+          <Groups groups={groupDownloads(downloads)} />
+        ) : (
+          <>
+            <View style={layout.gutters}>
+              <WifiOnlyRow />
+            </View>
+            <Message icon="download-outline" title={t.empty} help={t.emptyHelp} action={browse} />
+          </>
+        )
+      }
     </Screen>
   );
 }
@@ -81,5 +79,3 @@ function Row({ item }) {
   if (item.kind === 'download') return <DownloadRow download={item.download} />;
   return item.kind === 'group' ? <GroupRow {...item} /> : <GroupActions group={item.group} />;
 }
-
-const styles = StyleSheet.create({ setting: { ...column, paddingHorizontal: space.lg } });

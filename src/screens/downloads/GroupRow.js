@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { RemoveDownloadsSheet } from '../../components/audio/RemoveDownloadsSheet';
-import { row, space, themedStyles } from '../../components/theme';
+import { layout, row, ruled, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { ProgressBar } from '../../components/ui/ProgressBar';
@@ -27,7 +27,7 @@ export function GroupRow({ group: { title, downloads }, collectionTitle, isOpen,
   return (
     <View style={styles.group}>
       <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.heading}>
-        <View style={styles.texts}>
+        <View style={layout.fill}>
           <Text variant="title">{title}</Text>
           {collectionTitle && <Text variant="caption">{collectionTitle}</Text>}
           <View style={styles.facts}>
@@ -35,11 +35,7 @@ export function GroupRow({ group: { title, downloads }, collectionTitle, isOpen,
             <LiveText variant="caption">{t.summary(summary)}</LiveText>
             {summary.bytes > 0 && <Text variant="caption">{`(${t.size(summary.bytes)})`}</Text>}
           </View>
-          {!isOpen && waiting && (
-            <Text variant="caption" color="gold">
-              {t.status(waiting, obstacle)}
-            </Text>
-          )}
+          {!isOpen && waiting && <Text variant="note">{t.status(waiting, obstacle)}</Text>}
           {!isOpen && summary.failed > 0 && (
             <Text variant="caption" color="danger">
               {t.failedCount(summary.failed)}
@@ -81,8 +77,7 @@ export function GroupActions({ group: { title, downloads } }) {
 const useStyles = themedStyles((colors) => ({
   group: { marginTop: space.sm, borderBottomWidth: 1, borderColor: colors.ornament },
   heading: { ...row, paddingVertical: space.sm },
-  texts: { flex: 1 },
   facts: { ...row, flexWrap: 'wrap', columnGap: space.sm },
   chevron: { padding: space.md },
-  actions: { ...row, flexWrap: 'wrap', borderBottomWidth: 1, borderColor: colors.line },
+  actions: { ...row, flexWrap: 'wrap', ...ruled(colors) },
 }));

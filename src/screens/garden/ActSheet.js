@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Prose } from '../../components/quran/Prose';
-import { space, themedStyles } from '../../components/theme';
-import { Button } from '../../components/ui/Button';
+import { ruledAbove, space, themedStyles } from '../../components/theme';
 import { Loaded } from '../../components/ui/Loaded';
-import { NumberField, numberIn } from '../../components/ui/NumberField';
+import { NumberForm } from '../../components/ui/NumberForm';
 import { Sheet } from '../../components/ui/Sheet';
 import { Heading, Text } from '../../components/ui/Text';
-import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { useEvidence, useGardenActions } from '../../utils/garden/hooks';
 import { rewardsOf, UNITS, unitsToNext } from '../../utils/garden/rules';
 import { paradiseStrings } from '../../utils/garden/strings';
@@ -21,17 +20,14 @@ import { paradiseStrings } from '../../utils/garden/strings';
 export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
   const styles = useStyles();
   const t = useStringsOf(paradiseStrings);
-  const { number } = useStrings();
   const { notice, now, newId, explainFailedSave } = useServices();
   const { save } = useGardenActions();
   const evidence = useEvidence(act.id);
   const [id] = useState(newId);
-  const [text, setText] = useState(number(unitsToNext(act, 0)));
   const [failure, setFailure] = useState('');
-  const units = numberIn(text, UNITS);
 
-  async function record() {
-    if (!units) return;
+  /** @param {number} units */
+  async function record(units) {
     try {
       await save({ id, actId: act.id, units, createdAt: now().getTime() });
     } catch (error) {
@@ -46,26 +42,21 @@ export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
 
   return (
     <Sheet title={act.title} onClose={onClose}>
-      <NumberField
+      <NumberForm
         label={t.howMany[act.unit]}
-        range={UNITS}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={record}
         hint={t.rate(act)}
         error={failure || undefined}
+        range={UNITS}
+        initial={unitsToNext(act, 0)}
+        submitLabel={t.record}
+        onSubmit={record}
       />
-      <Button label={t.record} disabled={!units} onPress={record} />
       <Loaded inline query={evidence}>
         {(hadiths) =>
           hadiths.map(({ reference, grading, text: hadith }) => (
             <View key={reference} style={styles.hadith}>
-              <Heading variant="strong" color="accent">
-                {t.evidence(reference)}
-              </Heading>
-              <Text variant="caption" color="gold">
-                {grading}
-              </Text>
+              <Heading variant="emphasis">{t.evidence(reference)}</Heading>
+              <Text variant="note">{grading}</Text>
               <Prose selectable>{hadith}</Prose>
             </View>
           ))
@@ -76,5 +67,5 @@ export function ActSheet({ act, unitsSoFar, onGrown, onClose }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  hadith: { gap: space.xs, marginTop: space.sm, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+  hadith: { gap: space.xs, marginTop: space.sm, paddingTop: space.md, ...ruledAbove(colors) },
 }));

@@ -1,36 +1,20 @@
-import { createContext, use } from 'react';
 import { IconButton } from '../../components/ui/Button';
-import { Loaded } from '../../components/ui/Loaded';
 import { QueryList } from '../../components/ui/QueryList';
 import { RecordRow } from '../../components/ui/RecordRow';
 import { Screen } from '../../components/ui/Screen';
 import { useDateAndTime } from '../../utils/calendar/hooks';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { useActs, useGardenActions, useGardenLog } from '../../utils/garden/hooks';
 import { paradiseStrings } from '../../utils/garden/strings';
 
-const Acts = createContext(/** @type {import('../../utils/garden/rules').Act[]} */ ([]));
-
 export function ParadiseLogScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(paradiseStrings);
   const catalog = useActs();
   const log = useGardenLog();
+  const empty = /** @type {const} */ ({ icon: 'sprout', title: t.noEntries, help: t.noEntriesHelp });
   return (
-    <Screen title={t.log} onBack={navigation.goBack}>
-      <Loaded query={catalog}>
-        {(acts) => (
-          <Acts value={acts}>
-            <QueryList
-              query={log}
-              empty={{ icon: 'sprout', title: t.noEntries, help: t.noEntriesHelp }}
-              Row={EntryRow}
-              rowHeight={70}
-            />
-          </Acts>
-        )}
-      </Loaded>
+    <Screen title={t.log} query={catalog}>
+      {() => <QueryList query={log} empty={empty} Row={EntryRow} rowHeight={70} />}
     </Screen>
   );
 }
@@ -38,7 +22,7 @@ export function ParadiseLogScreen() {
 /** @param {{ item: import('../../utils/garden/sql').Entry }} props */
 function EntryRow({ item: entry }) {
   // A backup can name an act that this catalog lacks.
-  const act = use(Acts).find(({ id }) => id === entry.actId);
+  const act = useActs().data?.find(({ id }) => id === entry.actId);
   const t = useStringsOf(paradiseStrings);
   const { undo, reportFailedSave } = useServices();
   const actions = useGardenActions();

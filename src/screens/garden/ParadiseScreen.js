@@ -30,12 +30,10 @@ export function ParadiseScreen() {
   return (
     <Screen
       title={t.title}
-      onBack={navigation.goBack}
       actions={<IconButton icon="history" label={t.log} onPress={() => navigation.navigate('ParadiseLog')} />}
+      query={acts}
     >
-      <Loaded query={acts}>
-        {(loadedActs) => <Loaded query={units}>{(sums) => <GardenAndActs acts={loadedActs} units={sums} />}</Loaded>}
-      </Loaded>
+      {(loadedActs) => <Loaded query={units}>{(sums) => <GardenAndActs acts={loadedActs} units={sums} />}</Loaded>}
     </Screen>
   );
 }
@@ -77,11 +75,7 @@ function GardenAndActs({ acts, units }) {
           aria-label={`${act.title}، ${describe(act)}`}
           title={act.title}
           detail={describe(act)}
-          leading={
-            <Star>
-              <Icon name={REWARD_ICONS[act.reward]} size={20} />
-            </Star>
-          }
+          leading={<Star icon={REWARD_ICONS[act.reward]} />}
           trailing={<Icon name="plus" color="gold" />}
           onPress={() => setChosen(act)}
         />

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { centered, row, space, themedStyles } from '../../components/theme';
+import { centered, row, ruled, space, themedStyles } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
@@ -32,7 +32,7 @@ export function RewardTotals({ totals }) {
           aria-label={`${t.rewards[reward]}: ${number(totals[reward])}`}
           style={[styles.total, isInPairs && styles.half]}
         >
-          <Text testID={`paradise-${reward}`} variant="strong" color="accent" center style={styles.number}>
+          <Text testID={`paradise-${reward}`} variant="emphasis" center style={styles.number}>
             {number(totals[reward])}
           </Text>
           <View style={styles.name}>
@@ -52,8 +52,7 @@ const useStyles = themedStyles((colors) => ({
     columnGap: space.sm,
     paddingVertical: space.md,
     marginBottom: space.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
+    ...ruled(colors),
   },
   total: { ...centered, flexGrow: 1 },
   half: { flexBasis: '45%' },

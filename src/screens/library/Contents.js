@@ -34,7 +34,6 @@ const LONGEST_TITLE = 32;
  * @param {{ section: Section, category: string | null }} props
  */
 export function Contents({ section, category }) {
-  const navigation = useAppNavigation();
   const t = useStringsOf(libraryStrings);
   const query = useContents(section, category);
   const trail = query.data?.trail ?? [];
@@ -43,14 +42,12 @@ export function Contents({ section, category }) {
   const [title, subtitle] = own.length > LONGEST_TITLE ? [parent, openingWords(own)] : [own, parent];
   const canGoTo = section === 'bukhari' && query.data?.entries.length !== 0;
   return (
-    <Screen title={title} subtitle={subtitle} onBack={navigation.goBack} actions={canGoTo && <GoToButton />}>
-      <Loaded query={query}>
-        {({ entries }) => {
-          if (entries.length > 0) return <Entries section={section} trail={trail} entries={entries} />;
-          if (category) return <Missing />;
-          return <Message icon="book-off-outline" title={t.notInstalled} help={t.notInstalledHelp} />;
-        }}
-      </Loaded>
+    <Screen title={title} subtitle={subtitle} actions={canGoTo && <GoToButton />} query={query}>
+      {({ entries }) => {
+        if (entries.length > 0) return <Entries section={section} trail={trail} entries={entries} />;
+        if (category) return <Missing />;
+        return <Message icon="book-off-outline" title={t.notInstalled} help={t.notInstalledHelp} />;
+      }}
     </Screen>
   );
 }
@@ -88,7 +85,7 @@ function Entries({ section, trail, entries }) {
     <>
       <View style={styles.head}>
         {note && (
-          <Text variant="caption" color="gold" style={styles.spaced}>
+          <Text variant="note" style={styles.spaced}>
             {note}
           </Text>
         )}

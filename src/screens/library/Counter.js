@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { card, row, space, themedStyles } from '../../components/theme';
 import { IconButton } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
@@ -34,7 +34,7 @@ export function Counter({ id, chapterId, count, target, name }) {
         <View style={[styles.fill, { width: `${(100 * shown) / target}%` }, isDone && styles.done]} />
         <Icon name={isDone ? 'check' : 'gesture-tap'} color={color} />
         {hasRoom && <Text color={color}>{isDone ? t.session.done : t.session.times(target)}</Text>}
-        <Text variant="strong" color={color} style={styles.number}>
+        <Text variant="figure" color={color} style={styles.number}>
           {t.outOf(shown, target)}
         </Text>
       </Touchable>
@@ -59,12 +59,9 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 64,
     paddingHorizontal: space.lg,
     overflow: 'hidden',
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.ornament,
-    borderRadius: RADIUS,
+    ...card(colors, 'ornament'),
   },
   fill: { position: 'absolute', top: 0, bottom: 0, start: 0, backgroundColor: colors.tint },
   done: { backgroundColor: colors.accent },
-  number: { flexShrink: 1, marginStart: 'auto', fontSize: 20, lineHeight: 32 },
+  number: { flexShrink: 1, marginStart: 'auto' },
 }));

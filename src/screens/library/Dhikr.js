@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Prose } from '../../components/quran/Prose';
-import { row, space, TARGET, themedStyles } from '../../components/theme';
+import { row, ruled, space, TARGET, themedStyles } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -71,11 +71,7 @@ const StepText = ({ step }) =>
   ));
 
 /** @param {{ grading: string }} props */
-export const Grading = ({ grading }) => (
-  <Text variant="label" color="gold">
-    {useStringsOf(libraryStrings).grading(grading)}
-  </Text>
-);
+export const Grading = ({ grading }) => <Text variant="overline">{useStringsOf(libraryStrings).grading(grading)}</Text>;
 
 /** @param {{ item: Item, name: string }} props */
 function Notes({ item, name }) {
@@ -98,9 +94,7 @@ function Notes({ item, name }) {
           onPress={() => setSourceShown(!isSourceShown)}
           style={styles.source}
         >
-          <Text variant="strong" color="accent">
-            {t.source}
-          </Text>
+          <Text variant="emphasis">{t.source}</Text>
           <Icon name={isSourceShown ? 'chevron-up' : 'chevron-down'} size={20} />
         </Touchable>
         {item.track && <PlayButton track={item.track} name={name} style={styles.audio} />}
@@ -116,7 +110,7 @@ function Notes({ item, name }) {
 
 const useStyles = themedStyles((colors) => ({
   dhikr: { paddingTop: space.lg },
-  notes: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  notes: { paddingBottom: space.sm, ...ruled(colors) },
   remark: { marginBottom: space.xs },
   actions: { ...row, flexWrap: 'wrap', minHeight: TARGET, marginStart: -space.md },
   source: { ...row, paddingHorizontal: space.sm },

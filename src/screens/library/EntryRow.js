@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { row, space, themedStyles } from '../../components/theme';
+import { layout, row, ruled, space, themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -26,18 +26,14 @@ export function EntryRow({ item: entry }) {
       onPress={() => (shortcut ? readItem(shortcut) : openCategory(id))}
       style={[styles.entry, hasRoom && styles.row]}
     >
-      <View style={hasRoom && styles.texts}>
-        {within ? (
-          <Text variant="caption" color="gold">
-            {within}
-          </Text>
-        ) : null}
+      <View style={hasRoom && layout.fill}>
+        {within ? <Text variant="note">{within}</Text> : null}
         {/* A chapter's hadiths all bear its name. */}
-        <Text style={styles.name}>{isItem && hadiths ? hadiths : name}</Text>
+        <Text variant="book">{isItem && hadiths ? hadiths : name}</Text>
         {note ? <Text variant="caption">{isItem ? previewOf(note) : note}</Text> : null}
       </View>
       {extent && (
-        <Text variant="caption" color="gold" style={hasRoom && styles.extent}>
+        <Text variant="note" style={hasRoom && styles.extent}>
           {extent}
         </Text>
       )}
@@ -47,8 +43,6 @@ export function EntryRow({ item: entry }) {
 
 const useStyles = themedStyles((colors) => ({
   row: { ...row, gap: space.md },
-  entry: { paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.line },
-  texts: { flex: 1 },
-  name: { fontFamily: 'Naskh', fontSize: 20, lineHeight: 40 },
+  entry: { paddingVertical: space.sm, ...ruled(colors) },
   extent: { maxWidth: '35%' },
 }));

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { column, row, space, themedStyles } from '../../components/theme';
-import { IconButton } from '../../components/ui/Button';
+import { column, row, ruledAbove, space, themedStyles } from '../../components/theme';
+import { EARLIER, IconButton, LATER } from '../../components/ui/Button';
 import { UnseenStatus } from '../../components/ui/UnseenStatus';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -20,27 +20,14 @@ export function PageBar({ item, status, onPrevious, onNext }) {
   const bottom = useFootInset();
   return (
     <View style={[styles.bar, { paddingBottom: bottom + space.xs }]}>
-      <IconButton
-        repeats
-        icon="chevron-right"
-        label={t.previous}
-        disabled={!onPrevious}
-        onPress={() => onPrevious?.()}
-      />
+      <IconButton {...EARLIER} label={t.previous} disabled={!onPrevious} onPress={() => onPrevious?.()} />
       <ItemActions item={item} />
-      <IconButton repeats icon="chevron-left" label={t.next} disabled={!onNext} onPress={() => onNext?.()} />
+      <IconButton {...LATER} label={t.next} disabled={!onNext} onPress={() => onNext?.()} />
       <UnseenStatus>{status}</UnseenStatus>
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: {
-    ...column,
-    ...row,
-    justifyContent: 'space-between',
-    padding: space.xs,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
+  bar: { ...column, ...row, justifyContent: 'space-between', padding: space.xs, ...ruledAbove(colors) },
 }));

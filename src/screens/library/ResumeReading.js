@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { column, row, space, themedStyles } from '../../components/theme';
+import { column, layout, row, space, themedStyles } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -37,7 +37,7 @@ export function ResumeReading({ section, work }) {
       onPress={() => (chapter ? openCategory(chapter.id) : readItem(item.id))}
       style={[styles.bar, { paddingBottom: bottom + space.md }]}
     >
-      <View style={styles.texts}>
+      <View style={layout.fill}>
         <Text variant="label" color="gilt">
           {hasRoom ? where : home.continueReading}
         </Text>
@@ -59,5 +59,4 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 2,
     borderColor: colors.ornament,
   },
-  texts: { flex: 1 },
 }));

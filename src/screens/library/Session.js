@@ -2,15 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FontSizeButton } from '../../components/settings/FontSizeButton';
-import { column, row, space, TARGET } from '../../components/theme';
+import { column, layout, row, space, TARGET } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
-import { Loaded } from '../../components/ui/Loaded';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Screen } from '../../components/ui/Screen';
 import { LiveText } from '../../components/ui/Text';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useAdhkar, useChapter, useCounts } from '../../utils/library/hooks/adhkar';
 import { useSavePlace } from '../../utils/library/hooks/useSavePlace';
@@ -28,18 +26,16 @@ import { Missing } from './Missing';
  * @param {{ section: import('../../utils/library/rules/library').Section, category: string }} props
  */
 export function Session({ section, category }) {
-  const navigation = useAppNavigation();
   const t = useStringsOf(libraryStrings);
   const query = useChapter(section, category);
   const chapter = query.data;
   const counts = useCounts();
+  const data = chapter && counts ? { ...chapter, counts } : undefined;
   const title = chapter?.items[0]?.trail.at(-1)?.name ?? t.sections[section];
   useFocusEffect(keepScreenAwake);
   return (
-    <Screen title={title} onBack={navigation.goBack} actions={<FontSizeButton />}>
-      <Loaded query={{ ...query, data: chapter && counts ? { ...chapter, counts } : undefined }}>
-        {(loaded) => (loaded.items.length > 0 ? <Recitation title={title} {...loaded} /> : <Missing />)}
-      </Loaded>
+    <Screen title={title} actions={<FontSizeButton />} query={{ ...query, data }}>
+      {(loaded) => (loaded.items.length > 0 ? <Recitation title={title} {...loaded} /> : <Missing />)}
     </Screen>
   );
 }
@@ -78,7 +74,7 @@ function Recitation({ title, items, steps, counts }) {
         <View style={[column, { paddingBottom: bottom }]}>
           <ProgressBar fraction={done / total} label={t.progress} />
           <View style={styles.status}>
-            <LiveText role="status" variant="strong" color="accent" style={styles.grow}>
+            <LiveText role="status" variant="emphasis" style={layout.fill}>
               {t.status(done, total)}
             </LiveText>
             <IconButton icon="restart" label={t.reset} disabled={!isBegun} onPress={() => setResetting(true)} />
@@ -100,5 +96,4 @@ function Recitation({ title, items, steps, counts }) {
 
 const styles = StyleSheet.create({
   status: { ...row, paddingStart: space.lg, paddingEnd: space.xs },
-  grow: { flex: 1 },
 });

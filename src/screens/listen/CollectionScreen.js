@@ -1,8 +1,10 @@
-import { useCollection } from '../../utils/audio/hooks/catalog';
+import { FavouriteButton } from '../../components/ui/FavouriteButton';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { RECITER, useCollection } from '../../utils/audio/hooks/catalog';
 import { listenStrings } from '../../utils/audio/strings/listen';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
-import { CatalogScreen } from './CatalogScreen';
 import { TrackList } from './lists';
 
 /** Past this, the subtitle scrolls with the list instead of standing over it. */
@@ -14,24 +16,17 @@ export function CollectionScreen({ route }) {
   const query = useCollection(route.params.id);
   const found = query.data;
   const isLarge = useFontScale() > LARGEST_SUBTITLE_SCALE;
+  if (found === null) return <NotFound />;
   // A recording is known by its reciter, and a series by its title.
   const isRecording = found?.kind === 'recitation';
   const [title, byline] = isRecording ? [found.speaker, found.title] : [found?.title, found?.speaker];
   // Where a work stands in for its speaker, its name is said once.
   const subtitle = byline === title ? undefined : byline;
+  const lead = isLarge && subtitle ? `${subtitle}، ` : '';
+  const heart = isRecording && <FavouriteButton type={RECITER} id={found.speakerId} />;
   return (
-    <CatalogScreen
-      query={query}
-      title={title}
-      subtitle={isLarge ? undefined : subtitle}
-      reciterId={isRecording ? found.speakerId : undefined}
-    >
-      {(collection) => (
-        <TrackList
-          tracks={collection.tracks}
-          title={`${isLarge && subtitle ? `${subtitle}، ` : ''}${t.extent(collection)}`}
-        />
-      )}
-    </CatalogScreen>
+    <Screen title={title ?? ''} subtitle={isLarge ? undefined : subtitle} actions={heart} query={query}>
+      {(collection) => collection && <TrackList tracks={collection.tracks} title={lead + t.extent(collection)} />}
+    </Screen>
   );
 }

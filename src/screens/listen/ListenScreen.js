@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { column, space } from '../../components/theme';
+import { View } from 'react-native';
+import { layout } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Loaded } from '../../components/ui/Loaded';
 import { Loading, Message } from '../../components/ui/Message';
@@ -32,7 +32,7 @@ export function ListenScreen() {
         />
       }
     >
-      <View style={styles.segments}>
+      <View style={layout.gutters}>
         <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
       </View>
       <Contents segment={segment} />
@@ -71,5 +71,3 @@ function Sermons({ collections }) {
   if (collections.length > 0) return <SpeakerList collections={collections} />;
   return <Message icon="microphone-outline" title={t.empty} help={hasBackend() ? t.emptyHelp : t.emptyForGoodHelp} />;
 }
-
-const styles = StyleSheet.create({ segments: { ...column, paddingHorizontal: space.lg } });

@@ -1,15 +1,18 @@
-import { useSpeaker } from '../../utils/audio/hooks/catalog';
-import { CatalogScreen } from './CatalogScreen';
+import { FavouriteButton } from '../../components/ui/FavouriteButton';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { RECITER, useSpeaker } from '../../utils/audio/hooks/catalog';
 import { CollectionList } from './lists';
 
 /** @param {{ route: { params: { id: string } } }} props */
 export function SpeakerScreen({ route }) {
   const query = useSpeaker(route.params.id);
   const speaker = query.data;
-  const isReciter = speaker?.collections[0].kind === 'recitation';
+  if (speaker === null) return <NotFound />;
+  const heart = speaker?.collections[0].kind === 'recitation' && <FavouriteButton type={RECITER} id={speaker.id} />;
   return (
-    <CatalogScreen query={query} title={speaker?.name} reciterId={isReciter ? speaker.id : undefined}>
-      {({ collections }) => <CollectionList collections={collections} />}
-    </CatalogScreen>
+    <Screen title={speaker?.name ?? ''} actions={heart} query={query}>
+      {(found) => found && <CollectionList collections={found.collections} />}
+    </Screen>
   );
 }

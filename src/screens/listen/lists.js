@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DownloadAllButton } from '../../components/audio/DownloadButton';
 import { SpeakerRow } from '../../components/audio/SpeakerRow';
 import { TrackRow } from '../../components/audio/TrackRow';
-import { column, row, space } from '../../components/theme';
+import { column, layout, row, space } from '../../components/theme';
 import { FilterBox } from '../../components/ui/FilterBox';
 import { GroupLabel } from '../../components/ui/GroupLabel';
 import { Icon } from '../../components/ui/Icon';
@@ -55,7 +55,7 @@ function FilteredList({ label, find, title, action, Row, rowHeight, groupOf }) {
         )}
         <View {...useLive(matches)}>
           {matches !== '' && (
-            <Text variant="label" color="gold" style={styles.matches}>
+            <Text variant="overline" style={styles.matches}>
               {matches}
             </Text>
           )}
@@ -80,7 +80,7 @@ const GroupRow = ({ item }) => <GroupLabel>{item}</GroupLabel>;
 /** @param {{ item: { title: string, action?: import('react').ReactNode } }} props */
 const Summary = ({ item: { title, action } }) => (
   <View style={styles.summary}>
-    <Text variant="label" color="gold" style={styles.title}>
+    <Text variant="overline" style={layout.stretch}>
       {title}
     </Text>
     {action}
@@ -164,5 +164,4 @@ const styles = StyleSheet.create({
   controls: { ...column, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   summary: { ...row, flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.xs },
   matches: { marginTop: space.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
 });

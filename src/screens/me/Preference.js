@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { row, space, themedStyles } from '../../components/theme';
+import { row, ruled, space, themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
 
 /** @param {{ label: string, detail?: string, below?: import('react').ReactNode, children: import('react').ReactNode }} props */
@@ -20,7 +20,7 @@ export function Preference({ label, detail, below, children }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  preference: { gap: space.md, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
+  preference: { gap: space.md, paddingVertical: space.md, ...ruled(colors) },
   // A narrow screen wraps the control onto a line of its own.
   line: { ...row, flexWrap: 'wrap', gap: space.sm },
   label: { flexGrow: 1, flexBasis: 150 },

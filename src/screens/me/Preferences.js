@@ -1,6 +1,7 @@
 import { Basmala } from '../../components/quran/QuranText';
 import { FontSizeStepper } from '../../components/settings/FontSizeStepper';
 import { HijriOffsetStepper } from '../../components/settings/HijriOffsetStepper';
+import { useSettingState } from '../../components/settings/useSettingState';
 import { RADIUS, space, themedStyles } from '../../components/theme';
 import { Segments } from '../../components/ui/Segments';
 import { toHijri } from '../../utils/calendar/rules/hijri';
@@ -14,8 +15,9 @@ import { Preference } from './Preference';
 export function Preferences() {
   const styles = useStyles();
   const t = useStringsOf(meStrings);
-  const { settings, changeSettings } = useServices();
-  const { fontSize, theme, digits, hijriOffset } = useStore(settings);
+  const { fontSize, hijriOffset } = useStore(useServices().settings);
+  const [theme, setTheme] = useSettingState('theme');
+  const [digits, setDigits] = useSettingState('digits');
   const hijri = toHijri(localDate(useToday()), hijriOffset);
   usePlainText();
   return (
@@ -24,12 +26,7 @@ export function Preferences() {
         <FontSizeStepper />
       </Preference>
       <Preference label={t.me.theme}>
-        <Segments
-          label={t.me.theme}
-          options={t.me.themes}
-          value={theme}
-          onChange={(value) => changeSettings({ theme: value })}
-        />
+        <Segments label={t.me.theme} options={t.me.themes} value={theme} onChange={setTheme} />
       </Preference>
       <Preference label={t.me.digits}>
         <Segments
@@ -37,7 +34,7 @@ export function Preferences() {
           options={t.me.digitSamples}
           spoken={t.me.digitNames}
           value={digits}
-          onChange={(value) => changeSettings({ digits: value })}
+          onChange={setDigits}
         />
       </Preference>
       <Preference label={t.me.hijriOffset} detail={t.date.hijri(hijri)}>

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import credits from '../../../content/credits';
 import licences from '../../../content/licences';
-import { space, themedStyles } from '../../components/theme';
+import { ruled, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { openLink } from '../../utils/platform/system';
 import { creditStrings } from '../../utils/settings/strings/credits';
@@ -16,12 +15,11 @@ import { meStrings } from '../../utils/settings/strings/me';
 
 export function SourcesScreen() {
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const t = useStringsOf(meStrings);
   const [isOpen, setOpen] = useState(false);
   const chevron = <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="muted" />;
   return (
-    <Screen title={t.me.sources} onBack={navigation.goBack} scrolls>
+    <Screen title={t.me.sources} scrolls>
       {credits.map((source) => (
         <Credit key={source.id} source={source} />
       ))}
@@ -53,6 +51,6 @@ function Credit({ source: { title, credit, terms, commercial, site, installed } 
 }
 
 const useStyles = themedStyles((colors) => ({
-  credit: { gap: space.sm, paddingVertical: space.lg, borderBottomWidth: 1, borderColor: colors.line },
+  credit: { gap: space.sm, paddingVertical: space.lg, ...ruled(colors) },
   english: { writingDirection: 'ltr' },
 }));

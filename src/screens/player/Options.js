@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Speeds } from '../../components/audio/Speeds';
-import { centered, RADIUS, space, themedStyles } from '../../components/theme';
+import { centered, layout, RADIUS, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Sheet } from '../../components/ui/Sheet';
@@ -32,7 +32,7 @@ export function Options({ playback: { speed, repeatsTrack, sleepAt } }) {
   return (
     <View style={styles.options}>
       <Speeds value={speed} onChange={player.setSpeed} />
-      <View style={styles.pair}>
+      <View style={layout.buttons}>
         <Option
           role="switch"
           aria-checked={repeatsTrack}
@@ -73,7 +73,7 @@ function Option({ icon, text, isOn, ...props }) {
   return (
     <Touchable aria-label={text} {...props} style={[styles.option, isOn && styles.on]}>
       <Icon name={icon} size={20} color={color} />
-      <Text variant="label" color={color} center style={styles.text}>
+      <Text variant="label" color={color} center style={layout.shrink}>
         {text}
       </Text>
     </Touchable>
@@ -95,7 +95,6 @@ function useMinutesUntil(time) {
 
 const useStyles = themedStyles((colors) => ({
   options: { gap: space.md },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   option: {
     ...centered,
     flexGrow: 1,
@@ -106,5 +105,4 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.tint,
   },
   on: { backgroundColor: colors.accent },
-  text: { flexShrink: 1 },
 }));

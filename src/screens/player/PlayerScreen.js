@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DownloadButton } from '../../components/audio/DownloadButton';
-import { column, row, space } from '../../components/theme';
+import { column, layout, row, space } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
 import { FavouriteButton } from '../../components/ui/FavouriteButton';
 import { ErrorText } from '../../components/ui/Field';
@@ -37,7 +37,7 @@ export function PlayerScreen() {
 
   const browse = { label: t.browse, onPress: () => navigation.popTo('Tabs', { screen: 'Listen' }) };
   return (
-    <Screen scrolls title={t.title} onBack={navigation.goBack}>
+    <Screen scrolls title={t.title}>
       <Message inline icon="headphones" title={t.empty} help={t.emptyHelp} action={browse} />
       <ContinueListening />
     </Screen>
@@ -46,7 +46,6 @@ export function PlayerScreen() {
 
 /** @param {{ playback: Playback }} props */
 function Player({ playback }) {
-  const navigation = useAppNavigation();
   const t = useStringsOf(playerStrings);
   const player = useLazyPlayer();
   const openReader = useOpenReader();
@@ -63,14 +62,14 @@ function Player({ playback }) {
     />
   );
   return (
-    <Screen isPlayer title={t.title} onBack={navigation.goBack} actions={actions}>
+    <Screen isPlayer title={t.title} actions={actions}>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
         <Cover playback={playback} />
         {!isLarge && <About playback={playback} />}
         {hasFailed(status) && <ErrorText>{t[status]}</ErrorText>}
         {repeat && (
           <View style={row}>
-            <Text variant="label" color="gold" style={styles.grow}>
+            <Text variant="overline" style={layout.fill}>
               {t.repeat.round(repeat)}
             </Text>
             <Button kind="plain" label={t.repeat.end} onPress={() => player().endRepeat()} />
@@ -103,7 +102,7 @@ function About({ playback }) {
   const live = useLive(`${title}، ${track.speaker}`);
   return (
     <View style={styles.about}>
-      <View {...live} style={[styles.titles, { flexBasis: TITLES_WIDTH * useFontScale() }]}>
+      <View {...live} style={[layout.stretch, { flexBasis: TITLES_WIDTH * useFontScale() }]}>
         <Heading>{title}</Heading>
         <Text color="muted">{track.speaker}</Text>
       </View>
@@ -119,6 +118,4 @@ function About({ playback }) {
 const styles = StyleSheet.create({
   content: { ...column, flexGrow: 1, gap: space.lg, padding: space.lg },
   about: { ...row, flexWrap: 'wrap' },
-  titles: { flexGrow: 1, flexShrink: 1 },
-  grow: { flex: 1 },
 });

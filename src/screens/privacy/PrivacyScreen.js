@@ -1,10 +1,9 @@
 import { View } from 'react-native';
-import { space, themedStyles } from '../../components/theme';
+import { ruled, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
 import { useAds } from '../../utils/ads/hooks';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { hasAds } from '../../utils/platform/ads';
 import { config } from '../../utils/platform/config';
@@ -16,10 +15,9 @@ const hostOf = (url) => new URL(url).host;
 
 /** Names only the services that this build calls. */
 export function PrivacyScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(privacyStrings);
   return (
-    <Screen title={useStringsOf(meStrings).me.privacyPage} onBack={navigation.goBack} scrolls>
+    <Screen title={useStringsOf(meStrings).me.privacyPage} scrolls>
       <Topic {...t.stays} />
       <Topic {...t.media} />
       {config.backendUrl ? <Topic {...t.backend(hostOf(config.backendUrl))} /> : null}
@@ -54,5 +52,5 @@ function Topic({ title, text, children }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  topic: { gap: space.sm, paddingVertical: space.lg, borderBottomWidth: 1, borderColor: colors.line },
+  topic: { gap: space.sm, paddingVertical: space.lg, ...ruled(colors) },
 }));

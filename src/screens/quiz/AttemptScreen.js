@@ -1,4 +1,3 @@
-import { Loaded } from '../../components/ui/Loaded';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
@@ -9,8 +8,8 @@ import { quizStrings } from '../../utils/quiz/strings';
 import { quranStrings } from '../../utils/quran/strings';
 import { Result } from './Result';
 
-/** @param {import('@react-navigation/stack').StackScreenProps<import('../../navigation/routes').Routes, 'QuizAttempt'>} props */
-export function AttemptScreen({ navigation, route }) {
+/** @param {{ route: { params: { id: string } } }} props */
+export function AttemptScreen({ route }) {
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const dateAndTime = useDateAndTime();
@@ -18,18 +17,16 @@ export function AttemptScreen({ navigation, route }) {
   if (query.data === null) return <NotFound />;
   const subtitle = query.data && shared.surahTitle(query.data.attempt.surah);
   return (
-    <Screen title={t.result} subtitle={subtitle} onBack={navigation.goBack} scrolls>
-      <Loaded query={query} inline>
-        {(found) =>
-          found && (
-            <Result correct={found.attempt.correct} total={found.attempt.total} mistakes={found.mistakes}>
-              <Text color="muted" center>
-                {t.attemptFacts(found.attempt, dateAndTime(found.attempt.createdAt))}
-              </Text>
-            </Result>
-          )
-        }
-      </Loaded>
+    <Screen title={t.result} subtitle={subtitle} scrolls query={query}>
+      {(found) =>
+        found && (
+          <Result correct={found.attempt.correct} total={found.attempt.total} mistakes={found.mistakes}>
+            <Text color="muted" center>
+              {t.attemptFacts(found.attempt, dateAndTime(found.attempt.createdAt))}
+            </Text>
+          </Result>
+        )
+      }
     </Screen>
   );
 }

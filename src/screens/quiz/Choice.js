@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
-import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { layout, RADIUS, row, space, themedStyles } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -32,7 +32,7 @@ export function Choice({ text, origin, isWord, state, onPress }) {
       onPress={() => state === 'open' && onPress()}
       style={[styles.choice, isWord && styles.cell, verdict && styles[verdict]]}
     >
-      <Text center={isWord} style={[line, styles.text]}>
+      <Text center={isWord} style={[line, layout.stretch]}>
         <QuranText
           text={text.replace(CUT, '')}
           size={size}
@@ -65,7 +65,6 @@ const useStyles = themedStyles((colors) => ({
   },
   // Two to a row, unless a word needs more: a word is never broken.
   cell: { flexGrow: 1, minWidth: '48%' },
-  text: { flexGrow: 1, flexShrink: 1 },
   mark: { width: 20 },
   right: { borderColor: colors.accent, backgroundColor: colors.tint },
   wrong: { borderColor: colors.danger },

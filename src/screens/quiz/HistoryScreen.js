@@ -9,10 +9,9 @@ import { quizStrings } from '../../utils/quiz/strings';
 import { quranStrings } from '../../utils/quran/strings';
 
 export function HistoryScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(quizStrings);
   return (
-    <Screen title={t.history} onBack={navigation.goBack}>
+    <Screen title={t.history}>
       <QueryList
         query={useAttempts()}
         empty={{ icon: 'history', title: t.noHistory, help: t.noHistoryHelp }}

@@ -38,9 +38,7 @@ export function QuestionView({ question, ayahs, chosen, onChoose }) {
   return (
     <ScrollView ref={scroller} contentContainerStyle={styles.content}>
       <View ref={moveFocus} accessible style={styles.panel} testID="quiz-prompt">
-        <Text variant="label" color="gold">
-          {shared.reference({ surah, ayah: isWord ? ayah : ayah - 1 })}
-        </Text>
+        <Text variant="overline">{shared.reference({ surah, ayah: isWord ? ayah : ayah - 1 })}</Text>
         {isOpening && <Basmala size={size} color="accent" />}
         {ayahs.slice(shownFrom - 1, ayah - 1).map((text, offset) => (
           <Ayah key={offset} at={{ surah, ayah: shownFrom + offset }} text={text} size={size} />

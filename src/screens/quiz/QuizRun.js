@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { column, space, themedStyles } from '../../components/theme';
+import { column, ruledAbove, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { ProgressBar } from '../../components/ui/ProgressBar';
@@ -114,12 +114,5 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  footer: {
-    ...column,
-    gap: space.sm,
-    paddingTop: space.sm,
-    paddingHorizontal: space.lg,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
+  footer: { ...column, gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.lg, ...ruledAbove(colors) },
 }));

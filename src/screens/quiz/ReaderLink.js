@@ -21,12 +21,8 @@ export function ReaderLink({ at, title }) {
       onPress={() => openReader(at, { visit: true })}
       style={styles.link}
     >
-      <Text variant="label" color="gold">
-        {title ?? reference}
-      </Text>
-      <Text variant="strong" color="accent">
-        {t.openInReader}
-      </Text>
+      <Text variant="overline">{title ?? reference}</Text>
+      <Text variant="emphasis">{t.openInReader}</Text>
     </Touchable>
   );
 }

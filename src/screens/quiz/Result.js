@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { space, themedStyles } from '../../components/theme';
+import { ruledAbove, space, themedStyles } from '../../components/theme';
 import { Failure, Loading } from '../../components/ui/Message';
 import { ProgressRing } from '../../components/ui/ProgressRing';
 import { AlertText, Heading, Text } from '../../components/ui/Text';
@@ -65,5 +65,5 @@ function Mistake({ asked }) {
 const useStyles = themedStyles((colors) => ({
   summary: { gap: space.lg, paddingVertical: space.xl },
   ring: { alignSelf: 'center' },
-  mistake: { paddingBottom: space.md, borderTopWidth: 1, borderColor: colors.line },
+  mistake: { paddingBottom: space.md, ...ruledAbove(colors) },
 }));

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
-import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { card, layout, row, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
 import { Star } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -16,10 +15,8 @@ export function ReviewCard({ due, nextDay, today, onStart }) {
   return (
     <View style={styles.card}>
       <View accessible style={styles.summary}>
-        <Star>
-          <Icon name="repeat" size={20} />
-        </Star>
-        <View style={styles.texts}>
+        <Star icon="repeat" />
+        <View style={layout.fill}>
           <Text variant="strong">{t.review}</Text>
           <Text variant="caption" testID="quiz-review">
             {due > 0 ? t.due(due) : whenNext}
@@ -32,15 +29,6 @@ export function ReviewCard({ due, nextDay, today, onStart }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: {
-    gap: space.md,
-    marginTop: space.xl,
-    padding: space.lg,
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: RADIUS,
-  },
+  card: { gap: space.md, marginTop: space.xl, padding: space.lg, ...card(colors) },
   summary: { ...row, gap: space.lg },
-  texts: { flex: 1 },
 }));

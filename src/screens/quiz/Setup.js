@@ -1,5 +1,4 @@
 import { IconButton } from '../../components/ui/Button';
-import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
@@ -29,22 +28,20 @@ export function Setup({ draft, onChange, onStart }) {
   return (
     <Screen
       title={t.title}
-      onBack={navigation.goBack}
       actions={<IconButton icon="history" label={t.history} onPress={() => navigation.navigate('QuizHistory')} />}
       scrolls
+      query={overview}
     >
-      <Loaded query={overview} inline>
-        {({ latest, due, nextDay }) => (
-          <>
-            <SetupForm
-              draft={draft ?? firstDraft(latest, place.get()?.surah, shared.number)}
-              onChange={onChange}
-              onStart={(scope, count) => onStart(drawItems(scope, count, random), scope).catch(reportFailure)}
-            />
-            <ReviewCard due={due} nextDay={nextDay} today={today} onStart={startReview} />
-          </>
-        )}
-      </Loaded>
+      {({ latest, due, nextDay }) => (
+        <>
+          <SetupForm
+            draft={draft ?? firstDraft(latest, place.get()?.surah, shared.number)}
+            onChange={onChange}
+            onStart={(scope, count) => onStart(drawItems(scope, count, random), scope).catch(reportFailure)}
+          />
+          <ReviewCard due={due} nextDay={nextDay} today={today} onStart={startReview} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../components/theme';
+import { layout, space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
@@ -83,10 +83,10 @@ export function SetupForm({ draft, onChange, onStart }) {
       />
       <View>
         <View style={styles.pair}>
-          <View style={styles.half}>
+          <View style={layout.fill}>
             <NumberField {...bind('from')} range={ayahs} />
           </View>
-          <View style={styles.half}>
+          <View style={layout.fill}>
             <NumberField {...bind('to')} range={ayahs} error={problem ? t.rangeProblems[problem] : undefined} />
           </View>
         </View>
@@ -116,6 +116,5 @@ const styles = StyleSheet.create({
   form: { gap: space.lg, paddingTop: space.sm },
   change: { flexDirection: 'row', alignItems: 'center' },
   pair: { flexDirection: 'row', gap: space.md },
-  half: { flex: 1 },
   mode: { gap: space.xs },
 });

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { centered, RADIUS, space, themedStyles, useColors } from '../../components/theme';
+import { card, centered, space, themedStyles, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
 import { ProgressRing } from '../../components/ui/ProgressRing';
 import { LiveText, Text } from '../../components/ui/Text';
@@ -99,10 +99,7 @@ const useStyles = themedStyles((colors) => ({
   area: {
     flexGrow: 1,
     padding: space.xs,
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.ornament,
-    borderRadius: RADIUS,
+    ...card(colors, 'ornament'),
     // A browser would take quick taps for a zoom or a selection. A phone's views ignore these.
     .../** @type {{}} */ ({ touchAction: 'none', userSelect: 'none' }),
   },

@@ -1,6 +1,4 @@
-import { useState } from 'react';
-import { Button } from '../../components/ui/Button';
-import { NumberField, numberIn } from '../../components/ui/NumberField';
+import { NumberForm } from '../../components/ui/NumberForm';
 import { Segments } from '../../components/ui/Segments';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
@@ -12,9 +10,6 @@ import { tasbihStrings } from '../../utils/tasbih/strings';
 export function TargetSheet({ target, warning, onChoose, onClose }) {
   const t = useStringsOf(tasbihStrings);
   const { number } = useStrings();
-  const [text, setText] = useState(number(target));
-  const typed = numberIn(text, TARGETS);
-  const chooseTyped = () => typed && onChoose({ target: typed });
   return (
     <Sheet title={t.chooseTarget} onClose={onClose}>
       {warning && <Text variant="caption">{warning}</Text>}
@@ -25,14 +20,13 @@ export function TargetSheet({ target, warning, onChoose, onClose }) {
         value={String(target)}
         onChange={(usual) => onChoose({ target: Number(usual) })}
       />
-      <NumberField
+      <NumberForm
         label={t.ownTarget}
         range={TARGETS}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={chooseTyped}
+        initial={target}
+        submitLabel={t.useTarget}
+        onSubmit={(typed) => onChoose({ target: typed })}
       />
-      <Button label={t.useTarget} disabled={!typed} onPress={chooseTyped} />
     </Sheet>
   );
 }

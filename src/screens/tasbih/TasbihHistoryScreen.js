@@ -1,4 +1,3 @@
-import { createContext, use } from 'react';
 import { IconButton } from '../../components/ui/Button';
 import { QueryList } from '../../components/ui/QueryList';
 import { RecordRow } from '../../components/ui/RecordRow';
@@ -14,21 +13,18 @@ import { tasbihStrings } from '../../utils/tasbih/strings';
 
 /** @typedef {import('../../utils/tasbih/sql').PastSession} PastSession */
 
-const Acts = createContext(/** @type {import('../../utils/garden/rules').Act[] | undefined} */ (undefined));
-
 export function TasbihHistoryScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
+  // Asked for before the rows are, so that their buttons come with them.
+  useActs();
   return (
-    <Screen title={t.history} onBack={navigation.goBack}>
-      <Acts value={useActs().data}>
-        <QueryList
-          query={usePastSessions()}
-          empty={{ icon: 'history', title: t.noHistory, help: t.noHistoryHelp }}
-          Row={SessionRow}
-          rowHeight={70}
-        />
-      </Acts>
+    <Screen title={t.history}>
+      <QueryList
+        query={usePastSessions()}
+        empty={{ icon: 'history', title: t.noHistory, help: t.noHistoryHelp }}
+        Row={SessionRow}
+        rowHeight={70}
+      />
     </Screen>
   );
 }
@@ -57,7 +53,7 @@ function SessionRow({ item: session }) {
 function SendToGarden({ session, name }) {
   const t = useStringsOf(tasbihStrings);
   const { sendToGarden } = useTasbih();
-  const acts = use(Acts);
+  const acts = useActs().data;
   const entry = acts && entryOfSession(acts, session);
   if (!entry || entry.units <= (session.gardenUnits ?? 0)) return null;
   const label = session.gardenUnits ? t.plantMore : t.plant;

@@ -1,11 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { centered, column, row, space } from '../../components/theme';
+import { centered, column, layout, row, space } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Icon } from '../../components/ui/Icon';
-import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -29,10 +28,10 @@ export function TasbihScreen() {
   return (
     <Screen
       title={t.title}
-      onBack={navigation.goBack}
       actions={<IconButton icon="history" label={t.history} onPress={() => navigation.navigate('TasbihHistory')} />}
+      query={ready}
     >
-      <Loaded query={ready}>{() => <Counter />}</Loaded>
+      {() => <Counter />}
     </Screen>
   );
 }
@@ -69,7 +68,7 @@ function Counter() {
       contentContainerStyle={[styles.counter, { paddingBottom: bottom + space.md }]}
     >
       <Touchable aria-label={t.changePhrase(phrase)} onPress={() => setSheet('phrase')} style={styles.phrase}>
-        <Text variant={phrase.length > 26 ? 'title' : 'display'} center style={styles.words}>
+        <Text variant={phrase.length > 26 ? 'title' : 'display'} center style={layout.shrink}>
           {phrase}
         </Text>
         <Icon name="chevron-down" color="gold" />
@@ -78,7 +77,7 @@ function Counter() {
       <View style={styles.offer}>{isDone && <GardenOffer phrase={phrase} />}</View>
       <View style={styles.controls}>
         <IconButton repeats icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />
-        <View style={styles.target}>
+        <View style={layout.fill}>
           <Button kind="outlined" label={t.target(target)} onPress={() => setSheet('target')} />
         </View>
         <IconButton icon="restore" label={t.reset} disabled={!isBegun} onPress={() => setSheet('reset')} />
@@ -101,9 +100,7 @@ function Counter() {
 const styles = StyleSheet.create({
   counter: { ...column, flexGrow: 1, paddingHorizontal: space.lg },
   phrase: { ...row, ...centered, gap: space.sm, paddingVertical: space.md },
-  words: { flexShrink: 1 },
   // Its room is kept, so that nothing moves under the thumb when the offer comes.
   offer: { ...centered, minHeight: 64 },
   controls: { ...row, gap: space.xs },
-  target: { flex: 1 },
 });

@@ -1,9 +1,7 @@
 import { List } from '../../components/ui/List';
-import { Loaded } from '../../components/ui/Loaded';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
 import { VIDEO_ROW_HEIGHT } from '../../components/video/VideoRow';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useSeries } from '../../utils/video/hooks';
 import { watchStrings } from '../../utils/video/strings';
@@ -11,15 +9,12 @@ import { EntryRow } from './entries';
 
 /** @param {{ route: { params: { id: string } } }} props */
 export function SeriesScreen({ route }) {
-  const navigation = useAppNavigation();
   const t = useStringsOf(watchStrings);
   const query = useSeries(route.params.id);
   if (query.data === null) return <NotFound />;
   return (
-    <Screen title={t.videos} onBack={navigation.goBack}>
-      <Loaded query={query}>
-        {(entries) => entries && <List items={entries} Row={EntryRow} rowHeight={VIDEO_ROW_HEIGHT} />}
-      </Loaded>
+    <Screen title={t.videos} query={query}>
+      {(entries) => entries && <List items={entries} Row={EntryRow} rowHeight={VIDEO_ROW_HEIGHT} />}
     </Screen>
   );
 }

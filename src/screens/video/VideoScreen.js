@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Speeds } from '../../components/audio/Speeds';
-import { column, row, SchemeContext, space } from '../../components/theme';
+import { column, layout, row, SchemeContext, space } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
 import { FavouriteButton } from '../../components/ui/FavouriteButton';
 import { Loaded } from '../../components/ui/Loaded';
@@ -34,7 +34,7 @@ export function VideoScreen({ route }) {
       <Screen isPlayer>
         <View style={styles.bar}>
           <IconButton icon="arrow-right" label={back} onPress={navigation.goBack} />
-          <View style={styles.fill}>
+          <View style={layout.fill}>
             {video && (
               <Heading variant="strong" numberOfLines={isSideways ? 1 : 2}>
                 {number(video.title)}
@@ -48,8 +48,8 @@ export function VideoScreen({ route }) {
           </View>
           {video && <FavouriteButton type="video" id={video.id} />}
         </View>
-        <View style={[styles.fill, { marginBottom: useSafeAreaInsets().bottom }]}>
-          <View style={styles.fill}>
+        <View style={[layout.fill, { marginBottom: useSafeAreaInsets().bottom }]}>
+          <View style={layout.fill}>
             <Loaded query={query}>
               {(found) =>
                 found ? (
@@ -78,7 +78,7 @@ function Controls({ video, isSideways }) {
   return (
     <View style={[styles.controls, isSideways && styles.sideways]}>
       {next && (
-        <View style={isSideways && styles.fill}>
+        <View style={isSideways && layout.fill}>
           <Button
             kind={hasEnded ? 'filled' : 'outlined'}
             icon="skip-previous"
@@ -87,7 +87,7 @@ function Controls({ video, isSideways }) {
           />
         </View>
       )}
-      <View style={isSideways && styles.fill}>
+      <View style={isSideways && layout.fill}>
         <Speeds value={speed} onChange={(chosen) => memory.saveSpeed(chosen, 'videoSpeed')} />
       </View>
     </View>
@@ -96,7 +96,6 @@ function Controls({ video, isSideways }) {
 
 const styles = StyleSheet.create({
   bar: { ...row, gap: space.xs, padding: space.xs },
-  fill: { flex: 1 },
   controls: { ...column, gap: space.md, padding: space.lg },
   sideways: { ...row, paddingVertical: space.xs },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { column, row, space } from '../../components/theme';
+import { column, layout, row, space } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
@@ -26,7 +26,7 @@ export function WatchScreen() {
         {!isOnline && (
           <View style={styles.note}>
             <Icon name="cloud-off-outline" color="muted" size={20} />
-            <AlertText variant="caption" style={styles.noteText}>
+            <AlertText variant="caption" style={layout.fill}>
               {t.offlineNote}
             </AlertText>
           </View>
@@ -53,5 +53,4 @@ function Section({ section }) {
 const styles = StyleSheet.create({
   controls: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
   note: { ...row, gap: space.sm },
-  noteText: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { space, themedStyles } from '../../components/theme';
+import { ruled, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
@@ -69,11 +69,5 @@ function SeriesHead({ series }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  head: {
-    gap: space.sm,
-    paddingTop: space.md,
-    paddingBottom: space.lg,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
+  head: { gap: space.sm, paddingTop: space.md, paddingBottom: space.lg, ...ruled(colors) },
 }));

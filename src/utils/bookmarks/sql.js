@@ -1,3 +1,5 @@
+import { selectRow } from '../storage/sql/select.js';
+
 /** @typedef {import('../storage/sql/database.js').Database} Database */
 /** @typedef {import('../quran/rules/quran.js').AyahRef & { id: string, note: string, createdAt: number }} Bookmark */
 
@@ -10,8 +12,8 @@ const BOOKMARKS = 'SELECT id, surah, ayah, note, created_at AS createdAt FROM bo
 export const listBookmarks = (db) => db.getAllAsync(`${BOOKMARKS} ORDER BY created_at DESC`, []);
 
 /** @type {(db: Database, ref: import('../quran/rules/quran.js').AyahRef) => Promise<Bookmark | undefined>} */
-export const findBookmark = async (db, { surah, ayah }) =>
-  /** @type {Bookmark[]} */ (await db.getAllAsync(`${BOOKMARKS} WHERE surah = ? AND ayah = ?`, [surah, ayah]))[0];
+export const findBookmark = (db, { surah, ayah }) =>
+  selectRow(db, `${BOOKMARKS} WHERE surah = ? AND ayah = ?`, [surah, ayah]);
 
 /**
  * An ayah has one bookmark, so this replaces any that it had.

@@ -1,6 +1,7 @@
 import { addDays, dayKey } from '../core/rules/dayKeys.js';
 import { cleanLine } from '../core/rules/note.js';
 import { TOUCH } from '../storage/sql/database.js';
+import { selectColumn, selectValue } from '../storage/sql/select.js';
 import { daysToKeep, isSamePlan, planOn, plansAfterEdit, VALUES } from './rules/deeds.js';
 
 /** @typedef {import('../storage/sql/database.js').Database} Database */
@@ -65,36 +66,30 @@ export async function listDeeds(db) {
 }
 
 /** @type {(db: Database, id: string) => Promise<DatedPlan[]>} From the newest to the oldest. */
-async function readPlans(db, id) {
-  /** @type {{ plans: string }[]} */
-  const [{ plans }] = await db.getAllAsync(`SELECT (${PLANS} WHERE deed_id = ?) AS plans`, [id]);
-  return toPlans(plans);
-}
+const readPlans = async (db, id) => toPlans(await selectValue(db, `${PLANS} WHERE deed_id = ?`, [id]));
 
 /** @type {(db: Database, from: string) => Promise<string[]>} The days on which any deed has an entry. */
-async function listRecordedDays(db, from) {
-  /** @type {{ day: string }[]} */
-  const rows = await db.getAllAsync(
+const listRecordedDays = (db, from) =>
+  selectColumn(
+    db,
     'SELECT DISTINCT day FROM deed CROSS JOIN deed_entry ON deed_id = id AND day >= ? WHERE value + ticked > 0 ORDER BY day',
     [from],
   );
-  return rows.map(({ day }) => day);
-}
 
 /** @type {(db: Database, id: string, wanted: import('./rules/deeds.js').Plan, keptDays: string[], now: Date) => Promise<void>} */
 async function applyPlan(db, id, wanted, keptDays, now) {
   const today = dayKey(now);
   const plans = await readPlans(db, id);
   const next = plansAfterEdit(plans, wanted, today, keptDays);
-  /** @type {{ time: number }[]} */
-  const replaced = await db.getAllAsync(
-    'DELETE FROM deed_plan WHERE deed_id = ? AND since >= ? RETURNING updated_at + 1 AS time',
+  const laterTimes = await selectColumn(
+    db,
+    'DELETE FROM deed_plan WHERE deed_id = ? AND since >= ? RETURNING updated_at + 1',
     [id, today],
   );
   await db.runAsync(
     `INSERT INTO deed_plan (deed_id, since, target, archived, updated_at)
      SELECT ?, value ->> 'since', value ->> 'target', value ->> 'archived', ? FROM json_each(?)`,
-    [id, Math.max(now.getTime(), ...replaced.map(({ time }) => time)), JSON.stringify(next)],
+    [id, Math.max(now.getTime(), ...laterTimes), JSON.stringify(next)],
   );
   // A number that had reached its target is done as a yes or no too.
   const reached = next[0].target === null && planOn(plans, today)?.target;
@@ -149,14 +144,8 @@ export async function deleteDeed(db, id) {
 }
 
 /** @type {(db: Database, id: string) => Promise<number>} */
-export async function countRecordedDays(db, id) {
-  /** @type {{ days: number }[]} */
-  const [{ days }] = await db.getAllAsync(
-    'SELECT count(*) AS days FROM deed_entry WHERE deed_id = ? AND value + ticked > 0',
-    [id],
-  );
-  return days;
-}
+export const countRecordedDays = (db, id) =>
+  selectValue(db, 'SELECT count(*) FROM deed_entry WHERE deed_id = ? AND value + ticked > 0', [id]);
 
 /**
  * The plan that the screen shows for a day. One that is dated ahead moves to today with today's first entry.

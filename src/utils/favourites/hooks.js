@@ -1,3 +1,4 @@
+import { RECITER } from '../audio/hooks/catalog';
 import { readSpeakers, readTracks } from '../audio/sql/catalog';
 import { useData, usePaged } from '../core/hooks/queries';
 import { useService } from '../core/hooks/services';
@@ -19,7 +20,7 @@ export const useFavouriteTexts = () =>
 export const useFavouriteAudio = () =>
   useData(['favourite audio'], [FAVOURITES, 'catalog'], async ({ user, content }) => {
     const [reciterIds, trackIds] = await user.read(async (db) => [
-      await listFavourites(db, 'reciter'),
+      await listFavourites(db, RECITER),
       await listFavourites(db, 'track'),
     ]);
     return content.read('catalog', async (db) => {

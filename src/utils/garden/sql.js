@@ -1,3 +1,5 @@
+import { selectRow } from '../storage/sql/select.js';
+
 /** @typedef {import('../storage/sql/database.js').Database} Database */
 /** @typedef {import('./rules.js').Act} Act */
 /** @typedef {{ id: string, actId: string, units: number, createdAt: number }} Entry */
@@ -38,8 +40,7 @@ export async function sumUnits(db) {
 export const listEntries = (db, limit) => db.getAllAsync(`${ENTRIES} ORDER BY created_at DESC, id LIMIT ?`, [limit]);
 
 /** @type {(db: Database, id: string) => Promise<Entry | null>} */
-export const findEntry = async (db, id) =>
-  /** @type {Entry[]} */ (await db.getAllAsync(`${ENTRIES} WHERE id = ?`, [id]))[0] ?? null;
+export const findEntry = async (db, id) => (await selectRow(db, `${ENTRIES} WHERE id = ?`, [id])) ?? null;
 
 /**
  * Saving an id again replaces its entry, so a double tap or a longer tasbih session counts once.

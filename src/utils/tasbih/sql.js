@@ -1,3 +1,5 @@
+import { selectRow } from '../storage/sql/select.js';
+
 /** @typedef {import('../storage/sql/database.js').Database} Database */
 /** @typedef {import('./rules/session.js').Session} Session */
 /** @typedef {Session & { gardenUnits: number | null }} PastSession With what the garden has of it. */
@@ -11,10 +13,8 @@ const NEWEST_FIRST = 'ORDER BY coalesce(completed_at, updated_at) DESC, id DESC'
 const RECENT_SESSIONS = 300;
 
 /** @type {(db: Database) => Promise<Session | undefined>} */
-export const findCurrentSession = async (db) =>
-  /** @type {Session[]} */ (
-    await db.getAllAsync(`SELECT ${COLUMNS} FROM tasbih_session WHERE id = ${CURRENT_ID}`, [])
-  )[0];
+export const findCurrentSession = (db) =>
+  selectRow(db, `SELECT ${COLUMNS} FROM tasbih_session WHERE id = ${CURRENT_ID}`, []);
 
 /** @type {(db: Database, limit: number) => Promise<PastSession[]>} Every session with a count, except the one under way. */
 export const listSessions = (db, limit) =>

@@ -1,5 +1,6 @@
 import { starterIdOf } from '../audio/rules/track.js';
 import { recordingMatch } from '../search/sql/recordingMatch.js';
+import { selectJson, selectValue } from '../storage/sql/select.js';
 
 /** @typedef {import('../storage/sql/database.js').Database} Database */
 /** @typedef {'teaching' | 'advice' | 'lesson'} VideoSection */
@@ -24,18 +25,9 @@ const VIDEO = `'id', id, 'title', title, 'speaker', speaker, 'url', url, 'thumbU
   'durationSec', duration_sec, 'sizeBytes', size_bytes, 'seriesId', series_id, 'series', series`;
 const IN_ITS_SERIES = 'FROM video part WHERE part.series_id = video.series_id';
 
-/**
- * All the rows come as one JSON text, which a browser's worker passes far faster.
- * @type {<Row = Video>(db: Database, from: string, params: import('../storage/sql/database.js').SqlValue[], fields?: string) => Promise<Row[]>}
- */
-async function selectVideos(db, from, params, fields = VIDEO) {
-  /** @type {{ json: string }[]} */
-  const [{ json }] = await db.getAllAsync(
-    `SELECT json_group_array(json_object(${fields})) AS json FROM (SELECT video.* FROM ${from}) video`,
-    params,
-  );
-  return JSON.parse(json);
-}
+/** @type {<Row = Video>(db: Database, from: string, params: import('../storage/sql/database.js').SqlValue[], fields?: string) => Promise<Row[]>} */
+const selectVideos = (db, from, params, fields = VIDEO) =>
+  selectJson(db, `SELECT json_group_array(json_object(${fields})) FROM (SELECT video.* FROM ${from}) video`, params);
 
 /** @type {(first: Video, partCount: number) => Series} */
 const seriesOf = ({ seriesId, series, speaker, thumbUrl }, partCount) => ({
@@ -98,10 +90,7 @@ export const createVideoSource = (read) => ({
     const match = recordingMatch(query, 'video');
     if (!wanted('video') || !match) return [];
     const { words, where, rank } = match;
-    /** @type {{ total: number }[]} */
-    const [{ total }] = await read('catalog', (db) =>
-      db.getAllAsync(`SELECT count(*) AS total FROM video WHERE ${where}`, words),
-    );
+    const total = await read('catalog', (db) => selectValue(db, `SELECT count(*) FROM video WHERE ${where}`, words));
     if (total === 0) return [];
     const ranked = `video WHERE ${where} ORDER BY ${rank}, position LIMIT ? OFFSET ?`;
     /** @type {(start: number, end: number) => Promise<Video[]>} */

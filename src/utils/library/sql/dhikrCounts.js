@@ -1,3 +1,4 @@
+import { selectJson } from '../../storage/sql/select.js';
 import { LONGEST_OCCASION_MS, occasionEnd } from '../rules/adhkarTime.js';
 
 /** @typedef {import('../../storage/sql/database.js').Database} Database */
@@ -7,14 +8,8 @@ export const DHIKR_COUNTS = 'dhikrCounts';
 /** @typedef {[id: string, count: number, endsAt: number][]} DhikrCounts An item keeps only its latest occasion's. */
 
 /** @type {(db: Database) => Promise<DhikrCounts>} */
-export async function readCounts(db) {
-  /** @type {{ counts: string }[]} */
-  const [{ counts }] = await db.getAllAsync(
-    'SELECT json_group_array(json_array(item_id, count, ends_at)) AS counts FROM dhikr_count',
-    [],
-  );
-  return JSON.parse(counts);
-}
+export const readCounts = (db) =>
+  selectJson(db, 'SELECT json_group_array(json_array(item_id, count, ends_at)) FROM dhikr_count', []);
 
 /**
  * Adds to an item's count, up to its target. The whole chapter's counts then last as long as it does.

@@ -1,3 +1,4 @@
+import { selectJson } from '../../storage/sql/select.js';
 import { bookOf, keepTellingNotes } from '../rules/library.js';
 
 /** @typedef {import('../../storage/sql/database.js').Database} Database */
@@ -56,11 +57,7 @@ const listOf = (fields, rows, order = 'doc') =>
  * A screen's data comes as one JSON value, since a browser passes many rows or replies slowly.
  * @type {(db: Database, expression: string, params: import('../../storage/sql/database.js').SqlValue[]) => Promise<any>}
  */
-async function readJson(db, expression, params) {
-  /** @type {{ json: string }[]} */
-  const [{ json }] = await db.getAllAsync(`SELECT ${expression} AS json`, params);
-  return JSON.parse(json);
-}
+const readJson = (db, expression, params) => selectJson(db, `SELECT ${expression}`, params);
 
 const OWN_ITEMS = 'FROM item WHERE category_id = category.id';
 const CATEGORY_ENTRY = `'id', id, 'name', name, 'note', note, 'itemCount', item_count,
