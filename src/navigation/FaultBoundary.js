@@ -33,7 +33,7 @@ function Fault({ onRetry }) {
   const navigation = use(NavigationContext);
   const t = useStringsOf(faultStrings);
   return (
-    <Screen scrolls title={t.title} onBack={navigation?.canGoBack() ? navigation.goBack : undefined}>
+    <Screen scrolls title={t.title} onBack={navigation?.canGoBack() ? navigation.goBack : null}>
       <Failure inline title={t.failed} help={t.help} onRetry={onRetry} />
       <CopyDetails />
     </Screen>
