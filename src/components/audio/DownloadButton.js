@@ -1,5 +1,4 @@
 import { useState, useSyncExternalStore } from 'react';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { useDownload, useDownloads } from '../../utils/downloads/hooks';
 import { fractionOf, isPending } from '../../utils/downloads/rules';
@@ -59,7 +58,6 @@ const Pending = ({ download }) => (
 export function DownloadAllButton({ tracks }) {
   const t = useStringsOf(downloadStrings);
   const { cancel } = useStrings();
-  const navigation = useAppNavigation();
   const { subscribe, find, enqueue } = useDownloads();
   const [isAsking, setIsAsking] = useState(false);
   /** @param {(download: import('../../utils/downloads/rules').Download) => boolean} test */
@@ -81,7 +79,7 @@ export function DownloadAllButton({ tracks }) {
           kind="outlined"
           icon={isDone ? 'check-circle' : 'progress-download'}
           label={isDone ? t.allDone : t.allProgress(done, tracks.length)}
-          onPress={() => navigation.navigate('Downloads')}
+          to="Downloads"
         />
       )}
       {isAsking && (

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLazyPlayer, useProgress } from '../../utils/audio/hooks/player';
 import { hasFailed } from '../../utils/audio/nowPlaying';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { column, row, space, themedStyles } from '../theme';
 import { IconButton } from '../ui/Button';
@@ -16,7 +15,6 @@ import { PlayPause } from './PlayPause';
 /** @param {{ playback: import('../../utils/audio/nowPlaying').Playback }} props */
 export function MiniPlayerBar({ playback: { track, status, repeat } }) {
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const t = useStringsOf(playerStrings);
   const player = useLazyPlayer();
   const { bottom } = useSafeAreaInsets();
@@ -32,11 +30,7 @@ export function MiniPlayerBar({ playback: { track, status, repeat } }) {
     <View testID="mini-player" style={[styles.bar, isAtFoot && { paddingBottom: bottom }]}>
       <ProgressLine />
       <View style={styles.content}>
-        <Touchable
-          aria-label={t.open(track, detail)}
-          onPress={() => navigation.navigate('Player')}
-          style={styles.titles}
-        >
+        <Touchable aria-label={t.open(track, detail)} to="Player" style={styles.titles}>
           <Text variant="strong" numberOfLines={1}>
             {t.titleOf(track)}
           </Text>

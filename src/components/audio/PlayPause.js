@@ -1,19 +1,11 @@
 import { ActivityIndicator } from 'react-native';
 import { useLazyPlayer } from '../../utils/audio/hooks/player';
-import { wantsSound } from '../../utils/audio/nowPlaying';
+import { hasFailed, wantsSound } from '../../utils/audio/nowPlaying';
 import { playerStrings } from '../../utils/audio/strings/player';
 import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
-import { centered, RADIUS, themedStyles, useColors } from '../theme';
+import { centered, filled, themedStyles, useColors } from '../theme';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-
-const ICONS = /** @type {const} */ ({
-  playing: 'pause',
-  paused: 'play',
-  failed: 'refresh',
-  dead: 'refresh',
-  offline: 'refresh',
-});
 
 /**
  * Pauses, resumes or retries what is in the player.
@@ -37,12 +29,12 @@ export function PlayPause({ status, large }) {
       {status === 'loading' ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        <Icon name={ICONS[status]} size={large ? 40 : 30} color={color} />
+        <Icon name={hasFailed(status) ? 'refresh' : isOn ? 'pause' : 'play'} size={large ? 40 : 30} color={color} />
       )}
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  large: { width: 72, height: 72, borderRadius: RADIUS, backgroundColor: colors.accent },
+  large: { width: 72, height: 72, ...filled(colors.accent) },
 }));

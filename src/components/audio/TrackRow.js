@@ -6,7 +6,6 @@ import { useNetwork, useStore, useStringsOf } from '../../utils/core/hooks/servi
 import { useDownload, useDownloadStatus } from '../../utils/downloads/hooks';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { layout, row, ruled, space, themedStyles } from '../theme';
-import { Icon } from '../ui/Icon';
 import { Star } from '../ui/Star';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -32,6 +31,8 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
   const isSounding = state === 'playing' || state === 'loading';
   const isRecitation = track.kind === 'recitation';
   const title = t.titleOf(track);
+  const number = isRecitation && state === 'idle' && !isUnavailable && track.surah;
+  const icon = isSounding ? 'pause' : isUnavailable ? 'cloud-off-outline' : 'play';
   /** @param {(seconds: number) => string} length */
   const details = (length) =>
     [
@@ -47,19 +48,7 @@ export function TrackRow({ track, queue, showsSpeaker, action }) {
         onPress={() => (isSounding ? player().pause() : player().play(track, { queue }))}
         style={styles.body}
       >
-        <Star>
-          {isRecitation && track.surah && state === 'idle' && !isUnavailable ? (
-            <Text variant="label" color="accent" center maxFontSizeMultiplier={1.2}>
-              {t.number(track.surah)}
-            </Text>
-          ) : (
-            <Icon
-              name={isSounding ? 'pause' : isUnavailable ? 'cloud-off-outline' : 'play'}
-              color={isUnavailable ? 'muted' : 'accent'}
-              size={20}
-            />
-          )}
-        </Star>
+        {number ? <Star label={t.number(number)} /> : <Star icon={icon} color={isUnavailable ? 'muted' : 'accent'} />}
         <View style={layout.fill}>
           <Text variant={isRecitation ? 'title' : 'body'} color={isUnavailable ? 'muted' : 'ink'}>
             {title}

@@ -8,7 +8,7 @@ import { ruledAbove, space, themedStyles } from '../theme';
 import { Button } from '../ui/Button';
 import { Failure, Loading } from '../ui/Message';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Heading, Text } from '../ui/Text';
 import { Ayah } from './QuranText';
 
 const AYAH_SIZE = 22;
@@ -23,9 +23,7 @@ export function QuotationSheet({ words, quotation: { kind, places }, onClose }) 
     <Sheet title={kind === 'differs' ? t.compare : t.several} onClose={onClose}>
       {kind === 'differs' && (
         <View>
-          <Text role="heading" variant="overline">
-            {t.inBook}
-          </Text>
+          <Heading variant="overline">{t.inBook}</Heading>
           <Text variant="book">{words}</Text>
           <Text variant="caption">{t.differs}</Text>
         </View>
@@ -51,9 +49,7 @@ function Place({ place, onClose }) {
   }
   return (
     <View role="group" aria-label={t.quotation.place(place)} style={styles.place}>
-      <Text role="heading" variant="overline">
-        {t.quotation.place(place)}
-      </Text>
+      <Heading variant="overline">{t.quotation.place(place)}</Heading>
       {ayahs && refs.map((at) => <Ayah key={at.ayah} at={at} text={ayahs[at.ayah - 1]} size={AYAH_SIZE} />)}
       {!ayahs && !failed && <Loading />}
       {failed && <Failure inline title={reader.failed} help={reader.failedHelp} onRetry={reload} />}

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { column, PALETTES, space } from './tokens';
 
-export { card, centered, column, RADIUS, row, ruled, ruledAbove, space, TARGET, TYPE } from './tokens';
+export * from './tokens';
 
 /** @typedef {Parameters<typeof StyleSheet.create>[0]} NamedStyles */
 

@@ -40,22 +40,22 @@ export const PALETTES = {
 /** @typedef {typeof PALETTES.light} Palette */
 /** @typedef {keyof Palette} Color */
 
-const FACES = {
-  display: { fontFamily: 'Title', fontSize: 30, lineHeight: 54 },
-  title: { fontFamily: 'Title', fontSize: 22, lineHeight: 40 },
-  strong: { fontFamily: 'SansBold', fontSize: 16, lineHeight: 26 },
-  body: { fontFamily: 'Sans', fontSize: 16, lineHeight: 26 },
-  label: { fontFamily: 'SansBold', fontSize: 13, lineHeight: 22 },
-  caption: { fontFamily: 'Sans', fontSize: 13, lineHeight: 22 },
-};
+const strong = { fontFamily: 'SansBold', fontSize: 16, lineHeight: 26 };
+const label = { fontFamily: 'SansBold', fontSize: 13, lineHeight: 22 };
+const caption = { fontFamily: 'Sans', fontSize: 13, lineHeight: 22 };
 
 export const TYPE = {
-  ...FACES,
-  // These three differ from their faces only in their usual colour.
-  emphasis: FACES.strong,
-  overline: FACES.label,
-  note: FACES.caption,
-  figure: { ...FACES.strong, fontSize: 20, lineHeight: 32 },
+  display: { fontFamily: 'Title', fontSize: 30, lineHeight: 54 },
+  title: { fontFamily: 'Title', fontSize: 22, lineHeight: 40 },
+  strong,
+  body: { fontFamily: 'Sans', fontSize: 16, lineHeight: 26 },
+  label,
+  caption,
+  // These three differ only in their usual colour.
+  emphasis: strong,
+  overline: label,
+  note: caption,
+  figure: { fontFamily: 'SansBold', fontSize: 20, lineHeight: 32 },
   book: { fontFamily: 'Naskh', fontSize: 20, lineHeight: 40 },
 };
 
@@ -71,10 +71,9 @@ export const centered = /** @type {const} */ ({ alignItems: 'center', justifyCon
 export const ruled = (/** @type {Palette} */ colors) => ({ borderBottomWidth: 1, borderColor: colors.line });
 export const ruledAbove = (/** @type {Palette} */ colors) => ({ borderTopWidth: 1, borderColor: colors.line });
 
-/** @type {(colors: Palette, border?: Color) => import('react-native').ViewStyle} */
-export const card = (colors, border = 'line') => ({
-  backgroundColor: colors.surface,
-  borderWidth: 1,
-  borderColor: colors[border],
-  borderRadius: RADIUS,
-});
+/** @param {string} borderColor */
+export const framed = (borderColor) => ({ borderWidth: 1, borderColor, borderRadius: RADIUS });
+/** @param {string} backgroundColor */
+export const filled = (backgroundColor) => ({ backgroundColor, borderRadius: RADIUS });
+/** @param {Palette} colors */
+export const card = (colors, border = colors.line) => ({ ...framed(border), backgroundColor: colors.surface });

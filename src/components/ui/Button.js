@@ -4,6 +4,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** @typedef {import('./Icon').IconName} IconName */
+/** @typedef {import('../theme/tokens').Color} Color */
+/** @typedef {{ onPress: () => void } | { to: import('./Touchable').Destination }} Action */
 
 /** Props for the IconButtons that turn a page or a date. Time runs leftwards. */
 export const EARLIER = /** @type {const} */ ({ repeats: true, icon: 'chevron-right' });
@@ -17,8 +19,8 @@ const LABEL_COLORS = /** @type {const} */ ({
 });
 
 /**
- * @param {{
- *   label: string, onPress: () => void, icon?: IconName, kind?: keyof typeof LABEL_COLORS,
+ * @param {Action & {
+ *   label: string, icon?: IconName, kind?: keyof typeof LABEL_COLORS,
  *   disabled?: boolean, grow?: boolean,
  * }} props
  */
@@ -34,12 +36,7 @@ export function Button({ label, icon, kind = 'filled', grow, ...props }) {
   );
 }
 
-/**
- * @param {{
- *   label: string, icon: IconName, onPress: () => void, disabled?: boolean, repeats?: boolean,
- *   color?: import('../theme/tokens').Color,
- * }} props
- */
+/** @param {Action & { label: string, icon: IconName, disabled?: boolean, repeats?: boolean, color?: Color }} props */
 export function IconButton({ label, icon, color, ...props }) {
   return (
     <Touchable {...props} aria-label={label} style={centered}>

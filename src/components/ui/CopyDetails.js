@@ -6,7 +6,6 @@ import { logLines } from '../../utils/core/rules/errorLog';
 import { faultStrings } from '../../utils/core/strings/fault';
 import { copyText } from '../../utils/platform/sharing';
 import { systemName } from '../../utils/platform/system';
-import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { UnseenStatus } from './UnseenStatus';
 
@@ -22,12 +21,7 @@ export function CopyDetails() {
   }
   return (
     <>
-      <ListRow
-        title={t.copyDetails}
-        detail={outcome || t.detailsHelp}
-        leading={<Icon name="content-copy" />}
-        onPress={copy}
-      />
+      <ListRow title={t.copyDetails} detail={outcome || t.detailsHelp} icon="content-copy" onPress={copy} />
       <UnseenStatus>{outcome}</UnseenStatus>
     </>
   );

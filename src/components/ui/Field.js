@@ -55,7 +55,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TARGET,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    ...card(colors, 'outline'),
+    ...card(colors, colors.outline),
   },
   multiline: { minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },

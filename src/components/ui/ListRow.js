@@ -1,19 +1,22 @@
 import { View } from 'react-native';
 import { layout, row, ruled, space, themedStyles } from '../theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** @typedef {import('react').ReactNode} ReactNode */
 
 /**
  * @param {Omit<Parameters<typeof Touchable>[0], 'style' | 'children'> & {
  *   title: string, detail?: string, variant?: 'title' | 'body', color?: import('../theme/tokens').Color,
- *   leading?: import('react').ReactNode, trailing?: import('react').ReactNode, below?: import('react').ReactNode,
- * }} props
+ *   icon?: import('./Icon').IconName, leading?: ReactNode, trailing?: ReactNode, below?: ReactNode,
+ * }} props A row that leads `to` a screen ends in an arrow.
  */
-export function ListRow({ title, detail, variant = 'body', color = 'ink', leading, trailing, below, ...props }) {
+export function ListRow({ title, detail, variant = 'body', color = 'ink', icon, leading, trailing, below, ...props }) {
   const styles = useStyles();
   return (
     <Touchable {...props} style={styles.row}>
-      {leading}
+      {icon ? <Icon name={icon} /> : leading}
       <View style={layout.fill}>
         <Text variant={variant} color={color}>
           {title}
@@ -22,6 +25,7 @@ export function ListRow({ title, detail, variant = 'body', color = 'ink', leadin
         {below}
       </View>
       {trailing}
+      {props.to && <Icon name="chevron-left" color="muted" />}
     </Touchable>
   );
 }

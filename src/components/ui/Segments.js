@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { centered, RADIUS, space, themedStyles } from '../theme';
+import { centered, filled, RADIUS, space, themedStyles } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,30 +13,29 @@ import { Touchable } from './Touchable';
  */
 export function Segments({ label, options, spoken, value, onChange }) {
   const styles = useStyles();
+  const values = /** @type {Value[]} */ (Object.keys(options));
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {
-        /** @type {Value[]} */ (Object.keys(options)).map((option) => (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-label={spoken?.[option]}
-            aria-checked={option === value}
-            onPress={() => onChange(option)}
-            style={[styles.segment, option === value && styles.chosen]}
-          >
-            <Text variant={option === value ? 'strong' : 'body'} color={option === value ? 'onAccent' : 'ink'} center>
-              {options[option]}
-            </Text>
-          </Touchable>
-        ))
-      }
+      {values.map((option) => (
+        <Touchable
+          key={option}
+          role="radio"
+          aria-label={spoken?.[option]}
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={[styles.segment, option === value && styles.chosen]}
+        >
+          <Text variant={option === value ? 'strong' : 'body'} color={option === value ? 'onAccent' : 'ink'} center>
+            {options[option]}
+          </Text>
+        </Touchable>
+      ))}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.tint, borderRadius: RADIUS },
+  group: { flexDirection: 'row', flexWrap: 'wrap', ...filled(colors.tint) },
   segment: { ...centered, flexGrow: 1, paddingVertical: space.xs, paddingHorizontal: space.sm, borderRadius: RADIUS },
   chosen: { backgroundColor: colors.accent },
 }));

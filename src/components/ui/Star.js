@@ -10,10 +10,12 @@ const OUTER = starPath(24, 24, 23);
 const INNER = starPath(24, 24, 20);
 
 /**
- * The eight-pointed star, around a number or an icon.
- * @param {{ size?: number, icon?: import('./Icon').IconName, iconSize?: number, children?: import('react').ReactNode }} props
+ * The eight-pointed star, around a label, an icon or its children.
+ * @param {import('react').PropsWithChildren<{
+ *   size?: number, label?: string, icon?: import('./Icon').IconName, iconSize?: number, color?: import('../theme/tokens').Color,
+ * }>} props
  */
-export function Star({ size = 46, icon, iconSize = 20, children }) {
+export function Star({ size = 46, label, icon, iconSize = 20, color = 'accent', children }) {
   const colors = useColors();
   return (
     <View style={[centered, { width: size, height: size }]}>
@@ -21,20 +23,18 @@ export function Star({ size = 46, icon, iconSize = 20, children }) {
         <Path d={OUTER} fill="none" stroke={colors.ornament} strokeWidth={52 / size} />
         <Path d={INNER} fill="none" stroke={colors.ornament} strokeWidth={22 / size} />
       </Svg>
-      {icon ? <Icon name={icon} size={iconSize} /> : children}
+      {icon && <Icon name={icon} size={iconSize} color={color} />}
+      {label && (
+        <Text variant="label" color={color} center maxFontSizeMultiplier={1.2}>
+          {label}
+        </Text>
+      )}
+      {children}
     </View>
   );
 }
 
 /** @param {{ number: number }} props */
-export function NumberStar({ number }) {
-  return (
-    <Star>
-      <Text variant="label" color="accent" center maxFontSizeMultiplier={1.2}>
-        {useStrings().number(number)}
-      </Text>
-    </Star>
-  );
-}
+export const NumberStar = ({ number }) => <Star label={useStrings().number(number)} />;
 
 const styles = StyleSheet.create({ behind: { position: 'absolute' } });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS, row, themedStyles } from '../theme';
+import { filled, row, themedStyles } from '../theme';
 import { IconButton } from './Button';
 import { LiveText } from './Text';
 
@@ -35,6 +35,6 @@ export function Stepper({ value, shown, range, lessLabel, moreLabel, onChange })
 }
 
 const useStyles = themedStyles((colors) => ({
-  stepper: { ...row, backgroundColor: colors.tint, borderRadius: RADIUS },
+  stepper: { ...row, ...filled(colors.tint) },
   value: { flexGrow: 1, minWidth: 40 },
 }));

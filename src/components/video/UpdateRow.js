@@ -24,7 +24,7 @@ function Row() {
         testID="content-update"
         title={t.title}
         detail={[catalogVersion !== null && t.version(catalogVersion), t.states[state]].filter(Boolean).join('\n')}
-        leading={<Icon name="cloud-download-outline" />}
+        icon="cloud-download-outline"
         trailing={
           isBusy ? <ActivityIndicator aria-hidden color={colors.ornament} /> : <Icon name="refresh" color="muted" />
         }

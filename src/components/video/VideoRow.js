@@ -2,12 +2,11 @@ import { View } from 'react-native';
 import { useRemembered } from '../../utils/audio/hooks/player';
 import { isFinished, knownDuration, resumePoint } from '../../utils/audio/rules/playback';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useNetwork, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { useFontScale } from '../../utils/platform/access';
 import { watchStrings } from '../../utils/video/strings';
-import { layout, RADIUS, row, ruled, space, themedStyles } from '../theme';
+import { filled, layout, row, ruled, space, themedStyles } from '../theme';
 import { FavouriteButton } from '../ui/FavouriteButton';
 import { Picture } from '../ui/Picture';
 import { NumberStar, Star } from '../ui/Star';
@@ -27,7 +26,6 @@ const joined = (...facts) => facts.filter(Boolean).join('، ');
  */
 export function VideoRow({ item: video, action }) {
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const { number } = useStrings();
   const t = useStringsOf(watchStrings);
   const { clock, spokenDuration } = useStringsOf(playerStrings);
@@ -52,7 +50,7 @@ export function VideoRow({ item: video, action }) {
           watched,
           place && t.unfinished,
         )}
-        onPress={() => navigation.navigate('Video', { id: video.id })}
+        to={['Video', { id: video.id }]}
         style={styles.body}
       >
         {video.part && !video.thumbUrl ? (
@@ -86,7 +84,7 @@ export function Thumbnail({ url, icon, isLarge }) {
 const useStyles = themedStyles((colors) => ({
   row: { ...row, ...ruled(colors) },
   body: { ...row, flex: 1, flexWrap: 'wrap', gap: space.md, paddingVertical: space.sm },
-  picture: { borderRadius: RADIUS, backgroundColor: colors.tint },
+  picture: filled(colors.tint),
   small: { width: 120, height: 72 },
   large: { width: '100%', maxWidth: 400, aspectRatio: 16 / 9 },
 }));

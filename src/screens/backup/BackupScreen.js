@@ -13,8 +13,7 @@ import { useBackup } from '../../utils/storage/backup/hooks';
 import { BackupRefused } from '../../utils/storage/backup/rules/file';
 import { backupStrings } from '../../utils/storage/backup/strings';
 import { ImportSheet } from './ImportSheet';
-import { TaskOutcome } from './TaskOutcome';
-import { useTask } from './useTask';
+import { TaskOutcome, useTask } from './useTask';
 
 export function BackupScreen() {
   return (

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Heading, Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -56,7 +55,7 @@ export function Conflicts({ conflicts, choices, onChange }) {
                 aria-checked={choices[conflict.id] === side}
                 title={describe[conflict.kind](conflict[side])[1]}
                 detail={t.sides[side]}
-                leading={<Icon name={choices[conflict.id] === side ? 'radiobox-marked' : 'radiobox-blank'} />}
+                icon={choices[conflict.id] === side ? 'radiobox-marked' : 'radiobox-blank'}
                 onPress={() => onChange({ ...choices, [conflict.id]: side })}
               />
             ))}

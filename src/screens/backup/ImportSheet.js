@@ -11,8 +11,7 @@ import { quranStrings } from '../../utils/quran/strings';
 import { useBackup } from '../../utils/storage/backup/hooks';
 import { backupStrings } from '../../utils/storage/backup/strings';
 import { Conflicts } from './Conflicts';
-import { TaskOutcome } from './TaskOutcome';
-import { useTask } from './useTask';
+import { TaskOutcome, useTask } from './useTask';
 
 /**
  * @typedef {{

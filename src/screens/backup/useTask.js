@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { AlertText } from '../../components/ui/Text';
 import { logError } from '../../utils/core/log';
 
 /** @typedef {{ message: string, failed?: boolean }} Outcome */
@@ -25,3 +26,7 @@ export function useTask(name, work, explain) {
   }
   return { outcome, start, isBusy: () => isBusy.current };
 }
+
+/** @param {{ outcome: Outcome | null }} props */
+export const TaskOutcome = ({ outcome }) =>
+  outcome && <AlertText color={outcome.failed ? 'danger' : 'accent'}>{outcome.message}</AlertText>;

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { HijriOffsetStepper } from '../../components/settings/HijriOffsetStepper';
-import { layout, RADIUS, row, ruled, space, themedStyles } from '../../components/theme';
+import { filled, layout, row, ruled, space, themedStyles } from '../../components/theme';
 import { Button, EARLIER, IconButton, LATER } from '../../components/ui/Button';
 import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
@@ -100,13 +100,7 @@ function Month({ month, today, onTurn, titleRef }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  head: {
-    ...row,
-    marginTop: space.lg,
-    paddingVertical: space.md,
-    backgroundColor: colors.binding,
-    borderRadius: RADIUS,
-  },
+  head: { ...row, marginTop: space.lg, paddingVertical: space.md, ...filled(colors.binding) },
   occasion: { ...row, gap: space.md, paddingVertical: space.sm, ...ruled(colors) },
   offset: { gap: space.sm, paddingTop: space.lg },
 }));

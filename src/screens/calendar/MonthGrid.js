@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { centered, layout, RADIUS, ruled, space, themedStyles } from '../../components/theme';
+import { centered, framed, layout, RADIUS, ruled, space, themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
 import { toWeeks } from '../../utils/calendar/rules/months';
 import { calendarStrings, SHORT_WEEKDAYS } from '../../utils/calendar/strings/calendar';
@@ -79,14 +79,7 @@ export function DayMark({ day }) {
 const useStyles = themedStyles((colors) => ({
   grid: { gap: space.xs, paddingVertical: space.md, ...ruled(colors) },
   week: { flexDirection: 'row', gap: space.xs },
-  cell: {
-    ...centered,
-    flex: 1,
-    paddingTop: space.xs,
-    borderWidth: 1,
-    borderColor: 'transparent',
-    borderRadius: RADIUS,
-  },
+  cell: { ...centered, flex: 1, paddingTop: space.xs, ...framed('transparent') },
   mark: { ...centered, minWidth: 42, minHeight: 42, borderWidth: 1, borderRadius: RADIUS },
   hijri: { fontSize: 19 },
   notable: { backgroundColor: colors.tint, borderColor: colors.ornament },

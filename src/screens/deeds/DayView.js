@@ -36,12 +36,11 @@ export function DayView({ day, deeds, onType }) {
 }
 
 /** @param {DeedOnDay & { day: string, onType: OnType }} props */
-function DeedRow(props) {
+function DeedRow({ day, onType, ...deed }) {
   const styles = useStyles();
   const { reportFailedSave } = useServices();
   const actions = useDeedActions();
   const t = useStringsOf(deedsStrings);
-  const { day, onType, ...deed } = props;
   const { id, title, target, value } = deed;
   const done = isDone(deed);
   const mark = done ? (

@@ -7,7 +7,6 @@ import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { Text } from '../../components/ui/Text';
 import { useWeekStart } from '../../utils/calendar/useWeekStart';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
 import { useTodayKey } from '../../utils/core/hooks/useToday';
@@ -22,7 +21,6 @@ import { ValueSheet } from './ValueSheet';
 import { WeekView } from './WeekView';
 
 export function DeedsScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(deedsStrings);
   const today = useTodayKey();
   const [view, setView] = useState(/** @type {'day' | 'week'} */ ('day'));
@@ -47,11 +45,7 @@ export function DeedsScreen() {
   const live = useLive(`${title}، ${dates}`);
 
   return (
-    <Screen
-      title={t.title}
-      actions={<IconButton icon="playlist-edit" label={t.manage} onPress={() => navigation.navigate('ManageDeeds')} />}
-      scrolls
-    >
+    <Screen title={t.title} actions={<IconButton icon="playlist-edit" label={t.manage} to="ManageDeeds" />} scrolls>
       <View style={styles.page}>
         {!isEmpty && (
           <>

@@ -10,7 +10,6 @@ import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { Star } from '../../components/ui/Star';
 import { Heading, Text } from '../../components/ui/Text';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useActs, useUnitsByAct } from '../../utils/garden/hooks';
 import { totalRewards, unitsToNext } from '../../utils/garden/rules';
@@ -23,16 +22,11 @@ import { REWARD_ICONS, RewardTotals } from './RewardTotals';
 /** @typedef {import('../../utils/garden/rules').Act} Act */
 
 export function ParadiseScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(paradiseStrings);
   const acts = useActs();
   const units = useUnitsByAct();
   return (
-    <Screen
-      title={t.title}
-      actions={<IconButton icon="history" label={t.log} onPress={() => navigation.navigate('ParadiseLog')} />}
-      query={acts}
-    >
+    <Screen title={t.title} actions={<IconButton icon="history" label={t.log} to="ParadiseLog" />} query={acts}>
       {(loadedActs) => <Loaded query={units}>{(sums) => <GardenAndActs acts={loadedActs} units={sums} />}</Loaded>}
     </Screen>
   );

@@ -59,7 +59,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 64,
     paddingHorizontal: space.lg,
     overflow: 'hidden',
-    ...card(colors, 'ornament'),
+    ...card(colors, colors.ornament),
   },
   fill: { position: 'absolute', top: 0, bottom: 0, start: 0, backgroundColor: colors.tint },
   done: { backgroundColor: colors.accent },

@@ -9,7 +9,6 @@ import { Segments } from '../../components/ui/Segments';
 import { useOwnReciters, useSegment } from '../../utils/audio/hooks/catalog';
 import { listenStrings } from '../../utils/audio/strings/listen';
 import { hasBackend } from '../../utils/core/backend';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { CollectionList, ReciterList, SpeakerList, TrackList } from './lists';
 
@@ -17,21 +16,10 @@ import { CollectionList, ReciterList, SpeakerList, TrackList } from './lists';
 /** @typedef {NonNullable<ReturnType<typeof useSegment>['data']>} Listed */
 
 export function ListenScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(listenStrings);
   const [segment, setSegment] = useState(/** @type {Segment} */ ('recitation'));
   return (
-    <Screen
-      title={t.title}
-      actions={
-        <Button
-          kind="plain"
-          icon="tray-arrow-down"
-          label={t.downloads}
-          onPress={() => navigation.navigate('Downloads')}
-        />
-      }
-    >
+    <Screen title={t.title} actions={<Button kind="plain" icon="tray-arrow-down" label={t.downloads} to="Downloads" />}>
       <View style={layout.gutters}>
         <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
       </View>

@@ -6,7 +6,6 @@ import { TrackRow } from '../../components/audio/TrackRow';
 import { column, layout, row, space } from '../../components/theme';
 import { FilterBox } from '../../components/ui/FilterBox';
 import { GroupLabel } from '../../components/ui/GroupLabel';
-import { Icon } from '../../components/ui/Icon';
 import { List } from '../../components/ui/List';
 import { ListRow } from '../../components/ui/ListRow';
 import { Message } from '../../components/ui/Message';
@@ -16,7 +15,6 @@ import { filterByWords, filterSpeakers, filterTracks } from '../../utils/audio/r
 import { groupReciters } from '../../utils/audio/rules/reciters';
 import { groupBySpeaker } from '../../utils/audio/rules/track';
 import { listenStrings } from '../../utils/audio/strings/listen';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
 import { quranStrings } from '../../utils/quran/strings';
@@ -123,7 +121,6 @@ export function CollectionList({ collections, title }) {
 
 /** @param {{ item: Collection }} props */
 function CollectionRow({ item }) {
-  const navigation = useAppNavigation();
   const t = useStringsOf(listenStrings);
   const { number } = useStrings();
   return (
@@ -131,8 +128,7 @@ function CollectionRow({ item }) {
       testID={item.id}
       title={number(item.title)}
       detail={t.extent(item)}
-      trailing={<Icon name="chevron-left" color="muted" />}
-      onPress={() => navigation.navigate('Collection', { id: item.id })}
+      to={['Collection', { id: item.id }]}
     />
   );
 }

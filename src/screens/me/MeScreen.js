@@ -2,30 +2,30 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WifiOnlyRow } from '../../components/settings/WifiOnlyRow';
 import { space } from '../../components/theme';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { CopyDetails } from '../../components/ui/CopyDetails';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Heading, Text } from '../../components/ui/Text';
 import { UpdateRow } from '../../components/video/UpdateRow';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { quranStrings } from '../../utils/quran/strings';
 import { meStrings } from '../../utils/settings/strings/me';
-import { ClearDataSheet } from './ClearDataSheet';
 import { OnlineSearchRow } from './OnlineSearchRow';
 import { Preferences } from './Preferences';
 import { RegionRow } from './RegionRow';
 
 export function MeScreen() {
   const t = useStringsOf(meStrings);
+  const { clearAllData, notice } = useServices();
   const [isClearing, setClearing] = useState(false);
   return (
     <Screen title={t.tabs.me} scrolls>
-      <LinkRow to="Favourites" title={t.favourite.title} icon="heart-outline" />
+      <ListRow to="Favourites" title={t.favourite.title} icon="heart-outline" />
       <BookmarksRow />
-      <LinkRow to="Downloads" title={useStringsOf(downloadStrings).title} icon="download-outline" />
+      <ListRow to="Downloads" title={useStringsOf(downloadStrings).title} icon="download-outline" />
       <Heading style={styles.group}>{t.me.groups.display}</Heading>
       <Preferences />
       <RegionRow />
@@ -34,9 +34,9 @@ export function MeScreen() {
       <OnlineSearchRow />
       <UpdateRow />
       <Heading style={styles.group}>{t.me.groups.data}</Heading>
-      <LinkRow to="Backup" title={t.me.backup} icon="backup-restore" />
-      <LinkRow to="Privacy" title={t.me.privacyPage} icon="shield-lock-outline" />
-      <LinkRow to="Sources" title={t.me.sources} icon="text-box-check-outline" />
+      <ListRow to="Backup" title={t.me.backup} icon="backup-restore" />
+      <ListRow to="Privacy" title={t.me.privacyPage} icon="shield-lock-outline" />
+      <ListRow to="Sources" title={t.me.sources} icon="text-box-check-outline" />
       <CopyDetails />
       <ListRow
         title={t.me.clear}
@@ -45,7 +45,16 @@ export function MeScreen() {
         leading={<Icon name="trash-can-outline" color="danger" />}
         onPress={() => setClearing(true)}
       />
-      {isClearing && <ClearDataSheet onClose={() => setClearing(false)} />}
+      {isClearing && (
+        <ConfirmSheet
+          question={t.me.clearQuestion}
+          warning={t.me.clearWarning}
+          confirm={t.me.clearConfirm}
+          failure={t.me.clearFailed}
+          onConfirm={() => clearAllData().then(() => notice.set({ message: t.me.cleared }))}
+          onClose={() => setClearing(false)}
+        />
+      )}
     </Screen>
   );
 }
@@ -53,31 +62,8 @@ export function MeScreen() {
 function BookmarksRow() {
   const t = useStringsOf(quranStrings);
   const { length } = useStore(useServices().bookmarks).items;
-  return <LinkRow to="Bookmarks" title={t.bookmarks.title} icon="bookmark-multiple-outline" count={length} />;
-}
-
-/**
- * @param {{
- *   to: 'Favourites' | 'Bookmarks' | 'Downloads' | 'Backup' | 'Privacy' | 'Sources',
- *   title: string, icon: import('../../components/ui/Icon').IconName, count?: number,
- * }} props
- */
-function LinkRow({ to, title, icon, count }) {
-  const t = useStrings();
-  const navigation = useAppNavigation();
-  return (
-    <ListRow
-      title={title}
-      leading={<Icon name={icon} />}
-      trailing={
-        <>
-          {count ? <Text color="muted">{t.number(count)}</Text> : null}
-          <Icon name="chevron-left" color="muted" />
-        </>
-      }
-      onPress={() => navigation.navigate(to)}
-    />
-  );
+  const count = length > 0 && <Text color="muted">{t.number(length)}</Text>;
+  return <ListRow to="Bookmarks" title={t.bookmarks.title} icon="bookmark-multiple-outline" trailing={count} />;
 }
 
 const styles = StyleSheet.create({ group: { marginTop: space.xl } });

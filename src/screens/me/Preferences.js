@@ -2,7 +2,7 @@ import { Basmala } from '../../components/quran/QuranText';
 import { FontSizeStepper } from '../../components/settings/FontSizeStepper';
 import { HijriOffsetStepper } from '../../components/settings/HijriOffsetStepper';
 import { useSettingState } from '../../components/settings/useSettingState';
-import { RADIUS, space, themedStyles } from '../../components/theme';
+import { filled, space, themedStyles } from '../../components/theme';
 import { Segments } from '../../components/ui/Segments';
 import { toHijri } from '../../utils/calendar/rules/hijri';
 import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
@@ -45,5 +45,5 @@ export function Preferences() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  sample: { padding: space.sm, backgroundColor: colors.surface, borderRadius: RADIUS },
+  sample: { padding: space.sm, ...filled(colors.surface) },
 }));

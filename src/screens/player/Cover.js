@@ -1,8 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Ayah } from '../../components/quran/QuranText';
-import { centered, RADIUS, space, themedStyles } from '../../components/theme';
-import { Icon } from '../../components/ui/Icon';
+import { card, centered, framed, RADIUS, space, themedStyles } from '../../components/theme';
 import { Star } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { useAyahShare } from '../../utils/audio/hooks/player';
@@ -28,13 +27,11 @@ export function Cover({ playback: { track, ayah } }) {
           <RecitedAyah surah={track.surah} ayah={ayah} />
         ) : (
           <View aria-hidden style={styles.content}>
-            <Star size={140}>
-              {track.surah ? (
+            <Star size={140} icon={track.surah ? undefined : 'headphones'} iconSize={44}>
+              {track.surah && (
                 <Text variant="display" center maxFontSizeMultiplier={1.2}>
                   {t.number(track.surah)}
                 </Text>
-              ) : (
-                <Icon name="headphones" size={44} />
               )}
             </Star>
           </View>
@@ -81,7 +78,8 @@ function RecitedAyah({ surah, ayah }) {
       onScroll={({ nativeEvent }) => (frame.current.scroll = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => onMeasure({ height: nativeEvent.layout.height })}
       onContentSizeChange={(_, textHeight) => onMeasure({ textHeight })}
-      style={styles.scroller}
+      // Out of the flow, so that a long ayah never moves the controls.
+      style={StyleSheet.absoluteFill}
       contentContainerStyle={styles.content}
     >
       {text && <Ayah testID="recited-ayah" at={{ surah, ayah }} text={text} size={size} center />}
@@ -90,21 +88,8 @@ function RecitedAyah({ surah, ayah }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: {
-    flexGrow: 1,
-    padding: 3,
-    borderWidth: 1,
-    borderColor: colors.ornament,
-    borderRadius: RADIUS,
-  },
-  page: {
-    flex: 1,
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: RADIUS / 2,
-  },
-  // Out of the flow, so that a long ayah never moves the controls.
-  scroller: { position: 'absolute', top: 0, bottom: 0, start: 0, end: 0 },
+  frame: { flexGrow: 1, padding: 3, ...framed(colors.ornament) },
+  page: { flex: 1, ...card(colors), borderRadius: RADIUS / 2 },
+
   content: { ...centered, flexGrow: 1, padding: space.md },
 }));

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Speeds } from '../../components/audio/Speeds';
-import { centered, layout, RADIUS, space, themedStyles } from '../../components/theme';
+import { centered, filled, layout, row, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Sheet } from '../../components/ui/Sheet';
@@ -95,14 +95,6 @@ function useMinutesUntil(time) {
 
 const useStyles = themedStyles((colors) => ({
   options: { gap: space.md },
-  option: {
-    ...centered,
-    flexGrow: 1,
-    flexDirection: 'row',
-    gap: space.sm,
-    padding: space.sm,
-    borderRadius: RADIUS,
-    backgroundColor: colors.tint,
-  },
+  option: { ...row, ...centered, flexGrow: 1, gap: space.sm, padding: space.sm, ...filled(colors.tint) },
   on: { backgroundColor: colors.accent },
 }));

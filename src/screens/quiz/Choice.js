@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
-import { layout, RADIUS, row, space, themedStyles } from '../../components/theme';
+import { framed, layout, row, space, themedStyles } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -59,9 +59,7 @@ const useStyles = themedStyles((colors) => ({
     paddingStart: space.md,
     paddingEnd: space.sm,
     paddingVertical: space.xs,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: RADIUS,
+    ...framed(colors.outline),
   },
   // Two to a row, unless a word needs more: a word is never broken.
   cell: { flexGrow: 1, minWidth: '48%' },

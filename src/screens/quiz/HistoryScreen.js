@@ -2,7 +2,6 @@ import { QueryList } from '../../components/ui/QueryList';
 import { RecordRow } from '../../components/ui/RecordRow';
 import { Screen } from '../../components/ui/Screen';
 import { useDateAndTime } from '../../utils/calendar/hooks';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useAttempts } from '../../utils/quiz/hooks';
 import { quizStrings } from '../../utils/quiz/strings';
@@ -24,7 +23,6 @@ export function HistoryScreen() {
 
 /** @param {{ item: NonNullable<ReturnType<typeof useAttempts>['data']>[number] }} props */
 function AttemptRow({ item: attempt }) {
-  const navigation = useAppNavigation();
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const dateAndTime = useDateAndTime();
@@ -34,7 +32,7 @@ function AttemptRow({ item: attempt }) {
       title={shared.surahTitle(attempt.surah)}
       detail={t.attemptFacts(attempt, dateAndTime(attempt.createdAt))}
       amount={t.score(attempt.correct, attempt.total)}
-      onPress={() => navigation.navigate('QuizAttempt', { id: attempt.id })}
+      to={['QuizAttempt', { id: attempt.id }]}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { IconButton } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { useTodayKey } from '../../utils/core/hooks/useToday';
 import { useDueMistakes, useOverview } from '../../utils/quiz/hooks';
@@ -15,7 +14,6 @@ import { firstDraft, SetupForm } from './SetupForm';
 
 /** @param {{ draft: Draft | null, onChange: (draft: Draft) => void, onStart: Start }} props */
 export function Setup({ draft, onChange, onStart }) {
-  const navigation = useAppNavigation();
   const { place, reportAs, random } = useServices();
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
@@ -28,7 +26,7 @@ export function Setup({ draft, onChange, onStart }) {
   return (
     <Screen
       title={t.title}
-      actions={<IconButton icon="history" label={t.history} onPress={() => navigation.navigate('QuizHistory')} />}
+      actions={<IconButton icon="history" label={t.history} to="QuizHistory" />}
       scrolls
       query={overview}
     >

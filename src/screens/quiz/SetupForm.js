@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../../components/theme';
+import { layout, row, space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
@@ -72,7 +72,7 @@ export function SetupForm({ draft, onChange, onStart }) {
         detail={shared.surahFacts(getSurah(surah))}
         leading={<NumberStar number={surah} />}
         trailing={
-          <View style={styles.change}>
+          <View style={row}>
             <Text variant="label" color="accent">
               {t.changeSurah}
             </Text>
@@ -114,7 +114,6 @@ export function SetupForm({ draft, onChange, onStart }) {
 
 const styles = StyleSheet.create({
   form: { gap: space.lg, paddingTop: space.sm },
-  change: { flexDirection: 'row', alignItems: 'center' },
   pair: { flexDirection: 'row', gap: space.md },
   mode: { gap: space.xs },
 });

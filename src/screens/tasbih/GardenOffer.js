@@ -1,5 +1,4 @@
 import { Button } from '../../components/ui/Button';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useActs, useGardenEntry } from '../../utils/garden/hooks';
 import { actOfPhrase, entryOfSession } from '../../utils/garden/rules';
@@ -11,7 +10,6 @@ import { tasbihStrings } from '../../utils/tasbih/strings';
  * @param {{ phrase: string }} props
  */
 export function GardenOffer({ phrase }) {
-  const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
   const { current, sendToGarden } = useTasbih();
   const id = useSession((session) => session.id) ?? '';
@@ -23,7 +21,7 @@ export function GardenOffer({ phrase }) {
 
   if (!acts || !match || sent === undefined) return null;
   if (isAllSent) {
-    return <Button kind="plain" icon="check" label={t.planted} onPress={() => navigation.navigate('Paradise')} />;
+    return <Button kind="plain" icon="check" label={t.planted} to="Paradise" />;
   }
   const send = () => {
     const session = current.get();

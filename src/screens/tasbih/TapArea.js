@@ -99,7 +99,7 @@ const useStyles = themedStyles((colors) => ({
   area: {
     flexGrow: 1,
     padding: space.xs,
-    ...card(colors, 'ornament'),
+    ...card(colors, colors.ornament),
     // A browser would take quick taps for a zoom or a selection. A phone's views ignore these.
     .../** @type {{}} */ ({ touchAction: 'none', userSelect: 'none' }),
   },

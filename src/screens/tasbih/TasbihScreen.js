@@ -9,7 +9,6 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { useCounterReady, useSession, useTasbih } from '../../utils/tasbih/hooks';
@@ -21,16 +20,11 @@ import { TapArea } from './TapArea';
 import { TargetSheet } from './TargetSheet';
 
 export function TasbihScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
   const ready = useCounterReady();
   useFocusEffect(keepScreenAwake);
   return (
-    <Screen
-      title={t.title}
-      actions={<IconButton icon="history" label={t.history} onPress={() => navigation.navigate('TasbihHistory')} />}
-      query={ready}
-    >
+    <Screen title={t.title} actions={<IconButton icon="history" label={t.history} to="TasbihHistory" />} query={ready}>
       {() => <Counter />}
     </Screen>
   );

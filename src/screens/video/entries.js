@@ -1,13 +1,11 @@
 import { View } from 'react-native';
 import { ruled, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Heading, Text } from '../../components/ui/Text';
 import { Thumbnail, VideoRow } from '../../components/video/VideoRow';
 import { useRemembered } from '../../utils/audio/hooks/player';
 import { isFinished } from '../../utils/audio/rules/playback';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { watchStrings } from '../../utils/video/strings';
 
@@ -26,7 +24,6 @@ function useFacts({ speaker, partCount }) {
 
 /** @param {{ series: Series }} props */
 function SeriesRow({ series }) {
-  const navigation = useAppNavigation();
   const t = useStringsOf(watchStrings);
   const facts = useFacts(series);
   return (
@@ -36,8 +33,7 @@ function SeriesRow({ series }) {
       title={useStrings().number(series.title)}
       detail={facts}
       leading={<Thumbnail url={series.thumbUrl} icon="playlist-play" />}
-      trailing={<Icon name="chevron-left" color="muted" />}
-      onPress={() => navigation.navigate('VideoSeries', { id: series.id })}
+      to={['VideoSeries', { id: series.id }]}
     />
   );
 }
@@ -45,7 +41,6 @@ function SeriesRow({ series }) {
 /** @param {{ series: FullSeries }} props */
 function SeriesHead({ series }) {
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const t = useStringsOf(watchStrings);
   const { parts } = series;
   const due = useRemembered((memory) => {
@@ -59,11 +54,7 @@ function SeriesHead({ series }) {
         <Heading>{useStrings().number(series.title)}</Heading>
         <Text variant="caption">{useFacts(series)}</Text>
       </View>
-      <Button
-        icon="play"
-        label={due ? t.goOn(due.title) : t.begin}
-        onPress={() => navigation.navigate('Video', { id: (due ?? parts[0]).id })}
-      />
+      <Button icon="play" label={due ? t.goOn(due.title) : t.begin} to={['Video', { id: (due ?? parts[0]).id }]} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { dateOf, weekdayOf } from '../core/rules/dayKeys.js';
 import { stringsFor } from '../core/strings/common.js';
 import { GREGORIAN_MONTHS, WEEKDAYS } from '../core/strings/dates.js';
 import { defineStrings } from '../core/strings/defineStrings.js';
-import { plural } from '../core/strings/plural.js';
+import { countingIn } from '../core/strings/plural.js';
 import { MAX_DEEDS, MAX_TITLE_LENGTH } from './rules/deeds.js';
 
 /** @template T @typedef {(value: T) => string} Of */
@@ -18,6 +18,7 @@ export const deedsStrings = defineStrings((n, digits) => {
   /** @type {Of<number | null>} */
   const plan = (target) => (target === null ? 'نعم أو لا' : `الهدف اليومي: ${n(target)}`);
 
+  const dayCount = countingIn(n)('يوم واحد', 'يومين', 'أيام', 'يومًا', 'يوم');
   return {
     title: 'محاسبة النفس',
     period: 'المدة المعروضة',
@@ -85,14 +86,7 @@ export const deedsStrings = defineStrings((n, digits) => {
     remove: 'احذف العمل',
     removeQuestion: 'هل تحذف العمل نهائيًا؟',
     removeWarning: (/** @type {string} */ title, /** @type {number} */ days) =>
-      `سيُحذف «${title}» ${plural(days, {
-        zero: 'ولم تسجّل فيه شيئًا',
-        one: 'مع ما سجّلته في يوم واحد',
-        two: 'مع ما سجّلته في يومين',
-        few: `مع ما سجّلته في ${n(days)} أيام`,
-        many: `مع ما سجّلته في ${n(days)} يومًا`,
-        other: `مع ما سجّلته في ${n(days)} يوم`,
-      })}، وتُحسب نسب الأيام الماضية من دونه.`,
+      `سيُحذف «${title}» ${days === 0 ? 'ولم تسجّل فيه شيئًا' : `مع ما سجّلته في ${dayCount(days)}`}، وتُحسب نسب الأيام الماضية من دونه.`,
     archiveHelp: 'أما الأرشيف فيحفظ سجله ويخرجه من أيامك القادمة.',
     removeConfirm: 'احذف نهائيًا',
   };

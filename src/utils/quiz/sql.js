@@ -1,5 +1,6 @@
 import { addDays, dayKey } from '../core/rules/dayKeys.js';
 import { TOUCH } from '../storage/sql/database.js';
+import { selectRow, selectValue } from '../storage/sql/select.js';
 import { LONGEST_REVIEW_INTERVAL, nextReviewDay, QUESTION_COUNTS } from './rules/quiz.js';
 
 /** @typedef {import('../storage/sql/database.js').Database} Database */
@@ -21,8 +22,8 @@ export const listAttempts = (db, limit) => db.getAllAsync(`${NEWEST_ATTEMPTS} LI
 
 /** @type {(db: Database, id: string) => Promise<{ attempt: Attempt, mistakes: Asked[] } | null>} */
 export async function readAttempt(db, id) {
-  /** @type {Attempt[]} */
-  const [attempt] = await db.getAllAsync(`SELECT ${ATTEMPT_COLUMNS} FROM quiz_attempt WHERE id = ?`, [id]);
+  /** @type {Attempt | undefined} */
+  const attempt = await selectRow(db, `SELECT ${ATTEMPT_COLUMNS} FROM quiz_attempt WHERE id = ?`, [id]);
   if (!attempt) return null;
   /** @type {Asked[]} */
   const mistakes = await db.getAllAsync(
@@ -61,11 +62,10 @@ export const recordMistake = (db, asked, now) => schedule(db, asked, 0, dayKey(n
 export async function recordRightAnswer(db, asked, now) {
   const dueRow = `FROM quiz_review WHERE surah = ? AND ayah = ? AND word = ? AND ${IS_DUE}`;
   const key = [asked.surah, asked.ayah, asked.word, ...dueDays(dayKey(now))];
-  /** @type {{ streak: number }[]} */
-  const [due] = await db.getAllAsync(`SELECT streak ${dueRow}`, key);
-  if (!due) return;
-  const next = nextReviewDay(due.streak, dayKey(now));
-  await (next ? schedule(db, asked, due.streak + 1, next, now) : db.runAsync(`DELETE ${dueRow}`, key));
+  const streak = await selectValue(db, `SELECT streak ${dueRow}`, key);
+  if (streak === undefined) return;
+  const next = nextReviewDay(streak, dayKey(now));
+  await (next ? schedule(db, asked, streak + 1, next, now) : db.runAsync(`DELETE ${dueRow}`, key));
 }
 
 /**

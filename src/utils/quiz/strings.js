@@ -1,5 +1,5 @@
 import { defineStrings } from '../core/strings/defineStrings.js';
-import { countingIn, plural } from '../core/strings/plural.js';
+import { countingIn } from '../core/strings/plural.js';
 import { isCut } from './rules/questions.js';
 import { QUESTION_COUNTS } from './rules/quiz.js';
 
@@ -10,6 +10,7 @@ const MODES = { nextAyah: 'الآية التالية', missingWord: 'الكلم�
 export const quizStrings = defineStrings((n) => {
   const questions = countingIn(n)('سؤال واحد', 'سؤالان', 'أسئلة', 'سؤالًا', 'سؤال');
 
+  const dayCount = countingIn(n)('يوم', 'يومين', 'أيام', 'يومًا', 'يوم');
   return {
     title: 'اختبار الحفظ',
     changeSurah: 'غيّر',
@@ -33,15 +34,7 @@ export const quizStrings = defineStrings((n) => {
     startReview: 'راجع أخطائي',
     due: (/** @type {number} */ count) =>
       `للمراجعة اليوم: ${count > QUESTION_COUNTS.max ? `أكثر من ${questions(QUESTION_COUNTS.max)}` : questions(count)}`,
-    nextReview: (/** @type {number} */ days) =>
-      `مراجعتك القادمة ${plural(days, {
-        zero: 'اليوم',
-        one: 'غدًا',
-        two: 'بعد يومين',
-        few: `بعد ${n(days)} أيام`,
-        many: `بعد ${n(days)} يومًا`,
-        other: `بعد ${n(days)} يوم`,
-      })}`,
+    nextReview: (/** @type {number} */ days) => `مراجعتك القادمة ${['اليوم', 'غدًا'][days] ?? `بعد ${dayCount(days)}`}`,
     nothingToReview: 'ما تخطئ فيه يعود إليك هنا حتى يثبت',
 
     progress: (/** @type {number} */ number, /** @type {number} */ total) => `السؤال ${n(number)} من ${n(total)}`,

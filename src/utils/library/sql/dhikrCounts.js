@@ -1,4 +1,4 @@
-import { selectJson } from '../../storage/sql/select.js';
+import { selectJson, selectValue } from '../../storage/sql/select.js';
 import { LONGEST_OCCASION_MS, occasionEnd } from '../rules/adhkarTime.js';
 
 /** @typedef {import('../../storage/sql/database.js').Database} Database */
@@ -26,15 +26,15 @@ export async function addTaps(db, counted, now) {
     'UPDATE dhikr_count SET ends_at = max(ends_at, ?) WHERE (chapter_id = ? OR item_id = ?) AND ends_at BETWEEN ? AND ?',
     [endsAt, chapterId, id, ...running],
   );
-  /** @type {{ count: number }[]} */
-  const [changed] = await db.getAllAsync(
+  const count = await selectValue(
+    db,
     `WITH earlier (count) AS (SELECT total(count) FROM dhikr_count WHERE item_id = ? AND ends_at BETWEEN ? AND ?)
     INSERT OR REPLACE INTO dhikr_count (item_id, chapter_id, count, ends_at)
     SELECT ?, ?, min(count + ?, ?), ? FROM earlier WHERE count < ?
     RETURNING count`,
     [id, ...running, id, chapterId, taps, target, endsAt, target],
   );
-  return changed?.count === target;
+  return count === target;
 }
 
 /** @type {(db: Database, id: string) => Promise<unknown>} */

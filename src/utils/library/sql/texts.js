@@ -53,10 +53,7 @@ const ITEM = `${SUMMARY}, 'lead', lead, 'body', body, 'remark', remark, 'source'
 const listOf = (fields, rows, order = 'doc') =>
   `json((SELECT json_group_array(json_object(${fields}) ORDER BY ${order}) FROM ${rows}))`;
 
-/**
- * A screen's data comes as one JSON value, since a browser passes many rows or replies slowly.
- * @type {(db: Database, expression: string, params: import('../../storage/sql/database.js').SqlValue[]) => Promise<any>}
- */
+/** @type {(db: Database, expression: string, params: import('../../storage/sql/database.js').SqlValue[]) => Promise<any>} */
 const readJson = (db, expression, params) => selectJson(db, `SELECT ${expression}`, params);
 
 const OWN_ITEMS = 'FROM item WHERE category_id = category.id';
