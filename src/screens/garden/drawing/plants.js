@@ -17,12 +17,12 @@ function frond(turns, length) {
   let [x, y] = [0, PALM_TOP];
   for (let step = 1; step <= STEPS; step += 1) {
     const heading = turns + (droop * step) / STEPS;
-    const length = 1 + 5.4 * Math.sin((Math.PI * step) / (STEPS + 0.5));
+    const leaflet = 1 + 5.4 * Math.sin((Math.PI * step) / (STEPS + 0.5));
     edges.forEach((edge, side) => {
       const turn = side ? 1 : -1;
       edge.push(
         around(x, y, 0.5, heading + turn / 4).join(' '),
-        around(x, y, length, heading + turn * 0.085).join(' '),
+        around(x, y, leaflet, heading + turn * 0.085).join(' '),
       );
     });
     [x, y] = around(x, y, length / STEPS, heading);
