@@ -4,11 +4,11 @@ import { ayahsIn } from '../../utils/library/rules/markedText';
 import { libraryStrings } from '../../utils/library/strings';
 import { useOpenReader, useSurahText } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
-import { space, themedStyles } from '../theme';
+import { ruledAbove, space, themedStyles } from '../theme';
 import { Button } from '../ui/Button';
 import { Failure, Loading } from '../ui/Message';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Heading, Text } from '../ui/Text';
 import { Ayah } from './QuranText';
 
 const AYAH_SIZE = 22;
@@ -18,16 +18,13 @@ const AYAH_SIZE = 22;
  * @param {{ words: string, quotation: import('../../utils/library/rules/markedText').Quotation, onClose: () => void }} props
  */
 export function QuotationSheet({ words, quotation: { kind, places }, onClose }) {
-  const styles = useStyles();
   const t = useStringsOf(libraryStrings).quotation;
   return (
     <Sheet title={kind === 'differs' ? t.compare : t.several} onClose={onClose}>
       {kind === 'differs' && (
         <View>
-          <Text role="heading" variant="label" color="gold">
-            {t.inBook}
-          </Text>
-          <Text style={styles.words}>{words}</Text>
+          <Heading variant="overline">{t.inBook}</Heading>
+          <Text variant="book">{words}</Text>
           <Text variant="caption">{t.differs}</Text>
         </View>
       )}
@@ -52,9 +49,7 @@ function Place({ place, onClose }) {
   }
   return (
     <View role="group" aria-label={t.quotation.place(place)} style={styles.place}>
-      <Text role="heading" variant="label" color="gold">
-        {t.quotation.place(place)}
-      </Text>
+      <Heading variant="overline">{t.quotation.place(place)}</Heading>
       {ayahs && refs.map((at) => <Ayah key={at.ayah} at={at} text={ayahs[at.ayah - 1]} size={AYAH_SIZE} />)}
       {!ayahs && !failed && <Loading />}
       {failed && <Failure inline title={reader.failed} help={reader.failedHelp} onRetry={reload} />}
@@ -64,6 +59,5 @@ function Place({ place, onClose }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  words: { fontFamily: 'Naskh', fontSize: 20, lineHeight: 40 },
-  place: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+  place: { gap: space.sm, paddingTop: space.md, ...ruledAbove(colors) },
 }));

@@ -1,9 +1,15 @@
-import { centered, RADIUS, row, space, themedStyles } from '../theme';
+import { centered, layout, RADIUS, row, space, themedStyles } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** @typedef {import('./Icon').IconName} IconName */
+/** @typedef {import('../theme/tokens').Color} Color */
+/** @typedef {{ onPress: () => void } | { to: import('./Touchable').Destination }} Action */
+
+/** Props for the IconButtons that turn a page or a date. Time runs leftwards. */
+export const EARLIER = /** @type {const} */ ({ repeats: true, icon: 'chevron-right' });
+export const LATER = /** @type {const} */ ({ repeats: true, icon: 'chevron-left' });
 
 const LABEL_COLORS = /** @type {const} */ ({
   filled: 'onAccent',
@@ -13,8 +19,8 @@ const LABEL_COLORS = /** @type {const} */ ({
 });
 
 /**
- * @param {{
- *   label: string, onPress: () => void, icon?: IconName, kind?: keyof typeof LABEL_COLORS,
+ * @param {Action & {
+ *   label: string, icon?: IconName, kind?: keyof typeof LABEL_COLORS,
  *   disabled?: boolean, grow?: boolean,
  * }} props
  */
@@ -23,19 +29,14 @@ export function Button({ label, icon, kind = 'filled', grow, ...props }) {
   return (
     <Touchable aria-label={label} {...props} style={[styles.button, styles[kind], grow && styles.grow]}>
       {icon && <Icon name={icon} size={20} color={LABEL_COLORS[kind]} />}
-      <Text variant="strong" color={LABEL_COLORS[kind]} center style={styles.label}>
+      <Text variant="strong" color={LABEL_COLORS[kind]} center style={layout.shrink}>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-/**
- * @param {{
- *   label: string, icon: IconName, onPress: () => void, disabled?: boolean, repeats?: boolean,
- *   color?: import('../theme/tokens').Color,
- * }} props
- */
+/** @param {Action & { label: string, icon: IconName, disabled?: boolean, repeats?: boolean, color?: Color }} props */
 export function IconButton({ label, icon, color, ...props }) {
   return (
     <Touchable {...props} aria-label={label} style={centered}>
@@ -58,5 +59,4 @@ const useStyles = themedStyles((colors) => ({
   danger: { borderWidth: 1, borderColor: colors.danger },
   plain: { paddingHorizontal: space.sm },
   grow: { flexGrow: 1 },
-  label: { flexShrink: 1 },
 }));

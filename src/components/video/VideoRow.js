@@ -2,14 +2,12 @@ import { View } from 'react-native';
 import { useRemembered } from '../../utils/audio/hooks/player';
 import { isFinished, knownDuration, resumePoint } from '../../utils/audio/rules/playback';
 import { playerStrings } from '../../utils/audio/strings/player';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useNetwork, useStore, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { downloadStrings } from '../../utils/downloads/strings';
 import { useFontScale } from '../../utils/platform/access';
 import { watchStrings } from '../../utils/video/strings';
-import { RADIUS, row, space, themedStyles } from '../theme';
+import { filled, layout, row, ruled, space, themedStyles } from '../theme';
 import { FavouriteButton } from '../ui/FavouriteButton';
-import { Icon } from '../ui/Icon';
 import { Picture } from '../ui/Picture';
 import { NumberStar, Star } from '../ui/Star';
 import { Text } from '../ui/Text';
@@ -28,7 +26,6 @@ const joined = (...facts) => facts.filter(Boolean).join('، ');
  */
 export function VideoRow({ item: video, action }) {
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const { number } = useStrings();
   const t = useStringsOf(watchStrings);
   const { clock, spokenDuration } = useStringsOf(playerStrings);
@@ -53,7 +50,7 @@ export function VideoRow({ item: video, action }) {
           watched,
           place && t.unfinished,
         )}
-        onPress={() => navigation.navigate('Video', { id: video.id })}
+        to={['Video', { id: video.id }]}
         style={styles.body}
       >
         {video.part && !video.thumbUrl ? (
@@ -61,7 +58,7 @@ export function VideoRow({ item: video, action }) {
         ) : (
           <Thumbnail url={video.thumbUrl} icon="play" />
         )}
-        <View style={[styles.texts, { flexBasis: TEXTS_WIDTH * useFontScale() }]}>
+        <View style={[layout.stretch, { flexBasis: TEXTS_WIDTH * useFontScale() }]}>
           <Text color={isOnline ? 'ink' : 'muted'}>{number(video.title)}</Text>
           {byline !== '' && <Text variant="caption">{byline}</Text>}
           {detail !== '' && <Text variant="caption">{detail}</Text>}
@@ -79,18 +76,15 @@ export function Thumbnail({ url, icon, isLarge }) {
   return (
     // A picture that failed offline is asked for again.
     <Picture key={String(isOnline)} url={url} style={[styles.picture, isLarge ? styles.large : styles.small]}>
-      <Star size={isLarge ? 84 : undefined}>
-        <Icon name={isOnline ? icon : 'cloud-off-outline'} size={isLarge ? 32 : 20} />
-      </Star>
+      <Star icon={isOnline ? icon : 'cloud-off-outline'} {...(isLarge && { size: 84, iconSize: 32 })} />
     </Picture>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { ...row, borderBottomWidth: 1, borderColor: colors.line },
+  row: { ...row, ...ruled(colors) },
   body: { ...row, flex: 1, flexWrap: 'wrap', gap: space.md, paddingVertical: space.sm },
-  picture: { borderRadius: RADIUS, backgroundColor: colors.tint },
+  picture: filled(colors.tint),
   small: { width: 120, height: 72 },
   large: { width: '100%', maxWidth: 400, aspectRatio: 16 / 9 },
-  texts: { flexGrow: 1, flexShrink: 1 },
 }));

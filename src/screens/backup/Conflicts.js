@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Heading, Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -48,9 +47,7 @@ export function Conflicts({ conflicts, choices, onChange }) {
         const [subject] = describe[conflict.kind](conflict.device);
         return (
           <View key={conflict.id} role="radiogroup" aria-label={subject}>
-            <Text variant="label" color="gold">
-              {subject}
-            </Text>
+            <Text variant="overline">{subject}</Text>
             {SIDES.map((side) => (
               <ListRow
                 key={side}
@@ -58,7 +55,7 @@ export function Conflicts({ conflicts, choices, onChange }) {
                 aria-checked={choices[conflict.id] === side}
                 title={describe[conflict.kind](conflict[side])[1]}
                 detail={t.sides[side]}
-                leading={<Icon name={choices[conflict.id] === side ? 'radiobox-marked' : 'radiobox-blank'} />}
+                icon={choices[conflict.id] === side ? 'radiobox-marked' : 'radiobox-blank'}
                 onPress={() => onChange({ ...choices, [conflict.id]: side })}
               />
             ))}

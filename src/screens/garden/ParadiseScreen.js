@@ -10,7 +10,6 @@ import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
 import { Star } from '../../components/ui/Star';
 import { Heading, Text } from '../../components/ui/Text';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useActs, useUnitsByAct } from '../../utils/garden/hooks';
 import { totalRewards, unitsToNext } from '../../utils/garden/rules';
@@ -23,19 +22,12 @@ import { REWARD_ICONS, RewardTotals } from './RewardTotals';
 /** @typedef {import('../../utils/garden/rules').Act} Act */
 
 export function ParadiseScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(paradiseStrings);
   const acts = useActs();
   const units = useUnitsByAct();
   return (
-    <Screen
-      title={t.title}
-      onBack={navigation.goBack}
-      actions={<IconButton icon="history" label={t.log} onPress={() => navigation.navigate('ParadiseLog')} />}
-    >
-      <Loaded query={acts}>
-        {(loadedActs) => <Loaded query={units}>{(sums) => <GardenAndActs acts={loadedActs} units={sums} />}</Loaded>}
-      </Loaded>
+    <Screen title={t.title} actions={<IconButton icon="history" label={t.log} to="ParadiseLog" />} query={acts}>
+      {(loadedActs) => <Loaded query={units}>{(sums) => <GardenAndActs acts={loadedActs} units={sums} />}</Loaded>}
     </Screen>
   );
 }
@@ -77,11 +69,7 @@ function GardenAndActs({ acts, units }) {
           aria-label={`${act.title}، ${describe(act)}`}
           title={act.title}
           detail={describe(act)}
-          leading={
-            <Star>
-              <Icon name={REWARD_ICONS[act.reward]} size={20} />
-            </Star>
-          }
+          leading={<Star icon={REWARD_ICONS[act.reward]} />}
           trailing={<Icon name="plus" color="gold" />}
           onPress={() => setChosen(act)}
         />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { column, space } from '../../components/theme';
+import { View } from 'react-native';
+import { layout } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Loaded } from '../../components/ui/Loaded';
 import { Loading, Message } from '../../components/ui/Message';
@@ -9,7 +9,6 @@ import { Segments } from '../../components/ui/Segments';
 import { useOwnReciters, useSegment } from '../../utils/audio/hooks/catalog';
 import { listenStrings } from '../../utils/audio/strings/listen';
 import { hasBackend } from '../../utils/core/backend';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { CollectionList, ReciterList, SpeakerList, TrackList } from './lists';
 
@@ -17,22 +16,11 @@ import { CollectionList, ReciterList, SpeakerList, TrackList } from './lists';
 /** @typedef {NonNullable<ReturnType<typeof useSegment>['data']>} Listed */
 
 export function ListenScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(listenStrings);
   const [segment, setSegment] = useState(/** @type {Segment} */ ('recitation'));
   return (
-    <Screen
-      title={t.title}
-      actions={
-        <Button
-          kind="plain"
-          icon="tray-arrow-down"
-          label={t.downloads}
-          onPress={() => navigation.navigate('Downloads')}
-        />
-      }
-    >
-      <View style={styles.segments}>
+    <Screen title={t.title} actions={<Button kind="plain" icon="tray-arrow-down" label={t.downloads} to="Downloads" />}>
+      <View style={layout.gutters}>
         <Segments label={t.title} options={t.segments} value={segment} onChange={setSegment} />
       </View>
       <Contents segment={segment} />
@@ -71,5 +59,3 @@ function Sermons({ collections }) {
   if (collections.length > 0) return <SpeakerList collections={collections} />;
   return <Message icon="microphone-outline" title={t.empty} help={hasBackend() ? t.emptyHelp : t.emptyForGoodHelp} />;
 }
-
-const styles = StyleSheet.create({ segments: { ...column, paddingHorizontal: space.lg } });

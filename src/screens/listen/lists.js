@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { DownloadAllButton } from '../../components/audio/DownloadButton';
 import { SpeakerRow } from '../../components/audio/SpeakerRow';
 import { TrackRow } from '../../components/audio/TrackRow';
-import { column, row, space } from '../../components/theme';
+import { column, layout, row, space } from '../../components/theme';
 import { FilterBox } from '../../components/ui/FilterBox';
 import { GroupLabel } from '../../components/ui/GroupLabel';
-import { Icon } from '../../components/ui/Icon';
 import { List } from '../../components/ui/List';
 import { ListRow } from '../../components/ui/ListRow';
 import { Message } from '../../components/ui/Message';
@@ -16,7 +15,6 @@ import { filterByWords, filterSpeakers, filterTracks } from '../../utils/audio/r
 import { groupReciters } from '../../utils/audio/rules/reciters';
 import { groupBySpeaker } from '../../utils/audio/rules/track';
 import { listenStrings } from '../../utils/audio/strings/listen';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
 import { quranStrings } from '../../utils/quran/strings';
@@ -55,7 +53,7 @@ function FilteredList({ label, find, title, action, Row, rowHeight, groupOf }) {
         )}
         <View {...useLive(matches)}>
           {matches !== '' && (
-            <Text variant="label" color="gold" style={styles.matches}>
+            <Text variant="overline" style={styles.matches}>
               {matches}
             </Text>
           )}
@@ -80,7 +78,7 @@ const GroupRow = ({ item }) => <GroupLabel>{item}</GroupLabel>;
 /** @param {{ item: { title: string, action?: import('react').ReactNode } }} props */
 const Summary = ({ item: { title, action } }) => (
   <View style={styles.summary}>
-    <Text variant="label" color="gold" style={styles.title}>
+    <Text variant="overline" style={layout.stretch}>
       {title}
     </Text>
     {action}
@@ -123,7 +121,6 @@ export function CollectionList({ collections, title }) {
 
 /** @param {{ item: Collection }} props */
 function CollectionRow({ item }) {
-  const navigation = useAppNavigation();
   const t = useStringsOf(listenStrings);
   const { number } = useStrings();
   return (
@@ -131,8 +128,7 @@ function CollectionRow({ item }) {
       testID={item.id}
       title={number(item.title)}
       detail={t.extent(item)}
-      trailing={<Icon name="chevron-left" color="muted" />}
-      onPress={() => navigation.navigate('Collection', { id: item.id })}
+      to={['Collection', { id: item.id }]}
     />
   );
 }
@@ -164,5 +160,4 @@ const styles = StyleSheet.create({
   controls: { ...column, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   summary: { ...row, flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.xs },
   matches: { marginTop: space.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
 });

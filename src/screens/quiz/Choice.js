@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
-import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { framed, layout, row, space, themedStyles } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -32,7 +32,7 @@ export function Choice({ text, origin, isWord, state, onPress }) {
       onPress={() => state === 'open' && onPress()}
       style={[styles.choice, isWord && styles.cell, verdict && styles[verdict]]}
     >
-      <Text center={isWord} style={[line, styles.text]}>
+      <Text center={isWord} style={[line, layout.stretch]}>
         <QuranText
           text={text.replace(CUT, '')}
           size={size}
@@ -59,13 +59,10 @@ const useStyles = themedStyles((colors) => ({
     paddingStart: space.md,
     paddingEnd: space.sm,
     paddingVertical: space.xs,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: RADIUS,
+    ...framed(colors.outline),
   },
   // Two to a row, unless a word needs more: a word is never broken.
   cell: { flexGrow: 1, minWidth: '48%' },
-  text: { flexGrow: 1, flexShrink: 1 },
   mark: { width: 20 },
   right: { borderColor: colors.accent, backgroundColor: colors.tint },
   wrong: { borderColor: colors.danger },

@@ -1,7 +1,5 @@
 import { IconButton } from '../../components/ui/Button';
-import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { useTodayKey } from '../../utils/core/hooks/useToday';
 import { useDueMistakes, useOverview } from '../../utils/quiz/hooks';
@@ -16,7 +14,6 @@ import { firstDraft, SetupForm } from './SetupForm';
 
 /** @param {{ draft: Draft | null, onChange: (draft: Draft) => void, onStart: Start }} props */
 export function Setup({ draft, onChange, onStart }) {
-  const navigation = useAppNavigation();
   const { place, reportAs, random } = useServices();
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
@@ -29,22 +26,20 @@ export function Setup({ draft, onChange, onStart }) {
   return (
     <Screen
       title={t.title}
-      onBack={navigation.goBack}
-      actions={<IconButton icon="history" label={t.history} onPress={() => navigation.navigate('QuizHistory')} />}
+      actions={<IconButton icon="history" label={t.history} to="QuizHistory" />}
       scrolls
+      query={overview}
     >
-      <Loaded query={overview} inline>
-        {({ latest, due, nextDay }) => (
-          <>
-            <SetupForm
-              draft={draft ?? firstDraft(latest, place.get()?.surah, shared.number)}
-              onChange={onChange}
-              onStart={(scope, count) => onStart(drawItems(scope, count, random), scope).catch(reportFailure)}
-            />
-            <ReviewCard due={due} nextDay={nextDay} today={today} onStart={startReview} />
-          </>
-        )}
-      </Loaded>
+      {({ latest, due, nextDay }) => (
+        <>
+          <SetupForm
+            draft={draft ?? firstDraft(latest, place.get()?.surah, shared.number)}
+            onChange={onChange}
+            onStart={(scope, count) => onStart(drawItems(scope, count, random), scope).catch(reportFailure)}
+          />
+          <ReviewCard due={due} nextDay={nextDay} today={today} onStart={startReview} />
+        </>
+      )}
     </Screen>
   );
 }

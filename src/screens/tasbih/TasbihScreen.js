@@ -1,16 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { centered, column, row, space } from '../../components/theme';
+import { centered, column, layout, row, space } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Icon } from '../../components/ui/Icon';
-import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { useCounterReady, useSession, useTasbih } from '../../utils/tasbih/hooks';
@@ -22,17 +20,12 @@ import { TapArea } from './TapArea';
 import { TargetSheet } from './TargetSheet';
 
 export function TasbihScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(tasbihStrings);
   const ready = useCounterReady();
   useFocusEffect(keepScreenAwake);
   return (
-    <Screen
-      title={t.title}
-      onBack={navigation.goBack}
-      actions={<IconButton icon="history" label={t.history} onPress={() => navigation.navigate('TasbihHistory')} />}
-    >
-      <Loaded query={ready}>{() => <Counter />}</Loaded>
+    <Screen title={t.title} actions={<IconButton icon="history" label={t.history} to="TasbihHistory" />} query={ready}>
+      {() => <Counter />}
     </Screen>
   );
 }
@@ -69,7 +62,7 @@ function Counter() {
       contentContainerStyle={[styles.counter, { paddingBottom: bottom + space.md }]}
     >
       <Touchable aria-label={t.changePhrase(phrase)} onPress={() => setSheet('phrase')} style={styles.phrase}>
-        <Text variant={phrase.length > 26 ? 'title' : 'display'} center style={styles.words}>
+        <Text variant={phrase.length > 26 ? 'title' : 'display'} center style={layout.shrink}>
           {phrase}
         </Text>
         <Icon name="chevron-down" color="gold" />
@@ -78,7 +71,7 @@ function Counter() {
       <View style={styles.offer}>{isDone && <GardenOffer phrase={phrase} />}</View>
       <View style={styles.controls}>
         <IconButton repeats icon="minus-circle-outline" label={t.undo} disabled={!isBegun} onPress={tasbih.undo} />
-        <View style={styles.target}>
+        <View style={layout.fill}>
           <Button kind="outlined" label={t.target(target)} onPress={() => setSheet('target')} />
         </View>
         <IconButton icon="restore" label={t.reset} disabled={!isBegun} onPress={() => setSheet('reset')} />
@@ -101,9 +94,7 @@ function Counter() {
 const styles = StyleSheet.create({
   counter: { ...column, flexGrow: 1, paddingHorizontal: space.lg },
   phrase: { ...row, ...centered, gap: space.sm, paddingVertical: space.md },
-  words: { flexShrink: 1 },
   // Its room is kept, so that nothing moves under the thumb when the offer comes.
   offer: { ...centered, minHeight: 64 },
   controls: { ...row, gap: space.xs },
-  target: { flex: 1 },
 });

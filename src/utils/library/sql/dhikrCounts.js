@@ -1,3 +1,4 @@
+import { selectJson, selectValue } from '../../storage/sql/select.js';
 import { LONGEST_OCCASION_MS, occasionEnd } from '../rules/adhkarTime.js';
 
 /** @typedef {import('../../storage/sql/database.js').Database} Database */
@@ -7,14 +8,8 @@ export const DHIKR_COUNTS = 'dhikrCounts';
 /** @typedef {[id: string, count: number, endsAt: number][]} DhikrCounts An item keeps only its latest occasion's. */
 
 /** @type {(db: Database) => Promise<DhikrCounts>} */
-export async function readCounts(db) {
-  /** @type {{ counts: string }[]} */
-  const [{ counts }] = await db.getAllAsync(
-    'SELECT json_group_array(json_array(item_id, count, ends_at)) AS counts FROM dhikr_count',
-    [],
-  );
-  return JSON.parse(counts);
-}
+export const readCounts = (db) =>
+  selectJson(db, 'SELECT json_group_array(json_array(item_id, count, ends_at)) FROM dhikr_count', []);
 
 /**
  * Adds to an item's count, up to its target. The whole chapter's counts then last as long as it does.
@@ -31,15 +26,15 @@ export async function addTaps(db, counted, now) {
     'UPDATE dhikr_count SET ends_at = max(ends_at, ?) WHERE (chapter_id = ? OR item_id = ?) AND ends_at BETWEEN ? AND ?',
     [endsAt, chapterId, id, ...running],
   );
-  /** @type {{ count: number }[]} */
-  const [changed] = await db.getAllAsync(
+  const count = await selectValue(
+    db,
     `WITH earlier (count) AS (SELECT total(count) FROM dhikr_count WHERE item_id = ? AND ends_at BETWEEN ? AND ?)
     INSERT OR REPLACE INTO dhikr_count (item_id, chapter_id, count, ends_at)
     SELECT ?, ?, min(count + ?, ?), ? FROM earlier WHERE count < ?
     RETURNING count`,
     [id, ...running, id, chapterId, taps, target, endsAt, target],
   );
-  return changed?.count === target;
+  return count === target;
 }
 
 /** @type {(db: Database, id: string) => Promise<unknown>} */
