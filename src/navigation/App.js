@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { SchemeContext } from '../components/theme';
+import { layout, SchemeContext } from '../components/theme';
 import { PALETTES } from '../components/theme/tokens';
 import { NoticeTimers } from '../components/ui/NoticeBar';
 import { LaunchProblem } from '../screens/launch/LaunchProblem';
@@ -32,7 +32,7 @@ export function App({ services }) {
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialMetrics}>
         {/* Outside the theme: in a browser, drawing the view that sets the direction draws every other again. */}
-        <KeyboardAvoidingView behavior={keyboardAvoidance} {...rightToLeft.viewProps} style={styles.root}>
+        <KeyboardAvoidingView behavior={keyboardAvoidance} {...rightToLeft.viewProps} style={layout.fill}>
           <Themed>{status === 'ready' ? <RootStack /> : <LaunchProblem status={status} />}</Themed>
         </KeyboardAvoidingView>
       </SafeAreaProvider>
@@ -54,5 +54,3 @@ function Themed({ children }) {
     </SchemeContext>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

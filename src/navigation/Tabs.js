@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { layout } from '../components/theme';
 import { pageProps } from '../utils/platform/access';
 import { TABS } from './routes';
 import { screenLayout } from './screenLayout';
@@ -33,7 +34,7 @@ function ShownTabs() {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <View {...pageProps} style={styles.tabs}>
+    <View {...pageProps} style={layout.fill}>
       <Tab.Navigator screenLayout={LAYOUT} tabBar={drawBar} screenOptions={{ headerShown: false }}>
         {Object.entries(TABS).map(([name, { screen, isDrawnAhead }]) => (
           <Tab.Screen
@@ -47,5 +48,3 @@ function ShownTabs() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ tabs: { flex: 1 } });

@@ -1,8 +1,7 @@
-import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { filled, layout, row, space, themedStyles } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { usePeriod } from '../../utils/core/hooks/useToday';
 import { homeStrings } from '../../utils/home/strings';
@@ -11,15 +10,11 @@ import { adhkarTimeAt } from '../../utils/library/rules/adhkarTime';
 /** The morning or the evening adhkar, by the hour. */
 export function AdhkarNow() {
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const time = usePeriod(adhkarTimeAt).name;
   return (
-    <Touchable
-      onPress={() => navigation.navigate('Library', { section: 'dhikr', category: `dhikr:${time}` })}
-      style={styles.offer}
-    >
+    <Touchable to={['Library', { section: 'dhikr', category: `dhikr:${time}` }]} style={styles.offer}>
       <Icon name={time === 'morning' ? 'weather-sunset-up' : 'weather-night'} color="gold" size={28} />
-      <Text variant="title" style={styles.title}>
+      <Text variant="title" style={layout.fill}>
         {useStringsOf(homeStrings).home.adhkar[time]}
       </Text>
       <Icon name="arrow-left" size={20} />
@@ -28,13 +23,5 @@ export function AdhkarNow() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  offer: {
-    ...row,
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    backgroundColor: colors.tint,
-    borderRadius: RADIUS,
-  },
-  title: { flex: 1 },
+  offer: { ...row, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm, ...filled(colors.tint) },
 }));

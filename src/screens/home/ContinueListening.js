@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS, row, space, themedStyles } from '../../components/theme';
-import { Icon } from '../../components/ui/Icon';
+import { card, layout, row, space, themedStyles } from '../../components/theme';
 import { Star } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -32,13 +31,9 @@ function Card({ saved, track, play }) {
       accessibilityHint={isOn ? t.pause : t.play}
       style={styles.card}
     >
-      <Star>
-        <Icon name={isOn ? 'pause' : 'play'} />
-      </Star>
-      <View style={styles.titles}>
-        <Text variant="label" color="gold">
-          {isOn ? t.listening : t.continueListening}
-        </Text>
+      <Star icon={isOn ? 'pause' : 'play'} iconSize={24} />
+      <View style={layout.fill}>
+        <Text variant="overline">{isOn ? t.listening : t.continueListening}</Text>
         <Text variant="strong" numberOfLines={2}>
           {t.titleOf(track)}
         </Text>
@@ -64,15 +59,5 @@ function StartingPoint({ speaker, saved, isInPlayer }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: {
-    ...row,
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: RADIUS,
-  },
-  titles: { flex: 1 },
+  card: { ...row, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md, ...card(colors) },
 }));

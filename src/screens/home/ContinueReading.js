@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { AyahExcerpt } from '../../components/quran/AyahExcerpt';
-import { centered, RADIUS, row, space, TARGET, themedStyles } from '../../components/theme';
+import { card, centered, filled, layout, row, space, TARGET, themedStyles } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { NumberStar } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
@@ -23,7 +23,7 @@ export function ContinueReading() {
     <Touchable testID="continue-reading" onPress={() => openReader(at)} style={styles.card}>
       <View style={styles.heading}>
         <NumberStar number={at.surah} />
-        <View style={styles.titles}>
+        <View style={layout.fill}>
           <Text variant="title">{t.reference(at)}</Text>
           <Text variant="caption">{t.position(at)}</Text>
         </View>
@@ -41,22 +41,7 @@ export function ContinueReading() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: {
-    gap: space.md,
-    padding: space.lg,
-    backgroundColor: colors.surface,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: RADIUS,
-  },
+  card: { gap: space.md, padding: space.lg, ...card(colors) },
   heading: { ...row, gap: space.md },
-  titles: { flex: 1 },
-  action: {
-    ...row,
-    ...centered,
-    gap: space.sm,
-    minHeight: TARGET,
-    backgroundColor: colors.accent,
-    borderRadius: RADIUS,
-  },
+  action: { ...row, ...centered, gap: space.sm, minHeight: TARGET, ...filled(colors.accent) },
 }));

@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../components/theme';
-import { Icon } from '../../components/ui/Icon';
 import { Star } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { homeStrings } from '../../utils/home/strings';
 import { useFontScale } from '../../utils/platform/access';
@@ -27,33 +25,25 @@ const PRACTICES = /** @type {const} */ ([
 const LARGE_TEXT = 1.4;
 
 export function SectionGrid() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(homeStrings);
   return (
     <View style={styles.grid}>
       {BOOKS.map(([section, icon]) => (
-        <Tile
-          key={section}
-          icon={icon}
-          label={t.sections[section]}
-          onPress={() => navigation.navigate('Library', { section })}
-        />
+        <Tile key={section} icon={icon} label={t.sections[section]} to={['Library', { section }]} />
       ))}
       {PRACTICES.map(([route, icon]) => (
-        <Tile key={route} icon={icon} label={t.home.practices[route]} onPress={() => navigation.navigate(route)} />
+        <Tile key={route} icon={icon} label={t.home.practices[route]} to={route} />
       ))}
     </View>
   );
 }
 
-/** @param {{ icon: import('../../components/ui/Icon').IconName, label: string, onPress: () => void }} props */
-function Tile({ icon, label, onPress }) {
+/** @param {{ icon: import('../../components/ui/Icon').IconName, label: string, to: import('../../components/ui/Touchable').Destination }} props */
+function Tile({ icon, label, to }) {
   const width = useFontScale() > LARGE_TEXT ? '50%' : '33.3%';
   return (
-    <Touchable onPress={onPress} style={[styles.tile, { width }]}>
-      <Star size={60}>
-        <Icon name={icon} />
-      </Star>
+    <Touchable to={to} style={[styles.tile, { width }]}>
+      <Star size={60} icon={icon} iconSize={24} />
       <Text center>{label}</Text>
     </Touchable>
   );

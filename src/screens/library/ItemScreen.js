@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { FontSizeButton } from '../../components/settings/FontSizeButton';
-import { Loaded } from '../../components/ui/Loaded';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
@@ -45,7 +44,7 @@ function Book({ section, id, isReading }) {
     <Screen
       title={page ? t.book(page.item) : t.sections[section]}
       subtitle={page ? t.hadith.of(page.item) : undefined}
-      onBack={navigation.goBack}
+      query={query}
       actions={<FontSizeButton />}
       footer={
         page && (
@@ -58,15 +57,9 @@ function Book({ section, id, isReading }) {
         )
       }
     >
-      <Loaded query={query}>
-        {(shown) =>
-          shown ? (
-            <ItemText key={shown.item.id} page={shown} openAt={shown.openAt} isReading={isReading} />
-          ) : (
-            <Missing />
-          )
-        }
-      </Loaded>
+      {(shown) =>
+        shown ? <ItemText key={shown.item.id} page={shown} openAt={shown.openAt} isReading={isReading} /> : <Missing />
+      }
     </Screen>
   );
 }

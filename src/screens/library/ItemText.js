@@ -84,7 +84,7 @@ function TextPage({ page, openAt, isReading, body }) {
 }
 
 /** @param {{ children: string }} props */
-const Label = (props) => <Text role="heading" variant="label" color="gold" {...props} />;
+const Label = (props) => <Text role="heading" variant="overline" {...props} />;
 
 /** @param {{ page: Page }} props */
 function Title({ page: { item, rank, chapterSize } }) {
@@ -98,7 +98,7 @@ function Title({ page: { item, rank, chapterSize } }) {
   return (
     <View testID={item.id} style={styles.title}>
       {above.map((line) => (
-        <Text key={line} variant="caption" color="gold" center>
+        <Text key={line} variant="note" center>
           {line}
         </Text>
       ))}
@@ -120,9 +120,7 @@ function Title({ page: { item, rank, chapterSize } }) {
         <View style={styles.diamond} />
         {item.section === 'bukhari' && chapterSize > 1 && (
           <>
-            <Text variant="caption" color="gold">
-              {t.hadith.inChapter(rank, chapterSize)}
-            </Text>
+            <Text variant="note">{t.hadith.inChapter(rank, chapterSize)}</Text>
             <View style={styles.diamond} />
           </>
         )}

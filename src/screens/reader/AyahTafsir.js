@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { row } from '../../components/theme';
+import { View } from 'react-native';
+import { layout, row } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
@@ -38,7 +38,7 @@ export function AyahTafsir({ ayah, chosenId, onChoose, onPlay }) {
     <>
       {chosen && !chosen.trackId && <Text variant="caption">{t.gap(chosen.title)}</Text>}
       <View style={row}>
-        <View style={styles.fill}>
+        <View style={layout.fill}>
           <Button
             kind="outlined"
             icon="headphones"
@@ -68,5 +68,3 @@ export function AyahTafsir({ ayah, chosenId, onChoose, onPlay }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

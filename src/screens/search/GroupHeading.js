@@ -17,9 +17,7 @@ export function GroupHeading({ group: { type, total, isCorrected }, onShowAll })
       </Text>
       {onShowAll && total > PREVIEW_SIZE && (
         <Touchable aria-label={t.showAllOf(t.groups[type])} onPress={onShowAll} style={centered}>
-          <Text variant="strong" color="accent">
-            {t.showAll}
-          </Text>
+          <Text variant="emphasis">{t.showAll}</Text>
         </Touchable>
       )}
     </View>

@@ -34,9 +34,7 @@ function AyahRow({ result: { id, ref, excerpt, start, end } }) {
       onPress={() => openReader(ref, { visit: true })}
       style={styles.row}
     >
-      <Text variant="label" color="gold">
-        {reference}
-      </Text>
+      <Text variant="overline">{reference}</Text>
       <Text style={styles.ayah}>
         {excerpt.map(({ text, isMatch }, at) => (
           <QuranText key={at} text={text} size={AYAH_SIZE} {...(isMatch && matchProps(styles.match))} />
@@ -57,11 +55,7 @@ function ItemRow({ result: { id, item, title, excerpt } }) {
   const origin = section === 'tafsir' ? reference({ surah, ayah }) : t.origin(item);
   return (
     <Touchable testID={`result-${id}`} onPress={() => visit(item)} style={styles.row}>
-      {origin !== t.sections[section] && (
-        <Text variant="label" color="gold">
-          {origin}
-        </Text>
-      )}
+      {origin !== t.sections[section] && <Text variant="overline">{origin}</Text>}
       {section !== 'tafsir' && <Marked runs={title} variant="strong" />}
       <Marked runs={excerpt} style={styles.excerpt} />
     </Touchable>

@@ -80,7 +80,7 @@ function Commentary({ item }) {
   if (!item) return <Text color="muted">{t.tafsir.notInstalled}</Text>;
   return (
     <View style={styles.commentary}>
-      <Text role="heading" variant="label" color="gold">
+      <Text role="heading" variant="overline">
         {item.title}
       </Text>
       {item.remark ? (
@@ -94,7 +94,7 @@ function Commentary({ item }) {
       <Prose testID="tafsir-text" selectable marks={item.marks?.body}>
         {item.body}
       </Prose>
-      <Text role="heading" variant="label" color="gold" style={styles.source}>
+      <Text role="heading" variant="overline" style={styles.source}>
         {t.source}
       </Text>
       <Prose small selectable color="muted">

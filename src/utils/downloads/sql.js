@@ -1,4 +1,4 @@
-import { selectJson } from '../storage/sql/database.js';
+import { selectJson } from '../storage/sql/select.js';
 
 /** @typedef {import('../storage/sql/database.js').Database} Database */
 /** @typedef {import('./rules.js').Download} Download */

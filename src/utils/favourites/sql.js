@@ -15,7 +15,7 @@ export const listFavourites = (db, type) =>
 
 /** @type {(db: Database) => Promise<Set<string>>} Each favourite's type and id, with a space between. */
 export const readFavouriteKeys = async (db) =>
-  new Set(await selectJson(db, "SELECT json_group_array(type || ' ' || item_id) FROM favourite", []));
+  new Set(await selectJson(db, "SELECT json_group_array(type || ' ' || item_id) FROM favourite"));
 
 /** @type {(db: Database, type: FavouriteType, id: string, createdAt: number) => Promise<unknown>} */
 export const addFavourite = (db, type, id, createdAt) =>

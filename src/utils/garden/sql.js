@@ -1,4 +1,4 @@
-import { selectRow } from '../storage/sql/select.js';
+import { selectJson, selectRow } from '../storage/sql/select.js';
 
 /** @typedef {import('../storage/sql/database.js').Database} Database */
 /** @typedef {import('./rules.js').Act} Act */
@@ -27,14 +27,11 @@ export const listEvidence = (catalog, actId) =>
   ]);
 
 /** @type {(db: Database) => Promise<import('./rules.js').UnitsByAct>} */
-export async function sumUnits(db) {
-  /** @type {{ actId: string, units: number }[]} */
-  const rows = await db.getAllAsync(
-    'SELECT act_id AS actId, total(units) AS units FROM paradise_entry GROUP BY act_id',
-    [],
+export const sumUnits = (db) =>
+  selectJson(
+    db,
+    'SELECT json_group_object(act_id, units) FROM (SELECT act_id, total(units) AS units FROM paradise_entry GROUP BY act_id)',
   );
-  return Object.fromEntries(rows.map(({ actId, units }) => [actId, units]));
-}
 
 /** @type {(db: Database, limit: number) => Promise<Entry[]>} */
 export const listEntries = (db, limit) => db.getAllAsync(`${ENTRIES} ORDER BY created_at DESC, id LIMIT ?`, [limit]);

@@ -1,3 +1,4 @@
+import { selectJson, selectValue } from '../storage/sql/select.js';
 import { getSurah, SURAHS } from './rules/quran.js';
 
 /** @typedef {import('../storage/sql/database.js').Database} Database */
@@ -65,9 +66,9 @@ export const readAllAyahs = (db) => readAyahs(db, 'kingFahd', 1, SURAHS.length);
  * @type {(db: Database, encoding: Encoding, firstSurah: number, lastSurah: number) => Promise<string[]>}
  */
 async function readAyahs(db, encoding, firstSurah, lastSurah) {
-  /** @type {{ texts: string | null }[]} */
-  const [{ texts }] = await db.getAllAsync(
-    `SELECT group_concat(text, char(10)) AS texts
+  const texts = await selectValue(
+    db,
+    `SELECT group_concat(text, char(10))
      FROM (SELECT text FROM ayah WHERE encoding = ? AND surah BETWEEN ? AND ? ORDER BY surah, ayah)`,
     [encoding, firstSurah, lastSurah],
   );
@@ -77,12 +78,10 @@ async function readAyahs(db, encoding, firstSurah, lastSurah) {
 }
 
 /** @type {(db: Database, refs: import('./rules/quran.js').AyahRef[]) => Promise<Record<string, string>>} By id. */
-export async function readChosenAyahs(db, refs) {
-  /** @type {{ texts: string }[]} */
-  const [{ texts }] = await db.getAllAsync(
-    `SELECT json_group_object(surah || ':' || ayah, text) AS texts
+export const readChosenAyahs = (db, refs) =>
+  selectJson(
+    db,
+    `SELECT json_group_object(surah || ':' || ayah, text)
      FROM json_each(?) CROSS JOIN ayah WHERE encoding = 'kingFahd' AND surah = value ->> 0 AND ayah = value ->> 1`,
     [JSON.stringify(refs.map(({ surah, ayah }) => [surah, ayah]))],
   );
-  return JSON.parse(texts);
-}

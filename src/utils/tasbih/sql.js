@@ -14,7 +14,7 @@ const RECENT_SESSIONS = 300;
 
 /** @type {(db: Database) => Promise<Session | undefined>} */
 export const findCurrentSession = (db) =>
-  selectRow(db, `SELECT ${COLUMNS} FROM tasbih_session WHERE id = ${CURRENT_ID}`, []);
+  selectRow(db, `SELECT ${COLUMNS} FROM tasbih_session WHERE id = ${CURRENT_ID}`);
 
 /** @type {(db: Database, limit: number) => Promise<PastSession[]>} Every session with a count, except the one under way. */
 export const listSessions = (db, limit) =>

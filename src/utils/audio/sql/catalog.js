@@ -1,5 +1,5 @@
 import { getSurah } from '../../quran/rules/quran.js';
-import { selectJson } from '../../storage/sql/database.js';
+import { selectJson } from '../../storage/sql/select.js';
 import { groupBySpeaker, recitationTrackId, recordingIdOf, starterIdOf } from '../rules/track.js';
 
 /** @typedef {import('../../storage/sql/database.js').Database} Database */

@@ -1,4 +1,5 @@
-import { selectJson, timeAfterAll } from '../../storage/sql/database.js';
+import { timeAfterAll } from '../../storage/sql/database.js';
+import { selectJson, selectRow } from '../../storage/sql/select.js';
 import { SPEEDS } from '../rules/playback.js';
 import { MOST_RECENT } from '../rules/reciters.js';
 
@@ -30,16 +31,13 @@ export const markLatest = (db, trackId, time) =>
   );
 
 /** @type {(db: Database) => Promise<Progress & { trackId: string } | null>} Of a track that is not finished. */
-export async function readLatestPosition(db) {
-  /** @type {(Progress & { trackId: string })[]} */
-  const rows = await db.getAllAsync(
+export const readLatestPosition = async (db) =>
+  (await selectRow(
+    db,
     `SELECT track_id AS trackId, position_sec AS position, duration_sec AS duration
      FROM playback_position WHERE position_sec < duration_sec AND track_id NOT GLOB 'video:*'
      ORDER BY updated_at DESC, rowid DESC LIMIT 1`,
-    [],
-  );
-  return rows[0] ?? null;
-}
+  )) ?? null;
 
 /**
  * In one query. The latest position is last.

@@ -9,7 +9,7 @@ export const DHIKR_COUNTS = 'dhikrCounts';
 
 /** @type {(db: Database) => Promise<DhikrCounts>} */
 export const readCounts = (db) =>
-  selectJson(db, 'SELECT json_group_array(json_array(item_id, count, ends_at)) FROM dhikr_count', []);
+  selectJson(db, 'SELECT json_group_array(json_array(item_id, count, ends_at)) FROM dhikr_count');
 
 /**
  * Adds to an item's count, up to its target. The whole chapter's counts then last as long as it does.

@@ -1,5 +1,6 @@
 import { migrate } from '../migrations/index.js';
-import { inTransaction, selectJson } from '../sql/database.js';
+import { inTransaction } from '../sql/database.js';
+import { selectJson } from '../sql/select.js';
 import { BackupRefused } from './rules/file.js';
 
 /** @typedef {import('../sql/database.js').Database} Database */

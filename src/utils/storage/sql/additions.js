@@ -1,7 +1,7 @@
 // A pack's additions are the sermons and videos that publishing wrote into its catalog. They are copied by column
 // name, so that they can go from the catalog of any release into this one's.
 import { recordingKey } from '../../core/rules/searchKey.js';
-import { selectJson } from './database.js';
+import { selectJson } from './select.js';
 import { JOIN_WITH_STARTER_LISTS } from './starterLists.js';
 
 /** @typedef {import('./database.js').Database} Database */

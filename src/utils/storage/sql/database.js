@@ -16,13 +16,6 @@ export const TOUCH = 'updated_at = max(excluded.updated_at, updated_at + 1)';
 export const timeAfterAll = (table) => `max(?, (SELECT coalesce(max(updated_at) + 1, 0) FROM ${table}))`;
 
 /**
- * Runs a query whose one value is JSON. A browser's worker passes that far faster than many rows.
- * @type {(db: Database, query: string, params?: SqlValue[]) => Promise<any>}
- */
-export const selectJson = async (db, query, params = []) =>
-  JSON.parse(Object.values((await db.getAllAsync(query, params))[0])[0]);
-
-/**
  * @template T
  * @param {Database} db
  * @param {() => Promise<T>} task
