@@ -40,13 +40,23 @@ export const PALETTES = {
 /** @typedef {typeof PALETTES.light} Palette */
 /** @typedef {keyof Palette} Color */
 
+const strong = { fontFamily: 'SansBold', fontSize: 16, lineHeight: 26 };
+const label = { fontFamily: 'SansBold', fontSize: 13, lineHeight: 22 };
+const caption = { fontFamily: 'Sans', fontSize: 13, lineHeight: 22 };
+
 export const TYPE = {
   display: { fontFamily: 'Title', fontSize: 30, lineHeight: 54 },
   title: { fontFamily: 'Title', fontSize: 22, lineHeight: 40 },
-  strong: { fontFamily: 'SansBold', fontSize: 16, lineHeight: 26 },
+  strong,
   body: { fontFamily: 'Sans', fontSize: 16, lineHeight: 26 },
-  label: { fontFamily: 'SansBold', fontSize: 13, lineHeight: 22 },
-  caption: { fontFamily: 'Sans', fontSize: 13, lineHeight: 22 },
+  label,
+  caption,
+  // These three differ only in their usual colour.
+  emphasis: strong,
+  overline: label,
+  note: caption,
+  figure: { fontFamily: 'SansBold', fontSize: 20, lineHeight: 32 },
+  book: { fontFamily: 'Naskh', fontSize: 20, lineHeight: 40 },
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
@@ -57,3 +67,13 @@ export const TARGET = 48;
 export const column = /** @type {const} */ ({ width: '100%', maxWidth: 680, alignSelf: 'center' });
 export const row = /** @type {const} */ ({ flexDirection: 'row', alignItems: 'center' });
 export const centered = /** @type {const} */ ({ alignItems: 'center', justifyContent: 'center' });
+
+export const ruled = (/** @type {Palette} */ colors) => ({ borderBottomWidth: 1, borderColor: colors.line });
+export const ruledAbove = (/** @type {Palette} */ colors) => ({ borderTopWidth: 1, borderColor: colors.line });
+
+/** @param {string} borderColor */
+export const framed = (borderColor) => ({ borderWidth: 1, borderColor, borderRadius: RADIUS });
+/** @param {string} backgroundColor */
+export const filled = (backgroundColor) => ({ backgroundColor, borderRadius: RADIUS });
+/** @param {Palette} colors */
+export const card = (colors, border = colors.line) => ({ ...framed(border), backgroundColor: colors.surface });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { row, space, TARGET, themedStyles } from '../theme';
+import { layout, row, ruled, space, TARGET, themedStyles } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -7,24 +7,22 @@ import { Touchable } from './Touchable';
  * A line of a history: what was done, how much of it, and when. A screen reader says it as one.
  * @param {{
  *   title: string, amount: string, detail: string, testID: string,
- *   onPress?: () => void, tabIndex?: 0, action?: import('react').ReactNode,
+ *   to?: import('./Touchable').Destination, tabIndex?: 0, action?: import('react').ReactNode,
  * }} props `action` is a button at its end. Its room is kept while it draws nothing, so that the amounts line up.
  */
 export function RecordRow({ title, amount, detail, action, ...props }) {
   const styles = useStyles();
-  const Row = props.onPress ? Touchable : View;
+  const Row = props.to ? Touchable : View;
   // With nothing to press, the keyboard could not otherwise scroll the list.
   const record = (
     <Row
       accessible
       tabIndex={action ? undefined : 0}
       {...props}
-      style={[styles.record, action === undefined ? styles.ruled : styles.grow]}
+      style={[styles.record, action === undefined ? styles.ruled : layout.fill]}
     >
-      <Text style={styles.title}>{title}</Text>
-      <Text variant="strong" color="accent">
-        {amount}
-      </Text>
+      <Text style={layout.stretch}>{title}</Text>
+      <Text variant="emphasis">{amount}</Text>
       <Text variant="caption" style={styles.detail}>
         {detail}
       </Text>
@@ -42,9 +40,7 @@ export function RecordRow({ title, amount, detail, action, ...props }) {
 const useStyles = themedStyles((colors) => ({
   // Where the title and the amount do not fit one line, the amount goes below.
   record: { ...row, flexWrap: 'wrap', columnGap: space.sm, paddingVertical: space.md },
-  ruled: { borderBottomWidth: 1, borderColor: colors.line },
+  ruled: ruled(colors),
   action: { width: TARGET },
-  grow: { flex: 1 },
-  title: { flexGrow: 1, flexShrink: 1 },
   detail: { width: '100%' },
 }));

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { row, space } from '../../components/theme';
-import { Button, IconButton } from '../../components/ui/Button';
+import { layout, row, space } from '../../components/theme';
+import { Button, EARLIER, IconButton, LATER } from '../../components/ui/Button';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { Text } from '../../components/ui/Text';
 import { useWeekStart } from '../../utils/calendar/useWeekStart';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
 import { useTodayKey } from '../../utils/core/hooks/useToday';
@@ -22,7 +21,6 @@ import { ValueSheet } from './ValueSheet';
 import { WeekView } from './WeekView';
 
 export function DeedsScreen() {
-  const navigation = useAppNavigation();
   const t = useStringsOf(deedsStrings);
   const today = useTodayKey();
   const [view, setView] = useState(/** @type {'day' | 'week'} */ ('day'));
@@ -40,31 +38,21 @@ export function DeedsScreen() {
   const show = (wanted) => setPastDay(wanted < today ? wanted : null);
   const isDay = view === 'day';
   const isCurrent = isDay ? day === today : week.includes(today);
-  const step = isDay ? 1 : 7;
+  const turn = (/** @type {1 | -1} */ way) => show(addDays(day, way * (isDay ? 1 : 7)));
   const [title, dates] = isDay
     ? [isCurrent ? t.today(day) : t.weekday(day), t.date(day)]
     : [isCurrent ? t.thisWeek : t.pastWeek, t.span(week[0], week[6])];
   const live = useLive(`${title}، ${dates}`);
 
   return (
-    <Screen
-      title={t.title}
-      onBack={navigation.goBack}
-      actions={<IconButton icon="playlist-edit" label={t.manage} onPress={() => navigation.navigate('ManageDeeds')} />}
-      scrolls
-    >
+    <Screen title={t.title} actions={<IconButton icon="playlist-edit" label={t.manage} to="ManageDeeds" />} scrolls>
       <View style={styles.page}>
         {!isEmpty && (
           <>
             <Segments label={t.period} options={t.views} value={view} onChange={setView} />
             <View style={row}>
-              <IconButton
-                repeats
-                icon="chevron-right"
-                label={t.earlier[view]}
-                onPress={() => show(addDays(day, -step))}
-              />
-              <View accessible {...live} testID="deeds-period" style={styles.period}>
+              <IconButton {...EARLIER} label={t.earlier[view]} onPress={() => turn(-1)} />
+              <View accessible {...live} testID="deeds-period" style={layout.fill}>
                 <Text variant="strong" center>
                   {title}
                 </Text>
@@ -72,13 +60,7 @@ export function DeedsScreen() {
                   {dates}
                 </Text>
               </View>
-              <IconButton
-                repeats
-                icon="chevron-left"
-                label={t.later[view]}
-                disabled={isCurrent}
-                onPress={() => show(addDays(day, step))}
-              />
+              <IconButton {...LATER} label={t.later[view]} disabled={isCurrent} onPress={() => turn(1)} />
             </View>
           </>
         )}
@@ -109,4 +91,4 @@ export function DeedsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ page: { gap: space.md, paddingTop: space.lg }, period: { flex: 1 } });
+const styles = StyleSheet.create({ page: { gap: space.md, paddingTop: space.lg } });

@@ -1,7 +1,8 @@
 import { Basmala } from '../../components/quran/QuranText';
 import { FontSizeStepper } from '../../components/settings/FontSizeStepper';
 import { HijriOffsetStepper } from '../../components/settings/HijriOffsetStepper';
-import { RADIUS, space, themedStyles } from '../../components/theme';
+import { useSettingState } from '../../components/settings/useSettingState';
+import { filled, space, themedStyles } from '../../components/theme';
 import { Segments } from '../../components/ui/Segments';
 import { toHijri } from '../../utils/calendar/rules/hijri';
 import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
@@ -14,8 +15,10 @@ import { Preference } from './Preference';
 export function Preferences() {
   const styles = useStyles();
   const t = useStringsOf(meStrings);
-  const { settings, changeSettings } = useServices();
-  const { fontSize, theme, digits, hijriOffset } = useStore(settings);
+  const { fontSize, hijriOffset } = useStore(useServices().settings);
+  const [theme, setTheme] = useSettingState('theme');
+  const [digits, setDigits] = useSettingState('digits');
+  const [, setView] = useSettingState('view');
   const view = useChosenView();
   const hijri = toHijri(localDate(useToday()), hijriOffset);
   usePlainText();
@@ -26,19 +29,14 @@ export function Preferences() {
           label={t.mushaf.view}
           options={t.mushaf.views}
           value={view}
-          onChange={(value) => changeSettings({ view: value })}
+          onChange={setView}
         />
       </Preference>
       <Preference label={t.me.fontSize} below={<Basmala size={fontSize} style={styles.sample} />}>
         <FontSizeStepper />
       </Preference>
       <Preference label={t.me.theme}>
-        <Segments
-          label={t.me.theme}
-          options={t.me.themes}
-          value={theme}
-          onChange={(value) => changeSettings({ theme: value })}
-        />
+        <Segments label={t.me.theme} options={t.me.themes} value={theme} onChange={setTheme} />
       </Preference>
       <Preference label={t.me.digits}>
         <Segments
@@ -46,7 +44,7 @@ export function Preferences() {
           options={t.me.digitSamples}
           spoken={t.me.digitNames}
           value={digits}
-          onChange={(value) => changeSettings({ digits: value })}
+          onChange={setDigits}
         />
       </Preference>
       <Preference label={t.me.hijriOffset} detail={t.date.hijri(hijri)}>
@@ -57,5 +55,5 @@ export function Preferences() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  sample: { padding: space.sm, backgroundColor: colors.surface, borderRadius: RADIUS },
+  sample: { padding: space.sm, ...filled(colors.surface) },
 }));
