@@ -4,6 +4,7 @@ import { deeds } from '../utils/deeds/feature';
 import { downloads } from '../utils/downloads/feature';
 import { favourites } from '../utils/favourites/feature';
 import { garden } from '../utils/garden/feature';
+import { khatmah } from '../utils/khatmah/feature';
 import { library } from '../utils/library/feature';
 import { quiz } from '../utils/quiz/feature';
 import { quran } from '../utils/quran/feature';
@@ -114,6 +115,12 @@ export const SCREENS = {
   Quiz: { link: 'quiz', screen: () => require('../screens/quiz/QuizScreen').QuizScreen, feature: quiz },
   QuizHistory: { link: 'quiz/history', screen: () => require('../screens/quiz/HistoryScreen').HistoryScreen },
   QuizAttempt: { link: 'quiz/history/:id', screen: () => require('../screens/quiz/AttemptScreen').AttemptScreen },
+  Khatmah: {
+    link: 'khatmah',
+    screen: () => require('../screens/khatmah/KhatmahScreen').KhatmahScreen,
+    feature: khatmah,
+  },
+  KhatmahHistory: { link: 'khatmah/history', screen: () => require('../screens/khatmah/HistoryScreen').HistoryScreen },
   Calendar: { link: 'calendar', screen: () => require('../screens/calendar/CalendarScreen').CalendarScreen },
   Backup: { link: 'backup', screen: () => require('../screens/backup/BackupScreen').BackupScreen },
   Privacy: { link: 'privacy', screen: () => require('../screens/privacy/PrivacyScreen').PrivacyScreen },
@@ -151,6 +158,8 @@ export const FEATURES = Object.values(SCREENS).flatMap(({ feature }) => feature 
  * @property {undefined} ParadiseLog
  * @property {undefined} Quiz
  * @property {undefined} QuizHistory
+ * @property {undefined} Khatmah
+ * @property {undefined} KhatmahHistory
  * @property {undefined} Calendar
  * @property {undefined} Backup
  * @property {undefined} Privacy

@@ -8,6 +8,7 @@ import { Heading, Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { openingWords } from '../../utils/core/rules/arabic';
 import { deedsStrings } from '../../utils/deeds/strings';
+import { khatmahStrings } from '../../utils/khatmah/strings';
 import { useSummaries } from '../../utils/library/hooks/summaries';
 import { sectionOf } from '../../utils/library/rules/library';
 import { libraryStrings } from '../../utils/library/strings';
@@ -81,6 +82,7 @@ function useDescriptions(conflicts) {
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(backupStrings);
   const deeds = useStringsOf(deedsStrings);
+  const khatmah = useStringsOf(khatmahStrings);
   const library = useStringsOf(libraryStrings);
   const items = useSummaries(
     conflicts.flatMap(({ kind, device, file }) => (kind === 'bookPlace' ? [device.item_id, file.item_id] : [])),
@@ -93,6 +95,7 @@ function useDescriptions(conflicts) {
       `${title}، ${deeds.date(day)}`,
       target === null ? t.ticked : deeds.progress(value, target),
     ],
+    khatmah: (row) => [khatmah.whichRuns, khatmah.version(row.next_page, row.started_on)],
     bookPlace({ item_id: id }) {
       const section = sectionOf(id);
       const item = items?.find((found) => found.id === id);

@@ -61,6 +61,21 @@ const ROWS = {
     due_on: day,
     updated_at: time,
   },
+  khatmah: {
+    id,
+    first_page: int(1, 300),
+    next_page: int(300, 604),
+    started_on: day,
+    plan_day: day,
+    plan_page: int(1, 604),
+    ends_on: fc.constant('2041-01-01'),
+    daily_pages: fc.option(int(1, 604)),
+    day,
+    day_page: int(1, 300),
+    deed_id: fc.option(id),
+    closed_on: day,
+    updated_at: time,
+  },
 };
 const anyTables = fc
   .record(
@@ -73,6 +88,7 @@ const anyTables = fc
       tasbih_current: [{ slot: 1, session_id: tables.tasbih_session[0].id }],
       deed_plan: tables.deed_plan.map(ofFirstDeed).sort((a, b) => a.since.localeCompare(b.since)),
       deed_entry: tables.deed_entry.map(ofFirstDeed),
+      khatmah: tables.khatmah.map((row, index) => (index === 0 ? { ...row, closed_on: null } : row)),
     };
   });
 

@@ -4,7 +4,7 @@ import { MAX_BACKUP_MB } from './rules/file.js';
 export const backupStrings = defineStrings((n) => ({
   exportTitle: 'احفظ نسخة',
   exportHelp:
-    'ملف واحد فيه علاماتك ومفضلتك ومواضعك وتسبيحك وأعمالك وحديقتك واختباراتك وإعداداتك، دون الملفات الصوتية. الملف غير مشفّر، فاحفظه في مكان تثق به.',
+    'ملف واحد فيه علاماتك ومفضلتك ومواضعك وختماتك وتسبيحك وأعمالك وحديقتك واختباراتك وإعداداتك، دون الملفات الصوتية. الملف غير مشفّر، فاحفظه في مكان تثق به.',
   export: 'صدّر بياناتي',
   exporting: 'جارٍ إنشاء الملف',
   exported: {
@@ -42,6 +42,7 @@ export const backupStrings = defineStrings((n) => ({
   tables: {
     bookmark: 'العلامات',
     favourite: 'المفضلة',
+    khatmah: 'الختمات',
     tasbih_session: 'جلسات التسبيح',
     dhikr_count: 'عدّادات الأذكار',
     deed: 'الأعمال',

@@ -4,9 +4,10 @@ import library from './2-library.js';
 import listening from './3-listening.js';
 import practice from './4-practice.js';
 import occasions from './5-occasions.js';
+import khatmah from './6-khatmah.js';
 
 /** Step N takes the user's database to format N. A released step never changes. */
-export const MIGRATIONS = [bookmarks, library, listening, practice, occasions];
+export const MIGRATIONS = [bookmarks, library, listening, practice, occasions, khatmah];
 
 export class NewerFormatError extends Error {}
 

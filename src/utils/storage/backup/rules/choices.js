@@ -3,7 +3,7 @@
 /**
  * Something that the device and the file both hold, and that cannot be joined.
  * @typedef {{
- *   id: string, kind: 'readingPlace' | 'bookPlace' | 'note' | 'deedTitle' | 'deedEntry',
+ *   id: string, kind: 'readingPlace' | 'bookPlace' | 'note' | 'deedTitle' | 'deedEntry' | 'khatmah',
  *   device: Row, file: Row, kept: Side,
  * }} Conflict
  */

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { ErrorText } from '../../components/ui/Field';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { Loaded } from '../../components/ui/Loaded';
+import { Text } from '../../components/ui/Text';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useDeedActions } from '../../utils/deeds/hooks';
+import { MAX_DEEDS } from '../../utils/deeds/rules/deeds';
+import { useKhatmahActions } from '../../utils/khatmah/hooks';
+import { khatmahStrings } from '../../utils/khatmah/strings';
+
+/** @param {{ deeds: ReturnType<typeof import('../../utils/deeds/hooks').useDeeds>, chosen: string | null, onDone: () => void }} props */
+export function DeedChoice({ deeds, chosen, onDone }) {
+  const t = useStringsOf(khatmahStrings);
+  const { explainFailedSave, newId } = useServices();
+  const { change } = useKhatmahActions();
+  const { save } = useDeedActions();
+  const [newDeed] = useState(() => ({ id: newId(), title: t.deedTitle, target: null, archived: false }));
+  const [failure, setFailure] = useState('');
+  const fail = (/** @type {unknown} */ error) => setFailure(explainFailedSave(error));
+  const choose = (/** @type {string | null} */ deedId) =>
+    change((khatmah) => ({ ...khatmah, deedId })).then(onDone, fail);
+  return (
+    <Loaded query={deeds} inline>
+      {(all) => (
+        <>
+          <Text color="muted">{t.deedHelp}</Text>
+          {failure !== '' && <ErrorText>{failure}</ErrorText>}
+          <View role="radiogroup" aria-label={t.options.deed}>
+            {[{ id: null, title: t.noDeed }, ...all.filter(({ archived }) => !archived)].map(({ id, title }) => (
+              <ListRow
+                key={id}
+                role="radio"
+                aria-checked={id === chosen}
+                title={title}
+                leading={<Icon name={id === chosen ? 'radiobox-marked' : 'radiobox-blank'} />}
+                onPress={() => choose(id)}
+              />
+            ))}
+          </View>
+          {all.length < MAX_DEEDS && !all.some(({ title }) => title === newDeed.title) && (
+            <Button
+              kind="outlined"
+              icon="plus"
+              label={t.addDeed}
+              onPress={() => save(newDeed).then(() => choose(newDeed.id), fail)}
+            />
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}
