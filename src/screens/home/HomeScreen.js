@@ -5,6 +5,7 @@ import { AdhkarNow } from './AdhkarNow';
 import { ContinueListening } from './ContinueListening';
 import { ContinueReading } from './ContinueReading';
 import { DatePanel } from './DatePanel';
+import { KhatmahCard } from './KhatmahCard';
 import { LatestBookmarks } from './LatestBookmarks';
 import { SearchBar } from './SearchBar';
 import { SectionGrid } from './SectionGrid';
@@ -16,6 +17,7 @@ export function HomeScreen() {
         <DatePanel />
         <SearchBar />
         <ContinueReading />
+        <KhatmahCard />
         <ContinueListening />
         <AdhkarNow />
         <SectionGrid />

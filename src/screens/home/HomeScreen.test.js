@@ -5,6 +5,8 @@ import { referenceTest } from '../../../test/reference';
 import { openApp, settle } from '../../../test/screens';
 import { App } from '../../navigation/App';
 import { POSITIONS, putPosition } from '../../utils/audio/sql/playback';
+import { newKhatmah } from '../../utils/khatmah/rules/plan';
+import { createKhatmah } from '../../utils/khatmah/service';
 import { device } from '../../utils/platform/device';
 
 // With ads, Home shows no ayah.
@@ -58,4 +60,22 @@ referenceTest('clearing all data leaves no snapshot', async () => {
   await settle();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(screen.queryByTestId('continue-listening')).toBeNull();
+});
+
+test("Home shows today's portion before any database has opened, and nothing once all data is cleared", async () => {
+  const { get } = await openApp();
+  expect(screen.queryByTestId('today-portion')).toBeNull();
+  await act(() => get(createKhatmah).put(newKhatmah('a', 50, '2025-03-29', { dailyPages: 5 })));
+  await act(() => get(createKhatmah).moveTo(52));
+  await settle();
+  await relaunchWithNoDatabases();
+  expect(screen.getByTestId('today-portion')).toHaveTextContent(/بقيت ٣ صفحات.*٥٠ إلى ٥٤/);
+  await settle(60_000);
+  expect(screen.getByTestId('today-portion')).toHaveTextContent(/٥ صفحات.*٥٢ إلى ٥٦/);
+
+  screen.unmount();
+  await act((await openApp()).clearAllData);
+  await settle();
+  expect(screen.queryByTestId('today-portion')).toBeNull();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

@@ -18,6 +18,7 @@ const BOOKS = /** @type {const} */ ([
   ['dream', 'moon-waning-crescent'],
 ]);
 const PRACTICES = /** @type {const} */ ([
+  ['Khatmah', 'book-check-outline'],
   ['Tasbih', 'dots-circle'],
   ['Deeds', 'clipboard-check-outline'],
   ['Paradise', 'palm-tree'],

@@ -5,6 +5,7 @@ import { readQueued } from '../audio/sql/queues';
 import { useData, useUserData } from '../core/hooks/queries';
 import { useServices, useStore } from '../core/hooks/services';
 import { logged } from '../core/log';
+import { useLatestKhatmah } from '../khatmah/hooks';
 import { useSurahText } from '../quran/hooks';
 import { ayahId, BASMALA, FIRST_AYAH } from '../quran/rules/quran';
 
@@ -14,6 +15,7 @@ import { ayahId, BASMALA, FIRST_AYAH } from '../quran/rules/quran';
  * @typedef {object} Snapshot
  * @property {{ id: string, text: string } | null} [ayah]
  * @property {{ saved: import('../audio/rules/playback').Progress, track: Track } | null} [unfinished]
+ * @property {import('../khatmah/rules/plan').Khatmah | null} [khatmah]
  */
 
 /**
@@ -60,4 +62,9 @@ export function useUnfinishedTrack() {
     player().play(track, { queue: found?.queue });
   }
   return shown && { ...shown, play };
+}
+
+export function useRunningKhatmah() {
+  const { data, error } = useLatestKhatmah();
+  return useSnapshot('khatmah', error || data?.closedOn ? null : data);
 }

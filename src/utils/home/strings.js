@@ -7,6 +7,7 @@ export const homeStrings = defineStrings((_n, digits) => ({
     search: 'ابحث في القرآن والكتب',
     adhkar: { morning: 'أذكار الصباح', evening: 'أذكار المساء' },
     practices: {
+      Khatmah: 'الختمة',
       Tasbih: 'المسبحة',
       Deeds: 'محاسبة النفس',
       Paradise: 'ابنِ جنتك',
