@@ -8,11 +8,12 @@ import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
+import { useKhatmahReading } from '../../utils/khatmah/hooks';
 import { useFontScale } from '../../utils/platform/access';
 import { moveFocus } from '../../utils/platform/focus';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { useSurahText } from '../../utils/quran/hooks';
-import { parseAyahRef } from '../../utils/quran/rules/quran';
+import { pageOf, parseAyahRef } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
 import { AyahList } from './AyahList';
 import { AyahSheet } from './AyahSheet';
@@ -42,6 +43,7 @@ function Reader({ address, isVisit }) {
   const { notice } = useServices();
   const [hiding, toggleHiding] = useHiding();
   useFocusEffect(keepScreenAwake);
+  useKhatmahReading({ first: pageOf(top), last: pageOf(top) }, isVisit);
 
   // The bars' buttons go away when pressed, and leave the focus with the page. The next surah's heading takes it.
   const page = useRef(/** @type {import('react-native').ViewInstance | null} */ (null));

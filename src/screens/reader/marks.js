@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { PortionEnd } from '../../components/quran/PortionEnd';
 import { row, space, themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -25,15 +26,18 @@ export function JuzMark({ number }) {
 export function PageMark({ number }) {
   const styles = useStyles();
   return (
-    <View style={styles.mark}>
-      <View style={styles.rule} />
-      <View style={styles.diamond} />
-      <Text variant="caption" color="gold" center>
-        {useStringsOf(quranStrings).page(number)}
-      </Text>
-      <View style={styles.diamond} />
-      <View style={styles.rule} />
-    </View>
+    <>
+      <PortionEnd page={number} />
+      <View style={styles.mark}>
+        <View style={styles.rule} />
+        <View style={styles.diamond} />
+        <Text variant="caption" color="gold" center>
+          {useStringsOf(quranStrings).page(number)}
+        </Text>
+        <View style={styles.diamond} />
+        <View style={styles.rule} />
+      </View>
+    </>
   );
 }
 
