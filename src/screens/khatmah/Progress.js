@@ -38,7 +38,7 @@ export function Progress({ khatmah: { firstPage, nextPage, startedOn, day, endsO
           <Text variant="strong">{t.progress}</Text>
           <Text variant="caption">{facts.filter(Boolean).join('، ')}</Text>
         </View>
-        <Text variant="strong" color="accent" style={styles.percent}>
+        <Text variant="strong" color="accent" maxFontSizeMultiplier={1.3} style={styles.percent}>
           {t.percent(Math.floor((100 * (nextPage - firstPage)) / pagesFrom(firstPage)))}
         </Text>
       </View>

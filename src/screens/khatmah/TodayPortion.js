@@ -70,6 +70,12 @@ const styles = StyleSheet.create({
   parts: { gap: space.md },
   // It fits one line on a small phone.
   span: { fontSize: 26 },
-  sides: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginBottom: space.xs },
+  sides: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.xl,
+    marginBottom: space.xs,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });
