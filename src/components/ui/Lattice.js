@@ -10,7 +10,8 @@ import { starPath } from '../theme/star';
  */
 export function Lattice({ tile, opacity }) {
   const { gilt } = useColors();
-  const id = `lattice${useId().replace(/\W/g, '')}`;
+  // A browser would take a covered screen's pattern of the same name, and draw nothing.
+  const id = useId();
   const stars = [tile / 2, tile / 4].map((radius) => starPath(tile / 2, tile / 2, radius)).join('');
   return (
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>

@@ -25,12 +25,7 @@ export function Preferences() {
   return (
     <>
       <Preference label={t.mushaf.view}>
-        <Segments
-          label={t.mushaf.view}
-          options={t.mushaf.views}
-          value={view}
-          onChange={setView}
-        />
+        <Segments label={t.mushaf.view} options={t.mushaf.views} value={view} onChange={setView} />
       </Preference>
       <Preference label={t.me.fontSize} below={<Basmala size={fontSize} style={styles.sample} />}>
         <FontSizeStepper />

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { column, row, space, TARGET, themedStyles } from '../../components/theme';
-import { Button, IconButton } from '../../components/ui/Button';
+import { column, row, ruledAbove, space, TARGET, themedStyles } from '../../components/theme';
+import { Button, EARLIER, IconButton, LATER } from '../../components/ui/Button';
 import { useListeningChoices, useRecitation } from '../../utils/audio/hooks/ayah';
 import { useLazyPlayer } from '../../utils/audio/hooks/player';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
@@ -23,29 +23,24 @@ export const BARS_HEIGHT = TARGET + 1 + 66;
  */
 export function PageBar({ at, spread, last, isVisit, onTurn, onJump }) {
   const styles = useStyles();
-  const { mushaf, goTo, listen } = { ...useStringsOf(quranStrings), listen: useStringsOf(playerStrings).listen };
+  const t = useStringsOf(quranStrings);
+  const { listen } = useStringsOf(playerStrings);
   const bottom = useFootInset();
   const [isJumping, setJumping] = useState(false);
   const [toPlay, setToPlay] = useState(/** @type {AyahRef | null} */ (null));
   return (
     <View style={[styles.bar, !isVisit && { paddingBottom: bottom }]}>
       <View style={styles.buttons}>
-        <IconButton
-          icon="chevron-right"
-          label={mushaf.previous}
-          repeats
-          disabled={spread === 0}
-          onPress={() => onTurn(spread - 1)}
-        />
+        <IconButton {...EARLIER} label={t.mushaf.previous} disabled={spread === 0} onPress={() => onTurn(spread - 1)} />
         <Button grow kind="plain" icon="play" label={listen} onPress={() => setToPlay(at)} />
-        <Button grow kind="plain" icon="book-arrow-left-outline" label={goTo.submit} onPress={() => setJumping(true)} />
-        <IconButton
-          icon="chevron-left"
-          label={mushaf.next}
-          repeats
-          disabled={spread === last}
-          onPress={() => onTurn(spread + 1)}
+        <Button
+          grow
+          kind="plain"
+          icon="book-arrow-left-outline"
+          label={t.goTo.submit}
+          onPress={() => setJumping(true)}
         />
+        <IconButton {...LATER} label={t.mushaf.next} disabled={spread === last} onPress={() => onTurn(spread + 1)} />
       </View>
       {toPlay && <Play ayah={toPlay} onDone={() => setToPlay(null)} />}
       {isJumping && <GoToSheet opensAt="page" onGo={onJump} onClose={() => setJumping(false)} />}
@@ -83,6 +78,6 @@ export function ShowBars({ onPress }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { borderTopWidth: 1, borderColor: colors.line },
+  bar: ruledAbove(colors),
   buttons: { ...column, ...row, paddingHorizontal: space.xs },
 }));

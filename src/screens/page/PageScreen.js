@@ -7,6 +7,7 @@ import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
+import { useKhatmahReading } from '../../utils/khatmah/hooks';
 import { moveFocus } from '../../utils/platform/focus';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { pageParams, useMushaf } from '../../utils/quran/hooks';
@@ -70,6 +71,8 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
 
   const spread = spreadOf(pageOf(top), pagesAcross);
   const last = spreadOf(PAGE_STARTS.length, pagesAcross);
+  const shown = pagesIn(spread, pagesAcross);
+  useKhatmahReading({ first: shown[0], last: shown[shown.length - 1] }, isVisit);
   /** @param {number} to */
   function turn(to) {
     if (to < 0 || to > last) return;

@@ -1,5 +1,6 @@
 import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { layout } from '../../components/theme';
 import { LINES_PER_PAGE } from '../../utils/quran/rules/page';
 import { HEAD, MARGIN, MEASURE, PITCH } from '../../utils/quran/rules/pageFit';
 import { Frame, OPENING_MEASURE, OpeningFrame } from './frames';
@@ -45,7 +46,7 @@ export function PrintedPage({ page, em, scrolls, isInSight, isOpen, onOpenAyah, 
         <PageHead page={page} em={em} />
         <Border page={page} em={em}>
           {isSpoken && <SpokenAyahs page={page} onOpen={onOpenAyah} onPointAt={onPointAt} />}
-          <View aria-hidden style={styles.lines}>
+          <View aria-hidden style={layout.fill}>
             {page.lines.map((line, at) => (
               <View key={at} testID={`line-${page.number}-${at + 1}`} style={styles.line}>
                 {at < drawn && <PageLine line={line} em={em} measure={measure} />}
@@ -53,7 +54,7 @@ export function PrintedPage({ page, em, scrolls, isInSight, isOpen, onOpenAyah, 
             ))}
           </View>
         </Border>
-        <PageFoot page={page} em={em} />
+        <PageFoot page={page} em={em} isInSight={isInSight} />
       </View>
     </View>
   );
@@ -61,6 +62,5 @@ export function PrintedPage({ page, em, scrolls, isInSight, isOpen, onOpenAyah, 
 
 const styles = StyleSheet.create({
   leaf: { justifyContent: 'center' },
-  lines: { flex: 1 },
   line: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

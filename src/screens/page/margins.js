@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { PortionEnd } from '../../components/quran/PortionEnd';
 import { row } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -12,16 +13,20 @@ const HEIGHT = 1.45;
 
 /** @param {{ em: number, children: string }} props */
 const Note = ({ em, children }) => (
-  <Text variant="title" color="gold" allowFontScaling={false} style={{ fontSize: 0.7 * em, lineHeight: HEIGHT * em }}>
+  <Text
+    aria-hidden
+    variant="title"
+    color="gold"
+    allowFontScaling={false}
+    style={{ fontSize: 0.7 * em, lineHeight: HEIGHT * em }}
+  >
     {children}
   </Text>
 );
 
 /** @param {import('react').PropsWithChildren<{ em: number }>} props */
 const Margin = ({ em, children }) => (
-  <View aria-hidden style={[styles.margin, { height: HEIGHT * em, paddingHorizontal: MARGIN * em }]}>
-    {children}
-  </View>
+  <View style={[styles.margin, { height: HEIGHT * em, paddingHorizontal: MARGIN * em }]}>{children}</View>
 );
 
 /** @param {Props} props A page takes its first ayah's surah and juz. */
@@ -36,15 +41,15 @@ export function PageHead({ page, em }) {
   );
 }
 
-/** @param {Props} props */
-export function PageFoot({ page, em }) {
+/** @param {Props & { isInSight: boolean }} props */
+export function PageFoot({ page, em, isInSight }) {
   const t = useStringsOf(quranStrings);
   const marks = page.marks.map(({ quarter }) => (quarter ? t.quarter(quarter) : t.mushaf.sajda));
   return (
     <Margin em={em}>
       <View style={styles.side}>{marks.length > 0 && <Note em={em}>{marks.join(' · ')}</Note>}</View>
       <Note em={em}>{t.number(page.number)}</Note>
-      <View style={[styles.side, styles.end]} />
+      <View style={[styles.side, styles.end]}>{isInSight && <PortionEnd page={page.number} />}</View>
     </Margin>
   );
 }
