@@ -10,7 +10,7 @@ import { DISK_FULL } from './core/strings/diskFull';
 import { createUndo } from './core/undo';
 import { deleteDocumentCopies } from './platform/documents';
 import { watchForeground } from './platform/system';
-import { restoreReadingPlace } from './quran/rules/readingPlace';
+import { movePlace, restoreReadingPlace } from './quran/rules/readingPlace';
 import { createQuranText } from './quran/service';
 import { digitsIn } from './settings/rules/region';
 import { restoreSettings } from './settings/rules/settings';
@@ -135,11 +135,11 @@ export function createServices(device, features) {
           launch.set('failed');
         },
       ),
-    /** @param {import('./quran/rules/quran').AyahRef} ref */
-    savePlace({ surah, ayah }) {
+    /** @type {(ref: import('./quran/rules/quran').AyahRef, how?: Parameters<typeof movePlace>[3]) => Promise<void>} */
+    savePlace(ref, how) {
       // Someone who only reads never writes to the database, which would ask for this.
       device.protectStorage();
-      return place.save({ surah, ayah, updatedAt: device.now().getTime() });
+      return place.save(movePlace(place.get(), ref, device.now().getTime(), how));
     },
     /** @param {Partial<import('./settings/rules/settings').Settings>} change */
     changeSettings: (change) => settings.save({ ...settings.get(), ...change }),

@@ -10,7 +10,8 @@ import { useTextAtPlace } from '../../utils/home/hooks';
 import { homeStrings } from '../../utils/home/strings';
 import { hasAds } from '../../utils/platform/ads';
 import { useOpenReader } from '../../utils/quran/hooks';
-import { FIRST_AYAH } from '../../utils/quran/rules/quran';
+import { ayahId, FIRST_AYAH, getSurah, isSameAyah } from '../../utils/quran/rules/quran';
+import { recentPlaces } from '../../utils/quran/rules/readingPlace';
 
 export function ContinueReading() {
   const styles = useStyles();
@@ -19,35 +20,67 @@ export function ContinueReading() {
   const place = useStore(useServices().place);
   const at = place ?? FIRST_AYAH;
   const text = useTextAtPlace(place);
+  const earlier = recentPlaces(place).filter((other) => !isSameAyah(other, at));
   return (
-    <Touchable testID="continue-reading" onPress={() => openReader(at)} style={styles.card}>
-      <View style={styles.heading}>
-        <NumberStar number={at.surah} />
-        <View style={styles.titles}>
-          <Text variant="title">{t.reference(at)}</Text>
-          <Text variant="caption">{t.position(at)}</Text>
+    <View style={styles.card}>
+      <Touchable testID="continue-reading" onPress={() => openReader(at)} style={styles.latest}>
+        <View style={styles.heading}>
+          <NumberStar number={at.surah} />
+          <View style={styles.titles}>
+            <Text variant="title">{t.reference(at)}</Text>
+            <Text variant="caption">{t.position(at)}</Text>
+          </View>
         </View>
-      </View>
-      {/* Home may have a banner, and no ayah is shown beside one. */}
-      {!hasAds && <AyahExcerpt at={at} text={text} size={22} center />}
-      <View style={styles.action}>
-        <Text variant="strong" color="onAccent">
-          {place ? t.home.continueReading : t.home.startReading}
-        </Text>
-        <Icon name="arrow-left" size={20} color="onAccent" />
-      </View>
-    </Touchable>
+        {/* Home may have a banner, and no ayah is shown beside one. */}
+        {!hasAds && <AyahExcerpt at={at} text={text} size={22} center />}
+        <View style={styles.action}>
+          <Text variant="strong" color="onAccent">
+            {place ? t.home.continueReading : t.home.startReading}
+          </Text>
+          <Icon name="arrow-left" size={20} color="onAccent" />
+        </View>
+      </Touchable>
+      {earlier.length > 0 && (
+        <View role="group" aria-label={t.places.earlier} style={styles.earlier}>
+          {earlier.map((other) => (
+            <Touchable
+              key={ayahId(other)}
+              testID={`place-${other.surah}-${other.ayah}`}
+              aria-label={`${t.home.continueReading}: ${t.reference(other)}`}
+              onPress={() => openReader(other)}
+              style={styles.place}
+            >
+              <Text variant="label" color="accent" center>
+                {getSurah(other.surah).name}
+              </Text>
+              <Text variant="caption" center>
+                {t.places.ayah(other)}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    gap: space.md,
-    padding: space.lg,
     backgroundColor: colors.surface,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: RADIUS,
+  },
+  latest: { gap: space.md, padding: space.lg },
+  // The first rule of each row lies on the card's own edge.
+  earlier: { flexDirection: 'row', flexWrap: 'wrap', marginStart: -1 },
+  place: {
+    ...centered,
+    flexGrow: 1,
+    padding: space.xs,
+    borderTopWidth: 1,
+    borderStartWidth: 1,
+    borderColor: colors.line,
   },
   heading: { ...row, gap: space.md },
   titles: { flex: 1 },

@@ -37,11 +37,21 @@ export const quranStrings = defineStrings((n, digits) => {
       title: 'القرآن الكريم',
       surahs: 'السور',
       juzs: 'الأجزاء',
+      hizbs: 'الأحزاب',
+      places: 'مواضعي',
       filter: 'اسم السورة أو رقمها',
       shortFilter: 'اسم السورة',
       matches: counting('سورة واحدة', 'سورتان', 'سور', 'سورة', 'سورة'),
       noMatch: 'لا توجد سورة بهذا الاسم أو الرقم',
       noMatchHelp: `اكتب جزءًا من اسمها، أو رقمها من ${n(1)} إلى ${n(SURAHS.length)}.`,
+    },
+    places: {
+      earlier: 'مواضع سابقة',
+      ayah: (/** @type {AyahRef} */ ref) => `الآية ${n(ref.ayah)}`,
+      /** @type {(ref: AyahRef, day: string) => string} */
+      readOn: (ref, day) => `الآية ${n(ref.ayah)}، بتاريخ ${day}`,
+      empty: 'لا توجد مواضع بعد',
+      emptyHelp: 'اقرأ في أي سورة، وستجد هنا آخر خمسة مواضع قرأت فيها.',
     },
     goTo: {
       title: 'انتقل إلى صفحة أو آية',

@@ -26,13 +26,13 @@ export const getSurah = (number) => SURAHS[number - 1];
  * @param {AyahRef} a
  * @param {AyahRef} b
  */
-const compare = (a, b) => a.surah - b.surah || a.ayah - b.ayah;
+export const compareAyahs = (a, b) => a.surah - b.surah || a.ayah - b.ayah;
 
 /**
  * @param {AyahRef} a
  * @param {AyahRef} b
  */
-export const isSameAyah = (a, b) => compare(a, b) === 0;
+export const isSameAyah = (a, b) => compareAyahs(a, b) === 0;
 
 /** @param {AyahRef} ref */
 export const ayahId = ({ surah, ayah }) => `${surah}:${ayah}`;
@@ -42,7 +42,7 @@ export const ayahId = ({ surah, ayah }) => `${surah}:${ayah}`;
  * @param {AyahRef} ref
  */
 function divisionOf(starts, ref) {
-  const next = starts.findIndex((start) => compare(start, ref) > 0);
+  const next = starts.findIndex((start) => compareAyahs(start, ref) > 0);
   return next === -1 ? starts.length : next;
 }
 
