@@ -170,7 +170,8 @@ killDuring('import', ['hot user.db-journal', 'undone', 'done but not confirmed']
   // Migrated, so that every kill lands in the import.
   await launch({ ...job, mode: 'look', phone: original });
   const states = await statesOf(job, original);
-  assert.deepEqual([states[1].tables.paradise_entry, states[1].place], [data.tables.paradise_entry, data.readingPlace]);
+  const place = { ...data.readingPlace, earlier: [states[0].place] };
+  assert.deepEqual([states[1].tables.paradise_entry, states[1].place], [data.tables.paradise_entry, place]);
   return [{ original, job, judge: isOldOrNew(states) }];
 });
 

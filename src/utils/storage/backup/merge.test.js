@@ -94,6 +94,19 @@ describe('the reading place', () => {
     const { place, conflicts } = await afterImport(at(18, 53), onNew, choices);
     expect([place.get(), conflicts]).toMatchObject([{ surah }, [{ kind: 'readingPlace' }]]);
   });
+
+  test('is joined by the other places read on either device', async () => {
+    const read =
+      (...surahs) =>
+      async (device) => {
+        for (const ref of surahs.map((surah) => ({ surah, ayah: 3 }))) {
+          time += 1;
+          await device.savePlace(ref, { readSince: ref });
+        }
+      };
+    const { place } = await afterImport(read(36, 18), read(67, 2));
+    expect(place.get()).toMatchObject({ surah: 2, earlier: [{ surah: 67 }, { surah: 18 }, { surah: 36 }] });
+  });
 });
 
 test("a book's place is asked about, and the choice outlasts a second import", async () => {
