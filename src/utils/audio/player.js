@@ -1,6 +1,7 @@
 import { createNowPlaying, hasFailed, wantsSound } from './nowPlaying';
 import { createPlayerMemory } from './playerMemory';
 import { createOutput } from './playerOutput';
+import { cutsOf, spanOf } from './rules/juz';
 import { isAtEnd, neighbour } from './rules/playback';
 import { ayahAt } from './rules/timings';
 import { isSameSound } from './rules/track';
@@ -9,8 +10,8 @@ import { playerStrings } from './strings/player';
 /** @typedef {import('./rules/track').Track} Track */
 /** @typedef {import('./nowPlaying').Playback} Playback */
 
-// Half the time between reports, so that a repeat goes back at the report nearest to the range's end.
-const REPEAT_EARLY_SEC = 0.12;
+// Half the time between reports, so that a repeat or a juz ends at the report nearest to its last ayah's end.
+const END_EARLY_SEC = 0.12;
 // Later than this, "previous" first returns to the start of the track.
 const JUST_BEGUN_SEC = 5;
 // A seek stops this short of the end, so that every platform then ends the track in its usual way.
@@ -19,14 +20,19 @@ const LAST_MOMENT_SEC = 0.3;
 const MOST_DEAD_IN_A_ROW = 3;
 
 /**
- * The listener's commands, and what plays next: the queue, repeats and the sleep timer. Whatever must happen under a
+ * The listener's commands, and what plays next: the queue, a juz, repeats and the sleep timer. Whatever must happen under a
  * locked screen is driven by reports, never by a timer.
  * @param {import('../services').Services} services
  */
 export function createPlayer(services) {
   const { get, now, notice, settings } = services;
   const { playback, progress, update, isOn } = get(createNowPlaying);
-  const output = createOutput(services, { onReport, skipDeadAddress, onButton: (button) => buttons[button]() });
+  const output = createOutput(services, {
+    onReport,
+    skipDeadAddress,
+    onUntimedJuz,
+    onButton: (button) => buttons[button](),
+  });
   const buttons = { play: resume, next: () => step(1), previous };
 
   /** @param {import('../platform/audio').Report} report */
@@ -36,9 +42,12 @@ export function createPlayer(services) {
     const isActive = wantsSound(last.status);
     const isSleepDue = endSleepIfDue() && isActive;
     const hasEnded = state === 'ended' && isActive;
-    const isPastRange = repeat && timings && position >= timings[repeat.to - 1].end - REPEAT_EARLY_SEC;
+    const isPastRange = repeat && timings && position >= timings[repeat.to - 1].end - END_EARLY_SEC;
+    const isPastJuz = isActive && position >= spanOf(last).end - END_EARLY_SEC;
+    const sleepsAtEnd = isSleepDue || last.sleepAt === 'trackEnd';
 
-    if (hasEnded && !repeat) endTrack(last, isSleepDue || last.sleepAt === 'trackEnd');
+    if (isPastJuz) endJuz(last, sleepsAtEnd);
+    else if (hasEnded && !repeat) endTrack(last, sleepsAtEnd);
     else if (isSleepDue) output.pause();
     else if (state === 'paused') output.showPause();
     else if (repeat && timings && (hasEnded || (isPastRange && isActive))) endRound(repeat, timings);
@@ -57,6 +66,24 @@ export function createPlayer(services) {
     }
   }
 
+  /** @type {(last: Playback, isSleepDue: boolean) => void} It stands where it stopped, so "play" goes on from there. */
+  function endJuz(last, isSleepDue) {
+    if (isSleepDue || !last.repeatsTrack) {
+      output.pause();
+      update({ sleepAt: null });
+    }
+    if (last.repeatsTrack) replayFrom(spanOf(last).start);
+    else update({ juz: null });
+  }
+
+  /** @param {import('./rules/juz').PlayedJuz} juz Whether timings fit a file shows only once it has loaded. */
+  function onUntimedJuz(juz) {
+    const t = playerStrings(settings.get().digits);
+    output.pause();
+    update({ juz: { ...juz, isWhole: true } });
+    notice.set({ message: t.juz.unfitting, action: { label: t.playSurah, run: resume } });
+  }
+
   /** @type {(last: Playback, isSleepDue: boolean) => void} If the sleep timer is due, the next track waits paused. */
   function endTrack(last, isSleepDue) {
     const { track, queue, repeatsTrack } = last;
@@ -71,8 +98,9 @@ export function createPlayer(services) {
       output.attempt().isOver = true;
       output.start(next, queue, { seconds: 0, keepsPause: true, keepsPlace: true });
     } else {
-      replayFrom(0);
+      replayFrom(next ? spanOf(last).start : 0);
     }
+    if (!next) update({ juz: null });
     memory.saveFinished(track, duration);
     if (next) memory.markLatest(next);
   }
@@ -81,7 +109,7 @@ export function createPlayer(services) {
     const last = /** @type {Playback} */ (playback.get());
     const { ayah, repeat, isIrreplaceable, deadBefore = 0 } = output.attempt().options;
     const next = neighbour(last, 1);
-    if (!next || ayah || repeat || isIrreplaceable || deadBefore + 1 >= MOST_DEAD_IN_A_ROW) return false;
+    if (!next || ayah || repeat || isIrreplaceable || last.juz || deadBefore + 1 >= MOST_DEAD_IN_A_ROW) return false;
     notice.set({ message: playerStrings(settings.get().digits).passedOver(last.track) });
     output.start(next, last.queue, { seconds: 0, keepsPlace: true, deadBefore: deadBefore + 1 });
     return true;
@@ -114,7 +142,7 @@ export function createPlayer(services) {
       await step(1);
     } else {
       update({ status: isReady && progress.get().duration > 0 ? 'playing' : 'loading' });
-      if (isReady && isAtEnd(progress.get())) await replayFrom(0);
+      if (isReady && isAtEnd(progress.get())) await replayFrom(spanOf(/** @type {Playback} */ (playback.get())).start);
       else output.play();
     }
   }
@@ -125,6 +153,11 @@ export function createPlayer(services) {
    */
   async function play(track, { queue = [track], ...options } = {}) {
     endSleepIfDue();
+    if (options.juz) {
+      // Repeating one track would keep it from reaching its end.
+      update({ repeatsTrack: false });
+      return startInJuz(track, queue, options);
+    }
     const last = playback.get();
     const { isReady, isOver } = output.attempt();
     const ayah = options.repeat?.from ?? options.ayah;
@@ -133,7 +166,8 @@ export function createPlayer(services) {
     if (!isInPlayer || !(isReady || isRetry) || (ayah && !last.timings)) return output.start(track, queue, options);
 
     output.cancelStart();
-    update({ queue });
+    // A tap that only resumes, as on Home, leaves a juz playing.
+    if (!last.juz || ayah || options.seconds !== undefined) update({ queue, juz: null });
     if (ayah && last.timings) {
       update({ repeat: options.repeat ? { round: 1, ...options.repeat } : null });
       output.moveTo(last.timings[ayah - 1].start);
@@ -143,12 +177,19 @@ export function createPlayer(services) {
     return options.keepsPause && last.status === 'paused' ? undefined : resume();
   }
 
+  /** @type {typeof output.start} A saved position is ignored, and nothing before the juz plays. */
+  function startInJuz(track, queue, options) {
+    const ayah = Math.max(options.ayah ?? 0, cutsOf(options.juz, track).from);
+    return output.start(track, queue, { ...options, ayah, seconds: 0, keepsPlace: true });
+  }
+
   /** @param {number} seconds */
   function seek(seconds) {
     const last = playback.get();
     const { duration } = progress.get();
     if (!last || !output.attempt().isReady || duration === 0) return;
-    const position = Math.min(Math.max(seconds, 0), duration - LAST_MOMENT_SEC);
+    const { start, end } = spanOf(last);
+    const position = Math.min(Math.max(seconds, start), Math.min(end, duration) - LAST_MOMENT_SEC);
     const ayah = last.timings ? ayahAt(last.timings, position) : 0;
     if (last.repeat && (ayah < last.repeat.from || ayah > last.repeat.to)) update({ repeat: null });
     output.moveTo(position);
@@ -158,7 +199,9 @@ export function createPlayer(services) {
   async function step(direction) {
     const last = playback.get();
     const track = last && neighbour(last, direction);
-    if (track) await play(track, { queue: last.queue });
+    if (!track) return;
+    endSleepIfDue();
+    await (last.juz ? startInJuz(track, last.queue, { juz: last.juz }) : play(track, { queue: last.queue }));
   }
 
   async function previous() {
@@ -181,6 +224,7 @@ export function createPlayer(services) {
     setSpeed: output.setSpeed,
     /** @param {boolean} repeatsTrack */
     setRepeatsTrack: (repeatsTrack) => update({ repeatsTrack }),
+    endJuz: () => update({ juz: null }),
     endRepeat: () => update({ repeat: null }),
     /** @param {number | 'trackEnd' | null} minutes */
     setSleep: (minutes) =>

@@ -6,6 +6,7 @@ import { createAudio } from '../platform/audio';
 import { createNowPlaying, hasFailed } from './nowPlaying';
 import { createPlayerMemory } from './playerMemory';
 import { createRecovery } from './playerRecovery';
+import { isCut } from './rules/juz';
 import { ayahAt } from './rules/timings';
 import { playerStrings } from './strings/player';
 import { createTimings } from './timings';
@@ -18,6 +19,7 @@ import { createTimings } from './timings';
  * @property {number} [seconds]
  * @property {number} [ayah]
  * @property {import('./nowPlaying').AyahRepeat & { round?: number }} [repeat]
+ * @property {import('./rules/juz').PlayedJuz} [juz] The juz that the queue holds. It lasts as long as that queue does.
  * @property {boolean} [keepsPause] A paused player stays paused.
  * @property {boolean} [keepsPlace] The listener did not choose where it starts, so a later saved position is kept.
  * @property {boolean} [isIrreplaceable] If its address is dead, the next track must not play instead.
@@ -52,8 +54,9 @@ const newAttempt = (options, isDownload = false, isReconnecting = false) => ({
  * @param {(report: Report) => void} player.onReport Called only for a file that is ready and has not failed.
  * @param {Parameters<typeof createAudio>[1]} player.onButton
  * @param {() => boolean} player.skipDeadAddress Returns false if it stays on this track.
+ * @param {(juz: import('./rules/juz').PlayedJuz) => void} player.onUntimedJuz Called before the file makes any sound.
  */
-export function createOutput(services, { onReport, onButton, skipDeadAddress }) {
+export function createOutput(services, { onReport, onButton, skipDeadAddress, onUntimedJuz }) {
   const { get, notice, settings, now } = services;
   const { playback, progress, update, isOn } = get(createNowPlaying);
   const downloads = get(createDownloads);
@@ -101,7 +104,8 @@ export function createOutput(services, { onReport, onButton, skipDeadAddress }) 
     // A retry leaves the seek bar where it is.
     if (track !== kept.track || !options.seconds) progress.set({ position: 0, duration: 0 });
     const status = options.keepsPause && kept.status === 'paused' ? 'paused' : 'loading';
-    playback.set({ ...kept, track, queue, status, timings: null, ayah: 0, repeat: null, savedPlace: 0 });
+    const juz = queue === kept.queue ? (kept.juz ?? null) : (options.juz ?? null);
+    playback.set({ ...kept, track, queue, juz, status, timings: null, ayah: 0, repeat: null, savedPlace: 0 });
     if (loaded) await prepare(track, loaded);
     else recovery.fail();
   }
@@ -113,7 +117,8 @@ export function createOutput(services, { onReport, onButton, skipDeadAddress }) 
     recovery.watchForStall();
     if (memory.reading()) await memory.reading();
     const ayah = options.repeat?.from ?? options.ayah;
-    const timings = ayah ? await findTimings(track, await loaded, mine) : null;
+    const juz = playback.get()?.juz;
+    const timings = ayah || isCut(juz, track) ? await findTimings(track, await loaded, mine) : null;
     const saved = memory.resumePoint(track);
     const asked = ayah ? (timings?.[ayah - 1].start ?? 0) : options.seconds;
     const duration = (asked ?? saved) > 0 ? await loaded : 0;
@@ -122,7 +127,8 @@ export function createOutput(services, { onReport, onButton, skipDeadAddress }) 
     const seconds = asked ?? (saved < duration ? saved : 0);
 
     const lacksTimings = Boolean(ayah) && !timings;
-    if (lacksTimings) notice.set({ message: strings().noTimings });
+    if (juz && isCut(juz, track) && !timings) onUntimedJuz(juz);
+    else if (lacksTimings) notice.set({ message: strings().noTimings });
     update({
       speed: memory.speed(),
       repeat: timings && options.repeat ? { round: 1, ...options.repeat } : null,

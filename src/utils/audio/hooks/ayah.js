@@ -4,6 +4,7 @@ import { logError } from '../../core/log';
 import { isDiskFull } from '../../core/rules/diskFull';
 import { DISK_FULL } from '../../core/strings/diskFull';
 import { useOfflineRecordings } from '../../downloads/hooks';
+import { tracksOfJuz } from '../rules/juz';
 import { DEFAULT_RECORDING_ID } from '../rules/track';
 import { PLAYER_PREFERENCES, putPreference, readPreferences } from '../sql/playback';
 import { readRecitation, readTafsir } from '../sql/queues';
@@ -69,7 +70,14 @@ export function useChangeReciter() {
   async function change(recordingId, surah, cue) {
     const chosen = await content.read('catalog', (db) => readRecitation(db, recordingId, surah));
     if (!chosen) throw new Error('The catalog lacks a recording that it listed');
-    player.play(chosen.track, { queue: chosen.queue, ...cue, keepsPause: true });
+    const ofJuz = cue.juz && tracksOfJuz(chosen.queue, cue.juz.number);
+    if (cue.juz && !ofJuz) notice.set({ message: t.juz.incomplete });
+    player.play(chosen.track, {
+      ...cue,
+      queue: ofJuz ?? chosen.queue,
+      juz: ofJuz ? cue.juz : undefined,
+      keepsPause: true,
+    });
   }
   return (/** @type {Parameters<typeof change>} */ ...args) =>
     change(...args).catch((error) => {

@@ -3,6 +3,7 @@ import { countingIn } from '../../core/strings/plural.js';
 import { formatClock } from '../rules/playback.js';
 
 /** @typedef {import('../rules/track.js').Track} Track */
+/** @typedef {import('../rules/juz.js').PlayedJuz} PlayedJuz */
 /** @typedef {import('../nowPlaying.js').AyahRepeat} AyahRepeat */
 
 export const playerStrings = defineStrings((n, digits) => {
@@ -84,6 +85,22 @@ export const playerStrings = defineStrings((n, digits) => {
       gap: (/** @type {string} */ title) => `«${title}» ليس فيه مقطع لهذه الآية.`,
       extents: { passage: 'مقطع للآية وما حولها', surah: 'مقطع واحد للسورة كلها', none: 'ليس فيه مقطع لهذه الآية' },
       chosen: (/** @type {string} */ extent) => `اختيارك الحالي: ${extent}`,
+    },
+    juz: {
+      name: (/** @type {PlayedJuz} */ { number }) => `الجزء ${n(number)}`,
+      playing: (/** @type {PlayedJuz} */ { number, isWhole }) =>
+        isWhole ? `سور الجزء ${n(number)} كاملة` : `الجزء ${n(number)}`,
+      end: 'اخرج من الجزء',
+      untimed: (/** @type {Track} */ { speaker }) =>
+        `يبدأ هذا الجزء أو ينتهي في أثناء سورة، ولا يتوفر الآن توقيت لآياتها بصوت ${speaker}، فلا يمكن تشغيله وحده.`,
+      byDefault: 'استمع إليه بصوت الحصري',
+      playWhole: (/** @type {Track[]} */ tracks) =>
+        tracks.length === 1 ? `استمع إلى ${tracks[0].title} كاملة` : 'استمع إلى سور الجزء كاملة',
+      unfitting: 'لا يتوفر الآن توقيت يطابق هذه التلاوة، فلا يُعرف حدّ الجزء في هذه السورة.',
+      wholeHelp: 'لا يتوفر الآن توقيت لآيات هذه التلاوة. غيّر القارئ لتسمع الجزء وحده.',
+      standIn: (/** @type {Track} */ { speaker }) => `هذا الجزء غير متاح بصوت قارئك، فيُتلى بصوت ${speaker}.`,
+      incomplete: 'ليس في هذه التلاوة الجزء كله، فلن تتوقف عند نهايته.',
+      offline: 'هذا الجزء غير متاح دون اتصال. نزّل سوره لتسمعه في أي وقت.',
     },
     repeat: {
       open: 'كرّر للحفظ',

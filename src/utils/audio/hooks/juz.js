@@ -1,0 +1,89 @@
+import { useRef, useState } from 'react';
+import { useServices, useStringsOf } from '../../core/hooks/services';
+import { logError, logged } from '../../core/log';
+import { createNetwork } from '../../core/network';
+import { isDiskFull } from '../../core/rules/diskFull';
+import { DISK_FULL } from '../../core/strings/diskFull';
+import { createDownloads } from '../../downloads/service';
+import { createNowPlaying } from '../nowPlaying';
+import { createPlayer } from '../player';
+import { isCut } from '../rules/juz';
+import { DEFAULT_RECORDING_ID } from '../rules/track';
+import { readPreferences } from '../sql/playback';
+import { readJuz } from '../sql/queues';
+import { playerStrings } from '../strings/player';
+import { createTimings } from '../timings';
+
+/** @typedef {import('../rules/track').Track} Track */
+/** @typedef {{ number: number, queue: Track[] }} QueuedJuz */
+
+/**
+ * A juz by the first reciter who has all of it: the one asked for, the default, or offline one who is downloaded.
+ * @type {(services: import('../../services').Services, number: number, recordingId?: string) => Promise<{
+ *   queue: Track[], isStandIn: boolean, isTimed: boolean,
+ * } | null>}
+ */
+async function findJuz({ get, user, content }, number, recordingId) {
+  const preferred = () => user.read(readPreferences).catch(logged('read the reciter', null));
+  const chosenId = recordingId ?? (await preferred())?.recording ?? DEFAULT_RECORDING_ID;
+  const { isOnline } = get(createNetwork).get();
+  const downloads = get(createDownloads);
+  if (!isOnline) await downloads.load();
+  const downloadedIds = isOnline ? [] : (downloads.get().value ?? []).map(({ track }) => track.collectionId);
+  for (const id of new Set([chosenId, DEFAULT_RECORDING_ID, ...downloadedIds])) {
+    const queue = await content.read('catalog', (db) => readJuz(db, id, number));
+    if (!queue || !(isOnline || queue.every((track) => downloads.has(track)))) continue;
+    // Both ends are checked now, so that nobody learns after half an hour that it cannot stop.
+    const cut = queue.filter((track) => isCut({ number }, track));
+    const timings = await Promise.all(cut.map((track) => get(createTimings).load(track)));
+    return { queue, isStandIn: id !== chosenId, isTimed: timings.every(Boolean) };
+  }
+  return null;
+}
+
+/** Plays a juz with the user's reciter. One whose timings are missing is not played, and becomes `untimed`. */
+export function useJuzPlayer() {
+  const services = useServices();
+  const { get, notice } = services;
+  const t = useStringsOf(playerStrings);
+  const [waitingFor, setWaitingFor] = useState(0);
+  const [untimed, setUntimed] = useState(/** @type {QueuedJuz | null} */ (null));
+  const requests = useRef(0);
+
+  /** @type {(juz: QueuedJuz, isWhole?: boolean) => void} */
+  function start({ number, queue }, isWhole) {
+    setUntimed(null);
+    get(createPlayer).play(queue[0], { queue, juz: { number, isWhole } });
+  }
+
+  /** @type {(number: number, recordingId?: string) => Promise<void>} */
+  async function play(number, recordingId) {
+    requests.current += 1;
+    const request = requests.current;
+    const { playback } = get(createNowPlaying);
+    const before = playback.get()?.queue;
+    setUntimed(null);
+    setWaitingFor(number);
+    const found = await findJuz(services, number, recordingId).catch((error) => {
+      logError('play a juz', error);
+      notice.set({ message: isDiskFull(error) ? DISK_FULL.open : t.noCatalog });
+    });
+    if (request !== requests.current) return;
+    setWaitingFor(0);
+    // Whatever the listener has started meanwhile is their later wish.
+    if (found === undefined || playback.get()?.queue !== before) return;
+    if (!found) return notice.set({ message: get(createNetwork).get().isOnline ? t.noCatalog : t.juz.offline });
+    if (!found.isTimed) return setUntimed({ number, queue: found.queue });
+    if (found.isStandIn) notice.set({ message: t.juz.standIn(found.queue[0]) });
+    start({ number, queue: found.queue });
+  }
+
+  return {
+    play,
+    /** The number of the juz that is being looked for, or 0. */
+    waitingFor,
+    untimed,
+    playWhole: (/** @type {QueuedJuz} */ juz) => start(juz, true),
+    dismiss: () => setUntimed(null),
+  };
+}
