@@ -14,14 +14,15 @@ import { Touchable } from '../ui/Touchable';
 import { PlayPause } from './PlayPause';
 
 /** @param {{ playback: import('../../utils/audio/nowPlaying').Playback }} props */
-export function MiniPlayerBar({ playback: { track, status, repeat } }) {
+export function MiniPlayerBar({ playback: { track, status, repeat, juz } }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const t = useStringsOf(playerStrings);
   const player = useLazyPlayer();
   const { bottom } = useSafeAreaInsets();
   const isAtFoot = useRoute().name !== 'Tabs';
-  const detail = hasFailed(status) ? t[status] : repeat ? t.repeat.round(repeat) : track.speaker;
+  const source = juz ? `${t.juz.playing(juz)}، ${track.speaker}` : track.speaker;
+  const detail = hasFailed(status) ? t[status] : repeat ? t.repeat.round(repeat) : source;
 
   function close() {
     player().pause();

@@ -51,7 +51,7 @@ function Player({ playback }) {
   const player = useLazyPlayer();
   const openReader = useOpenReader();
   const { bottom } = useSafeAreaInsets();
-  const { track, status, ayah, repeat, savedPlace } = playback;
+  const { track, status, ayah, repeat, juz, savedPlace } = playback;
   const { surah } = track;
   const isLarge = useFontScale() > LARGE_TEXT_SCALE;
 
@@ -76,7 +76,18 @@ function Player({ playback }) {
             <Button kind="plain" label={t.repeat.end} onPress={() => player().endRepeat()} />
           </View>
         )}
-        {savedPlace > 0 && (
+        {juz && (
+          <View>
+            <View style={row}>
+              <Text variant="label" color="gold" style={styles.grow}>
+                {t.juz.playing(juz)}
+              </Text>
+              {!juz.isWhole && <Button kind="plain" label={t.juz.end} onPress={() => player().endJuz()} />}
+            </View>
+            {juz.isWhole && <Text variant="caption">{t.juz.wholeHelp}</Text>}
+          </View>
+        )}
+        {savedPlace > 0 && !juz && (
           <Button
             kind="outlined"
             icon="history"
