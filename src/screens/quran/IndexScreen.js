@@ -11,7 +11,10 @@ import { useFontScale } from '../../utils/platform/access';
 import { useOpenReader } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
 import { GoToSheet } from './GoToSheet';
-import { JuzList, SurahList } from './lists';
+import { HizbList } from './HizbList';
+import { JuzList } from './JuzList';
+import { SurahList } from './lists';
+import { PlaceList } from './PlaceList';
 
 const LARGE_TEXT = 1.2;
 
@@ -19,7 +22,7 @@ export function IndexScreen() {
   const navigation = useAppNavigation();
   const openReader = useOpenReader();
   const t = useStringsOf(quranStrings);
-  const [list, setList] = useState(/** @type {'surahs' | 'juzs'} */ ('surahs'));
+  const [list, setList] = useState(/** @type {'surahs' | 'juzs' | 'hizbs' | 'places'} */ ('surahs'));
   const [filter, setFilter] = useState('');
   const [isGoToOpen, setGoToOpen] = useState(false);
   const isCrowded = useFontScale() > LARGE_TEXT;
@@ -41,7 +44,7 @@ export function IndexScreen() {
       <View style={styles.controls}>
         <Segments
           label={t.index.title}
-          options={{ surahs: t.index.surahs, juzs: t.index.juzs }}
+          options={{ surahs: t.index.surahs, juzs: t.index.juzs, hizbs: t.index.hizbs, places: t.index.places }}
           value={list}
           onChange={setList}
         />
@@ -54,7 +57,10 @@ export function IndexScreen() {
           />
         )}
       </View>
-      {list === 'surahs' ? <SurahList filter={filter} /> : <JuzList />}
+      {list === 'surahs' && <SurahList filter={filter} />}
+      {list === 'juzs' && <JuzList />}
+      {list === 'hizbs' && <HizbList />}
+      {list === 'places' && <PlaceList />}
       {isGoToOpen && <GoToSheet onGo={openReader} onClose={() => setGoToOpen(false)} />}
     </Screen>
   );

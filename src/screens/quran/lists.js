@@ -8,7 +8,7 @@ import { LiveText, Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useFontScale } from '../../utils/platform/access';
 import { useOpenReader } from '../../utils/quran/hooks';
-import { JUZ_STARTS, pageOf } from '../../utils/quran/rules/quran';
+import { pageOf } from '../../utils/quran/rules/quran';
 import { filterSurahs } from '../../utils/quran/rules/surahFilter';
 import { quranStrings } from '../../utils/quran/strings';
 
@@ -34,15 +34,6 @@ export function SurahList({ filter }) {
       <List key={filter} items={entries} Row={IndexRow} rowHeight={79} />
     </>
   );
-}
-
-export function JuzList() {
-  const t = useStringsOf(quranStrings);
-  const entries = JUZ_STARTS.map((start, index) => {
-    const number = index + 1;
-    return { id: `juz-${number}`, number, title: t.juz(number), detail: t.reference(start), start };
-  });
-  return <List items={entries} Row={IndexRow} rowHeight={79} />;
 }
 
 /**
