@@ -74,7 +74,8 @@ export function movePlace(stored, ref, time, { from = ref, readSince } = {}) {
  * @returns {ReadingPlace | null}
  */
 export function joinPlaces(device, file, choose) {
-  if (!device || !file) return device ?? file;
+  if (!file) return device;
+  if (!device) return joinPlaces(file, file, choose);
   const [mine, theirs] = [allOf(device), allOf(file)];
   let latest = mine[0];
   if (!isSameAyah(file, FIRST_AYAH) && !isSameAyah(file, device)) {
