@@ -93,7 +93,8 @@ test('an import keeps the places read on both sides while there is room, and a s
   fc.assert(
     fc.property(history, history, (device, file) => {
       const joined = joinPlaces(device, file, suggested);
-      const read = new Set([...readIds(device), ...readIds(file)]);
+      const stored = [device, file].flatMap((side) => (side ? [side, ...(side.earlier ?? [])] : []));
+      const read = new Set(stored.filter((place) => !place.brief).map(ayahId));
       if (read.size <= 5) expect(new Set(readIds(joined))).toEqual(read);
       else expect(readIds(joined)).toHaveLength(5);
       expect(joinPlaces(joined, file, suggested)).toEqual(joined);
