@@ -4,8 +4,8 @@ import { serveWeb } from './lib/webServer.js';
 
 // In this order, since Home shows where the Reader was last.
 const SHOTS = /** @type {const} */ ([
-  { name: 'reader-dark', link: '/quran/36', shown: 'ayah-36-1', colorScheme: 'dark' },
-  { name: 'reader', link: '/quran/18', shown: 'ayah-18-1', colorScheme: 'light' },
+  { name: 'page-dark', link: '/page/1', shown: 'page-1', colorScheme: 'dark' },
+  { name: 'page', link: '/page/293', shown: 'page-293', colorScheme: 'light' },
   { name: 'garden', link: '/paradise', shown: 'garden', colorScheme: 'light' },
   { name: 'home', link: '/', shown: 'hijri-date', colorScheme: 'light' },
 ]);
@@ -13,6 +13,8 @@ const SHOTS = /** @type {const} */ ([
 const server = await serveWeb('dist');
 const browser = await chromium.launch(chromiumOptions);
 const page = await browser.newPage({ viewport: PHONE_VIEWPORT, deviceScaleFactor: 1.5 });
+// A first visit to the page would show its hint.
+await page.addInitScript(() => localStorage.setItem('settings', '{"view":"page"}'));
 for (const { name, link, shown, colorScheme } of SHOTS) {
   await page.emulateMedia({ colorScheme });
   await page.goto(server.url + link);

@@ -10,7 +10,7 @@ function luminance(hex) {
 
 const PAIRS = [
   ...['ink', 'muted', 'accent', 'gold', 'danger'].flatMap((text) =>
-    ['paper', 'surface', 'tint'].map((ground) => [text, ground]),
+    ['paper', 'surface', 'tint', 'highlight'].map((ground) => [text, ground]),
   ),
   ['onAccent', 'accent'],
   ['onBinding', 'binding'],

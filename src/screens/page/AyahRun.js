@@ -59,7 +59,7 @@ export function AyahRun({ words, em, before, after }) {
 
 const useStyles = themedStyles((colors) => ({
   run: { ...row, justifyContent: 'space-between' },
-  tinted: { backgroundColor: colors.tint },
+  tinted: { backgroundColor: colors.highlight },
   blank: { position: 'absolute', top: '62%', height: 1, backgroundColor: colors.ornament },
   ribbon: { position: 'absolute', top: -1, pointerEvents: 'none' },
 }));

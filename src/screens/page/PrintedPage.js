@@ -38,13 +38,13 @@ export function PrintedPage({ page, em, scrolls, isInSight, isOpen, onOpenAyah, 
   const isOpening = page.lines.length < LINES_PER_PAGE;
   const measure = isOpening ? OPENING_MEASURE : MEASURE;
   const heightAt = (/** @type {number} */ pitch) => (LINES_PER_PAGE * pitch + 2 * HEAD) * em;
-  const size = scrolls ? { height: heightAt(PITCH.usual) } : { flex: 1, maxHeight: heightAt(PITCH.most) };
+  const size = scrolls ? !isOpening && { height: heightAt(PITCH.usual) } : { flex: 1, maxHeight: heightAt(PITCH.most) };
   const Border = isOpening ? OpeningFrame : Frame;
   return (
     <View style={[styles.leaf, { width: (MEASURE + 2 * MARGIN) * em }]}>
       <View testID={`page-${page.number}`} style={size}>
         <PageHead page={page} em={em} />
-        <Border page={page} em={em}>
+        <Border page={page} em={em} scrolls={scrolls}>
           {isSpoken && <SpokenAyahs page={page} onOpen={onOpenAyah} onPointAt={onPointAt} />}
           <View aria-hidden style={layout.fill}>
             {page.lines.map((line, at) => (

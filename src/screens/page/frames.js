@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { themedStyles, useColors } from '../../components/theme';
+import { centered, layout, themedStyles, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
 import { Lattice } from '../../components/ui/Lattice';
 import { Path, Svg } from '../../utils/platform/shapes';
 import { LINES_PER_PAGE } from '../../utils/quran/rules/page';
-import { MARGIN } from '../../utils/quran/rules/pageFit';
+import { MARGIN, PITCH } from '../../utils/quran/rules/pageFit';
 
-/** @typedef {import('react').PropsWithChildren<{ page: import('../../utils/quran/rules/page').Page, em: number }>} Props */
+/** @typedef {import('react').PropsWithChildren<{ page: import('../../utils/quran/rules/page').Page, em: number, scrolls: boolean }>} Props */
 
 // In ems.
 const OUTSIDE = 0.24;
@@ -42,14 +42,14 @@ export function Frame({ page, em, children }) {
   const inside = (MARGIN - OUTSIDE) * em;
   const outerEdge = page.number % 2 === 1 ? 'start' : 'end';
   return (
-    <View style={[styles.fill, { marginHorizontal: OUTSIDE * em, paddingVertical: 2 * BAND * em }]}>
+    <View style={[layout.fill, { marginHorizontal: OUTSIDE * em, paddingVertical: 2 * BAND * em }]}>
       <View style={[styles.band, { padding: BAND * em - 2 }]}>
         <View style={styles.sheet} />
       </View>
       {CORNERS.map(([down, across]) => (
         <Rosette key={down + across} size={0.66 * em} style={{ [down]: middle, [across]: middle }} />
       ))}
-      <View style={[styles.fill, { marginHorizontal: inside }]}>
+      <View style={[layout.fill, { marginHorizontal: inside }]}>
         {children}
         {page.marks.map(({ line }, at) => (
           <Rosette
@@ -63,19 +63,22 @@ export function Frame({ page, em, children }) {
   );
 }
 
-/** @param {Props} props The first two pages: an arched panel on a binding of stars. */
-export function OpeningFrame({ page, em, children }) {
+/** @param {Props} props The first two pages: a panel on a binding of stars. Where the page scrolls, it has no arches. */
+export function OpeningFrame({ page, em, scrolls, children }) {
   const styles = useStyles();
-  const arch = { borderRadius: 7.6 * em };
+  const panel = [styles.panel, !scrolls && { borderRadius: 7.6 * em }];
+  const padding = { paddingHorizontal: 0.6 * em, paddingVertical: scrolls ? 0 : 4.2 * em };
   return (
-    <View style={[styles.binding, { marginHorizontal: OUTSIDE * em }]}>
-      <Lattice tile={2.165 * em} opacity={0.4} />
+    <View style={[styles.binding, { marginHorizontal: OUTSIDE * em, paddingVertical: 0.6 * em }]}>
+      <Lattice tile={2.19 * em} opacity={0.4} />
       <View style={[styles.rule, { margin: 0.3 * em }]} />
-      <View style={[styles.panel, arch, { padding: 0.18 * em }]}>
-        <View style={[styles.panel, arch, styles.inner, { paddingHorizontal: 0.6 * em, paddingVertical: 4.2 * em }]}>
-          <Rosette size={1.7 * em} style={{ top: 2.3 * em, start: '50%' }} />
-          <Rosette size={1.7 * em} style={{ bottom: 2.3 * em, start: '50%' }} />
-          <View style={{ width: OPENING_MEASURE * em, height: page.lines.length * 1.95 * em }}>{children}</View>
+      <View style={[panel, { padding: 0.18 * em }]}>
+        <View style={[panel, styles.inner, padding]}>
+          {!scrolls &&
+            ['top', 'bottom'].map((edge) => (
+              <Rosette key={edge} size={1.7 * em} style={{ [edge]: 2.3 * em, start: '50%' }} />
+            ))}
+          <View style={{ width: OPENING_MEASURE * em, height: page.lines.length * PITCH.usual * em }}>{children}</View>
         </View>
       </View>
     </View>
@@ -83,10 +86,9 @@ export function OpeningFrame({ page, em, children }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  fill: { flex: 1 },
   band: { ...StyleSheet.absoluteFill, borderWidth: 1, borderColor: colors.ornament, backgroundColor: colors.tint },
   sheet: { flex: 1, borderWidth: 1, borderColor: colors.ornament, backgroundColor: colors.surface },
-  binding: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.binding },
+  binding: { ...centered, flexGrow: 1, backgroundColor: colors.binding },
   rule: { ...StyleSheet.absoluteFill, borderWidth: 1, borderColor: colors.gilt },
   panel: { borderWidth: 2, borderColor: colors.ornament, backgroundColor: colors.surface },
   inner: { borderWidth: 1 },

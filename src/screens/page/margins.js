@@ -9,7 +9,8 @@ import { quranStrings } from '../../utils/quran/strings';
 
 /** @typedef {{ page: import('../../utils/quran/rules/page').Page, em: number }} Props */
 
-const HEIGHT = 1.45;
+/** @param {number} em It stops growing with the page, as on a phone that is on its side. */
+const heightAt = (em) => Math.min(1.45 * em, 36);
 
 /** @param {{ em: number, children: string }} props */
 const Note = ({ em, children }) => (
@@ -18,7 +19,7 @@ const Note = ({ em, children }) => (
     variant="title"
     color="gold"
     allowFontScaling={false}
-    style={{ fontSize: 0.7 * em, lineHeight: HEIGHT * em }}
+    style={{ fontSize: heightAt(em) / 2, lineHeight: heightAt(em) }}
   >
     {children}
   </Text>
@@ -26,7 +27,7 @@ const Note = ({ em, children }) => (
 
 /** @param {import('react').PropsWithChildren<{ em: number }>} props */
 const Margin = ({ em, children }) => (
-  <View style={[styles.margin, { height: HEIGHT * em, paddingHorizontal: MARGIN * em }]}>{children}</View>
+  <View style={[styles.margin, { height: heightAt(em), paddingHorizontal: MARGIN * em }]}>{children}</View>
 );
 
 /** @param {Props} props A page takes its first ayah's surah and juz. */
