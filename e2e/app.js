@@ -84,9 +84,19 @@ export async function scrollTo(page, id) {
   }).toPass({ intervals: [150], timeout: 45_000 });
 }
 
+/** Taps an ayah's first line. The box around all its lines may hold other ayahs too. */
+export async function tapAyah(page, id) {
+  await expect(ayah(page, id)).toBeVisible();
+  const position = await ayah(page, id).evaluate((element) => {
+    const [whole, [line]] = [element.getBoundingClientRect(), element.getClientRects()];
+    return { x: line.x - whole.x + line.width / 2, y: line.height / 2 };
+  });
+  await ayah(page, id).click({ position });
+}
+
 export async function addBookmark(page, id, note = '') {
   await page.goto(`/quran/${id.replace(':', '/')}`);
-  await ayah(page, id).click({ position: { x: 150, y: 20 } });
+  await tapAyah(page, id);
   await button(page, 'ضع علامة').click();
   await page.getByRole('textbox').fill(note);
   await button(page, 'احفظ العلامة').click();

@@ -84,21 +84,23 @@ test('wherever a scroll or a long jump stops, the text stays put and the place i
   await page.goto('/quran/2');
   await expect(ayah(page, '2:1')).toBeVisible();
   await page.mouse.move(195, 400);
+  // The first ayah that begins on the top line, or else the one that runs through it, or the next below a mark.
   const firstShown = () =>
-    page.getByTestId(/^ayah-/).evaluateAll(
-      (elements) =>
-        elements
-          .map((element) => ({ id: element.dataset.testid, bottom: element.getBoundingClientRect().bottom }))
-          // The title bar, and half of a line.
-          .filter(({ bottom }) => bottom > 66 + 22)
-          .sort((a, b) => a.bottom - b.bottom)[0],
-    );
+    page.getByTestId(/^ayah-/).evaluateAll((elements) => {
+      // The title bar, and half of a line.
+      const edge = 66 + 26;
+      const [first, second] = elements
+        .map((element) => ({ id: element.dataset.testid, box: element.parentElement.getBoundingClientRect() }))
+        .filter(({ box }) => box.bottom > edge)
+        .sort((a, b) => a.box.top - b.box.top);
+      return second?.box.top <= edge && second.box.top > first.box.top ? second : first;
+    });
 
   for (const distance of [530, 12_345, -7000, 333, 20_000, -9999]) {
     await page.mouse.wheel(0, distance);
     await page.waitForTimeout(1200);
     const { id } = await firstShown();
-    await expect(page).toHaveURL(`/quran/2/${id.split('-')[2]}`);
+    await expect(page).toHaveURL(id.replace('ayah', '/quran').replaceAll('-', '/'));
   }
 });
 
@@ -133,4 +135,17 @@ test('the focus coming back to an ayah does not move the text', async ({ page })
   await page.keyboard.press('Escape');
   await expect(button(page, /^الآية ٢١/)).toBeFocused();
   await expectOnTop(page, '2:20');
+});
+
+test('a place inside a paragraph opens on top, and stays the place however often it is reopened', async ({ page }) => {
+  await page.goto('/quran/26/10');
+  await expectOnTop(page, '26:10');
+  await scrollTo(page, '26:12');
+  await expect(page).toHaveURL('/quran/26/12');
+  for (let times = 0; times < 2; times += 1) {
+    await page.goto('/');
+    await expect(continueReading(page)).toContainText('سورة الشعراء، الآية ١٢');
+    await continueReading(page).click();
+    await expectOnTop(page, '26:12');
+  }
 });

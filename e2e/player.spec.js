@@ -7,6 +7,7 @@ import {
   recitationPath,
   shownText,
   storeSettings,
+  tapAyah,
   test,
   timingsPath,
   touch,
@@ -47,7 +48,6 @@ const miniPlayer = (page) => page.getByTestId('mini-player').filter({ visible: t
 const slider = (page) => page.getByRole('slider', { name: 'موضع التشغيل' });
 const continueCard = (page) => page.getByTestId('continue-listening').filter({ visible: true });
 const recited = (page) => page.locator('[aria-current=true]').getByTestId(/^ayah-/);
-const tapAyah = (page, id) => ayah(page, id).click({ position: { x: 150, y: 20 } });
 /** As the lock screen's seek bar does. */
 const seekFromOutside = (page, seconds) => page.evaluate((to) => (window.sound.currentTime = to), seconds);
 const pressMediaButton = (page, name) => page.evaluate((action) => void window.mediaButtons[action]({ action }), name);
@@ -303,6 +303,19 @@ test.describe('in the Reader', () => {
     await playFrom(page, '108:3');
     await expect(ayah(page, '109:1')).toBeVisible();
     await expectSound(page, { file: '/shuraim/109.mp3', paused: false });
+  });
+
+  test('the page follows the reciter into a surah that begins below it', async ({ page, media }) => {
+    serveLongSurah(media);
+    await storeSettings(page, { fontSize: 40 });
+    await page.setViewportSize({ width: 390, height: 500 });
+    media.misbehave(recitationPath('shuraim', 35), { redirect: recitationPath('shuraim', 1) });
+    const rows = Array.from({ length: 45 }, (_, i) => ({ ayah: i + 1, start_time: i * 800, end_time: (i + 1) * 800 }));
+    media.put(timingsPath(SHURAIM, 35), JSON.stringify(rows));
+    await playFrom(page, '35:45');
+    await expect(page).toHaveURL(/\/quran\/36\//);
+    await expect(ayah(page, '36:12')).toBeInViewport({ timeout: 30_000 });
+    await expect(button(page, 'عُد إلى الآية المتلوّة')).toHaveCount(0);
   });
 
   test('the tafsir track covers the ayah, and its one gap is admitted', async ({ page }) => {

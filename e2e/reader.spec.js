@@ -1,5 +1,16 @@
 import { readFileSync } from 'node:fs';
-import { ayah, button, expect, expectOnTop, shownText, test } from './app.js';
+import {
+  addBookmark,
+  ayah,
+  button,
+  expect,
+  expectOnTop,
+  scrollTo,
+  shownText,
+  storeSettings,
+  tapAyah,
+  test,
+} from './app.js';
 
 const readSource = (file) => JSON.parse(readFileSync(`node_modules/${file}`, 'utf8'));
 const KING_FAHD = readSource('@ghoran/text/json/quran-text-hafs.json');
@@ -24,14 +35,19 @@ test('an ayah is its source text and number, drawn wholly in the King Fahd font'
 });
 
 test('the basmala heads a surah, except 1, where it is an ayah, and 9', async ({ page }) => {
-  for (const [surah, count] of [
-    [1, 0],
-    [2, 1],
-    [9, 0],
+  for (const [surah, name, count] of [
+    [1, 'الفاتحة', 0],
+    [2, 'البقرة', 1],
+    [9, 'التوبة', 0],
   ]) {
     await page.goto(`/quran/${surah}`);
     await expect(ayah(page, `${surah}:1`)).toBeInViewport();
-    await expect(page.getByTestId('basmala')).toHaveCount(count);
+    const heading = page
+      .getByRole('heading', { name: `سورة ${name}` })
+      .last()
+      .locator('../..');
+    await expect(heading).toContainText(/مكية|مدنية/);
+    await expect(heading.getByTestId('basmala')).toHaveCount(count);
   }
 });
 
@@ -39,8 +55,8 @@ test('sajda, page and juz marks show, and the end of a surah leads to the next',
   await page.goto('/quran/7/206');
   await expect(page.getByText('موضع سجدة')).toBeInViewport();
   await expect(page.getByText('صفحة ١٧٦', { exact: true })).toBeInViewport();
-  await button(page, 'السورة التالية: الأنفال').click();
   await expect(ayah(page, '8:1')).toBeInViewport();
+  await scrollTo(page, '8:1');
   await expect(page).toHaveURL('/quran/8/1');
 
   await page.goto('/quran/2/142');
@@ -75,15 +91,91 @@ test('the screen is kept awake in the Reader alone', async ({ page }) => {
 
 test('hidden ayahs keep their place, and show one at a time when tapped', async ({ page }) => {
   await page.goto('/quran/112');
+  await expect(ayah(page, '111:5')).toBeAttached();
   const before = await ayah(page, '112:4').boundingBox();
   const words = (id) => ayah(page, id).locator('span').first();
   await button(page, 'أخفِ الآيات للتسميع').click();
   await expect(words('112:2')).toHaveCSS('color', 'rgba(0, 0, 0, 0)');
   expect(await ayah(page, '112:4').boundingBox()).toEqual(before);
 
-  await button(page, 'أظهر الآية ٢').click();
+  await tapAyah(page, '112:2');
   await expect(words('112:2')).not.toHaveCSS('color', 'rgba(0, 0, 0, 0)');
-  await expect(button(page, /^أظهر الآية/)).toHaveCount(3);
+  await expect(button(page, /^أظهر الآية/).filter({ has: page.getByTestId(/^ayah-112-/) })).toHaveCount(3);
   await button(page, 'أظهر الآيات').click();
   await expect(button(page, /^أظهر الآية/)).toHaveCount(0);
+});
+
+/** The lines of the paragraph that holds an ayah: how far each stops from the right edge and from the left. */
+const lineEdges = (page, id) =>
+  ayah(page, id).evaluate((element) => {
+    const paragraph = element.closest('div');
+    const whole = paragraph.getBoundingClientRect();
+    const parts = [...paragraph.children].flatMap((span) => [...span.getClientRects()]);
+    return Object.values(Object.groupBy(parts, ({ top }) => Math.round(top))).map((line) => ({
+      right: whole.right - Math.max(...line.map(({ right }) => right)),
+      left: Math.min(...line.map(({ left }) => left)) - whole.left,
+    }));
+  });
+
+test('lines reach both edges but for the last, and are not stretched where few words fit', async ({ page }) => {
+  await page.goto('/quran/2/255');
+  await expectOnTop(page, '2:255');
+  const lines = await lineEdges(page, '2:255');
+  expect(lines.length).toBeGreaterThan(5);
+  expect(lines.filter(({ right }) => right > 1)).toEqual([]);
+  expect(lines.filter(({ left }) => left > 1)).toEqual([lines.at(-1)]);
+
+  await page.evaluate(() => (localStorage.settings = JSON.stringify({ fontSize: 40 })));
+  await page.reload();
+  await expectOnTop(page, '2:255');
+  const large = await lineEdges(page, '2:255');
+  expect(large.filter(({ right }) => right > 1)).toEqual([]);
+  expect(large.filter(({ left }) => left > 1).length).toBeGreaterThan(large.length / 3);
+});
+
+test('the three surahs of page 604 share a screen, and each ayah on a line opens its own sheet', async ({ page }) => {
+  await page.goto('/quran/112');
+  for (const id of ['112:1', '113:1', '114:6']) await expect(ayah(page, id)).toBeInViewport();
+  expect((await ayah(page, '112:2').boundingBox()).y).toBe((await ayah(page, '112:1').boundingBox()).y);
+  for (const [id, title] of [
+    ['112:1', 'سورة الإخلاص، الآية ١'],
+    ['112:2', 'سورة الإخلاص، الآية ٢'],
+    ['112:3', 'سورة الإخلاص، الآية ٣'],
+    ['113:2', 'سورة الفلق، الآية ٢'],
+  ]) {
+    await tapAyah(page, id);
+    await expect(page.getByRole('dialog')).toContainText(title);
+    await button(page, 'إغلاق').click();
+  }
+});
+
+test('scrolling runs on into the next surah and back, and the title and the place follow', async ({ page }) => {
+  const expectAt = async (surah, number, name) => {
+    await expect(page).toHaveURL(`/quran/${surah}/${number}`);
+    await expect(page.getByRole('heading').first()).toHaveText(name);
+    expect(await page.evaluate(() => JSON.parse(localStorage.readingPlace))).toMatchObject({ surah, ayah: number });
+  };
+  await page.goto('/quran/3');
+  await expect(ayah(page, '3:1')).toBeInViewport();
+  const before = await ayah(page, '3:1').boundingBox();
+  await expect(ayah(page, '2:286')).toBeAttached();
+  await expect.poll(() => ayah(page, '3:1').boundingBox()).toEqual(before);
+  await scrollTo(page, '2:286');
+  await expectAt(2, 286, 'سورة البقرة');
+
+  await page.goto('/quran/93');
+  await scrollTo(page, '100:1');
+  await expectAt(100, 1, 'سورة العاديات');
+  await page.reload();
+  await expect(ayah(page, '100:1')).toBeInViewport();
+  await expectAt(100, 1, 'سورة العاديات');
+});
+
+test("a bookmark's ribbon lies beside its ayah's first line, wherever in a paragraph that is", async ({ page }) => {
+  await storeSettings(page, { fontSize: 30 });
+  await addBookmark(page, '114:5');
+  await page.goto('/quran/114');
+  const offset = async () =>
+    (await page.getByTestId('ribbon').boundingBox()).y - (await ayah(page, '114:5').boundingBox()).y;
+  await expect.poll(async () => Math.abs(await offset())).toBeLessThan(8);
 });

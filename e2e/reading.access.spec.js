@@ -2,7 +2,9 @@ import { doubleTextSize, expectAccessible, tabTo } from './access.js';
 import { addBookmark, ayah, button, expect, expectOnTop, storeSettings, tab, test } from './app.js';
 
 const focused = (page) => page.locator(':focus');
-const spokenAyah = (page, number) => button(page, new RegExp(`^الآية ${number}[:،]`));
+const ayahsOf = (page, surah, name) =>
+  button(page, name).filter({ has: page.getByTestId(new RegExp(`^ayah-${surah}-`)) });
+const spokenAyah = (page, number, surah = 112) => ayahsOf(page, surah, new RegExp(`^الآية ${number}[:،]`));
 const PLAIN_TEXT = /: [ء-ي ]+$/;
 
 async function choose(page, control) {
@@ -54,20 +56,52 @@ test('Tab walks ayahs taller than the screen, saves the place, and goes on to th
   await expectOnTop(page, '2:281');
   await tabTo(page, button(page, 'حجم الخط'));
   for (const number of ['٢٨١', '٢٨٢', '٢٨٣', '٢٨٤', '٢٨٥', '٢٨٦']) {
-    await expect(spokenAyah(page, number)).toHaveAccessibleName(PLAIN_TEXT);
+    await expect(spokenAyah(page, number, 2)).toHaveAccessibleName(PLAIN_TEXT);
     await page.keyboard.press('Tab');
-    await expect(spokenAyah(page, number)).toBeFocused();
+    await expect(spokenAyah(page, number, 2)).toBeFocused();
   }
   await expect.poll(() => page.evaluate(() => JSON.parse(localStorage.readingPlace).ayah)).toBe(286);
   await expectOnTop(page, '2:286');
   await page.keyboard.press('Shift+Tab');
   await expect(button(page, 'حجم الخط')).toBeFocused();
 
-  await choose(page, button(page, 'السورة التالية'));
-  await expect(focused(page)).toHaveText('سورة آل عمران');
   await page.keyboard.press('Tab');
-  await expect(spokenAyah(page, '١')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(spokenAyah(page, '١', 3)).toBeFocused();
+  await expect(page).toHaveURL('/quran/3/1');
   await expectAccessible(page);
+});
+
+test('Tab takes ayahs that share a line one at a time, and after the last surah starts again', async ({ page }) => {
+  await page.goto('/quran/113');
+  await expect(spokenAyah(page, '١', 114)).toHaveAccessibleName(PLAIN_TEXT);
+  await tabTo(page, button(page, 'حجم الخط'));
+  for (const id of [
+    '113:1',
+    '113:2',
+    '113:3',
+    '113:4',
+    '113:5',
+    '114:1',
+    '114:2',
+    '114:3',
+    '114:4',
+    '114:5',
+    '114:6',
+  ]) {
+    await page.keyboard.press('Tab');
+    await expect(ayah(page, id).locator('..')).toBeFocused();
+  }
+  await expectOnTop(page, '114:6');
+  await page.keyboard.press('Space');
+  await expect(page.getByRole('dialog')).toContainText('سورة الناس، الآية ٦');
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+  await page.keyboard.press('Escape');
+
+  await choose(page, button(page, 'عُد إلى أول المصحف'));
+  await expect(focused(page)).toHaveText('سورة الفاتحة');
+  await page.keyboard.press('Tab');
+  await expect(spokenAyah(page, '١', 1)).toBeFocused();
 });
 
 test("a screen reader's cursor finds the ayahs on both sides of the longest", async ({ page }) => {
@@ -118,12 +152,12 @@ test('a hidden ayah is not spoken until it is shown', async ({ page }) => {
   await expect(spokenAyah(page, '٢')).toHaveAccessibleName(PLAIN_TEXT);
   const [, words] = (await spokenAyah(page, '٢').getAttribute('aria-label')).split(': ');
   await choose(page, button(page, 'أخفِ الآيات'));
-  await expect(button(page, 'أظهر الآية ٢')).toBeVisible();
+  await expect(ayahsOf(page, 112, 'أظهر الآية ٢')).toBeVisible();
   expect(await page.locator('body').ariaSnapshot()).not.toContain(words);
-  expect(await button(page, 'أظهر الآية ٢').ariaSnapshot()).toBe('- button "أظهر الآية ٢"');
+  expect(await ayahsOf(page, 112, 'أظهر الآية ٢').ariaSnapshot()).toBe('- button "أظهر الآية ٢"');
 
   await expectAccessible(page);
-  await choose(page, button(page, 'أظهر الآية ٢'));
+  await choose(page, ayahsOf(page, 112, 'أظهر الآية ٢'));
   await expect(focused(page)).toHaveAccessibleName(`الآية ٢: ${words}`);
 
   await choose(page, button(page, 'تابع من هنا'));

@@ -30,23 +30,23 @@ async function expectEndInSight(page) {
   await page.mouse.move(195, 300);
   await page.mouse.wheel(0, 5000);
   await page.waitForTimeout(600);
-  await expect(button(page, 'السورة التالية')).toBeInViewport({ ratio: 1 });
-  await expect(ayah(page, '112:4')).toBeInViewport();
+  await expect(button(page, 'عُد إلى أول المصحف')).toBeInViewport({ ratio: 1 });
+  await expect(ayah(page, '114:6')).toBeInViewport();
 }
 
-test("a surah's end shows its button above a visit's bar", async ({ page }) => {
-  await page.goto('/quran/112?visit=1');
-  await expect(ayah(page, '112:1')).toBeVisible();
+test("the last surah's end shows its button above a visit's bar", async ({ page }) => {
+  await page.goto('/quran/114?visit=1');
+  await expect(ayah(page, '114:1')).toBeVisible();
   await expectEndInSight(page);
 });
 
-test("a surah's end shows its button above the mini-player", async ({ page }) => {
+test("the last surah's end shows its button above the mini-player", async ({ page }) => {
   await playAndGoHome(page);
   await button(page, 'أوقف مؤقتًا').click();
   await tab(page, 'القرآن').click();
-  await page.getByRole('textbox').fill('112');
-  await button(page, /الإخلاص/).click();
-  await expect(ayah(page, '112:1')).toBeVisible();
+  await page.getByRole('textbox').fill('114');
+  await button(page, /الناس/).click();
+  await expect(ayah(page, '114:1')).toBeVisible();
   await expectEndInSight(page);
 });
 

@@ -1,6 +1,7 @@
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { toArabicDigits } from '../../utils/core/rules/arabic';
 import { Spoken } from '../../utils/platform/Spoken';
+import { Span } from '../../utils/platform/spans';
 import { usePlainText } from '../../utils/quran/hooks';
 import { BASMALA, FIRST_AYAH } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
@@ -10,6 +11,9 @@ import { Text } from '../ui/Text';
 // At 1.8, the tallest marks of 128 ayahs are clipped.
 export const QURAN_LINE_HEIGHT = 2;
 
+/** @param {number} size */
+export const quranType = (size) => ({ fontFamily: 'Hafs', fontSize: size, lineHeight: size * QURAN_LINE_HEIGHT });
+
 /**
  * Draws Qur'an text untouched, in the King Fahd font. That font turns Arabic-Indic digits into the
  * ayah ornament, and commas into black dots, so it is for ayahs alone.
@@ -18,24 +22,19 @@ export const QURAN_LINE_HEIGHT = 2;
  * }} props A hidden text is not spoken, and keeps its lines, so nothing moves when it is shown.
  */
 export function QuranText({ text, number, size, isHidden, spoken, style, ...props }) {
-  const { line } = useColors();
-  const type = { fontFamily: 'Hafs', fontSize: size, lineHeight: size * QURAN_LINE_HEIGHT };
+  const { line, accent } = useColors();
   return (
     <Spoken as={spoken}>
-      <Text {...props} aria-hidden={isHidden} style={[type, style]}>
+      <Text {...props} aria-hidden={isHidden} style={[quranType(size), style]}>
         {isHidden ? (
-          <Text style={[type, { color: 'transparent', backgroundColor: line }]} selectable={false}>
+          <Span style={{ color: 'transparent', backgroundColor: line }} selectable={false}>
             {text}
-          </Text>
+          </Span>
         ) : (
           text
         )}
         {number ? '\u00a0' : null}
-        {number ? (
-          <Text color="accent" style={type}>
-            {toArabicDigits(number)}
-          </Text>
-        ) : null}
+        {number ? <Span style={{ color: accent }}>{toArabicDigits(number)}</Span> : null}
       </Text>
     </Spoken>
   );

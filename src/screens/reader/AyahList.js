@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { QURAN_LINE_HEIGHT } from '../../components/quran/QuranText';
 import { column, space } from '../../components/theme';
@@ -8,35 +8,58 @@ import { useStore } from '../../utils/core/hooks/services';
 import { createStore } from '../../utils/core/store';
 import { useFontScale } from '../../utils/platform/access';
 import { usePlainText } from '../../utils/quran/hooks';
-import { buildReaderRows, meanLines, openingRowIndex } from '../../utils/quran/rules/readerRows';
-import { AyahRow } from './AyahRow';
+import { meanLines, openingRowIndex } from '../../utils/quran/rules/readerRows';
 import { FollowRecitation } from './FollowRecitation';
-import { JuzMark, PageMark } from './marks';
+import { JuzMark, PageMark, SajdaMark } from './marks';
+import { Paragraph } from './Paragraph';
 import { SurahEnd } from './SurahEnd';
 import { SurahHeading } from './SurahHeading';
+import { useAyahFinder } from './useAyahFinder';
 import { useAyahFocus } from './useAyahFocus';
+import { useReaderRows } from './useReaderRows';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
-const MARGINS = 2 * (space.sm + space.lg);
+const MARGINS = 2 * space.lg;
+/** As a multiple of the font size. A narrower line has too few words to share its slack without wide gaps. */
+const NARROWEST_JUSTIFIED = 11;
+/** The surah before or after is read when the reader comes within this many pages of it. */
+const PAGES_AHEAD = 2;
+const AT_REST_MS = 150;
+const KEEP_IN_PLACE = { data: true, size: true };
 
 /**
+ * The Qur'an as flowing text, which runs on from surah to surah in both directions.
  * @param {{
- *   openAt: AyahRef, ayahs: string[], size: number,
+ *   openAt: AyahRef, ayahs: string[], size: number, isApart: boolean,
  *   onScrollTo: (ref: AyahRef) => void, onJump: (ref: AyahRef) => void, onOpenAyah: (ref: AyahRef) => void,
  *   onTurn: (ref: AyahRef) => void, headingRef: import('react').Ref<any>, keepFocus: () => void,
- * }} props `openAt` counts at the first render only. `onTurn` is the jump from the surah's end.
+ * }} props `openAt` and its surah's `ayahs` count at the first render only. `isApart` gives each ayah a paragraph.
+ * `onTurn` is the jump from the list's end.
  */
-export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOpenAyah, headingRef, keepFocus }) {
+export function AyahList({
+  openAt,
+  ayahs,
+  size,
+  isApart,
+  onScrollTo,
+  onJump,
+  onTurn,
+  onOpenAyah,
+  headingRef,
+  keepFocus,
+}) {
   const list = useRef(/** @type {import('@legendapp/list/react-native').LegendListRef | null} */ (null));
   const isPlaced = useRef(false);
-  const [{ surah, ayah: openingAyah }] = useState(openAt);
-  const [rows] = useState(() => buildReaderRows(surah));
+  const restTimer = useRef(/** @type {ReturnType<typeof setTimeout> | undefined} */ (undefined));
+  const [opening] = useState(openAt);
+  const { rows, unreadable, grow } = useReaderRows(opening, ayahs, isApart);
+  const finder = useAyahFinder(list);
   const [scrolls] = useState(() => createStore(0));
   const [gestures] = useState(() => createStore(0));
   const [hasLanded, setLanded] = useState(false);
   const isReciting = usePlayback((playback) => playback?.track.kind === 'recitation');
-  const focus = useAyahFocus(list, rows, openingAyah);
+  const focus = useAyahFocus(finder, opening);
   const pinned = useStore(focus.pinned);
   // Not before the page is at rest: the first paint has no time for it.
   usePlainText(pinned !== undefined);
@@ -45,66 +68,98 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
   const [pageHeight] = useState(() => createStore(height));
   const em = size * useFontScale();
 
-  const openingIndex = openingRowIndex(rows, openingAyah);
   const line = em * QURAN_LINE_HEIGHT;
-  const page = { ems: (Math.min(width, column.maxWidth) - MARGINS) / em, lines: height / line };
+  const ems = (Math.min(width, column.maxWidth) - MARGINS) / em;
+  const [openingIndex] = useState(() => openingRowIndex(rows, opening));
+  const [openingKey] = useState(rows[openingIndex].key);
+  const [rowHeight] = useState(() => meanLines(rows.slice(openingIndex), { ems, lines: height / line }) * line);
 
   async function place() {
     // The first scroll lands on estimated heights; this one, on measured ones.
     if (openingIndex > 0) await list.current?.scrollToIndex({ index: openingIndex, animated: false });
     isPlaced.current = true;
     setLanded(true);
-    focus.onMove(openingAyah);
   }
 
-  function reportTopAyah() {
-    if (!isPlaced.current || !list.current) return;
-    const { start, scroll, positionAtIndex } = list.current.getState();
-    // An ayah is left behind once less than half of its last line shows.
-    let index = Math.max(start ?? 0, 0);
-    while (index + 1 < rows.length && positionAtIndex(index + 1) <= scroll + size) index += 1;
-    onScrollTo({ surah, ayah: rows[index].place });
-    focus.onMove(rows[index].place);
-    scrolls.set(scroll);
+  function onMove() {
+    if (!list.current) return;
+    const { scroll, scrollLength, contentLength } = list.current.getState();
+    // The list ends in an empty page, and another is on screen.
+    if (contentLength - scroll < (PAGES_AHEAD + 2) * scrollLength) grow(1);
+    clearTimeout(restTimer.current);
+    restTimer.current = setTimeout(onRest, AT_REST_MS);
   }
+
+  // A line is left behind once less than half of it shows.
+  const topAyah = () => finder.ayahAt(em);
+
+  // This waits, so that scrolling pays nothing for it, and since rows added above would cut a glide short.
+  function onRest() {
+    if (!list.current) return;
+    const { start, end, scroll, scrollLength } = list.current.getState();
+    focus.onRest(topAyah(), start ?? 0, end ?? 0);
+    if (scroll < PAGES_AHEAD * scrollLength) grow(-1);
+  }
+
+  function onScroll() {
+    if (!isPlaced.current || !list.current) return;
+    const { scroll, positionByKey } = list.current.getState();
+    // Rows added above change the offset, and move nothing.
+    const distance = Math.round(scroll - (positionByKey(openingKey) ?? 0));
+    onMove();
+    if (distance === scrolls.get()) return;
+    onScrollTo(topAyah());
+    scrolls.set(distance);
+  }
+
+  const onRows = useEffectEvent(onMove);
+  useEffect(() => {
+    if (hasLanded) onRows();
+    return () => clearTimeout(restTimer.current);
+  }, [hasLanded, rows]);
 
   return (
     <View style={styles.list} onLayout={({ nativeEvent }) => pageHeight.set(nativeEvent.layout.height)}>
       <LegendList
         ref={list}
         data={rows}
-        keyExtractor={({ kind, number }) => `${kind}-${number}`}
+        keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
-        renderItem={({ item: { kind, number } }) => (
-          <View style={styles.row}>
-            {kind === 'heading' && <SurahHeading surah={surah} size={size} ref={headingRef} />}
+        renderItem={({ item: row, item: { kind, number } }) => (
+          <View style={column}>
+            {kind === 'heading' && <SurahHeading surah={number} size={size} ref={headingRef} />}
             {kind === 'juz' && <JuzMark number={number} />}
-            {kind === 'ayah' && (
-              <AyahRow
-                at={{ surah, ayah: number }}
-                text={ayahs[number - 1]}
+            {kind === 'paragraph' && (
+              <Paragraph
+                row={row}
                 size={size}
+                isJustified={ems >= NARROWEST_JUSTIFIED}
+                isApart={isApart}
+                finder={finder}
                 focus={focus}
                 onOpen={onOpenAyah}
               />
             )}
+            {kind === 'sajda' && <SajdaMark />}
             {kind === 'page' && <PageMark number={number} />}
-            {kind === 'end' && <SurahEnd surah={surah} pageHeight={pageHeight} onTurn={onTurn} />}
+            {kind === 'end' && (
+              <SurahEnd surah={number} unreadable={unreadable} pageHeight={pageHeight} onTurn={onTurn} />
+            )}
           </View>
         )}
         recycleItems
-        estimatedItemSize={meanLines(ayahs, openingAyah, page) * line + space.sm}
+        estimatedItemSize={rowHeight}
         alwaysRender={pinned}
+        maintainVisibleContentPosition={KEEP_IN_PLACE}
         initialScrollIndex={openingIndex || undefined}
         onLoad={place}
-        onScroll={reportTopAyah}
+        onScroll={onScroll}
         onUserScroll={() => gestures.set(gestures.get() + 1)}
         style={styles.list}
       />
       {isReciting && hasLanded && (
         <FollowRecitation
-          surah={surah}
-          rows={rows}
+          finder={finder}
           list={list}
           scrolls={scrolls}
           gestures={gestures}
@@ -116,4 +171,4 @@ export function AyahList({ openAt, ayahs, size, onScrollTo, onJump, onTurn, onOp
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, row: { ...column, paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -8,46 +8,45 @@ import { playerStrings } from '../../utils/audio/strings/player';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
 import { watchForeground } from '../../utils/platform/system';
 import { COMFORTABLE, distanceToLine, isInSight, isLong } from '../../utils/quran/rules/following';
-import { openingRowIndex } from '../../utils/quran/rules/readerRows';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
 // Following waits this long after the user scrolls.
 const HANDS_OFF_MS = 1500;
 const SCROLL_SETTLES_MS = 300;
+const NOWHERE = { top: Infinity, bottom: Infinity };
 
 /**
  * Keeps the recited ayah, or the recited part of a long one, in view for as long as the reader does. Once they scroll it off the page,
  * the page stays put and a button leads back.
  * @param {{
- *   surah: number, rows: import('../../utils/quran/rules/readerRows').ReaderRow[],
- *   list: import('react').RefObject<import('@legendapp/list/react-native').LegendListRef | null>,
+ *   finder: import('./useAyahFinder').AyahFinder, list: import('./useAyahFinder').ListRef,
  *   scrolls: import('../../utils/core/store').Readable<unknown>, onJump: (ref: AyahRef) => void,
  *   gestures: import('../../utils/core/store').Readable<unknown>, keepFocus: () => void,
  * }} props
  */
-export function FollowRecitation({ surah, rows, list, scrolls, gestures, onJump, keepFocus }) {
+export function FollowRecitation({ finder, list, scrolls, gestures, onJump, keepFocus }) {
   const { now } = useServices();
   const t = useStringsOf(playerStrings);
-  const recitedSurah = usePlayback((playback) => playback?.track.surah);
+  const surah = usePlayback((playback) => playback?.track.surah ?? 0);
   const ayah = usePlayback((playback) => playback?.ayah ?? 0);
   const [isInFront, setInFront] = useState(true);
   const isWatched = useIsFocused() && isInFront;
   const [isAway, setAway] = useState(false);
-  const memory = useRef({ lastAyah: 0, ownScrollsUntil: 0, ownDistance: 0, movedAt: 0, isLineOwed: false });
+  const memory = useRef({
+    last: { surah: 0, ayah: 0 },
+    ownScrollsUntil: 0,
+    ownDistance: 0,
+    movedAt: 0,
+    isLineOwed: false,
+  });
 
-  /** Where an ayah lies, in pages from the top of this one. @param {number} number */
-  function placeOf(number) {
-    const { scroll, scrollLength, positionAtIndex } = list.current?.getState() ?? {};
-    if (scroll === undefined || !scrollLength || !positionAtIndex) return { top: 0, bottom: 0 };
-    const index = rows.findIndex((row) => row.kind === 'ayah' && row.number === number);
-    const [top, bottom] = [index, index + 1].map((at) => (positionAtIndex(at) - scroll) / scrollLength);
-    return { top, bottom };
-  }
-  /** @param {number} number */
-  function isOnPage(number) {
-    if (number === 0) return false;
-    const { top, bottom } = placeOf(number);
+  // Before its first ayah, a surah's recitation is at its heading.
+  const recited = { surah, ayah: ayah || 1 };
+  const placeOf = (/** @type {AyahRef} */ ref) => finder.placeOf(ref) ?? NOWHERE;
+  /** @param {AyahRef} ref */
+  function isOnPage(ref) {
+    const { top, bottom } = placeOf(ref);
     return top < 1 && bottom > 0;
   }
   const isOwnScroll = () => now().getTime() < memory.current.ownScrollsUntil;
@@ -55,7 +54,7 @@ export function FollowRecitation({ surah, rows, list, scrolls, gestures, onJump,
 
   /** @type {(distance: number, scroll: () => Promise<void> | undefined) => Promise<void>} `distance` is in pages. */
   async function scrollOwn(distance, scroll) {
-    const { top } = placeOf(ayah);
+    const { top } = placeOf(recited);
     const ownDistance = Math.max(Math.abs(top), Math.abs(top - distance));
     Object.assign(memory.current, { ownScrollsUntil: Infinity, ownDistance });
     await scroll();
@@ -64,15 +63,15 @@ export function FollowRecitation({ surah, rows, list, scrolls, gestures, onJump,
 
   /** @param {number} share */
   function showLine(share) {
-    const distance = distanceToLine(placeOf(ayah), share);
+    const distance = distanceToLine(placeOf(recited), share);
     const { scroll = 0, scrollLength = 0 } = list.current?.getState() ?? {};
     if (distance === 0) return;
     scrollOwn(distance, () => list.current?.scrollToOffset({ offset: scroll + distance * scrollLength }));
   }
 
   const getShare = useAyahShare((share, before) => {
-    const place = placeOf(ayah);
-    if (!isWatched || recitedSurah !== surah || !isLong(place)) return;
+    const place = placeOf(recited);
+    if (!isWatched || !isLong(place)) return;
     if (isOwnScroll()) {
       memory.current.isLineOwed = true;
     } else if (!isHandsOff() && (memory.current.isLineOwed || isInSight(place, before))) {
@@ -86,13 +85,13 @@ export function FollowRecitation({ surah, rows, list, scrolls, gestures, onJump,
 
   async function bringIntoView() {
     setAway(false);
-    const place = placeOf(ayah);
+    const place = placeOf(recited);
     const { top, bottom } = place;
     if (top >= 0 && bottom <= COMFORTABLE) return;
     if (!(isLong(place) && top < 0 && bottom > 0)) {
       // An animated scroll across unmeasured rows would land on an estimate.
       const animated = Math.abs(top) < 2;
-      await scrollOwn(top, () => list.current?.scrollToIndex({ index: openingRowIndex(rows, ayah), animated }));
+      await scrollOwn(top, () => finder.show(recited, animated));
       // The reader may have taken over meanwhile.
       if (!isOwnScroll()) return;
     }
@@ -100,16 +99,15 @@ export function FollowRecitation({ surah, rows, list, scrolls, gestures, onJump,
   }
 
   const follow = useEffectEvent(() => {
-    const { lastAyah } = memory.current;
-    const wasFollowing = isOwnScroll() || isOnPage(lastAyah);
-    if (recitedSurah !== surah) {
-      memory.current.lastAyah = 0;
-      if (recitedSurah && wasFollowing && !isHandsOff()) onJump({ surah: recitedSurah, ayah: ayah || 1 });
-    } else if (ayah > 0) {
-      memory.current.lastAyah = ayah;
-      if (!isHandsOff() && (wasFollowing || isOnPage(ayah))) bringIntoView();
-      else setAway(!isOnPage(ayah));
-    }
+    const { last } = memory.current;
+    const wasFollowing = isOwnScroll() || isOnPage(last);
+    const isInList = placeOf(recited) !== NOWHERE;
+    // With no ayah, only a step to another surah is followed.
+    if (ayah === 0 && (surah === last.surah || !wasFollowing)) return;
+    memory.current.last = recited;
+    if (isHandsOff() || !(wasFollowing || isOnPage(recited))) setAway(isInList && !isOnPage(memory.current.last));
+    else if (isInList) bringIntoView();
+    else onJump(recited);
   });
   function leaveToUser() {
     Object.assign(memory.current, { ownScrollsUntil: 0, movedAt: now().getTime(), isLineOwed: false });
@@ -120,10 +118,11 @@ export function FollowRecitation({ surah, rows, list, scrolls, gestures, onJump,
 
   const onScroll = useEffectEvent(() => {
     // The page's own scrolls go towards the ayah, so one that goes a page further from it is the user's.
-    const isLeaving = Math.abs(placeOf(ayah).top) > memory.current.ownDistance + 1;
+    const isLeaving = Math.abs(placeOf(recited).top) > memory.current.ownDistance + 1;
     if (!isWatched || (isOwnScroll() && !isLeaving)) return;
     leaveToUser();
-    setAway(!isInSight(placeOf(ayah), getShare()));
+    const place = placeOf(recited);
+    setAway(place !== NOWHERE && !isInSight(place, getShare()));
   });
 
   useEffect(() => watchForeground(setInFront), []);
@@ -132,9 +131,9 @@ export function FollowRecitation({ surah, rows, list, scrolls, gestures, onJump,
   // Unwatched, the page and with it the reading place stay put, and catch up on return.
   useEffect(() => {
     if (isWatched) follow();
-  }, [recitedSurah, ayah, isWatched]);
+  }, [surah, ayah, isWatched]);
 
-  if (!isAway || recitedSurah !== surah || ayah === 0) return null;
+  if (!isAway || ayah === 0) return null;
   return (
     <View style={{ position: 'absolute', bottom: space.md, alignSelf: 'center' }}>
       <Button

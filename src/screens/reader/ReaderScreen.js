@@ -11,6 +11,7 @@ import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/se
 import { useFontScale } from '../../utils/platform/access';
 import { moveFocus } from '../../utils/platform/focus';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { useSpansSpokenAsOne } from '../../utils/platform/spans';
 import { useSurahText } from '../../utils/quran/hooks';
 import { parseAyahRef } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
@@ -36,6 +37,7 @@ function Reader({ address, isVisit }) {
   const size = useSetting('fontSize');
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
+  const isApart = useSpansSpokenAsOne();
   const { top, jumps, onJump, onScrollTo } = useReaderPosition(address, isVisit);
   const { ayahs, failed, reload } = useSurahText(top.surah);
   const [openAyah, setOpenAyah] = useState(/** @type {typeof address | null} */ (null));
@@ -43,7 +45,7 @@ function Reader({ address, isVisit }) {
   const [hiding, toggleHiding] = useHiding();
   useFocusEffect(keepScreenAwake);
 
-  // The bars' buttons go away when pressed, and leave the focus with the page. The next surah's heading takes it.
+  // The bars' buttons go away when pressed, and leave the focus with the page. After starting again, the heading takes it.
   const page = useRef(/** @type {import('react-native').ViewInstance | null} */ (null));
   const keepFocus = () => moveFocus(page.current);
   const isTurning = useRef(false);
@@ -58,7 +60,7 @@ function Reader({ address, isVisit }) {
   };
 
   // After a jump, or a change to every row's height, the list starts afresh at the ayah on top.
-  const listKey = [jumps, size, width, fontScale].join();
+  const listKey = [jumps, size, width, fontScale, isApart].join();
   function hideOrShow() {
     notice.set(hiding ? null : { message: t.reader.hiddenHelp });
     toggleHiding();
@@ -88,6 +90,7 @@ function Reader({ address, isVisit }) {
               key={listKey}
               ayahs={ayahs}
               size={size}
+              isApart={isApart}
               openAt={top}
               onScrollTo={onScrollTo}
               onJump={onJump}

@@ -9,20 +9,23 @@ import { quranStrings } from '../../utils/quran/strings';
 const LAST_LINE = 34;
 
 /**
- * The button to the next surah. It is as high as the page, so that the last ayah can reach the top.
+ * The end of the list. It is as high as the page, so that the last ayah can reach the top. After the last surah it
+ * offers to start again. Any other end is empty until the next surah takes its place, or proves `unreadable`.
  * @param {{
- *   surah: number, pageHeight: import('../../utils/core/store').Readable<number>,
+ *   surah: number, unreadable: import('../../utils/core/store').Readable<number>,
+ *   pageHeight: import('../../utils/core/store').Readable<number>,
  *   onTurn: (ref: import('../../utils/quran/rules/quran').AyahRef) => void,
  * }} props
  */
-export function SurahEnd({ surah, pageHeight, onTurn }) {
+export function SurahEnd({ surah, unreadable, pageHeight, onTurn }) {
   const t = useStringsOf(quranStrings);
   const minHeight = useStore(pageHeight) - LAST_LINE;
   const next = (surah % SURAHS.length) + 1;
+  const hasButton = useStore(unreadable) === next || next === 1;
   const label = next > surah ? t.reader.next(next) : t.reader.startAgain;
   return (
-    <View style={{ minHeight, padding: space.lg, paddingTop: space.xxl }}>
-      <Button kind="outlined" label={label} onPress={() => onTurn({ surah: next, ayah: 1 })} />
+    <View style={{ minHeight, padding: space.xl }}>
+      {hasButton && <Button kind="outlined" label={label} onPress={() => onTurn({ surah: next, ayah: 1 })} />}
     </View>
   );
 }

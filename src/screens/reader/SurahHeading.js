@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Basmala } from '../../components/quran/QuranText';
-import { centered, space, useColors } from '../../components/theme';
+import { centered, row, space, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
 import { Heading, Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -9,16 +9,16 @@ import { getSurah, hasBasmalaHeading } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
 
 const WIDTH = 360;
-const HEIGHT = 72;
-const BAND = 'M1 1H359V71H1Z';
-const RULE = 'M5 5H355V67H5Z';
+const HEIGHT = 48;
+const BAND = 'M1 1H359V47H1Z';
+const RULE = 'M4 4H356V44H4Z';
 const CARTOUCHE =
-  'M100 11H260C272 11 276 17 277 23C286 24 288 32 296 36C288 40 286 48 277 49C276 55 272 61 260 61' +
-  'H100C88 61 84 55 83 49C74 48 72 40 64 36C72 32 74 24 83 23C84 17 88 11 100 11Z';
+  'M66 7H294C302 7 305 11 306 15C312 16 313 21 319 24C313 27 312 32 306 33C305 37 302 41 294 41' +
+  'H66C58 41 55 37 54 33C48 32 47 27 41 24C47 21 48 16 54 15C55 11 58 7 66 7Z';
 /** @param {number} radius */
-const flankingStars = (radius) => starPath(35, 36, radius) + starPath(WIDTH - 35, 36, radius);
-const ROSETTES = flankingStars(23) + flankingStars(15);
-const JEWELS = flankingStars(7) + [66, WIDTH - 66].flatMap((x) => [starPath(x, 16, 4), starPath(x, 56, 4)]).join('');
+const flankingStars = (radius) => starPath(23, 24, radius) + starPath(WIDTH - 23, 24, radius);
+const ROSETTES = flankingStars(14);
+const JEWELS = flankingStars(6);
 
 /** @param {{ surah: number, size: number, ref: import('react').Ref<any> }} props */
 export function SurahHeading({ surah, size, ref }) {
@@ -33,19 +33,28 @@ export function SurahHeading({ surah, size, ref }) {
           <Path d={JEWELS} fill={colors.gilt} />
           <Path d={CARTOUCHE} fill={colors.surface} stroke={colors.gilt} strokeWidth={1.5} />
         </Svg>
-        <Heading ref={ref} center maxFontSizeMultiplier={1.2}>
+        <Heading ref={ref} maxFontSizeMultiplier={1.1} style={styles.title}>
           {t.surahTitle(surah)}
         </Heading>
+        <Text variant="caption" color="gold" maxFontSizeMultiplier={1.1}>
+          {t.surahFacts(getSurah(surah))}
+        </Text>
       </View>
-      <Text variant="caption" color="gold" center>
-        {t.surahFacts(getSurah(surah))}
-      </Text>
       {hasBasmalaHeading(surah) && <Basmala testID="basmala" size={size} color="accent" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: space.sm, padding: space.sm, paddingTop: space.lg },
-  band: { ...centered, alignSelf: 'center', width: '100%', maxWidth: 440, aspectRatio: WIDTH / HEIGHT },
+  heading: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  band: {
+    ...row,
+    ...centered,
+    gap: space.md,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 440,
+    aspectRatio: WIDTH / HEIGHT,
+  },
+  title: { fontSize: 19, lineHeight: 34 },
 });

@@ -47,12 +47,12 @@ export function SajdaMark() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  mark: { ...row, justifyContent: 'center', gap: space.sm, minHeight: 56, paddingHorizontal: space.lg },
+  mark: { ...row, justifyContent: 'center', gap: space.sm, minHeight: 44, paddingHorizontal: space.lg },
   rule: { flex: 1, height: 1, backgroundColor: colors.ornament, opacity: 0.6 },
   diamond: { width: 6, height: 6, backgroundColor: colors.ornament, transform: [{ rotate: '45deg' }] },
   sajda: {
     alignSelf: 'center',
-    marginBottom: space.sm,
+    marginVertical: space.xs,
     paddingHorizontal: space.md,
     borderTopWidth: 1,
     borderBottomWidth: 1,

@@ -1,39 +1,37 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { createStore } from '../../utils/core/store';
 import { hasKeyboardFocus } from '../../utils/platform/focus';
-import { openingRowIndex, rowsBeside } from '../../utils/quran/rules/readerRows';
+import { paragraphIndex, rowsBeside } from '../../utils/quran/rules/readerRows';
 
-const AT_REST_MS = 150;
-
-/** @typedef {import('react').RefObject<import('@legendapp/list/react-native').LegendListRef | null>} ListRef */
-/** @typedef {import('../../utils/quran/rules/readerRows').ReaderRow} ReaderRow */
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
+/** @typedef {import('./useAyahFinder').AyahFinder} AyahFinder */
 /** @typedef {ReturnType<typeof createAyahFocus>} AyahFocus */
 
 /**
- * @param {ListRef} list
- * @param {ReaderRow[]} rows
- * @param {number} openingAyah
+ * @param {AyahFinder} finder
+ * @param {AyahRef} opening
  */
-function createAyahFocus(list, rows, openingAyah) {
-  const top = createStore(openingAyah);
-  const pinned = createStore(/** @type {{ indices: number[] } | undefined} */ (undefined));
-  /** @type {ReturnType<typeof setTimeout>} */
-  let timer;
-  let focusedAyah = 0;
+function createAyahFocus(finder, opening) {
+  const top = createStore(opening);
+  const pinned = createStore(/** @type {{ keys: string[] } | undefined} */ (undefined));
+  /** @type {AyahRef | undefined} */
+  let focusedAyah;
   /** @type {unknown} */
   let focusedView;
 
   /** @param {number[]} others */
   function pin(others) {
-    const focused = rows.findIndex((row) => row.kind === 'ayah' && row.number === focusedAyah);
+    const rows = finder.rows();
+    const focused = focusedAyah ? paragraphIndex(rows, focusedAyah) : -1;
     const indices = focused < 0 ? others : [...others, focused, ...rowsBeside(rows, focused, focused)];
-    if (pinned.get()?.indices.join() !== indices.join()) pinned.set({ indices });
+    const keys = indices.map((index) => rows[index].key);
+    if (pinned.get()?.keys.join() !== keys.join()) pinned.set({ keys });
   }
 
   return {
     top,
     pinned,
-    /** @type {(ayah: number, view: unknown) => void} */
+    /** @type {(ayah: AyahRef, view: unknown) => void} */
     onFocus(ayah, view) {
       // The focus that follows a touch, or comes back from a sheet or another window, must not move the page.
       const isBack = view === focusedView;
@@ -42,29 +40,20 @@ function createAyahFocus(list, rows, openingAyah) {
       focusedAyah = ayah;
       top.set(ayah);
       pin([]);
-      list.current?.scrollToIndex({ index: openingRowIndex(rows, ayah), animated: false });
+      finder.show(ayah);
     },
-    /** @param {number} topAyah Nothing is done until the page is at rest, so that scrolling pays nothing. */
-    onMove(topAyah) {
-      clearTimeout(timer);
-      timer = setTimeout(() => {
-        const { start = 0, end = 0 } = list.current?.getState() ?? {};
-        top.set(topAyah);
-        pin(rowsBeside(rows, start, end));
-      }, AT_REST_MS);
+    /** @type {(topAyah: AyahRef, firstRow: number, lastRow: number) => void} */
+    onRest(topAyah, firstRow, lastRow) {
+      top.set(topAyah);
+      pin(rowsBeside(finder.rows(), firstRow, lastRow));
     },
-    stop: () => clearTimeout(timer),
   };
 }
 
 /**
- * Lets a screen reader or a keyboard walk the whole surah. The list draws only what is near the screen, so beside a
- * long ayah there would be nothing to move to: the ayahs on either side are pinned, and so drawn as well. An ayah
+ * Lets a screen reader or a keyboard walk every ayah. The list draws only what is near the screen, so beside a
+ * long ayah there would be nothing to move to: the paragraphs on either side are pinned, and so drawn as well. An ayah
  * that takes the keyboard's focus goes to the top, and so becomes the reading place.
- * @type {(list: ListRef, rows: ReaderRow[], openingAyah: number) => AyahFocus}
+ * @type {(finder: AyahFinder, opening: AyahRef) => AyahFocus}
  */
-export function useAyahFocus(list, rows, openingAyah) {
-  const [focus] = useState(() => createAyahFocus(list, rows, openingAyah));
-  useEffect(() => focus.stop, [focus]);
-  return focus;
-}
+export const useAyahFocus = (finder, opening) => useState(() => createAyahFocus(finder, opening))[0];

@@ -1,6 +1,5 @@
 import { referenceTest, tanzilElements } from '../../../../test/reference';
 import { hasBasmalaHeading, isSajda, juzOf, pageOf, parseAyahRef, parsePage, SURAHS } from './quran';
-import { buildReaderRows, openingRowIndex } from './readerRows';
 
 const ALL = SURAHS.flatMap(({ number, ayahCount }) =>
   Array.from({ length: ayahCount }, (_, i) => ({ surah: number, ayah: i + 1 })),
@@ -43,30 +42,5 @@ test('pages run from 1 to 604', () => {
     { surah: 112, ayah: 1 },
     null,
     null,
-  ]);
-});
-
-test("the Reader's rows hold every ayah, juz and page once and in order, each mark in its place", () => {
-  const seen = { ayah: [], juz: 0, page: 0 };
-  for (const { number: surah } of SURAHS) {
-    for (const { kind, number } of buildReaderRows(surah)) {
-      if (kind === 'ayah') seen.ayah.push({ surah, ayah: number, juz: seen.juz, page: seen.page + 1 });
-      if (kind === 'juz' || kind === 'page') expect(number).toBe((seen[kind] += 1));
-    }
-  }
-  expect(seen).toEqual({
-    ayah: ALL.map((ref) => ({ ...ref, juz: juzOf(ref), page: pageOf(ref) })),
-    juz: 30,
-    page: 604,
-  });
-});
-
-test("an ayah opens on its heading or juz mark, never on the last page's foot", () => {
-  const rows = buildReaderRows(2);
-  expect([1, 6, 142, 286].map((ayah) => rows[openingRowIndex(rows, ayah)])).toMatchObject([
-    { kind: 'heading' },
-    { kind: 'ayah', number: 6 },
-    { kind: 'juz', number: 2 },
-    { kind: 'ayah', number: 286 },
   ]);
 });
