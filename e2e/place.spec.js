@@ -140,12 +140,12 @@ test('the focus coming back to an ayah does not move the text', async ({ page })
 test('a place inside a paragraph opens on top, and stays the place however often it is reopened', async ({ page }) => {
   await page.goto('/quran/26/10');
   await expectOnTop(page, '26:10');
-  await scrollTo(page, '26:12');
-  await expect(page).toHaveURL('/quran/26/12');
+  await scrollTo(page, '26:11');
+  await expect(page).toHaveURL('/quran/26/11');
   for (let times = 0; times < 2; times += 1) {
     await page.goto('/');
-    await expect(continueReading(page)).toContainText('سورة الشعراء، الآية ١٢');
+    await expect(continueReading(page)).toContainText('سورة الشعراء، الآية ١١');
     await continueReading(page).click();
-    await expectOnTop(page, '26:12');
+    await expectOnTop(page, '26:11');
   }
 });

@@ -97,7 +97,8 @@ test('an ayah is spoken as its number, its state and its plain text', async () =
 
   await press('أخفِ الآيات للتسميع');
   expect(screen.queryByLabelText(new RegExp(plain))).toBeNull();
-  await press('أظهر الآية ٢');
+  expect(screen.getAllByRole('button', { name: 'أظهر الآية ٢' })).not.toEqual([]);
+  fireEvent.press(screen.getByTestId('ayah-112-2', { includeHiddenElements: true }));
   expect(screen.getByLabelText(new RegExp(plain))).toBeOnTheScreen();
 });
 

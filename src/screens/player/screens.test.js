@@ -7,6 +7,7 @@ import { layOutLists, openApp, press, settle } from '../../../test/screens';
 import { QuranText } from '../../components/quran/QuranText';
 import { Touchable } from '../../components/ui/Touchable';
 import { createPlayer } from '../../utils/audio/player';
+import { SpanButton } from '../../utils/platform/spans';
 
 jest.mock('../../components/quran/QuranText', () => {
   const real = jest.requireActual('../../components/quran/QuranText');
@@ -15,6 +16,10 @@ jest.mock('../../components/quran/QuranText', () => {
 jest.mock('../../components/ui/Touchable', () => ({
   Touchable: jest.fn(jest.requireActual('../../components/ui/Touchable').Touchable),
 }));
+jest.mock('../../utils/platform/spans', () => {
+  const real = jest.requireActual('../../utils/platform/spans');
+  return { ...real, SpanButton: jest.fn(real.SpanButton) };
+});
 jest.mock('@legendapp/list/react-native', () => {
   const { LegendList: Real } = jest.requireActual('@legendapp/list/react-native');
   return { LegendList: jest.fn((props) => <Real {...props} />) };
@@ -45,7 +50,8 @@ async function playFromSecondAyah() {
   await press('استمع من هنا');
 }
 
-const forgetRenders = () => [QuranText, Touchable, LegendList].forEach((component) => component.mockClear());
+const forgetRenders = () =>
+  [QuranText, SpanButton, Touchable, LegendList].forEach((component) => component.mockClear());
 
 test.each(['', 'quran/112'])('launching at "%s" makes no player', async (link) => {
   await openApp(link);
@@ -63,9 +69,10 @@ referenceTest(
     expect(speaker.player.position).toBe(27);
     expect(QuranText).not.toHaveBeenCalled();
     expect(Touchable).not.toHaveBeenCalled();
+    expect(SpanButton).not.toHaveBeenCalled();
 
     await listen(4);
-    const labels = Touchable.mock.calls.map(([props]) => props['aria-label']);
+    const labels = SpanButton.mock.calls.map(([props]) => props['aria-label']);
     expect(labels.flatMap((label) => label.match(/^الآية (.)/)?.[1] ?? []).sort()).toEqual(['٢', '٣']);
     expect(QuranText).not.toHaveBeenCalled();
     expect(LegendList).not.toHaveBeenCalled();

@@ -8,7 +8,7 @@ import { useStore } from '../../utils/core/hooks/services';
 import { createStore } from '../../utils/core/store';
 import { useFontScale } from '../../utils/platform/access';
 import { usePlainText } from '../../utils/quran/hooks';
-import { meanLines, openingRowIndex } from '../../utils/quran/rules/readerRows';
+import { openingRowIndex, rowsToFill } from '../../utils/quran/rules/readerRows';
 import { FollowRecitation } from './FollowRecitation';
 import { JuzMark, PageMark, SajdaMark } from './marks';
 import { Paragraph } from './Paragraph';
@@ -25,6 +25,8 @@ const MARGINS = 2 * space.lg;
 const NARROWEST_JUSTIFIED = 11;
 /** The surah before or after is read when the reader comes within this many pages of it. */
 const PAGES_AHEAD = 2;
+/** The list draws a little beyond the page's end, and a row that began there would be shaped for nothing. */
+const BEYOND_THE_PAGE = 32;
 const AT_REST_MS = 150;
 const KEEP_IN_PLACE = { data: true, size: true };
 
@@ -72,7 +74,7 @@ export function AyahList({
   const ems = (Math.min(width, column.maxWidth) - MARGINS) / em;
   const [openingIndex] = useState(() => openingRowIndex(rows, opening));
   const [openingKey] = useState(rows[openingIndex].key);
-  const [rowHeight] = useState(() => meanLines(rows.slice(openingIndex), { ems, lines: height / line }) * line);
+  const [rowCount] = useState(() => rowsToFill(rows.slice(openingIndex), { ems, lines: height / line - 1 }));
 
   async function place() {
     // The first scroll lands on estimated heights; this one, on measured ones.
@@ -83,9 +85,9 @@ export function AyahList({
 
   function onMove() {
     if (!list.current) return;
-    const { scroll, scrollLength, contentLength } = list.current.getState();
+    const { scroll, contentLength } = list.current.getState();
     // The list ends in an empty page, and another is on screen.
-    if (contentLength - scroll < (PAGES_AHEAD + 2) * scrollLength) grow(1);
+    if (contentLength - scroll < (PAGES_AHEAD + 2) * pageHeight.get()) grow(1);
     clearTimeout(restTimer.current);
     restTimer.current = setTimeout(onRest, AT_REST_MS);
   }
@@ -96,9 +98,9 @@ export function AyahList({
   // This waits, so that scrolling pays nothing for it, and since rows added above would cut a glide short.
   function onRest() {
     if (!list.current) return;
-    const { start, end, scroll, scrollLength } = list.current.getState();
+    const { start, end, scroll } = list.current.getState();
     focus.onRest(topAyah(), start ?? 0, end ?? 0);
-    if (scroll < PAGES_AHEAD * scrollLength) grow(-1);
+    if (scroll < PAGES_AHEAD * pageHeight.get()) grow(-1);
   }
 
   function onScroll() {
@@ -148,7 +150,7 @@ export function AyahList({
           </View>
         )}
         recycleItems
-        estimatedItemSize={rowHeight}
+        estimatedItemSize={Math.ceil((height + BEYOND_THE_PAGE) / rowCount)}
         alwaysRender={pinned}
         maintainVisibleContentPosition={KEEP_IN_PLACE}
         initialScrollIndex={openingIndex || undefined}

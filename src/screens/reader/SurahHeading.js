@@ -5,6 +5,7 @@ import { centered, row, space, useColors } from '../../components/theme';
 import { starPath } from '../../components/theme/star';
 import { Heading, Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
+import { useFontScale } from '../../utils/platform/access';
 import { getSurah, hasBasmalaHeading } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
 
@@ -24,6 +25,12 @@ const JEWELS = flankingStars(6);
 export function SurahHeading({ surah, size, ref }) {
   const colors = useColors();
   const t = useStringsOf(quranStrings);
+  const isTextLarge = useFontScale() > 1;
+  const facts = (
+    <Text variant="caption" color="gold" center>
+      {t.surahFacts(getSurah(surah))}
+    </Text>
+  );
   return (
     <View style={styles.heading}>
       <View style={styles.band}>
@@ -33,13 +40,12 @@ export function SurahHeading({ surah, size, ref }) {
           <Path d={JEWELS} fill={colors.gilt} />
           <Path d={CARTOUCHE} fill={colors.surface} stroke={colors.gilt} strokeWidth={1.5} />
         </Svg>
-        <Heading ref={ref} maxFontSizeMultiplier={1.1} style={styles.title}>
+        <Heading ref={ref} maxFontSizeMultiplier={1.3} style={styles.title}>
           {t.surahTitle(surah)}
         </Heading>
-        <Text variant="caption" color="gold" maxFontSizeMultiplier={1.1}>
-          {t.surahFacts(getSurah(surah))}
-        </Text>
+        {!isTextLarge && facts}
       </View>
+      {isTextLarge && facts}
       {hasBasmalaHeading(surah) && <Basmala testID="basmala" size={size} color="accent" />}
     </View>
   );
@@ -47,14 +53,6 @@ export function SurahHeading({ surah, size, ref }) {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  band: {
-    ...row,
-    ...centered,
-    gap: space.md,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 440,
-    aspectRatio: WIDTH / HEIGHT,
-  },
+  band: { ...row, ...centered, gap: space.md, height: HEIGHT },
   title: { fontSize: 19, lineHeight: 34 },
 });

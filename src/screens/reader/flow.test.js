@@ -24,9 +24,8 @@ test('ayahs share a justified paragraph, and a press on each opens its own sheet
 
 test('while a screen reader is on, each ayah is a button of its own', async () => {
   await openApp('quran/112');
-  const [, onChange] = AccessibilityInfo.addEventListener.mock.calls.findLast(
-    ([name]) => name === 'screenReaderChanged',
-  );
+  const listeners = AccessibilityInfo.addEventListener.mock.calls.filter(([name]) => name === 'screenReaderChanged');
+  const onChange = (isOn) => listeners.forEach(([, listener]) => listener(isOn));
   act(() => onChange(true));
   await layOutLists();
   const buttons = screen
@@ -51,6 +50,7 @@ test('a surah shows without waiting for the next, and offers a way on if that ca
   fireEvent.press(screen.getByTestId('continue-reading'));
   await settle();
   await layOutLists();
+  await settle();
   expect(screen.getByTestId('ayah-1-7')).toBeOnTheScreen();
   expect(screen.queryByText(/السورة التالية/)).toBeNull();
 

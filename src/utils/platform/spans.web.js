@@ -25,9 +25,7 @@ export function SpanButton({ onPress, onLongPress, accessibilityHint: _, style, 
     <span
       role="button"
       tabIndex={0}
-      {
-        /** @type {object} */ ...props
-      }
+      {...rest}
       style={{ .../** @type {object} */ (style), cursor: 'pointer', opacity: isPressed ? 0.6 : 1, ...UNSELECTABLE }}
       onPointerDown={({ button, clientX: x, clientY: y }) => {
         if (button !== 0) return;

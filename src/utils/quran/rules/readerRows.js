@@ -126,18 +126,16 @@ export function ayahOnLine(places, line) {
 const WIDTH_PER_CHARACTER = 0.2;
 
 /**
- * The mean number of lines in the rows that fill a page. The list draws as many rows as this says will fit, and
- * shaping Qur'an text is most of what opening a surah costs.
- * @param {Pick<ReaderRow, 'texts'>[]} rows From the one on top.
+ * How many rows fill a page. The list draws no more at first, since shaping Qur'an text is most of what opening a
+ * surah costs.
+ * @param {Pick<ReaderRow, 'kind' | 'texts'>[]} rows From the one on top.
  * @param {{ ems: number, lines: number }} page Its width as a multiple of the font size, and its height.
  */
-export function meanLines(rows, page) {
+export function rowsToFill(rows, page) {
   let lines = 0;
-  let count = 0;
-  for (const { texts } of rows) {
-    lines += Math.ceil((lengthOf(texts) * WIDTH_PER_CHARACTER) / page.ems) || 1;
-    count += 1;
-    if (lines >= page.lines) break;
-  }
-  return Math.min(lines, page.lines) / count;
+  const last = rows.findIndex(({ kind, texts }) => {
+    lines += Math.ceil((lengthOf(texts) * WIDTH_PER_CHARACTER) / page.ems) || (kind === 'heading' ? 2 : 1);
+    return lines >= page.lines;
+  });
+  return last + 1 || rows.length;
 }

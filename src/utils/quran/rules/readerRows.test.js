@@ -1,13 +1,13 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getSurah, isSajda, juzOf, pageOf, SURAHS } from './quran';
 import {
   ayahOnLine,
   buildReaderRows,
   endRow,
-  meanLines,
   openingRowIndex,
   paragraphIndex,
   rowsBeside,
+  rowsToFill,
 } from './readerRows';
 
 const refsOf = (surah) => Array.from({ length: getSurah(surah).ayahCount }, (_, i) => ({ surah, ayah: i + 1 }));
@@ -99,7 +99,8 @@ test('a reader is at the first ayah that begins on the top line, or else the one
 test('only the rows that fill the first page count towards the estimate', () => {
   const page = { ems: 10, lines: 12 };
   const ofLines = (...counts) => counts.map((count) => ({ texts: ['x'.repeat(count * 45)] }));
-  expect(meanLines(ofLines(4, 4, 4, 1, 1), page)).toBe(4);
-  expect(meanLines(ofLines(100, 1), page)).toBe(12);
-  expect(meanLines(ofLines(1), page)).toBe(1);
+  expect(rowsToFill(ofLines(4, 4, 4, 1, 1), page)).toBe(3);
+  expect(rowsToFill(ofLines(100, 1), page)).toBe(1);
+  expect(rowsToFill(ofLines(1, 1), page)).toBe(2);
+  expect(rowsToFill([{ kind: 'heading', texts: [] }, ...ofLines(5, 5, 1)], page)).toBe(3);
 });
