@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { usePlayback } from '../../utils/audio/hooks/player';
-import { watchForeground } from '../../utils/platform/system';
+import { useIsWatched } from '../../utils/core/hooks/useIsWatched';
 import { spreadOf } from '../../utils/quran/rules/pageFit';
 import { PAGE_STARTS, pageOf } from '../../utils/quran/rules/quran';
 import { ReturnToRecited } from '../reader/ReturnToRecited';
@@ -19,8 +18,7 @@ export function FollowPages({ spread, pagesAcross, onFollow, keepFocus }) {
   const page = usePlayback((playback) =>
     playback?.track.surah && playback.ayah > 0 ? pageOf({ surah: playback.track.surah, ayah: playback.ayah }) : 0,
   );
-  const [isInFront, setInFront] = useState(true);
-  const isWatched = useIsFocused() && isInFront;
+  const isWatched = useIsWatched();
   const lastPage = useRef(0);
 
   const goToRecited = () => onFollow(PAGE_STARTS[page - 1]);
@@ -28,7 +26,6 @@ export function FollowPages({ spread, pagesAcross, onFollow, keepFocus }) {
     if (page !== lastPage.current && spreadOf(lastPage.current, pagesAcross) === spread) goToRecited();
     lastPage.current = page;
   });
-  useEffect(() => watchForeground(setInFront), []);
   // Unwatched, the page and with it the reading place stay put, and catch up on return.
   useEffect(() => {
     if (isWatched && page > 0) follow();

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Failure, Loading } from '../../components/ui/Message';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useKhatmahReading } from '../../utils/khatmah/hooks';
 import { moveFocus } from '../../utils/platform/focus';
@@ -55,7 +54,6 @@ function useFit() {
 
 /** @param {{ address: AyahRef, isVisit: boolean, isAyahNamed: boolean }} props */
 function Mushaf({ address, isVisit, isAyahNamed }) {
-  const navigation = useAppNavigation();
   const t = useStringsOf(quranStrings);
   const { mushaf, failed, reload } = useMushaf();
   const { width, pagesAcross, scrolls, em, onLayout } = useFit();
@@ -97,7 +95,6 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
     <Screen
       title={hasBars ? t.surahTitle(top.surah) : undefined}
       subtitle={t.position(PAGE_STARTS[pageOf(top) - 1])}
-      onBack={navigation.goBack}
       actions={
         <>
           <HidingButton isOn={Boolean(hiding)} onToggle={toggleHiding} />

@@ -1,15 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FontSizeButton } from '../../components/settings/FontSizeButton';
-import { IconButton } from '../../components/ui/Button';
+import { layout } from '../../components/theme';
 import { Failure, Loading } from '../../components/ui/Message';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
-import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
+import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { useKhatmahReading } from '../../utils/khatmah/hooks';
-import { useFontScale } from '../../utils/platform/access';
+import { useFontScale, useHasScreenReader } from '../../utils/platform/access';
 import { moveFocus } from '../../utils/platform/focus';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { useSurahText } from '../../utils/quran/hooks';
@@ -17,8 +16,9 @@ import { pageOf, parseAyahRef } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
 import { AyahList } from './AyahList';
 import { AyahSheet } from './AyahSheet';
-import { useHiding, HidingContext } from './hiddenAyahs';
+import { HidingButton, HidingContext, useHiding } from './hiddenAyahs';
 import { useReaderPosition } from './useReaderPosition';
+import { ViewButton } from './ViewButton';
 import { VisitBar } from './VisitBar';
 
 /** @param {{ route: { params: import('../../navigation/routes').Routes['Reader'] } }} props */
@@ -32,20 +32,20 @@ export function ReaderScreen({ route: { params } }) {
 
 /** @param {{ address: import('../../utils/quran/rules/quran').AyahRef, isVisit: boolean }} props */
 function Reader({ address, isVisit }) {
-  const navigation = useAppNavigation();
   const t = useStringsOf(quranStrings);
   const size = useSetting('fontSize');
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
+  // A phone's screen reader takes a text as one thing, whatever spans it has.
+  const isApart = useHasScreenReader();
   const { top, jumps, onJump, onScrollTo } = useReaderPosition(address, isVisit);
   const { ayahs, failed, reload } = useSurahText(top.surah);
   const [openAyah, setOpenAyah] = useState(/** @type {typeof address | null} */ (null));
-  const { notice } = useServices();
   const [hiding, toggleHiding] = useHiding();
   useFocusEffect(keepScreenAwake);
   useKhatmahReading({ first: pageOf(top), last: pageOf(top) }, isVisit);
 
-  // The bars' buttons go away when pressed, and leave the focus with the page. The next surah's heading takes it.
+  // The bars' buttons go away when pressed, and leave the focus with the page. After starting again, the heading takes it.
   const page = useRef(/** @type {import('react-native').ViewInstance | null} */ (null));
   const keepFocus = () => moveFocus(page.current);
   const isTurning = useRef(false);
@@ -60,36 +60,29 @@ function Reader({ address, isVisit }) {
   };
 
   // After a jump, or a change to every row's height, the list starts afresh at the ayah on top.
-  const listKey = [jumps, size, width, fontScale].join();
-  function hideOrShow() {
-    notice.set(hiding ? null : { message: t.reader.hiddenHelp });
-    toggleHiding();
-  }
+  const listKey = [jumps, size, width, fontScale, isApart].join();
   const actions = (
     <>
-      <IconButton
-        icon={hiding ? 'eye' : 'eye-off-outline'}
-        label={hiding ? t.reader.showAll : t.reader.hideAll}
-        onPress={hideOrShow}
-      />
+      <HidingButton isOn={Boolean(hiding)} onToggle={toggleHiding} />
       <FontSizeButton />
+      <ViewButton to="page" at={top} isVisit={isVisit} />
     </>
   );
   return (
     <Screen
       title={t.surahTitle(top.surah)}
       subtitle={t.position(top)}
-      onBack={navigation.goBack}
       actions={actions}
       footer={isVisit && <VisitBar keepFocus={keepFocus} />}
     >
       {ayahs && (
-        <View ref={page} collapsable={false} style={styles.page}>
+        <View ref={page} collapsable={false} style={layout.fill}>
           <HidingContext value={hiding}>
             <AyahList
               key={listKey}
               ayahs={ayahs}
               size={size}
+              isApart={isApart}
               openAt={top}
               onScrollTo={onScrollTo}
               onJump={onJump}
@@ -107,5 +100,3 @@ function Reader({ address, isVisit }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ page: { flex: 1 } });

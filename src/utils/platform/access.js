@@ -1,4 +1,6 @@
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo, PixelRatio, Platform, useWindowDimensions } from 'react-native';
+import { createStore } from '../core/store';
 import { LARGE_TEXT } from '../settings/rules/settings';
 
 /** @typedef {import('react-native').StyleProp<import('react-native').TextStyle>} TextStyle */
@@ -23,11 +25,14 @@ export function speakChange(message) {
 /** How much larger than usual the user wants text. */
 export const useFontScale = () => useWindowDimensions().fontScale;
 
-let hasScreenReader = false;
-AccessibilityInfo.isScreenReaderEnabled().then((isOn) => (hasScreenReader = isOn));
+const screenReader = createStore(false);
+AccessibilityInfo.isScreenReaderEnabled().then(screenReader.set);
+AccessibilityInfo.addEventListener('screenReaderChanged', screenReader.set);
+
+export const useHasScreenReader = () => useSyncExternalStore(screenReader.subscribe, screenReader.get);
 
 /** The printed page cannot be enlarged, and a screen reader has to turn it. */
-export const needsFlowingText = () => hasScreenReader || PixelRatio.getFontScale() >= LARGE_TEXT;
+export const needsFlowingText = () => screenReader.get() || PixelRatio.getFontScale() >= LARGE_TEXT;
 
 /** @type {(style: TextStyle, scaling: Scaling) => TextStyle} A phone scales text by itself. */
 export const scaleText = (style) => style;

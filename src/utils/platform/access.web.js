@@ -11,7 +11,9 @@ export function speakChange() {}
 
 export const useFontScale = () => fontScale;
 
-/** A browser does not say whether a screen reader is on. */
+/** A browser does not say. */
+export const useHasScreenReader = () => false;
+
 export const needsFlowingText = () => fontScale >= LARGE_TEXT;
 
 /** @type {typeof import('./access').scaleText} */

@@ -1,8 +1,8 @@
 import { toArabicDigits } from '../../core/rules/arabic.js';
 import {
   firstAyahOf,
-  getSurah,
   isSameAyah,
+  nextAyah,
   PAGE_STARTS,
   pageOf,
   parseAyahRef,
@@ -31,10 +31,6 @@ import { wordsOf } from './words.js';
  */
 
 export const LINES_PER_PAGE = 15;
-
-/** @param {AyahRef} ref */
-const nextAyah = ({ surah, ayah }) =>
-  ayah < getSurah(surah).ayahCount ? { surah, ayah: ayah + 1 } : { surah: surah + 1, ayah: 1 };
 
 /**
  * One page of the 1405 AH Madinah print, set in our own text.

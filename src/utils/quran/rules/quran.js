@@ -40,6 +40,10 @@ export const compareAyahs = (a, b) => a.surah - b.surah || a.ayah - b.ayah;
  */
 export const isSameAyah = (a, b) => compareAyahs(a, b) === 0;
 
+/** @param {AyahRef} ref After the last of all comes an ayah of no surah. */
+export const nextAyah = ({ surah, ayah }) =>
+  ayah < getSurah(surah).ayahCount ? { surah, ayah: ayah + 1 } : { surah: surah + 1, ayah: 1 };
+
 /** @param {AyahRef} ref */
 export const ayahId = ({ surah, ayah }) => `${surah}:${ayah}`;
 
