@@ -124,12 +124,7 @@ function CollectionRow({ item }) {
   const t = useStringsOf(listenStrings);
   const { number } = useStrings();
   return (
-    <ListRow
-      testID={item.id}
-      title={number(item.title)}
-      detail={t.extent(item)}
-      to={['Collection', { id: item.id }]}
-    />
+    <ListRow testID={item.id} title={number(item.title)} detail={t.extent(item)} to={['Collection', { id: item.id }]} />
   );
 }
 
