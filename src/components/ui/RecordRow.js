@@ -7,12 +7,12 @@ import { Touchable } from './Touchable';
  * A line of a history: what was done, how much of it, and when. A screen reader says it as one.
  * @param {{
  *   title: string, amount: string, detail: string, testID: string,
- *   to?: import('./Touchable').Destination, tabIndex?: 0, action?: import('react').ReactNode,
+ *   to?: import('./Touchable').Destination, onPress?: () => void, tabIndex?: 0, action?: import('react').ReactNode,
  * }} props `action` is a button at its end. Its room is kept while it draws nothing, so that the amounts line up.
  */
 export function RecordRow({ title, amount, detail, action, ...props }) {
   const styles = useStyles();
-  const Row = props.to ? Touchable : View;
+  const Row = props.to || props.onPress ? Touchable : View;
   // With nothing to press, the keyboard could not otherwise scroll the list.
   const record = (
     <Row
