@@ -10,6 +10,7 @@ import { MIGRATIONS } from './storage/migrations';
 import { findCurrentSession, listSessions } from './tasbih/sql';
 
 const DEFAULTS = {
+  view: null,
   fontSize: 26,
   hijriOffset: 0,
   theme: 'system',
