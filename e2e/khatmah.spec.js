@@ -1,5 +1,6 @@
 import { expectAccessible } from './access.js';
-import { ayah, button, expect, shownText, storeSettings, test } from './app.js';
+import { button, expect, shownText, storeSettings, test } from './app.js';
+import { expectPage } from './page.js';
 
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const portion = (page) => page.getByTestId('khatmah-portion');
@@ -58,11 +59,18 @@ test('a plan to the end of Ramadan ticks a deed, and offers two ways on after mi
   await expect(page.getByTestId('khatmah-catch-up')).toHaveCount(0);
 });
 
-test('one tap from Home opens the portion, whose last page counts without turning', async ({ page }) => {
-  await begin(page, '1', '1');
+test('one tap from Home opens the portion, whose pages count when read, and its last without turning', async ({
+  page,
+}) => {
+  await begin(page, '10', '2');
   await page.goto('/');
   await card(page).click();
-  await expect(ayah(page, '1:1')).toBeVisible();
+  await expectPage(page, 10);
+  await expect(portionEnd(page)).toHaveCount(0);
+  // The first seconds may pass before the khatmah has been read from the database.
+  for (let second = 0; second < 20; second += 1) await page.clock.runFor(1000);
+  await page.keyboard.press('ArrowLeft');
+  await expectPage(page, 11);
   await expect(portionEnd(page)).toContainText('نهاية ورد اليوم');
   expect((await portionEnd(page).boundingBox()).height).toBeLessThanOrEqual(22);
   await readUntil(page, () => expect(portionEnd(page)).toContainText('أتممت ورد اليوم', { timeout: 100 }));
@@ -72,7 +80,7 @@ test('one tap from Home opens the portion, whose last page counts without turnin
 
 test('in flowing text a last page counts from below the top, and the khatmah goes to the history', async ({ page }) => {
   await page.setViewportSize({ width: 800, height: 1600 });
-  await storeSettings(page, { fontSize: 18 });
+  await storeSettings(page, { fontSize: 18, view: 'flow' });
   await begin(page, '48', '2');
   await page.goto('/quran/2/282');
   await expect(portionEnd(page)).toBeInViewport();
