@@ -23,7 +23,7 @@ import { useReaderRows } from './useReaderRows';
 const MARGINS = 2 * space.lg;
 /** As a multiple of the font size. A narrower line has too few words to share its slack without wide gaps. */
 const NARROWEST_JUSTIFIED = 11;
-/** The surah before or after is read when the reader comes within this many pages of it. */
+/** The next surah is read when the reader comes within this many pages of it. */
 const PAGES_AHEAD = 2;
 /** The list draws a little beyond the page's end, and a row that began there would be shaped for nothing. */
 const BEYOND_THE_PAGE = 32;
@@ -100,7 +100,7 @@ export function AyahList({
     if (!list.current) return;
     const { start, end, scroll } = list.current.getState();
     focus.onRest(topAyah(), start ?? 0, end ?? 0);
-    if (scroll < PAGES_AHEAD * pageHeight.get()) grow(-1);
+    if (scroll < pageHeight.get()) grow(-1);
   }
 
   function onScroll() {

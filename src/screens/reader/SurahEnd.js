@@ -4,6 +4,7 @@ import { Button } from '../../components/ui/Button';
 import { useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { SURAHS } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
+import { MARK_HEIGHT } from './marks';
 
 // Leaving this much out keeps the button on screen at the very end of the scroll.
 const LAST_LINE = 34;
@@ -19,8 +20,9 @@ const LAST_LINE = 34;
  */
 export function SurahEnd({ surah, unreadable, pageHeight, onTurn }) {
   const t = useStringsOf(quranStrings);
-  const minHeight = useStore(pageHeight) - LAST_LINE;
   const next = (surah % SURAHS.length) + 1;
+  // The last page's foot lies between the last ayah and this.
+  const minHeight = useStore(pageHeight) - LAST_LINE - (next === 1 ? MARK_HEIGHT : 0);
   const hasButton = useStore(unreadable) === next || next === 1;
   const label = next > surah ? t.reader.next(next) : t.reader.startAgain;
   return (

@@ -4,6 +4,8 @@ import { Text } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { quranStrings } from '../../utils/quran/strings';
 
+export const MARK_HEIGHT = 44;
+
 /** @param {{ number: number }} props */
 export function JuzMark({ number }) {
   const styles = useStyles();
@@ -47,7 +49,7 @@ export function SajdaMark() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  mark: { ...row, justifyContent: 'center', gap: space.sm, minHeight: 44, paddingHorizontal: space.lg },
+  mark: { ...row, justifyContent: 'center', gap: space.sm, minHeight: MARK_HEIGHT, paddingHorizontal: space.lg },
   rule: { flex: 1, height: 1, backgroundColor: colors.ornament, opacity: 0.6 },
   diamond: { width: 6, height: 6, backgroundColor: colors.ornament, transform: [{ rotate: '45deg' }] },
   sajda: {
