@@ -25,7 +25,7 @@ export async function buildQuran() {
   /** @type {SourceSurah[]} */
   const surahs = readJson(SOURCES.surahs);
   readVerified(SOURCES.divisions);
-  const { JuzList, PageList, SajdaList } = await import('quran-meta/hafs');
+  const { HizbQuarterList, JuzList, PageList, SajdaList } = await import('quran-meta/hafs');
 
   const rows = [
     ...verses.map(({ surah, ayah }, index) => ({ encoding: 'kingFahd', surah, ayah, text: displayTexts[index] })),
@@ -57,6 +57,7 @@ export async function buildQuran() {
         meccan: surah.revelationType === 'Meccan',
       })),
       juzStarts: toPairs(JuzList),
+      quarterStarts: toPairs(HizbQuarterList),
       pageStarts: toPairs(PageList),
       sajdas: toPairs(SajdaList),
     },

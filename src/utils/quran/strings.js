@@ -7,6 +7,8 @@ import { getSurah, juzOf, PAGE_STARTS, pageOf, SURAHS } from './rules/quran.js';
 /** @typedef {import('./rules/quran.js').AyahRef} AyahRef */
 /** @typedef {import('./rules/quran.js').Surah} Surah */
 
+const QUARTER_NAMES = ['الحزب', 'ربع الحزب', 'نصف الحزب', 'ثلاثة أرباع الحزب'];
+
 /** The common strings, and those of the index, the Reader and its bookmarks. */
 export const quranStrings = defineStrings((n, digits) => {
   const counting = countingIn(n);
@@ -19,6 +21,8 @@ export const quranStrings = defineStrings((n, digits) => {
     surahTitle,
     surahFacts: (/** @type {Surah} */ surah) => `${surah.meccan ? 'مكية' : 'مدنية'}، ${ayahs(surah.ayahCount)}`,
     juz: (/** @type {number} */ number) => `الجزء ${n(number)}`,
+    /** @param {number} number From 1 to 240. A margin names a quarter by how much of its hizb lies before it. */
+    quarter: (number) => `${QUARTER_NAMES[(number - 1) % 4]} ${n(Math.ceil(number / 4))}`,
     page: (/** @type {number} */ number) => `صفحة\u00a0${n(number)}`,
     reference: (/** @type {AyahRef} */ ref) => `${surahTitle(ref.surah)}، الآية ${n(ref.ayah)}`,
     /** @type {(ayah: number, text: string, states?: (string | false)[]) => string} */

@@ -11,6 +11,8 @@ const toRef = ([surah, ayah]) => ({ surah, ayah });
 /** @type {Surah[]} */
 export const SURAHS = outline.surahs;
 export const JUZ_STARTS = outline.juzStarts.map(toRef);
+/** The 240 quarters: four to a hizb, and two hizbs to a juz. */
+export const QUARTER_STARTS = outline.quarterStarts.map(toRef);
 export const PAGE_STARTS = outline.pageStarts.map(toRef);
 export const BASMALA = outline.basmala;
 export const FIRST_AYAH = { surah: 1, ayah: 1 };

@@ -1,5 +1,16 @@
 import { referenceTest, tanzilElements } from '../../../../test/reference';
-import { hasBasmalaHeading, isSajda, juzOf, pageOf, parseAyahRef, parsePage, SURAHS } from './quran';
+import { quranStrings } from '../strings';
+import {
+  hasBasmalaHeading,
+  isSajda,
+  JUZ_STARTS,
+  juzOf,
+  pageOf,
+  parseAyahRef,
+  parsePage,
+  QUARTER_STARTS,
+  SURAHS,
+} from './quran';
 import { buildReaderRows, openingRowIndex } from './readerRows';
 
 const ALL = SURAHS.flatMap(({ number, ayahCount }) =>
@@ -23,6 +34,26 @@ referenceTest("the sajdas, ayah counts and places of revelation are Tanzil's", (
   expect(SURAHS.map(({ ayahCount, meccan }) => [ayahCount, meccan])).toEqual(
     tanzilElements('sura').map(({ ayas, type }) => [Number(ayas), type === 'Meccan']),
   );
+});
+
+referenceTest("the 240 quarters start where Tanzil's do", () => {
+  expect(QUARTER_STARTS).toHaveLength(240);
+  expect(QUARTER_STARTS.map(idOf)).toEqual(tanzilElements('quarter').map(idOf));
+});
+
+test('every eighth quarter starts a juz', () => {
+  expect(QUARTER_STARTS.filter((_, at) => at % 8 === 0)).toEqual(JUZ_STARTS);
+});
+
+test("a quarter is named as in a mushaf's margin", () => {
+  expect([1, 17, 18, 19, 20, 240].map(quranStrings('arabic').quarter)).toEqual([
+    'الحزب ١',
+    'الحزب ٥',
+    'ربع الحزب ٥',
+    'نصف الحزب ٥',
+    'ثلاثة أرباع الحزب ٥',
+    'ثلاثة أرباع الحزب ٦٠',
+  ]);
 });
 
 test('only surahs 1 and 9 have no basmala heading', () => {
