@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 import lzma from 'lzma';
 
@@ -16,5 +17,6 @@ function tablesAsJson(bytes) {
  */
 export function decode(file, bytes) {
   if (file.endsWith('.db')) return tablesAsJson(bytes);
+  if (file.endsWith('.gz')) return gunzipSync(bytes).toString();
   return file.endsWith('.lzma') ? String(lzma.decompress(bytes)) : new TextDecoder().decode(bytes);
 }

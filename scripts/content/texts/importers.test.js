@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { stepsOf } from '../../../src/utils/library/rules/dhikrSteps.js';
+import { TAFSIRS } from '../../../src/utils/library/rules/tafsirs.js';
 import { readReference, readSource, referenceTest } from '../../../test/reference.js';
 import { sha256 } from '../sha256.js';
 import { DHIKR } from './dhikr.js';
@@ -10,6 +11,7 @@ import { ABU_SHUJA, UMDA } from './fiqh.js';
 import { bookNumberOf, EVENING, FORTRESS } from './fortress.js';
 import { textParts } from './index.js';
 import { TEXT_TABLES } from './tables.js';
+import { MUKHTASAR } from './tafsirPassages.js';
 import { GAP, range, skeleton } from './text.js';
 
 function importAll(read) {
@@ -23,7 +25,12 @@ let imported;
 const built = () => (imported ??= importAll(readSource));
 const rows = (sql, ...values) => built().db.prepare(sql).all(values);
 const column = (sql, ...values) => built().db.prepare(sql).pluck().all(values);
-const items = (prefix) => rows('SELECT * FROM item WHERE id LIKE ? ORDER BY doc', `${prefix}:%`);
+const items = (prefix) =>
+  TAFSIRS.includes(prefix)
+    ? rows('SELECT * FROM item WHERE doc IN (SELECT doc FROM tafsir_ayah WHERE work = ?) ORDER BY doc', prefix)
+    : rows('SELECT * FROM item WHERE id LIKE ? ORDER BY doc', `${prefix}:%`);
+const byAyah = (work) =>
+  rows('SELECT * FROM tafsir_ayah JOIN item USING (doc) WHERE work = ? ORDER BY surah, ayah', work);
 const item = (id) => rows('SELECT * FROM item WHERE id = ?', id)[0];
 const children = (id) => column('SELECT name FROM category WHERE parent_id = ? ORDER BY position', id);
 const tops = (section) => column('SELECT name FROM category WHERE section = ? AND parent_id IS NULL', section);
@@ -370,7 +377,8 @@ describe('al-Muyassar', () => {
   const body = (reference) => item(`tafsir:${reference}`).body;
   const passageOf = (surah, ayah) =>
     column(
-      'SELECT ayah FROM tafsir_ayah WHERE (surah, first) = (SELECT surah, first FROM tafsir_ayah WHERE surah = ? AND ayah = ?)',
+      `SELECT ayah FROM tafsir_ayah WHERE (work, surah, first) =
+        (SELECT work, surah, first FROM tafsir_ayah WHERE work = 'muyassar' AND surah = ? AND ayah = ?)`,
       surah,
       ayah,
     );
@@ -384,7 +392,7 @@ describe('al-Muyassar', () => {
       .replace(/[\ufe70-\ufefc]/g, (form) => form.normalize('NFKC'))
       .trimEnd()
       .split('\n');
-    const found = rows('SELECT surah, ayah, id, body FROM tafsir_ayah JOIN item ON id = item_id ORDER BY surah, ayah');
+    const found = byAyah('muyassar');
     expect(found).toHaveLength(6236);
     expect(found.map((row) => letters(row.body))).toEqual(lines.map(letters));
     // So every id that a release has ever given to a passage is still an item's.
@@ -395,7 +403,7 @@ describe('al-Muyassar', () => {
     expect(body('6:115')).toMatch(/العليم/);
     expect(body('6:115') + body('3:3')).not.toMatch(/الحليم|علبه/);
     expect(body('14:2')).toContain('له ما في السموات وما في الأرض');
-    expect(items('tafsir').filter((row) => /[.؟]\p{L}|[",]/u.test(row.body))).toEqual([]);
+    expect(items('muyassar').filter((row) => /[.؟]\p{L}|[",]/u.test(row.body))).toEqual([]);
   });
 
   referenceTest('a passage is the ayahs that one sentence runs across', () => {
@@ -409,7 +417,7 @@ describe('al-Muyassar', () => {
   });
 
   referenceTest('says where its source is damaged, and names only words that are there', () => {
-    const damaged = items('tafsir').filter(({ remark }) => remark);
+    const damaged = items('muyassar').filter(({ remark }) => remark);
     expect(damaged.map(({ id }) => id.slice(7))).toEqual(['10:93', '38:1', '43:78', '55:31', '74:13', '74:23', '82:2']);
     for (const row of damaged.filter(({ id }) => id !== 'tafsir:38:1')) {
       expect(skeleton(row.body)).toContain(skeleton(row.remark.match(/«(.*)»/)[1]));
@@ -417,8 +425,71 @@ describe('al-Muyassar', () => {
   });
 });
 
+describe("al-Mukhtasar and al-Sa'di", () => {
+  const SOURCE_ROWS = {
+    mukhtasar: () => json(MUKHTASAR).map(({ s, a, t }) => [`${s}:${a}`, t]),
+    saadi: () =>
+      range(1, 114)
+        .flatMap((surah) => json(`saadi/${surah}.json`).ayahs)
+        .map(({ surah, ayah, text }) => [`${surah}:${ayah}`, text.replaceAll(' \u0652}', '}')]),
+  };
+  const MISFILED = [19, 26, 28, 29, 30, 31, 32, 36, 40, 41, 42, 43, 44, 45, 46];
+
+  referenceTest.each([
+    ['mukhtasar', 6207],
+    ['saadi', 5756],
+  ])("%s gives each ayah its source's letters, in %i passages", (work, count) => {
+    const source = new Map(SOURCE_ROWS[work]());
+    const found = byAyah(work);
+    expect([source.size, found.length, items(work).length]).toEqual([6236, 6236, count]);
+    const wrong = found.filter(({ surah, ayah, first, id, body, remark }) => {
+      const whole = letters(source.get(`${surah}:${remark ? Math.max(ayah, 2) : ayah}`));
+      // Only a label that names the passage's ayahs may be missing.
+      const label = whole.slice(0, whole.length - letters(body).length);
+      const isWhole = label + letters(body) === whole && /^(\p{L}{4,6}ال[آا]ي\p{L}{2,9})?$/u.test(label);
+      return !isWhole || id !== `tafsir:${surah}:${first}:${work}`;
+    });
+    expect(wrong.map(({ id }) => id)).toEqual([]);
+  });
+
+  referenceTest('a passage is stored once, without its label, emphasis or escapes', () => {
+    expect(
+      byAyah('mukhtasar')
+        .slice(9, 11)
+        .map(({ id }) => id),
+    ).toEqual(Array(2).fill('tafsir:2:3:mukhtasar'));
+    expect(['tafsir:2:3:mukhtasar', 'tafsir:2:38:saadi'].map((id) => item(id).body.slice(0, 3))).toEqual([
+      'الذ',
+      'كرر',
+    ]);
+    expect([...items('mukhtasar'), ...items('saadi')].filter(({ body }) => /[_\\,;]/.test(body))).toEqual([]);
+  });
+
+  referenceTest('no surah opens with the end of the surah before it, and the gap is admitted', () => {
+    const source = new Map(SOURCE_ROWS.saadi());
+    expect(source.get('19:1')).toBe(source.get('18:110'));
+    const admitted = items('saadi').filter(({ remark }) => remark);
+    expect(admitted.map(({ id }) => id)).toEqual(MISFILED.map((surah) => `tafsir:${surah}:1:saadi`));
+    expect([droppedFrom('saadi/'), droppedFrom(MUKHTASAR)]).toEqual([{ "the previous surah's text": 15 }, {}]);
+  });
+
+  referenceTest(
+    "al-Sa'di's quotations are found in round brackets and in none, and his own words are not taken",
+    () => {
+      const quoted = (id) => {
+        const { body, marks } = item(`tafsir:${id}:saadi`);
+        return JSON.parse(marks).body.map(({ start, end }) => skeleton(body.slice(start, end)));
+      };
+      expect(quoted('26:194')).toEqual(['على قلبك', 'لتكون من المنذرين'].map(skeleton));
+      expect(quoted('26:160').at(-1)).toBe(skeleton('قال إني لعملكم من القالين'));
+      expect(item('tafsir:4:66:saadi').body).toContain('(الرابع)');
+      expect(quoted('4:66')).not.toContain('الرابع');
+    },
+  );
+});
+
 describe('quotations', () => {
-  const BOOKS = ['bukhari', 'fiqh', 'fatwa', 'dream:nabulsi', 'dream:ibn-sirin', 'tafsir'];
+  const BOOKS = ['bukhari', 'fiqh', 'fatwa', 'dream:nabulsi', 'dream:ibn-sirin', ...TAFSIRS];
   /** A chapter's title counts once, though each of its hadiths bears it. */
   const quotationsIn = (book) => [
     ...new Map(
@@ -444,7 +515,9 @@ describe('quotations', () => {
       fatwa: [618, 3],
       'dream:nabulsi': [228, 21],
       'dream:ibn-sirin': [430, 33],
-      tafsir: [46, 0],
+      muyassar: [46, 0],
+      mukhtasar: [17, 0],
+      saadi: [16355, 326],
     });
   });
 
@@ -514,7 +587,7 @@ describe('favourites and counters stay on their items', () => {
     const reverse = (_, value) => (Array.isArray(value) && typeof value[0] === 'object' ? value.reverse() : value);
     const readReversed = (file) => {
       if (file.endsWith('.lzma')) return readSource(file);
-      if (/\.(json|db)$/.test(file)) return JSON.stringify(JSON.parse(readSource(file), reverse));
+      if (/\.(json|db|gz)$/.test(file)) return JSON.stringify(JSON.parse(readSource(file), reverse));
       const [opening, introduction, ...books] = readSource(file).split(
         file === UMDA ? /(?=^### \| كتاب|^### \| مقدمة)/m : /(?=^### \|)/m,
       );
@@ -531,7 +604,9 @@ describe('favourites and counters stay on their items', () => {
     const ids = column('SELECT id FROM item UNION ALL SELECT id FROM category ORDER BY id');
     expect(new Set(ids).size).toBe(ids.length);
     // The tafsir's own test holds its ids, and nobody stores a heading. The evening's copies came with 0.7.0.
-    const stored = ids.filter((id) => !/^(tafsir:\d+:|fatwa:heading:|fortress:(group:|.*:evening))/.test(id));
+    const stored = ids.filter(
+      (id) => !/^(tafsir:\d+:|tafsir:(mukhtasar|saadi):|fatwa:heading:|fortress:(group:|.*:evening))/.test(id),
+    );
     expect(sha256(stored.join()).slice(0, 16)).toBe('f2c108075b55d85f');
   });
 });

@@ -4,10 +4,18 @@ import { IBN_SIRIN, importIbnSirin, importNabulsi, NABULSI } from './dream.js';
 import { FATWAS, importFatwasUnderHeadings } from './fatwa.js';
 import { ABU_SHUJA, importAbuShuja, importUmda, UMDA } from './fiqh.js';
 import { importFortressInGroups } from './fortressGroups.js';
-import { BRACES, BRACES_OR_ROUND, BRACES_OR_CITED, ORNATE, ORNATE_OR_UTHMANI } from './quotations/conventions.js';
+import {
+  BRACES,
+  BRACES_OR_ROUND,
+  BRACES_OR_CITED,
+  BRACES_OR_VOWELLED,
+  ORNATE,
+  ORNATE_OR_UTHMANI,
+} from './quotations/conventions.js';
 import { withQuotations } from './quotations/index.js';
 import { writeCategories } from './tables.js';
-import { importTafsir } from './tafsir.js';
+import { importMuyassar } from './tafsir.js';
+import { importMukhtasar, importSaadi, MUKHTASAR } from './tafsirPassages.js';
 
 /** @type {{ database: 'catalog' | 'library', source: string, run: import('./tables.js').Importer }[]} In reading order. */
 const IMPORTERS = [
@@ -20,7 +28,9 @@ const IMPORTERS = [
   { database: 'library', source: FATWAS, run: withQuotations(importFatwasUnderHeadings, BRACES_OR_CITED) },
   { database: 'library', source: NABULSI, run: withQuotations(importNabulsi, BRACES) },
   { database: 'library', source: IBN_SIRIN, run: withQuotations(importIbnSirin, BRACES_OR_ROUND) },
-  { database: 'library', source: 'muyassar/', run: withQuotations(importTafsir, ORNATE) },
+  { database: 'library', source: 'muyassar/', run: withQuotations(importMuyassar, ORNATE) },
+  { database: 'library', source: MUKHTASAR, run: withQuotations(importMukhtasar, ORNATE) },
+  { database: 'library', source: 'saadi/', run: withQuotations(importSaadi, BRACES_OR_VOWELLED) },
 ];
 
 /**

@@ -1,3 +1,6 @@
+import { ayahsIn } from '../../../src/utils/library/rules/markedText.js';
+import { tafsirOf } from '../../../src/utils/library/rules/tafsirs.js';
+
 /**
  * @typedef {object} Item
  * @property {string} id
@@ -13,7 +16,8 @@
  * @property {string} [audioUrl]
  * @property {number} [number]
  * @property {number[]} [hadithNumbers] Every number that the record covers.
- * @property {{ surah: number, ayah: number, first: number }} [explains] An ayah, and the first ayah of its passage.
+ * @property {import('../../../src/utils/library/rules/markedText.js').Span} [explains] The ayahs that a tafsir's text is for.
+ * @property {number} [passageStart] An earlier ayah, where its sentence runs on from that one's text.
  * @property {import('../../../src/utils/library/rules/markedText.js').ItemMarks} [marks]
  *
  * @typedef {{ id: string, name: string, note?: string, children?: Category[], items?: Item[] }} Category
@@ -33,7 +37,7 @@ const SHARED_TABLES = `
     repeat INTEGER, audio_url TEXT, number INTEGER, last_number INTEGER, marks TEXT,
     steps TEXT, grading TEXT
   );
-  CREATE INDEX item_by_category ON item (category_id, doc);`;
+  CREATE INDEX item_by_category ON item (category_id);`;
 
 export const TEXT_TABLES = {
   catalog: SHARED_TABLES,
@@ -42,8 +46,8 @@ export const TEXT_TABLES = {
       number INTEGER NOT NULL, item_id TEXT NOT NULL, PRIMARY KEY (number, item_id)
     ) WITHOUT ROWID;
     CREATE TABLE tafsir_ayah (
-      surah INTEGER NOT NULL, ayah INTEGER NOT NULL, first INTEGER NOT NULL, item_id TEXT NOT NULL,
-      PRIMARY KEY (surah, ayah)
+      work TEXT NOT NULL, surah INTEGER NOT NULL, ayah INTEGER NOT NULL, first INTEGER NOT NULL, doc INTEGER NOT NULL,
+      PRIMARY KEY (work, surah, ayah)
     ) WITHOUT ROWID;`,
 };
 
@@ -81,9 +85,11 @@ export function writeCategories(db, categories, parentId = null) {
       const texts = [title, lead, body, remark, source, link];
       const marks = Object.values(item.marks ?? {}).flat().length > 0 ? JSON.stringify(item.marks) : null;
       const facts = [repeat, audioUrl, number, hadithNumbers?.at(-1), marks, JSON.stringify(item.steps), item.grading];
-      insert('item', null, id, section, category.id, ...texts, ...facts);
+      const { lastInsertRowid: doc } = insert('item', null, id, section, category.id, ...texts, ...facts);
       hadithNumbers?.forEach((covered) => insert('hadith_number', covered, id));
-      if (explains) insert('tafsir_ayah', explains.surah, explains.ayah, explains.first, id);
+      for (const { surah, ayah } of explains ? ayahsIn(explains) : []) {
+        insert('tafsir_ayah', tafsirOf(id), surah, ayah, item.passageStart ?? explains?.first, doc);
+      }
     }
     writeCategories(db, category.children ?? [], category.id);
   }

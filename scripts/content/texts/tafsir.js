@@ -4,6 +4,9 @@ import { range, tidy } from './text.js';
 const FILE_COUNT = 8;
 const SENTENCE_END = /[.؟!][^\p{L}]*$/u;
 
+/** @returns {{ number: number, name: string, versesCount: number }[]} */
+export const readSurahs = () => JSON.parse(readVerified(SOURCES.surahs).toString());
+
 /** @param {string} word */
 const misprint = (word) => `في النسخة التي نُقل عنها خطأ طباعي في كلمة «${word}»، وقد تُرك كما ورد.`;
 
@@ -36,11 +39,9 @@ const clean = (line) =>
  * Each ayah is an item. A passage is the ayahs that one sentence runs across.
  * @type {import('./tables.js').Importer}
  */
-export function importTafsir(read) {
-  /** @type {{ number: number, name: string, versesCount: number }[]} */
-  const surahs = JSON.parse(readVerified(SOURCES.surahs).toString());
+export function importMuyassar(read) {
   const lines = range(1, FILE_COUNT).flatMap((file) => read(`muyassar/${file}.lzma`).trimEnd().split('\n'));
-  return surahs.map(({ number: surah, name, versesCount }) => {
+  return readSurahs().map(({ number: surah, name, versesCount }) => {
     const bodies = lines.splice(0, versesCount).map(clean);
     let first = 1;
     const items = bodies.map((body, index) => {
@@ -54,7 +55,8 @@ export function importTafsir(read) {
         body,
         remark: DAMAGE[`${surah}:${ayah}`],
         source: 'التفسير الميسّر',
-        explains: { surah, ayah, first },
+        explains: { surah, first: ayah, last: ayah },
+        passageStart: first,
       };
     });
     return { id: `tafsir:${surah}`, name, items };

@@ -1,4 +1,5 @@
 // How each book marks a quotation from the Qur'an.
+import { parseWholeNumber } from '../../../../src/utils/core/rules/arabic.js';
 import { lettersOf, spellingOf } from './letters.js';
 import { findLetters } from './matching.js';
 import { getMushaf } from './mushaf.js';
@@ -6,10 +7,10 @@ import { getMushaf } from './mushaf.js';
 /**
  * What a book presents as Qur'an.
  * @typedef {import('../../../../src/utils/library/rules/markedText.js').Extent & { cited?: import('./mushaf.js').Span }} Claim
- * @typedef {(text: string) => Claim[]} Convention
+ * @typedef {(text: string, explains?: import('./mushaf.js').Span) => Claim[]} Convention
  */
 
-const CITATION = /\[([^\]\d:]+): ?(\d+)(?:[ ،-]+(\d+))?\]/g;
+const CITATION = /\[([^\]\d:]+): ?([\d٠-٩]+)(?:[ ،-]+([\d٠-٩]+))?\]/g;
 const CITATION_NEXT = new RegExp(`^[ .]*(?:الآية )?${CITATION.source}`);
 const INTRODUCTION = /(?:تعالى|تالعى|وجل|قوله|الآية|يتلو|تاليا)[: ]*$/;
 const INTRODUCTION_LENGTH = 12;
@@ -21,7 +22,7 @@ function spanCited(citation) {
   if (!citation) return undefined;
   const [, name, first, last = first] = citation;
   const surah = getMushaf().surahNumbers.get(spellingOf(lettersOf(name)));
-  return surah ? { surah, first: Number(first), last: Number(last) } : undefined;
+  return surah ? { surah, first: parseWholeNumber(first) ?? 0, last: parseWholeNumber(last) ?? 0 } : undefined;
 }
 
 /** @type {(pattern: RegExp) => Convention} */
@@ -76,6 +77,44 @@ const beforeCitation = (text) =>
 
 /** @type {Convention} */
 export const BRACES_OR_CITED = (text) => [...BRACES(text), ...beforeCitation(text)];
+
+const WORD = /[\p{L}\p{M}]+/gu;
+const SHORT_VOWEL = /[\u064e-\u0650]/g;
+
+/** @type {Convention} Runs of vowelled words, with nothing between them but a space or an ayah's asterisk. */
+function vowelledRuns(text) {
+  /** @type {Claim[]} */
+  const runs = [];
+  for (const { index: start, 0: word } of text.matchAll(WORD)) {
+    if (!isVowelled(word) && !BARE_PARTICLE.test(word)) continue;
+    const [last, end] = [runs.at(-1), start + word.length];
+    if (last && /^[ *]+$/.test(text.slice(last.end, start))) last.end = end;
+    else runs.push({ start, end });
+  }
+  // One vowel only tells a word from its like, as in مَن.
+  return runs.filter(({ start, end }) => (text.slice(start, end).match(SHORT_VOWEL)?.length ?? 0) > 1);
+}
+
+/**
+ * Al-Sa'di's own words have hardly a vowel. Parts of his book have round brackets for braces, and parts have lost
+ * their brackets. Such words count only where the mushaf has their letters. One or two words must be from the ayahs
+ * that are explained, in a text that has no braces.
+ * @type {Convention}
+ */
+export function BRACES_OR_VOWELLED(text, explains) {
+  const claims = BRACES(text);
+  const hasBraces = claims.length > 0;
+  /** @param {{ words: import('./mushaf.js').Word[] }} run */
+  const isExplained = ({ words: [{ ayah }] }) =>
+    ayah.surah === explains?.surah && ayah.ayah >= explains.first && ayah.ayah <= explains.last;
+  for (const claim of [...ROUND(text), ...vowelledRuns(text)]) {
+    if (claims.some(({ start, end }) => start < claim.end && end > claim.start)) continue;
+    const words = text.slice(claim.start, claim.end);
+    const isLong = words.split(' ').length >= FEWEST_UNINTRODUCED_WORDS;
+    if (findLetters(words).some((run) => isLong || (!hasBraces && isExplained(run)))) claims.push(claim);
+  }
+  return claims.sort((a, b) => a.start - b.start);
+}
 
 /** @type {Convention} A paragraph in the mushaf's own spelling is a quotation, with or without brackets. */
 export const ORNATE_OR_UTHMANI = (text) => [...ORNATE(text), ...between(/^[^﴿\n]*ٱ[^﴿\n]*$/gm)(text)];

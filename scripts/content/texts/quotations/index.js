@@ -76,14 +76,12 @@ function check({ start, end, cited, words, before, found }, nearby) {
  * @returns {Item}
  */
 function markItem(item, convention, drop) {
-  const { explains } = item;
-  const explained = explains && { surah: explains.surah, first: explains.ayah, last: explains.ayah };
   const claims = FIELDS.flatMap((field) => {
     const text = withEllipsisOutside(item[field] ?? '');
-    return convention(text).map((claim) => {
+    return convention(text, item.explains).map((claim) => {
       const words = text.slice(claim.start, claim.end);
       const before = text.slice(Math.max(claim.start - LEAD_IN_LENGTH, 0), claim.start);
-      return { ...claim, cited: claim.cited ?? explained, field, words, before, found: findLetters(words) };
+      return { ...claim, cited: claim.cited ?? item.explains, field, words, before, found: findLetters(words) };
     });
   });
   const nearby = claims.flatMap(({ found }) => (found.length === 1 ? spanOf(found[0].words) : []));

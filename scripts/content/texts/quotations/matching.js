@@ -1,6 +1,6 @@
 import { splitWords } from '../../../../src/utils/search/rules/words.js';
 import { isReadAlike, lettersOf, spellingOf } from './letters.js';
-import { getMushaf, wordsAt } from './mushaf.js';
+import { getMushaf, remembered, wordsAt } from './mushaf.js';
 
 /** @typedef {import('./mushaf.js').Word} Word */
 
@@ -12,12 +12,14 @@ const LONG_LETTERS = 30;
 const MOST_CHANGED = { short: 0.25, long: 0.35, cited: 0.4 };
 const AYAHS_TRIED = 8;
 
+const lettersOfWord = remembered(lettersOf);
+
 /**
  * Every run of whole words in one surah that has a quotation's letters, however the book spaces them.
  * @param {string} text
  * @returns {{ words: Word[], isReadAlike: boolean }[]}
  */
-export function findLetters(text) {
+function findRuns(text) {
   const { words, bySpelling } = getMushaf();
   const letters = lettersOf(text);
   const spelling = spellingOf(letters);
@@ -36,7 +38,6 @@ export function findLetters(text) {
   const openings = Array.from({ length: LONGEST_SPELLING }, (_, length) => spelling.slice(0, length + 1));
   const firsts = [...new Set(openings.flatMap((opening) => bySpelling.get(opening) ?? []))];
   return firsts
-    .sort((a, b) => a.index - b.index)
     .flatMap((first) => {
       const ends = endsFrom(first.index, first.ayah.surah, 0);
       if (!ends) return [];
@@ -44,13 +45,17 @@ export function findLetters(text) {
       const agrees = run.every(({ ayah, extent }, at) =>
         isReadAlike(
           letters.slice(ends[at - 1], ends[at]),
-          lettersOf(ayah.shown.slice(...extent.shown)),
+          lettersOfWord(ayah.shown.slice(...extent.shown)),
           at === run.length - 1,
         ),
       );
       return { words: run, isReadAlike: agrees };
-    });
+    })
+    .sort((a, b) => a.words[0].index - b.words[0].index);
 }
+
+/** A tafsir quotes the same common words many times. */
+export const findLetters = remembered(findRuns);
 
 /**
  * The part of some words that the fewest changed letters turn into a spelling.

@@ -39,8 +39,8 @@ function extentsIn(plain, text) {
   return locate(plain, extents.map((extent) => text.slice(...extent)).join(' ')).map(({ at }) => extents[at]);
 }
 
-/** @type {(read: (text: string) => string) => (text: string) => string} */
-function remembered(read) {
+/** @type {<T>(read: (text: string) => T) => (text: string) => T} */
+export function remembered(read) {
   const known = new Map();
   return (text) => known.get(text) ?? known.set(text, read(text)).get(text);
 }

@@ -191,24 +191,24 @@ export const findHadith = (db, number) =>
   );
 
 /**
- * The ayahs that one sentence of the tafsir runs across, with an item for each, and where its neighbours start.
+ * The ayahs that a tafsir explains together, with their one item or an item for each, and where its neighbours start.
  * @typedef {{ span: import('../rules/markedText.js').Span, items: Item[], previous: AyahRef | null, next: AyahRef | null }} Passage
  */
 
-/** @type {(db: Database, at: AyahRef) => Promise<Passage | null>} */
-export function readTafsir(db, { surah, ayah }) {
-  const own = 'tafsir_ayah WHERE surah = here.surah AND first = here.first';
+/** @type {(db: Database, work: import('../rules/tafsirs.js').Tafsir, at: AyahRef) => Promise<Passage | null>} */
+export function readTafsir(db, work, { surah, ayah }) {
+  const own = 'tafsir_ayah WHERE work = here.work AND surah = here.surah AND first = here.first';
   /** @type {(rows: string) => string} */
   const startOf = (rows) =>
-    `json((SELECT json_object('surah', surah, 'ayah', first) FROM tafsir_ayah ${rows} LIMIT 1))`;
+    `json((SELECT json_object('surah', surah, 'ayah', first) FROM tafsir_ayah WHERE work = here.work AND ${rows} LIMIT 1))`;
   return readJson(
     db,
     `(SELECT json_object(
       'span', json_object('surah', surah, 'first', first, 'last', (SELECT max(ayah) FROM ${own})),
-      'items', ${listOf(ITEM, `item WHERE id IN (SELECT item_id FROM ${own})`)},
-      'previous', ${startOf('WHERE (surah, ayah) < (here.surah, here.first) ORDER BY surah DESC, ayah DESC')},
-      'next', ${startOf('WHERE (surah, ayah) > (here.surah, here.ayah) AND ayah = first ORDER BY surah, ayah')}
-    ) FROM tafsir_ayah AS here WHERE surah = ? AND ayah = ?)`,
-    [surah, ayah],
+      'items', ${listOf(ITEM, `item WHERE doc IN (SELECT doc FROM ${own})`)},
+      'previous', ${startOf('(surah, ayah) < (here.surah, here.first) ORDER BY surah DESC, ayah DESC')},
+      'next', ${startOf('(surah, ayah) > (here.surah, here.ayah) AND ayah = first ORDER BY surah, ayah')}
+    ) FROM tafsir_ayah AS here WHERE work = ? AND surah = ? AND ayah = ?)`,
+    [work, surah, ayah],
   );
 }
