@@ -16,6 +16,7 @@ const DEFAULTS = {
   digits: 'arabic',
   wifiOnly: true,
   onlineSearch: true,
+  tafsir: 'muyassar',
   country: null,
 };
 

@@ -1,4 +1,5 @@
 import { isInRange } from '../../core/rules/range.js';
+import { parseTafsir, TAFSIRS } from '../../library/rules/tafsirs.js';
 import { digitsIn } from './region.js';
 
 export const FONT_SIZES = { min: 18, max: 40, step: 2 };
@@ -14,6 +15,7 @@ const DIGITS = /** @type {const} */ (['arabic', 'western']);
  * @property {(typeof DIGITS)[number]} digits
  * @property {boolean} wifiOnly Downloads wait while the connection is cellular.
  * @property {boolean} onlineSearch
+ * @property {import('../../library/rules/tafsirs.js').Tafsir} tafsir The one that was last chosen for reading.
  * @property {string | null} country From the user's location, if they asked for that.
  */
 
@@ -30,5 +32,6 @@ export const restoreSettings = (stored, deviceCountry) => ({
   digits: DIGITS.includes(stored?.digits) ? stored.digits : digitsIn(deviceCountry),
   wifiOnly: stored?.wifiOnly !== false,
   onlineSearch: stored?.onlineSearch !== false,
+  tafsir: parseTafsir(stored?.tafsir) ?? TAFSIRS[0],
   country: /^[A-Z]{2}$/.test(stored?.country) ? String(stored.country) : null,
 });
