@@ -38,3 +38,9 @@ test('any part of a name finds its surah, once', () => {
     }),
   );
 });
+
+test('another name finds its surah, after any that bears the name, and as it is typed', () => {
+  const typed = ['ياسين', 'سورة براءة', 'تبارك', 'الحمد', 'براء', 'بني اسرائيل'];
+  expect(typed.map((text) => numbers(closestSurahs(text)))).toEqual([[36], [9], [67], [1], [9], [17]]);
+  expect(numbers(filterSurahs('المؤمن'))).toEqual([40, 23]);
+});
