@@ -3,14 +3,20 @@ import { defineStrings } from '../core/strings/defineStrings.js';
 import { countingIn } from '../core/strings/plural.js';
 import { getSurah } from '../quran/rules/quran.js';
 import { ayahOfTafsir, SECTIONS } from './rules/library.js';
+import { tafsirOf } from './rules/tafsirs.js';
 
 /** @typedef {import('./sql/texts.js').Summary} Summary */
 /** @typedef {import('./rules/markedText.js').Span} Span */
 
+const TAFSIR_TITLES = { muyassar: 'التفسير الميسر', mukhtasar: 'المختصر في التفسير', saadi: 'تفسير السعدي' };
+
 export const libraryStrings = defineStrings((n, digits) => {
   const { sections, favourite } = stringsFor(digits);
   /** @param {Summary} item */
-  const book = ({ section, trail }) => (SECTIONS[section].hasWorks ? trail[0].name : sections[section]);
+  function book({ id, section, trail }) {
+    if (section === 'tafsir') return TAFSIR_TITLES[tafsirOf(id)];
+    return SECTIONS[section].hasWorks ? trail[0].name : sections[section];
+  }
   const counted = countingIn(n);
   const adhkar = counted('ذكر واحد', 'ذكران', 'أذكار', 'ذكرًا', 'ذكر');
   const topics = counted('موضوع واحد', 'موضوعان', 'موضوعات', 'موضوعًا', 'موضوع');
@@ -109,7 +115,17 @@ export const libraryStrings = defineStrings((n, digits) => {
       differs: 'لا يطابق هذا نصَّ المصحف برواية حفص. قد يكون اختصارًا، أو رسمًا آخر، أو قراءة أخرى، أو خطأ في الطباعة.',
       several: 'مواضع هذا النص في المصحف',
     },
+    match: {
+      /** @type {(rank: number, count: number) => string} */
+      status: (rank, count) => `الموضع ${outOf(rank, count)}`,
+      previous: 'الموضع السابق',
+      next: 'الموضع التالي',
+      close: 'أزل تمييز الكلمات',
+    },
     tafsir: {
+      titles: TAFSIR_TITLES,
+      names: { muyassar: 'الميسر', mukhtasar: 'المختصر', saadi: 'السعدي' },
+      choose: 'كتاب التفسير',
       /** @param {Span} span */
       span: (span) => `تفسير ${ayahs(span, 'الآيتين')}`,
       notInstalled: 'التفسير غير مثبّت في هذه النسخة من التطبيق.',

@@ -46,7 +46,7 @@ function createStrings(n) {
       fiqh: 'الفقه',
       fatwa: 'الفتاوى',
       dream: 'تفسير الأحلام',
-      tafsir: 'التفسير الميسر',
+      tafsir: 'تفسير القرآن',
     },
 
     date: {

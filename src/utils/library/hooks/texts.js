@@ -67,20 +67,26 @@ export const usePage = (section, id, isReading) =>
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
 
-/** @param {import('../../quran/rules/quran').AyahRef} at Its passage of the tafsir, and its surah's ayahs. */
-export const useTafsir = (at) =>
+/**
+ * @param {import('../rules/tafsirs').Tafsir} work
+ * @param {import('../../quran/rules/quran').AyahRef} at Its passage of the tafsir, and its surah's ayahs.
+ */
+export const useTafsir = (work, at) =>
   useData(
-    ['tafsir', at],
+    ['tafsir', work, at],
     ['library'],
     async ({ content, quran }) => {
       const [passage, ayahs] = await Promise.all([
-        content.read('library', (db) => readTafsir(db, at)),
+        content.read('library', (db) => readTafsir(db, work, at)),
         quran.load(at.surah),
       ]);
-      return { at, passage, ayahs };
+      return { work, at, passage, ayahs };
     },
     { placeholderData: keepPreviousData },
   );
+
+/** @param {number} number */
+export const useHadith = (number) => useContent('hadith by number', 'library', findHadith, number);
 
 /** Returns a function that finds the records with a hadith's number, or gives null if the book cannot be read. */
 export function useFindHadith() {

@@ -1,6 +1,7 @@
 import { fold, openingWords, parseWholeNumber } from '../../core/rules/arabic.js';
 import { stepsOf } from './dhikrSteps.js';
 import { copyOf } from './markedText.js';
+import { tafsirOf } from './tafsirs.js';
 
 /**
  * @typedef {object} SectionRules
@@ -34,6 +35,15 @@ export function ayahOfTafsir(id) {
   const [, surah = '', ayah = ''] = id.split(':');
   return { surah, ayah };
 }
+
+/**
+ * The link to an item of tafsir, in its own book. It names that book only where another is the chosen one.
+ * @type {(id: string, chosen: import('./tafsirs.js').Tafsir) => { surah: string, ayah: string, work?: string }}
+ */
+export const tafsirParams = (id, chosen) => ({
+  ...ayahOfTafsir(id),
+  ...(tafsirOf(id) !== chosen && { work: tafsirOf(id) }),
+});
 
 /**
  * What a reading place is kept for, and what "next" never leaves.
