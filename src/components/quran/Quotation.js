@@ -25,9 +25,10 @@ function ayahLink({ places: [{ surah, first }] }, open) {
  * The mushaf's own words, in place of a book's that equal them. They open their ayah, or a choice of several.
  * @param {{
  *   words: string, quotation: Extract<Quotation, { kind: 'quran' }>, size: number, style: TextStyle, onChoose: () => void,
- * }} props
+ *   children: import('react').ReactNode,
+ * }} props `children` are the quotation's `shown` words.
  */
-export function QuotedQuran({ words, quotation, size, style, onChoose }) {
+export function QuotedQuran({ words, quotation, size, style, onChoose, children }) {
   const t = useStringsOf(libraryStrings).quotation;
   const openReader = useOpenReader();
   const [place, ...others] = quotation.places;
@@ -49,7 +50,7 @@ export function QuotedQuran({ words, quotation, size, style, onChoose }) {
       style={[style, { fontFamily: 'Hafs', fontSize: size }]}
     >
       {bracket('﴿')}
-      {quotation.shown}
+      {children}
       {bracket('﴾')}
     </Text>
   );

@@ -20,6 +20,9 @@ export function Text({ variant = 'body', color = USUAL_COLORS[variant] ?? 'ink',
   return <NativeText {...props} style={scaleText(whole, props)} />;
 }
 
+/** Words inside a text that keep its type. */
+export const Span = NativeText;
+
 /** @param {Parameters<typeof Text>[0]} props */
 export const Heading = (props) => <Text role="heading" variant="title" {...props} />;
 

@@ -16,7 +16,8 @@ import { spell, splitWords } from '../../search/rules/words.js';
 /** @typedef {{ kind: 'saying' }} Saying A hadith's reported words, without its chain of narrators. */
 /** @typedef {{ start: number, end: number }} Extent As for `slice`. It takes in a quotation's brackets. */
 /** @typedef {(Verified | Differing) & Extent} Quotation It never crosses a paragraph or another quotation. */
-/** @typedef {Quotation | (Saying & Extent)} Mark */
+/** @typedef {{ kind: 'match', isCurrent: boolean } & Extent} Match Words that were searched for. It is never stored. */
+/** @typedef {Quotation | (Saying & Extent) | Match} Mark */
 /** @typedef {{ title?: Mark[], lead?: Mark[], body?: Mark[] }} ItemMarks */
 /** @typedef {{ text: string, marks: Mark[] }} MarkedText */
 
@@ -48,15 +49,16 @@ export const joinMarked = (texts, separator) =>
 
 /**
  * Cuts a text into the pieces that are drawn alike. A quotation is one piece, also inside a saying.
- * @type {(text: string, marks?: Mark[]) => { text: string, quotation?: Quotation, isSaying: boolean }[]}
+ * @type {(text: string, marks?: Mark[]) => { text: string, start: number, quotation?: Quotation, isSaying: boolean }[]}
  */
 export function piecesOf(text, marks = []) {
-  const quotations = marks.filter((mark) => mark.kind !== 'saying');
+  const quotations = marks.filter((mark) => mark.kind === 'quran' || mark.kind === 'differs');
   const cuts = [...new Set([0, text.length, ...marks.flatMap(({ start, end }) => [start, end])])]
     .filter((cut) => cut >= 0 && cut <= text.length && !quotations.some(({ start, end }) => start < cut && cut < end))
     .sort((a, b) => a - b);
   return cuts.slice(0, -1).map((cut, index) => ({
     text: text.slice(cut, cuts[index + 1]),
+    start: cut,
     quotation: quotations.find(({ start }) => start === cut),
     isSaying: marks.some(({ kind, start, end }) => kind === 'saying' && start <= cut && cut < end),
   }));
