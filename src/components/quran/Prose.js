@@ -1,8 +1,10 @@
 import { Fragment, useState } from 'react';
 import { useSetting } from '../../utils/core/hooks/services';
-import { GAP, piecesOf, spokenQuran } from '../../utils/library/rules/markedText';
+import { GAP, piecesOf, sliceMarked, spokenQuran } from '../../utils/library/rules/markedText';
 import { nestedTextProps } from '../../utils/platform/access';
+import { carryMatches } from '../../utils/search/rules/highlights';
 import { Text } from '../ui/Text';
+import { Highlighted } from './Highlighted';
 import { CompareLink, QuotedQuran } from './Quotation';
 import { QuotationSheet } from './QuotationSheet';
 import { QURAN_LINE_HEIGHT } from './QuranText';
@@ -29,9 +31,13 @@ export function useProseType(small) {
  *   children: string, marks?: import('../../utils/library/rules/markedText').Mark[], small?: boolean, bold?: boolean,
  * }} props `small` is for notes under a text.
  */
-export function Prose({ small, bold, marks, style, children, ...props }) {
+export function Prose({ small, bold, marks = [], style, children, ...props }) {
   const usual = useProseType(small);
-  const pieces = piecesOf(children, marks);
+  const matches = { text: children, marks: marks.filter(({ kind }) => kind === 'match') };
+  const pieces = piecesOf(
+    children,
+    marks.filter(({ kind }) => kind !== 'match'),
+  );
   const [opened, setOpened] = useState(/** @type {(typeof pieces)[number] | null} */ (null));
   const isQuran = (/** @type {(typeof pieces)[number]} */ { quotation }) => quotation?.kind === 'quran';
   const hasQuran = pieces.some(isQuran);
@@ -55,14 +61,20 @@ export function Prose({ small, bold, marks, style, children, ...props }) {
 
   /** @param {(typeof pieces)[number]} piece */
   function draw(piece) {
-    const { text, quotation, isSaying } = piece;
+    const { text, start, quotation, isSaying } = piece;
+    const marked = sliceMarked(matches, start, start + text.length);
     const openSheet = () => setOpened(piece);
     if (quotation?.kind === 'quran') {
-      return <QuotedQuran words={text} quotation={quotation} size={quranSize} style={type} onChoose={openSheet} />;
+      return (
+        <QuotedQuran words={text} quotation={quotation} size={quranSize} style={type} onChoose={openSheet}>
+          {marked.marks.length > 0 ? <Highlighted {...carryMatches(marked, quotation.shown)} /> : quotation.shown}
+        </QuotedQuran>
+      );
     }
+    const words = marked.marks.length > 0 ? <Highlighted {...marked} drawRest={withGaps} /> : withGaps(text);
     return (
       <>
-        {isSaying ? <Text style={boldType}>{withGaps(text)}</Text> : withGaps(text)}
+        {isSaying ? <Text style={boldType}>{words}</Text> : words}
         {quotation && <CompareLink quotation={quotation} style={aside} onPress={openSheet} />}
       </>
     );

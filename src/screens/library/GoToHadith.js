@@ -4,11 +4,12 @@ import { Field } from '../../components/ui/Field';
 import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { useStringsOf } from '../../utils/core/hooks/services';
-import { openingWords, parseWholeNumber } from '../../utils/core/rules/arabic';
+import { openingWords } from '../../utils/core/rules/arabic';
 import { useFindHadith } from '../../utils/library/hooks/texts';
 import { previewOf } from '../../utils/library/rules/library';
 import { libraryStrings } from '../../utils/library/strings';
 import { quranStrings } from '../../utils/quran/strings';
+import { parseDestination } from '../../utils/search/rules/destinations';
 import { useOpenText } from './useOpenText';
 
 /** @typedef {{ error?: string, records?: import('../../utils/library/sql/texts').Summary[] }} Outcome */
@@ -29,7 +30,7 @@ export function GoToHadith({ onClose }) {
   }
 
   async function submit() {
-    const number = parseWholeNumber(typed) ?? 0;
+    const number = parseDestination(typed).places.find((place) => place.type === 'bukhari')?.number ?? 0;
     const found = await find(number);
     if (!found) setOutcome({ error: common.loadFailed });
     else if (found.records.length === 1) open(found.records[0].id);

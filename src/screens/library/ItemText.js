@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Highlighted } from '../../components/quran/Highlighted';
 import { Prose } from '../../components/quran/Prose';
 import { row, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
@@ -9,11 +10,12 @@ import { useCounts } from '../../utils/library/hooks/adhkar';
 import { useSavePlace } from '../../utils/library/hooks/useSavePlace';
 import { stepsOf } from '../../utils/library/rules/dhikrSteps';
 import { SECTIONS } from '../../utils/library/rules/library';
-import { paragraphsOf } from '../../utils/library/rules/markedText';
+import { joinMarked } from '../../utils/library/rules/markedText';
 import { libraryStrings } from '../../utils/library/strings';
 import { openLink } from '../../utils/platform/system';
 import { Blocks } from './Blocks';
 import { blocksOfSteps, Grading } from './Dhikr';
+import { blocksOfBody } from './paragraphs';
 import { PlayButton } from './PlayButton';
 import { useOpenText } from './useOpenText';
 
@@ -22,7 +24,7 @@ import { useOpenText } from './useOpenText';
 const LONGEST_HEADING = 120;
 const TITLE_HEIGHT = 60;
 
-/** @typedef {{ page: Page, openAt: number, isReading: boolean }} Props */
+/** @typedef {{ page: Page, openAt: number, isReading: boolean, step?: number }} Props */
 
 /** @param {Props} props */
 export const ItemText = (props) =>
@@ -30,27 +32,15 @@ export const ItemText = (props) =>
 
 /** @param {Props & { steps: ReturnType<typeof stepsOf> }} props */
 function CountedText({ steps, ...props }) {
-  return <TextPage {...props} body={blocksOfSteps(props.page.item, steps, useCounts() ?? {})} />;
+  const blocks = blocksOfSteps(props.page.item, steps, useCounts() ?? {});
+  return <TextPage {...props} body={blocks.map((block, index) => ({ ...block, prose: steps[index] }))} />;
 }
 
 /** @param {Props} props */
-function PlainText(props) {
-  const styles = useStyles();
-  const { item } = props.page;
-  const body = paragraphsOf(item.body, item.marks?.body).map(({ text, marks }) => ({
-    length: text.length,
-    extra: 0,
-    content: (
-      <Prose selectable marks={marks} style={styles.paragraph}>
-        {text}
-      </Prose>
-    ),
-  }));
-  return <TextPage {...props} body={body} />;
-}
+const PlainText = (props) => <TextPage {...props} body={blocksOfBody(props.page.item)} />;
 
 /** @param {Props & { body: import('./Blocks').Block[] }} props */
-function TextPage({ page, openAt, isReading, body }) {
+function TextPage({ page, openAt, isReading, step, body }) {
   const styles = useStyles();
   const t = useStringsOf(libraryStrings);
   const { item } = page;
@@ -59,6 +49,13 @@ function TextPage({ page, openAt, isReading, body }) {
     {
       length: item.title.length + (item.lead?.length ?? 0),
       extra: TITLE_HEIGHT,
+      prose: joinMarked(
+        [
+          { text: item.title, marks: item.marks?.title ?? [] },
+          { text: item.lead ?? '', marks: item.marks?.lead ?? [] },
+        ],
+        ' ',
+      ),
       content: (
         <>
           <Title page={page} />
@@ -80,7 +77,7 @@ function TextPage({ page, openAt, isReading, body }) {
     ...body,
     { length: 0, extra: 0, content: <Ending page={page} /> },
   ];
-  return <Blocks label={t.book(item)} blocks={blocks} openAt={openAt} onScrollTo={onScrollTo} />;
+  return <Blocks label={t.book(item)} blocks={blocks} openAt={openAt} step={step} onScrollTo={onScrollTo} />;
 }
 
 /** @param {{ children: string }} props */
@@ -90,6 +87,8 @@ const Label = (props) => <Text role="heading" variant="label" color="gold" {...p
 function Title({ page: { item, rank, chapterSize } }) {
   const styles = useStyles();
   const t = useStringsOf(libraryStrings);
+  const marks = item.marks?.title ?? [];
+  const hasQuotation = marks.some(({ kind }) => kind !== 'match');
   // The title bar names a work, so its line gives the school or the attribution.
   const above = item.trail
     .map(({ name, note }, depth) => (depth === 0 && SECTIONS[item.section].hasWorks ? note : name))
@@ -102,18 +101,18 @@ function Title({ page: { item, rank, chapterSize } }) {
           {line}
         </Text>
       ))}
-      {item.title.length > LONGEST_HEADING || item.marks?.title ? (
+      {item.title.length > LONGEST_HEADING || hasQuotation ? (
         <Prose
           role="heading"
-          marks={item.marks?.title}
-          color={item.marks?.title ? 'ink' : 'accent'}
+          marks={marks}
+          color={hasQuotation ? 'ink' : 'accent'}
           bold={item.title.length <= LONGEST_HEADING}
           center
         >
           {item.title}
         </Prose>
       ) : (
-        <Heading center>{item.title}</Heading>
+        <Heading center>{marks.length > 0 ? <Highlighted text={item.title} marks={marks} /> : item.title}</Heading>
       )}
       <View style={styles.ornament}>
         <View style={styles.rule} />
@@ -182,7 +181,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.ornament,
   },
   audio: { marginBottom: space.lg },
-  paragraph: { marginBottom: space.md },
   ending: { gap: space.md },
   source: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
 }));
