@@ -40,6 +40,46 @@ test('a sentence is shown whole, damage is admitted, and an ayah can be bookmark
 test('a search result opens the page', async ({ page }) => {
   await page.goto('/search?q=العليم ببواطن أمورهم وظواهرها');
   await page.getByTestId('result-tafsir:6:115').click();
-  await expect(page).toHaveURL('/tafsir/6/115');
+  await expect(page).toHaveURL(/\/tafsir\/6\/115\?match=/);
+  await expect(page.getByTestId('current-match').first()).toBeInViewport();
   await expect(tafsir(page)).toContainText('العليم ببواطن');
+});
+
+test('the choice of tafsir outlasts a reload, and a result opens its own at the match', async ({ page }) => {
+  const work = (name) => page.getByRole('radio', { name, exact: true });
+  await page.goto('/tafsir/2/255');
+  await work('المختصر').click();
+  await expect(tafsir(page)).toContainText('الحي حياة كاملة');
+  await page.reload();
+  await expect(work('المختصر')).toBeChecked();
+
+  await page.goto('/search?q=آخر تفسير سورة الكهف ولله الحمد');
+  await page.getByTestId('result-tafsir:18:110:saadi').click({ timeout: 60_000 });
+  await expect(work('السعدي')).toBeChecked();
+  await expect(page.getByTestId('current-match').last()).toBeInViewport();
+  await page.goto('/tafsir/2/255');
+  await expect(work('المختصر')).toBeChecked();
+});
+
+test('a swipe turns the page either way, and an upward one scrolls it', async ({ page, context }) => {
+  const session = await context.newCDPSession(page);
+  async function swipe(across, down = 0) {
+    const touch = (type, step) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: step === undefined ? [] : [{ x: 195 + across * step, y: 450 + down * step }],
+      });
+    await touch('touchStart', 0);
+    for (let step = 1; step <= 8; step += 1) await touch('touchMove', step);
+    await touch('touchEnd');
+  }
+  await page.goto('/tafsir/2/281');
+  await expect(tafsir(page)).toBeVisible();
+  await swipe(20);
+  await expect(page.getByTestId('tafsir-ayah-2-282')).toBeVisible();
+  await swipe(0, -30);
+  await expect.poll(() => page.getByTestId('library-page').evaluate((view) => view.scrollTop)).toBeGreaterThan(100);
+  await swipe(-20);
+  await expect(page).toHaveURL('/tafsir/2/281');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

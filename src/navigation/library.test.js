@@ -2,6 +2,8 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking, Platform, Share, Vibration } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { passageAt } from '../../scripts/content/texts/quotations';
 import { openDatabaseAsync } from '../../test/expoSqlite';
 import { launch } from '../../test/phone';
@@ -36,6 +38,8 @@ const ITEMS = [
   ['tafsir:2:3', 'tafsir:2'],
   ['tafsir:2:4', 'tafsir:2'],
   ['tafsir:2:5', 'tafsir:2'],
+  ['tafsir:2:3:saadi', 'tafsir:2'],
+  ['tafsir:2:4:saadi', 'tafsir:2'],
 ];
 
 async function fill({ content }, items) {
@@ -61,8 +65,11 @@ async function fill({ content }, items) {
       INSERT INTO hadith_number (number, item_id)
       VALUES (1, 'bukhari:1:1'), (2, 'bukhari:1:1'), (3, 'bukhari:1:2'), (3, 'bukhari:1:3');
       UPDATE item SET last_number = (SELECT max(number) FROM hadith_number WHERE item_id = id);
-      INSERT INTO tafsir_ayah (surah, ayah, first, item_id)
-      VALUES (2, 3, 3, 'tafsir:2:3'), (2, 4, 3, 'tafsir:2:4'), (2, 5, 5, 'tafsir:2:5')`);
+      INSERT INTO tafsir_ayah (work, surah, ayah, first, doc)
+      SELECT column1, 2, column2, column3, doc FROM item JOIN (VALUES
+        ('muyassar', 3, 3, 'tafsir:2:3'), ('muyassar', 4, 3, 'tafsir:2:4'), ('muyassar', 5, 5, 'tafsir:2:5'),
+        ('saadi', 3, 3, 'tafsir:2:3:saadi'), ('saadi', 4, 4, 'tafsir:2:4:saadi'), ('saadi', 5, 4, 'tafsir:2:4:saadi')
+      ) ON id = column4`);
   });
 }
 
@@ -270,6 +277,41 @@ describe('the tafsir', () => {
     expect(Clipboard.setString).toHaveBeenLastCalledWith(
       'تفسير الآيتين ٣ و٤ من سورة البقرة\n\nنص tafsir:2:3 نص tafsir:2:4\n\nمرجع',
     );
+  });
+
+  test('keeps the chosen book through a kill, with its own passages, and says when one is not installed', async () => {
+    await open('tafsir/2/5');
+    await press(screen.getByRole('radio', { name: 'السعدي' }));
+    shown('تفسير الآيتين ٤ و٥ من سورة البقرة');
+    expect(text()).toHaveTextContent('نص tafsir:2:4:saadi');
+    await open('tafsir/2/3');
+    expect(text()).toHaveTextContent('نص tafsir:2:3:saadi');
+    await press(screen.getByRole('radio', { name: 'المختصر' }));
+    shown('التفسير غير مثبّت في هذه النسخة من التطبيق.');
+  });
+
+  test("an item's link opens its own book, through turns, and leaves the choice alone", async () => {
+    const { settings } = await open('library/tafsir/tafsir:2:3:saadi');
+    await press('التالي');
+    expect(text()).toHaveTextContent('نص tafsir:2:4:saadi');
+    expect(settings.get().tafsir).toBe('muyassar');
+  });
+
+  test('a swipe to the right brings the next passage, and a short or cancelled one does nothing', async () => {
+    async function swipe(translationX, ending = State.END) {
+      const steps = [State.BEGAN, State.ACTIVE, ending].map((state) => ({ state, translationX }));
+      await act(async () => fireGestureHandler(getByGestureTestId('swipe-to-turn'), steps));
+      await settle();
+    }
+    await open('tafsir/2/3');
+    for (const still of [[30], [150, State.CANCELLED], [-150]]) {
+      await swipe(...still);
+      expect(text()).toHaveTextContent(/tafsir:2:3/);
+    }
+    await swipe(150);
+    expect(text()).toHaveTextContent('نص tafsir:2:5');
+    await swipe(-150);
+    expect(text()).toHaveTextContent(/tafsir:2:3/);
   });
 
   test('gives once a text that the source repeats, and a note on damage from any of its ayahs', async () => {

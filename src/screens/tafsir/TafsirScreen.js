@@ -1,20 +1,27 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FontSizeButton } from '../../components/settings/FontSizeButton';
+import { column, space } from '../../components/theme';
 import { Loaded } from '../../components/ui/Loaded';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
+import { Segments } from '../../components/ui/Segments';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
-import { useStringsOf } from '../../utils/core/hooks/services';
+import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { useTafsir } from '../../utils/library/hooks/texts';
 import { joinMarked } from '../../utils/library/rules/markedText';
+import { parseTafsir } from '../../utils/library/rules/tafsirs';
 import { libraryStrings } from '../../utils/library/strings';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { readerParams } from '../../utils/quran/hooks';
 import { parseAyahRef } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
+import { useMatches } from '../../utils/search/hooks/useMatches';
+import { MatchBar } from '../library/MatchBar';
 import { PageBar } from '../library/PageBar';
 import { AyahSheet } from '../reader/AyahSheet';
+import { SwipeToTurn } from './SwipeToTurn';
 import { TafsirText } from './TafsirText';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
@@ -23,7 +30,7 @@ import { TafsirText } from './TafsirText';
 export function TafsirScreen({ route: { params } }) {
   const t = useStringsOf(quranStrings);
   const parsed = parseAyahRef(params.surah, params.ayah);
-  if (!parsed.problem) return <Tafsir address={parsed.ref} />;
+  if (!parsed.problem) return <Tafsir address={parsed.ref} linked={parseTafsir(params.work)} match={params.match} />;
   const help = parsed.problem === 'ayah' ? t.noSuchAyah(parsed.surah) : t.noSuchSurah;
   return <NotFound title={t.notFound.ayah} help={help} />;
 }
@@ -39,55 +46,80 @@ function asItem({ span, items }, at, title) {
     ' ',
   );
   const remark = items.flatMap((item) => item.remark ?? []).join(' ');
-  return { ...items[at.ayah - span.first], title, body: text, marks: { body: marks }, remark };
+  return { ...(items[at.ayah - span.first] ?? items[0]), title, body: text, marks: { body: marks }, remark };
 }
 
 /**
  * @param {NonNullable<ReturnType<typeof useTafsir>['data']>} found
  * @param {(span: import('../../utils/library/rules/markedText').Span) => string} titleOf
  */
-function pageOf({ at, passage, ayahs }, titleOf) {
+function pageOf({ work, at, passage, ayahs }, titleOf) {
   const span = passage?.span ?? { surah: at.surah, first: at.ayah, last: at.ayah };
   const item = passage && asItem(passage, at, titleOf(span));
-  return { at, span, ayahs, item, previous: passage?.previous, next: passage?.next };
+  return { work, at, span, ayahs, item, previous: passage?.previous, next: passage?.next };
 }
 
-/** @param {{ address: AyahRef }} props */
-function Tafsir({ address }) {
+/**
+ * @param {{ address: AyahRef, linked?: import('../../utils/library/rules/tafsirs').Tafsir, match?: string }} props
+ *   A link's own tafsir does not change the chosen one.
+ */
+function Tafsir({ address, linked, match }) {
   const navigation = useAppNavigation();
+  const { changeSettings } = useServices();
   const { surahTitle } = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings);
   const [openAyah, setOpenAyah] = useState(/** @type {AyahRef | null} */ (null));
   useFocusEffect(keepScreenAwake);
 
-  const query = useTafsir(address);
+  const chosen = useSetting('tafsir');
+  const work = linked ?? chosen;
+  const query = useTafsir(work, address);
   const page = query.data && pageOf(query.data, t.tafsir.span);
+  const matches = useMatches(page?.item, match);
   /** @param {AyahRef | null} [other] */
-  const turnTo = (other) => (other ? () => navigation.setParams(readerParams(other)) : undefined);
+  const turnTo = (other) =>
+    other ? () => navigation.setParams({ ...readerParams(other), match: undefined }) : undefined;
+  const turns = { onPrevious: turnTo(page?.previous), onNext: turnTo(page?.next) };
+  /** @param {typeof work} tafsir */
+  function choose(tafsir) {
+    changeSettings({ tafsir });
+    if (linked || match) navigation.setParams({ work: undefined, match: undefined });
+  }
 
   return (
     <Screen
-      title={t.sections.tafsir}
+      title={t.tafsir.titles[work]}
       subtitle={surahTitle((page?.at ?? address).surah)}
       onBack={navigation.goBack}
       actions={<FontSizeButton />}
       footer={
         page?.item && (
-          <PageBar
-            item={page.item}
-            status={t.named(t.origin(page.item), surahTitle(page.at.surah))}
-            onPrevious={turnTo(page.previous)}
-            onNext={turnTo(page.next)}
-          />
+          <>
+            <MatchBar matches={matches} />
+            <PageBar item={page.item} status={t.named(t.origin(page.item), surahTitle(page.at.surah))} {...turns} />
+          </>
         )
       }
     >
-      <Loaded query={{ ...query, data: page }}>
-        {({ at, span, ayahs, item }) => (
-          <TafsirText key={JSON.stringify(span)} {...{ at, span, ayahs, item }} onOpenAyah={setOpenAyah} />
-        )}
-      </Loaded>
+      <View style={styles.works}>
+        <Segments label={t.tafsir.choose} options={t.tafsir.names} value={work} onChange={choose} />
+      </View>
+      <SwipeToTurn {...turns}>
+        <Loaded query={{ ...query, data: page }}>
+          {(shown) => (
+            <TafsirText
+              key={JSON.stringify([shown.work, shown.span])}
+              {...shown}
+              item={matches?.item ?? shown.item}
+              step={matches?.step}
+              onOpenAyah={setOpenAyah}
+            />
+          )}
+        </Loaded>
+      </SwipeToTurn>
       {openAyah && <AyahSheet isOverTafsir ayah={openAyah} onClose={() => setOpenAyah(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ works: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm } });

@@ -12,6 +12,7 @@ import { libraryStrings } from '../../utils/library/strings';
 import { useOpenReader, usePlainText } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
 import { Blocks } from '../library/Blocks';
+import { blocksOfBody } from '../library/paragraphs';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 /** @typedef {import('../../utils/library/sql/texts').Item} Item */
@@ -22,15 +23,35 @@ import { Blocks } from '../library/Blocks';
  * @property {import('../../utils/library/rules/markedText').Span} span
  * @property {string[]} ayahs Its surah's.
  * @property {Item | null} item null where the build has no tafsir.
+ * @property {number} [step] Through a search's matches.
  * @property {(ayah: AyahRef) => void} onOpenAyah
  */
 
 /** @param {Props} props */
-export function TafsirText({ item, ...props }) {
+export function TafsirText({ item, step, ...props }) {
   const t = useStringsOf(libraryStrings);
-  // No length is given, so that the tafsir is drawn with its ayahs, however long they are.
-  const blocks = [<Ayahs key="ayahs" {...props} />, <Commentary key="commentary" item={item} />];
-  return <Blocks label={t.sections.tafsir} blocks={blocks.map((content) => ({ length: 0, extra: 0, content }))} />;
+  const body = item ? blocksOfBody(item) : [];
+  const head = (
+    <>
+      <Ayahs {...props} />
+      {item ? <Opening item={item} /> : <Text color="muted">{t.tafsir.notInstalled}</Text>}
+    </>
+  );
+  // The ayahs are given no length, so that the tafsir is drawn with them, however long they are.
+  const blocks = [
+    { length: 0, extra: 0, content: head },
+    ...body,
+    { length: 0, extra: 0, content: item && <Source item={item} /> },
+  ];
+  /** @param {import('react').ReactNode[]} drawn */
+  const group = ([first, ...rest]) => (
+    <>
+      {first}
+      {item && <View testID="tafsir-text">{rest.slice(0, body.length)}</View>}
+      {rest[body.length]}
+    </>
+  );
+  return <Blocks label={item ? t.book(item) : t.sections.tafsir} blocks={blocks} group={group} step={step} />;
 }
 
 /** @param {Omit<Props, 'item'>} props */
@@ -73,13 +94,11 @@ function Ayahs({ at, span, ayahs, onOpenAyah }) {
   );
 }
 
-/** @param {{ item: Item | null }} props */
-function Commentary({ item }) {
+/** @param {{ item: Item }} props */
+function Opening({ item }) {
   const styles = useStyles();
-  const t = useStringsOf(libraryStrings);
-  if (!item) return <Text color="muted">{t.tafsir.notInstalled}</Text>;
   return (
-    <View style={styles.commentary}>
+    <View style={styles.opening}>
       <Text role="heading" variant="label" color="gold">
         {item.title}
       </Text>
@@ -91,10 +110,16 @@ function Commentary({ item }) {
           </Text>
         </View>
       ) : null}
-      <Prose testID="tafsir-text" selectable marks={item.marks?.body}>
-        {item.body}
-      </Prose>
-      <Text role="heading" variant="label" color="gold" style={styles.source}>
+    </View>
+  );
+}
+
+/** @param {{ item: Item }} props */
+function Source({ item }) {
+  const t = useStringsOf(libraryStrings);
+  return (
+    <View style={useStyles().source}>
+      <Text role="heading" variant="label" color="gold">
         {t.source}
       </Text>
       <Prose small selectable color="muted">
@@ -105,11 +130,11 @@ function Commentary({ item }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  ayahs: { paddingTop: space.md, marginBottom: space.lg, borderBottomWidth: 1, borderColor: colors.ornament },
+  ayahs: { marginBottom: space.lg, borderBottomWidth: 1, borderColor: colors.ornament },
   ayah: { justifyContent: 'center', paddingVertical: space.xs, borderRadius: RADIUS },
   asked: { backgroundColor: colors.tint },
   actions: { ...row, flexWrap: 'wrap', justifyContent: 'center', columnGap: space.sm, paddingVertical: space.xs },
-  commentary: { gap: space.xs },
+  opening: { gap: space.xs, marginBottom: space.xs },
   damage: {
     ...row,
     gap: space.sm,
@@ -119,5 +144,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.ornament,
   },
   grow: { flex: 1 },
-  source: { marginTop: space.md, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+  source: { gap: space.xs, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
 }));
