@@ -1,6 +1,8 @@
-import { fold } from '../../core/rules/arabic.js';
-import { parseAyahRef, SURAHS } from '../../quran/rules/quran.js';
+import { fold, parseWholeNumber } from '../../core/rules/arabic.js';
+import { parseDestination } from './destinations.js';
 import { keyOf, spell, splitWords } from './words.js';
+
+/** @typedef {import('./destinations.js').Destination} Destination */
 
 /** The longest ayah, pasted with all its marks, fits. */
 export const MAX_QUERY_LENGTH = 1500;
@@ -14,33 +16,13 @@ export const MAX_QUERY_LENGTH = 1500;
 
 /**
  * With no Arabic word, its text can still name a sermon or a video.
- * @typedef {{ kind: 'words', words: TypedWord[], text: string, surah?: number }
- *   | { kind: 'noWords', text: string }
- *   | { kind: 'reference', ref: import('../../quran/rules/quran.js').AyahRef }
- *   | { kind: 'noSuchAyah', surah: import('../../quran/rules/quran.js').Surah }
- *   | { kind: 'empty' | 'tooLong' | 'noSuchSurah' }} Query
+ * @typedef {{ kind: 'words', words: TypedWord[], text: string, places: Destination[] }
+ *   | { kind: 'noWords', text: string, places: Destination[] }
+ *   | { kind: 'reference', ref: import('../../quran/rules/quran.js').AyahRef, places: Destination[] }
+ *   | { kind: 'places', places: Destination[] }
+ *   | { kind: 'outOfRange', problem: import('./destinations.js').OutOfRange }
+ *   | { kind: 'empty' | 'tooLong' }} Query `places` are offered above whatever is found.
  */
-
-const BY_NUMBERS = /^[([]?([\d٠-٩۰-۹]+)[:/.,،٫-]([\d٠-٩۰-۹]+)[)\]]?$/;
-const BY_NAME = /^[([]?([ء-ي]+?)[:،,]?(?:الايه|ايه)?([\d٠-٩۰-۹]+)[)\]]?$/;
-
-const SURAH_NUMBERS = new Map(SURAHS.map(({ name, number }) => [fold(name), number]));
-
-/** @param {string} folded */
-const surahNamed = (folded) => SURAH_NUMBERS.get(folded.replace(/^سوره/, ''));
-
-/**
- * @param {string} folded
- * @returns {Query | undefined}
- */
-function parseReference(folded) {
-  const [, name, ayah] = BY_NUMBERS.exec(folded) ?? BY_NAME.exec(folded) ?? [];
-  const surah = name && (BY_NUMBERS.test(folded) ? name : surahNamed(name));
-  if (!surah) return undefined;
-  const parsed = parseAyahRef(surah, ayah);
-  if (parsed.ref) return { kind: 'reference', ref: parsed.ref };
-  return parsed.problem === 'ayah' ? { kind: 'noSuchAyah', surah: parsed.surah } : { kind: 'noSuchSurah' };
-}
 
 /**
  * @param {string} text
@@ -50,8 +32,14 @@ export function parseQuery(text) {
   if (text.length > MAX_QUERY_LENGTH) return { kind: 'tooLong' };
   const folded = fold(text);
   if (folded === '') return { kind: 'empty' };
-  const reference = parseReference(folded);
-  if (reference) return reference;
+  const { places, problem } = parseDestination(text);
+  if (problem) return { kind: 'outOfRange', problem };
+  // A numbered place has no words worth searching for, but a number alone may be in a title.
+  if (places.length > 0 && /[\d٠-٩۰-۹]/.test(folded) && parseWholeNumber(text) === null) {
+    const [first, ...others] = places;
+    const isOneAyah = first.type === 'ayah' && first.last === first.start.ayah;
+    return isOneAyah ? { kind: 'reference', ref: first.start, places: others } : { kind: 'places', places };
+  }
 
   // An ayah as this app shares it, with its reference after it.
   const shared = /^\s*﴿([^﴾]+)﴾\s*\[[^\]]*\]\s*$/.exec(text)?.[1];
@@ -59,10 +47,10 @@ export function parseQuery(text) {
     const spelling = spell(word);
     return { spelling, key: keyOf(spelling), shortKey: keyOf(word) };
   });
-  if (words.length === 0) return { kind: 'noWords', text };
+  if (words.length === 0) return { kind: 'noWords', text, places };
   // One ligature, such as ﷺ, can stand for a whole sentence.
   if (words.reduce((length, { key }) => length + key.length, 0) > MAX_QUERY_LENGTH) return { kind: 'tooLong' };
-  return { kind: 'words', words, text, surah: surahNamed(folded) };
+  return { kind: 'words', words, text, places };
 }
 
 /** @type {(query: Query) => query is Extract<Query, { kind: 'words' | 'noWords' | 'reference' }>} */

@@ -13,7 +13,7 @@ test.each([
   'سورة البقره، الآية ٢٥٥',
   '[البقرة: ٢٥٥]',
 ])('%s is a reference', (text) =>
-  expect(parseQuery(text)).toEqual({ kind: 'reference', ref: { surah: 2, ayah: 255 } }),
+  expect(parseQuery(text)).toEqual({ kind: 'reference', ref: { surah: 2, ayah: 255 }, places: [] }),
 );
 
 test.each([
@@ -21,8 +21,11 @@ test.each([
   ['؟!…', 'noWords'],
   ['mercy', 'noWords'],
   ['255', 'noWords'],
-  ['115:1', 'noSuchSurah'],
-  ['2:287', 'noSuchAyah'],
+  ['115:1', 'outOfRange'],
+  ['2:287', 'outOfRange'],
+  ['2:255-257', 'places'],
+  ['صفحة 241', 'places'],
+  ['جزء عم', 'words'],
   ['ركعات 4', 'words'],
 ])('%s is %s', (text, kind) => expect(parseQuery(text).kind).toBe(kind));
 
@@ -33,7 +36,11 @@ test('refuses a query past the limit, however it is written', () => {
 });
 
 test('names a surah only by its whole name', () => {
-  expect(['الكهف', 'سورة الكهف', 'الكه'].map((text) => parseQuery(text).surah)).toEqual([18, 18, undefined]);
+  expect(['الكهف', 'سورة الكهف', 'الكه'].map((text) => parseQuery(text).places[0]?.number)).toEqual([
+    18,
+    18,
+    undefined,
+  ]);
 });
 
 test("a word's spelling and its key agree letter for letter", () => {
