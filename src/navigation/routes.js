@@ -7,6 +7,7 @@ import { garden } from '../utils/garden/feature';
 import { library } from '../utils/library/feature';
 import { quiz } from '../utils/quiz/feature';
 import { quran } from '../utils/quran/feature';
+import { search } from '../utils/search/feature';
 import { packs } from '../utils/storage/packs/feature';
 import { tasbih } from '../utils/tasbih/feature';
 
@@ -87,7 +88,7 @@ export const SCREENS = {
     screen: () => require('../screens/favourites/FavouritesScreen').FavouritesScreen,
     feature: favourites,
   },
-  Search: { link: 'search', screen: () => require('../screens/search/SearchScreen').SearchScreen },
+  Search: { link: 'search', screen: () => require('../screens/search/SearchScreen').SearchScreen, feature: search },
   Speaker: { link: 'listen/speaker/:id', screen: () => require('../screens/listen/SpeakerScreen').SpeakerScreen },
   Collection: { link: 'listen/:id', screen: () => require('../screens/listen/CollectionScreen').CollectionScreen },
   Player: { link: 'player', screen: () => require('../screens/player/PlayerScreen').PlayerScreen, feature: audio },
@@ -130,9 +131,10 @@ export const FEATURES = Object.values(SCREENS).flatMap(({ feature }) => feature 
  * @typedef {object} Routes
  * @property {import('@react-navigation/native').NavigatorScreenParams<TabRoutes>} Tabs
  * @property {{ section: string, category?: string, filtering?: string }} Library
- * @property {{ section: string, id: string, reading?: string }} LibraryItem Only `reading` moves the book's place.
+ * @property {{ section: string, id: string, reading?: string, match?: string }} LibraryItem Only `reading` moves the
+ *   book's place. `match` has words to mark.
  * @property {{ surah: string, ayah?: string, visit?: string }} Reader
- * @property {{ surah: string, ayah?: string }} Tafsir
+ * @property {{ surah: string, ayah?: string, work?: string, match?: string }} Tafsir
  * @property {{ q?: string } | undefined} Search
  * @property {{ id: string }} Speaker
  * @property {{ id: string }} Collection

@@ -101,6 +101,7 @@ export function createServices(device, features) {
 
   const services = {
     features,
+    storage: device.storage,
     launch,
     log,
     notice,
