@@ -27,14 +27,16 @@ export const searchStrings = defineStrings((n, digits) => {
     corrected: (/** @type {number} */ count) => `${results(count)} بهجاء قريب`,
     showAll: 'عرض الكل',
     showAllOf: (/** @type {string} */ name) => `عرض الكل: ${name}`,
-    openSurah: 'افتح السورة من أولها',
+    recent: 'ما بحثت عنه مؤخرًا',
+    clearRecent: 'امسح السجل',
+    recentCleared: 'مُسح سجل البحث',
     searching: 'جارٍ البحث في الكتب',
     failed: 'تعذّر البحث',
     /** @param {string[]} types */
     failedHelp: (types) =>
       `لم يشمل البحث: ${types.map((type) => groups[type]).join('، ')}. تأكد من وجود مساحة فارغة في جهازك.`,
     intro: 'ابحث في القرآن والأذكار والحديث والفقه',
-    introHelp: `اكتب كلمة أو جزءًا من آية كما تنطقه، بلا تشكيل. وللانتقال إلى آية اكتب رقمها، مثل \u200e${n('2:255')}\u200e أو «البقرة ${n(255)}».`,
+    introHelp: `اكتب كلمة أو جزءًا من آية كما تنطقه، بلا تشكيل. وللانتقال إلى موضع اكتبه، مثل «البقرة\u00a0${n(255)}» أو «صفحة\u00a0${n(241)}» أو «جزء\u00a0عم» أو «البخاري\u00a0${n(6405)}».`,
     nothing: 'لم نجد نتائج',
     nothingHelp: 'جرّب كلمات أقل، أو كلمة أخرى بالمعنى نفسه.',
     noWords: 'لا توجد كلمات عربية في بحثك',
