@@ -86,3 +86,48 @@ test('what cannot be searched gets a clear answer', async ({ page }) => {
     await expect(shownText(page, answer)).toBeVisible({ timeout: 60_000 });
   }
 });
+
+test('a result opens at its words, far down a hadith, and the marks can be put away', async ({ page }) => {
+  await page.goto(linkTo('اسلم تسلم'));
+  await filter(page, /^صحيح البخاري/).click({ timeout: 60_000 });
+  await page
+    .getByTestId(/^result-bukhari/)
+    .filter({ hasText: '٤٥٥٣' })
+    .click();
+  const match = page.getByTestId('current-match').first();
+  await expect(match).toBeInViewport();
+  expect((await match.textContent()).replace(/\p{M}/gu, '')).toBe('أسلم تسلم');
+  await page.reload();
+  await expect(match).toBeInViewport();
+  await button(page, 'أزل تمييز الكلمات').click();
+  await expect(match).toHaveCount(0);
+  await expect(page).not.toHaveURL(/match/);
+});
+
+test('every match of a long text comes into view in turn', async ({ page }) => {
+  await page.goto('/library/bukhari/bukhari:64:185?match=بريره');
+  const status = page.getByText(/^الموضع . من ٣$/);
+  for (const rank of '١٢٣١') {
+    await expect(status).toHaveText(`الموضع ${rank} من ٣`, { timeout: 60_000 });
+    await expect(page.getByTestId('current-match').first()).toBeInViewport();
+    await button(page, 'الموضع التالي').click();
+  }
+});
+
+test('a group chosen for one query does not narrow the next', async ({ page }) => {
+  await page.goto(linkTo('الصبر'));
+  await filter(page, /^صحيح البخاري/).click({ timeout: 60_000 });
+  await expect(page.getByTestId('group-ayah')).toHaveCount(0);
+  await box(page).fill('الصلاة');
+  await expect(filter(page, /^الكل/)).toBeChecked();
+  await expect(page.getByTestId('group-ayah')).toBeVisible();
+});
+
+test("a hadith's number leads to it, and is then offered again", async ({ page }) => {
+  await page.goto('/search');
+  await box(page).fill('البخاري 6405');
+  await page.getByTestId('go-to-bukhari:80:100').click({ timeout: 60_000 });
+  await expect(page.getByTestId('bukhari:80:100')).toBeVisible();
+  await page.goto('/search');
+  await expect(page.getByTestId('recent-search')).toHaveText([/البخاري 6405/]);
+});

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { centered, column, row, space, TARGET, themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
@@ -5,6 +6,16 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { listProps } from '../../utils/platform/shell';
 import { searchStrings } from '../../utils/search/strings/search';
+
+/**
+ * The group that is shown alone. The choice ends with its query, so that it hides nothing of the next.
+ * @param {unknown} query
+ * @returns {[string | null, (type: string | null) => void]}
+ */
+export function useChosenGroup(query) {
+  const [choice, setChoice] = useState({ query, type: /** @type {string | null} */ (null) });
+  return [choice.query === query ? choice.type : null, (type) => setChoice({ query, type })];
+}
 
 /**
  * Each group with its total, to show one alone.
@@ -22,7 +33,7 @@ export function GroupFilter({ groups, chosen, isFinal, onChoose, onDrawn }) {
   const options = groups.map(({ type, total }) => ({ type, name: t.groups[type], total }));
   const all = groups.length === 0 || (groups.length === 1 && isFinal) ? [] : [{ type: null, name: t.all, total: sum }];
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, groups.length === 0 && styles.empty]}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} {...listProps}>
         <View role="radiogroup" aria-label={t.filter} style={styles.options}>
           {[...all, ...options].map(({ type, name, total }) => (
@@ -51,6 +62,8 @@ export function GroupFilter({ groups, chosen, isFinal, onChoose, onDrawn }) {
 
 const useStyles = themedStyles((colors) => ({
   bar: { ...column, borderBottomWidth: 1, borderColor: colors.line },
+  // It keeps its room, so that the go-to rows under it do not move when a group arrives.
+  empty: { borderColor: 'transparent' },
   options: { ...row, minHeight: TARGET, paddingHorizontal: space.xs },
   option: {
     ...row,

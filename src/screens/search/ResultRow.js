@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { SpeakerRow } from '../../components/audio/SpeakerRow';
 import { TrackRow } from '../../components/audio/TrackRow';
 import { QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
@@ -10,8 +11,12 @@ import { useVisitItem } from '../../utils/library/hooks/useVisitItem';
 import { libraryStrings } from '../../utils/library/strings';
 import { useOpenReader, usePlainText } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
+import { wordsToMark } from '../../utils/search/rules/highlights';
 
 const AYAH_SIZE = 21;
+
+/** What was typed. It is a ref, so that a key draws no row again. */
+export const TypedText = createContext({ current: '' });
 
 /** @param {{ result: import('../../utils/search/sql/sources').Result }} props */
 export function ResultRow({ result }) {
@@ -50,13 +55,18 @@ function AyahRow({ result: { id, ref, excerpt, start, end } }) {
 function ItemRow({ result: { id, item, title, excerpt } }) {
   const styles = useStyles();
   const visit = useVisitItem();
+  const typed = use(TypedText);
   const { reference } = useStringsOf(quranStrings);
   const t = useStringsOf(libraryStrings);
   const { section } = item;
   const [, surah, ayah] = id.split(':').map(Number);
-  const origin = section === 'tafsir' ? reference({ surah, ayah }) : t.origin(item);
+  const origin = section === 'tafsir' ? t.named(t.book(item), reference({ surah, ayah })) : t.origin(item);
   return (
-    <Touchable testID={`result-${id}`} onPress={() => visit(item)} style={styles.row}>
+    <Touchable
+      testID={`result-${id}`}
+      onPress={() => visit(item, wordsToMark(typed.current, [...title, ...excerpt]))}
+      style={styles.row}
+    >
       {origin !== t.sections[section] && (
         <Text variant="label" color="gold">
           {origin}
