@@ -1,21 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Destinations } from '../../components/quran/Destinations';
 import { column, space } from '../../components/theme';
-import { Icon } from '../../components/ui/Icon';
-import { ListRow } from '../../components/ui/ListRow';
 import { Failure } from '../../components/ui/Message';
 import { Text } from '../../components/ui/Text';
 import { UnseenStatus } from '../../components/ui/UnseenStatus';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { listProps } from '../../utils/platform/shell';
-import { useOpenReader } from '../../utils/quran/hooks';
-import { quranStrings } from '../../utils/quran/strings';
 import { useMerged } from '../../utils/search/hooks/useMerged';
 import { useOutcome } from '../../utils/search/hooks/useOutcome';
 import { searchStrings } from '../../utils/search/strings/search';
 import { Advice } from './Advice';
-import { GroupFilter } from './GroupFilter';
+import { GroupFilter, useChosenGroup } from './GroupFilter';
 import { GroupHeading } from './GroupHeading';
 import { ResultRow } from './ResultRow';
 import { WholeGroup } from './WholeGroup';
@@ -39,7 +36,7 @@ export function Results({ query, hits }) {
 /** @param {{ outcome: NonNullable<ReturnType<typeof useMerged>>, onRetry: () => void }} props */
 function Groups({ outcome: { query, groups, pending, failed }, onRetry }) {
   const t = useStringsOf(searchStrings);
-  const [chosenType, choose] = useState(/** @type {string | null} */ (null));
+  const [chosenType, choose] = useChosenGroup(query);
   const [options] = useState(
     () => /** @type {Map<string | null, import('react-native').ViewInstance | null>} */ (new Map()),
   );
@@ -50,7 +47,7 @@ function Groups({ outcome: { query, groups, pending, failed }, onRetry }) {
   };
 
   const isFinal = pending.length === 0;
-  const lead = query.kind === 'words' && query.surah ? <SurahShortcut surah={query.surah} /> : null;
+  const lead = query.places.length > 0 ? <Destinations places={query.places} visit /> : null;
   const failure = failed.length > 0 && (
     <Failure inline title={t.failed} help={t.failedHelp(failed)} onRetry={onRetry} />
   );
@@ -121,21 +118,6 @@ function Preview({ group, onShowAll }) {
         <ResultRow key={result.id} result={result} />
       ))}
     </>
-  );
-}
-
-/** @param {{ surah: number }} props */
-function SurahShortcut({ surah }) {
-  const openReader = useOpenReader();
-  return (
-    <ListRow
-      variant="title"
-      color="accent"
-      title={useStringsOf(quranStrings).surahTitle(surah)}
-      detail={useStringsOf(searchStrings).openSurah}
-      leading={<Icon name="book-open-page-variant-outline" />}
-      onPress={() => openReader({ surah, ayah: 1 }, { visit: true })}
-    />
   );
 }
 
