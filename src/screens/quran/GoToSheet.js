@@ -1,37 +1,43 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import { Destinations, useGoTo } from '../../components/quran/Destinations';
 import { Button } from '../../components/ui/Button';
 import { Field } from '../../components/ui/Field';
 import { Segments } from '../../components/ui/Segments';
 import { Sheet } from '../../components/ui/Sheet';
 import { useStringsOf } from '../../utils/core/hooks/services';
-import { parseAyahRef, parsePage } from '../../utils/quran/rules/quran';
 import { closestSurahs } from '../../utils/quran/rules/surahFilter';
 import { quranStrings } from '../../utils/quran/strings';
+import { parseBesideSurahs, parseDestination } from '../../utils/search/rules/destinations';
+import { destinationStrings } from '../../utils/search/strings/destinations';
 
 const MOST_SUGGESTIONS = 4;
 
 /** @param {{ onGo: (ref: import('../../utils/quran/rules/quran').AyahRef) => void, onClose: () => void }} props */
 export function GoToSheet({ onGo, onClose }) {
   const t = useStringsOf(quranStrings);
+  const { examples, outOfRange } = useStringsOf(destinationStrings);
+  const goTo = useGoTo({});
   const [mode, setMode] = useState(/** @type {'ayah' | 'page'} */ ('ayah'));
   const [typed, setTyped] = useState({ surah: '', ayah: '', page: '' });
   const [errors, setErrors] = useState(/** @type {Partial<typeof typed>} */ ({}));
   const candidates = closestSurahs(typed.surah);
   const surah = candidates.length === 1 ? candidates[0] : undefined;
+  const named = parseBesideSurahs(typed.surah);
+
+  /** @type {(field: keyof typeof typed, parsed: ReturnType<typeof parseDestination>, unread: string) => void} */
+  function go(field, { places: [place], problem }, unread) {
+    if (!place) return setErrors({ [field]: problem ? outOfRange(problem).help : unread });
+    onClose();
+    return 'start' in place ? onGo(place.start) : void goTo(place);
+  }
 
   function submit() {
-    if (mode === 'ayah' && !surah) {
-      const isFew = candidates.length > 0 && candidates.length <= MOST_SUGGESTIONS;
-      setErrors({ surah: isFew ? t.goTo.whichSurah(candidates) : t.goTo.unknownSurah });
-      return;
-    }
-    const ref = mode === 'ayah' && surah ? parseAyahRef(surah.number, typed.ayah).ref : parsePage(typed.page);
-    if (!ref) {
-      setErrors(mode === 'page' ? { page: t.goTo.noSuchPage } : { ayah: surah && t.noSuchAyah(surah) });
-      return;
-    }
-    onClose();
-    onGo(ref);
+    if (mode === 'page') return go('page', parseDestination(`page:${typed.page}`), t.goTo.noSuchPage);
+    if (named.places.length > 0 || named.problem) return go('surah', named, t.goTo.unknownSurah);
+    if (surah) return go('ayah', parseDestination(`${surah.number}:${typed.ayah.trim() || 1}`), t.noSuchAyah(surah));
+    const isFew = candidates.length > 0 && candidates.length <= MOST_SUGGESTIONS;
+    return setErrors({ surah: isFew ? t.goTo.whichSurah(candidates) : t.goTo.unknownSurah });
   }
 
   /** @param {keyof typeof typed} name */
@@ -56,8 +62,19 @@ export function GoToSheet({ onGo, onClose }) {
       />
       {mode === 'ayah' ? (
         <>
-          <Field {...bind('surah')} label={t.index.filter} hint={surah && t.surahTitle(surah.number)} />
-          <Field {...bind('ayah')} label={t.goTo.ayahNumber} hint={surah && t.noSuchAyah(surah)} inputMode="numeric" />
+          <Field {...bind('surah')} label={t.index.filter} hint={surah ? t.surahTitle(surah.number) : examples} />
+          {named.places.length > 0 ? (
+            <View>
+              <Destinations places={named.places} onLeave={onClose} />
+            </View>
+          ) : (
+            <Field
+              {...bind('ayah')}
+              label={t.goTo.ayahNumber}
+              hint={surah && t.noSuchAyah(surah)}
+              inputMode="numeric"
+            />
+          )}
         </>
       ) : (
         <Field {...bind('page')} label={t.goTo.pageNumber} hint={t.goTo.noSuchPage} inputMode="numeric" autoFocus />
