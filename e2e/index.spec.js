@@ -49,3 +49,19 @@ test('go to a page refuses 605, and opens 42', async ({ page }) => {
   await page.keyboard.press('Enter');
   await expect(ayah(page, '2:253')).toBeInViewport();
 });
+
+test('the filter and "go to" understand what search does', async ({ page }) => {
+  await page.getByRole('textbox').fill('ياسين');
+  await expect(page.getByTestId(/^surah-/)).toHaveText([/٣٦يس/]);
+  await page.getByRole('textbox').fill('صفحة 700');
+  await expect(page.getByRole('status')).toContainText('من ١ إلى ٦٠٤');
+  await page.getByRole('textbox').fill('جزء عم');
+  await page.getByTestId('go-to-juz:30').click();
+  await expectOnTop(page, '78:1');
+
+  await page.goto('/quran');
+  await button(page, 'انتقل إلى').click();
+  await page.getByRole('dialog').getByLabel('اسم السورة أو رقمها').fill('آية الكرسي');
+  await page.keyboard.press('Enter');
+  await expectOnTop(page, '2:255');
+});

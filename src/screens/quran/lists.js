@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Destinations } from '../../components/quran/Destinations';
 import { column, space } from '../../components/theme';
 import { List } from '../../components/ui/List';
 import { ListRow } from '../../components/ui/ListRow';
@@ -11,6 +12,8 @@ import { useOpenReader } from '../../utils/quran/hooks';
 import { JUZ_STARTS, pageOf } from '../../utils/quran/rules/quran';
 import { filterSurahs } from '../../utils/quran/rules/surahFilter';
 import { quranStrings } from '../../utils/quran/strings';
+import { parseBesideSurahs } from '../../utils/search/rules/destinations';
+import { destinationStrings } from '../../utils/search/strings/destinations';
 
 const LARGE_TEXT = 1.4;
 
@@ -24,9 +27,20 @@ export function SurahList({ filter }) {
     detail: t.surahFacts(surah),
     start: { surah: surah.number, ayah: 1 },
   }));
-  if (entries.length === 0) return <Message icon="magnify" title={t.index.noMatch} help={t.index.noMatchHelp} />;
+  const { outOfRange } = useStringsOf(destinationStrings);
+  const { places, problem } = parseBesideSurahs(filter);
+  const others = places.length > 0 && (
+    <View style={styles.count}>
+      <Destinations places={places} />
+    </View>
+  );
+  if (entries.length === 0) {
+    const advice = problem ? outOfRange(problem) : { title: t.index.noMatch, help: t.index.noMatchHelp };
+    return others || <Message icon="magnify" {...advice} />;
+  }
   return (
     <>
+      {others}
       <LiveText variant="caption" style={[styles.count, filter === '' && styles.silent]}>
         {filter === '' ? '' : t.index.matches(entries.length)}
       </LiveText>
