@@ -66,7 +66,7 @@ test('the books are filtered, entered by number and turned by keyboard', async (
   await expect(byId(page, 'resume-book')).toBeVisible();
   await expectAccessible(page);
 
-  for (const link of ['/library/fatwa/fatwa:3282', '/tafsir/38/1']) {
+  for (const link of ['/library/fatwa/fatwa:3282', '/tafsir/38/1', '/tafsir/19/1?work=saadi&match=الله']) {
     await page.goto(link);
     await expect(page.getByRole('heading', { name: 'المصدر' })).toBeVisible();
     await expectAccessible(page);

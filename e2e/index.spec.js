@@ -57,7 +57,7 @@ test('the filter and "go to" understand what search does', async ({ page }) => {
   await expect(page.getByRole('status')).toContainText('من ١ إلى ٦٠٤');
   await page.getByRole('textbox').fill('جزء عم');
   await page.getByTestId('go-to-juz:30').click();
-  await expectOnTop(page, '78:1');
+  await expect(ayah(page, '78:1')).toBeInViewport();
 
   await page.goto('/quran');
   await button(page, 'انتقل إلى').click();

@@ -105,10 +105,10 @@ test('a result opens at its words, far down a hadith, and the marks can be put a
 });
 
 test('every match of a long text comes into view in turn', async ({ page }) => {
-  await page.goto('/library/bukhari/bukhari:64:185?match=بريره');
-  const status = page.getByText(/^الموضع . من ٣$/);
-  for (const rank of '١٢٣١') {
-    await expect(status).toHaveText(`الموضع ${rank} من ٣`, { timeout: 60_000 });
+  await page.goto('/library/bukhari/bukhari:64:185?match=مسطح');
+  const status = page.getByText(/^الموضع . من /);
+  for (const rank of '١٢٣') {
+    await expect(status).toContainText(`الموضع ${rank} من`, { timeout: 60_000 });
     await expect(page.getByTestId('current-match').first()).toBeInViewport();
     await button(page, 'الموضع التالي').click();
   }

@@ -1,13 +1,15 @@
 import { ayah, button, expect, shownText, test } from './app.js';
 
 const tafsir = (page) => page.getByTestId('tafsir-text');
+/** A test's first text waits for the library to be installed. */
+const INSTALLING = { timeout: 60_000 };
 
 test("the ayah's sheet leads to its tafsir, which turns, survives a reload and leads back", async ({ page }) => {
   await page.goto('/quran/2/255');
   await ayah(page, '2:255').click({ position: { x: 150, y: 20 } });
   const whole = await ayah(page, '2:255').textContent();
   await button(page, /^التفسير$/).click();
-  await expect(tafsir(page)).toContainText('الله الذي لا يستحق الألوهية');
+  await expect(tafsir(page)).toContainText('الله الذي لا يستحق الألوهية', INSTALLING);
   await expect(page.getByTestId('tafsir-ayah-2-255')).toHaveText(whole);
   await button(page, 'التالي').click();
   await expect(page).toHaveURL('/tafsir/2/256');
@@ -25,7 +27,7 @@ test("the ayah's sheet leads to its tafsir, which turns, survives a reload and l
 
 test('a sentence is shown whole, damage is admitted, and an ayah can be bookmarked', async ({ page }) => {
   await page.goto('/tafsir/55/1');
-  await expect(tafsir(page)).toContainText(/^الرحمن \S+ الإنسان/);
+  await expect(tafsir(page)).toContainText(/^الرحمن \S+ الإنسان/, INSTALLING);
   await page.getByTestId('tafsir-ayah-55-2').click();
   await expect(page.getByRole('dialog')).toContainText('سورة الرحمن، الآية ٢');
   await button(page, 'ضع علامة').click();
@@ -49,7 +51,7 @@ test('the choice of tafsir outlasts a reload, and a result opens its own at the 
   const work = (name) => page.getByRole('radio', { name, exact: true });
   await page.goto('/tafsir/2/255');
   await work('المختصر').click();
-  await expect(tafsir(page)).toContainText('الحي حياة كاملة');
+  await expect(tafsir(page)).toContainText('الحي حياة كاملة', INSTALLING);
   await page.reload();
   await expect(work('المختصر')).toBeChecked();
 
@@ -74,7 +76,7 @@ test('a swipe turns the page either way, and an upward one scrolls it', async ({
     await touch('touchEnd');
   }
   await page.goto('/tafsir/2/281');
-  await expect(tafsir(page)).toBeVisible();
+  await expect(tafsir(page)).toBeVisible(INSTALLING);
   await swipe(20);
   await expect(page.getByTestId('tafsir-ayah-2-282')).toBeVisible();
   await swipe(0, -30);

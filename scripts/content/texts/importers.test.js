@@ -528,6 +528,8 @@ describe('quotations', () => {
     const consonants = (text) =>
       skeleton(text)
         .replace(/[اويء]/g, '')
+        // The mushaf writes the س of يبسط and بسطة as ص, with a small س on it.
+        .replaceAll('بصط', 'بسط')
         .replaceAll('ت', 'ه')
         .replace(/(.)\1+/g, '$1');
     const wrong = BOOKS.flatMap(quotationsIn).filter(({ kind, words, shown, places: [{ surah, first, last }] }) => {
