@@ -8,6 +8,7 @@ import { khatmah } from '../utils/khatmah/feature';
 import { library } from '../utils/library/feature';
 import { quiz } from '../utils/quiz/feature';
 import { quran } from '../utils/quran/feature';
+import { search } from '../utils/search/feature';
 import { packs } from '../utils/storage/packs/feature';
 import { tasbih } from '../utils/tasbih/feature';
 
@@ -89,7 +90,7 @@ export const SCREENS = {
     screen: () => require('../screens/favourites/FavouritesScreen').FavouritesScreen,
     feature: favourites,
   },
-  Search: { link: 'search', screen: () => require('../screens/search/SearchScreen').SearchScreen },
+  Search: { link: 'search', screen: () => require('../screens/search/SearchScreen').SearchScreen, feature: search },
   Speaker: { link: 'listen/speaker/:id', screen: () => require('../screens/listen/SpeakerScreen').SpeakerScreen },
   Collection: { link: 'listen/:id', screen: () => require('../screens/listen/CollectionScreen').CollectionScreen },
   Player: { link: 'player', screen: () => require('../screens/player/PlayerScreen').PlayerScreen, feature: audio },
@@ -138,10 +139,11 @@ export const FEATURES = Object.values(SCREENS).flatMap(({ feature }) => feature 
  * @typedef {object} Routes
  * @property {import('@react-navigation/native').NavigatorScreenParams<TabRoutes>} Tabs
  * @property {{ section: string, category?: string, filtering?: string }} Library
- * @property {{ section: string, id: string, reading?: string }} LibraryItem Only `reading` moves the book's place.
+ * @property {{ section: string, id: string, reading?: string, match?: string }} LibraryItem Only `reading` moves the
+ *   book's place. `match` has words to mark.
  * @property {{ surah: string, ayah?: string, visit?: string }} Reader
  * @property {{ page: string, ayah?: string, visit?: string }} Page `ayah` is an id, such as "2:255".
- * @property {{ surah: string, ayah?: string }} Tafsir
+ * @property {{ surah: string, ayah?: string, work?: string, match?: string }} Tafsir
  * @property {{ q?: string } | undefined} Search
  * @property {{ id: string }} Speaker
  * @property {{ id: string }} Collection

@@ -17,6 +17,7 @@ const DEFAULTS = {
   digits: 'arabic',
   wifiOnly: true,
   onlineSearch: true,
+  tafsir: 'muyassar',
   country: null,
 };
 
