@@ -16,6 +16,7 @@ import { buildQuran } from './content/quran.js';
 import { readSearchRules } from './content/searchRules.js';
 import { MANIFEST, MANIFEST_FILE, PACKAGE_FILES, readVerified, SOURCES, sourcesOf } from './content/sources.js';
 import { unlessFresh, withImports } from './content/stamp.js';
+import { buildStudy, studyParts } from './content/study/index.js';
 import { textParts } from './content/texts/index.js';
 import { exitWith, InputError } from './lib/inputError.js';
 import { readManifest } from './lib/manifest.js';
@@ -64,6 +65,7 @@ async function buildContent({ offline, release, out = 'content' }) {
   const parts = [
     ...textParts((line) => dropped.push(line)),
     ...(await Promise.all(partFiles.map(async (file) => (await import(`./content/parts/${file}`)).part))),
+    ...studyParts((line) => dropped.push(line)),
     ...starterParts,
     recordingsPart(islamHouse),
   ];
@@ -105,10 +107,13 @@ async function buildContent({ offline, release, out = 'content' }) {
     const quran = await buildQuran();
     const build = { release: version, searchRules: readSearchRules() };
     const sampled = sampling(parts);
+    const catalog = buildFromParts('catalog', sampled.parts, hasSources, read);
+    const library = buildFromParts('library', parts, hasSources, read);
     const databases = Object.entries({
       quran: buildDatabase(quran.write),
-      catalog: buildFromParts('catalog', sampled.parts, hasSources, read),
-      library: buildFromParts('library', parts, hasSources, read),
+      catalog,
+      library,
+      study: buildStudy(parts.filter(hasSources), read, library),
     }).map(([name, db]) => ({ name, ...seal(db, basisOf(db, build)) }));
     const editions = databases.map(({ name, edition }) => [name, edition]);
     return [

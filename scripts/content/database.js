@@ -5,7 +5,7 @@ import { TEXT_TABLES } from './texts/tables.js';
 /**
  * What each module in parts/ exports as `part`.
  * @typedef {object} Part
- * @property {'catalog' | 'library'} database
+ * @property {'catalog' | 'library' | 'study'} database
  * @property {string[]} sources Paths in the mirror; one that ends in a slash means the whole folder.
  * @property {string} [tables] SQL that runs even when a source is missing, so that the app finds empty tables.
  * @property {(db: Database.Database, read: Read) => unknown} write Skipped when a source is missing.
@@ -25,7 +25,7 @@ export function buildDatabase(write) {
 }
 
 /**
- * @param {Part['database']} name
+ * @param {keyof typeof TEXT_TABLES} name
  * @param {Part[]} parts
  * @param {(part: Part) => boolean} hasSources
  * @param {Read} read
@@ -48,6 +48,6 @@ export function buildFromParts(name, parts, hasSources, read) {
 export function tryParts(parts, file, bytes) {
   const read = () => new TextDecoder().decode(bytes);
   for (const part of parts.filter(({ sources }) => sources.includes(file))) {
-    buildFromParts(part.database, [part], () => true, read).close();
+    if (part.database !== 'study') buildFromParts(part.database, [part], () => true, read).close();
   }
 }

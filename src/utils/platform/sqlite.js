@@ -5,6 +5,7 @@ const BUNDLED = {
   quran: () => require('../../../content/quran.db'),
   catalog: () => require('../../../content/catalog.db'),
   library: () => require('../../../content/library.db'),
+  study: () => require('../../../content/study.db'),
 };
 
 // In a browser, two opens that overlap pass their results through one variable, and can both get the same database.

@@ -157,7 +157,7 @@ export function createContent(sqlite, onDiskFull) {
   const watchers = new Set();
   const open = (/** @type {ContentName} */ name) =>
     createContentDatabase(sqlite, name, () => watchers.forEach((listener) => listener(name)));
-  const databases = { quran: open('quran'), catalog: open('catalog'), library: open('library') };
+  const databases = { quran: open('quran'), catalog: open('catalog'), library: open('library'), study: open('study') };
   return {
     /**
      * Tasks on one database take turns, so a task must not wait for another.
