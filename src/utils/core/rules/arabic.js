@@ -45,9 +45,9 @@ export function parseWholeNumber(text) {
  * About a line's worth. `numberOfLines` would cut inside a word, and so show another word.
  * @param {string} text
  */
-export function openingWords(text) {
+export function openingWords(text, length = EXCERPT_LENGTH) {
   const words = text.split(' ');
-  let count = text.length <= EXCERPT_LENGTH ? words.length : text.slice(0, EXCERPT_LENGTH + 1).split(' ').length - 1;
+  let count = text.length <= length ? words.length : text.slice(0, length + 1).split(' ').length - 1;
   // The mushaf's own pause marks are the best places to stop.
   const pause = words
     .slice(0, count)
