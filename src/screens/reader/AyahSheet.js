@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AyahExcerpt } from '../../components/quran/AyahExcerpt';
 import { space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { DiscardQuestion } from '../../components/ui/DiscardQuestion';
@@ -16,12 +15,21 @@ import { moveFocus } from '../../utils/platform/focus';
 import { copyText, shareText } from '../../utils/platform/sharing';
 import { readerParams, useSurahText } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
+import { AyahOpening } from '../study/AyahOpening';
+import { AyahStudy } from '../study/AyahStudy';
+import { StudyLinks } from '../study/StudyLinks';
 import { AyahAudio } from './AyahAudio';
 import { NoteForm } from './NoteForm';
 import { RepeatForm } from './RepeatForm';
 
-/** @param {{ ayah: import('../../utils/quran/rules/quran').AyahRef, isOverTafsir?: boolean, onClose: () => void }} props */
-export function AyahSheet({ ayah, isOverTafsir, onClose }) {
+/** @typedef {import('../study/AyahStudy').StudyView} StudyView */
+
+/**
+ * @param {{
+ *   ayah: import('../../utils/quran/rules/quran').AyahRef, word?: number, isOverTafsir?: boolean, onClose: () => void,
+ * }} props `word` opens it on that one of the ayah's `wordsOf`.
+ */
+export function AyahSheet({ ayah, word, isOverTafsir, onClose }) {
   const navigation = useAppNavigation();
   const { bookmarks, notice, quran, explainFailedSave } = useServices();
   const t = useStringsOf(quranStrings);
@@ -30,6 +38,8 @@ export function AyahSheet({ ayah, isOverTafsir, onClose }) {
   const removeBookmark = useRemoveBookmark();
   const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard'} */ ('actions'));
   const [repeated, setRepeated] = useState(/** @type {import('../../utils/audio/sql/queues').Queued | null} */ (null));
+  // What is being studied, after the views that led to it.
+  const [views, setViews] = useState(/** @type {StudyView[]} */ (word === undefined ? [] : [word]));
   const [draft, setDraft] = useState('');
   const [error, setError] = useState('');
   const savedNote = bookmark?.note ?? '';
@@ -66,18 +76,27 @@ export function AyahSheet({ ayah, isOverTafsir, onClose }) {
   }
 
   const hasUnsavedNote = (step === 'note' || step === 'discard') && cleanNote(draft) !== savedNote;
-  const isAtActions = step === 'actions' && !repeated;
+  const isAtActions = step === 'actions' && !repeated && views.length === 0;
+  const study = (/** @type {StudyView} */ view) => setViews([view]);
   return (
     <Sheet title={t.reference(ayah)} onClose={hasUnsavedNote ? () => setStep('discard') : onClose}>
       {isAtActions ? (
         <>
-          <AyahExcerpt at={ayah} text={text} size={22} />
+          <AyahOpening ayah={ayah} text={text} onOpen={study} />
+          <StudyLinks ayah={ayah} onOpen={study} onLeave={onClose} />
           {savedNote !== '' && <Text color="muted">{savedNote}</Text>}
-          <Button icon="bookmark-outline" label={bookmark ? t.bookmarks.edit : t.bookmarks.add} onPress={writeNote} />
           <View style={styles.pair}>
+            <Button
+              grow
+              icon="bookmark-outline"
+              label={bookmark ? t.bookmarks.edit : t.bookmarks.add}
+              onPress={writeNote}
+            />
             {!isOverTafsir && (
               <Button grow kind="outlined" icon="book-open-outline" label={t.reader.tafsir} onPress={openTafsir} />
             )}
+          </View>
+          <View style={styles.pair}>
             <Button grow kind="outlined" icon="content-copy" label={t.copy} onPress={copy} />
             <Button grow kind="outlined" icon="share-variant-outline" label={t.share} onPress={share} />
           </View>
@@ -94,6 +113,9 @@ export function AyahSheet({ ayah, isOverTafsir, onClose }) {
       ) : (
         // The button that led here has gone.
         <View key={step} ref={moveFocus} collapsable={false} style={styles.step}>
+          {views.length > 0 && (
+            <AyahStudy ayah={ayah} text={text} views={views} onChange={setViews} onLeave={onClose} />
+          )}
           {repeated && <RepeatForm ayah={ayah} recitation={repeated} onDone={onClose} />}
           {step === 'note' && <NoteForm note={draft} onChange={setDraft} onSave={save} />}
           {step === 'discard' && (
