@@ -71,6 +71,8 @@ export const SCREENS = {
     feature: quran,
   },
   Tafsir: { link: 'tafsir/:surah/:ayah?', screen: () => require('../screens/tafsir/TafsirScreen').TafsirScreen },
+  Root: { link: 'root/:root', screen: () => require('../screens/study/RootScreen').RootScreen },
+  Quoting: { link: 'quoting/:surah/:ayah', screen: () => require('../screens/study/QuotingScreen').QuotingScreen },
   Bookmarks: {
     link: 'bookmarks',
     screen: () => require('../screens/bookmarks/BookmarksScreen').BookmarksScreen,
@@ -133,6 +135,8 @@ export const FEATURES = Object.values(SCREENS).flatMap(({ feature }) => feature 
  * @property {{ section: string, id: string, reading?: string }} LibraryItem Only `reading` moves the book's place.
  * @property {{ surah: string, ayah?: string, visit?: string }} Reader
  * @property {{ surah: string, ayah?: string }} Tafsir
+ * @property {{ root: string }} Root A root, or a word that has it.
+ * @property {{ surah: string, ayah: string }} Quoting
  * @property {{ q?: string } | undefined} Search
  * @property {{ id: string }} Speaker
  * @property {{ id: string }} Collection
