@@ -13,6 +13,7 @@ import { useOnlineSearch } from '../../utils/search/hooks/useOnlineSearch';
 import { useSearch } from '../../utils/search/hooks/useOutcome';
 import { isSearchable, parseQuery } from '../../utils/search/rules/query';
 import { searchStrings } from '../../utils/search/strings/search';
+import { RootOffer } from '../study/RootOffer';
 import { Advice } from './Advice';
 import { OnlineNote } from './OnlineNote';
 import { Results } from './Results';
@@ -52,6 +53,7 @@ export function SearchScreen({ route }) {
       {online.isOn && (query.kind === 'words' || online.status === 'offline') && (
         <OnlineNote status={online.status} onAsk={online.ask} />
       )}
+      {query.kind === 'words' && <RootOffer text={query.text} />}
       {isSearchable(query) ? <Results query={query} hits={online.hits} /> : <Unsearchable query={query} />}
     </Screen>
   );
