@@ -2,10 +2,13 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
+import { findByRoot } from './lib/rootSearch.js';
 import { openSearch } from './lib/searchContent.js';
 
 const { type } = parseArgs({ options: { type: { type: 'string' } } }).values;
-const { types, find } = openSearch();
+const search = openSearch();
+const types = [...search.types, 'root'];
+const find = type === 'root' ? findByRoot : search.find;
 if (type !== undefined && !types.includes(type)) {
   console.error(`--type must be one of: ${types.join(', ')}`);
   process.exit(2);
