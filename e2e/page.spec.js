@@ -106,6 +106,17 @@ test.describe('with the page chosen', () => {
     await expect(page.getByRole('dialog', { name: 'سورة الإخلاص، الآية ٢' })).toBeVisible();
   });
 
+  test('holding a word gives its meaning, and leads to its root', async ({ page }) => {
+    await page.goto('/page/604');
+    await hold(page, line(page, 604, 3).locator('span').nth(6));
+    await expect(button(page, 'ضع علامة')).toBeVisible();
+    await page.getByTestId('held-word').click();
+    await expect(page.getByTestId('chosen-word')).toHaveText(AYAHS.at(-14).split(' ')[1]);
+    await expect(page.getByTestId('meaning')).toBeVisible();
+    await button(page, /ص\sم\sد/).click();
+    await expect(page.getByTestId('result-112:2')).toBeVisible();
+  });
+
   test('a wide screen faces two pages, and a phone on its side scrolls one', async ({ page }) => {
     await page.setViewportSize({ width: 1024, height: 768 });
     await page.goto('/page/42');

@@ -2,12 +2,14 @@
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
+import { findByRoot } from './lib/rootSearch.js';
 import { openSearch } from './lib/searchContent.js';
 import { listPlaces, PLACE_TYPES } from './lib/searchPlaces.js';
 
 const { type } = parseArgs({ options: { type: { type: 'string' } } }).values;
-const { types: groupTypes, find } = openSearch();
-const types = [...groupTypes, ...PLACE_TYPES];
+const search = openSearch();
+const types = [...search.types, ...PLACE_TYPES, 'root'];
+const find = type === 'root' ? findByRoot : search.find;
 if (type !== undefined && !types.includes(type)) {
   console.error(`--type must be one of: ${types.join(', ')}`);
   process.exit(2);

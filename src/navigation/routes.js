@@ -74,6 +74,8 @@ export const SCREENS = {
   },
   Page: { link: 'page/:page', screen: () => require('../screens/page/PageScreen').PageScreen },
   Tafsir: { link: 'tafsir/:surah/:ayah?', screen: () => require('../screens/tafsir/TafsirScreen').TafsirScreen },
+  Root: { link: 'root/:root', screen: () => require('../screens/study/RootScreen').RootScreen },
+  Quoting: { link: 'quoting/:surah/:ayah', screen: () => require('../screens/study/QuotingScreen').QuotingScreen },
   Bookmarks: {
     link: 'bookmarks',
     screen: () => require('../screens/bookmarks/BookmarksScreen').BookmarksScreen,
@@ -144,6 +146,8 @@ export const FEATURES = Object.values(SCREENS).flatMap(({ feature }) => feature 
  * @property {{ surah: string, ayah?: string, visit?: string }} Reader
  * @property {{ page: string, ayah?: string, visit?: string }} Page `ayah` is an id, such as "2:255".
  * @property {{ surah: string, ayah?: string, work?: string, match?: string }} Tafsir
+ * @property {{ root: string }} Root A root, or a word that has it.
+ * @property {{ surah: string, ayah: string }} Quoting
  * @property {{ q?: string } | undefined} Search
  * @property {{ id: string }} Speaker
  * @property {{ id: string }} Collection

@@ -9,13 +9,15 @@ import { destinationStrings } from '../../utils/search/strings/destinations';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 /** @typedef {import('../../utils/search/rules/destinations').Destination} Destination */
 
 /**
  * Returns a function that opens a place. Of several hadiths with one number, it opens the first.
- * @param {{ visit?: boolean }} options A visit leaves the reading place alone.
+ * @param {{ visit?: boolean, onGo?: (ref: AyahRef) => void }} options A visit leaves the reading place alone. `onGo`
+ *   takes a place in the Qur'an, instead of a new Reader.
  */
-export function useGoTo(options) {
+export function useGoTo({ visit, onGo }) {
   const openReader = useOpenReader();
   const visitItem = useVisitItem();
   const findHadith = useFindHadith();
@@ -24,7 +26,7 @@ export function useGoTo(options) {
   const { absent } = useStringsOf(libraryStrings).hadith;
   /** @param {Destination} place */
   return async (place) => {
-    if ('start' in place) return openReader(place.start, options);
+    if ('start' in place) return onGo ? onGo(place.start) : openReader(place.start, { visit });
     const found = await findHadith(place.number);
     return found?.records[0] ? visitItem(found.records[0]) : notice.set({ message: found ? absent : loadFailed });
   };
@@ -32,11 +34,11 @@ export function useGoTo(options) {
 
 /**
  * A row for each place that typed text can mean.
- * @param {{ places: Destination[], visit?: boolean, onLeave?: () => void }} props
+ * @param {Parameters<typeof useGoTo>[0] & { places: Destination[], onLeave?: () => void }} props
  */
-export function Destinations({ places, visit, onLeave }) {
+export function Destinations({ places, onLeave, ...options }) {
   const t = useStringsOf(destinationStrings);
-  const goTo = useGoTo({ visit });
+  const goTo = useGoTo(options);
   /** @param {Destination} place */
   function open(place) {
     onLeave?.();
@@ -86,5 +88,5 @@ function HadithRows({ place: { number, name }, onLeave, onUnread }) {
 
 /** @param {{ id: string, title: string, detail: string, icon: import('../ui/Icon').IconName, onPress: () => void }} props */
 const Row = ({ id, icon, ...props }) => (
-  <ListRow testID={`go-to-${id}`} variant="title" color="accent" leading={<Icon name={icon} />} {...props} />
+  <ListRow testID={`go-to-${id}`} variant="title" color="accent" icon={icon} {...props} />
 );

@@ -66,19 +66,19 @@ function Book({ section, id, isReading, match }) {
         )
       }
     >
-        {(shown) =>
-          shown ? (
-            <ItemText
-              key={shown.item.id}
-              page={matches ? { ...shown, item: matches.item } : shown}
-              step={matches?.step}
-              openAt={shown.openAt}
-              isReading={isReading}
-            />
-          ) : (
-            <Missing />
-          )
-        }
+      {(shown) =>
+        shown ? (
+          <ItemText
+            key={shown.item.id}
+            page={matches ? { ...shown, item: matches.item } : shown}
+            step={matches?.step}
+            openAt={shown.openAt}
+            isReading={isReading}
+          />
+        ) : (
+          <Missing />
+        )
+      }
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export function MatchBar({ matches }) {
   const { current, count, move } = matches;
   return (
     <View style={styles.bar}>
-      <LiveText variant="label" color="gold" style={styles.status}>
+      <LiveText variant="overline" style={styles.status}>
         {t.status(current + 1, count)}
       </LiveText>
       {count > 1 && (
@@ -44,8 +44,7 @@ const useStyles = themedStyles((colors) => ({
     paddingStart: space.lg + space.xs,
     paddingEnd: space.xs,
     backgroundColor: colors.surface,
-    borderTopWidth: 1,
-    borderColor: colors.line,
+    ...ruledAbove(colors),
   },
   status: { flex: 1 },
 }));

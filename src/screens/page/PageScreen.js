@@ -58,7 +58,7 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
   const { mushaf, failed, reload } = useMushaf();
   const { width, pagesAcross, scrolls, em, onLayout } = useFit();
   const { top, onJump, onScrollTo } = useReaderPosition(address, isVisit, pageParams);
-  const [openAyah, setOpenAyah] = useState(/** @type {AyahRef | null} */ (null));
+  const [opened, setOpened] = useState(/** @type {{ ayah: AyahRef, word?: number } | null} */ (null));
   // The ayah that was asked for, or that the keyboard is at.
   const [pointedAt, pointAt] = useState(isAyahNamed ? address : null);
   const [hasBars, setBars] = useState(true);
@@ -82,14 +82,14 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
     pointAt(pageParams(ref).ayah ? ref : null);
     onJump(ref);
   }
-  /** @param {AyahRef} ref It becomes the place, which a page alone cannot tell to the ayah. */
-  function open(ref) {
-    setOpenAyah(ref);
-    onScrollTo(ref);
+  /** @type {(ayah: AyahRef, word?: number) => void} It becomes the place, which a page alone cannot tell to the ayah. */
+  function open(ayah, word) {
+    setOpened({ ayah, word });
+    onScrollTo(ayah);
   }
   const toggleBars = () => setBars((had) => !had);
 
-  const chosen = openAyah ?? pointedAt;
+  const chosen = opened?.ayah ?? pointedAt;
   const bar = <PageBar at={top} spread={spread} last={last} isVisit={isVisit} onTurn={turn} onJump={jump} />;
   return (
     <Screen
@@ -139,7 +139,7 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
         {failed && <Failure title={t.reader.failed} help={t.reader.failedHelp} onRetry={reload} />}
         <FollowPages spread={spread} pagesAcross={pagesAcross} onFollow={onScrollTo} keepFocus={keepFocus} />
       </View>
-      {openAyah && <AyahSheet ayah={openAyah} onClose={() => setOpenAyah(null)} />}
+      {opened && <AyahSheet {...opened} onClose={() => setOpened(null)} />}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import { TouchedWord, useWordPress } from './useWordPress';
  * @param {{
  *   mushaf: import('../../utils/quran/rules/page').Mushaf, index: number, pagesAcross: number, em: number,
  *   scrolls: boolean, isInSight: boolean, isOpen: boolean,
- *   onOpenAyah: (ref: AyahRef) => void, onPointAt: (ref: AyahRef | null) => void, onTap: () => void,
+ *   onOpenAyah: (ref: AyahRef, word?: number) => void, onPointAt: (ref: AyahRef | null) => void, onTap: () => void,
  * }} props
  */
 export function Spread({ mushaf, index, pagesAcross, scrolls, onTap, ...props }) {

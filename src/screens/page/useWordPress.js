@@ -5,7 +5,7 @@ import { ayahId } from '../../utils/quran/rules/quran';
 import { HidingContext } from '../reader/hiddenAyahs';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
-/** @typedef {{ ayah: AyahRef, isNumber?: boolean }} Touched A word, or the gap between two. */
+/** @typedef {{ ayah: AyahRef, index?: number, isNumber?: boolean }} Touched A word, or the gap between two. */
 /** @typedef {import('react-native').GestureResponderEvent} Press */
 
 /** How the words tell their page that a finger is on them. */
@@ -17,7 +17,7 @@ const xOf = ({ nativeEvent }) => (nativeEvent.changedTouches?.[0] ?? nativeEvent
 /**
  * One control takes every press on a page, since a control for each word would be slow to draw. A long press on an ayah
  * opens it, and so does a tap on its number. A tap on its words shows or hides them while ayahs are hidden.
- * @param {(ref: AyahRef) => void} onOpenAyah
+ * @param {(ref: AyahRef, word?: number) => void} onOpenAyah
  * @param {() => void} onTap Any other tap.
  */
 export function useWordPress(onOpenAyah, onTap) {
@@ -41,7 +41,8 @@ export function useWordPress(onOpenAyah, onTap) {
     },
     onLongPress() {
       press.current.wasHeld = true;
-      if (press.current.at) onOpenAyah(press.current.at.ayah);
+      const { at } = press.current;
+      if (at) onOpenAyah(at.ayah, at.isNumber ? undefined : at.index);
     },
     // A browser would follow the lifted finger with a click on the sheet that has just opened.
     onTouchEnd: (event) => press.current.wasHeld && event.preventDefault(),

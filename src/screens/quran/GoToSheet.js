@@ -17,7 +17,7 @@ const MOST_SUGGESTIONS = 4;
 export function GoToSheet({ onGo, onClose, opensAt = 'ayah' }) {
   const t = useStringsOf(quranStrings);
   const { examples, outOfRange } = useStringsOf(destinationStrings);
-  const goTo = useGoTo({});
+  const goTo = useGoTo({ onGo });
   const [mode, setMode] = useState(opensAt);
   const [typed, setTyped] = useState({ surah: '', ayah: '', page: '' });
   const [errors, setErrors] = useState(/** @type {Partial<typeof typed>} */ ({}));
@@ -29,7 +29,7 @@ export function GoToSheet({ onGo, onClose, opensAt = 'ayah' }) {
   function go(field, { places: [place], problem }, unread) {
     if (!place) return setErrors({ [field]: problem ? outOfRange(problem).help : unread });
     onClose();
-    return 'start' in place ? onGo(place.start) : void goTo(place);
+    return void goTo(place);
   }
 
   function submit() {
@@ -65,7 +65,7 @@ export function GoToSheet({ onGo, onClose, opensAt = 'ayah' }) {
           <Field {...bind('surah')} label={t.index.filter} hint={surah ? t.surahTitle(surah.number) : examples} />
           {named.places.length > 0 ? (
             <View>
-              <Destinations places={named.places} onLeave={onClose} />
+              <Destinations places={named.places} onGo={onGo} onLeave={onClose} />
             </View>
           ) : (
             <Field

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { centered, column, row, space, TARGET, themedStyles } from '../../components/theme';
+import { centered, column, row, ruled, space, TARGET, themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
@@ -61,7 +61,7 @@ export function GroupFilter({ groups, chosen, isFinal, onChoose, onDrawn }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { ...column, borderBottomWidth: 1, borderColor: colors.line },
+  bar: { ...column, ...ruled(colors) },
   // It keeps its room, so that the go-to rows under it do not move when a group arrives.
   empty: { borderColor: 'transparent' },
   options: { ...row, minHeight: TARGET, paddingHorizontal: space.xs },

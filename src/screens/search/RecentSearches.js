@@ -26,7 +26,7 @@ export function RecentSearches({ onChoose }) {
     <>
       {texts.length > 0 && (
         <View style={row}>
-          <Text role="heading" variant="label" color="gold" style={styles.heading}>
+          <Text role="heading" variant="overline" style={styles.heading}>
             {t.recent}
           </Text>
           <Button kind="plain" label={t.clearRecent} onPress={clear} />

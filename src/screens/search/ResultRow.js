@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { SpeakerRow } from '../../components/audio/SpeakerRow';
 import { TrackRow } from '../../components/audio/TrackRow';
 import { QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
-import { space, themedStyles } from '../../components/theme';
+import { ruled, space, themedStyles } from '../../components/theme';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { VideoRow } from '../../components/video/VideoRow';
@@ -65,11 +65,7 @@ function ItemRow({ result: { id, item, title, excerpt } }) {
       onPress={() => visit(item, wordsToMark(typed.current, [...title, ...excerpt]))}
       style={styles.row}
     >
-      {origin !== t.sections[section] && (
-        <Text variant="label" color="gold">
-          {origin}
-        </Text>
-      )}
+      {origin !== t.sections[section] && <Text variant="overline">{origin}</Text>}
       {section !== 'tafsir' && <Marked runs={title} variant="strong" />}
       <Marked runs={excerpt} style={styles.excerpt} />
     </Touchable>
@@ -98,7 +94,7 @@ function Marked({ runs, variant, style }) {
 const matchProps = (style) => /** @type {const} */ ({ testID: 'match', color: 'accent', style });
 
 const useStyles = themedStyles((colors) => ({
-  row: { paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
+  row: { paddingVertical: space.md, ...ruled(colors) },
   ayah: { fontFamily: 'Hafs', fontSize: AYAH_SIZE, lineHeight: AYAH_SIZE * QURAN_LINE_HEIGHT },
   excerpt: { fontFamily: 'Naskh', fontSize: 18, lineHeight: 35 },
   match: { backgroundColor: colors.tint },

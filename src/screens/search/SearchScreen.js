@@ -16,6 +16,7 @@ import { useRememberSearch } from '../../utils/search/hooks/useRecentSearches';
 import { isSearchable, parseQuery } from '../../utils/search/rules/query';
 import { destinationStrings } from '../../utils/search/strings/destinations';
 import { searchStrings } from '../../utils/search/strings/search';
+import { RootOffer } from '../study/RootOffer';
 import { Advice } from './Advice';
 import { OnlineNote } from './OnlineNote';
 import { RecentSearches } from './RecentSearches';
@@ -69,6 +70,7 @@ export function SearchScreen({ route }) {
       {online.isOn && (query.kind === 'words' || online.status === 'offline') && (
         <OnlineNote status={online.status} onAsk={online.ask} />
       )}
+      {query.kind === 'words' && <RootOffer text={query.text} />}
       <TypedText value={typedRef}>
         {isSearchable(query) ? (
           <Results query={query} hits={online.hits} />

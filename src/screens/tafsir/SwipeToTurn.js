@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
-import { GestureDetector, GestureHandlerRootView, PointerType, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView, PointerType } from 'react-native-gesture-handler';
+import { useSwipe } from '../../components/ui/useSwipe';
 
-const SLOP = 20;
 const SWIPE_TO_TURN = 60;
 /** The page only leans after the finger, since no other is drawn beside it. */
 const LEAN = 0.3;
-// A browser keeps scrolling for itself, and a mouse keeps selecting text.
-const IN_BROWSER = { touchAction: 'pan-y', userSelect: 'auto' };
+// A mouse keeps selecting text.
+const IN_BROWSER = { userSelect: 'auto' };
 
 /**
  * Turns as an Arabic book does: a swipe to the right brings the next page.
@@ -18,11 +18,9 @@ export function SwipeToTurn({ onPrevious, onNext, children }) {
   /** @param {{ translationX: number, pointerType: PointerType }} event */
   const turnOf = ({ translationX, pointerType }) =>
     pointerType === PointerType.MOUSE ? undefined : translationX > 0 ? onNext : onPrevious;
-  const pan = usePanGesture({
+  const pan = useSwipe({
     ...IN_BROWSER,
     testID: 'swipe-to-turn',
-    activeOffsetX: [-SLOP, SLOP],
-    failOffsetY: [-SLOP, SLOP],
     onUpdate: (event) => shift.setValue(turnOf(event) ? event.translationX * LEAN : 0),
     onDeactivate(event) {
       shift.setValue(0);

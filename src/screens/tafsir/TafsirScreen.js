@@ -90,7 +90,6 @@ function Tafsir({ address, linked, match }) {
     <Screen
       title={t.tafsir.titles[work]}
       subtitle={surahTitle((page?.at ?? address).surah)}
-      onBack={navigation.goBack}
       actions={<FontSizeButton />}
       footer={
         page?.item && (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Prose } from '../../components/quran/Prose';
 import { QuranText } from '../../components/quran/QuranText';
-import { RADIUS, row, space, themedStyles } from '../../components/theme';
+import { RADIUS, row, ruledAbove, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
@@ -99,7 +99,7 @@ function Opening({ item }) {
   const styles = useStyles();
   return (
     <View style={styles.opening}>
-      <Text role="heading" variant="label" color="gold">
+      <Text role="heading" variant="overline">
         {item.title}
       </Text>
       {item.remark ? (
@@ -119,7 +119,7 @@ function Source({ item }) {
   const t = useStringsOf(libraryStrings);
   return (
     <View style={useStyles().source}>
-      <Text role="heading" variant="label" color="gold">
+      <Text role="heading" variant="overline">
         {t.source}
       </Text>
       <Prose small selectable color="muted">
@@ -144,5 +144,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.ornament,
   },
   grow: { flex: 1 },
-  source: { gap: space.xs, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+  source: { gap: space.xs, paddingTop: space.md, ...ruledAbove(colors) },
 }));
