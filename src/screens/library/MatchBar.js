@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { column, row, space, themedStyles } from '../../components/theme';
+import { column, row, ruledAbove, space, themedStyles } from '../../components/theme';
 import { IconButton } from '../../components/ui/Button';
 import { LiveText } from '../../components/ui/Text';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
