@@ -86,13 +86,20 @@ export function findMatches(item, sought) {
   const isTelling = (index) => keys[index].length >= FEWEST_TELLING_LETTERS;
   /** @param {Place} place */
   const weightOf = ({ words }) => [...words].reduce((sum, index) => sum + (isTelling(index) ? MOST_WORDS : 1), 0);
-  const most = all.reduce((highest, place) => Math.max(highest, weightOf(place)), 0);
-  const best = all.filter((place) => weightOf(place) === most);
-  const covered = new Set(best.flatMap(({ words }) => [...words]));
-  const places = all.filter(
-    (place) => weightOf(place) === most || [...place.words].some((index) => isTelling(index) && !covered.has(index)),
-  );
-  return places.length > 0 ? { places, best: places.indexOf(best[0]) } : undefined;
+  /** @param {Place[]} among */
+  function choose(among) {
+    const most = among.reduce((highest, place) => Math.max(highest, weightOf(place)), 0);
+    const best = among.filter((place) => weightOf(place) === most);
+    const covered = new Set(best.flatMap(({ words }) => [...words]));
+    return [
+      ...best,
+      ...among.filter(({ words }) => [...words].some((index) => isTelling(index) && !covered.has(index))),
+    ];
+  }
+  // A title that has every word must not hide where the text has them.
+  const chosen = [...choose(all), ...choose(all.filter(({ field }) => field !== 'title'))];
+  const places = all.filter((place) => chosen.includes(place));
+  return places.length > 0 ? { places, best: places.indexOf(chosen[0]) } : undefined;
 }
 
 /** @type {(item: Item, places: Place[], current: number) => Item} */

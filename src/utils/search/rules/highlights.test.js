@@ -26,6 +26,11 @@ test("a title and a question are looked through, but not a tafsir's title or a n
   expect([found(item, 'رمز'), found(item, '(.*'), found(item, '')]).toEqual([undefined, undefined, undefined]);
 });
 
+test('a title with every word comes first, and the text still has its own places', () => {
+  const item = itemOf('من كان في السفر', { title: 'حكم السفر' });
+  expect(found(item, 'حكم السفر')).toEqual(['حكم السفر', 'السفر']);
+});
+
 test('a result passes on the word that a slip was found as', () => {
   const runs = [
     { text: 'ثم ', isMatch: false },
