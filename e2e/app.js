@@ -44,7 +44,9 @@ export const shownText = (page, text) => page.getByText(text).filter({ visible: 
 export const ayah = (page, id) => page.getByTestId(`ayah-${id.replace(':', '-')}`);
 
 export const storeSettings = (page, settings) =>
-  page.context().addInitScript((json) => origin === 'null' || (localStorage.settings ??= json), JSON.stringify(settings));
+  page
+    .context()
+    .addInitScript((json) => origin === 'null' || (localStorage.settings ??= json), JSON.stringify(settings));
 
 /** Runs `action(list, ayahElement, argument)` in the page, on the list that holds an ayah. */
 const inList = (locator, action, argument) =>

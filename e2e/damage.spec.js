@@ -17,6 +17,7 @@ test.describe('with a bookmark stored', () => {
     );
     await page.goto('/');
     await button(page, 'ابدأ القراءة').click();
+    await button(page, 'اعرض النص المتصل').click();
     await expect(ayah(page, '1:1')).toHaveCSS('font-size', '26px');
   });
 

@@ -1,4 +1,5 @@
-import { ayah, button, expect, expectOnTop, test } from './app.js';
+import { button, expect, test } from './app.js';
+import { expectPage } from './page.js';
 
 test.beforeEach(({ page }) => page.goto('/quran'));
 
@@ -16,8 +17,8 @@ test('the filter finds surah 7 however it is typed', async ({ page }) => {
 test('a juz opens at its first ayah', async ({ page }) => {
   await page.getByRole('radio', { name: 'الأجزاء' }).click();
   await page.getByTestId('juz-4').click();
-  await expect(page).toHaveURL('/quran/3/93');
-  await expect(ayah(page, '3:93')).toBeInViewport();
+  await expect(page).toHaveURL('/page/62?ayah=3%3A93');
+  await expect(page.getByTestId('marked-3-93').first()).toBeInViewport();
 });
 
 test('go to an ayah names each mistake, then goes', async ({ page }) => {
@@ -36,7 +37,7 @@ test('go to an ayah names each mistake, then goes', async ({ page }) => {
   }
   await sheet.getByLabel('رقم الآية').fill('۲۵۵');
   await page.keyboard.press('Enter');
-  await expectOnTop(page, '2:255');
+  await expect(page.getByTestId('marked-2-255').first()).toBeInViewport();
 });
 
 test('go to a page refuses 605, and opens 42', async ({ page }) => {
@@ -47,5 +48,5 @@ test('go to a page refuses 605, and opens 42', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('من ١ إلى ٦٠٤');
   await page.getByLabel('رقم الصفحة').fill('٤٢');
   await page.keyboard.press('Enter');
-  await expect(ayah(page, '2:253')).toBeInViewport();
+  await expectPage(page, 42);
 });

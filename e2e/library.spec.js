@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import { toArabicDigits } from '../src/utils/core/rules/arabic.js';
-import { button, expect, killAndReopen, shownText, test } from './app.js';
+import { button, expect, killAndReopen, shownText, storeSettings, test } from './app.js';
 
 const find = (name, sql) => new Database(`content/${name}.db`, { readonly: true }).prepare(sql).get();
 const findItem = (name, where) => find(name, `SELECT * FROM item WHERE ${where} LIMIT 1`);
@@ -159,6 +159,7 @@ test('the fatwas name their mufti, and say where a symbol could not be shown', a
 });
 
 test('a matching quotation opens its ayah, and a misquotation is only compared with it', async ({ page }) => {
+  await storeSettings(page, { view: 'flow' });
   await page.goto('/library/fatwa/fatwa:3282');
   await page
     .getByRole('link', { name: /فاتقوا الله ما استطعتم/ })

@@ -50,6 +50,7 @@ test('check 10: offline, a search finds ayahs and says that online results are u
 });
 
 test('only a submit asks, with the words alone, and the hits join their group', async ({ page, context, service }) => {
+  await storeSettings(page, { view: 'flow' });
   await context.addCookies([{ name: 'visitor', value: '1', url: service.config.searchUrl }]);
   await type(page, 'الصَّابرون 0501234567');
   await page.getByRole('radio', { name: 'القرآن الكريم، نتيجتان' }).click();

@@ -117,6 +117,7 @@ test('saving the place does not move the text', async ({ page }) => {
 });
 
 test("the browser's back button leaves the Reader in one step, however far it was scrolled", async ({ page }) => {
+  await storeSettings(page, { view: 'flow' });
   await page.goto('/quran');
   await page.getByTestId('surah-2').click();
   await scrollTo(page, '2:8');

@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import { ayah, button, expect, killAndReopen, shownText, test } from './app.js';
+import { ayah, button, expect, killAndReopen, shownText, storeSettings, test } from './app.js';
 
 const readAyahs = (surah) =>
   new Database('content/quran.db', { readonly: true })
@@ -53,6 +53,7 @@ test('check 9: one ayah is too few for "the next ayah"', async ({ page }) => {
 });
 
 test('a mistake shows its ayah, opens the Reader, is kept in the history and returns for review', async ({ page }) => {
+  await storeSettings(page, { view: 'flow' });
   const ayahs = readAyahs(108);
   const is = (number) => (text) => text === ayahs[number - 1];
   await page.clock.install();

@@ -33,6 +33,7 @@ test('Home, the index, Me and the pages under them are accessible before any use
 });
 
 test('the keyboard filters the index, which says how many it found, and goes to an ayah', async ({ page }) => {
+  await storeSettings(page, { view: 'flow' });
   await page.goto('/quran');
   await tabTo(page, page.getByRole('textbox'));
   await page.keyboard.insertText('الان');
@@ -54,7 +55,7 @@ test('Tab walks ayahs taller than the screen, saves the place, and goes on to th
   await storeSettings(page, { fontSize: 40 });
   await page.goto('/quran/2/281');
   await expectOnTop(page, '2:281');
-  await tabTo(page, button(page, 'حجم الخط'));
+  await tabTo(page, button(page, 'اعرض صفحة المصحف'));
   for (const number of ['٢٨١', '٢٨٢', '٢٨٣', '٢٨٤', '٢٨٥', '٢٨٦']) {
     await expect(spokenAyah(page, number, 2)).toHaveAccessibleName(PLAIN_TEXT);
     await page.keyboard.press('Tab');
@@ -63,7 +64,7 @@ test('Tab walks ayahs taller than the screen, saves the place, and goes on to th
   await expect.poll(() => page.evaluate(() => JSON.parse(localStorage.readingPlace).ayah)).toBe(286);
   await expectOnTop(page, '2:286');
   await page.keyboard.press('Shift+Tab');
-  await expect(button(page, 'حجم الخط')).toBeFocused();
+  await expect(button(page, 'اعرض صفحة المصحف')).toBeFocused();
 
   await page.keyboard.press('Tab');
   await page.keyboard.press('Tab');
@@ -75,7 +76,7 @@ test('Tab walks ayahs taller than the screen, saves the place, and goes on to th
 test('Tab takes ayahs that share a line one at a time, and after the last surah starts again', async ({ page }) => {
   await page.goto('/quran/113');
   await expect(spokenAyah(page, '١', 114)).toHaveAccessibleName(PLAIN_TEXT);
-  await tabTo(page, button(page, 'حجم الخط'));
+  await tabTo(page, button(page, 'اعرض صفحة المصحف'));
   for (const id of [
     '113:1',
     '113:2',

@@ -1,5 +1,5 @@
 import { expectAccessible } from './access.js';
-import { ayah, button, expect, expectOnTop, killAndReopen, scrollTo, tab, test } from './app.js';
+import { ayah, button, expect, expectOnTop, killAndReopen, scrollTo, storeSettings, tab, test } from './app.js';
 
 const segment = (page, name) => page.getByRole('radio', { name });
 
@@ -45,6 +45,7 @@ test('ten look-ups and a Friday reading cost no place, even after a kill, and re
 test("at 320 px the index's lists are accessible, and a quarter shows its ayah's words and opens there", async ({
   page,
 }) => {
+  await storeSettings(page, { view: 'flow' });
   await page.setViewportSize({ width: 320, height: 640 });
   await page.goto('/quran');
   await segment(page, 'مواضعي').click();

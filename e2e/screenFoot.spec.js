@@ -1,4 +1,4 @@
-import { addBookmark, ayah, button, expect, shownText, tab, test } from './media.js';
+import { addBookmark, ayah, button, expect, shownText, storeSettings, tab, test } from './media.js';
 
 const miniPlayer = (page) => page.getByTestId('mini-player').filter({ visible: true });
 
@@ -12,6 +12,7 @@ async function playAndGoHome(page) {
 }
 
 test('a Reader that the player covers while it opens is whole on coming back', async ({ page }) => {
+  await storeSettings(page, { view: 'flow' });
   await playAndGoHome(page);
   await tab(page, 'القرآن').click();
   // The Reader draws at once only after the warm-up has read the text.
@@ -41,6 +42,7 @@ test("the last surah's end shows its button above a visit's bar", async ({ page 
 });
 
 test("the last surah's end shows its button above the mini-player", async ({ page }) => {
+  await storeSettings(page, { view: 'flow' });
   await playAndGoHome(page);
   await button(page, 'أوقف مؤقتًا').click();
   await tab(page, 'القرآن').click();

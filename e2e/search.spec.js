@@ -1,4 +1,4 @@
-import { ayah, button, expect, expectOnTop, shownText, test } from './app.js';
+import { ayah, button, expect, expectOnTop, shownText, storeSettings, test } from './app.js';
 
 const box = (page) => page.getByRole('textbox', { name: 'ابحث في القرآن والكتب' });
 const result = (page, id) => page.getByTestId(`result-${id}`);
@@ -45,6 +45,7 @@ test('opening an ayah is a visit, and back returns to the results', async ({ pag
 });
 
 test('a reference goes to its ayah', async ({ page }) => {
+  await storeSettings(page, { view: 'flow' });
   await page.goto('/search');
   await box(page).fill('2:255');
   await expect(result(page, '2:255')).toBeVisible();

@@ -224,7 +224,7 @@ test('a kill while a whole pack is swapped in loses nothing, and the list then s
   await button(page, 'رجوع').click();
   await tab(page, 'القرآن').click();
   await page.getByTestId('surah-1').click();
-  await expect(page.getByTestId('ayah-1-1')).toBeVisible();
+  await expect(page.getByTestId('line-1-2')).toBeVisible();
   await button(page, 'رجوع').click();
   await tab(page, 'أنا').click();
   await expect(updateRow(page)).toContainText('لديك أحدث محتوى');

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { GroupLabel } from '../../components/ui/GroupLabel';
-import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { useSetting, useStringsOf } from '../../utils/core/hooks/services';

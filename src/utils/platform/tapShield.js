@@ -4,3 +4,6 @@
  * @type {(spot: { x: number, y: number }) => void}
  */
 export const shieldSpot = () => {};
+
+/** @type {(isSwiping: () => boolean) => () => void} Keeps a swipe's moves from the browser, until stopped. */
+export const keepTouchesWhile = () => () => {};

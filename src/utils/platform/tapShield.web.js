@@ -13,3 +13,10 @@ export function shieldSpot({ x, y }) {
   shield.style.translate = `${x - distance}px ${y - distance}px`;
   shield.animate({ visibility: ['visible', 'visible'] }, ms);
 }
+
+/** @type {typeof import('./tapShield').keepTouchesWhile} Chromium would fling unseen, and spend the next tap on stopping that. */
+export function keepTouchesWhile(isSwiping) {
+  const keep = (/** @type {TouchEvent} */ event) => isSwiping() && event.cancelable && event.preventDefault();
+  addEventListener('touchmove', keep, { passive: false });
+  return () => removeEventListener('touchmove', keep);
+}
