@@ -4,7 +4,7 @@ import { row, themedStyles, useColors } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { useIsRecited } from '../../utils/audio/hooks/player';
 import { useBookmarkAt } from '../../utils/bookmarks/hooks';
-import { touchProps, Word } from '../../utils/platform/words';
+import { touchProps, Words } from '../../utils/platform/words';
 import { ayahId } from '../../utils/quran/rules/quran';
 import { useHiddenAyah } from '../reader/hiddenAyahs';
 import { TouchedWord } from './useWordPress';
@@ -29,7 +29,11 @@ export function AyahRun({ words, em, before, after }) {
 
   const ink = isRecited ? colors.accent : colors.ink;
   const type = { fontFamily: 'Hafs', fontSize: em, color: isHidden ? 'transparent' : ink };
-  const numberType = { ...type, color: colors.accent };
+  const shown = words.map((word) => ({
+    text: word.text,
+    color: word.isNumber ? colors.accent : undefined,
+    onTouch: () => onTouch(word),
+  }));
   const hasNumber = words[words.length - 1].isNumber;
   const isTinted = isChosen || isMarked || isRecited;
   const room = { flexGrow: words.length - 1, paddingStart: before * em, paddingEnd: after * em };
@@ -40,14 +44,7 @@ export function AyahRun({ words, em, before, after }) {
       style={[styles.run, room, isTinted && styles.tinted]}
     >
       {isHidden && <View style={[styles.blank, { start: before * em, end: (hasNumber ? after + 1 : 0) * em }]} />}
-      {words.map((word) => (
-        <Word
-          key={word.index}
-          text={word.text}
-          style={word.isNumber ? numberType : type}
-          onTouch={() => onTouch(word)}
-        />
-      ))}
+      <Words words={shown} type={type} />
       {isMarked && hasNumber && (
         <View style={[styles.ribbon, { end: (after + 0.1) * em }]}>
           <Icon name="bookmark" size={0.6 * em} color="accent" />

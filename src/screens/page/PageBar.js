@@ -18,7 +18,7 @@ export const BARS_HEIGHT = TARGET + 1 + 66;
 /**
  * @param {{
  *   at: AyahRef, spread: number, last: number, isVisit: boolean,
- *   onTurn: (spread: number) => void, onJump: (ref: AyahRef) => void,
+ *   onTurn: (step: number) => void, onJump: (ref: AyahRef) => void,
  * }} props A visit's bar stands under this one.
  */
 export function PageBar({ at, spread, last, isVisit, onTurn, onJump }) {
@@ -31,7 +31,7 @@ export function PageBar({ at, spread, last, isVisit, onTurn, onJump }) {
   return (
     <View style={[styles.bar, !isVisit && { paddingBottom: bottom }]}>
       <View style={styles.buttons}>
-        <IconButton {...EARLIER} label={t.mushaf.previous} disabled={spread === 0} onPress={() => onTurn(spread - 1)} />
+        <IconButton {...EARLIER} label={t.mushaf.previous} disabled={spread === 0} onPress={() => onTurn(-1)} />
         <Button grow kind="plain" icon="play" label={listen} onPress={() => setToPlay(at)} />
         <Button
           grow
@@ -40,7 +40,7 @@ export function PageBar({ at, spread, last, isVisit, onTurn, onJump }) {
           label={t.goTo.submit}
           onPress={() => setJumping(true)}
         />
-        <IconButton {...LATER} label={t.mushaf.next} disabled={spread === last} onPress={() => onTurn(spread + 1)} />
+        <IconButton {...LATER} label={t.mushaf.next} disabled={spread === last} onPress={() => onTurn(1)} />
       </View>
       {toPlay && <Play ayah={toPlay} onDone={() => setToPlay(null)} />}
       {isJumping && <GoToSheet opensAt="page" onGo={onJump} onClose={() => setJumping(false)} />}

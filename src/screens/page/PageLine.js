@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../components/theme';
-import { Word } from '../../utils/platform/words';
+import { Words } from '../../utils/platform/words';
 import { runsOf } from '../../utils/quran/rules/page';
 import { fitLine } from '../../utils/quran/rules/pageFit';
 import { BASMALA } from '../../utils/quran/rules/quran';
@@ -14,7 +14,8 @@ import { SurahBand } from './SurahBand';
 export function PageLine({ line, em, measure }) {
   const { accent } = useColors();
   if (line.kind === 'heading') return <SurahBand surah={line.surah} em={em} measure={measure} />;
-  if (line.kind !== 'text') return <Word text={BASMALA} style={{ fontFamily: 'Hafs', fontSize: em, color: accent }} />;
+  if (line.kind !== 'text')
+    return <Words words={[{ text: BASMALA }]} type={{ fontFamily: 'Hafs', fontSize: em, color: accent }} />;
   const { scaleX, scaleY, length, gap } = fitLine(line, measure);
   const runs = runsOf(line);
   return (

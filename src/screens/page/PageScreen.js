@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Failure, Loading } from '../../components/ui/Message';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
+import { UnseenStatus } from '../../components/ui/UnseenStatus';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useKhatmahReading } from '../../utils/khatmah/hooks';
 import { moveFocus } from '../../utils/platform/focus';
@@ -24,6 +25,7 @@ import { FollowPages } from './FollowPages';
 import { BARS_HEIGHT, PageBar, ShowBars } from './PageBar';
 import { Pager } from './Pager';
 import { Spread } from './Spread';
+import { useTurning } from './useTurning';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 
@@ -71,12 +73,10 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
   const last = spreadOf(PAGE_STARTS.length, pagesAcross);
   const shown = pagesIn(spread, pagesAcross);
   useKhatmahReading({ first: shown[0], last: shown[shown.length - 1] }, isVisit);
-  /** @param {number} to */
-  function turn(to) {
-    if (to < 0 || to > last) return;
+  const turning = useTurning(spread, pagesAcross, (page) => {
     pointAt(null);
-    onScrollTo(PAGE_STARTS[pagesIn(to, pagesAcross)[0] - 1]);
-  }
+    onScrollTo(PAGE_STARTS[page - 1]);
+  });
   /** @param {AyahRef} ref */
   function jump(ref) {
     pointAt(pageParams(ref).ayah ? ref : null);
@@ -90,11 +90,10 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
   const toggleBars = () => setBars((had) => !had);
 
   const chosen = openAyah ?? pointedAt;
-  const bar = <PageBar at={top} spread={spread} last={last} isVisit={isVisit} onTurn={turn} onJump={jump} />;
+  const bar = <PageBar at={top} spread={spread} last={last} isVisit={isVisit} onTurn={turning.turnBy} onJump={jump} />;
   return (
     <Screen
       title={hasBars ? t.surahTitle(top.surah) : undefined}
-      subtitle={t.position(PAGE_STARTS[pageOf(top) - 1])}
       actions={
         <>
           <HidingButton isOn={Boolean(hiding)} onToggle={toggleHiding} />
@@ -116,7 +115,7 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
         {mushaf && (
           <HidingContext value={hiding}>
             <ChosenAyah value={chosen && ayahId(chosen)}>
-              <Pager key={pagesAcross} index={spread} last={last} width={width} onTurn={turn}>
+              <Pager key={pagesAcross} index={spread} last={last} width={width} turning={turning}>
                 {(index, isInSight) => (
                   <Spread
                     mushaf={mushaf}
@@ -126,6 +125,7 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
                     scrolls={scrolls}
                     isInSight={isInSight}
                     isOpen={index === spread}
+                    drawnPages={turning.drawnPages}
                     onOpenAyah={open}
                     onPointAt={pointAt}
                     onTap={toggleBars}
@@ -137,6 +137,7 @@ function Mushaf({ address, isVisit, isAyahNamed }) {
         )}
         {!mushaf && !failed && <Loading />}
         {failed && <Failure title={t.reader.failed} help={t.reader.failedHelp} onRetry={reload} />}
+        <UnseenStatus>{t.position(PAGE_STARTS[pageOf(top) - 1])}</UnseenStatus>
         <FollowPages spread={spread} pagesAcross={pagesAcross} onFollow={onScrollTo} keepFocus={keepFocus} />
       </View>
       {openAyah && <AyahSheet ayah={openAyah} onClose={() => setOpenAyah(null)} />}

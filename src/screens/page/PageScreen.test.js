@@ -14,7 +14,7 @@ test('a swipe to the right turns on, and the page becomes the place', async () =
   const swipe = [{ translationX: 0 }, { translationX: 120, velocityX: 0 }];
   await act(async () => fireGestureHandler(getByGestureTestId('turn-page'), swipe));
   await settle();
-  expect(screen.getByText('الجزء ٣، صفحة ٤٣')).toBeVisible();
+  expect(screen.getByText('الجزء ٣، صفحة ٤٣')).toBeOnTheScreen();
   expect(place.get()).toMatchObject({ surah: 2, ayah: 257 });
 });
 

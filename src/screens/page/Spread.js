@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { usePlayback } from '../../utils/audio/hooks/player';
 import { scrollerProps } from '../../utils/platform/access';
@@ -16,13 +16,13 @@ import { TouchedWord, useWordPress } from './useWordPress';
  * What shows at once: one page, or two that face each other.
  * @param {{
  *   mushaf: import('../../utils/quran/rules/page').Mushaf, index: number, pagesAcross: number, em: number,
- *   scrolls: boolean, isInSight: boolean, isOpen: boolean,
+ *   scrolls: boolean, isInSight: boolean, isOpen: boolean, drawnPages: Set<number>,
  *   onOpenAyah: (ref: AyahRef) => void, onPointAt: (ref: AyahRef | null) => void, onTap: () => void,
  * }} props
  */
 export function Spread({ mushaf, index, pagesAcross, scrolls, onTap, ...props }) {
   const { pressProps, onTouch } = useWordPress(props.onOpenAyah, onTap);
-  const pages = pagesIn(index, pagesAcross).map((number) => pageAt(mushaf, number));
+  const [pages] = useState(() => pagesIn(index, pagesAcross).map((number) => pageAt(mushaf, number)));
   const content = (
     <Pressable testID="spread" accessible={false} {...skippedByTab} {...pressProps} style={styles.spread}>
       <TouchedWord value={onTouch}>

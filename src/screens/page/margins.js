@@ -42,15 +42,15 @@ export function PageHead({ page, em }) {
   );
 }
 
-/** @param {Props & { isInSight: boolean }} props */
-export function PageFoot({ page, em, isInSight }) {
+/** @param {Props & { isOpen: boolean }} props */
+export function PageFoot({ page, em, isOpen }) {
   const t = useStringsOf(quranStrings);
   const marks = page.marks.map(({ quarter }) => (quarter ? t.quarter(quarter) : t.mushaf.sajda));
   return (
     <Margin em={em}>
       <View style={styles.side}>{marks.length > 0 && <Note em={em}>{marks.join(' · ')}</Note>}</View>
       <Note em={em}>{t.number(page.number)}</Note>
-      <View style={[styles.side, styles.end]}>{isInSight && <PortionEnd page={page.number} />}</View>
+      <View style={[styles.side, styles.end]}>{isOpen && <PortionEnd page={page.number} />}</View>
     </Margin>
   );
 }

@@ -13,6 +13,12 @@ export const SHEET_ANIMATION = /** @type {'fade' | 'none'} */ ('fade');
 
 export const HAS_NATIVE_DRIVER = true;
 
+/** A style for a view that moves as a whole. */
+export const ownLayer = {};
+
+/** A style for a view whose size does not depend on what it holds. */
+export const ownLayout = {};
+
 export const listProps = /** @type {const} */ ({ keyboardShouldPersistTaps: 'handled' });
 
 export function beforeLaunch() {

@@ -15,6 +15,12 @@ export const SHEET_ANIMATION = 'none';
 
 export const HAS_NATIVE_DRIVER = false;
 
+/** It is painted ahead, and not again when it moves. */
+export const ownLayer = { willChange: 'transform' };
+
+/** A change inside it lays out nothing around it. */
+export const ownLayout = { contain: 'size layout' };
+
 export const listProps = {};
 
 export function beforeLaunch() {}

@@ -13,16 +13,20 @@ export const touchProps = (listener) => ({
 });
 
 /**
- * One word of a printed line, at a size that the system's text size does not change. A phone cuts a text off at its
- * edges, past which tails and marks can reach, so the word has spare room on every side.
- * @param {{ text: string, onTouch?: () => void, style: { fontFamily: string, fontSize: number, color: string } }} props
+ * Words of a printed line, each a child of the row around them, at a size that the system's text size does not change.
+ * A phone cuts a text off at its edges, past which tails and marks can reach, so each has spare room on every side.
+ * @param {{
+ *   words: { text: string, color?: string, onTouch?: () => void }[],
+ *   type: { fontFamily: string, fontSize: number, color: string },
+ * }} props
+ * @returns {import('react').ReactNode}
  */
-export function Word({ text, style, onTouch }) {
-  const height = HEIGHT * style.fontSize;
-  const room = { height, lineHeight: height, marginHorizontal: -SPACE * style.fontSize };
-  return (
-    <Text allowFontScaling={false} {...(onTouch && touchProps(onTouch))} style={[style, room]}>
+export function Words({ words, type }) {
+  const height = HEIGHT * type.fontSize;
+  const room = { height, lineHeight: height, marginHorizontal: -SPACE * type.fontSize };
+  return words.map(({ text, color = type.color, onTouch }, at) => (
+    <Text key={at} allowFontScaling={false} {...(onTouch && touchProps(onTouch))} style={[type, room, { color }]}>
       {`\u00a0${text}\u00a0`}
     </Text>
-  );
+  ));
 }

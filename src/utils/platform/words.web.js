@@ -1,14 +1,25 @@
+import { Fragment } from 'react';
+
 /** @type {typeof import('./words').touchProps} */
 export const touchProps = (listener) => ({ onPointerDown: listener });
 
-// Without this, some systems round each letter's width to whole pixels.
-const EXACT = /** @type {const} */ ({ textRendering: 'geometricPrecision', whiteSpace: 'pre', lineHeight: 1.5 });
+// Without `geometricPrecision`, some systems round each letter's width to whole pixels.
+const SHARED = /** @type {const} */ ({
+  display: 'contents',
+  textRendering: 'geometricPrecision',
+  whiteSpace: 'nowrap',
+  lineHeight: 1.5,
+});
 
-/** @type {typeof import('./words').Word} The library's text costs several times a span, and a page has up to 180. */
-export const Word = ({ text, style, onTouch }) => (
-  <>
-    <span onPointerDown={onTouch} style={{ ...EXACT, ...style }}>
-      {text}
-    </span>{' '}
-  </>
+/** @type {typeof import('./words').Words} The library's text costs several times a span, and a page has up to 180. */
+export const Words = ({ words, type }) => (
+  <div style={{ ...SHARED, ...type }}>
+    {words.map(({ text, color, onTouch }, at) => (
+      <Fragment key={at}>
+        <span onPointerDown={onTouch} style={color ? { color } : undefined}>
+          {text}
+        </span>{' '}
+      </Fragment>
+    ))}
+  </div>
 );
