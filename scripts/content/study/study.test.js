@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ayahId, SURAHS } from '../../../src/utils/quran/rules/quran.js';
 import { wordsOf } from '../../../src/utils/quran/rules/words.js';
 import { readAllAyahs } from '../../../src/utils/quran/sql.js';
