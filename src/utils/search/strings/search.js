@@ -25,6 +25,7 @@ export const searchStrings = defineStrings((n, digits) => {
     /** @type {(name: string, count: number) => string} */
     filterLabel: (name, count) => `${name}، ${results(count)}`,
     corrected: (/** @type {number} */ count) => `${results(count)} بهجاء قريب`,
+    nearest: (/** @type {number} */ count) => `أقرب صياغة: ${results(count)}`,
     showAll: 'عرض الكل',
     showAllOf: (/** @type {string} */ name) => `عرض الكل: ${name}`,
     openSurah: 'افتح السورة من أولها',
