@@ -27,13 +27,36 @@ const wordsOf = (text) => text.split(/\s+/).filter((word) => /[ء-ي]/.test(word
 const withoutMarks = (text) => text.replace(/[^ء-غف-ي\s]/g, (other) => (/[\p{M}\p{Cf}ـ]/u.test(other) ? '' : ' '));
 
 /**
- * Consecutive words from anywhere in a text, as someone would type them: without vowels or punctuation.
+ * A text's words as someone would type them: without vowels or punctuation.
+ * @param {string} text
+ */
+export const plainWords = (text) => wordsOf(withoutMarks(text));
+
+/** @typedef {ReturnType<typeof createRandom>} Random */
+
+/** @type {(random: Random, pattern: RegExp, replace: (found: string) => string) => (text: string) => string} */
+const replacingOne = (random, pattern, replace) => (text) => {
+  const found = random.pick([...text.matchAll(pattern)]);
+  return found ? text.slice(0, found.index) + replace(found[0]) + text.slice(found.index + found[0].length) : text;
+};
+
+/** @type {(text: string, random: Random) => string} Drops, changes or adds one letter, or swaps two. */
+export const misspell = (text, random) =>
+  random.pick([
+    replacingOne(random, /\S/g, () => ''),
+    replacingOne(random, /\S/g, () => random.pick(ALPHABET)),
+    replacingOne(random, /\S/g, (letter) => random.pick(ALPHABET) + letter),
+    replacingOne(random, /\S\S/g, ([first, second]) => second + first),
+  ])(text);
+
+/**
+ * Consecutive words from anywhere in a text.
  * @param {string} text
  * @param {number} count
- * @param {ReturnType<typeof createRandom>} random
+ * @param {Random} random
  */
 export function typedWords(text, count, { below }) {
-  const words = wordsOf(withoutMarks(text));
+  const words = plainWords(text);
   const start = below(Math.max(1, words.length - count + 1));
   return words.slice(start, start + count).join(' ');
 }
@@ -54,7 +77,8 @@ const PRESENTATION_FORMS = new Map(
  * @returns {Case[]}
  */
 export function generateCases(ayahs, seed, perKind, skipped = []) {
-  const { below, pick } = createRandom(seed);
+  const random = createRandom(seed);
+  const { below, pick } = random;
   const padded = ayahs.map(({ plain }) => ` ${wordsOf(plain).join(' ')} `);
   /** @param {string[]} phrases */
   const holding = (...phrases) =>
@@ -98,10 +122,7 @@ export function generateCases(ayahs, seed, perKind, skipped = []) {
     pairs.split(' ').reduce((result, [from, to]) => result.replaceAll(from, to), text);
 
   /** @type {(pattern: RegExp, replace: (found: string) => string) => (text: string) => string} */
-  const somewhere = (pattern, replace) => (text) => {
-    const found = pick([...text.matchAll(pattern)]);
-    return found ? text.slice(0, found.index) + replace(found[0]) + text.slice(found.index + found[0].length) : text;
-  };
+  const somewhere = (pattern, replace) => replacingOne(random, pattern, replace);
 
   /** @type {Record<string, Maker>} */
   const makers = {
@@ -139,12 +160,7 @@ export function generateCases(ayahs, seed, perKind, skipped = []) {
       const forms = ['', 'و', 'ف', 'ب', 'ل', 'ال', 'وال', 'بال', 'لل'].map((clitic) => clitic + query);
       return query === phrase ? undefined : { query, phrases: [phrase, ...forms] };
     },
-    typo: changed(4, 6, [
-      somewhere(/\S/g, () => ''),
-      somewhere(/\S/g, () => pick(ALPHABET)),
-      somewhere(/\S/g, (letter) => pick(ALPHABET) + letter),
-      somewhere(/\S\S/g, ([first, second]) => second + first),
-    ]),
+    typo: changed(4, 6, [(text) => misspell(text, random)]),
     imlai_variant: copied(1, 4, 'imlai'),
   };
 

@@ -1,6 +1,7 @@
 import Database from 'better-sqlite3';
 import { isSearchable, parseQuery } from '../../src/utils/search/rules/query.js';
-import { createSources, doubtfulLast } from '../../src/utils/search/sql/sources.js';
+import { findGroups } from '../../src/utils/search/sql/findGroups.js';
+import { createSources } from '../../src/utils/search/sql/sources.js';
 
 /** @typedef {import('../../src/utils/storage/sql/database.js').Database} ContentDatabase */
 
@@ -28,12 +29,7 @@ export function openSearch() {
     async find(text, type) {
       const query = parseQuery(text);
       if (!isSearchable(query)) return [];
-      const wanted = (/** @type {string} */ other) => type === undefined || other === type;
-      const groups = [];
-      for (const source of sources.filter(({ types }) => types.some(wanted))) {
-        groups.push(...(await source.find(query, wanted, async () => true)));
-      }
-      return doubtfulLast(groups, query);
+      return findGroups(sources, query, (other) => type === undefined || other === type);
     },
   };
 }

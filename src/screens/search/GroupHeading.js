@@ -7,13 +7,13 @@ import { PREVIEW_SIZE } from '../../utils/search/service';
 import { searchStrings } from '../../utils/search/strings/search';
 
 /** @param {{ group: import('../../utils/search/online').ShownGroup, onShowAll?: () => void }} props */
-export function GroupHeading({ group: { type, total, isCorrected }, onShowAll }) {
+export function GroupHeading({ group: { type, total, isCorrected, isNear }, onShowAll }) {
   const t = useStringsOf(searchStrings);
   return (
     <View testID={`group-${type}`} style={styles.heading}>
       <Heading style={styles.name}>{t.groups[type]}</Heading>
       <Text variant="caption" style={styles.total}>
-        {(isCorrected ? t.corrected : t.results)(total)}
+        {(isNear ? t.nearest : isCorrected ? t.corrected : t.results)(total)}
       </Text>
       {onShowAll && total > PREVIEW_SIZE && (
         <Touchable aria-label={t.showAllOf(t.groups[type])} onPress={onShowAll} style={centered}>

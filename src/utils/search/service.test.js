@@ -96,9 +96,23 @@ test('a query with no results yet is reported while the library installs, so tha
   expect(pending).toContain('tafsir');
 });
 
-test("guesses at one word's typo wait for the real matches, and come after them", async () => {
+test("guesses at one word's typo are never reported where the word itself is found", async () => {
   const query = start((await launch()).get(createSearch), 'أسد');
+  expect(typesOf(await query.done())).toContain('dream');
+  expect(query.reports.flatMap(typesOf)).not.toContain('ayah');
+});
+
+test('groups are reported best first, and none moves once it is shown', async () => {
+  const search = (await launch()).get(createSearch);
+  await search.prepare();
+  const query = start(search, 'علي جابر');
   const types = typesOf(await query.done());
-  expect(types.indexOf('ayah')).toBeGreaterThan(types.indexOf('dream'));
-  expect(query.reports.slice(0, -1).flatMap(typesOf)).not.toContain('ayah');
+  expect(types[0]).toBe('reciter');
+  expect(query.reports.map(typesOf)).toEqual(types.map((_, at) => types.slice(0, at + 1)));
+});
+
+test('the nearest ayah is reported while the library is still installing', async () => {
+  const search = await launchWith(() => new Promise(() => {}));
+  const { groups } = await start(search, 'اذا جاءكم فاسق بنبا فتبينوا').until(({ groups }) => groups.length > 0);
+  expect(groups).toMatchObject([{ type: 'ayah', isNear: true, preview: [{ id: '49:6' }] }]);
 });

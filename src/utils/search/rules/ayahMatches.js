@@ -8,10 +8,17 @@ import { COST, createReader, toPhrase } from './readings.js';
  * @property {Uint16Array} wordOfKey For each key, its place in `spellings`.
  * @property {Uint16Array} text The whole Qur'an, as places in `spellings`.
  * @property {Uint32Array} ayahStarts Where each ayah starts in `text`, and then its end.
+ * @property {Uint16Array} counts How often each of `spellings` occurs.
+ * @property {(words: Iterable<number>) => number[]} placesOf Where in `text` these words stand, in no order.
+ * @property {(place: number) => number} ayahAt
  * @property {Uint8Array} shownAt For each word of `text`, its place among the words of the displayed ayah.
  */
 
-/** @typedef {{ ayah: number, cost: number, places: number[] }} AyahMatch `ayah` counts from 0; `places` are in `text`. */
+/**
+ * `ayah` counts from 0, and `places` are in `text`.
+ * @typedef {{ ayah: number, cost: number, places: number[], isScattered?: boolean }} AyahMatch
+ */
+
 /** @typedef {import('./readings.js').Reading} Reading */
 /** @typedef {import('./readings.js').Phrase} Phrase */
 /** @typedef {{ to: number, cost: number }} Step */
@@ -81,8 +88,7 @@ function leastCosts(steps, length) {
  * @param {number} length The number of letters in the phrase.
  * @returns {AyahMatch[]}
  */
-function matchInOrder({ spellings, text, ayahStarts }, steps, length) {
-  // Each pass over the Qur'an's words is costly without a JIT, so none is made that cannot succeed.
+function matchInOrder({ text, ayahStarts, placesOf, ayahAt }, steps, length) {
   const least = leastCosts(steps, length);
   if (least[0] >= 2 * COST.typo) return [];
   let best = { cost: Infinity, end: 0 };
@@ -93,19 +99,15 @@ function matchInOrder({ spellings, text, ayahStarts }, steps, length) {
     else for (const step of steps[from]?.get(text[place]) ?? []) walk(place + 1, step.to, cost + step.cost);
   };
 
-  const opens = new Uint8Array(spellings.length);
-  steps[0]?.forEach((_, word) => (opens[word] = 1));
   /** @type {Map<number, AyahMatch>} */
   const within = new Map();
   /** @type {Map<number, AyahMatch>} */
   const across = new Map();
-  let first = 0;
-  for (let start = 0, end = text.length; start < end; start += 1) {
-    if (opens[text[start]] === 0) continue;
+  for (const start of placesOf(steps[0]?.keys() ?? [])) {
     best.cost = Infinity;
     walk(start, 0, 0);
     if (best.cost === Infinity) continue;
-    while (ayahStarts[first + 1] <= start) first += 1;
+    const first = ayahAt(start);
     const matches = best.end <= ayahStarts[first + 1] ? within : across;
     for (let place = start, ayah = first; place < best.end; place += 1) {
       if (place === ayahStarts[ayah + 1]) ayah += 1;
@@ -124,7 +126,7 @@ function matchInOrder({ spellings, text, ayahStarts }, steps, length) {
  * @param {Phrase} phrase
  * @returns {AyahMatch[]}
  */
-function matchAnywhere({ spellings, keys, wordOfKey, text, ayahStarts }, phrase) {
+function matchAnywhere({ spellings, keys, wordOfKey, text, ayahStarts, placesOf, ayahAt }, phrase) {
   const { words } = phrase;
   if (words.length < 2 || words.length > 8) return [];
   const reader = createReader(keys, phrase, { anyPrefix: true });
@@ -135,8 +137,10 @@ function matchAnywhere({ spellings, keys, wordOfKey, text, ayahStarts }, phrase)
   for (const { from, entry } of reader.readings) {
     typedAs[wordOfKey[entry]] |= 1 << words.findIndex((word) => word.from === from);
   }
+  const longest = words.reduce((best, word) => (word.key.length > best.key.length ? word : best));
+  const rare = reader.readings.filter(({ from }) => from === longest.from).map(({ entry }) => wordOfKey[entry]);
   const matches = [];
-  for (let ayah = 0; ayah < ayahStarts.length - 1; ayah += 1) {
+  for (const ayah of new Set(placesOf(rare).map(ayahAt))) {
     let found = 0;
     const end = ayahStarts[ayah + 1];
     for (let place = ayahStarts[ayah]; place < end; place += 1) found |= typedAs[text[place]];
@@ -145,7 +149,7 @@ function matchAnywhere({ spellings, keys, wordOfKey, text, ayahStarts }, phrase)
     for (let place = ayahStarts[ayah]; place < end; place += 1) {
       if (typedAs[text[place]]) places.push(place);
     }
-    matches.push({ ayah, cost: COST.scattered + places[places.length - 1] - places[0], places });
+    matches.push({ ayah, cost: COST.scattered + places[places.length - 1] - places[0], places, isScattered: true });
   }
   return matches;
 }

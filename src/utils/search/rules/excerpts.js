@@ -72,15 +72,17 @@ function isBadCut(before, after) {
  * @param {string[]} keys
  * @param {import('./readings.js').Phrase} phrase
  * @param {import('./readings.js').Reading[]} readings
+ * @param {(text: string) => { index: number, length: number } | undefined} [findNear] Where a text comes nearest to a
+ *   phrase that it does not hold.
  */
-export function createMarker(keys, phrase, readings) {
+export function createMarker(keys, phrase, readings, findNear) {
   const stems = phrase.words.map(({ key, from, to }) => {
     const own = readings.filter((reading) => reading.from === from && reading.to === to).map(({ stem }) => stem);
     // A word that the index has only in two parts has a space somewhere in it.
     const whole = patternOf(key).replaceAll(`[${MARKS}]*`, `[${MARKS} ]*`);
     return `(?:${[whole, ...[...new Set(own)].filter((stem) => stem !== key).map(patternOf)].join('|')})`;
   });
-  const inOrder = new RegExp(stems.join(`[^${LETTERS}]*(?:[وفبلكا][${MARKS}]*){0,4}`));
+  const inOrder = new RegExp(stems.join(`[^${LETTERS}]*(?:[وفبلكا][${MARKS}]*){0,4}`), 'g');
   const longest = new RegExp(
     stems.reduce((best, stem) => (stem.length > best.length ? stem : best), ''),
     'g',
@@ -90,27 +92,41 @@ export function createMarker(keys, phrase, readings) {
   /** @param {string} word */
   const isFound = (word) => splitWords(word).some((part) => found.has(keyOf(part)));
 
+  /** @type {(text: string, index: number) => boolean} */
+  function isFoundAt(text, index) {
+    const end = text.indexOf(' ', index);
+    return isFound(text.slice(text.lastIndexOf(' ', index) + 1, end === -1 ? undefined : end));
+  }
+
   /**
    * Where the longest typed word first stands, or 0.
    * @param {string} text
    */
   function locate(text) {
-    for (const { index } of text.matchAll(longest)) {
-      const end = text.indexOf(' ', index);
-      if (isFound(text.slice(text.lastIndexOf(' ', index) + 1, end === -1 ? undefined : end))) return index;
-    }
+    for (const { index } of text.matchAll(longest)) if (isFoundAt(text, index)) return index;
     return 0;
+  }
+
+  /** @param {string} text */
+  function findPhrase(text) {
+    inOrder.lastIndex = 0;
+    for (let match; (match = inOrder.exec(text)); inOrder.lastIndex = match.index + 1) {
+      const { index, 0: found } = match;
+      // إن is not in لأن.
+      if (isFoundAt(text, index) && isFoundAt(text, index + found.length - 1)) return { index, length: found.length };
+    }
+    return undefined;
   }
 
   return {
     /** @param {string} text */
-    holdsPhrase: (text) => inOrder.test(text),
+    holdsPhrase: (text) => findPhrase(text) !== undefined,
     /**
      * A few words around the best match.
      * @param {string} text
      */
     excerpt(text) {
-      const quoted = phrase.words.length > 1 ? inOrder.exec(text) : null;
+      const quoted = findNear ? findNear(text) : phrase.words.length > 1 && findPhrase(text);
       const index = quoted ? quoted.index : locate(text);
       /** @param {number} end */
       const wordsUpTo = (end) =>
@@ -119,7 +135,7 @@ export function createMarker(keys, phrase, readings) {
           .trimStart()
           .split(/\s+/);
       const first = wordsUpTo(index).length - 1;
-      const last = quoted ? wordsUpTo(index + quoted[0].length).length - 1 : Infinity;
+      const last = quoted ? wordsUpTo(index + quoted.length).length - 1 : Infinity;
       const words = wordsUpTo(index + CONTEXT_LENGTH).filter(Boolean);
       // Where the text goes on, the outermost word may be only part of one, so an ellipsis always stands for it.
       const [least, most] = [

@@ -1,4 +1,6 @@
-import { COST, createReader, toPhrase } from './readings.js';
+import { MISTAKE } from './nearness.js';
+import { FIT, MOST_KEYWORDS, nearFit, titleFit } from './ranking.js';
+import { COMPOUND_START, COST, createReader, isWorthCompleting, soughtWords, toPhrase } from './readings.js';
 import { unpackTotals } from './varints.js';
 
 /**
@@ -19,12 +21,6 @@ import { unpackTotals } from './varints.js';
 
 export const SIZE_UNIT = 400;
 
-/** A pasted passage is known by its opening, and each further word costs a pass over its items. */
-const MOST_WORDS = 24;
-
-/** Names that are written both ways, so that the joined form is often a word of the index too. */
-const COMPOUND_START = /^[وفبل]?(عبد|ابو)(?=ال)/;
-
 /**
  * The items that hold some reading of the whole phrase.
  * @param {ItemIndex} index
@@ -44,8 +40,9 @@ function matchAll({ starts, postings, sections, sectionOf }, readings, length) {
     for (let at = 0; at < count; at += 1) {
       // A word in a title counts for the title, and for the item as a whole.
       for (let slot = docs[at]; slot >= 0; slot -= size) {
+        if (before[slot] === 0) continue;
         const total = before[slot] + cost;
-        if (before[slot] === 0 || total >= 2 * COST.typo) continue;
+        if (total >= 2 * COST.typo) continue;
         const after = (reached[to] ??= new Uint16Array(2 * size));
         if (after[slot] === 0 || total < after[slot]) after[slot] = total;
       }
@@ -81,19 +78,41 @@ export function rankMatches({ titleLengths, sizes }, matches) {
   return [...byRank].sort((a, b) => a[0] - b[0]).flatMap(([, equals]) => equals);
 }
 
-/** @param {string} key */
-const isWorthCompleting = (key) => key.length >= 3 && key.replace(/^[وفب]?(ال|لل)/, '').length >= 2;
+/**
+ * Puts phrases above scattered words, and says how well the first match answers the query.
+ * @param {ItemIndex} index
+ * @param {ItemMatch[]} matches From `rankMatches`.
+ * @param {number} count Of typed words.
+ * @param {Set<ItemMatch>} [phrases] Those that hold the words side by side, if there is more than one word.
+ */
+export function rankByFit({ titleLengths }, matches, count, phrases) {
+  /** @type {ItemMatch[][]} */
+  const [titled, inTitle, inText, scattered] = [[], [], [], []];
+  for (const match of matches) {
+    const [together, apart] = match.inTitle ? [titled, inTitle] : [inText, scattered];
+    (!phrases || phrases.has(match) ? together : apart).push(match);
+  }
+  const ranked = titled.concat(...(count > MOST_KEYWORDS ? [inText, inTitle] : [inTitle, inText]), scattered);
+
+  const [{ doc, cost }] = ranked;
+  const isCorrected = cost >= COST.typo;
+  const isPhrase = titled.length + inText.length > 0;
+  const apart = inTitle.length === 0 ? FIT.scattered : titleFit(count);
+  const whole = titleLengths[doc] === count && cost < COST.completed ? FIT.named : FIT.titled;
+  const together = titled.length > 0 ? whole : FIT.phrase;
+  if (!isCorrected) return { ranked, isCorrected, fit: isPhrase ? together : apart };
+  return { ranked, isCorrected, fit: nearFit(MISTAKE.typo + (isPhrase ? 0 : apart), count) };
+}
 
 /**
  * The items that hold every word of a query, by section, and the readings that found them.
  * @param {ItemIndex} index
  * @param {import('./query.js').TypedWord[]} typed
  * @param {boolean} [mayShorten]
- * @returns {{ matches: ItemMatch[][], phrase: Phrase, readings: Reading[] }}
+ * @returns {{ matches: ItemMatch[][], phrase: Phrase, readings: Reading[], isShortened?: boolean }}
  */
 export function matchItems(index, typed, mayShorten = true) {
-  // Every word is also sought behind و, so a و typed apart adds nothing.
-  const phrase = toPhrase(typed.filter(({ key }) => key !== 'و').slice(0, MOST_WORDS));
+  const phrase = toPhrase(soughtWords(typed));
   const { words, letters } = phrase;
   if (words.length === 0) return { matches: [], phrase, readings: [] };
   const reader = createReader(index.keys, phrase, { anyPrefix: true });
@@ -113,7 +132,7 @@ export function matchItems(index, typed, mayShorten = true) {
   if (matches.length === 0 && mayShorten && !isWorthCompleting(last)) {
     // The first letters of a word that is still being typed must not empty the list.
     const shorter = matchItems(index, words.slice(0, -1), false);
-    if (shorter.matches.length > 0) return shorter;
+    if (shorter.matches.length > 0) return { ...shorter, isShortened: true };
   }
   if (matches.length === 0) {
     reader.respace((from, to) => to - from >= 2 && edges.has(from) !== edges.has(to));

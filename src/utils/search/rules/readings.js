@@ -1,5 +1,6 @@
 // The ways to read a query as words of an index. The query's letters are taken without spaces, and
 // a reading says that one indexed word can stand for those from `from` to `to`, at a cost in rank.
+import { entriesOf, oneEditFrom, placeOf, recall } from './sortedKeys.js';
 
 /** @typedef {import('./query.js').TypedWord} TypedWord */
 /** @typedef {TypedWord & { from: number, to: number }} PlacedWord */
@@ -14,14 +15,30 @@
  * @property {string} stem The part of that word that matches the letters.
  */
 
-export const COST = { respaced: 2, prefixed: 6, respelt: 8, completed: 16, scattered: 100, typo: 10000 };
+export const COST = {
+  respaced: 2,
+  prefixed: 6,
+  respelt: 8,
+  slip: 9,
+  completed: 16,
+  otherWord: 18,
+  scattered: 100,
+  typo: 10000,
+};
 
-const ALPHABET = [...'ءابتثجحخدذرزسشصضطظعغفقكلمنهوي'];
 const CONJUNCTIONS = ['و', 'ف'];
 const PARTICLES = ['ال', 'ب', 'ل', 'ك', 'بال', 'كال', 'لل'];
 const ALL_PREFIXES = [...CONJUNCTIONS, ...['', ...CONJUNCTIONS].flatMap((first) => PARTICLES.map((p) => first + p))];
 const INNER_PREFIXES = ['و', 'ال', 'وال'];
 const LONGEST_WORD = 20;
+const MOST_SUSPECTS = 3;
+/** A pasted passage is known by its opening, and each further word costs a pass over its items. */
+const MOST_WORDS = 24;
+/** أن لا is written ألا, and من ما is written مما. */
+const RUN_TOGETHER = /^([وفبل]?[امع])[نم] (لا|لن|لم|ما|من)$/;
+
+/** Names that are written both ways, so that the joined form is often a word of the index too. */
+export const COMPOUND_START = /^[وفبل]?(عبد|ابو)(?=ال)/;
 
 /** @type {[RegExp, string][]} Spellings that careful writers disagree on, applied to keys. */
 const RESPELLINGS = [
@@ -56,20 +73,10 @@ export function toPhrase(typed) {
 }
 
 /**
- * The first place among sorted keys that is not before `key`.
- * @param {string[]} keys
- * @param {string} key
+ * Every word is also sought behind و, so a و typed apart adds nothing.
+ * @param {TypedWord[]} typed
  */
-function placeOf(keys, key) {
-  let low = 0;
-  let high = keys.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (keys[middle] < key) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+export const soughtWords = (typed) => typed.filter(({ key }) => key !== 'و').slice(0, MOST_WORDS);
 
 /**
  * @param {string} stem
@@ -85,17 +92,7 @@ function prefixedForms(stem, isFirst) {
 }
 
 /** @param {string} key */
-function oneEditFrom(key) {
-  const edits = new Set();
-  for (let at = 0; at <= key.length; at += 1) {
-    const [head, tail] = [key.slice(0, at), key.slice(at)];
-    edits.add(head + tail.slice(1)).add(head + tail.slice(1, 2) + tail.slice(0, 1) + tail.slice(2));
-    for (const letter of ALPHABET) edits.add(head + letter + tail).add(head + letter + tail.slice(1));
-  }
-  edits.delete(key);
-  edits.delete('');
-  return /** @type {string[]} */ ([...edits]);
-}
+export const isWorthCompleting = (key) => key.length >= 3 && key.replace(/^[وفب]?(ال|لل)/, '').length >= 2;
 
 /**
  * Collects readings of one phrase in one index.
@@ -108,23 +105,31 @@ export function createReader(keys, { letters, words }, { anyPrefix }) {
   const readings = [];
   const starts = new Set(words.map(({ from }) => from));
 
-  /** @type {(form: string, stem: string, from: number, to: number, cost: number) => void} */
-  const add = (form, stem, from, to, cost) => {
-    for (let entry = placeOf(keys, form); keys[entry] === form; entry += 1) {
-      readings.push({ from, to, entry, cost, stem });
-    }
+  /** @type {(entries: number[], from: number, to: number, cost: number, stem?: string) => void} */
+  const add = (entries, from, to, cost, stem) => {
+    for (const entry of entries) readings.push({ from, to, entry, cost, stem: stem ?? keys[entry] });
   };
 
   /** @type {(stem: string, from: number, to: number, cost: number) => void} */
   const addWithPrefixes = (stem, from, to, cost) => {
-    add(stem, stem, from, to, cost);
+    add(entriesOf(keys, [stem]), from, to, cost);
     if (!starts.has(from)) return;
-    for (const form of prefixedForms(stem, anyPrefix || from === 0)) add(form, stem, from, to, cost + COST.prefixed);
+    const isFirst = anyPrefix || from === 0;
+    const prefixed = recall(keys, `${isFirst} ${stem}`, () => prefixedForms(stem, isFirst));
+    add(prefixed, from, to, cost + COST.prefixed, stem);
+  };
+
+  /** @type {(word: PlacedWord, cost: number) => void} */
+  const misread = ({ key, from, to }, cost) => {
+    if (key.length > LONGEST_WORD) return;
+    const neighbours = recall(keys, key, () => oneEditFrom(keys, key));
+    add(neighbours, from, to, cost);
   };
 
   for (const { key, shortKey, from, to } of words) {
     addWithPrefixes(key, from, to, 0);
-    const others = new Set([shortKey, ...RESPELLINGS.map(([pattern, other]) => key.replace(pattern, other))]);
+    const others = new Set([shortKey]);
+    for (const [pattern, other] of RESPELLINGS) if (pattern.test(key)) others.add(key.replace(pattern, other));
     others.forEach((stem) => stem !== key && addWithPrefixes(stem, from, to, COST.respelt));
   }
   const known = new Set(readings.map(({ from }) => from));
@@ -171,12 +176,26 @@ export function createReader(keys, { letters, words }, { anyPrefix }) {
 
     /** Reads a word as any that is one letter away. Returns false if one typo cannot explain the lack of matches. */
     allowTypo() {
-      const suspects = unknown.length > 0 ? unknown : words;
-      if (unknown.length > 2 || suspects.length > 8 || letters.length < 3) return false;
-      for (const { key, from, to } of suspects) {
-        if (key.length <= LONGEST_WORD) oneEditFrom(key).forEach((stem) => add(stem, stem, from, to, COST.typo));
-      }
+      // In a longer phrase of real words, a mistyped one is found as any other wrong word is: by the nearest wording.
+      const suspects = unknown.length > 0 || words.length > MOST_SUSPECTS ? unknown : words;
+      if (suspects.length === 0 || unknown.length > 2 || letters.length < 3) return false;
+      suspects.forEach((word) => misread(word, COST.typo));
       return true;
+    },
+
+    /** Reads an unknown word as any that is one letter away, and two words as the one that they run into. */
+    allowSlips() {
+      words.forEach((word, at) => {
+        if (unknown.includes(word)) misread(word, COST.slip);
+        const next = words[at + 1];
+        const joined = next && RUN_TOGETHER.exec(`${word.key} ${next.key}`);
+        if (joined) add(entriesOf(keys, [joined[1] + joined[2]]), word.from, next.to, COST.slip);
+      });
+    },
+
+    /** Reads even a real word as any that is one letter away. */
+    doubtEveryWord() {
+      for (const word of words) if (!unknown.includes(word)) misread(word, COST.otherWord);
     },
   };
 }

@@ -1,21 +1,26 @@
-import { filterSpeakers } from '../../audio/rules/filter.js';
+import { filterSpeakers, queryWords } from '../../audio/rules/filter.js';
 import { DEFAULT_RECORDING_ID, groupBySpeaker, recitationTrackId } from '../../audio/rules/track.js';
 import { findTracks, listCollections, readTracks } from '../../audio/sql/catalog.js';
 import { loadOnce } from '../../core/rules/loadOnce.js';
+import { searchKey } from '../../core/rules/searchKey.js';
 import { closestSurahs } from '../../quran/rules/surahFilter.js';
-import { recordingMatch } from './recordingMatch.js';
+import { FIT } from '../rules/ranking.js';
+import { fitOfName, recordingMatch } from './recordingMatch.js';
 
 /** @typedef {import('../../audio/rules/track.js').Speaker} Speaker */
 /** @typedef {{ id: string, reciter: Speaker } | { id: string, track: import('../../audio/rules/track.js').Track }} AudioResult */
 /** @typedef {Omit<import('./sources.js').Group, 'page'> & { page: (start: number, end: number) => Promise<AudioResult[]> }} Group */
 
+/** In words, with «سورة». */
+const LONGEST_SURAH_NAME = 4;
+
 /**
  * Reads the text as a surah's name, alone or on either side of a reciter's.
- * @param {Speaker[]} reciters
+ * @param {(name: string) => Speaker[]} findReciters
  * @param {string} text
  * @returns {string[]} Track ids, some of which may not exist.
  */
-function recitationIds(reciters, text) {
+function recitationIds(findReciters, text) {
   const words = text.trim().split(/\s+/);
   const splits = words.flatMap((_, index) => {
     const [head, tail] = [words.slice(0, index).join(' '), words.slice(index).join(' ')];
@@ -27,19 +32,24 @@ function recitationIds(reciters, text) {
       : [[tail, '']];
   });
   const ids = splits.flatMap(([surahText, name]) => {
-    const surahs = closestSurahs(surahText);
-    if (surahs.length !== 1) return [];
+    if (surahText.split(' ').length > LONGEST_SURAH_NAME) return [];
     const recordings = name
-      ? filterSpeakers(reciters, name).flatMap(({ collections }) => collections.map(({ id }) => id))
+      ? findReciters(name).flatMap(({ collections }) => collections.map(({ id }) => id))
       : [DEFAULT_RECORDING_ID];
-    return recordings.map((id) => recitationTrackId(id, surahs[0].number));
+    const surahs = recordings.length > 0 ? closestSurahs(surahText) : [];
+    return surahs.length === 1 ? recordings.map((id) => recitationTrackId(id, surahs[0].number)) : [];
   });
   return [...new Set(ids)];
 }
 
-/** @type {(type: string, results: AudioResult[]) => Group} */
-const groupOf = (type, results) => ({
+/** @type {(title: string, text: string) => number} A surah is also found by part of its name, as الأعلى is by علي. */
+const fitOfSurah = (title, text) =>
+  queryWords(text).includes(queryWords(title).pop() ?? '') ? FIT.titled : FIT.inTitle;
+
+/** @type {(type: string, results: AudioResult[], fit: number) => Group} */
+const groupOf = (type, results, fit) => ({
   type,
+  fit,
   total: results.length,
   isCorrected: false,
   list: async () =>
@@ -53,7 +63,11 @@ const groupOf = (type, results) => ({
  */
 export function createAudioSource(read) {
   const loadReciters = loadOnce(async () =>
-    groupBySpeaker(await read('catalog', (db) => listCollections(db, 'recitation'))),
+    groupBySpeaker(await read('catalog', (db) => listCollections(db, 'recitation'))).map((reciter) => ({
+      reciter,
+      name: queryWords(reciter.name),
+      key: searchKey([reciter.name, ...reciter.collections.map(({ title }) => title)].join(' ')),
+    })),
   );
   return {
     types: ['reciter', 'track'],
@@ -65,21 +79,37 @@ export function createAudioSource(read) {
       // Reciters and surahs have only Arabic names.
       const text = query.kind === 'words' ? query.words.map(({ spelling }) => spelling).join(' ') : '';
       const reciters = await loadReciters();
-      const named = wanted('reciter') && text ? filterSpeakers(reciters, text) : [];
-      const tracks = wanted('track')
+      /** @param {string} part The filter folds each name again, so it is given only those that could match. */
+      function findReciters(part) {
+        const words = queryWords(part);
+        const typed = words.join('');
+        const likely = reciters.filter(
+          ({ name, key }) => words.every((word) => key.includes(word)) || name.every((word) => typed.includes(word)),
+        );
+        return filterSpeakers(
+          likely.map(({ reciter }) => reciter),
+          part,
+        );
+      }
+      const named = wanted('reciter') && text ? findReciters(text) : [];
+      const [recitations, others] = wanted('track')
         ? await read('catalog', async (db) => [
-            ...(await readTracks(db, recitationIds(reciters, text))),
-            ...(await findTracks(db, match)),
+            await readTracks(db, recitationIds(findReciters, text)),
+            await findTracks(db, match),
           ])
-        : [];
+        : [[], []];
       return [
         groupOf(
           'reciter',
           named.map((reciter) => ({ id: reciter.id, reciter })),
+          fitOfName(named[0]?.name ?? '', text),
         ),
         groupOf(
           'track',
-          tracks.map((track) => ({ id: track.id, track })),
+          [...recitations, ...others].map((track) => ({ id: track.id, track })),
+          recitations.length > 0
+            ? fitOfSurah(recitations[0].title, text)
+            : fitOfName(others[0]?.title ?? '', match.text),
         ),
       ].filter(({ total }) => total > 0);
     },

@@ -3,11 +3,18 @@ import { ayahId, SURAHS } from '../../quran/rules/quran.js';
 import { firstAyahOf, readAllAyahs, readWordsOfAyahs } from '../../quran/sql.js';
 import { quranStrings } from '../../quran/strings.js';
 import { matchAyahs } from '../rules/ayahMatches.js';
+import { listPlaces } from '../rules/ayahPlaces.js';
 import { excerptAyah } from '../rules/excerpts.js';
+import { matchNearAyahs } from '../rules/nearAyahs.js';
+import { MISTAKE } from '../rules/nearness.js';
+import { FIT, nearFit } from '../rules/ranking.js';
 import { COST } from '../rules/readings.js';
 
 /** @typedef {import('../rules/ayahMatches.js').AyahIndex} AyahIndex */
 /** @typedef {import('../rules/ayahMatches.js').AyahMatch} AyahMatch */
+
+/** A book that comes only a little nearer than an ayah is quoting it, or has borrowed its words. */
+const ADVANTAGE = 5;
 
 /**
  * @param {import('../../storage/sql/database.js').Database} db
@@ -16,8 +23,10 @@ import { COST } from '../rules/readings.js';
 async function readIndex(db) {
   /** @type {{ keys: string, word_of_key: Uint8Array }[]} */
   const [row] = await db.getAllAsync('SELECT keys, word_of_key FROM ayah_index', []);
+  const words = await readWordsOfAyahs(db);
   return {
-    ...(await readWordsOfAyahs(db)),
+    ...words,
+    ...listPlaces(words),
     keys: row.keys.split(' '),
     wordOfKey: new Uint16Array(new Uint8Array(row.word_of_key).buffer),
   };
@@ -55,6 +64,24 @@ export function createAyahSource(read) {
     return { id: ayahId(ref), ref };
   };
 
+  /** @type {(index: AyahIndex, matches: AyahMatch[]) => Omit<import('./sources.js').Group, 'isCorrected'>} */
+  const groupOf = (index, matches) => ({
+    type: 'ayah',
+    total: matches.length,
+    list: async () =>
+      matches.map(identify).map(({ id, ref }) => ({ type: 'ayah', id, title: quranStrings('arabic').reference(ref) })),
+    async page(start, end) {
+      const texts = await loadTexts();
+      return matches.slice(start, end).map((match) => ({
+        ...identify(match),
+        ...excerptAyah(texts[match.ayah], shownWords(index, match)),
+      }));
+    },
+  });
+
+  /** @type {WeakMap<object, AyahMatch[]>} What holds every word of a query, to follow its nearest wordings. */
+  const holders = new WeakMap();
+
   return {
     types: ['ayah'],
     prepare: () => loadIndex().then(loadTexts),
@@ -66,24 +93,20 @@ export function createAyahSource(read) {
           ? [{ ayah: firstAyahOf(query.ref.surah) + query.ref.ayah - 1, cost: 0, places: [] }]
           : matchAyahs(index, query.words);
       if (matches.length === 0) return [];
-      return [
-        {
-          type: 'ayah',
-          total: matches.length,
-          isCorrected: matches[0].cost >= COST.typo,
-          list: async () =>
-            matches
-              .map(identify)
-              .map(({ id, ref }) => ({ type: 'ayah', id, title: quranStrings('arabic').reference(ref) })),
-          async page(start, end) {
-            const texts = await loadTexts();
-            return matches.slice(start, end).map((match) => ({
-              ...identify(match),
-              ...excerptAyah(texts[match.ayah], shownWords(index, match)),
-            }));
-          },
-        },
-      ];
+      const [{ cost, isScattered }] = matches;
+      holders.set(query, matches);
+      const isCorrected = cost >= COST.typo;
+      const inOrder = isCorrected && query.kind === 'words' ? nearFit(MISTAKE.typo, query.words.length) : FIT.quoted;
+      return [{ ...groupOf(index, matches), isCorrected, fit: isScattered ? FIT.scattered : inOrder }];
+    },
+    async findNear(query, _wanted, _turn, limit) {
+      const { words } = query;
+      const index = await loadIndex();
+      const matches = matchNearAyahs(index, words, limit + ADVANTAGE);
+      if (matches.length === 0) return [];
+      const fit = Math.max(nearFit(matches[0].cost, words.length) - ADVANTAGE, 1);
+      const others = holders.get(query)?.filter(({ ayah }) => matches.every((near) => near.ayah !== ayah)) ?? [];
+      return [{ ...groupOf(index, [...matches, ...others]), isCorrected: false, isNear: true, fit }];
     },
   };
 }

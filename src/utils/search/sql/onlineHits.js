@@ -67,6 +67,7 @@ export async function mergeGroup(read, words, { type, local, hits }) {
     type,
     total: own + added.length,
     isCorrected: local?.isCorrected ?? false,
+    isNear: local?.isNear,
     page: async (start, end) => [
       ...(local && start < own ? await local.page(start, end) : []),
       ...(await Promise.all(added.slice(Math.max(start - own, 0), Math.max(end - own, 0)).map((load) => load()))),

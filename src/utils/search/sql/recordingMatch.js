@@ -1,4 +1,5 @@
 import { queryWords } from '../../audio/rules/filter.js';
+import { FIT, titleFit } from '../rules/ranking.js';
 import { spell } from '../rules/words.js';
 
 /** Keys are matched anywhere in a title, so fewer letters would match nearly all. */
@@ -26,4 +27,18 @@ export function recordingMatch(query, table) {
     where: each(`instr(${key}, ?)`),
     rank: `iif(${areInTitle}, length(${table}.title), NULL) NULLS LAST`,
   };
+}
+
+/**
+ * How well the first recording or reciter that was found answers the query.
+ * @param {string} name Its title, or the reciter's name.
+ * @param {string} text
+ */
+export function fitOfName(name, text) {
+  const [own, typed] = [queryWords(name), queryWords(text)];
+  if (own.join('') === typed.join('')) return FIT.named;
+  if (` ${own.join(' ')} `.includes(` ${typed.join(' ')} `)) return FIT.titled;
+  const hasEveryWord = typed.every((word) => own.includes(word)) || own.every((word) => typed.includes(word));
+  // Otherwise it was found by part of a word, or by its series or speaker.
+  return hasEveryWord ? titleFit(typed.length) : FIT.scattered;
 }

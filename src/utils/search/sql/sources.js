@@ -7,6 +7,7 @@ import { createItemSource } from './items.js';
 /** @typedef {import('../rules/excerpts.js').Run} Run */
 /** @typedef {<T>(name: 'quran' | 'catalog' | 'library', task: (db: Database) => Promise<T>) => Promise<T>} Read */
 /** @typedef {Extract<import('../rules/query.js').Query, { kind: 'words' | 'noWords' | 'reference' }>} Searchable */
+/** @typedef {Extract<Searchable, { kind: 'words' }>} Words */
 /** @typedef {() => Promise<boolean>} Turn Lets other work run, and says whether the query is still wanted. */
 
 /** @typedef {{ type: string, id: string, title: string }} Hit */
@@ -20,6 +21,8 @@ import { createItemSource } from './items.js';
  * @property {string} type
  * @property {number} total
  * @property {boolean} isCorrected It matches only if the query has a typo.
+ * @property {boolean} [isNear] It lacks the typed wording, and has the nearest.
+ * @property {number} [fit] One of `FIT`, in rules/ranking.js. Without it, the group follows those with a phrase.
  * @property {() => Promise<Hit[]>} list
  * @property {(start: number, end: number) => Promise<Result[]>} page
  */
@@ -30,11 +33,14 @@ import { createItemSource } from './items.js';
  * @property {string[]} types
  * @property {() => Promise<unknown>} prepare
  * @property {(query: Searchable, wanted: (type: string) => boolean, turn: Turn) => Promise<Group[]>} find
+ * @property {(query: Words, wanted: (type: string) => boolean, turn: Turn, limit: number) => Promise<Group[]>} [findNear]
+ *   Wordings no further than `limit` from the query's.
  */
 
 /**
  * Sources answer in this order, so the largest, which may still be installing, is the last of the texts.
  * @param {Read} read
+ * @returns {Source[]}
  */
 export const createSources = (read) => [
   createAyahSource(read),
@@ -43,18 +49,3 @@ export const createSources = (read) => [
   createAudioSource(read),
   createVideoSource(read),
 ];
-
-/**
- * Almost any short query is one letter from some other word, so a corrected group is only a guess.
- * @param {Group} group
- * @param {Searchable} query
- */
-export const isDoubtful = (group, query) => group.isCorrected && query.kind === 'words' && query.words.length < 3;
-
-/**
- * @template {Group} G
- * @param {G[]} groups
- * @param {Searchable} query
- */
-export const doubtfulLast = (groups, query) =>
-  [false, true].flatMap((last) => groups.filter((group) => isDoubtful(group, query) === last));
