@@ -1,5 +1,5 @@
 import { starterIdOf } from '../audio/rules/track.js';
-import { recordingMatch } from '../search/sql/recordingMatch.js';
+import { fitOfName, recordingMatch } from '../search/sql/recordingMatch.js';
 
 /** @typedef {import('../storage/sql/database.js').Database} Database */
 /** @typedef {'teaching' | 'advice' | 'lesson'} VideoSection */
@@ -107,9 +107,11 @@ export const createVideoSource = (read) => ({
     /** @type {(start: number, end: number) => Promise<Video[]>} */
     const slice = (start, end) =>
       read('catalog', (db) => selectVideos(db, ranked, [...words, ...words, end - start, start]));
+    const [first] = await slice(0, 1);
     return [
       {
         type: 'video',
+        fit: fitOfName(first.title, match.text),
         total,
         isCorrected: false,
         list: async () => (await slice(0, total)).map(({ id, title }) => ({ type: 'video', id, title })),
