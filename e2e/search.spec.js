@@ -86,3 +86,11 @@ test('what cannot be searched gets a clear answer', async ({ page }) => {
     await expect(shownText(page, answer)).toBeVisible({ timeout: 60_000 });
   }
 });
+
+test('a half-remembered ayah comes first, as the nearest wording', async ({ page }) => {
+  await page.goto(linkTo('اذا جاءكم فاسق بنبا فتبينوا'));
+  await expect(page.getByTestId('group-ayah')).toContainText('أقرب صياغة');
+  await expect(page.getByTestId(/^result-/).first()).toHaveAttribute('data-testid', 'result-49:6');
+  await box(page).fill('ان جاءكم فاسق بنبا فتبينوا');
+  await expect(page.getByTestId('group-ayah')).not.toContainText('أقرب صياغة');
+});
