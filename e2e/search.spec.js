@@ -132,3 +132,11 @@ test("a hadith's number leads to it, and is then offered again", async ({ page }
   await page.goto('/search');
   await expect(page.getByTestId('recent-search')).toHaveText([/البخاري 6405/]);
 });
+
+test('a half-remembered ayah comes first, as the nearest wording', async ({ page }) => {
+  await page.goto(linkTo('اذا جاءكم فاسق بنبا فتبينوا'));
+  await expect(page.getByTestId('group-ayah')).toContainText('أقرب صياغة');
+  await expect(page.getByTestId(/^result-/).first()).toHaveAttribute('data-testid', 'result-49:6');
+  await box(page).fill('ان جاءكم فاسق بنبا فتبينوا');
+  await expect(page.getByTestId('group-ayah')).not.toContainText('أقرب صياغة');
+});
