@@ -10,7 +10,7 @@ const SETTLE = { duration: 160, easing: Easing.out(Easing.quad), useNativeDriver
 /** @typedef {ReturnType<typeof useTurning>} Turning */
 
 /**
- * Which spread is in sight. A turn to one that is already drawn only slides it in, and the screen catches up after.
+ * Which spread is in sight. A turn to one that is already drawn only slides it in, and the screen catches up after the paint.
  * @param {number} spread
  * @param {number} pagesAcross
  * @param {(firstPage: number) => void} onTurn
@@ -27,6 +27,8 @@ export function useTurning(spread, pagesAcross, onTurn) {
   /** @param {number} step */
   const canTurn = (step) => pagesIn(inSight.current + step, pagesAcross).length > 0;
 
+  const catchUp = () => startTransition(() => onTurn(pagesIn(inSight.current, pagesAcross)[0]));
+
   /** @type {(step: number, glides?: boolean) => void} */
   function turnBy(step, glides) {
     const to = inSight.current + (canTurn(step) ? step : 0);
@@ -34,7 +36,7 @@ export function useTurning(spread, pagesAcross, onTurn) {
     if (!pages.every((page) => drawnPages.has(page))) return onTurn(pages[0]);
     if (glides) Animated.timing(position, { ...SETTLE, toValue: to }).start();
     else position.setValue(to);
-    if (to !== inSight.current) startTransition(() => onTurn(pages[0]));
+    if (to !== inSight.current) requestAnimationFrame(catchUp);
     inSight.current = to;
     return undefined;
   }
