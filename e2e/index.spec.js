@@ -58,11 +58,11 @@ test('the filter and "go to" understand what search does', async ({ page }) => {
   await expect(page.getByRole('status')).toContainText('من ١ إلى ٦٠٤');
   await page.getByRole('textbox').fill('جزء عم');
   await page.getByTestId('go-to-juz:30').click();
-  await expect(ayah(page, '78:1')).toBeInViewport();
+  await expectPage(page, 582);
 
   await page.goto('/quran');
   await button(page, 'انتقل إلى').click();
   await page.getByRole('dialog').getByLabel('اسم السورة أو رقمها').fill('آية الكرسي');
   await page.keyboard.press('Enter');
-  await expectOnTop(page, '2:255');
+  await expect(page.getByTestId('marked-2-255').first()).toBeInViewport();
 });

@@ -6,7 +6,6 @@ import { useOpenReader } from '../../utils/quran/hooks';
 import { quranStrings } from '../../utils/quran/strings';
 import { idOfPlace } from '../../utils/search/rules/destinations';
 import { destinationStrings } from '../../utils/search/strings/destinations';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
