@@ -23,7 +23,7 @@ export function HeldWord({ ayah, text = '', word, onOpen }) {
     <ListRow
       testID="held-word"
       leading={<QuranText text={shown} spoken={spokenQuran(shown)} size={WORD_SIZE} color="accent" />}
-      title={own ? openingWords(own.text) : t.aboutWord(meanings.length > 0)}
+      title={own ? openingWords(own.text) : t.aboutWord}
       trailing={<Icon name="chevron-left" color="muted" />}
       onPress={() => onOpen(word)}
     />

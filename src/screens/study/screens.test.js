@@ -52,8 +52,9 @@ referenceTest('the Reader reads nothing of study until a sheet opens, and a word
   expect(within(screen.getByTestId('result-14:5')).getByTestId('match')).toHaveTextContent(word);
 });
 
-referenceTest('a sheet opens on a given word, steps to the next, and goes back to its actions', async () => {
+referenceTest('a sheet offers the held word, steps to the next, and goes back to its actions', async () => {
   await openSheet({ ayah: { surah: 74, ayah: 51 }, word: 1 });
+  await tap('held-word');
   expect(screen.getByText(/^لا جذر لها/)).toBeOnTheScreen();
   await press('الكلمة التالية');
   expect(screen.getByTestId('chosen-word')).toHaveAccessibleName('قسورة');
@@ -66,6 +67,7 @@ referenceTest('a sheet opens on a given word, steps to the next, and goes back t
 
 test('a word that the ayah lacks gives all its words', async () => {
   await openSheet({ ayah: { surah: 2, ayah: 282 }, word: 128 });
+  await tap('held-word');
   expect(screen.getAllByTestId(/^word-/)).toHaveLength(128);
 });
 

@@ -19,7 +19,7 @@ export const studyStrings = defineStrings((n, digits) => {
     allWords: 'كلمات الآية كلها',
     chooseWord: (/** @type {boolean} */ hasMeanings) =>
       `المس كلمة لترى جذرها${hasMeanings ? '، ومعناها إن كان تحتها خط' : ''}.`,
-    aboutWord: (/** @type {boolean} */ hasMeaning) => (hasMeaning ? 'معناها وجذرها' : 'جذرها ومواضعه'),
+    aboutWord: 'عن هذه الكلمة',
     explained: (/** @type {string} */ word) => `${word}، لها شرح`,
     meaningCount: counting('معنى واحد', 'معنيان', 'معانٍ', 'معنًى', 'معنى'),
     rootsOnly: 'الجذور فقط',
