@@ -140,3 +140,20 @@ test('a half-remembered ayah comes first, as the nearest wording', async ({ page
   await box(page).fill('ان جاءكم فاسق بنبا فتبينوا');
   await expect(page.getByTestId('group-ayah')).not.toContainText('أقرب صياغة');
 });
+
+test('a root that comes late moves no result', async ({ browser, baseURL }) => {
+  const context = await browser.newContext({ baseURL, serviceWorkers: 'block' });
+  const page = await context.newPage();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await context.route(/study\.\w+\.db/, (route) => released.then(() => route.continue()));
+  await page.goto(linkTo('الرحمن'));
+  const first = page.getByTestId('result-1:1');
+  await expect(first).toBeVisible();
+  const before = await first.boundingBox();
+  await expect(button(page, /^الجذر/)).toHaveCount(0);
+  release();
+  await expect(button(page, /^الجذر/)).toBeVisible();
+  expect(await first.boundingBox()).toEqual(before);
+  await context.close();
+});

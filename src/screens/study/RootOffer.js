@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { column, row, space } from '../../components/theme';
+import { column, row, space, TARGET } from '../../components/theme';
 import { useAppNavigation } from '../../utils/core/hooks/routes';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useRootsOf } from '../../utils/study/hooks';
@@ -11,7 +11,7 @@ export function RootOffer({ text }) {
   const navigation = useAppNavigation();
   const t = useStringsOf(studyStrings);
   const roots = useRootsOf(text);
-  if (roots.length === 0) return null;
+  if (!roots) return null;
   return (
     <View style={styles.offers}>
       {roots.map(({ root, ayahs }) => (
@@ -27,5 +27,14 @@ export function RootOffer({ text }) {
 }
 
 const styles = StyleSheet.create({
-  offers: { ...column, ...row, flexWrap: 'wrap', gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  // Its room is kept from the start, so that a root that comes late moves no result from under a finger.
+  offers: {
+    ...column,
+    ...row,
+    flexWrap: 'wrap',
+    gap: space.xs,
+    minHeight: TARGET + space.xs,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.xs,
+  },
 });

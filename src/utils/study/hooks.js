@@ -15,7 +15,7 @@ export const useAyahStudy = ({ surah, ayah }) => useContent('ayah study', 'study
 export const useRootsAt = ({ surah, ayah }, word) =>
   useContent('roots at', 'study', readRootsAt, { surah, ayah, word });
 
-/** @param {string} text What is being typed. The last roots stay until the next have come, so nothing blinks. */
+/** @param {string} text What is being typed, which gives null unless it is one word. The last roots stay until the next have come. */
 export function useRootsOf(text) {
   const word = soleWordOf(text);
   const { data } = useData(
@@ -27,7 +27,7 @@ export function useRootsOf(text) {
       placeholderData: keepPreviousData,
     },
   );
-  return (word.length > 1 && data) || [];
+  return word.length > 1 ? (data ?? []) : null;
 }
 
 /** @param {string} text A root, or a word that has it. The root comes with the text of each of its ayahs, by id. */
