@@ -4,7 +4,7 @@ import { readManifest } from './manifest.js';
 const TOOLS = [
   /^@(axe-core|babel|playwright|testing-library|types)\//,
   /^(babel|eslint|jest)(-|$)/,
-  /^(@ghoran\/text|quran-madina-html|quran-meta|quran-validator|harfbuzzjs|diff|lzma|subset-font)$/,
+  /^(@ghoran\/text|quran-madina-html|quran-meta|quran-validator|harfbuzzjs|diff|fflate|lzma|subset-font)$/,
   /^(esbuild|globals|open|prettier|sirv|typescript|workbox-build)$/,
   /^(@react-native\/jest-preset|fast-check|hermes-engine-cli|minisearch|react-test-renderer|selenium-webdriver)$/,
 ];

@@ -6,8 +6,10 @@ import { favourites } from '../utils/favourites/feature';
 import { garden } from '../utils/garden/feature';
 import { khatmah } from '../utils/khatmah/feature';
 import { library } from '../utils/library/feature';
+import { prayer } from '../utils/prayer/feature';
 import { quiz } from '../utils/quiz/feature';
 import { quran } from '../utils/quran/feature';
+import { reminders } from '../utils/reminders/feature';
 import { search } from '../utils/search/feature';
 import { packs } from '../utils/storage/packs/feature';
 import { tasbih } from '../utils/tasbih/feature';
@@ -126,6 +128,19 @@ export const SCREENS = {
   },
   KhatmahHistory: { link: 'khatmah/history', screen: () => require('../screens/khatmah/HistoryScreen').HistoryScreen },
   Calendar: { link: 'calendar', screen: () => require('../screens/calendar/CalendarScreen').CalendarScreen },
+  Prayer: { link: 'prayer', screen: () => require('../screens/prayer/PrayerScreen').PrayerScreen, feature: prayer },
+  PrayerMonth: { link: 'prayer/month', screen: () => require('../screens/prayer/PrayerMonthScreen').PrayerMonthScreen },
+  PrayerSettings: {
+    link: 'prayer/settings',
+    screen: () => require('../screens/prayer/PrayerSettingsScreen').PrayerSettingsScreen,
+  },
+  City: { link: 'prayer/city', screen: () => require('../screens/prayer/CityScreen').CityScreen },
+  Qibla: { link: 'qibla', screen: () => require('../screens/prayer/QiblaScreen').QiblaScreen },
+  Reminders: {
+    link: 'reminders',
+    screen: () => require('../screens/reminders/RemindersScreen').RemindersScreen,
+    feature: reminders,
+  },
   Backup: { link: 'backup', screen: () => require('../screens/backup/BackupScreen').BackupScreen },
   Privacy: { link: 'privacy', screen: () => require('../screens/privacy/PrivacyScreen').PrivacyScreen },
   Sources: { link: 'sources', screen: () => require('../screens/me/SourcesScreen').SourcesScreen, feature: packs },
@@ -169,6 +184,12 @@ export const FEATURES = Object.values(SCREENS).flatMap(({ feature }) => feature 
  * @property {undefined} Khatmah
  * @property {undefined} KhatmahHistory
  * @property {undefined} Calendar
+ * @property {{ city?: string } | undefined} Prayer
+ * @property {{ city?: string } | undefined} PrayerMonth
+ * @property {undefined} PrayerSettings
+ * @property {undefined} City
+ * @property {{ city?: string } | undefined} Qibla
+ * @property {undefined} Reminders
  * @property {undefined} Backup
  * @property {undefined} Privacy
  * @property {undefined} Sources

@@ -1,5 +1,7 @@
 import { isInRange } from '../../core/rules/range.js';
 import { parseTafsir, TAFSIRS } from '../../library/rules/tafsirs.js';
+import { restorePrayerSettings } from '../../prayer/rules/settings.js';
+import { restoreReminders } from '../../reminders/rules/settings.js';
 import { digitsIn } from './region.js';
 
 export const FONT_SIZES = { min: 18, max: 40, step: 2 };
@@ -15,6 +17,7 @@ const DIGITS = /** @type {const} */ (['arabic', 'western']);
 /**
  * @typedef {object} Settings
  * @property {View | null} view null until one is chosen.
+ * @property {'list' | 'cards'} adhkarView `cards` shows one at a time.
  * @property {number} fontSize
  * @property {number} hijriOffset
  * @property {(typeof THEMES)[number]} theme
@@ -22,6 +25,8 @@ const DIGITS = /** @type {const} */ (['arabic', 'western']);
  * @property {boolean} wifiOnly Downloads wait while the connection is cellular.
  * @property {boolean} onlineSearch
  * @property {import('../../library/rules/tafsirs.js').Tafsir} tafsir The one that was last chosen for reading.
+ * @property {ReturnType<typeof restorePrayerSettings>} prayer
+ * @property {ReturnType<typeof restoreReminders>} reminders
  * @property {string | null} country From the user's location, if they asked for that.
  */
 
@@ -33,6 +38,7 @@ const DIGITS = /** @type {const} */ (['arabic', 'western']);
  */
 export const restoreSettings = (stored, deviceCountry) => ({
   view: VIEWS.includes(stored?.view) ? stored.view : null,
+  adhkarView: stored?.adhkarView === 'cards' ? 'cards' : 'list',
   fontSize: isInRange(stored?.fontSize, FONT_SIZES) ? stored.fontSize : 26,
   hijriOffset: isInRange(stored?.hijriOffset, HIJRI_OFFSETS) ? stored.hijriOffset : 0,
   theme: THEMES.includes(stored?.theme) ? stored.theme : 'system',
@@ -40,5 +46,7 @@ export const restoreSettings = (stored, deviceCountry) => ({
   wifiOnly: stored?.wifiOnly !== false,
   onlineSearch: stored?.onlineSearch !== false,
   tafsir: parseTafsir(stored?.tafsir) ?? TAFSIRS[0],
+  prayer: restorePrayerSettings(stored?.prayer),
+  reminders: restoreReminders(stored?.reminders),
   country: /^[A-Z]{2}$/.test(stored?.country) ? String(stored.country) : null,
 });

@@ -1,0 +1,1 @@
+export { NotFound as CityScreen } from '../../components/ui/NotFound';

@@ -1,0 +1,1 @@
+export { NotFound as PrayerMonthScreen } from '../../components/ui/NotFound';

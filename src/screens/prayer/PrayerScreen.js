@@ -1,0 +1,1 @@
+export { NotFound as PrayerScreen } from '../../components/ui/NotFound';

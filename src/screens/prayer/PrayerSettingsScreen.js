@@ -1,0 +1,1 @@
+export { NotFound as PrayerSettingsScreen } from '../../components/ui/NotFound';

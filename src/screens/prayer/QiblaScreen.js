@@ -1,0 +1,1 @@
+export { NotFound as QiblaScreen } from '../../components/ui/NotFound';

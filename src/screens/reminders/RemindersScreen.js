@@ -1,0 +1,1 @@
+export { NotFound as RemindersScreen } from '../../components/ui/NotFound';
