@@ -11,7 +11,7 @@ export const YEARS = { min: 1356, max: 1499 };
 
 /** The table has a month of 28 days, in 1364. */
 const SHORTEST_MONTH = 28;
-const RAMADAN = 9;
+export const RAMADAN = 9;
 const WHITE_DAYS = [13, 14, 15];
 const OCCASIONS = /** @type {const} */ ([
   { id: 'newYear', month: 1, from: 1, to: 1 },
@@ -31,7 +31,7 @@ const OCCASIONS = /** @type {const} */ ([
  * A day has one mark, so 13 Dhu al-Hijjah is a day of tashriq and is not offered as a white day.
  * @type {(month: number, day: number) => Occasion | undefined}
  */
-const occasionOn = (month, day) =>
+export const occasionOn = (month, day) =>
   OCCASIONS.find((each) => each.month === month && day >= each.from && day <= each.to)?.id ??
   (month !== RAMADAN && WHITE_DAYS.includes(day) ? 'whiteDays' : undefined);
 

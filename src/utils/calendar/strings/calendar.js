@@ -19,6 +19,16 @@ const OCCASIONS = {
   whiteDays: 'الأيام البيض',
 };
 
+/** @type {Record<import('../rules/fasting.js').Fast, string>} */
+const FASTS = {
+  arafa: 'صيام يوم عرفة',
+  ashura: 'صيام عاشوراء',
+  tasua: 'صيام تاسوعاء',
+  whiteDays: 'صيام الأيام البيض',
+  monday: 'صيام الاثنين',
+  thursday: 'صيام الخميس',
+};
+
 export const SHORT_WEEKDAYS = 'أحد،اثنين،ثلاثاء،أربعاء،خميس،جمعة،سبت'.split('،');
 
 export const calendarStrings = defineStrings((n) => {
@@ -31,6 +41,7 @@ export const calendarStrings = defineStrings((n) => {
     previous: 'الشهر السابق',
     next: 'الشهر التالي',
     occasions: OCCASIONS,
+    fasts: FASTS,
     month: (/** @type {import('../rules/months.js').HijriMonth} */ { year, month }) =>
       `${HIJRI_MONTHS[month - 1]} ${n(year)}\u00a0هـ`,
     /** @type {(first: Day, last: Day) => string} */

@@ -7,9 +7,17 @@ export const DHIKR_COUNTS = 'dhikrCounts';
 
 /** @typedef {[id: string, count: number, endsAt: number][]} DhikrCounts An item keeps only its latest occasion's. */
 
+const ALL_COUNTS = 'SELECT json_group_array(json_array(item_id, count, ends_at)) FROM dhikr_count';
+
+/** The ends that a count has if its occasion is under way. */
+const runningAt = (/** @type {Date} */ now) => [now.getTime() + 1, now.getTime() + LONGEST_OCCASION_MS];
+
 /** @type {(db: Database) => Promise<DhikrCounts>} */
-export const readCounts = (db) =>
-  selectJson(db, 'SELECT json_group_array(json_array(item_id, count, ends_at)) FROM dhikr_count');
+export const readCounts = (db) => selectJson(db, ALL_COUNTS);
+
+/** @type {(db: Database, chapterId: string, now: Date) => Promise<DhikrCounts>} Those of the occasion under way. */
+export const readChapterCounts = (db, chapterId, now) =>
+  selectJson(db, `${ALL_COUNTS} WHERE chapter_id = ? AND ends_at BETWEEN ? AND ?`, [chapterId, ...runningAt(now)]);
 
 /**
  * Adds to an item's count, up to its target. The whole chapter's counts then last as long as it does.
@@ -21,7 +29,7 @@ export const readCounts = (db) =>
 export async function addTaps(db, counted, now) {
   const { id, chapterId, taps, target } = counted;
   const endsAt = occasionEnd(counted, now);
-  const running = [now.getTime() + 1, now.getTime() + LONGEST_OCCASION_MS];
+  const running = runningAt(now);
   await db.runAsync(
     'UPDATE dhikr_count SET ends_at = max(ends_at, ?) WHERE (chapter_id = ? OR item_id = ?) AND ends_at BETWEEN ? AND ?',
     [endsAt, chapterId, id, ...running],
