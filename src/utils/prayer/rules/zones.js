@@ -1,0 +1,44 @@
+export const MINUTE = 60_000;
+const DAY = 1440 * MINUTE;
+
+/** @type {Map<string, { format: Intl.DateTimeFormat, offsets: Map<number, number> }>} */
+const zones = new Map();
+
+/**
+ * Asks the device's own table of zones. That is slow on Hermes, so answers are kept.
+ * @type {(at: number, zone: string) => number}
+ */
+function askOffset(at, zone) {
+  const known = zones.get(zone) ?? {
+    format: new Intl.DateTimeFormat('en-US', {
+      timeZone: zone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    }),
+    offsets: new Map(),
+  };
+  zones.set(zone, known);
+  if (!known.offsets.has(at)) {
+    const [month, day, year, hour, minute] = known.format.format(at).split(/\D+/).map(Number);
+    // Some engines write midnight as 24.
+    known.offsets.set(at, Date.UTC(year, month - 1, day, hour % 24, minute) - at);
+  }
+  return known.offsets.get(at);
+}
+
+/** @type {(at: number, zone: string) => number} How far the zone's clock is ahead of UTC, in milliseconds. */
+export function zoneOffset(at, zone) {
+  const dayStart = Math.floor(at / DAY) * DAY;
+  const offset = askOffset(dayStart, zone);
+  return offset === askOffset(dayStart + DAY, zone) ? offset : askOffset(Math.floor(at / MINUTE) * MINUTE, zone);
+}
+
+/** @type {(at: number, zone: string) => Date} A date whose UTC fields read as the zone's clock. */
+export const wallClock = (at, zone) => new Date(at + zoneOffset(at, zone));
+
+/** @type {(at: number, zone: string) => string} The day in that zone, as 2027-01-05. */
+export const cityDay = (at, zone) => wallClock(at, zone).toISOString().slice(0, 10);
