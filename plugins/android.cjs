@@ -15,6 +15,26 @@ const { replaceOnce } = require('./replaceOnce.cjs');
 
 const SIGNING = 'signing.gradle';
 
+/** What ShortcutBadger, which expo-notifications brings, asks of each maker's launcher. The app sets no badge. */
+const BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 /** @type {Plugin} `name` stays Latin for the projects' folders; the launcher shows the Arabic one. */
 const withArabicName = (config) =>
   withStringsXml(config, (mod) => {
@@ -67,5 +87,30 @@ const withConsentKept = (config) =>
   ]);
 
 /** @type {Plugin} */
+const withoutBadges = (config) => AndroidConfig.Permissions.withBlockedPermissions(config, BADGE_PERMISSIONS);
+
+/** @type {Plugin} expo-notifications links Firebase, which must neither register the phone nor receive anything. */
+const withoutPush = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'firebase_messaging_auto_init_enabled',
+      'false',
+    );
+    const receiver = 'expo.modules.notifications.service.ExpoFirebaseMessagingService';
+    (application.service ??= []).push({ $: { 'android:name': receiver, 'tools:node': 'remove' } });
+    return mod;
+  });
+
+/** @type {Plugin} */
 module.exports = (config) =>
-  withPlugins(config, [withArabicName, withRightToLeft, withoutRestartForLanguage, withOwnersKey, withConsentKept]);
+  withPlugins(config, [
+    withArabicName,
+    withRightToLeft,
+    withoutRestartForLanguage,
+    withOwnersKey,
+    withConsentKept,
+    withoutBadges,
+    withoutPush,
+  ]);

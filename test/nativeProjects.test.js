@@ -22,6 +22,7 @@ test('the Android project has the name, forces right to left, and asks only for 
     'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
   ]);
   // Without this, React Native ignores `forceRTL`.
@@ -31,6 +32,27 @@ test('the Android project has the name, forces right to left, and asks only for 
 
   const gradle = read('android/app/build.gradle');
   expect(gradle).toMatch(`versionName "${version}"`);
+});
+
+test('reminders are local: neither project can register for push, and none counts steps or sets a badge', () => {
+  expect(readPlist('MuslimQuranCompanion.entitlements')).not.toMatch('aps-environment');
+
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  expect(manifest).toMatch('"firebase_messaging_auto_init_enabled" android:value="false"');
+  expect(read('android/app/build.gradle')).not.toMatch('google-services');
+  const removed = manifest.match(/[\w.]+(?=" tools:node="remove")/g);
+  const libraryManifest = read('node_modules/expo-notifications/android/src/main/AndroidManifest.xml');
+  expect(removed).toEqual(
+    expect.arrayContaining([
+      `expo.modules.notifications${libraryManifest.match(/<service\s+android:name="(.*)"/)[1]}`,
+      'com.google.android.c2dm.permission.RECEIVE',
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_APP_BADGE',
+    ]),
+  );
+  // The library sets its alarms again after a restart or an update.
+  expect(libraryManifest).toMatch(/permission.RECEIVE_BOOT_COMPLETED.*action.BOOT_COMPLETED.*MY_PACKAGE_REPLACED/s);
+  expect(removed.join()).not.toMatch(/BOOT_COMPLETED|POST_NOTIFICATIONS/);
 });
 
 test("an Android release is signed by the owner's settings alone, and a debug build by the debug key", () => {
@@ -56,9 +78,11 @@ test('the iOS project has the name, forces right to left, and asks only for what
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSMicrophoneUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   expect(plist).toMatch(/<key>NSPhotoLibraryUsageDescription<\/key><string>لا يطّلع التطبيق على صورك/);
+  expect(plist).toMatch(/<key>NSLocationWhenInUseUsageDescription<\/key><string>[^<]*أقرب مدينة/);
   expect(plist).not.toMatch(/UsageDescription<\/key><string>[^<]*[a-z]/i);
   expect(plist).toMatch('<key>GADDelayAppMeasurementInit</key><true/>');
   expect(plist).toMatch('<key>UIBackgroundModes</key><array><string>audio</string></array>');
