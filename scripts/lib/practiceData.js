@@ -13,7 +13,7 @@ const DAILY_UNITS = { 'four-words': 99, hawqala: 33, 'twelve-rakahs': 1, ikhlas:
 export function practiceDatabase(days) {
   const db = new Database(':memory:');
   db.exec(`${MIGRATIONS.join(';')}; PRAGMA user_version = ${MIGRATIONS.length}`);
-  const addSession = db.prepare('INSERT INTO tasbih_session VALUES (?, ?, 33, 33, ?, ?, ?)');
+  const addSession = db.prepare('INSERT INTO tasbih_session VALUES (?, ?, 33, 33, ?, ?, ?, NULL)');
   const addEntry = db.prepare('INSERT INTO paradise_entry VALUES (?, ?, ?, ?)');
   for (let day = 0; day < days; day += 1) {
     Object.entries(DAILY_UNITS).forEach(([actId, units], index) => {

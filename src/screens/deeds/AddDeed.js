@@ -13,7 +13,7 @@ export function AddDeed({ count, onAdd }) {
   const t = useStringsOf(deedsStrings);
   const add = () =>
     count < MAX_DEEDS
-      ? onAdd({ id: newId(), title: '', target: null, archived: false })
+      ? onAdd({ id: newId(), title: '', suggestion: null, target: null, weekdays: null, archived: false })
       : notice.set({ message: t.tooMany });
   if (count > 0) return <Button kind="outlined" icon="plus" label={t.add} onPress={add} />;
   const action = { label: t.addFirst, onPress: add };

@@ -7,7 +7,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { Text } from '../../components/ui/Text';
 import { useWeekStart } from '../../utils/calendar/useWeekStart';
-import { useStringsOf } from '../../utils/core/hooks/services';
+import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
 import { useTodayKey } from '../../utils/core/hooks/useToday';
 import { addDays, weekOf } from '../../utils/core/rules/dayKeys';
@@ -23,6 +23,7 @@ import { WeekView } from './WeekView';
 export function DeedsScreen() {
   const t = useStringsOf(deedsStrings);
   const today = useTodayKey();
+  const hijriOffset = useSetting('hijriOffset');
   const [view, setView] = useState(/** @type {'day' | 'week'} */ ('day'));
   // With no past day chosen, the screen follows today across midnight.
   const [pastDay, setPastDay] = useState(/** @type {string | null} */ (null));
@@ -67,7 +68,7 @@ export function DeedsScreen() {
         <Loaded query={query} inline>
           {(records) => (
             <>
-              {!isEmpty && isDay && <DayView day={day} deeds={deedsOn(records, day)} onType={setTyping} />}
+              {!isEmpty && isDay && <DayView day={day} deeds={deedsOn(records, day, hijriOffset)} onType={setTyping} />}
               {!isEmpty && !isDay && (
                 <WeekView
                   records={records}

@@ -3,7 +3,7 @@ import { layout, row, ruledAbove, space, themedStyles } from '../../components/t
 import { Message } from '../../components/ui/Message';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { useStringsOf } from '../../utils/core/hooks/services';
+import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { averagePercent, dailyPercent, deedsOn, isDone } from '../../utils/deeds/rules/deeds';
 import { deedsStrings } from '../../utils/deeds/strings';
 import { Summary } from './Summary';
@@ -17,7 +17,8 @@ import { Summary } from './Summary';
 export function WeekView({ records, week, today, onOpenDay }) {
   const styles = useStyles();
   const t = useStringsOf(deedsStrings);
-  const days = week.map((day) => (day <= today ? deedsOn(records, day) : []));
+  const hijriOffset = useSetting('hijriOffset');
+  const days = week.map((day) => (day <= today ? deedsOn(records, day, hijriOffset) : []));
   const percents = days.map(dailyPercent);
   const average = averagePercent(percents);
   if (average === null) return <Message inline icon="calendar-blank-outline" title={t.blank.week} help={t.blankHelp} />;

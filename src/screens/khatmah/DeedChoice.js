@@ -17,7 +17,14 @@ export function DeedChoice({ deeds, chosen, onDone }) {
   const { explainFailedSave, newId } = useServices();
   const { change } = useKhatmahActions();
   const { save } = useDeedActions();
-  const [newDeed] = useState(() => ({ id: newId(), title: t.deedTitle, target: null, archived: false }));
+  const [newDeed] = useState(() => ({
+    id: newId(),
+    title: t.deedTitle,
+    suggestion: null,
+    target: null,
+    weekdays: null,
+    archived: false,
+  }));
   const [failure, setFailure] = useState('');
   const fail = (/** @type {unknown} */ error) => setFailure(explainFailedSave(error));
   const choose = (/** @type {string | null} */ deedId) =>

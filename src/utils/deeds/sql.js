@@ -2,24 +2,30 @@ import { addDays, dayKey } from '../core/rules/dayKeys.js';
 import { cleanLine } from '../core/rules/note.js';
 import { TOUCH } from '../storage/sql/database.js';
 import { selectColumn, selectValue } from '../storage/sql/select.js';
-import { daysToKeep, isSamePlan, planOn, plansAfterEdit, VALUES } from './rules/deeds.js';
+import { daysToKeep, isDone, isSamePlan, MAX_DEEDS, plannedOn, planOn, plansAfterEdit, VALUES } from './rules/deeds.js';
+import { linkByTitle, SUGGESTED_TITLES, USUAL_FAST_DAYS } from './rules/suggestions.js';
 
 /** @typedef {import('../storage/sql/database.js').Database} Database */
 /** @typedef {import('./rules/deeds.js').Deed} Deed */
 /** @typedef {import('./rules/deeds.js').DatedPlan} DatedPlan */
+/** @typedef {import('./rules/suggestions.js').Suggestion} Suggestion */
 
 export const DEEDS = 'deeds';
 
-const PLANS = 'SELECT json_group_array(json_array(since, target, archived) ORDER BY since DESC) FROM deed_plan';
+const PLANS =
+  'SELECT json_group_array(json_array(since, target, weekdays, archived) ORDER BY since DESC) FROM deed_plan';
 const LATEST_DAY = '(SELECT max(since) FROM deed_plan WHERE deed_id = id)';
 
 /** @type {(json: string) => DatedPlan[]} */
 const toPlans = (json) =>
-  /** @type {[string, number | null, number][]} */ (JSON.parse(json)).map(([since, target, archived]) => ({
-    since,
-    target,
-    archived: archived === 1,
-  }));
+  /** @type {[string, number | null, number | null, number][]} */ (JSON.parse(json)).map(
+    ([since, target, weekdays, archived]) => ({
+      since,
+      target,
+      weekdays,
+      archived: archived === 1,
+    }),
+  );
 
 /**
  * Every deed in the user's order, with the plans and entries that touch a span of days. Each is found
@@ -31,10 +37,10 @@ const toPlans = (json) =>
  * @returns {Promise<import('./rules/deeds.js').DeedRecord[]>}
  */
 export async function readDeedRecords(db, from, to, today) {
-  /** @type {{ id: string, title: string, plans: string, ahead: string, entries: string }[]} */
+  /** @type {(import('./rules/deeds.js').Named & { plans: string, ahead: string, entries: string })[]} */
   const rows = await db.getAllAsync(
     `WITH span (first_day, last_day, today) AS (VALUES (?, ?, ?))
-     SELECT id, title,
+     SELECT id, title, suggestion,
        (${PLANS} WHERE deed_id = id AND since <= last_day AND since >= coalesce(
           (SELECT max(since) FROM deed_plan WHERE deed_id = id AND since <= first_day), first_day)) AS plans,
        (${PLANS} WHERE deed_id = id AND since = ${LATEST_DAY} AND since > today) AS ahead,
@@ -43,10 +49,10 @@ export async function readDeedRecords(db, from, to, today) {
      FROM deed, span ORDER BY position, id`,
     [from, to, today],
   );
-  return rows.map(({ id, title, ...row }) => {
+  return linkByTitle(rows).map(({ id, title, suggestion, ...row }) => {
     const entries = JSON.parse(row.entries);
     const ahead = entries[today] ? [] : toPlans(row.ahead).map((plan) => ({ ...plan, since: today }));
-    return { id, title, plans: [...ahead, ...toPlans(row.plans)], entries };
+    return { id, title, suggestion, plans: [...ahead, ...toPlans(row.plans)], entries };
   });
 }
 
@@ -57,13 +63,16 @@ export async function readDeedRecords(db, from, to, today) {
 export async function listDeeds(db) {
   /** @type {(Omit<Deed, 'archived'> & { archived: number })[]} */
   const rows = await db.getAllAsync(
-    `SELECT id, title, target, archived FROM deed
+    `SELECT id, title, suggestion, target, weekdays, archived FROM deed
      CROSS JOIN deed_plan ON deed_id = id AND since = ${LATEST_DAY}
      ORDER BY position, id`,
     [],
   );
-  return rows.map((row) => ({ ...row, archived: row.archived === 1 }));
+  return linkByTitle(rows).map((row) => ({ ...row, archived: row.archived === 1 }));
 }
+
+/** @type {(db: Database, key: Suggestion) => Promise<Deed | undefined>} */
+export const findSuggested = async (db, key) => (await listDeeds(db)).find(({ suggestion }) => suggestion === key);
 
 /** @type {(db: Database, id: string) => Promise<DatedPlan[]>} From the newest to the oldest. */
 const readPlans = async (db, id) => toPlans(await selectValue(db, `${PLANS} WHERE deed_id = ?`, [id]));
@@ -87,8 +96,8 @@ async function applyPlan(db, id, wanted, keptDays, now) {
     [id, today],
   );
   await db.runAsync(
-    `INSERT INTO deed_plan (deed_id, since, target, archived, updated_at)
-     SELECT ?, value ->> 'since', value ->> 'target', value ->> 'archived', ? FROM json_each(?)`,
+    `INSERT INTO deed_plan (deed_id, since, target, weekdays, archived, updated_at)
+     SELECT ?, value ->> 'since', value ->> 'target', value ->> 'weekdays', value ->> 'archived', ? FROM json_each(?)`,
     [id, Math.max(now.getTime(), ...laterTimes), JSON.stringify(next)],
   );
   // A number that had reached its target is done as a yes or no too.
@@ -110,13 +119,37 @@ async function applyPlan(db, id, wanted, keptDays, now) {
  */
 export async function saveDeed(db, deed, now) {
   await db.runAsync(
-    `INSERT INTO deed (id, title, position, updated_at) VALUES (?, ?, (SELECT coalesce(max(position), 0) + 1 FROM deed), ?)
-     ON CONFLICT (id) DO UPDATE SET title = excluded.title, ${TOUCH} WHERE title != excluded.title`,
-    [deed.id, cleanLine(deed.title), now.getTime()],
+    `INSERT INTO deed (id, title, suggestion, position, updated_at)
+     VALUES (?, ?, ?, (SELECT coalesce(max(position), 0) + 1 FROM deed), ?) ON CONFLICT (id)
+     DO UPDATE SET title = excluded.title, suggestion = coalesce(suggestion, excluded.suggestion), ${TOUCH}
+     WHERE title != excluded.title`,
+    [deed.id, cleanLine(deed.title), deed.suggestion ?? null, now.getTime()],
   );
   const [latest] = await readPlans(db, deed.id);
   if (isSamePlan(latest, deed)) return;
   await applyPlan(db, deed.id, deed, daysToKeep(dayKey(now), await listRecordedDays(db, dayKey(now))), now);
+}
+
+/**
+ * Adds those that the user lacks, and restores any that is archived.
+ * @type {(db: Database, keys: Suggestion[], newId: () => string, now: Date) => Promise<boolean>} false, with nothing
+ *   added, if there is no room for them.
+ */
+export async function addSuggested(db, keys, newId, now) {
+  const deeds = await listDeeds(db);
+  const wanted = keys.map(
+    (key) =>
+      deeds.find(({ suggestion }) => suggestion === key) ?? {
+        id: newId(),
+        title: SUGGESTED_TITLES[key],
+        suggestion: key,
+        target: null,
+        weekdays: key === 'fast' ? USUAL_FAST_DAYS : null,
+      },
+  );
+  if (new Set([...deeds, ...wanted]).size > Math.max(MAX_DEEDS, deeds.length)) return false;
+  for (const deed of wanted) await saveDeed(db, { ...deed, archived: false }, now);
+  return true;
 }
 
 /**
@@ -170,6 +203,18 @@ export async function setEntry(db, id, day, value, now) {
      ON CONFLICT DO UPDATE SET ${column} = excluded.${column}, ${TOUCH}`,
     [id, day, isTick ? 0 : value, Number(isTick && value > 0), now.getTime()],
   );
+}
+
+/**
+ * A number is raised to its target.
+ * @type {(db: Database, id: string, day: string, now: Date) => Promise<{ id: string, day: string, value: number } | undefined>}
+ *   What the entry was, if it has changed.
+ */
+export async function completeDeed(db, id, day, now) {
+  const deed = plannedOn(await readDeedRecords(db, day, day, dayKey(now)), day).find((each) => each.id === id);
+  if (!deed || isDone(deed)) return undefined;
+  await setEntry(db, id, day, deed.target ?? 1, now);
+  return { id, day, value: deed.value };
 }
 
 /**

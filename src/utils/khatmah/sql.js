@@ -1,6 +1,5 @@
 import { dayKey } from '../core/rules/dayKeys.js';
-import { deedsOn, isDone } from '../deeds/rules/deeds.js';
-import { readDeedRecords, setEntry } from '../deeds/sql.js';
+import { completeDeed, setEntry } from '../deeds/sql.js';
 import { timeAfterAll } from '../storage/sql/database.js';
 import { selectRow } from '../storage/sql/select.js';
 import { onDay, portionOf } from './rules/plan.js';
@@ -37,15 +36,6 @@ export async function putKhatmah(db, khatmah, now) {
 /** @type {(db: Database, id: string) => Promise<unknown>} */
 export const deleteKhatmah = (db, id) => db.runAsync('DELETE FROM khatmah WHERE id = ?', [id]);
 
-/** @type {(db: Database, id: string, now: Date) => Promise<Change['deed']>} A number is raised to its target. */
-async function tickDeed(db, id, now) {
-  const day = dayKey(now);
-  const deed = deedsOn(await readDeedRecords(db, day, day, day), day).find((each) => each.id === id);
-  if (!deed || isDone(deed)) return undefined;
-  await setEntry(db, id, day, deed.target ?? 1, now);
-  return { id, day, value: deed.value };
-}
-
 /**
  * Edits the running khatmah as it stands today, and ticks its deed if that completes the portion.
  * @type {(db: Database, edit: (khatmah: Khatmah) => Khatmah, now: Date) => Promise<Change | null>}
@@ -57,7 +47,11 @@ export async function changeRunning(db, edit, now) {
   const after = edit(before);
   await putKhatmah(db, after, now);
   const isDue = portionOf(after).left === 0 && (portionOf(before).left > 0 || after.deedId !== before.deedId);
-  return { before, after, deed: isDue && after.deedId ? await tickDeed(db, after.deedId, now) : undefined };
+  return {
+    before,
+    after,
+    deed: isDue && after.deedId ? await completeDeed(db, after.deedId, dayKey(now), now) : undefined,
+  };
 }
 
 /** @type {(db: Database, change: Change, now: Date) => Promise<void>} */

@@ -1,14 +1,22 @@
+import { isFastForbidden } from '../../calendar/rules/fasting.js';
 import { fold } from '../../core/rules/arabic.js';
-import { addDays, daysBetween } from '../../core/rules/dayKeys.js';
+import { addDays, daysBetween, weekdayOf } from '../../core/rules/dayKeys.js';
 import { cleanLine, typedLength } from '../../core/rules/note.js';
 
-/** @typedef {{ target: number | null, archived: boolean }} Plan No target means a yes or no. */
-/** @typedef {Plan & { id: string, title: string }} Deed */
+/**
+ * @typedef {object} Plan
+ * @property {number | null} target null for a yes or no.
+ * @property {number | null} weekdays A bit for each day from Sunday, or null for every day.
+ * @property {boolean} archived
+ */
+/** @typedef {{ id: string, title: string, suggestion: import('./suggestions.js').Suggestion | null }} Named */
+/** @typedef {Plan & Named} Deed */
 /** @typedef {Plan & { since: string }} DatedPlan It holds until the deed's next one. */
 /** @typedef {{ value: number, ticked: number }} Entry A day's number, and its tick. The deed's plan for that day says which one counts. */
-/** @typedef {{ id: string, title: string, plans: DatedPlan[], entries: Record<string, Entry> }} DeedRecord */
+/** @typedef {Named & { plans: DatedPlan[], entries: Record<string, Entry> }} DeedRecord */
 /** @typedef {Deed & { value: number }} DeedOnDay */
 
+export const EVERY_DAY = 0b1111111;
 export const MAX_DEEDS = 100;
 export const MAX_TITLE_LENGTH = 60;
 export const TARGETS = { min: 1, max: 10_000 };
@@ -35,7 +43,11 @@ export function titleProblem(typed) {
 export const planOn = (plans, day) => plans.find(({ since }) => since <= day);
 
 /** @type {(a: Plan | undefined, b: Plan | undefined) => boolean} */
-export const isSamePlan = (a, b) => a?.target === b?.target && a?.archived === b?.archived;
+export const isSamePlan = (a, b) =>
+  a?.target === b?.target && a?.archived === b?.archived && (a?.weekdays ?? null) === (b?.weekdays ?? null);
+
+/** @type {(weekdays: Plan['weekdays'], weekday: number) => boolean} */
+export const hasWeekday = (weekdays, weekday) => ((weekdays ?? EVERY_DAY) & (1 << weekday)) > 0;
 
 /** @type {(entry: Entry | undefined, plan: Pick<Plan, 'target'>) => number} */
 export const valueOf = (entry, { target }) => (target === null ? entry?.ticked : entry?.value) ?? 0;
@@ -59,29 +71,45 @@ export function daysToKeep(today, recorded) {
  * @param {string[]} keptDays Each keeps the plan that it had.
  * @returns {DatedPlan[]}
  */
-export function plansAfterEdit(plans, { target, archived }, today, keptDays) {
+export function plansAfterEdit(plans, { target, weekdays, archived }, today, keptDays) {
+  const wanted = { target, weekdays, archived };
   const kept = new Set(keptDays);
   const turns = [...new Set([today, ...[...kept].flatMap((day) => [day, addDays(day, 1)])])].sort();
   return turns
     .map((since) => ({
-      ...(kept.has(since) ? (planOn(plans, since) ?? { target, archived: true }) : { target, archived }),
+      ...(kept.has(since) ? (planOn(plans, since) ?? { ...wanted, archived: true }) : wanted),
       since,
     }))
     .filter((plan, index, all) => !isSamePlan(plan, all[index - 1]));
 }
 
 /**
- * The deeds that count on a day, each with that day's target and entry.
+ * The deeds that a day has, due or not, each with that day's plan and entry.
  * @param {DeedRecord[]} records Their plans run from the newest to the oldest.
  * @param {string} day
  * @returns {DeedOnDay[]}
  */
-export const deedsOn = (records, day) =>
-  records.flatMap(({ id, title, plans, entries }) => {
+export const plannedOn = (records, day) =>
+  records.flatMap(({ plans, entries, ...deed }) => {
     const plan = planOn(plans, day);
     if (!plan || plan.archived) return [];
-    return { id, title, target: plan.target, archived: false, value: valueOf(entries[day], plan) };
+    const { target, weekdays } = plan;
+    return { ...deed, target, weekdays, archived: false, value: valueOf(entries[day], plan) };
   });
+
+/** @type {(deed: Deed, day: string, hijriOffset: number) => boolean} */
+export const isForbidden = (deed, day, hijriOffset) => deed.suggestion === 'fast' && isFastForbidden(day, hijriOffset);
+
+/** @type {(deed: Deed, day: string, hijriOffset: number) => boolean} */
+export const isDue = (deed, day, hijriOffset) =>
+  hasWeekday(deed.weekdays, weekdayOf(day)) && !isForbidden(deed, day, hijriOffset);
+
+/**
+ * The deeds that count on a day: those that are due, and any other that was done all the same.
+ * @type {(records: DeedRecord[], day: string, hijriOffset: number) => DeedOnDay[]}
+ */
+export const deedsOn = (records, day, hijriOffset) =>
+  plannedOn(records, day).filter((deed) => isDue(deed, day, hijriOffset) || isDone(deed));
 
 /** @param {DeedOnDay} deed */
 export const completion = ({ value, target }) => Math.min(value / (target ?? 1), 1);

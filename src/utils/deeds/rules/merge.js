@@ -1,7 +1,8 @@
 import { addDays } from '../../core/rules/dayKeys.js';
 import { wordsKey } from '../../core/rules/note.js';
-import { byKey, laterSide, versionOf } from '../../storage/backup/rules/choices.js';
+import { laterSide, versionOf } from '../../storage/backup/rules/choices.js';
 import { isSamePlan, planOn, valueOf } from './deeds.js';
+import { linkByTitle } from './suggestions.js';
 
 /** @typedef {import('../../storage/backup/rules/choices.js').Row} Row */
 /** @typedef {import('../../storage/backup/rules/choices.js').Side} Side */
@@ -79,29 +80,48 @@ function joinHistories(device, file, choose) {
   return { deed, plans: joinPlans({ device, file }, sides), entries };
 }
 
+/** @type {((deed: Row) => unknown)[]} What makes two deeds the same, from the surest. */
+const LIKENESSES = [({ id }) => id, ({ suggestion }) => suggestion, ({ title }) => wordsKey(title)];
+
+/** @type {(device: Tables, file: Tables) => Map<unknown, Row>} The device's deed for each id of the file's that it has too. */
+export function matchDeeds(device, file) {
+  const free = new Set(linkByTitle(device.deed));
+  const theirs = linkByTitle(file.deed ?? []);
+  const matches = new Map();
+  for (const keyOf of LIKENESSES) {
+    const mine = new Map([...free].map((deed) => [keyOf(deed), deed]));
+    for (const deed of theirs) {
+      const same = keyOf(deed) !== null && !matches.has(deed.id) && mine.get(keyOf(deed));
+      if (same && free.delete(same)) matches.set(deed.id, same);
+    }
+  }
+  return matches;
+}
+
 /**
- * The file's deeds as they are to be stored. One that the device has too, by its id or else by its name, is joined
- * with it. The others follow the device's own.
+ * The file's deeds as they are to be stored. One that the device has too is joined with it. The others follow the
+ * device's own.
  * @type {(device: Tables, file: Tables, choose: import('../../storage/backup/rules/choices.js').Choose) => Tables}
  */
 export function joinDeeds(device, file, choose) {
   const [mine, theirs] = [historiesIn(device), historiesIn(file)];
-  const unmatched = [...mine.values()].filter(({ deed }) => !theirs.has(deed.id));
-  const byTitle = /** @type {Map<string, History>} */ (byKey(unmatched, ({ deed }) => wordsKey(deed.title)));
+  const matches = matchDeeds(device, file);
+  const taken = new Set(device.deed.map(({ suggestion }) => suggestion));
   const firstFree = Math.max(-1, ...[...mine.values()].map(({ deed }) => deed.position)) + 1;
 
   const joined = [...theirs.values()].map((history) => {
-    const { id, title, position } = history.deed;
-    const same = mine.get(id) ?? byTitle.get(wordsKey(title));
-    if (!same)
-      return {
-        ...history,
-        id,
-        plans: [...history.plans].reverse(),
-        deed: { ...history.deed, position: firstFree + position },
-      };
-    if (!mine.has(id)) byTitle.delete(wordsKey(title));
-    return { ...joinHistories(same, history, choose), id: same.deed.id };
+    const { id, position } = history.deed;
+    const match = matches.get(id);
+    const same = mine.get(match?.id);
+    const offered = taken.has(history.deed.suggestion) ? null : history.deed.suggestion;
+    if (!same) {
+      const deed = { ...history.deed, suggestion: offered, position: firstFree + position };
+      return { ...history, id, plans: [...history.plans].reverse(), deed };
+    }
+    const both = joinHistories(same, history, choose);
+    // A link by name alone must outlast the file's name.
+    const own = both.deed.title === same.deed.title ? same.deed.suggestion : match?.suggestion;
+    return { ...both, id: same.deed.id, deed: { ...both.deed, suggestion: own ?? offered } };
   });
   return {
     deed: joined.map(({ id, deed }) => ({ ...deed, id })),

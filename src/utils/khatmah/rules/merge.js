@@ -1,4 +1,4 @@
-import { wordsKey } from '../../core/rules/note.js';
+import { matchDeeds } from '../../deeds/rules/merge.js';
 import { byKey, laterSide } from '../../storage/backup/rules/choices.js';
 import { LAST_PAGE } from './plan.js';
 
@@ -13,22 +13,16 @@ function joinVersions(device, file) {
   return { ...later, next_page: earlier.next_page };
 }
 
-/** @type {(id: unknown, device: Tables, file: Tables) => unknown} An import joins two deeds of one name. */
-function deedOnDevice(id, device, file) {
-  const theirs = file.deed?.find((deed) => deed.id === id);
-  if (!theirs || device.deed.some((deed) => deed.id === id)) return id;
-  return device.deed.find(({ title }) => wordsKey(String(title)) === wordsKey(String(theirs.title)))?.id ?? id;
-}
-
 /**
  * Both sides' khatmahs as they are to be stored. Only one can run, so the other is stopped and stays in the history.
  * @type {(device: Tables, file: Tables, choose: import('../../storage/backup/rules/choices.js').Choose) => Tables}
  */
 export function joinKhatmahs(device, file, choose) {
   const all = byKey(device.khatmah, ({ id }) => id);
+  const deeds = matchDeeds(device, file);
   for (const row of file.khatmah ?? []) {
     const mine = all.get(String(row.id));
-    const theirs = { ...row, deed_id: deedOnDevice(row.deed_id, device, file) };
+    const theirs = { ...row, deed_id: deeds.get(row.deed_id)?.id ?? row.deed_id };
     all.set(String(row.id), mine ? joinVersions(mine, theirs) : theirs);
   }
   const running = [...all.values()].filter((row) => !row.closed_on);

@@ -5,10 +5,10 @@ import listening from './3-listening.js';
 import practice from './4-practice.js';
 import occasions from './5-occasions.js';
 import khatmah from './6-khatmah.js';
-import deedDays from './7-deedDays.js';
+import dailyPractice from './7-dailyPractice.js';
 
 /** Step N takes the user's database to format N. A released step never changes. */
-export const MIGRATIONS = [bookmarks, library, listening, practice, occasions, khatmah, deedDays];
+export const MIGRATIONS = [bookmarks, library, listening, practice, occasions, khatmah, dailyPractice];
 
 export class NewerFormatError extends Error {}
 
