@@ -27,7 +27,7 @@ test('adhkar are counted, made favourites and reset by keyboard', async ({ page 
   await expect(page.getByRole('dialog')).toBeVisible();
   await expectAccessible(page);
   await enter(page, button(page, 'صفّر العدّادات'));
-  await expect(status(page, 'أتممت ٠ من')).toBeVisible();
+  await expect(status(page, 'أتممت صفر من')).toBeVisible();
 
   await page.goto('/favourites');
   await tabTo(page, button(page, /^أزل من المفضلة: /));

@@ -34,7 +34,7 @@ async function reach75(page) {
   await expect(button(page, 'أضف عملك الأول')).toBeVisible();
   await addDeed(page, 'A');
   await addDeed(page, 'B', '10');
-  await expect(percent(page)).toHaveText('٠٪');
+  await expect(percent(page)).toHaveText('صفر٪');
   await page.getByRole('checkbox', { name: 'A' }).click();
   await enter(page, 'B', '5');
   await expect(percent(page)).toHaveText('٧٥٪');
@@ -54,7 +54,7 @@ test("the day turns at midnight, and Tuesday's edits leave Monday at 75%", async
   await reach75(page);
   await page.clock.fastForward('31:00');
   await expect(period(page)).toContainText('اليوم، الثلاثاء');
-  await expect(percent(page)).toHaveText('٠٪');
+  await expect(percent(page)).toHaveText('صفر٪');
 
   await button(page, 'إدارة الأعمال').click();
   await managed(page, 'B').click();
@@ -66,7 +66,7 @@ test("the day turns at midnight, and Tuesday's edits leave Monday at 75%", async
   await button(page, 'رتّب').click();
   await button(page, 'قدّم: C').click();
   await button(page, 'رجوع').click();
-  await expect(page.getByTestId('deed')).toHaveText([/C$/, /B٠ من ٢٠$/]);
+  await expect(page.getByTestId('deed')).toHaveText([/C$/, /Bصفر من ٢٠$/]);
 
   await page.getByRole('radio', { name: 'الأسبوع' }).click();
   await expect(button(page, 'الأحد ٣ يناير ٢٠٢٧ م: لا أعمال')).toBeVisible();
@@ -75,7 +75,7 @@ test("the day turns at midnight, and Tuesday's edits leave Monday at 75%", async
   await enter(page, 'B', '۱۰');
   await expect(percent(page)).toHaveText('١٠٠٪');
   await button(page, 'عُد إلى اليوم').click();
-  await expect(percent(page)).toHaveText('٠٪');
+  await expect(percent(page)).toHaveText('صفر٪');
 });
 
 test('a number typed across midnight goes to the day that was open', async ({ page }) => {
@@ -86,7 +86,7 @@ test('a number typed across midnight goes to the day that was open', async ({ pa
   await textbox(page, 'العدد المنجز').fill('10');
   await page.clock.fastForward('31:00');
   await save(page);
-  await expect(percent(page)).toHaveText('٠٪');
+  await expect(percent(page)).toHaveText('صفر٪');
   await button(page, 'اليوم السابق').click();
   await expect(percent(page)).toHaveText('١٠٠٪');
 });
@@ -106,7 +106,7 @@ test.describe('travelling', () => {
     await reach75(page);
     await flyTo('Asia/Jakarta');
     await expect(period(page)).toContainText('اليوم، الثلاثاء');
-    await expect(percent(page)).toHaveText('٠٪');
+    await expect(percent(page)).toHaveText('صفر٪');
     await flyTo('America/New_York');
     await expect(period(page)).toContainText('اليوم، الاثنين');
     await expect(percent(page)).toHaveText('٧٥٪');

@@ -31,7 +31,7 @@ test('40 of 100 quick taps survive a kill, and the next day starts at 0', async 
   await expect(counter(reopened)).toContainText('٤٠ من ١٠٠');
   await reopened.context().clock.setFixedTime(new Date(2027, 0, 6, 7));
   await reopened.reload();
-  await expect(counter(reopened)).toHaveAccessibleName(/^عُدّ، ٠ من ١٠٠/);
+  await expect(counter(reopened)).toHaveAccessibleName(/^عُدّ، صفر من ١٠٠/);
 });
 
 test('a session is counted by keyboard, vibrates, and reopens at its first unfinished item', async ({ page }) => {
@@ -179,14 +179,14 @@ test('a matching quotation opens its ayah, and a misquotation is only compared w
 test('each step of a dhikr after prayer has its own counter, and a reset clears them all', async ({ page }) => {
   await page.goto('/library/dhikr?category=dhikr:after-prayer');
   const counters = page.getByTestId(/^count-dhikr:after-prayer:66/);
-  await expect(counters).toHaveText([/٠ من ٣/, /٠ من ١/]);
+  await expect(counters).toHaveText([/صفر من ٣/, /صفر من ١/]);
   await counters.first().click({ clickCount: 3 });
-  await expect(counters).toHaveText([/٣ من ٣/, /٠ من ١/]);
-  await expect(page.getByText('أتممت ٠ من ٨')).toBeVisible();
+  await expect(counters).toHaveText([/٣ من ٣/, /صفر من ١/]);
+  await expect(page.getByText('أتممت صفر من ٨')).toBeVisible();
   await counters.last().click();
   await expect(page.getByText('أتممت ١ من ٨')).toBeVisible();
   await expect(page.getByText('الحكم: صحيح').first()).toBeVisible();
   await button(page, 'ابدأ العدّ من جديد').click();
   await button(page, 'صفّر العدّادات').click();
-  await expect(counters).toHaveText([/٠ من ٣/, /٠ من ١/]);
+  await expect(counters).toHaveText([/صفر من ٣/, /صفر من ١/]);
 });

@@ -37,7 +37,7 @@ test('check 8: 250 units of an act that needs 100 make 2 rewards, and deleting t
   await button(page, 'احذف: عمل للاختبار، ٢٥٠ مرة').click();
   await expect(shownText(page, 'لم تسجّل عملًا بعد')).toBeVisible();
   await button(page, 'رجوع').click();
-  await expect(total(page, 'tree')).toHaveText('٠');
+  await expect(total(page, 'tree')).toHaveText('صفر');
 });
 
 test('halves of two acts make no reward, and a deleted entry can be brought back', async ({ page }) => {
@@ -45,7 +45,7 @@ test('halves of two acts make no reward, and a deleted entry can be brought back
   await record(page, 'عمل المئة', '٥٠');
   await record(page, 'عمل العشرة', '5');
   await expect(button(page, 'عمل العشرة')).toContainText('الباقي: ٥ مرات');
-  await expect(total(page, 'tree')).toHaveText('٠');
+  await expect(total(page, 'tree')).toHaveText('صفر');
   await record(page, 'عمل العشرة', '5');
   await expect(total(page, 'tree')).toHaveText('١');
 

@@ -150,7 +150,7 @@ test('the test is taken by keyboard, in plain spelling', async ({ page }) => {
   await operate(page, button(page, 'السؤال التالي'));
   await answerWrongly('إن شانئك');
   await operate(page, button(page, 'اعرض النتيجة'));
-  await expect(page.getByRole('alert')).toHaveText('٠ من ٢');
+  await expect(page.getByRole('alert')).toHaveText('صفر من ٢');
   await expect(button(page, 'سورة الكوثر، الآية ٣: افتح في المصحف')).toBeVisible();
   await expectFocusKept(page);
   await expectAccessible(page);

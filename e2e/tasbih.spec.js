@@ -90,7 +90,7 @@ test('a target is typed in any digits, and one out of range is refused with the 
   await button(page, 'اعتمد الهدف').click();
   await expect(area(page)).toHaveAccessibleName(/^٢ من ٣٣/);
   await setTarget(page, ' ۷۰ ');
-  await expect(area(page)).toHaveAccessibleName(/^٠ من ٧٠/);
+  await expect(area(page)).toHaveAccessibleName(/^صفر من ٧٠/);
 });
 
 test('reset asks first, and a typed phrase starts a session and is offered again', async ({ page }) => {
@@ -101,7 +101,7 @@ test('reset asks first, and a typed phrase starts a session and is offered again
   await expect(count(page)).toHaveText('٣');
   await button(page, 'ابدأ من الصفر').click();
   await button(page, 'صفّر العدّاد').click();
-  await expect(count(page)).toHaveText('٠');
+  await expect(count(page)).toHaveText('صفر');
 
   await tap(page, 1);
   await button(page, /^غيّر الذكر/).click();
@@ -110,7 +110,7 @@ test('reset asks first, and a typed phrase starts a session and is offered again
   await expect(button(page, 'ابدأ بهذا الذكر')).toBeDisabled();
   await page.getByRole('textbox').fill('  ذكري   الخاص ');
   await button(page, 'ابدأ بهذا الذكر').click();
-  await expect(count(page)).toHaveText('٠');
+  await expect(count(page)).toHaveText('صفر');
   await button(page, 'غيّر الذكر: ذكري الخاص').click();
   await expect(page.getByRole('radio', { name: 'ذكري الخاص' })).toBeChecked();
 });
@@ -136,5 +136,5 @@ test('clearing all data empties the counter', async ({ page }) => {
   await button(page, 'امسح نهائيًا').click();
   await expect(page.getByRole('alert')).toHaveText('مُسحت كل بياناتك');
   await open(page);
-  await expect(count(page)).toHaveText('٠');
+  await expect(count(page)).toHaveText('صفر');
 });

@@ -103,11 +103,11 @@ describe('a session', () => {
     await press(counter('dhikr:a'), 40);
     await open(MORNING, [...ITEMS].reverse());
     expect(counter('dhikr:a')).toHaveAccessibleName(/^عُدّ، ٤٠ من ١٠٠/);
-    expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، ٠ من ٣/);
+    expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، صفر من ٣/);
     await settle(11 * 60_000);
     expect(counter('dhikr:a')).toHaveAccessibleName(/^عُدّ، ٤٠ من ١٠٠/);
     await settle(30 * 60_000);
-    expect(counter('dhikr:a')).toHaveAccessibleName(/^عُدّ، ٠ من ١٠٠/);
+    expect(counter('dhikr:a')).toHaveAccessibleName(/^عُدّ، صفر من ١٠٠/);
     await press(counter('dhikr:a'));
     expect(counter('dhikr:a')).toHaveAccessibleName(/^عُدّ، ١ من ١٠٠/);
   });
@@ -125,7 +125,7 @@ describe('a session', () => {
     expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، ٢ من ٣/);
     await press('ابدأ العدّ من جديد');
     await press('صفّر العدّادات');
-    expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، ٠ من ٣/);
+    expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، صفر من ٣/);
   });
 
   test('says when a tap was not saved, and does not show it as counted', async () => {
@@ -134,7 +134,7 @@ describe('a session', () => {
     await db.execAsync('PRAGMA query_only = on');
     await press(counter('dhikr:b'));
     shown(/تعذّر الحفظ/);
-    expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، ٠ من ٣/);
+    expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، صفر من ٣/);
     await db.execAsync('PRAGMA query_only = off');
     await press(counter('dhikr:b'));
     expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، ١ من ٣/);
@@ -147,7 +147,7 @@ describe('a session', () => {
     for (const reveal of [() => press('اعرض الباب من أوله'), () => settle(41 * 60_000)]) {
       await open(MORNING, items);
       expect(screen.queryByTestId('dhikr:b')).toBeNull();
-      expect(counter('dhikr:a')).toHaveAccessibleName('عُدّ، ٠ من ١٠٠: الذكر ٢');
+      expect(counter('dhikr:a')).toHaveAccessibleName('عُدّ، صفر من ١٠٠: الذكر ٢');
       await reveal();
       shown('نص dhikr:b');
     }
@@ -172,7 +172,7 @@ describe('a session', () => {
     expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، ١ من ٣/);
     await act(services.clearAllData);
     await settle();
-    expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، ٠ من ٣/);
+    expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، صفر من ٣/);
   });
 });
 

@@ -10,7 +10,7 @@ import { NumberField, numberIn } from './NumberField';
  * }} props
  */
 export function NumberForm({ initial, submitLabel, onSubmit, children, ...field }) {
-  const [text, setText] = useState(useStrings().number(initial));
+  const [text, setText] = useState(useStrings().number(String(initial)));
   const number = numberIn(text, field.range);
   const submit = () => number !== null && onSubmit(number);
   return (
