@@ -17,6 +17,11 @@ jest.mock('react-native-localize', () => ({ getCountry: jest.fn(() => 'EG') }));
 jest.mock('@react-native-community/geolocation', () => ({ getCurrentPosition: jest.fn() }));
 jest.mock('expo-audio', () => require('./expoAudio'));
 jest.mock('expo-crypto', () => require('./expoCrypto'));
+jest.mock('expo-notifications/build/NotificationScheduler', () => require('./expoNotifications').scheduler);
+jest.mock('expo-notifications/build/NotificationPermissionsModule', () => require('./expoNotifications').permissions);
+jest.mock('expo-notifications/build/NotificationChannelManager', () => require('./expoNotifications').channels);
+jest.mock('expo-notifications/build/NotificationsEmitterModule', () => require('./expoNotifications').emitter);
+jest.mock('expo-notifications/build/NotificationsHandlerModule', () => require('./expoNotifications').handler);
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
@@ -31,4 +36,5 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => {
 afterEach(() => {
   require('./blobUtil').disk.erase();
   require('./netInfo').forgetListeners();
+  require('./expoNotifications').reset();
 });

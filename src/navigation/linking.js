@@ -1,13 +1,27 @@
-import { getLaunchLink } from '../utils/platform/system';
+import { takeTappedLink, watchTaps } from '../utils/platform/notifications';
+import { getLaunchLink, watchLinks } from '../utils/platform/system';
 import { parseAyahRef } from '../utils/quran/rules/quran';
 import { SCREENS, TABS } from './routes';
 
 /** @param {Record<string, { link: string }>} routes */
 const linksOf = (routes) => Object.fromEntries(Object.entries(routes).map(([name, { link }]) => [name, link]));
 
+const SCHEME = 'qurancompanion://';
+
+function tappedReminder() {
+  const link = takeTappedLink();
+  return link && SCHEME + link;
+}
+
 /** @type {import('@react-navigation/native').LinkingOptions<import('./routes').Routes>} */
 export const linking = {
-  prefixes: ['qurancompanion://'],
+  prefixes: [SCHEME],
+  // A browser calls neither of these, and follows its address bar.
+  getInitialURL: () => getLaunchLink().then((link) => tappedReminder() ?? link),
+  subscribe(open) {
+    const stops = [watchLinks(open), watchTaps(() => open(tappedReminder() ?? ''))];
+    return () => stops.forEach((stop) => stop());
+  },
   config: {
     // Puts the tabs under any linked screen, so that "back" has somewhere to go.
     initialRouteName: 'Tabs',

@@ -26,6 +26,9 @@ export function MeScreen() {
       <ListRow to="Favourites" title={t.favourite.title} icon="heart-outline" />
       <BookmarksRow />
       <ListRow to="Downloads" title={useStringsOf(downloadStrings).title} icon="download-outline" />
+      <Heading style={styles.group}>{t.me.groups.day}</Heading>
+      <ListRow to="PrayerSettings" title={t.me.prayer} icon="mosque-outline" />
+      <ListRow to="Reminders" title={t.me.reminders} icon="bell-outline" />
       <Heading style={styles.group}>{t.me.groups.display}</Heading>
       <Preferences />
       <RegionRow />

@@ -7,6 +7,7 @@ import { useAds } from '../../utils/ads/hooks';
 import { useServices, useStore, useStringsOf } from '../../utils/core/hooks/services';
 import { hasAds } from '../../utils/platform/ads';
 import { config } from '../../utils/platform/config';
+import { hasNotifications } from '../../utils/platform/notifications';
 import { meStrings } from '../../utils/settings/strings/me';
 import { privacyStrings } from '../../utils/settings/strings/privacy';
 
@@ -27,6 +28,8 @@ export function PrivacyScreen() {
           <ConsentButton />
         </Topic>
       )}
+      <Topic {...t.prayer} />
+      <Topic {...(hasNotifications ? t.reminders : t.calendarFile)} />
       <Topic {...t.location} />
     </Screen>
   );

@@ -12,10 +12,10 @@ export function deleteDocumentCopies() {
 }
 
 /**
- * @param {{ name: string, text: string }} document
+ * @param {{ name: string, text: string, type?: string }} document
  * @returns {Promise<'saved' | 'dismissed' | 'offered'>} Android does not say whether the file was sent.
  */
-export async function saveDocument({ name, text }) {
+export async function saveDocument({ name, text, type = 'application/json' }) {
   deleteDocumentCopies();
   const file = new File(copies(), name);
   file.create({ intermediates: true });
@@ -23,7 +23,7 @@ export async function saveDocument({ name, text }) {
   // expo-sharing does not pass on what iOS reports, and React Native's own sharing takes no file on Android.
   if (Platform.OS === 'ios')
     return (await Share.share({ url: file.uri })).action === Share.sharedAction ? 'saved' : 'dismissed';
-  await shareAsync(file.uri, { mimeType: 'application/json' });
+  await shareAsync(file.uri, { mimeType: type });
   return 'offered';
 }
 

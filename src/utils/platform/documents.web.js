@@ -4,8 +4,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 export function deleteDocumentCopies() {}
 
 /** @type {typeof import('./documents').saveDocument} */
-export async function saveDocument({ name, text }) {
-  const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+export async function saveDocument({ name, text, type = 'application/json' }) {
+  const href = URL.createObjectURL(new Blob([text], { type }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
   return 'saved';

@@ -12,6 +12,12 @@ export const getLaunchLink = () => Linking.getInitialURL();
 /** @param {string} url */
 export const openLink = (url) => Linking.openURL(url);
 
+/** @param {(url: string) => void} listener Gets each link that is opened while the app runs. */
+export function watchLinks(listener) {
+  const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+  return () => subscription.remove();
+}
+
 /**
  * @param {(isInFront: boolean) => void} listener
  * @returns {() => void} Stops listening.

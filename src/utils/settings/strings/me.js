@@ -4,7 +4,9 @@ import { quranStrings } from '../../quran/strings.js';
 export const meStrings = defineStrings((n, digits) => ({
   ...quranStrings(digits),
   me: {
-    groups: { display: 'العرض والتاريخ', network: 'الاتصال', data: 'البيانات والحقوق' },
+    groups: { day: 'الصلاة والتذكير', display: 'العرض والتاريخ', network: 'الاتصال', data: 'البيانات والحقوق' },
+    prayer: 'إعدادات مواقيت الصلاة',
+    reminders: 'التذكيرات',
     fontSize: 'حجم الخط',
     smaller: 'صغّر الخط',
     larger: 'كبّر الخط',
@@ -26,7 +28,7 @@ export const meStrings = defineStrings((n, digits) => ({
     clear: 'امسح كل بياناتي',
     clearQuestion: 'هل تمسح كل بياناتك؟',
     clearWarning:
-      'ستُحذف علاماتك ومفضلتك ومواضعك وختماتك وتسبيحك وأعمالك وحديقتك واختباراتك وتنزيلاتك وإعداداتك. لن تعود إلا من نسخة احتياطية صدّرتها.',
+      'ستُحذف علاماتك ومفضلتك ومواضعك وختماتك وتسبيحك وأعمالك وحديقتك واختباراتك وتنزيلاتك ومدينتك وتذكيراتك وإعداداتك. لن تعود إلا من نسخة احتياطية صدّرتها.',
     clearConfirm: 'امسح نهائيًا',
     cleared: 'مُسحت كل بياناتك',
     clearFailed: 'لم يكتمل المسح. أعد المحاولة.',
