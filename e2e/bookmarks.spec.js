@@ -80,7 +80,7 @@ test('10,000 pasted characters get a message, are not cut or lost, and harm no b
   await button(page, 'تابع الكتابة').click();
   await expect(page.getByRole('textbox')).toHaveValue('ن'.repeat(10_000));
   await page.keyboard.press('Escape');
-  await button(page, 'اتركها').click();
+  await button(page, 'تجاهلها').click();
   await page.goto('/bookmarks');
   await expect(row(page)).toContainText('الأولى');
 });

@@ -96,10 +96,10 @@ test.describe('from a reciter’s list', () => {
   test('a cut body, a web page, a wrong redirect and a 404 fail, each with its reason', async ({ page, media }) => {
     const faults = [
       [{ cutAt: 400 }, 'انقطع الاتصال بالخادم'],
-      [{ status: 200, type: 'audio/mpeg' }, 'أرسل الخادم غير الملف المطلوب'],
-      [{ redirect: recitationPath('shuraim', 112) }, 'أرسل الخادم غير الملف المطلوب'],
+      [{ status: 200, type: 'audio/mpeg' }, 'وصل من الخادم ملف غير صحيح'],
+      [{ redirect: recitationPath('shuraim', 112) }, 'وصل من الخادم ملف غير صحيح'],
       [{ status: 404 }, 'الملف غير موجود في مصدره'],
-      [{ redirect: '/hudhaifi/005.mp3' }, 'أرسل الخادم غير الملف المطلوب'],
+      [{ redirect: '/hudhaifi/005.mp3' }, 'وصل من الخادم ملف غير صحيح'],
     ];
     media.put('/hudhaifi/005.mp3', OTHER);
     media.put(recitationPath('shuraim', 6), OTHER);
@@ -225,7 +225,7 @@ test.describe('from a reciter’s list', () => {
     await expectOnlyStored(reopened, FATIHA);
     await button(reopened, 'احذف تنزيل سورة الفاتحة').click();
     await reopened.getByRole('button', { name: 'احذف', exact: true }).click();
-    await expect(shownText(reopened, 'لا تنزيلات بعد')).toBeVisible();
+    await expect(shownText(reopened, 'لا توجد تنزيلات بعد')).toBeVisible();
     expect(await storedAudio(reopened)).toEqual([]);
   });
 });

@@ -17,7 +17,7 @@ async function importsOnceThereIsRoom(page) {
   const makeRoom = await leaveRoom(page, 100_000);
   const file = await backupOf(60_000, 5);
   await importFile(page, file);
-  await expect(shownText(page, 'لا تتسع للنسخة')).toBeVisible();
+  await expect(shownText(page, 'لا تكفي لاستعادة النسخة')).toBeVisible();
   await button(page, 'إلغاء').click();
   expect(await exportedData(page)).toEqual({ ...before, exportedAt: expect.any(Number) });
 

@@ -39,7 +39,7 @@ test('every level of Listen is accessible, and a filter says how much it found',
 
 test('the keyboard plays a surah and works the whole player', async ({ page }) => {
   await page.goto('/player');
-  await expect(shownText(page, 'لا يُشغَّل شيء الآن')).toBeVisible();
+  await expect(shownText(page, 'لا يوجد مقطع قيد التشغيل')).toBeVisible();
   await expectAccessible(page);
 
   await page.goto('/listen/recitation:31');
@@ -68,7 +68,7 @@ test('the keyboard plays a surah and works the whole player', async ({ page }) =
 
 test('Downloads is accessible when empty, and with every state of a file', async ({ page, media }) => {
   await page.goto('/downloads');
-  await expect(shownText(page, 'لا تنزيلات بعد')).toBeVisible();
+  await expect(shownText(page, 'لا توجد تنزيلات بعد')).toBeVisible();
   await expectAccessible(page);
 
   media.misbehave(recitationPath('shuraim', 2), { noCors: true });
@@ -85,7 +85,7 @@ test('Downloads is accessible when empty, and with every state of a file', async
   await page.goto('/downloads');
   await expect(page.locator('[aria-live=polite]', { hasText: 'اكتمل ١ من ٣' })).toBeVisible();
   await expectAccessible(page);
-  await checkSheet(page, button(page, 'احذف الكل: سعود الشريم'), 'هل تحذف تنزيلات سعود الشريم؟');
+  await checkSheet(page, button(page, 'احذف الكل: سعود الشريم'), 'هل تريد حذف تنزيلات سعود الشريم؟');
 
   // The focus outlives a row, a closed player and a deletion.
   const focused = page.locator('[data-page] :focus, [data-page]:focus');

@@ -166,7 +166,7 @@ test.describe('in the Reader', () => {
     media.misbehave(recitationPath('shuraim', 112), { redirect: recitationPath('hudhaifi', 112) });
     await openSheet(page, '112:3');
     await button(page, 'استمع من هنا').click();
-    await expect(page.getByRole('alert')).toContainText('لا توقيت لآيات هذه التلاوة');
+    await expect(page.getByRole('alert')).toContainText('لذا تبدأ السورة من أولها');
     await tapAyah(page, '112:2');
     await expect(button(page, 'استمع إلى السورة')).toBeVisible();
   });
@@ -485,7 +485,7 @@ test.describe('the full player', () => {
     await page.waitForTimeout(1500);
     const reopened = await killAndReopen(page);
     await reopened.goto('/player');
-    await expect(shownText(reopened, 'لا يُشغَّل شيء الآن')).toBeVisible();
+    await expect(shownText(reopened, 'لا يوجد مقطع قيد التشغيل')).toBeVisible();
     await continueCard(reopened).click();
     await expect.poll(() => time(reopened)).toBeGreaterThan(pausedAt + 0.5);
     const resumedAt = await reopened.evaluate(() => window.sound.played.start(0));

@@ -10,21 +10,21 @@ test.describe('on a device set to Egypt', () => {
     await context.setGeolocation({ latitude: 33.9716, longitude: -6.8498 });
     await page.goto('/me');
     await expect(shownText(page, 'من إعدادات جهازك، وأول الأسبوع السبت')).toBeVisible();
-    await button(page, 'استعمل موقعي').click();
+    await button(page, 'استخدم موقعي').click();
     await expect(shownText(page, 'من موقعك، وأول الأسبوع الاثنين')).toBeVisible();
     await expect(page.getByRole('radio', { name: 'الأرقام المغربية' })).toBeChecked();
     const stored = await page.evaluate(() => JSON.stringify(localStorage));
     expect(stored).toContain('MA');
     expect(stored).not.toMatch(/33\.9|6\.8/);
-    await button(page, 'انسَ موقعي').click();
+    await button(page, 'امسح موقعي').click();
     await expect(page.getByRole('radio', { name: 'الأرقام المشرقية' })).toBeChecked();
   });
 
   test('refusing the location changes nothing', async ({ page, context }) => {
     await context.grantPermissions([]);
     await page.goto('/me');
-    await button(page, 'استعمل موقعي').click();
-    await expect(page.getByRole('alert')).toContainText('لم نعرف موقعك');
+    await button(page, 'استخدم موقعي').click();
+    await expect(page.getByRole('alert')).toContainText('تعذّر تحديد موقعك');
     expect(await page.evaluate(() => localStorage.settings)).toBeUndefined();
   });
 });

@@ -58,7 +58,7 @@ test('a mistake shows its ayah, opens the Reader, is kept in the history and ret
   const is = (number) => (text) => text === ayahs[number - 1];
   await page.clock.install();
   await setUp(page, 'الكوثر', 'الآية التالية');
-  await expect(shownText(page, 'أكثر ما تتسع له هذه الآيات سؤالان.')).toBeVisible();
+  await expect(shownText(page, 'الحد الأقصى سؤالان.')).toBeVisible();
   await button(page, 'ابدأ الاختبار').click();
   await choose(page, is(2), false);
   await expect(page.getByTestId('asked-ayah')).toHaveText(`${ayahs[1]} ٢`);

@@ -232,6 +232,6 @@ test('reciters open with the recent, and the picker marks who is followed and wh
 
   await openSheet(page, '1:1');
   await page.getByTestId('reciter').click();
-  const marks = async (id) => (await page.getByTestId(`recitation:${id}`).innerText()).match(/تُتابَع|منزَّلة/g);
-  await expect.poll(() => Promise.all([74, 118, 31, 112].map(marks))).toEqual([['منزَّلة'], ['تُتابَع'], ['تُتابَع'], null]);
+  const marks = async (id) => (await page.getByTestId(`recitation:${id}`).innerText()).match(/تظليل|منزَّلة/g);
+  await expect.poll(() => Promise.all([74, 118, 31, 112].map(marks))).toEqual([['منزَّلة'], ['تظليل'], ['تظليل'], null]);
 });

@@ -187,7 +187,7 @@ test('a favourite video is listed, and does no harm once a pack removes it', asy
   await expectFavourites(videoRow(page));
   await backend.publish(SERMON);
   await updateFromMe(page, '٢');
-  await expectFavourites(shownText(page, 'لا مرئيات في المفضلة بعد'));
+  await expectFavourites(shownText(page, 'لا توجد مرئيات في المفضلة بعد'));
 });
 
 test("beside the operator's video, a starter series is one row, which leads to its parts", async ({

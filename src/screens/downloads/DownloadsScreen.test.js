@@ -43,7 +43,7 @@ test('a download waits for Wi-Fi, runs when the switch is turned off, and is del
   await press('button', 'احذف تنزيل سورة ١');
   expect(filesOnDisk()).toHaveLength(1);
   await press('button', 'احذف');
-  await screen.findByText('لا تنزيلات بعد', {}, SLOW);
+  await screen.findByText('لا توجد تنزيلات بعد', {}, SLOW);
   expect(filesOnDisk()).toEqual([]);
 });
 

@@ -722,7 +722,7 @@ describe('ayahs', () => {
     await play(first, { ayah: 2 });
     expect(state()).toMatchObject({ timings: null, ayah: 0, status: 'playing' });
     expect(speaker.player.position).toBe(0);
-    expect(services.notice.get().message).toMatch('لا توقيت');
+    expect(services.notice.get().message).toMatch('لذا تبدأ السورة من أولها');
     expect(await services.get(createTimings).load(first)).toBeNull();
   });
 

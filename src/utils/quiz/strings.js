@@ -26,7 +26,7 @@ export const quizStrings = defineStrings((n) => {
     },
     count: 'عدد الأسئلة',
     countHint: `من ${n(QUESTION_COUNTS.min)} إلى ${n(QUESTION_COUNTS.max)}`,
-    capped: (/** @type {number} */ most) => `أكثر ما تتسع له هذه الآيات ${questions(most)}.`,
+    capped: (/** @type {number} */ most) => `الحد الأقصى ${questions(most)}.`,
     rangeProblems: { reversed: 'آية النهاية قبل آية البداية.', tooShort: 'اختر آيتين على الأقل' },
     start: 'ابدأ الاختبار',
 
@@ -35,7 +35,7 @@ export const quizStrings = defineStrings((n) => {
     due: (/** @type {number} */ count) =>
       `للمراجعة اليوم: ${count > QUESTION_COUNTS.max ? `أكثر من ${questions(QUESTION_COUNTS.max)}` : questions(count)}`,
     nextReview: (/** @type {number} */ days) => `مراجعتك القادمة ${['اليوم', 'غدًا'][days] ?? `بعد ${dayCount(days)}`}`,
-    nothingToReview: 'ما تخطئ فيه يعود إليك هنا حتى يثبت',
+    nothingToReview: 'تجد هنا ما أخطأت فيه لتراجعه',
 
     progress: (/** @type {number} */ number, /** @type {number} */ total) => `السؤال ${n(number)} من ${n(total)}`,
     whichAyah: 'بِمَ تبدأ الآية التالية؟',
@@ -61,7 +61,7 @@ export const quizStrings = defineStrings((n) => {
     openInReader: 'افتح في المصحف',
     next: 'السؤال التالي',
     finish: 'اعرض النتيجة',
-    leaveQuestion: 'هل تنهي الاختبار الآن؟',
+    leaveQuestion: 'هل تريد إنهاء الاختبار الآن؟',
     leaveWarning: 'لن تُحفظ نتيجته في السجل، وتبقى أخطاؤك فيه محفوظة للمراجعة.',
     leave: 'أنهِ الاختبار',
 

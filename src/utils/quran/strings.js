@@ -71,7 +71,7 @@ export const quranStrings = defineStrings((n, digits) => {
       startAgain: 'عُد إلى أول المصحف',
       visiting: 'موضع قراءتك لم يتغير',
       continueHere: 'تابع من هنا',
-      placeMoved: 'صار هذا موضع قراءتك',
+      placeMoved: 'حُفظ موضع قراءتك هنا',
       failed: 'تعذّر فتح المصحف',
       failedHelp: 'علاماتك وموضع قراءتك لم تتغير.',
       ayahHint: 'يفتح خيارات الآية',
@@ -103,7 +103,7 @@ export const quranStrings = defineStrings((n, digits) => {
       emptyHelp: 'المس أي آية وأنت تقرأ لتضع عندها علامة.',
       failed: 'تعذّر فتح العلامات',
       failedHelp: 'لم يُحذف منها شيء.',
-      newerFormatHelp: 'حُفظت بإصدار أحدث من هذا. حدّث التطبيق لتفتحها.',
+      newerFormatHelp: 'حُفظت بإصدار أحدث من التطبيق. حدّث التطبيق لتفتحها.',
       marked: 'عليها علامة',
       add: 'ضع علامة',
       edit: 'عدّل العلامة',
@@ -116,7 +116,7 @@ export const quranStrings = defineStrings((n, digits) => {
       noteCount: (/** @type {number} */ length) => `${n(length)} من ${n(MAX_NOTE_LENGTH)}`,
       noteTooLong: (/** @type {number} */ length) =>
         `الحد الأقصى ${n(MAX_NOTE_LENGTH)} حرف، وطول ملاحظتك ${n(length)}. اختصرها لتُحفظ.`,
-      discardQuestion: 'لم تُحفظ ملاحظتك. هل تتركها؟',
+      discardQuestion: 'لم تُحفظ ملاحظتك. هل تريد تجاهلها؟',
     },
   };
 });

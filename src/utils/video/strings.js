@@ -30,6 +30,6 @@ export const watchStrings = defineStrings((n) => ({
   deadHelp: 'ربما نقله ناشره أو حذفه. شاهد غيره، أو أعد المحاولة لاحقًا.',
   missing: 'لم نجد هذا المقطع',
   missingHelp: 'ربما أُزيل في تحديث للمحتوى.',
-  noFavourites: 'لا مرئيات في المفضلة بعد',
+  noFavourites: 'لا توجد مرئيات في المفضلة بعد',
   noFavouritesHelp: 'المس القلب بجانب مقطع في «شاهد» لتجده هنا.',
 }));

@@ -26,11 +26,11 @@ function createStrings(n) {
     // Not «نُسخت الآية», which also says that the ayah was abrogated.
     copied: 'النص الآن في الحافظة، فالصقه حيث تريد',
     copyFailed: 'تعذّر ذلك. أعد المحاولة.',
-    discard: 'اتركها',
+    discard: 'تجاهلها',
     keepWriting: 'تابع الكتابة',
     loadFailed: 'تعذّر فتح هذه الصفحة',
     loadFailedHelp: 'لم يُحذف من بياناتك شيء.',
-    newerFormatHelp: 'حُفظت بياناتك بإصدار أحدث من هذا. حدّث التطبيق لتفتحها.',
+    newerFormatHelp: 'حُفظت بياناتك بإصدار أحدث من التطبيق. حدّث التطبيق لتفتحها.',
     clearFilter: 'امسح البحث',
     outOfRange: (/** @type {import('../rules/range.js').Range} */ { min, max }) =>
       `اكتب عددًا من ${n(min)} إلى ${n(max)}.`,

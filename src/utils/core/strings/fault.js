@@ -5,6 +5,6 @@ export const faultStrings = defineStrings(() => ({
   failed: 'تعذّر عرض هذه الصفحة',
   help: 'كل ما حفظته باقٍ كما هو.',
   copyDetails: 'انسخ تفاصيل الأعطال',
-  detailsHelp: 'سجل تقني قصير ليس فيه شيء مما كتبت',
+  detailsHelp: 'سجل تقني قصير لا يتضمن بياناتك',
   copied: 'التفاصيل الآن في الحافظة، فالصقها في رسالتك',
 }));

@@ -6,8 +6,8 @@ export const regionStrings = defineStrings(() => ({
   /** @type {(isLocated: boolean, weekStart: number) => string} */
   summary: (isLocated, weekStart) =>
     `${isLocated ? 'من موقعك' : 'من إعدادات جهازك'}، وأول الأسبوع ${WEEKDAYS[weekStart]}`,
-  locate: 'استعمل موقعي',
+  locate: 'استخدم موقعي',
   locating: 'جارٍ تحديد موقعك',
-  forget: 'انسَ موقعي',
-  failed: 'لم نعرف موقعك، فبقيت المنطقة من إعدادات جهازك.',
+  forget: 'امسح موقعي',
+  failed: 'تعذّر تحديد موقعك، فاعتمدنا المنطقة من إعدادات جهازك.',
 }));

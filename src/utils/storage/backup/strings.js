@@ -9,11 +9,11 @@ export const backupStrings = defineStrings((n) => ({
   exporting: 'جارٍ إنشاء الملف',
   exported: {
     saved: 'أُنشئ ملف النسخة.',
-    offered: 'إن اخترت مكانًا للملف فتأكد من وصوله إليه، وإلا فلم تُحفظ نسخة.',
+    offered: 'تأكد من وجود الملف في المكان الذي اخترته. إن لم تجده فالنسخة لم تُحفظ.',
     dismissed: 'لم تُحفظ نسخة، لأنك لم تختر مكانًا للملف.',
   },
   exportFailed: 'تعذّر إنشاء الملف. أعد المحاولة.',
-  exportOversized: `بياناتك أكبر من ${n(MAX_BACKUP_MB)} ميغابايت، وهو حدّ النسخة، فلم يُنشأ الملف.`,
+  exportOversized: `بياناتك أكبر من ${n(MAX_BACKUP_MB)} ميغابايت، وهو الحد الأقصى للنسخة، فلم يُنشأ الملف.`,
   importTitle: 'استعد نسخة',
   importHelp: 'ترى ما في الملف أولًا، ثم يُضاف إلى ما في جهازك دون تكرار.',
   import: 'اختر ملف النسخة',
@@ -22,7 +22,7 @@ export const backupStrings = defineStrings((n) => ({
   importFailed: 'تعذّرت الاستعادة، ولم تتغير بياناتك.',
   /** @type {Record<import('./rules/file.js').Refusal, string>} */
   refused: {
-    oversized: `الملف أكبر من ${n(MAX_BACKUP_MB)} ميغابايت، وهو حدّ النسخة. لم تتغير بياناتك.`,
+    oversized: `الملف أكبر من ${n(MAX_BACKUP_MB)} ميغابايت، وهو الحد الأقصى للنسخة. لم تتغير بياناتك.`,
     foreign: 'هذا الملف ليس نسخة من هذا التطبيق. لم تتغير بياناتك.',
     damaged: 'الملف تالف أو ناقص أو عُدّل بعد تصديره. لم تتغير بياناتك.',
     newer: 'صُدّر الملف من إصدار أحدث. حدّث التطبيق ثم أعد المحاولة. لم تتغير بياناتك.',
@@ -30,13 +30,13 @@ export const backupStrings = defineStrings((n) => ({
 
   backupOf: (/** @type {string} */ date) => `نسخة ${date}`,
   holds: 'ما في الملف',
-  holdsNothing: 'لا سجلات فيه.',
+  holdsNothing: 'لا توجد فيه بيانات.',
   settingsReplaced: 'تحلّ إعدادات الملف محل إعدادات جهازك.',
   confirm: 'استعد هذه النسخة',
   imported: (/** @type {string} */ date) => `استُعيدت نسخة ${date}.`,
   done: 'تم',
   gained: 'ما أُضيف أو حُدّث',
-  gainedNothing: 'لم يكن في سجلاتها جديد على جهازك.',
+  gainedNothing: 'كل ما فيها موجود في جهازك من قبل.',
   readingPlace: 'موضع القراءة',
   /** @type {Record<string, string>} */
   tables: {
@@ -55,7 +55,7 @@ export const backupStrings = defineStrings((n) => ({
   },
 
   conflicts: 'اختر ما يبقى',
-  conflictsHelp: 'في جهازك وفي الملف قيمتان مختلفتان لما يلي، ولا تجتمعان.',
+  conflictsHelp: 'يختلف ما يلي بين جهازك والملف، ولا يمكن دمجه.',
   sides: { device: 'في الجهاز', file: 'في الملف' },
   keepAll: { device: 'الكل من الجهاز', file: 'الكل من الملف' },
   showMore: (/** @type {number} */ hidden) => `اعرض المزيد (${n(hidden)})`,
