@@ -43,7 +43,7 @@ test('tasbih is counted, heard and reset by keyboard', async ({ page }) => {
   await expect(page.locator('[aria-live=polite]')).toHaveText(['٣٣', /^بلغت هدفك/]);
   await expect(button(page, 'سجّلها في جنتك')).toBeVisible();
   await expectAccessible(page);
-  await operate(page, button(page, 'ابدأ من الصفر'));
+  await operate(page, button(page, 'تصفير'));
   await expectSheetAccessible(page);
   await operate(page, button(page, 'صفّر العدّاد'));
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -9,9 +9,11 @@ import { takeTap } from '../../utils/core/taps';
 import { useFontScale } from '../../utils/platform/access';
 import { Path } from '../../utils/platform/shapes';
 import { useSession, useTasbih } from '../../utils/tasbih/hooks';
+import { stepOf } from '../../utils/tasbih/rules/afterPrayer';
 import { tasbihStrings } from '../../utils/tasbih/strings';
+import { StepWords } from './Steps';
 
-/** @typedef {{ target: number, isDone: boolean }} Props */
+/** @typedef {{ target: number, isDone: boolean, isSequence: boolean }} Props */
 
 const STAR = starPath(50, 50, 43);
 const INNER_STAR = starPath(50, 50, 40.5);
@@ -20,7 +22,7 @@ const INNER_STAR = starPath(50, 50, 40.5);
  * Its label is its text: the count, the target and what to do.
  * @param {Props} props
  */
-export function TapArea({ target, isDone }) {
+export function TapArea({ target, isDone, isSequence }) {
   const styles = useStyles();
   const t = useStringsOf(tasbihStrings);
   const { tap } = useTasbih();
@@ -38,9 +40,10 @@ export function TapArea({ target, isDone }) {
       style={({ pressed }) => [styles.area, pressed && styles.pressed]}
     >
       <View style={styles.face}>
-        <Dial target={target} isDone={isDone} />
+        {isSequence && <StepWords />}
+        <Dial target={target} isDone={isDone} isSequence={isSequence} />
         <LiveText variant="caption" center>
-          {isDone ? t.complete : t.tapHelp}
+          {isDone ? (isSequence ? t.sequenceComplete : t.complete) : t.tapHelp}
         </LiveText>
       </View>
     </Pressable>
@@ -48,12 +51,12 @@ export function TapArea({ target, isDone }) {
 }
 
 /** @param {Props} props */
-function Dial({ target, isDone }) {
+function Dial({ target, isDone, isSequence }) {
   const colors = useColors();
   const t = useStringsOf(tasbihStrings);
   const { width, height } = useWindowDimensions();
   // The phrase and the controls keep their room, which grows with the text.
-  const size = Math.max(Math.min(width - 88, height - 260 - 120 * useFontScale(), 360), 150);
+  const size = Math.max(Math.min(width - 88, height - (isSequence ? 380 : 320) - 120 * useFontScale(), 360), 150);
   return (
     <Ring target={target} size={size}>
       <Svg aria-hidden viewBox="0 0 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -72,15 +75,15 @@ function Dial({ target, isDone }) {
 
 /** @param {import('react').PropsWithChildren<{ target: number, size: number }>} props */
 function Ring({ target, ...props }) {
-  const fraction = useSession((session) => Math.min(session.count / target, 1)) ?? 0;
+  const fraction = useSession((session) => Math.min(stepOf(session).count / target, 1)) ?? 0;
   return <ProgressRing fraction={fraction} thickness={8} {...props} />;
 }
 
 /** @param {{ size: number, isDone: boolean }} props */
 function Count({ size, isDone }) {
   const { number } = useStrings();
-  const count = useSession((session) => session.count) ?? 0;
-  const fontSize = Math.round(size / (count < 1000 ? 4 : 6));
+  const count = useSession((session) => stepOf(session).count) ?? 0;
+  const fontSize = Math.round(size / (count === 0 ? 5 : count < 1000 ? 4 : 6));
   return (
     <LiveText
       testID="tasbih-count"

@@ -1,4 +1,5 @@
 import { wordsKey } from '../core/rules/note.js';
+import { stepOf } from '../tasbih/rules/afterPrayer.js';
 
 export const REWARDS = /** @type {const} */ (['tree', 'treasure', 'house', 'palace']);
 export const UNITS = { min: 1, max: 1_000_000 };
@@ -65,8 +66,10 @@ export function actOfPhrase(acts, phrase) {
  * @param {import('../tasbih/rules/session.js').Session} session
  * @returns {import('./sql.js').Entry | null}
  */
-export function entryOfSession(acts, { id, phrase, count, completedAt, updatedAt }) {
-  const match = actOfPhrase(acts, phrase);
+export function entryOfSession(acts, session) {
+  const { id, count, completedAt, updatedAt } = session;
+  // The steps of a sequence are all one act.
+  const match = actOfPhrase(acts, stepOf(session).phrase);
   return match && { id, actId: match.actId, units: count * match.unitsPerSaying, createdAt: completedAt ?? updatedAt };
 }
 

@@ -29,21 +29,21 @@ export const paradiseStrings = defineStrings((n) => {
       const earned = REWARDS.filter((reward) => totals[reward] > 0).map((reward) => amount(totals[reward], reward));
       return earned.length > 0 ? `رسم حديقة فيها ${earned.join('، و')}` : 'رسم حديقة تنتظر أول غرس';
     },
-    encouragement: 'هذه الحديقة رسم يشجّعك على العمل، وليست صورة للجنة ولا حسابًا للأجر، فالأجر عند الله وحده.',
+    encouragement: 'هذه الحديقة رسم للتشجيع على العمل، وليست صورة للجنة ولا حسابًا للأجر، فالأجر عند الله وحده.',
     acts: 'سجّل عملًا',
     rate: (/** @type {Act} */ { reward, perUnit, unit, unitsRequired }) =>
       `${amount(perUnit, reward)} لكل ${unitsRequired === 1 ? NOUNS[unit][4] : amount(unitsRequired, unit)}`,
     remaining: (/** @type {number} */ units, /** @type {Act} */ act) => `الباقي: ${amount(units, act.unit)}`,
     howMany: { time: 'عدد المرات', day: 'عدد الأيام', mosque: 'عدد المساجد' },
     record: 'سجّل',
-    gained: (/** @type {number} */ count, /** @type {Reward} */ reward) => `زاد في حديقتك: ${amount(count, reward)}`,
+    gained: (/** @type {number} */ count, /** @type {Reward} */ reward) => `الجديد في حديقتك: ${amount(count, reward)}`,
     recorded: 'سُجّل العمل',
     evidence: (/** @type {string} */ reference) => `الدليل: ${n(reference)}`,
 
     log: 'سجل الأعمال',
     noEntries: 'لم تسجّل عملًا بعد',
-    noEntriesHelp: 'اختر عملًا من القائمة تحت الحديقة، وسيظهر هنا.',
-    unknownAct: 'عمل ليس في هذا الإصدار',
+    noEntriesHelp: 'سجّل عملًا من القائمة أسفل الحديقة ليظهر هنا.',
+    unknownAct: 'عمل غير متاح في هذا الإصدار',
     remove: (/** @type {string} */ entry) => `احذف: ${entry}`,
     removed: 'حُذف من السجل',
   };

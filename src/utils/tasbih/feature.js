@@ -10,10 +10,12 @@ export const tasbih = {
   clear: ({ get }) => get(createTasbih).forgetUnsaved(),
   flush: ({ get }) => get(createTasbih).load(),
   addUnsaved({ get }, tables) {
-    for (const { startedAt, updatedAt, completedAt, id, phrase, target, count } of get(createTasbih).unsaved()) {
+    for (const { startedAt, updatedAt, completedAt, sequence = null, id, phrase, target, count } of get(
+      createTasbih,
+    ).unsaved()) {
       const times = { started_at: startedAt, updated_at: updatedAt, completed_at: completedAt };
       const others = tables.tasbih_session.filter((stored) => stored.id !== id);
-      tables.tasbih_session = [...others, { id, phrase, target, count, ...times }];
+      tables.tasbih_session = [...others, { id, phrase, target, count, ...times, sequence }];
       tables.tasbih_current = [{ slot: 1, session_id: id }];
     }
   },

@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react';
-import { useData, useHistory, useUserData } from '../core/hooks/queries';
+import { useContent, useData, useHistory, useUserData } from '../core/hooks/queries';
 import { useService } from '../core/hooks/services';
 import { EVERYTHING } from '../core/queryClient';
 import { createTasbih } from './service';
-import { listRecentPhrases, listSessions, TASBIH } from './sql';
+import { listRecentPhrases, listSessions, readStepWords, TASBIH } from './sql';
 
 export const useTasbih = () => useService(createTasbih);
 
@@ -26,6 +26,8 @@ export function useCounterReady() {
   const query = useData(['tasbih'], [EVERYTHING], ({ get }) => get(createTasbih).load(), { gcTime: 0 });
   return { ...query, data: useSession(Boolean) || undefined };
 }
+
+export const useStepWords = () => useContent('step words', 'catalog', readStepWords);
 
 export const useRecentPhrases = () => useUserData('recent phrases', TASBIH, listRecentPhrases).data;
 

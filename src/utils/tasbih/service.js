@@ -6,6 +6,7 @@ import { entryOfSession } from '../garden/rules';
 import { findEntry, listActs, lowerEntry, PARADISE, saveEntry } from '../garden/sql';
 import { device } from '../platform/device';
 import { vibrate } from '../platform/system';
+import { AFTER_PRAYER, stepOf } from './rules/afterPrayer';
 import { isComplete, isOver, newSession, restoreSession, USUAL_TARGETS, withCount } from './rules/session';
 import { findCurrentSession, saveCurrentSession, TASBIH } from './sql';
 import { PHRASES } from './strings';
@@ -31,6 +32,8 @@ export function createTasbih({ user, content, now, newId, reportFailedSave }) {
   let saving;
   /** @type {Promise<void> | undefined} */
   let recovered;
+  /** @type {Session | null} The sequence while one phrase is counted, or that phrase during the sequence. */
+  let setAside = null;
 
   /** @type {(session: Session, sent: Entry) => Promise<void>} Taps that are taken back leave the garden too. */
   async function keepGardenInStep(session, sent) {
@@ -61,6 +64,7 @@ export function createTasbih({ user, content, now, newId, reportFailedSave }) {
   /** @param {Session} session */
   function change(session) {
     unsaved.save([...unsaved.get().filter(({ id }) => id !== session.id), session]);
+    if (Boolean(session.sequence) !== Boolean(current.get()?.sequence)) setAside = current.get();
     current.set(session);
     if (!saving) flush().catch(reportFailedSave);
   }
@@ -81,7 +85,10 @@ export function createTasbih({ user, content, now, newId, reportFailedSave }) {
     change(newSession(goal, newId(), now().getTime()));
   const setCount = (/** @type {number} */ count) => change(withCount(session(), count, now().getTime()));
 
-  user.watch(EVERYTHING, () => current.set(null));
+  user.watch(EVERYTHING, () => {
+    setAside = null;
+    current.set(null);
+  });
 
   return {
     current,
@@ -94,8 +101,9 @@ export function createTasbih({ user, content, now, newId, reportFailedSave }) {
     forgetUnsaved: unsaved.clear,
     tap() {
       if (isOver(session(), now())) start(session());
+      const step = stepOf(session());
       setCount(session().count + 1);
-      if (session().count === session().target) vibrate();
+      if (step.count + 1 === step.target) vibrate();
     },
     undo: () => setCount(Math.max(session().count - 1, 0)),
     /** A complete session stays in the history, and any other is dropped. */
@@ -106,6 +114,12 @@ export function createTasbih({ user, content, now, newId, reportFailedSave }) {
     /** @param {Partial<import('./rules/session').Goal>} goal Choosing what is already chosen keeps the count. */
     choose({ phrase = session().phrase, target = session().target }) {
       if (phrase !== session().phrase || target !== session().target) start({ phrase, target });
+    },
+    /** @param {boolean} isSequence Coming back to an unfinished count goes on with it. */
+    chooseSequence(isSequence) {
+      if (isSequence === Boolean(session().sequence)) return;
+      if (setAside && !isComplete(setAside)) change(setAside);
+      else start(isSequence ? AFTER_PRAYER : (setAside ?? FIRST_GOAL));
     },
     /** @param {Session} unfinished From the history. */
     async resume(unfinished) {

@@ -4,12 +4,13 @@ import { Vibration } from 'react-native';
 import { eraseAll } from '../../../test/expoSqlite';
 import { launch } from '../../../test/phone';
 import { EVERYTHING } from '../core/queryClient';
-import { cleanLine } from '../core/rules/note';
+import { cleanLine, wordsKey } from '../core/rules/note';
 import { entryOfSession } from '../garden/rules';
 import { listActs, listEntries } from '../garden/sql';
+import { AFTER_PRAYER_ITEM, stepOf, STEPS } from './rules/afterPrayer';
 import { isComplete, MAX_COUNT, newSession, withCount } from './rules/session';
 import { createTasbih } from './service';
-import { listSessions, saveCurrentSession } from './sql';
+import { listSessions, readStepWords, saveCurrentSession } from './sql';
 
 const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
 
@@ -184,4 +185,56 @@ test('any phrase of up to 80 characters is stored as typed', async () => {
     }),
     { numRuns: 20, examples: [["'); DROP TABLE tasbih_session; --"], ['🌙'.repeat(80)], ['سُّ'.repeat(80)]] },
   );
+});
+
+describe('the sequence after prayer', () => {
+  test("has the Fortress's steps, in its words and with its counts", async () => {
+    const { content } = await open();
+    const [item] = await content.read('catalog', (db) =>
+      db.getAllAsync('SELECT body, steps FROM item WHERE id = ?', [AFTER_PRAYER_ITEM]),
+    );
+    const words = await content.read('catalog', readStepWords);
+    expect(words.join('\n')).toBe(item.body);
+    expect(STEPS.map(({ target }) => target)).toEqual(JSON.parse(item.steps).map(({ repeat }) => repeat));
+    STEPS.forEach(({ phrase }, index) => expect(wordsKey(words[index])).toMatch(wordsKey(phrase)));
+  });
+
+  test("vibrates at each step's end, outlasts a kill, and gives the garden a hundred", async () => {
+    const first = await open();
+    first.tasbih.chooseSequence(true);
+    first.tap(33);
+    expect(stepOf(first.tasbih.current.get())).toMatchObject({ index: 1, count: 0 });
+    first.tasbih.undo();
+    expect(stepOf(first.tasbih.current.get())).toMatchObject({ index: 0, count: 32 });
+    first.tap(8);
+    first.user.write = () => new Promise(() => {});
+    await first.history();
+
+    const { tap, tasbih, history, content } = await open();
+    expect(stepOf(tasbih.current.get())).toMatchObject({ index: 1, count: 7 });
+    vibrate.mockClear();
+    tap(60);
+    expect(vibrate).toHaveBeenCalledTimes(3);
+    const entry = entryOfSession(await content.read('catalog', listActs), tasbih.current.get());
+    expect(entry).toMatchObject({ actId: 'four-words', units: 100 });
+    tap(1);
+    await tasbih.load();
+    expect([await history(), tasbih.current.get()]).toMatchObject([
+      [{ count: 100 }],
+      { sequence: 'afterPrayer', count: 1 },
+    ]);
+  });
+
+  test('and a single phrase each keep their count while the other is in use', async () => {
+    const { tap, tasbih } = await open();
+    tasbih.choose({ phrase: 'أ', target: 70 });
+    tap(5);
+    tasbih.chooseSequence(true);
+    tap(40);
+    tasbih.chooseSequence(false);
+    expect(tasbih.current.get()).toMatchObject({ phrase: 'أ', target: 70, count: 5, sequence: null });
+    tasbih.chooseSequence(true);
+    await tasbih.load();
+    expect((await open()).tasbih.current.get()).toMatchObject({ sequence: 'afterPrayer', count: 40 });
+  });
 });

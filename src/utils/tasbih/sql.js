@@ -1,4 +1,5 @@
-import { selectRow } from '../storage/sql/select.js';
+import { selectColumn, selectRow } from '../storage/sql/select.js';
+import { AFTER_PRAYER_ITEM } from './rules/afterPrayer.js';
 
 /** @typedef {import('../storage/sql/database.js').Database} Database */
 /** @typedef {import('./rules/session.js').Session} Session */
@@ -7,7 +8,7 @@ import { selectRow } from '../storage/sql/select.js';
 export const TASBIH = 'tasbih';
 
 const COLUMNS =
-  'id, phrase, target, count, started_at AS startedAt, updated_at AS updatedAt, completed_at AS completedAt';
+  'id, phrase, target, sequence, count, started_at AS startedAt, updated_at AS updatedAt, completed_at AS completedAt';
 const CURRENT_ID = '(SELECT session_id FROM tasbih_current)';
 const NEWEST_FIRST = 'ORDER BY coalesce(completed_at, updated_at) DESC, id DESC';
 const RECENT_SESSIONS = 300;
@@ -27,20 +28,30 @@ export const listSessions = (db, limit) =>
 /** @type {(db: Database) => Promise<{ phrase: string }[]>} */
 export const listRecentPhrases = (db) =>
   db.getAllAsync(
-    `SELECT phrase FROM (SELECT phrase, updated_at FROM tasbih_session ${NEWEST_FIRST} LIMIT ?)
+    `SELECT phrase FROM (SELECT phrase, updated_at FROM tasbih_session WHERE sequence IS NULL ${NEWEST_FIRST} LIMIT ?)
      GROUP BY phrase ORDER BY max(updated_at) DESC`,
     [RECENT_SESSIONS],
+  );
+
+/** @type {(catalog: Database) => Promise<string[]>} Each step of the sequence, as the Fortress words it. */
+export const readStepWords = (catalog) =>
+  selectColumn(
+    catalog,
+    `SELECT substr(body, 1 + (value ->> 'start'), (value ->> 'end') - (value ->> 'start'))
+     FROM item, json_each(steps) WHERE item.id = ? ORDER BY json_each.key`,
+    [AFTER_PRAYER_ITEM],
   );
 
 /**
  * Stores a session as the current one. One in which nothing was counted leaves no row behind.
  * @type {(db: Database, session: Session) => Promise<void>}
  */
-export async function saveCurrentSession(db, { id, phrase, target, count, startedAt, updatedAt, completedAt }) {
+export async function saveCurrentSession(db, session) {
+  const { id, phrase, target, sequence = null, count, startedAt, updatedAt, completedAt } = session;
   await db.runAsync(
-    `INSERT OR REPLACE INTO tasbih_session (id, phrase, target, count, started_at, updated_at, completed_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [id, phrase, target, count, startedAt, updatedAt, completedAt],
+    `INSERT OR REPLACE INTO tasbih_session (id, phrase, target, sequence, count, started_at, updated_at, completed_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, phrase, target, sequence, count, startedAt, updatedAt, completedAt],
   );
   await db.runAsync(`DELETE FROM tasbih_session WHERE id = ${CURRENT_ID} AND id != ? AND count = 0`, [id]);
   await db.runAsync('INSERT OR REPLACE INTO tasbih_current VALUES (1, ?)', [id]);

@@ -15,26 +15,32 @@ export const PHRASES = [
   'اللهم صلِّ على محمد',
 ];
 
+export const AFTER_PRAYER_TITLE = 'التسبيح بعد الصلاة';
+
 export const tasbihStrings = defineStrings((n) => ({
   title: 'المسبحة',
+  kind: 'نوع التسبيح',
+  kinds: { single: 'ذكر واحد', sequence: 'بعد الصلاة' },
+  step: (/** @type {number} */ rank, /** @type {number} */ total) => `الذكر ${n(rank)} من ${n(total)}`,
+  sequenceSource: 'من حصن المسلم',
+  sequenceComplete: 'أتممت المئة. المس لتبدأ من جديد',
   outOf: (/** @type {number} */ target) => `من ${n(target)}`,
   progress: (/** @type {Session} */ { count, target }) => `${n(count)} من ${n(target)}`,
-  tapHelp: 'المس أي موضع من اللوحة لتعدّ',
-  complete: 'بلغت هدفك، ولك أن تواصل',
+  tapHelp: 'المس أي مكان هنا للعدّ',
+  complete: 'بلغت هدفك، ويمكنك المتابعة',
   undo: 'أنقص واحدة',
-  reset: 'ابدأ من الصفر',
-  resetQuestion: 'هل تبدأ من الصفر؟',
+  reset: 'تصفير',
+  resetQuestion: 'هل تريد تصفير العدّاد؟',
   resetKeeps: 'اكتملت هذه الجلسة وستبقى في السجل.',
-  resetDrops: 'لم تبلغ هدفك بعد، فلن تظهر هذه الجلسة في السجل.',
+  resetDrops: 'لم تكتمل هذه الجلسة، ولن تُحفظ في السجل.',
   resetConfirm: 'صفّر العدّاد',
-  changeRestarts: 'إن غيّرته بدأ العدّ من الصفر، وبقي عدّك الحالي في السجل.',
+  changeRestarts: 'عند التغيير يبدأ عدّ جديد، ويُحفظ عدّك الحالي في السجل.',
 
   changePhrase: (/** @type {string} */ phrase) => `غيّر الذكر: ${phrase}`,
   choosePhrase: 'اختر الذكر',
   ownPhrase: 'أو اكتب ذكرًا آخر',
   phraseLength: (/** @type {number} */ length) => `${n(length)} من ${n(MAX_PHRASE_LENGTH)}`,
-  phraseTooLong: (/** @type {number} */ length) =>
-    `الحد الأقصى ${n(MAX_PHRASE_LENGTH)} حرفًا، وطول ما كتبت ${n(length)}.`,
+  phraseTooLong: (/** @type {number} */ length) => `الحد الأقصى ${n(MAX_PHRASE_LENGTH)} حرفًا، وقد كتبت ${n(length)}.`,
   usePhrase: 'ابدأ بهذا الذكر',
 
   target: (/** @type {number} */ target) => `الهدف: ${n(target)}`,
@@ -51,5 +57,5 @@ export const tasbihStrings = defineStrings((n) => ({
   inGarden: (/** @type {string} */ when) => `${when}، في جنتك`,
   resume: 'أكملها',
   noHistory: 'لا توجد جلسات مكتملة بعد',
-  noHistoryHelp: 'تظهر الجلسة هنا حين تبلغ هدفها.',
+  noHistoryHelp: 'تظهر جلساتك هنا بعد إتمامها.',
 }));

@@ -2,7 +2,7 @@ import { dayKey } from '../../core/rules/dayKeys.js';
 import { typedLength } from '../../core/rules/note.js';
 import { isInRange } from '../../core/rules/range.js';
 
-/** @typedef {{ phrase: string, target: number }} Goal */
+/** @typedef {{ phrase: string, target: number, sequence?: 'afterPrayer' | null }} Goal A sequence's phrase is its title. */
 /** @typedef {Goal & { id: string, count: number, startedAt: number, updatedAt: number, completedAt: number | null }} Session */
 
 export const TARGETS = { min: 1, max: 10_000 };
@@ -14,10 +14,11 @@ export const MAX_COUNT = 100_000;
 export const isComplete = ({ count, target }) => count >= target;
 
 /** @type {(goal: Goal, id: string, now: number) => Session} */
-export const newSession = ({ phrase, target }, id, now) => ({
+export const newSession = ({ phrase, target, sequence = null }, id, now) => ({
   id,
   phrase,
   target,
+  sequence,
   count: 0,
   startedAt: now,
   updatedAt: now,
@@ -36,11 +37,11 @@ export const withCount = (session, count, now) => ({
 });
 
 /**
- * Whether the next tap belongs to a new session.
+ * Whether the next tap belongs to a new session. A sequence does not count on past its end.
  * @type {(session: Session, now: Date) => boolean}
  */
-export const isOver = ({ count, completedAt }, now) =>
-  count === MAX_COUNT || (completedAt !== null && dayKey(new Date(completedAt)) !== dayKey(now));
+export const isOver = ({ count, completedAt, sequence }, now) =>
+  count === MAX_COUNT || (completedAt !== null && (Boolean(sequence) || dayKey(new Date(completedAt)) !== dayKey(now)));
 
 /**
  * @param {any} value
@@ -52,6 +53,7 @@ export function restoreSession(value) {
     typeof value.phrase === 'string' &&
     isInRange(typedLength(value.phrase), { min: 1, max: MAX_PHRASE_LENGTH }) &&
     isInRange(value.target, TARGETS) &&
+    [undefined, null, 'afterPrayer'].includes(value.sequence) &&
     isInRange(value.count, { min: 0, max: MAX_COUNT }) &&
     [value.startedAt, value.updatedAt, value.completedAt ?? 0].every(Number.isSafeInteger);
   return isSound ? withCount(value, value.count, value.updatedAt) : null;
