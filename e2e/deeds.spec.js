@@ -1,3 +1,4 @@
+import { expectAccessible } from './access.js';
 import { button, expect, killAndReopen, shownText, test } from './app.js';
 
 const MONDAY = '2027-01-04';
@@ -31,7 +32,7 @@ async function enter(page, title, value) {
 
 async function reach75(page) {
   await page.goto('/deeds');
-  await expect(button(page, 'أضف عملك الأول')).toBeVisible();
+  await expect(button(page, 'أضف عملًا')).toBeVisible();
   await addDeed(page, 'A');
   await addDeed(page, 'B', '10');
   await expect(percent(page)).toHaveText('صفر٪');
@@ -132,7 +133,7 @@ test('deleting says what history goes, and offers the archive', async ({ page })
 
 test('bad input is refused with its cause, and typed text is not dropped unasked', async ({ page }) => {
   await page.goto('/deeds');
-  await button(page, 'أضف عملك الأول').click();
+  await button(page, 'أضف عملًا').click();
   await button(page, 'احفظ').click();
   await expect(page.getByRole('alert')).toHaveText('اكتب اسم العمل.');
   await textbox(page, 'اسم العمل').fill('ص'.repeat(61));
@@ -150,4 +151,39 @@ test('bad input is refused with its cause, and typed text is not dropped unasked
   await save(page);
   await button(page, 'زد واحدًا: ورد').click({ clickCount: 5 });
   await expect(page.getByTestId('deed')).toContainText('٥ من ٣٣');
+});
+
+test('suggestions are added in a tap each, and a fast counts only on its own days', async ({ page }) => {
+  const deeds = page.getByTestId('deed');
+  const weekday = (name) => page.getByRole('dialog').getByRole('checkbox', { name });
+  await page.clock.install({ time: `${MONDAY}T23:30:00Z` });
+  await page.goto('/deeds');
+  await button(page, 'صلاة الوتر').click();
+  await expect(deeds).toHaveCount(1);
+  await button(page, 'صيام التطوع').click();
+  await expect(deeds).toHaveCount(2);
+  await page.getByRole('checkbox', { name: 'صلاة الوتر' }).click();
+  await expect(percent(page)).toHaveText('٥٠٪');
+
+  await page.clock.fastForward('31:00');
+  await expect(deeds.last()).toHaveAccessibleName('صيام التطوع، موعده الاثنين والخميس');
+  await page.getByRole('checkbox', { name: 'صلاة الوتر' }).click();
+  await expect(percent(page)).toHaveText('١٠٠٪');
+  await expectAccessible(page);
+
+  await button(page, 'إدارة الأعمال').click();
+  await managed(page, 'صيام').click();
+  for (const name of ['الاثنين', 'الخميس']) await weekday(name).click();
+  await button(page, 'احفظ').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('اختر يومًا واحدًا على الأقل.');
+  await weekday('الثلاثاء').click();
+  await expectAccessible(page);
+  await save(page);
+  await button(page, 'رجوع').click();
+  await expect(percent(page)).toHaveText('٥٠٪');
+  await button(page, 'الصلوات الخمس').click();
+  await expect(deeds).toHaveCount(7);
+  await button(page, 'اليوم السابق').click();
+  await expect(deeds).toHaveCount(2);
+  await expect(percent(page)).toHaveText('٥٠٪');
 });

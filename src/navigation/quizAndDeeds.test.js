@@ -35,7 +35,7 @@ test('a result that could not be saved says so, and is saved by "try again"', as
 
 test('a deed that could not be saved stays in its form', async () => {
   const { user } = await openApp('deeds');
-  await press('أضف عملك الأول');
+  await press('أضف عملًا');
   fireEvent.changeText(screen.getByLabelText('اسم العمل'), 'ورد');
   await refuseWrites(user, true);
   await press('احفظ');

@@ -6,9 +6,10 @@ import { Message } from '../../components/ui/Message';
 import { ProgressRing } from '../../components/ui/ProgressRing';
 import { LiveText, Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { useWeekStart } from '../../utils/calendar/useWeekStart';
+import { useServices, useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { useDeedActions } from '../../utils/deeds/hooks';
-import { completion, dailyPercent, isDone } from '../../utils/deeds/rules/deeds';
+import { completion, dailyPercent, deedsOn, isDone, isDue, isRuledOut, plannedOn } from '../../utils/deeds/rules/deeds';
 import { deedsStrings } from '../../utils/deeds/strings';
 import { Summary } from './Summary';
 
@@ -17,26 +18,46 @@ import { Summary } from './Summary';
 
 const MARK_SIZE = 32;
 
-/** @param {{ day: string, deeds: DeedOnDay[], onType: OnType }} props */
-export function DayView({ day, deeds, onType }) {
+/** @param {{ day: string, records: import('../../utils/deeds/rules/deeds').DeedRecord[], onType: OnType }} props */
+export function DayView({ day, records, onType }) {
   const t = useStringsOf(deedsStrings);
-  const percent = dailyPercent(deeds);
-  if (percent === null) return <Message inline icon="calendar-blank-outline" title={t.blank.day} help={t.blankHelp} />;
-  const detail = t.completed(deeds.filter(isDone).length, deeds.length);
+  const hijriOffset = useSetting('hijriOffset');
+  const weekStart = useWeekStart();
+  const counted = deedsOn(records, day, hijriOffset);
+  const percent = dailyPercent(counted);
+  const planned = plannedOn(records, day);
+  const due = planned.filter((deed) => isDue(deed, day, hijriOffset));
+  // These can be done all the same, and then count for the day.
+  const others = planned.filter((deed) => !due.includes(deed) && (isDone(deed) || !isRuledOut(deed, day, hijriOffset)));
   return (
     <>
-      <Summary key={day} percent={percent} title={t.dayResult} detail={detail} />
+      {percent === null ? (
+        <Message inline icon="calendar-blank-outline" title={t.blank.day} help={t.blankHelp} />
+      ) : (
+        <Summary
+          key={day}
+          percent={percent}
+          title={t.dayResult}
+          detail={t.completed(counted.filter(isDone).length, counted.length)}
+        />
+      )}
       <View>
-        {deeds.map((deed) => (
-          <DeedRow key={deed.id} {...deed} day={day} onType={onType} />
+        {[...due, ...others].map((deed) => (
+          <DeedRow
+            key={deed.id}
+            {...deed}
+            day={day}
+            note={due.includes(deed) ? '' : t.notDue(deed.weekdays, weekStart)}
+            onType={onType}
+          />
         ))}
       </View>
     </>
   );
 }
 
-/** @param {DeedOnDay & { day: string, onType: OnType }} props */
-function DeedRow({ day, onType, ...deed }) {
+/** @param {DeedOnDay & { day: string, note: string, onType: OnType }} props `note` is for one that is not due. */
+function DeedRow({ day, note, onType, ...deed }) {
   const styles = useStyles();
   const { reportFailedSave } = useServices();
   const actions = useDeedActions();
@@ -50,6 +71,13 @@ function DeedRow({ day, onType, ...deed }) {
   ) : (
     <ProgressRing fraction={completion(deed)} size={MARK_SIZE} margin={2.5} thickness={3} />
   );
+  const label = note ? `${title}، ${note}` : title;
+  const name = (
+    <>
+      <Text color={note && !done ? 'muted' : 'ink'}>{title}</Text>
+      {note !== '' && <Text variant="caption">{note}</Text>}
+    </>
+  );
 
   if (target === null) {
     const toggle = () => actions.record(id, day, done ? 0 : 1).catch(reportFailedSave);
@@ -57,13 +85,13 @@ function DeedRow({ day, onType, ...deed }) {
       <Touchable
         role="checkbox"
         aria-checked={done}
-        aria-label={title}
+        aria-label={label}
         testID="deed"
         onPress={toggle}
         style={[styles.main, styles.ruled]}
       >
         {mark}
-        <Text style={layout.fill}>{title}</Text>
+        <View style={layout.fill}>{name}</View>
       </Touchable>
     );
   }
@@ -72,14 +100,14 @@ function DeedRow({ day, onType, ...deed }) {
   return (
     <View style={[row, styles.ruled]}>
       <Touchable
-        aria-label={`${title}، ${progress}`}
+        aria-label={`${label}، ${progress}`}
         testID="deed"
         onPress={() => onType({ deed, day })}
         style={[styles.main, layout.fill]}
       >
         {mark}
         <View style={layout.fill}>
-          <Text>{title}</Text>
+          {name}
           {/* The key keeps every row from speaking when the day is turned. */}
           <LiveText key={day} variant="caption">
             {progress}

@@ -12,8 +12,9 @@ import { Text } from '../../components/ui/Text';
 import { useServices, useStrings, useStringsOf } from '../../utils/core/hooks/services';
 import { cleanLine } from '../../utils/core/rules/note';
 import { useDeedActions } from '../../utils/deeds/hooks';
-import { TARGETS, titleProblem } from '../../utils/deeds/rules/deeds';
+import { EVERY_DAY, TARGETS, titleProblem } from '../../utils/deeds/rules/deeds';
 import { deedsStrings } from '../../utils/deeds/strings';
+import { WeekdayChoice } from './WeekdayChoice';
 
 /** @typedef {import('../../utils/deeds/rules/deeds').Deed} Deed */
 
@@ -31,6 +32,8 @@ export function DeedSheet({ deed, onClose }) {
   const [title, setTitle] = useState(deed.title);
   const [kind, setKind] = useState(/** @type {'bool' | 'number'} */ (deed.target === null ? 'bool' : 'number'));
   const [typedTarget, setTypedTarget] = useState(shared.number(deed.target ?? USUAL_TARGET));
+  const [repeat, setRepeat] = useState(/** @type {'daily' | 'weekly'} */ (deed.weekdays === null ? 'daily' : 'weekly'));
+  const [chosenDays, setChosenDays] = useState(deed.weekdays ?? 0);
   const [wasSubmitted, setSubmitted] = useState(false);
   const [failure, setFailure] = useState('');
   const [isDiscarding, setDiscarding] = useState(false);
@@ -39,7 +42,9 @@ export function DeedSheet({ deed, onClose }) {
   const isNew = deed.title === '';
   const problem = titleProblem(title);
   const target = kind === 'bool' ? null : numberIn(typedTarget, TARGETS);
-  const isChanged = cleanLine(title) !== deed.title || (!isNew && target !== deed.target);
+  const weekdays = repeat === 'daily' || chosenDays === EVERY_DAY ? null : chosenDays;
+  const isChanged =
+    cleanLine(title) !== deed.title || (!isNew && (target !== deed.target || weekdays !== deed.weekdays));
 
   /** @param {unknown} error */
   function fail(error) {
@@ -50,8 +55,8 @@ export function DeedSheet({ deed, onClose }) {
   function save(archived) {
     setSubmitted(true);
     // The form says what is wrong.
-    if (problem || (kind === 'number' && target === null)) setRemoval(null);
-    else actions.save({ ...deed, title, target, archived }).then(onClose, fail);
+    if (problem || weekdays === 0 || (kind === 'number' && target === null)) setRemoval(null);
+    else actions.save({ ...deed, title, target, weekdays, archived }).then(onClose, fail);
   }
   const submit = () => save(deed.archived);
   const askToRemove = () => actions.countDays(deed.id).then((days) => setRemoval({ days }), fail);
@@ -100,6 +105,12 @@ export function DeedSheet({ deed, onClose }) {
               onSubmitEditing={submit}
             />
           )}
+          <Segments label={t.weekdays} options={t.repeats} value={repeat} onChange={setRepeat} />
+          {repeat === 'weekly' && (
+            <WeekdayChoice label={t.repeats.weekly} value={chosenDays} onChange={setChosenDays} />
+          )}
+          {weekdays === 0 && wasSubmitted && <ErrorText>{t.noWeekday}</ErrorText>}
+          {deed.suggestion === 'fast' && <Text variant="caption">{t.fastHelp}</Text>}
           {!isNew && <Text variant="caption">{t.fromToday}</Text>}
           {failure !== '' && <ErrorText>{failure}</ErrorText>}
           <Button label={shared.save} onPress={submit} />

@@ -7,12 +7,12 @@ import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { Text } from '../../components/ui/Text';
 import { useWeekStart } from '../../utils/calendar/useWeekStart';
-import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
+import { useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
 import { useTodayKey } from '../../utils/core/hooks/useToday';
 import { addDays, weekOf } from '../../utils/core/rules/dayKeys';
 import { useDeedRecords } from '../../utils/deeds/hooks';
-import { deedsOn } from '../../utils/deeds/rules/deeds';
+import { plannedOn } from '../../utils/deeds/rules/deeds';
 import { deedsStrings } from '../../utils/deeds/strings';
 import { AddDeed } from './AddDeed';
 import { DayView } from './DayView';
@@ -23,7 +23,6 @@ import { WeekView } from './WeekView';
 export function DeedsScreen() {
   const t = useStringsOf(deedsStrings);
   const today = useTodayKey();
-  const hijriOffset = useSetting('hijriOffset');
   const [view, setView] = useState(/** @type {'day' | 'week'} */ ('day'));
   // With no past day chosen, the screen follows today across midnight.
   const [pastDay, setPastDay] = useState(/** @type {string | null} */ (null));
@@ -68,7 +67,7 @@ export function DeedsScreen() {
         <Loaded query={query} inline>
           {(records) => (
             <>
-              {!isEmpty && isDay && <DayView day={day} deeds={deedsOn(records, day, hijriOffset)} onType={setTyping} />}
+              {!isEmpty && isDay && <DayView day={day} records={records} onType={setTyping} />}
               {!isEmpty && !isDay && (
                 <WeekView
                   records={records}
@@ -80,7 +79,9 @@ export function DeedsScreen() {
                   }}
                 />
               )}
-              {(isEmpty || (isDay && isCurrent)) && <AddDeed count={records.length} onAdd={setAdding} />}
+              {(isEmpty || (isDay && isCurrent)) && (
+                <AddDeed count={records.length} active={plannedOn(records, today)} onAdd={setAdding} />
+              )}
             </>
           )}
         </Loaded>

@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { Heading } from '../../components/ui/Text';
+import { useWeekStart } from '../../utils/calendar/useWeekStart';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useDeeds } from '../../utils/deeds/hooks';
 import { deedsStrings } from '../../utils/deeds/strings';
@@ -41,7 +42,7 @@ export function ManageDeedsScreen() {
             ) : (
               <>
                 <DeedList deeds={active} onEdit={setEditing} />
-                <AddDeed count={deeds.length} onAdd={setEditing} />
+                <AddDeed count={deeds.length} active={active} onAdd={setEditing} />
                 {archived.length > 0 && <DeedList heading={t.archived} deeds={archived} onEdit={setEditing} />}
               </>
             )}
@@ -55,6 +56,7 @@ export function ManageDeedsScreen() {
 
 /** @param {{ heading?: string, deeds: Deed[], onEdit: (deed: Deed) => void }} props */
 function DeedList({ heading, deeds, onEdit }) {
+  const weekStart = useWeekStart();
   const t = useStringsOf(deedsStrings);
   return (
     <View>
@@ -63,9 +65,9 @@ function DeedList({ heading, deeds, onEdit }) {
         <ListRow
           key={deed.id}
           testID="managed-deed"
-          aria-label={t.editNamed(deed)}
+          aria-label={t.editNamed(deed.title, t.schedule(deed, weekStart))}
           title={deed.title}
-          detail={t.plan(deed.target)}
+          detail={t.schedule(deed, weekStart)}
           onPress={() => onEdit(deed)}
         />
       ))}

@@ -22,7 +22,7 @@ export function ValueSheet({ deed, day, onClose }) {
       <NumberForm
         autoFocus
         label={t.value}
-        hint={t.plan(deed.target)}
+        hint={t.dailyTarget(deed.target ?? 1)}
         range={VALUES}
         initial={deed.value}
         submitLabel={shared.save}

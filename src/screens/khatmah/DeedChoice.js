@@ -6,7 +6,6 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Loaded } from '../../components/ui/Loaded';
 import { Text } from '../../components/ui/Text';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { useDeedActions } from '../../utils/deeds/hooks';
 import { MAX_DEEDS } from '../../utils/deeds/rules/deeds';
 import { useKhatmahActions } from '../../utils/khatmah/hooks';
 import { khatmahStrings } from '../../utils/khatmah/strings';
@@ -14,17 +13,8 @@ import { khatmahStrings } from '../../utils/khatmah/strings';
 /** @param {{ deeds: ReturnType<typeof import('../../utils/deeds/hooks').useDeeds>, chosen: string | null, onDone: () => void }} props */
 export function DeedChoice({ deeds, chosen, onDone }) {
   const t = useStringsOf(khatmahStrings);
-  const { explainFailedSave, newId } = useServices();
-  const { change } = useKhatmahActions();
-  const { save } = useDeedActions();
-  const [newDeed] = useState(() => ({
-    id: newId(),
-    title: t.deedTitle,
-    suggestion: null,
-    target: null,
-    weekdays: null,
-    archived: false,
-  }));
+  const { explainFailedSave } = useServices();
+  const { change, addPortionDeed } = useKhatmahActions();
   const [failure, setFailure] = useState('');
   const fail = (/** @type {unknown} */ error) => setFailure(explainFailedSave(error));
   const choose = (/** @type {string | null} */ deedId) =>
@@ -47,13 +37,8 @@ export function DeedChoice({ deeds, chosen, onDone }) {
               />
             ))}
           </View>
-          {all.length < MAX_DEEDS && !all.some(({ title }) => title === newDeed.title) && (
-            <Button
-              kind="outlined"
-              icon="plus"
-              label={t.addDeed}
-              onPress={() => save(newDeed).then(() => choose(newDeed.id), fail)}
-            />
+          {all.length < MAX_DEEDS && !all.some(({ suggestion, archived }) => suggestion === 'portion' && !archived) && (
+            <Button kind="outlined" icon="plus" label={t.addDeed} onPress={() => addPortionDeed().then(onDone, fail)} />
           )}
         </>
       )}

@@ -16,7 +16,7 @@ const USUAL_DAYS = 30;
 export function NewKhatmah({ today }) {
   const t = useStringsOf(khatmahStrings);
   const { newId, place } = useServices();
-  const { put } = useKhatmahActions();
+  const { begin } = useKhatmahActions();
   const readingPage = pageOf(useStore(place) ?? FIRST_AYAH);
   const [id] = useState(newId);
   const [start, setStart] = useState(/** @type {'first' | 'place' | 'juz' | 'page'} */ ('first'));
@@ -32,7 +32,7 @@ export function NewKhatmah({ today }) {
       days={USUAL_DAYS}
       submitLabel={t.submit}
       plan={(goal) => (page ? newKhatmah(id, page, today, goal) : null)}
-      onSubmit={put}
+      onSubmit={begin}
     >
       <Text variant="strong">{t.start}</Text>
       <Segments label={t.start} options={t.starts} value={start} onChange={setStart} />

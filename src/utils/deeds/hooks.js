@@ -2,6 +2,7 @@ import { useUserData } from '../core/hooks/queries';
 import { useServices } from '../core/hooks/services';
 import {
   addOneToEntry,
+  addSuggested,
   countRecordedDays,
   DEEDS,
   deleteDeed,
@@ -23,10 +24,12 @@ export const useDeeds = () => useUserData('deeds', DEEDS, listDeeds);
 
 /** Each rejects if it could not be saved. */
 export function useDeedActions() {
-  const { user, now } = useServices();
+  const { user, now, newId } = useServices();
   return {
     /** @param {import('./rules/deeds').Deed} deed */
     save: (deed) => user.write(DEEDS, (db) => saveDeed(db, deed, now())),
+    /** @param {import('./rules/suggestions').Suggestion[]} keys */
+    addSuggested: (keys) => user.write(DEEDS, (db) => addSuggested(db, keys, newId, now())),
     /** @type {(id: string, step: 1 | -1) => Promise<unknown>} */
     move: (id, step) => user.write(DEEDS, (db) => moveDeed(db, id, step)),
     /** @param {string} id */

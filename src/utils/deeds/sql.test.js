@@ -1,11 +1,23 @@
+import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { eraseAll } from '../../../test/expoSqlite';
 import { launch } from '../../../test/phone';
 import { addDays, weekOf } from '../core/rules/dayKeys';
 import { cleanLine } from '../core/rules/note';
 import { readTables } from '../storage/backup/sql';
-import { averagePercent, dailyPercent, deedsOn, titleProblem } from './rules/deeds';
-import { addOneToEntry, deleteDeed, listDeeds, moveDeed, readDeedRecords, saveDeed, setEntry } from './sql';
+import { averagePercent, dailyPercent, deedsOn, MAX_DEEDS, titleProblem } from './rules/deeds';
+import { SUGGESTED_TITLES } from './rules/suggestions';
+import {
+  addOneToEntry,
+  addSuggested,
+  findSuggested,
+  deleteDeed,
+  listDeeds,
+  moveDeed,
+  readDeedRecords,
+  saveDeed,
+  setEntry,
+} from './sql';
 
 const [SUNDAY, MONDAY, TUESDAY] = ['2027-01-03', '2027-01-04', '2027-01-05'];
 const noon = (day) => new Date(`${day}T12:00`);
@@ -18,12 +30,13 @@ async function startAfresh() {
 }
 beforeEach(startAfresh);
 
-const save = (id, target, day, archived = false) => run(saveDeed, { id, title: id, target, archived }, noon(day));
+const save = (id, target, day, archived = false, weekdays = null) =>
+  run(saveDeed, { id, title: id, target, weekdays, archived }, noon(day));
 const enter = (id, day, value) => run(setEntry, id, day, value, noon(day));
 const order = async () => (await run(listDeeds)).map(({ id }) => id).join('');
 async function percentOn(day) {
   const week = weekOf(day, 6);
-  return dailyPercent(deedsOn(await run(readDeedRecords, week[0], week[6], '2040-01-01'), day));
+  return dailyPercent(deedsOn(await run(readDeedRecords, week[0], week[6], '2040-01-01'), day, 0));
 }
 
 test('Monday stays at 75% when Tuesday doubles a target and adds a deed, and Sunday is blank', async () => {
@@ -38,6 +51,7 @@ test('after any edits, each day keeps the percent that it ended with', async () 
     id: fc.constantFrom('a', 'b', 'c'),
     target: fc.option(fc.integer({ min: 1, max: 8 })),
     archived: fc.boolean(),
+    weekdays: fc.option(fc.integer({ min: 1, max: 126 }), { freq: 2 }),
     value: fc.nat(9),
   });
   await fc.assert(
@@ -47,9 +61,11 @@ test('after any edits, each day keeps the percent that it ended with', async () 
       const ended = new Map();
       let today = MONDAY;
       let values = {};
-      for (const { wait, id, target, archived, value } of steps) {
+      for (const { wait, id, target, archived, weekdays, value } of steps) {
         for (let passed = 0; passed < wait; passed += 1) {
-          const active = [...plans].filter(([, plan]) => !plan.archived);
+          const counts = (key, plan) =>
+            ((plan.weekdays ?? 127) >> noon(today).getDay()) % 2 === 1 || values[key] >= (plan.target ?? 1);
+          const active = [...plans].filter(([key, plan]) => !plan.archived && counts(key, plan));
           // 840 is a multiple of every target, so this sum is exact.
           const parts = active.map(([key, plan]) => Math.min((840 * (values[key] ?? 0)) / (plan.target ?? 1), 840));
           ended.set(
@@ -63,14 +79,54 @@ test('after any edits, each day keeps the percent that it ended with', async () 
           );
           [today, values] = [addDays(today, 1), {}];
         }
-        await Promise.all([save(id, target, today, archived), enter(id, today, value)]);
-        plans.set(id, { target, archived });
+        await Promise.all([save(id, target, today, archived, weekdays), enter(id, today, value)]);
+        plans.set(id, { target, archived, weekdays });
         values[id] = target === null ? Math.min(value, 1) : value;
       }
       expect(await Promise.all([...ended.keys()].map(percentOn))).toEqual([...ended.values()]);
     }),
     { numRuns: 25 },
   );
+});
+
+test('a deed that is not due is left out of the day, unless it was done all the same', async () => {
+  const mondays = 0b10;
+  await Promise.all([save('a', null, MONDAY), save('b', 4, MONDAY, false, mondays), save('c', null, MONDAY)]);
+  await Promise.all([enter('a', MONDAY, 1), enter('a', TUESDAY, 1), enter('b', TUESDAY, 1)]);
+  expect(await Promise.all([MONDAY, TUESDAY].map(percentOn))).toEqual([33, 50]);
+  await enter('b', TUESDAY, 4);
+  expect(await percentOn(TUESDAY)).toBe(67);
+});
+
+describe('suggestions', () => {
+  // Mondays, in 1448.
+  const [IN_RAMADAN, TASHRIQ] = ['2027-02-15', '2027-05-17'];
+  const add = (...keys) => run(addSuggested, keys, randomUUID, noon(MONDAY));
+
+  test('one that is added twice at once, or again after it was renamed and archived, is one deed', async () => {
+    await Promise.all([add('witr'), add('witr')]);
+    await run(saveDeed, { ...(await run(findSuggested, 'witr')), title: 'وتري', archived: true }, noon(MONDAY));
+    await add('witr');
+    expect(await run(listDeeds)).toMatchObject([{ title: 'وتري', suggestion: 'witr', archived: false }]);
+  });
+
+  test('the prayers are added all together or not at all', async () => {
+    await Promise.all(Array.from({ length: MAX_DEEDS - 1 }, (_, index) => save(`${index}`, null, MONDAY)));
+    expect([await add('fajr', 'dhuhr'), await add('witr')]).toEqual([false, true]);
+    expect(await run(listDeeds)).toHaveLength(MAX_DEEDS);
+  });
+
+  test('the fast is due on Monday and Thursday, but not in Ramadan or on a day of tashriq', async () => {
+    await add('fast');
+    const days = [MONDAY, TUESDAY, '2027-01-07', IN_RAMADAN, TASHRIQ];
+    expect(await Promise.all(days.map(percentOn))).toEqual([0, null, 0, null, null]);
+  });
+
+  test("giving a deed the fast's name changes no past day", async () => {
+    await save('a', null, MONDAY);
+    await run(saveDeed, { ...(await run(listDeeds))[0], title: SUGGESTED_TITLES.fast }, noon('2027-06-01'));
+    expect(await Promise.all([IN_RAMADAN, TASHRIQ].map(percentOn))).toEqual([0, 0]);
+  });
 });
 
 test('an edit made after flying back into yesterday is not undone tomorrow', async () => {
@@ -122,7 +178,7 @@ describe('with a wrong clock', () => {
 
   test('a deed added in 2037 is in Today once the clock is right, and counts from its first entry', async () => {
     await Promise.all([save('a', 10, FAR), enter('a', FAR, 10)]);
-    expect(deedsOn(await run(readDeedRecords, MONDAY, MONDAY, MONDAY), MONDAY)).toMatchObject([{ target: 10 }]);
+    expect(deedsOn(await run(readDeedRecords, MONDAY, MONDAY, MONDAY), MONDAY, 0)).toMatchObject([{ target: 10 }]);
     await run(addOneToEntry, 'a', MONDAY, noon(MONDAY));
     expect(await Promise.all([SUNDAY, MONDAY, TUESDAY, FAR].map(percentOn))).toEqual([null, 10, 0, 100]);
     await save('a', 2, MONDAY);

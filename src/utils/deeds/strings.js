@@ -4,7 +4,9 @@ import { stringsFor } from '../core/strings/common.js';
 import { GREGORIAN_MONTHS, WEEKDAYS } from '../core/strings/dates.js';
 import { defineStrings } from '../core/strings/defineStrings.js';
 import { countingIn } from '../core/strings/plural.js';
-import { MAX_DEEDS, MAX_TITLE_LENGTH } from './rules/deeds.js';
+import { PRAYERS } from '../prayer/rules/settings.js';
+import { hasWeekday, MAX_DEEDS, MAX_TITLE_LENGTH, weekdaysFrom } from './rules/deeds.js';
+import { SUGGESTED_TITLES } from './rules/suggestions.js';
 
 /** @template T @typedef {(value: T) => string} Of */
 
@@ -15,8 +17,18 @@ export const deedsStrings = defineStrings((n, digits) => {
   const date = (day) => stringsFor(digits).date.gregorian(dateOf(day));
   /** @type {Of<string>} */
   const weekday = (day) => WEEKDAYS[weekdayOf(day)];
-  /** @type {Of<number | null>} */
-  const plan = (target) => (target === null ? 'نعم أو لا' : `الهدف اليومي: ${n(target)}`);
+
+  /** @type {(weekdays: number | null, weekStart: number) => string} */
+  const days = (weekdays, weekStart) =>
+    weekdays === null
+      ? 'كل يوم'
+      : weekdaysFrom(weekStart)
+          .filter((each) => hasWeekday(weekdays, each))
+          .map((each) => WEEKDAYS[each])
+          .join(' و');
+  /** @type {Of<import('./rules/suggestions.js').Suggestion[]>} */
+  const offer = (keys) =>
+    keys.length === 1 ? SUGGESTED_TITLES[keys[0]] : keys.length === PRAYERS.length ? 'الصلوات الخمس' : 'بقية الصلوات';
 
   const dayCount = countingIn(n)('يوم واحد', 'يومين', 'أيام', 'يومًا', 'يوم');
   return {
@@ -31,32 +43,38 @@ export const deedsStrings = defineStrings((n, digits) => {
     shortWeekday: (/** @type {string} */ day) => SHORT_WEEKDAYS[weekdayOf(day)],
     today: (/** @type {string} */ day) => `اليوم، ${weekday(day)}`,
     thisWeek: 'هذا الأسبوع',
-    pastWeek: 'أسبوع مضى',
+    pastWeek: 'أسبوع سابق',
     span(/** @type {string} */ first, /** @type {string} */ last) {
       const { day, month } = dateOf(first);
       return `من ${n(day)} ${GREGORIAN_MONTHS[month - 1]} إلى ${date(last)}`;
     },
     backToToday: 'عُد إلى اليوم',
     completed: (/** @type {number} */ done, /** @type {number} */ total) =>
-      done === total ? 'أتممت أعمالك كلها' : `أتممت ${n(done)} من ${n(total)}`,
+      done === total ? 'أتممت أعمالك كلها' : done === 0 ? 'لم يكتمل أي عمل' : `أتممت ${n(done)} من ${n(total)}`,
     dayResult: 'حصيلة اليوم',
     average: 'متوسط الأسبوع',
     chart: 'نسبة كل يوم من الأسبوع',
-    chartHelp: 'المس يومًا لتراه أو تصححه.',
+    chartHelp: 'المس يومًا لعرضه أو تعديله.',
     daySummary: (/** @type {string} */ day, /** @type {number | null} */ value) =>
       `${weekday(day)} ${date(day)}: ${value === null ? 'لا أعمال' : percent(value)}`,
     dayToCome: (/** @type {string} */ day) => `${weekday(day)} ${date(day)}: لم يأتِ بعد`,
-    daysDone: (/** @type {number} */ done, /** @type {number} */ total) => `الأيام التامة: ${n(done)} من ${n(total)}`,
+    daysDone: (/** @type {number} */ done, /** @type {number} */ total) => `الأيام المكتملة: ${n(done)} من ${n(total)}`,
 
     empty: 'لا توجد أعمال بعد',
-    emptyHelp: 'اكتب ما تحب أن تداوم عليه، كصلاة الفجر في وقتها أو قراءة جزء، ثم حاسب نفسك كل يوم.',
-    addFirst: 'أضف عملك الأول',
-    blank: { day: 'لا أعمال في هذا اليوم', week: 'لا أعمال في هذا الأسبوع' },
-    blankHelp: 'يُحسب العمل من يوم إضافته إلى يوم أرشفته.',
+    emptyHelp: 'اختر ما تحب أن تداوم عليه، ثم حاسب نفسك كل يوم.',
+    suggestions: 'أعمال مقترحة',
+    noSuggestions: 'أضفت كل الأعمال المقترحة.',
+    offer,
+    /** @type {typeof offer} */
+    added: (keys) => `أُضيف إلى أعمالك: ${offer(keys)}`,
+    blank: { day: 'لا توجد أعمال في هذا اليوم', week: 'لا توجد أعمال في هذا الأسبوع' },
+    blankHelp: 'يُحسب كل عمل في أيامه فقط، منذ إضافته حتى أرشفته.',
 
     progress: (/** @type {number} */ value, /** @type {number} */ target) => `${n(value)} من ${n(target)}`,
     addOne: (/** @type {string} */ title) => `زد واحدًا: ${title}`,
     value: 'العدد المنجز',
+    /** @type {typeof days} */
+    notDue: (weekdays, weekStart) => `موعده ${days(weekdays, weekStart)}`,
 
     manage: 'إدارة الأعمال',
     add: 'أضف عملًا',
@@ -64,13 +82,20 @@ export const deedsStrings = defineStrings((n, digits) => {
     newDeed: 'عمل جديد',
     tooMany: `الحد الأقصى ${n(MAX_DEEDS)} عمل. احذف عملًا لتضيف غيره.`,
     name: 'اسم العمل',
-    nameExample: 'مثل: صلاة الفجر في وقتها',
+    nameExample: 'مثل: صلة الرحم',
     titleProblems: { empty: 'اكتب اسم العمل.', tooLong: `الحد الأقصى ${n(MAX_TITLE_LENGTH)} حرفًا. اختصر الاسم.` },
     kind: 'نوع العمل',
     kinds: { bool: 'نعم أو لا', number: 'عدد' },
     target: 'الهدف اليومي',
-    plan,
-    editNamed: (/** @type {import('./rules/deeds.js').Deed} */ { title, target }) => `عدّل: ${title}، ${plan(target)}`,
+    dailyTarget: (/** @type {number} */ target) => `الهدف اليومي: ${n(target)}`,
+    weekdays: 'التكرار',
+    repeats: { daily: 'كل يوم', weekly: 'أيام محددة' },
+    noWeekday: 'اختر يومًا واحدًا على الأقل.',
+    fastHelp: 'لا يظهر هذا العمل في رمضان والعيدين وأيام التشريق.',
+    /** @type {(deed: import('./rules/deeds.js').Deed, weekStart: number) => string} */
+    schedule: ({ target, weekdays }, weekStart) =>
+      target === null ? days(weekdays, weekStart) : `${days(weekdays, weekStart)}، الهدف: ${n(target)}`,
+    editNamed: (/** @type {string} */ title, /** @type {string} */ schedule) => `عدّل: ${title}، ${schedule}`,
     fromToday: 'يسري التعديل من اليوم، وتبقى الأيام الماضية كما هي.',
     discardQuestion: 'لم تُحفظ تعديلاتك. هل تتركها؟',
     order: 'رتّب',
@@ -84,10 +109,10 @@ export const deedsStrings = defineStrings((n, digits) => {
     archive: 'انقله إلى الأرشيف',
     restore: 'أعده من الأرشيف',
     remove: 'احذف العمل',
-    removeQuestion: 'هل تحذف العمل نهائيًا؟',
-    removeWarning: (/** @type {string} */ title, /** @type {number} */ days) =>
-      `سيُحذف «${title}» ${days === 0 ? 'ولم تسجّل فيه شيئًا' : `مع ما سجّلته في ${dayCount(days)}`}، وتُحسب نسب الأيام الماضية من دونه.`,
-    archiveHelp: 'أما الأرشيف فيحفظ سجله ويخرجه من أيامك القادمة.',
+    removeQuestion: 'هل تريد حذف العمل نهائيًا؟',
+    removeWarning: (/** @type {string} */ title, /** @type {number} */ count) =>
+      `سيُحذف «${title}»${count === 0 ? '' : ` مع ما سجّلته في ${dayCount(count)}`}، وستُحسب نسب الأيام الماضية من دونه.`,
+    archiveHelp: 'لإيقافه مع الاحتفاظ بسجله، انقله إلى الأرشيف.',
     removeConfirm: 'احذف نهائيًا',
   };
 });

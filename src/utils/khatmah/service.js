@@ -1,4 +1,4 @@
-import { DEEDS } from '../deeds/sql';
+import { addSuggested, DEEDS, findSuggested } from '../deeds/sql';
 import { isFinished, moveTo } from './rules/plan';
 import { changeRunning, deleteKhatmah, KHATMAH, putKhatmah, readLatest, undoChange } from './sql';
 import { khatmahStrings } from './strings';
@@ -9,7 +9,7 @@ import { khatmahStrings } from './strings';
  * Each change rejects if it could not be saved.
  * @param {import('../services').Services} services
  */
-export function createKhatmah({ user, now, notice, undo, settings, reportFailedSave }) {
+export function createKhatmah({ user, now, newId, notice, undo, settings, reportFailedSave }) {
   const strings = () => khatmahStrings(settings.get().digits);
   /** @type {import('../services').Notice | undefined} */
   let offered;
@@ -35,6 +35,20 @@ export function createKhatmah({ user, now, notice, undo, settings, reportFailedS
     endMarks: new Set(),
     strings,
     change,
+    /** @param {Khatmah} khatmah It ticks the portion's deed, if the user has one. */
+    begin: (khatmah) =>
+      write(async (db) => {
+        const deed = await findSuggested(db, 'portion');
+        await putKhatmah(db, { ...khatmah, deedId: deed && !deed.archived ? deed.id : null }, now());
+      }),
+    /** Adds the portion's deed, for the running khatmah to tick. It gives false if there is no room for a deed. */
+    addPortionDeed: () =>
+      write(async (db) => {
+        await addSuggested(db, ['portion'], newId, now());
+        const deed = await findSuggested(db, 'portion');
+        if (deed) await changeRunning(db, (khatmah) => ({ ...khatmah, deedId: deed.id }), now());
+        return Boolean(deed);
+      }),
     put,
     offer,
     /** @param {Khatmah} khatmah */

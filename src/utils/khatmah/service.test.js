@@ -35,6 +35,16 @@ test('the deed is ticked with the last page of the portion, and undoing takes bo
   expect([await entry(services), await latest(services)]).toMatchObject([{ ticked: 0 }, { nextPage: 20 }]);
 });
 
+test.each(['before', 'after'])("the portion's deed, added %s a khatmah begins, is ticked by it", async (order) => {
+  const services = await launchAfresh({ now: () => NOON });
+  const { begin, addPortionDeed, moveTo } = services.get(createKhatmah);
+  if (order === 'before') await addPortionDeed();
+  await begin(newKhatmah('a', 1, TODAY, { dailyPages: 20 }));
+  if (order === 'after') await addPortionDeed();
+  await moveTo(21);
+  expect(await entry(services)).toMatchObject({ ticked: 1 });
+});
+
 test('an undo is withdrawn at the next change, which it would otherwise lose', async () => {
   const services = await deviceWith('a', 21);
   expect(services.notice.get().action).toBeDefined();

@@ -3,6 +3,7 @@ import { dateOf, weekdayOf } from '../core/rules/dayKeys.js';
 import { WEEKDAYS } from '../core/strings/dates.js';
 import { defineStrings } from '../core/strings/defineStrings.js';
 import { countingIn } from '../core/strings/plural.js';
+import { SUGGESTED_TITLES } from '../deeds/rules/suggestions.js';
 import { getSurah, PAGE_STARTS } from '../quran/rules/quran.js';
 import { quranStrings } from '../quran/strings.js';
 import { lastAyahOn, paceOf } from './rules/plan.js';
@@ -51,16 +52,16 @@ export const khatmahStrings = defineStrings((n, digits) => {
     openPlan: 'خطة الختمة',
     movedTo: (/** @type {number} */ page) => `ختمتك الآن عند ${shared.page(page)}`,
     /** @type {(place: number, page: number) => string} */
-    skipped: (place, page) => `ختمتك عند ${shared.page(place)}. هل قرأت منها إلى آخر ${shared.page(page)}؟`,
+    skipped: (place, page) => `ختمتك عند ${shared.page(place)}. هل قرأت منها إلى نهاية ${shared.page(page)}؟`,
     yesRead: 'نعم، قرأت',
 
     catchUp: 'كيف تحب أن تكمل؟',
     catchUpOffer: 'وزّع ما بقي، أو أخّر موعد الختم',
-    catchUpHelp: (/** @type {number} */ count) => `لك من الأيام الماضية ${pages(count)}، والأمر واسع.`,
-    spread: 'وزّع الباقي على أيامي',
+    catchUpHelp: (/** @type {number} */ count) => `بقي من الأيام الماضية ${pages(count)}، ولا بأس.`,
+    spread: 'وزّع الباقي على الأيام القادمة',
     postpone: 'أخّر موعد الختم',
 
-    progress: 'ما قطعته من الختمة',
+    progress: 'تقدّمك في الختمة',
     percent: (/** @type {number} */ value) => `${n(value)}${digits === 'arabic' ? '٪' : '%'}`,
     /** @type {(day: number, total: number) => string} */
     dayOf: (day, total) => `اليوم ${n(day)} من ${n(total)}`,
@@ -71,12 +72,11 @@ export const khatmahStrings = defineStrings((n, digits) => {
     options: { plan: 'عدّل المدة', place: 'صحّح موضعك', deed: 'سجّل وردك في محاسبة النفس', stop: 'أوقف الختمة' },
     readAll: 'قرأت إلى آخر المصحف',
     nextPage: 'الصفحة التي ستقرؤها',
-    deedHelp: 'اختر عملًا يُسجَّل تامًّا كلما أتممت ورد يومك.',
-    noDeed: 'لا يُسجَّل شيء',
-    deedTitle: 'ورد الختمة',
-    addDeed: 'أضف عملًا باسم «ورد الختمة»',
-    stopQuestion: 'هل توقف هذه الختمة؟',
-    stopWarning: 'تبقى في ختماتك السابقة، ولك أن تستأنفها من موضعها.',
+    deedHelp: 'اختر العمل الذي يُسجَّل تلقائيًا عند إتمام ورد اليوم.',
+    noDeed: 'بلا تسجيل',
+    addDeed: `أضف عملًا باسم «${SUGGESTED_TITLES.portion}»`,
+    stopQuestion: 'هل تريد إيقاف هذه الختمة؟',
+    stopWarning: 'ستبقى في ختماتك السابقة، ويمكنك استئنافها من حيث توقفت.',
 
     begin: 'ختمة جديدة',
     beginHelp: 'ورد لكل يوم، يتقدّم معك وأنت تقرأ',
@@ -97,13 +97,13 @@ export const khatmahStrings = defineStrings((n, digits) => {
     submit: 'ابدأ الختمة',
 
     history: 'ختماتك السابقة',
-    noHistory: 'لا ختمات سابقة',
+    noHistory: 'لا توجد ختمات سابقة',
     noHistoryHelp: 'تُحفظ هنا كل ختمة تتمّها أو توقفها.',
     finishedIn: (/** @type {number} */ count) => `تمّت في ${inDays(count)}`,
     stoppedAt: (/** @type {number} */ page) => `توقفت عند ${shared.page(page)}`,
     whole: 'المصحف كله',
-    resume: (/** @type {number} */ page) => `استأنف السابقة من ${shared.page(page)}`,
-    tapToResume: 'المسها لتستأنفها.',
+    resume: (/** @type {number} */ page) => `استأنف ختمتك السابقة من ${shared.page(page)}`,
+    tapToResume: 'المسها لاستئنافها.',
     remove: 'احذف',
     removed: 'حُذفت الختمة',
     whichRuns: 'الختمة الجارية، وتُحفظ الأخرى في ختماتك السابقة',

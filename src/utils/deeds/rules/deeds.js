@@ -1,6 +1,8 @@
 import { isFastForbidden } from '../../calendar/rules/fasting.js';
+import { toHijri } from '../../calendar/rules/hijri.js';
+import { RAMADAN } from '../../calendar/rules/months.js';
 import { fold } from '../../core/rules/arabic.js';
-import { addDays, daysBetween, weekdayOf } from '../../core/rules/dayKeys.js';
+import { addDays, dateOf, daysBetween, weekdayOf } from '../../core/rules/dayKeys.js';
 import { cleanLine, typedLength } from '../../core/rules/note.js';
 
 /**
@@ -48,6 +50,9 @@ export const isSamePlan = (a, b) =>
 
 /** @type {(weekdays: Plan['weekdays'], weekday: number) => boolean} */
 export const hasWeekday = (weekdays, weekday) => ((weekdays ?? EVERY_DAY) & (1 << weekday)) > 0;
+
+/** @param {number} weekStart */
+export const weekdaysFrom = (weekStart) => Array.from({ length: 7 }, (_, index) => (weekStart + index) % 7);
 
 /** @type {(entry: Entry | undefined, plan: Pick<Plan, 'target'>) => number} */
 export const valueOf = (entry, { target }) => (target === null ? entry?.ticked : entry?.value) ?? 0;
@@ -97,12 +102,14 @@ export const plannedOn = (records, day) =>
     return { ...deed, target, weekdays, archived: false, value: valueOf(entries[day], plan) };
   });
 
-/** @type {(deed: Deed, day: string, hijriOffset: number) => boolean} */
-export const isForbidden = (deed, day, hijriOffset) => deed.suggestion === 'fast' && isFastForbidden(day, hijriOffset);
+/** @type {(deed: Deed, day: string, hijriOffset: number) => boolean} Some days can have no voluntary fast. */
+export const isRuledOut = (deed, day, hijriOffset) =>
+  deed.suggestion === 'fast' &&
+  (isFastForbidden(day, hijriOffset) || toHijri(dateOf(day), hijriOffset)?.month === RAMADAN);
 
 /** @type {(deed: Deed, day: string, hijriOffset: number) => boolean} */
 export const isDue = (deed, day, hijriOffset) =>
-  hasWeekday(deed.weekdays, weekdayOf(day)) && !isForbidden(deed, day, hijriOffset);
+  hasWeekday(deed.weekdays, weekdayOf(day)) && !isRuledOut(deed, day, hijriOffset);
 
 /**
  * The deeds that count on a day: those that are due, and any other that was done all the same.

@@ -1,4 +1,5 @@
 import { wordsKey } from '../../core/rules/note.js';
+import { PRAYERS } from '../../prayer/rules/settings.js';
 
 /** The deeds that the app offers, by the key that is stored with each. */
 export const SUGGESTED_TITLES = {
@@ -17,23 +18,16 @@ export const SUGGESTED_TITLES = {
 /** @typedef {keyof typeof SUGGESTED_TITLES} Suggestion */
 
 /** @type {Suggestion[][]} What one tap adds. */
-const OFFERS = [
-  ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'],
-  ['morningAdhkar'],
-  ['eveningAdhkar'],
-  ['witr'],
-  ['portion'],
-  ['fast'],
-];
+const OFFERS = [[...PRAYERS], ['morningAdhkar'], ['eveningAdhkar'], ['witr'], ['portion'], ['fast']];
 
 /** Monday and Thursday. */
 export const USUAL_FAST_DAYS = 0b10010;
 
+// The fast is not due on some days, so a new name that made a deed the fast would change its past.
 const BY_TITLE = new Map(
-  /** @type {[Suggestion, string][]} */ (Object.entries(SUGGESTED_TITLES)).map(([key, title]) => [
-    wordsKey(title),
-    key,
-  ]),
+  OFFERS.flat()
+    .filter((key) => key !== 'fast')
+    .map((key) => [wordsKey(SUGGESTED_TITLES[key]), key]),
 );
 
 /**
