@@ -5,12 +5,14 @@ import * as fc from 'fast-check';
 import { pathOf } from '../../test/expoSqlite';
 import { launch } from '../../test/phone';
 import { dailyPercent, deedsOn } from './deeds/rules/deeds';
-import { readDeedRecords } from './deeds/sql';
+import { offersLeft } from './deeds/rules/suggestions';
+import { listDeeds, readDeedRecords } from './deeds/sql';
 import { MIGRATIONS } from './storage/migrations';
 import { findCurrentSession, listSessions } from './tasbih/sql';
 
 const DEFAULTS = {
   view: null,
+  adhkarView: 'list',
   fontSize: 26,
   hijriOffset: 0,
   theme: 'system',
@@ -18,6 +20,8 @@ const DEFAULTS = {
   wifiOnly: true,
   onlineSearch: true,
   tafsir: 'muyassar',
+  prayer: expect.objectContaining({ city: null, method: null }),
+  reminders: expect.objectContaining({ on: [] }),
   country: null,
 };
 
@@ -85,7 +89,16 @@ test("format 4's counter, finished session and ticks show as they did", async ()
   expect(await user.read(findCurrentSession)).toMatchObject({ phrase: 'أستغفر الله', count: 12, completedAt: null });
   expect(await user.read((db) => listSessions(db, 9))).toMatchObject([{ count: 35, completedAt: 1799120041000 }]);
   const records = await user.read((db) => readDeedRecords(db, '2027-01-04', '2027-01-04', '2027-01-05'));
-  expect(dailyPercent(deedsOn(records, '2027-01-04'))).toBe(75);
+  expect(dailyPercent(deedsOn(records, '2027-01-04', 0))).toBe(75);
+});
+
+test("format 6's deeds are due every day, and the one named as a suggestion is not offered again", async () => {
+  new Database(pathOf('user.db')).exec(readFileSync('test/fixtures/format-6/user.sql', 'utf8')).close();
+  const { user } = await launch();
+  const deeds = await user.read(listDeeds);
+  expect(deeds.map(({ weekdays }) => weekdays)).toEqual([null, null]);
+  expect(offersLeft(deeds)[0]).toEqual(['dhuhr', 'asr', 'maghrib', 'isha']);
+  expect(await user.read(findCurrentSession)).toMatchObject({ phrase: 'الحمد لله', count: 2, sequence: null });
 });
 
 test('saving a place asks the browser to keep the data', async () => {

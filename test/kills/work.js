@@ -2,7 +2,7 @@
 // the user would find.
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { deleteDeed, saveDeed, setEntry } from '../../src/utils/deeds/sql';
+import { addSuggested, deleteDeed, saveDeed, setEntry } from '../../src/utils/deeds/sql';
 import { createDownloads } from '../../src/utils/downloads/service';
 import { createFavourites } from '../../src/utils/favourites/service';
 import { openFolder } from '../../src/utils/platform/folder';
@@ -25,6 +25,9 @@ const writes = {
     const tasbih = get(createTasbih);
     await tasbih.load();
     const write = (task) => user.write('test', task);
+    const keys = ['dhuhr', 'asr', 'maghrib', 'isha'];
+    const ids = keys.values();
+    await confirm(await write((db) => addSuggested(db, keys, () => ids.next().value, now())));
     for (let ayah = 1; ayah <= 3; ayah += 1) {
       const id = `deed-${ayah}`;
       const attempt = { id, surah: 3, from: 1, to: 9, mode: 'nextAyah', total: 5, correct: 4, createdAt: ayah };
@@ -34,7 +37,7 @@ const writes = {
         () => changeSettings({ fontSize: 18 + 2 * ayah }),
         () => savePlace({ surah: 3, ayah }),
         () => get(createFavourites).set('content', id, true),
-        () => write((db) => saveDeed(db, { id, title: id, target: 5, archived: false }, now())),
+        () => write((db) => saveDeed(db, { id, title: id, target: 5, weekdays: ayah, archived: false }, now())),
         () => write((db) => setEntry(db, id, '2027-01-05', 3, now())),
         () => write((db) => saveAttempt(db, attempt, [{ surah: 3, ayah, word: 0 }])),
         () => write((db) => deleteDeed(db, id)),

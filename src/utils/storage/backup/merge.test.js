@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { exportOf, importInto, launchAfresh, openBackup, stateOf } from '../../../../test/backups';
 import {
@@ -10,8 +11,8 @@ import {
 } from '../../audio/sql/playback';
 import { addDays, dayKey } from '../../core/rules/dayKeys';
 import { wordsKey } from '../../core/rules/note';
-import { dailyPercent, deedsOn } from '../../deeds/rules/deeds';
-import { listDeeds, readDeedRecords, saveDeed, setEntry } from '../../deeds/sql';
+import { dailyPercent, deedsOn, plannedOn } from '../../deeds/rules/deeds';
+import { addSuggested, listDeeds, readDeedRecords, saveDeed, setEntry } from '../../deeds/sql';
 import { addFavourite, listFavourites } from '../../favourites/sql';
 import { listEntries, saveEntry } from '../../garden/sql';
 import { stillCounts } from '../../library/rules/adhkarTime';
@@ -43,9 +44,11 @@ async function newDevice() {
       await tasbih.load();
     },
     counter: () => tasbih.load().then(tasbih.current.get),
-    saveDeed: (id, title, target = null) => run(saveDeed, { id, title, target, archived: false }, now()),
+    saveDeed: (id, title, target = null, weekdays = null) =>
+      run(saveDeed, { id, title, target, weekdays, archived: false }, now()),
+    suggest: (key) => run(addSuggested, [key], services.newId, now()),
     enter: (id, value) => run(setEntry, id, dayKey(now()), value, now()),
-    deedsOn: async (day) => deedsOn(await run(readDeedRecords, day, day, dayKey(now())), day),
+    deedsOn: async (day) => deedsOn(await run(readDeedRecords, day, day, dayKey(now())), day, 0),
     countDhikr: (id, taps) => run(addTaps, { id, chapterId: 'dhikr:morning', taps, target: 100 }, now()),
     dhikrCounts: async () => Object.fromEntries((await run(readCounts)).filter(([, , end]) => stillCounts(end, time))),
     notes: () => services.bookmarks.load().then(() => services.bookmarks.get().items),
@@ -131,6 +134,27 @@ test('a deed of the same name is one deed, and its day stays at 75%', async () =
     (fresh) => fresh.saveDeed('c', 'صَلاة  الفجر'),
   );
   expect([(await device.run(listDeeds)).length, dailyPercent(await device.deedsOn(TODAY))]).toEqual([2, 75]);
+});
+
+test('a suggestion that both devices added is one deed, though one renamed it and chose its days', async () => {
+  const device = await afterImport(
+    async (old) => {
+      await old.suggest('fast');
+      time += 24 * HOUR_MS;
+      await old.saveDeed((await old.run(listDeeds))[0].id, 'صيامي', null, 0b10000);
+      time -= 24 * HOUR_MS;
+    },
+    (fresh) => fresh.suggest('fast'),
+  );
+  expect(await device.run(listDeeds)).toMatchObject([{ title: 'صيامي', suggestion: 'fast', weekdays: 0b10000 }]);
+});
+
+test("a deed in format 6's file joins the suggestion of its name", async () => {
+  const device = await newDevice();
+  await device.suggest('fajr');
+  await importInto(device, readFileSync('test/fixtures/format-6/backup.json', 'utf8'));
+  expect((await device.run(listDeeds)).map(({ suggestion }) => suggestion)).toEqual(['fajr', null]);
+  expect((await device.deedsOn('2027-01-05'))[0]).toMatchObject({ suggestion: 'fajr', value: 1 });
 });
 
 test('each day of a joined deed keeps the target that it was done under', async () => {
@@ -220,10 +244,10 @@ describe('any two histories', () => {
     dhikr: (device, { one, other }) => device.countDhikr(`${one}`, other),
     plant: (device, { other }) =>
       device.run(saveEntry, { id: device.newId(), actId: 'a', units: other, createdAt: time }),
-    async deed(device, { one, other, target }) {
+    async deed(device, { one, other, target, weekdays }) {
       const title = `عمل ${one}`;
       const id = (await device.run(listDeeds)).find((deed) => deed.title === title)?.id ?? device.newId();
-      await device.saveDeed(id, title, target);
+      await device.saveDeed(id, title, target, weekdays);
       if (other > 1) await device.enter(id, other);
     },
   };
@@ -235,6 +259,7 @@ describe('any two histories', () => {
       one: few,
       other: few,
       target: fc.constantFrom(null, 2, 5),
+      weekdays: fc.constantFrom(null, null, 0b10010),
       text: fc.constantFrom('', 'أ', 'ب', 'ج'.repeat(150), 'د'.repeat(150)),
     }),
     { maxLength: 14, size: 'max' },
@@ -252,7 +277,9 @@ describe('any two histories', () => {
   async function seenOn(device) {
     const days = Array.from({ length: 7 }, (_, index) => addDays(FIRST_DAY, index));
     const deeds = await Promise.all(
-      days.map(async (day) => (await device.deedsOn(day)).map((deed) => ({ ...deed, day }))),
+      days.map(async (day) =>
+        plannedOn(await device.run(readDeedRecords, day, day, TODAY), day).map((deed) => ({ ...deed, day })),
+      ),
     );
     return {
       notes: await device.notes(),
