@@ -1,3 +1,5 @@
+import { joinSettings } from './rules/settings';
+
 const KEY = 'importedSettings';
 
 /**
@@ -25,7 +27,7 @@ export const createImportedSettings = ({ storage, random }, { user, settings, pl
     if (!staged) return;
     const stamped = 'SELECT 1 FROM pragma_application_id WHERE application_id = ?';
     if ((await user.read((db) => db.getAllAsync(stamped, [staged.stamp]))).length > 0) {
-      await settings.save(settings.restore(staged.settings));
+      await settings.save(joinSettings(settings.get(), staged.settings, settings.restore));
       const chosen = place.restore(staged.place);
       if (chosen) await place.save(chosen);
     }

@@ -31,7 +31,7 @@ export const backupStrings = defineStrings((n) => ({
   backupOf: (/** @type {string} */ date) => `نسخة ${date}`,
   holds: 'ما في الملف',
   holdsNothing: 'لا توجد فيه بيانات.',
-  settingsReplaced: 'تحلّ إعدادات الملف محل إعدادات جهازك.',
+  settingsReplaced: 'تحلّ إعدادات الملف محل إعدادات جهازك، وتبقى مدينتك وتذكيراتك إن خلا منها الملف.',
   confirm: 'استعد هذه النسخة',
   imported: (/** @type {string} */ date) => `استُعيدت نسخة ${date}.`,
   done: 'تم',
