@@ -2,6 +2,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { unclearedBesideAds } from './content/adGate.js';
+import { buildCities, CITIES, KNOWN_NAMES_FILE } from './content/cities/index.js';
 import { buildDatabase, buildFromParts, tryParts } from './content/database.js';
 import { decode } from './content/decode.js';
 import { basisOf, seal } from './content/edition.js';
@@ -70,7 +71,7 @@ async function buildContent({ offline, release, out = 'content' }) {
     recordingsPart(islamHouse),
   ];
 
-  const used = sourcesOf(parts.flatMap((part) => part.sources));
+  const used = sourcesOf([...parts.flatMap((part) => part.sources), CITIES]);
   const shipped = MANIFEST.filter(
     (source) => source.packageFiles || (!source.leftOut && (source.inPacks || used.includes(source))),
   );
@@ -85,7 +86,7 @@ async function buildContent({ offline, release, out = 'content' }) {
     used.filter((source) => !source.leftOut),
     { ...gathering, check: (file, bytes) => tryParts(parts, file, bytes) },
   );
-  const hasSources = (/** @type {Part} */ part) =>
+  const hasSources = (/** @type {Pick<Part, 'sources'>} */ part) =>
     !sourcesOf(part.sources).some((source) => source.leftOut || missing.includes(source));
   const read = (/** @type {string} */ file) => {
     const bytes = files.get(file);
@@ -96,7 +97,7 @@ async function buildContent({ offline, release, out = 'content' }) {
   const code = withImports(['scripts/build-content.js', ...partFiles.map((file) => `scripts/content/parts/${file}`)]);
   const { version } = readManifest('.');
   const inputs = [
-    ...[...code, MANIFEST_FILE, 'package-lock.json'].map((file) => readFileSync(file)),
+    ...[...code, MANIFEST_FILE, KNOWN_NAMES_FILE, 'package-lock.json'].map((file) => readFileSync(file)),
     ...PACKAGE_FILES.map(readVerified),
     ...files.values(),
     islamHouse,
@@ -114,6 +115,7 @@ async function buildContent({ offline, release, out = 'content' }) {
       catalog,
       library,
       study: buildStudy(parts.filter(hasSources), read, library),
+      cities: buildCities(hasSources({ sources: [CITIES] }) && read(CITIES)),
     }).map(([name, db]) => ({ name, ...seal(db, basisOf(db, build)) }));
     const editions = databases.map(({ name, edition }) => [name, edition]);
     return [

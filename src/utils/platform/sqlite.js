@@ -6,6 +6,7 @@ const BUNDLED = {
   catalog: () => require('../../../content/catalog.db'),
   library: () => require('../../../content/library.db'),
   study: () => require('../../../content/study.db'),
+  cities: () => require('../../../content/cities.db'),
 };
 
 // In a browser, two opens that overlap pass their results through one variable, and can both get the same database.

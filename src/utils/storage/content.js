@@ -156,7 +156,13 @@ function createContentDatabase(sqlite, name, announce) {
 export function createContent(sqlite, onDiskFull) {
   const changes = /** @type {import('../core/store').Events<ContentName>} */ (createEvents());
   const open = (/** @type {ContentName} */ name) => createContentDatabase(sqlite, name, () => changes.emit(name));
-  const databases = { quran: open('quran'), catalog: open('catalog'), library: open('library'), study: open('study') };
+  const databases = {
+    quran: open('quran'),
+    catalog: open('catalog'),
+    library: open('library'),
+    study: open('study'),
+    cities: open('cities'),
+  };
   return {
     /**
      * Tasks on one database take turns, so a task must not wait for another.

@@ -1,6 +1,7 @@
 // This runs at launch, so it imports nothing that calculates.
 import { isInRange } from '../../core/rules/range.js';
 import { METHOD_IDS } from './methods.js';
+import { isKnownZone } from './zones.js';
 
 export const PRAYERS = /** @type {const} */ (['fajr', 'dhuhr', 'asr', 'maghrib', 'isha']);
 export const TIMES = /** @type {const} */ (['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha']);
@@ -39,7 +40,7 @@ function restoreCity(stored) {
   const { id, name, latitude, longitude, country, zone } = stored ?? {};
   const isWhole =
     [name, country, zone].every((text) => typeof text === 'string' && text.length <= 100) &&
-    /^[\w+/-]+$/.test(zone) &&
+    isKnownZone(zone) &&
     isWithin(latitude, 90) &&
     isWithin(longitude, 180);
   return isWhole ? { id: Number.isInteger(id) ? id : null, name, latitude, longitude, country, zone } : null;

@@ -1,5 +1,5 @@
 export const MINUTE = 60_000;
-const DAY = 1440 * MINUTE;
+export const DAY = 1440 * MINUTE;
 
 /** @type {Map<string, { format: Intl.DateTimeFormat, offsets: Map<number, number> }>} */
 const zones = new Map();
@@ -22,12 +22,14 @@ function askOffset(at, zone) {
     offsets: new Map(),
   };
   zones.set(zone, known);
-  if (!known.offsets.has(at)) {
+  let offset = known.offsets.get(at);
+  if (offset === undefined) {
     const [month, day, year, hour, minute] = known.format.format(at).split(/\D+/).map(Number);
     // Some engines write midnight as 24.
-    known.offsets.set(at, Date.UTC(year, month - 1, day, hour % 24, minute) - at);
+    offset = Date.UTC(year, month - 1, day, hour % 24, minute) - at;
+    known.offsets.set(at, offset);
   }
-  return known.offsets.get(at);
+  return offset;
 }
 
 /** @type {(at: number, zone: string) => number} How far the zone's clock is ahead of UTC, in milliseconds. */
@@ -42,3 +44,15 @@ export const wallClock = (at, zone) => new Date(at + zoneOffset(at, zone));
 
 /** @type {(at: number, zone: string) => string} The day in that zone, as 2027-01-05. */
 export const cityDay = (at, zone) => wallClock(at, zone).toISOString().slice(0, 10);
+
+/** @type {(zone: string) => boolean} Whether this device can tell the time there. */
+export function isKnownZone(zone) {
+  try {
+    return Number.isFinite(askOffset(0, zone));
+  } catch {
+    return false;
+  }
+}
+
+/** @type {(at: number, zone: string) => number} */
+export const minutesAheadOfDevice = (at, zone) => zoneOffset(at, zone) / MINUTE + new Date(at).getTimezoneOffset();
