@@ -9,10 +9,10 @@ import { Heading, Text } from '../../components/ui/Text';
 import { toHijri } from '../../utils/calendar/rules/hijri';
 import { addMonths, daysOfMonth, occasionsIn } from '../../utils/calendar/rules/months';
 import { calendarStrings } from '../../utils/calendar/strings/calendar';
+import { useHijriDay } from '../../utils/calendar/useHijriDay';
 import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
 import { useLive } from '../../utils/core/hooks/useSpoken';
-import { useToday } from '../../utils/core/hooks/useToday';
-import { localDate } from '../../utils/core/rules/dayKeys';
+import { dateOf } from '../../utils/core/rules/dayKeys';
 import { moveFocus } from '../../utils/platform/focus';
 import { meStrings } from '../../utils/settings/strings/me';
 import { DayMark, MonthGrid } from './MonthGrid';
@@ -24,8 +24,8 @@ const isSameMonth = (a, b) => a.year === b?.year && a.month === b.month;
 
 export function CalendarScreen() {
   const t = useStringsOf(calendarStrings);
-  const today = useToday();
-  const hijri = toHijri(localDate(today), useSetting('hijriOffset'));
+  const today = useHijriDay();
+  const hijri = toHijri(dateOf(today), useSetting('hijriOffset'));
   // The month itself is kept, so that it stays when midnight or a new offset moves today into another.
   const [turnedTo, setTurnedTo] = useState(/** @type {HijriMonth | null} */ (null));
   const thisMonth = hijri && addMonths(hijri, 0);
@@ -54,7 +54,7 @@ export function CalendarScreen() {
 
 /**
  * @param {{
- *   month: HijriMonth, today: Date, onTurn: (months: number) => void,
+ *   month: HijriMonth, today: string, onTurn: (months: number) => void,
  *   titleRef: import('react').Ref<import('react-native').ViewInstance>,
  * }} props
  */

@@ -5,6 +5,7 @@ import { toWeeks } from '../../utils/calendar/rules/months';
 import { calendarStrings, SHORT_WEEKDAYS } from '../../utils/calendar/strings/calendar';
 import { useWeekStart } from '../../utils/calendar/useWeekStart';
 import { useStrings, useStringsOf } from '../../utils/core/hooks/services';
+import { dayKey } from '../../utils/core/rules/dayKeys';
 import { dayGrid } from '../../utils/platform/dayGrid';
 
 /** @typedef {import('../../utils/calendar/rules/months').Day} Day */
@@ -12,14 +13,13 @@ import { dayGrid } from '../../utils/platform/dayGrid';
 // Seven columns must fit a small phone. Each day's label gives a screen reader the whole date.
 const LARGEST_SCALE = 1.3;
 
-/** @param {{ days: Day[], month: import('../../utils/calendar/rules/months').HijriMonth, today: Date }} props */
+/** @param {{ days: Day[], month: import('../../utils/calendar/rules/months').HijriMonth, today: string }} props */
 export function MonthGrid({ days, month, today }) {
   const styles = useStyles();
   const { number } = useStrings();
   const t = useStringsOf(calendarStrings);
   const weekStart = useWeekStart();
-  const todayText = today.toDateString();
-  const current = days.find(({ date }) => date.toDateString() === todayText);
+  const current = days.find(({ date }) => dayKey(date) === today);
 
   /** @type {(day: Day | undefined, column: number) => import('react').ReactNode} */
   function cell(day, column) {

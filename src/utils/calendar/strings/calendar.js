@@ -11,7 +11,7 @@ const OCCASIONS = {
   ramadan: 'أول رمضان',
   lastTen: 'العشر الأواخر',
   fitr: 'عيد الفطر',
-  firstTen: 'أول عشر ذي الحجة',
+  firstTen: 'بداية عشر ذي الحجة',
   tarwiya: 'يوم التروية',
   arafa: 'يوم عرفة',
   adha: 'عيد الأضحى',
@@ -59,7 +59,7 @@ export const calendarStrings = defineStrings((n) => {
         .filter(Boolean)
         .join('، '),
     method: 'التواريخ على تقويم أم القرى، وقد تخالف رؤية الهلال في بلدك.',
-    wrongClock: 'تاريخ جهازك خارج التقويم',
-    wrongClockHelp: 'اضبط تاريخ جهازك ثم عُد.',
+    wrongClock: 'تاريخ جهازك خارج نطاق التقويم',
+    wrongClockHelp: 'صحّح التاريخ في إعدادات جهازك ليظهر التقويم.',
   };
 });

@@ -11,6 +11,11 @@ export const useToday = () => usePeriod(dayKey).moment;
 /** Today as 2027-01-05. */
 export const useTodayKey = () => usePeriod(dayKey).name;
 
+const minuteOf = (/** @type {Date} */ moment) => moment.toISOString().slice(0, 16);
+
+/** A moment in the current minute. */
+export const useMinute = () => usePeriod(minuteOf).moment;
+
 /**
  * The current period's name, and a moment in it. Checked each minute, since the time zone can change too.
  * @template {string} Name
