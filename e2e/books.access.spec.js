@@ -23,11 +23,11 @@ test('adhkar are counted, made favourites and reset by keyboard', async ({ page 
   await enter(page, button(page, 'المصدر: الذكر ١'));
   await expect(button(page, 'المصدر: الذكر ١')).toHaveAttribute('aria-expanded', 'true');
   await expectAccessible(page);
-  await enter(page, button(page, 'ابدأ العدّ من جديد'));
+  await enter(page, button(page, 'تصفير'));
   await expect(page.getByRole('dialog')).toBeVisible();
   await expectAccessible(page);
   await enter(page, button(page, 'صفّر العدّادات'));
-  await expect(status(page, 'أتممت صفر من')).toBeVisible();
+  await expect(status(page, 'أمامك')).toBeVisible();
 
   await page.goto('/favourites');
   await tabTo(page, button(page, /^أزل من المفضلة: /));

@@ -79,6 +79,7 @@ test('a second tab gets a message, and takes over when the first closes', async 
   await second.goto('/');
   await expect(second.getByRole('status')).toContainText('التطبيق مفتوح في تبويب آخر');
   await page.close();
+  await button(second, 'كل العلامات').click();
   await expect(shownText(second, 'باقية')).toBeVisible();
 });
 

@@ -182,11 +182,11 @@ test('each step of a dhikr after prayer has its own counter, and a reset clears 
   await expect(counters).toHaveText([/صفر من ٣/, /صفر من ١/]);
   await counters.first().click({ clickCount: 3 });
   await expect(counters).toHaveText([/٣ من ٣/, /صفر من ١/]);
-  await expect(page.getByText('أتممت صفر من ٨')).toBeVisible();
+  await expect(page.getByText('أمامك ٨ أذكار')).toBeVisible();
   await counters.last().click();
   await expect(page.getByText('أتممت ١ من ٨')).toBeVisible();
   await expect(page.getByText('الحكم: صحيح').first()).toBeVisible();
-  await button(page, 'ابدأ العدّ من جديد').click();
+  await button(page, 'تصفير').click();
   await button(page, 'صفّر العدّادات').click();
   await expect(counters).toHaveText([/صفر من ٣/, /صفر من ١/]);
 });

@@ -15,7 +15,9 @@ withMedia('reading, bookmarks, tabs and a full count work', async ({ page }) => 
   await page.addInitScript(likeSafari16);
   await addBookmark(page, '2:255', 'باقية');
   await page.goto('/');
+  await button(page, 'كل العلامات').click();
   await expect(shownText(page, 'باقية')).toBeVisible();
+  await button(page, 'رجوع').click();
   await tab(page, 'القرآن').click();
   await expect(page.getByTestId('surah-1')).toBeVisible();
   await tab(page, 'الرئيسية').click();

@@ -171,7 +171,7 @@ test('deleting a bookmark passes the focus to its neighbour, and the last one to
   await addBookmark(page, '112:1', 'الأولى');
   await addBookmark(page, '112:2', 'الثانية');
   await page.goto('/');
-  await expect(button(page, 'الثانية')).toBeVisible();
+  await expect(page.getByTestId(/^marked-112-/).first()).toBeVisible();
   await expectAccessible(page);
   await choose(page, button(page, 'كل العلامات'));
   const bin = (number) => button(page, `احذف علامة سورة الإخلاص، الآية ${number}`);

@@ -51,7 +51,9 @@ test('clear all my data asks first, then leaves nothing', async ({ page }) => {
   await button(page, 'امسح كل بياناتي').click();
   await button(page, 'إلغاء').click();
   await tab(page, 'الرئيسية').click();
-  await expect(button(page, 'كل العلامات')).toBeVisible();
+  await button(page, 'كل العلامات').click();
+  await expect(button(page, /^سورة الكهف، الآية ١٠/)).toBeVisible();
+  await button(page, 'رجوع').click();
 
   await tab(page, 'أنا').click();
   await button(page, 'امسح كل بياناتي').click();
@@ -59,6 +61,7 @@ test('clear all my data asks first, then leaves nothing', async ({ page }) => {
   await expect(page.getByRole('alert')).toHaveText('مُسحت كل بياناتك');
   await page.goto('/');
   await expect(page.getByTestId('continue-reading')).toContainText('ابدأ القراءة');
+  await button(page, 'كل العلامات').click();
   await expect(page.getByRole('status')).toContainText('لا توجد علامات بعد');
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
 });

@@ -123,7 +123,7 @@ describe('a session', () => {
     shown('أتممت ١ من ٢');
     await press('أنقص واحدة: الذكر ٢');
     expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، ٢ من ٣/);
-    await press('ابدأ العدّ من جديد');
+    await press('تصفير');
     await press('صفّر العدّادات');
     expect(counter('dhikr:b')).toHaveAccessibleName(/^عُدّ، صفر من ٣/);
   });

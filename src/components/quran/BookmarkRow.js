@@ -11,10 +11,10 @@ import { AyahExcerpt } from './AyahExcerpt';
 /**
  * @param {{
  *   bookmark: import('../../utils/bookmarks/sql').Bookmark & { text?: string }, trailing?: import('react').ReactNode,
- *   canOpen?: () => boolean, hidesAyah?: boolean, ref?: import('react').Ref<import('react-native').ViewInstance>,
+ *   canOpen?: () => boolean, ref?: import('react').Ref<import('react-native').ViewInstance>,
  * }} props
  */
-export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAyah, ref }) {
+export function BookmarkRow({ bookmark, trailing, canOpen = () => true, ref }) {
   const styles = useStyles();
   const t = useStringsOf(quranStrings);
   const openReader = useOpenReader();
@@ -27,7 +27,7 @@ export function BookmarkRow({ bookmark, trailing, canOpen = () => true, hidesAya
             {t.reference(bookmark)}
           </Text>
         </View>
-        {!hidesAyah && <AyahExcerpt at={bookmark} text={bookmark.text} />}
+        <AyahExcerpt at={bookmark} text={bookmark.text} />
         {bookmark.note !== '' && <Text color="muted">{bookmark.note}</Text>}
       </Touchable>
       {trailing}

@@ -9,7 +9,7 @@ import { Failure, Loading, Message } from '../ui/Message';
 export function NoBookmarks({ status, inline }) {
   const { load } = useServices().bookmarks;
   const t = useStringsOf(quranStrings).bookmarks;
-  if (status === 'loading') return inline ? null : <Loading />;
+  if (status === 'loading') return <Loading />;
   if (status === 'ready') return <Message inline={inline} icon="bookmark-outline" title={t.empty} help={t.emptyHelp} />;
   const help = status === 'newerFormat' ? t.newerFormatHelp : t.failedHelp;
   return <Failure inline={inline} title={t.failed} help={help} onRetry={load} />;

@@ -12,15 +12,17 @@ import { QURAN_LINE_HEIGHT } from './QuranText';
 // Amiri's letters look as large as the King Fahd font's at this share of the size.
 const SCALE = 0.82;
 const SMALL_SCALE = 0.68;
+const LARGE_SCALE = 1.15;
 const SMALLEST = 15;
 const LINE_HEIGHT = 1.95;
 /** Of the prose's size. Quoted Qur'an is a little under the Reader's, so that its lines stay near their neighbours. */
 const QURAN_SCALE = 1.08;
 const ASIDE_SCALE = 0.66;
 
-/** @param {boolean} [small] */
-export function useProseType(small) {
-  const fontSize = Math.max(Math.round(useSetting('fontSize') * (small ? SMALL_SCALE : SCALE)), SMALLEST);
+/** @type {(small?: boolean, large?: boolean) => { fontFamily: string, fontSize: number, lineHeight: number }} */
+export function useProseType(small, large) {
+  const scale = small ? SMALL_SCALE : large ? LARGE_SCALE : SCALE;
+  const fontSize = Math.max(Math.round(useSetting('fontSize') * scale), SMALLEST);
   return { fontFamily: 'Naskh', fontSize, lineHeight: fontSize * LINE_HEIGHT };
 }
 
@@ -28,11 +30,12 @@ export function useProseType(small) {
  * Long text other than the Qur'an's, in a Naskh face that follows the font size. Only its marks can make words look
  * like Qur'an.
  * @param {Omit<Parameters<typeof Text>[0], 'children'> & {
- *   children: string, marks?: import('../../utils/library/rules/markedText').Mark[], small?: boolean, bold?: boolean,
- * }} props `small` is for notes under a text.
+ *   children: string, marks?: import('../../utils/library/rules/markedText').Mark[], small?: boolean,
+ *   large?: boolean, bold?: boolean,
+ * }} props `small` is for notes under a text, and `large` for a text that has the screen to itself.
  */
-export function Prose({ small, bold, marks = [], style, children, ...props }) {
-  const usual = useProseType(small);
+export function Prose({ small, large, bold, marks = [], style, children, ...props }) {
+  const usual = useProseType(small, large);
   const matches = { text: children, marks: marks.filter(({ kind }) => kind === 'match') };
   const pieces = piecesOf(
     children,

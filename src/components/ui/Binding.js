@@ -4,14 +4,14 @@ import { Lattice } from './Lattice';
 
 /**
  * A few lines stamped on a book's binding. A screen reader says them as one.
- * @param {import('react').PropsWithChildren} props
+ * @param {Pick<import('react-native').ViewProps, 'style' | 'children'>} props `style` is the frame's.
  */
-export function Binding({ children }) {
+export function Binding({ style, children }) {
   const styles = useStyles();
   return (
     <View style={styles.binding}>
       <Lattice tile={56} opacity={0.13} />
-      <View accessible style={styles.frame}>
+      <View accessible style={[styles.frame, style]}>
         {children}
       </View>
     </View>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { card, layout, row, space, themedStyles } from '../../components/theme';
-import { Star } from '../../components/ui/Star';
+import { layout, row, ruledAbove, space, themedStyles } from '../../components/theme';
+import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useLazyPlayer, useProgress, useTrackState } from '../../utils/audio/hooks/player';
@@ -31,11 +31,9 @@ function Card({ saved, track, play }) {
       accessibilityHint={isOn ? t.pause : t.play}
       style={styles.card}
     >
-      <Star icon={isOn ? 'pause' : 'play'} iconSize={24} />
       <View style={layout.fill}>
-        <Text variant="overline">{isOn ? t.listening : t.continueListening}</Text>
-        <Text variant="strong" numberOfLines={2}>
-          {t.titleOf(track)}
+        <Text variant="label" color="accent" numberOfLines={2}>
+          {`${isOn ? t.listening : t.continueListening}: ${t.titleOf(track)}`}
         </Text>
         {isOn ? (
           <Text variant="caption">{track.speaker}</Text>
@@ -43,6 +41,7 @@ function Card({ saved, track, play }) {
           <StartingPoint speaker={track.speaker} saved={saved} isInPlayer={state === 'paused'} />
         )}
       </View>
+      <Icon name={isOn ? 'pause-circle-outline' : 'play-circle-outline'} size={28} />
     </Touchable>
   );
 }
@@ -59,5 +58,5 @@ function StartingPoint({ speaker, saved, isInPlayer }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { ...row, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md, ...card(colors) },
+  card: { ...row, gap: space.md, paddingHorizontal: space.md, paddingVertical: 2, ...ruledAbove(colors) },
 }));

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { NoBookmarks } from '../../components/quran/NoBookmarks';
 import { space } from '../../components/theme';
 import { Screen } from '../../components/ui/Screen';
-import { AdhkarNow } from './AdhkarNow';
-import { ContinueListening } from './ContinueListening';
+import { useServices, useStore } from '../../utils/core/hooks/services';
 import { ContinueReading } from './ContinueReading';
 import { DatePanel } from './DatePanel';
-import { KhatmahCard } from './KhatmahCard';
-import { LatestBookmarks } from './LatestBookmarks';
+import { DueCard } from './DueCard';
 import { SearchBar } from './SearchBar';
 import { SectionGrid } from './SectionGrid';
 
@@ -17,14 +16,18 @@ export function HomeScreen() {
         <DatePanel />
         <SearchBar />
         <ContinueReading />
-        <KhatmahCard />
-        <ContinueListening />
-        <AdhkarNow />
+        <DueCard />
         <SectionGrid />
-        <LatestBookmarks />
+        <UnreadableBookmarks />
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ parts: { gap: space.md, paddingTop: space.lg } });
+/** Or else the bookmarks would leave Home without a word. */
+function UnreadableBookmarks() {
+  const { status } = useStore(useServices().bookmarks);
+  return status === 'loading' || status === 'ready' ? null : <NoBookmarks status={status} inline />;
+}
+
+const styles = StyleSheet.create({ parts: { gap: space.sm, paddingTop: space.sm } });

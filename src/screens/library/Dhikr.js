@@ -53,7 +53,7 @@ function CountedStep({ item: { trail }, step, rank, name, count }) {
   return (
     // An item's own page gives this test id to its title.
     <View testID={name && id} style={useStyles().dhikr}>
-      <StepText step={step} />
+      <StepText text={step.text} marks={step.marks} />
       {repeat ? (
         <Counter {...{ id, chapterId, count }} name={rank ? t.session.step(name, rank) : name} target={repeat} />
       ) : null}
@@ -62,10 +62,13 @@ function CountedStep({ item: { trail }, step, rank, name, count }) {
   );
 }
 
-/** Apart from the counter, so that a tap does not lay the text out again. @param {{ step: Step }} props */
-const StepText = ({ step }) =>
-  paragraphsOf(step.text, step.marks).map((paragraph, index) => (
-    <Prose key={index} selectable marks={paragraph.marks}>
+/**
+ * Apart from the counter, so that a tap does not lay the text out again.
+ * @param {Pick<Step, 'text' | 'marks'> & { isLarge?: boolean }} props Large text takes no taps, so it offers no comparison.
+ */
+export const StepText = ({ text, marks, isLarge }) =>
+  paragraphsOf(text, isLarge ? marks.filter(({ kind }) => kind !== 'differs') : marks).map((paragraph, index) => (
+    <Prose key={index} selectable={!isLarge} large={isLarge} center={isLarge} marks={paragraph.marks}>
       {paragraph.text}
     </Prose>
   ));
@@ -73,11 +76,11 @@ const StepText = ({ step }) =>
 /** @param {{ grading: string }} props */
 export const Grading = ({ grading }) => <Text variant="overline">{useStringsOf(libraryStrings).grading(grading)}</Text>;
 
-/** @param {{ item: Item, name: string }} props */
-function Notes({ item, name }) {
+/** @param {{ item: Item, name: string, isOpen?: boolean }} props With `isOpen`, the source is shown at once. */
+export function Notes({ item, name, isOpen = false }) {
   const styles = useStyles();
   const t = useStringsOf(libraryStrings);
-  const [isSourceShown, setSourceShown] = useState(false);
+  const [isSourceShown, setSourceShown] = useState(isOpen);
   return (
     <View role="group" aria-label={name} style={styles.notes}>
       {item.remark ? (

@@ -21,11 +21,10 @@ export function useRemoveBookmark() {
   };
 }
 
-/** @param {number} [most] The newest bookmarks, each with its ayah's text. They come together, to be drawn once. */
-export function useBookmarks(most) {
+/** The bookmarks, each with its ayah's text. They come together, to be drawn once. */
+export function useBookmarks() {
   const { status, items } = useStore(useServices().bookmarks);
-  const shown = items.slice(0, most);
-  const texts = useAyahTexts(shown);
-  if (!texts) return { status: shown.length > 0 ? /** @type {const} */ ('loading') : status, items: [] };
-  return { status, items: shown.map((one) => ({ ...one, text: texts[ayahId(one)] })) };
+  const texts = useAyahTexts(items);
+  if (!texts) return { status: items.length > 0 ? /** @type {const} */ ('loading') : status, items: [] };
+  return { status, items: items.map((one) => ({ ...one, text: texts[ayahId(one)] })) };
 }

@@ -1,13 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useLazyPlayer } from '../audio/hooks/player';
 import { POSITIONS, readLatestPosition } from '../audio/sql/playback';
 import { readQueued } from '../audio/sql/queues';
 import { useData, useUserData } from '../core/hooks/queries';
-import { useServices, useStore } from '../core/hooks/services';
+import { useServices, useSetting, useStore } from '../core/hooks/services';
+import { useMinute } from '../core/hooks/useToday';
 import { logged } from '../core/log';
+import { dayKey } from '../core/rules/dayKeys';
 import { useLatestKhatmah } from '../khatmah/hooks';
+import { onDay, portionOf } from '../khatmah/rules/plan';
+import { adhkarDoneUntil } from '../library/adhkarDone';
+import { DHIKR_COUNTS } from '../library/sql/dhikrCounts';
 import { useSurahText } from '../quran/hooks';
 import { ayahId, BASMALA, FIRST_AYAH } from '../quran/rules/quran';
+import { recentPlaces } from '../quran/rules/readingPlace';
+import { adhkarDue, dueNow, timeOfDay } from './rules/due';
+
+const MOST_BOOKMARKS = 3;
 
 /** @typedef {import('../audio/rules/track').Track} Track */
 /**
@@ -16,6 +26,8 @@ import { ayahId, BASMALA, FIRST_AYAH } from '../quran/rules/quran';
  * @property {{ id: string, text: string } | null} [ayah]
  * @property {{ saved: import('../audio/rules/playback').Progress, track: Track } | null} [unfinished]
  * @property {import('../khatmah/rules/plan').Khatmah | null} [khatmah]
+ * @property {Record<string, number> | null} [adhkarDone]
+ * @property {import('../quran/rules/quran').AyahRef[] | null} [bookmarks]
  */
 
 /**
@@ -64,7 +76,40 @@ export function useUnfinishedTrack() {
   return shown && { ...shown, play };
 }
 
-export function useRunningKhatmah() {
+export function useLatestBookmarks() {
+  const { status, items } = useStore(useServices().bookmarks);
+  const latest = items.length > 0 ? items.slice(0, MOST_BOOKMARKS).map(({ surah, ayah }) => ({ surah, ayah })) : null;
+  return useSnapshot('bookmarks', status === 'loading' ? undefined : latest) ?? [];
+}
+
+function useRunningKhatmah() {
   const { data, error } = useLatestKhatmah();
   return useSnapshot('khatmah', error || data?.closedOn ? null : data);
+}
+
+/** Until when each of the adhkar that are due is done. @param {import('./rules/due').TimeOfDay} time */
+function useAdhkarDone(time) {
+  const names = adhkarDue(time);
+  const prayer = time.prayers?.previous.name;
+  const { data } = useData(
+    ['adhkar done', names, prayer],
+    [DHIKR_COUNTS, 'catalog'],
+    async (services) => {
+      const ends = await Promise.all(names.map((name) => adhkarDoneUntil(services, name, prayer)));
+      return ends.some(Boolean) ? Object.fromEntries(names.map((name, index) => [name, ends[index]])) : null;
+    },
+    // Or else each tap on a dhikr, on the screen above, would read its chapter again.
+    { enabled: useIsFocused() },
+  );
+  return useSnapshot('adhkarDone', data) ?? {};
+}
+
+export function useDueNow() {
+  const moment = useMinute();
+  const time = timeOfDay(moment, { prayer: useSetting('prayer'), hijriOffset: useSetting('hijriOffset') });
+  const places = recentPlaces(useStore(useServices().place));
+  const khatmah = useRunningKhatmah();
+  const portion = khatmah ? { ...portionOf(onDay(khatmah, dayKey(moment))), nextPage: khatmah.nextPage } : null;
+  const adhkarDone = useAdhkarDone(time);
+  return { time, due: dueNow(time, { adhkarDone, places, portion }) };
 }

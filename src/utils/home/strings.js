@@ -5,8 +5,14 @@ export const homeStrings = defineStrings((_n, digits) => ({
   ...quranStrings(digits),
   home: {
     search: 'ابحث في القرآن والكتب',
-    adhkar: { morning: 'أذكار الصباح', evening: 'أذكار المساء' },
+    due: 'ما حان وقته',
+    chooseCity: 'اختر مدينتك لتظهر مواقيت الصلاة',
+    adhkar: { afterPrayer: 'أذكار بعد الصلاة', morning: 'أذكار الصباح', evening: 'أذكار المساء', sleep: 'أذكار النوم' },
+    adhkarDone: 'تمّت',
+    onDay: (/** @type {boolean} */ isTomorrow) => (isTomorrow ? 'غدًا' : 'اليوم'),
     practices: {
+      Prayer: 'الصلاة',
+      Qibla: 'القبلة',
       Khatmah: 'الختمة',
       Tasbih: 'المسبحة',
       Deeds: 'محاسبة النفس',
@@ -16,7 +22,8 @@ export const homeStrings = defineStrings((_n, digits) => ({
     },
     continueReading: 'تابع القراءة',
     startReading: 'ابدأ القراءة',
-    latestBookmarks: 'أحدث العلامات',
+    otherPlaces: 'مواضع سابقة وأحدث العلامات',
+    openBookmark: 'افتح العلامة',
     allBookmarks: 'كل العلامات',
   },
 }));

@@ -1,6 +1,10 @@
 import { logged } from '../core/log';
 import { createStore } from '../core/store';
+import { completeSuggestedDeed } from '../deeds/service';
 import { vibrate } from '../platform/system';
+import { prayersAround } from '../prayer/rules/times';
+import { adhkarDoneUntil } from './adhkarDone';
+import { ADHKAR_CHAPTERS } from './rules/adhkarDue';
 import { addTaps, DHIKR_COUNTS, readCounts, resetCounts, uncountOne } from './sql/dhikrCounts';
 
 /** @typedef {{ id: string, chapterId: string, target: number }} Counted */
@@ -9,7 +13,8 @@ import { addTaps, DHIKR_COUNTS, readCounts, resetCounts, uncountOne } from './sq
  * The adhkar's counts. A tap adds to what is stored, so speed loses none, and the number that shows has been saved.
  * @param {import('../services').Services} services
  */
-export function createAdhkar({ user, now, reportFailedSave }) {
+export function createAdhkar(services) {
+  const { user, settings, now, reportFailedSave } = services;
   // Not a query, which each tap would cancel: quick taps on a slow disk would then show nothing until they stop.
   const counts = createStore(/** @type {import('./sql/dhikrCounts').DhikrCounts | null} */ (null));
   // The adhkar can be read even if the counts cannot; a tap then says that it was not saved.
@@ -30,6 +35,21 @@ export function createAdhkar({ user, now, reportFailedSave }) {
     return user.write(DHIKR_COUNTS, task);
   }
 
+  /** @param {string} chapterId */
+  const nextPrayerFor = (chapterId) =>
+    ADHKAR_CHAPTERS.afterPrayer.includes(chapterId)
+      ? prayersAround(now().getTime(), settings.get())?.next.at
+      : undefined;
+
+  /** A dhikr has reached its count, and may be the last of the morning's or the evening's. @param {string} chapterId */
+  async function finish(chapterId) {
+    vibrate();
+    const time = /** @type {const} */ (['morning', 'evening']).find((name) =>
+      ADHKAR_CHAPTERS[name].includes(chapterId),
+    );
+    if (time && (await adhkarDoneUntil(services, time))) await completeSuggestedDeed(services, `${time}Adhkar`);
+  }
+
   return {
     counts,
     /** @param {Counted} counted */
@@ -43,9 +63,10 @@ export function createAdhkar({ user, now, reportFailedSave }) {
       user
         .write(DHIKR_COUNTS, (db) => {
           close();
-          return addTaps(db, batch, now());
+          return addTaps(db, { ...batch, nextPrayerAt: nextPrayerFor(batch.chapterId) }, now());
         })
-        .then((hasReached) => hasReached && vibrate(), reportFailedSave)
+        .then((hasReached) => (hasReached ? finish(batch.chapterId) : undefined))
+        .catch(reportFailedSave)
         .finally(close);
     },
     /** @param {string} id */

@@ -41,6 +41,7 @@ export const libraryStrings = defineStrings((n, digits) => {
 
   return {
     sections,
+    number: n,
     book,
     /** @param {Summary} item */
     origin: (item) => listed(book(item), placeInBook(item)),
@@ -61,9 +62,9 @@ export const libraryStrings = defineStrings((n, digits) => {
     /** @type {(action: string, name?: string) => string} A control's label, where a page has many like it. */
     named: (action, name) => (name ? `${action}: ${name}` : action),
     notInstalled: 'هذا القسم غير مثبّت',
-    notInstalledHelp: 'لم تُضمَّن كتبه في هذه النسخة من التطبيق. بقية الأقسام تعمل كالمعتاد.',
+    notInstalledHelp: 'كتبه غير متوفرة في هذه النسخة من التطبيق، وبقية الأقسام تعمل كالمعتاد.',
     missing: 'لم نجد هذا النص',
-    missingHelp: 'قد يكون في الرابط خطأ، أو لم يُضمَّن النص في هذه النسخة من التطبيق.',
+    missingHelp: 'قد يكون الرابط غير صحيح، أو النص غير متوفر في هذه النسخة من التطبيق.',
     filter: 'ابحث في العناوين',
     search: 'ابحث',
     matches: counted('عنوان واحد', 'عنوانان', 'عناوين', 'عنوانًا', 'عنوان'),
@@ -76,7 +77,7 @@ export const libraryStrings = defineStrings((n, digits) => {
     answer: 'الجواب',
     source: 'المصدر',
     grading: (/** @type {string} */ grading) => `الحكم: ${grading}`,
-    original: 'افتح الأصل في موقعه',
+    original: 'افتح النص في موقعه الأصلي',
     linkFailed: 'تعذّر فتح الرابط على هذا الجهاز.',
     wholeChapter: 'افتح الباب كاملًا',
     hadith: {
@@ -86,8 +87,8 @@ export const libraryStrings = defineStrings((n, digits) => {
       inChapter: (rank, size) => `${outOf(rank, size)} في الباب`,
       goTo: 'انتقل إلى حديث برقمه',
       number: 'رقم الحديث',
-      several: 'ورد هذا الرقم في أكثر من موضع. اختر أحدها.',
-      absent: 'ليس في هذه النسخة حديث بهذا الرقم.',
+      several: 'ورد هذا الرقم في أكثر من موضع، فاختر الذي تريده.',
+      absent: 'لا يوجد حديث بهذا الرقم في هذه النسخة.',
     },
     session: {
       name: (/** @type {number} */ rank) => `الذكر ${n(rank)}`,
@@ -97,14 +98,26 @@ export const libraryStrings = defineStrings((n, digits) => {
       /** @type {(count: number, target: number) => string} */
       counter: (count, target) => `${count < target ? 'عُدّ' : 'تمّ'}، ${outOf(count, target)}`,
       undo: 'أنقص واحدة',
+      switchTo: { cards: 'اعرض الأذكار واحدًا واحدًا', list: 'اعرض الأذكار في قائمة' },
+      after: (/** @type {string} */ prayer) => `بعد صلاة ${prayer}`,
+      /** @type {(rank: number, total: number) => string} */
+      place: (rank, total) => `الذكر ${outOf(rank, total)}`,
+      details: 'المصدر والخيارات',
+      allDone: 'تقبّل الله منك',
+      end: 'وصلت إلى آخر الباب',
+      someLeft: 'بقيت أذكار لم تكملها بعد.',
+      toSkipped: 'أكمل ما بقي',
       times: counted('مرة واحدة', 'مرتان', 'مرات', 'مرة', 'مرة'),
       done: 'تمّ',
       progress: 'ما أتممته من الأذكار',
       /** @type {(done: number, total: number) => string} */
-      status: (done, total) => (done < total ? `أتممت ${outOf(done, total)}` : 'أتممتها، تقبّل الله منك'),
-      reset: 'ابدأ العدّ من جديد',
-      resetQuestion: 'هل تبدأ العدّ من جديد؟',
-      resetWarning: 'ستعود عدّادات هذا الباب إلى الصفر. ولا تحتاج إلى ذلك كل مرة، فهي تُصفَّر وحدها حين ينقضي وقتها.',
+      status(done, total) {
+        if (done === total) return 'أتممتها، تقبّل الله منك';
+        return done === 0 ? `أمامك ${adhkar(total)}` : `أتممت ${outOf(done, total)}`;
+      },
+      reset: 'تصفير',
+      resetQuestion: 'هل تريد تصفير العدّادات؟',
+      resetWarning: 'ستعود عدّادات هذا الباب إلى الصفر. لا حاجة إلى ذلك كل مرة، فهي تُصفَّر تلقائيًا عند انتهاء وقتها.',
       resetConfirm: 'صفّر العدّادات',
     },
     quotation: {
@@ -112,7 +125,7 @@ export const libraryStrings = defineStrings((n, digits) => {
       place: (span) => ayahs(span, 'الآيتان'),
       compare: 'قارن بالآية',
       inBook: 'في الكتاب',
-      differs: 'لا يطابق هذا نصَّ المصحف برواية حفص. قد يكون اختصارًا، أو رسمًا آخر، أو قراءة أخرى، أو خطأ في الطباعة.',
+      differs: 'هذا النص لا يطابق المصحف برواية حفص. قد يكون اختصارًا، أو رسمًا آخر، أو قراءة أخرى، أو خطأ في الطباعة.',
       several: 'مواضع هذا النص في المصحف',
     },
     match: {
@@ -135,7 +148,7 @@ export const libraryStrings = defineStrings((n, digits) => {
     favourites: {
       title: favourite.title,
       noFavourites: 'لا شيء في المفضلة بعد',
-      noFavouritesHelp: 'اضغط رمز القلب عند أي ذكر أو حديث أو فتوى لتجده هنا.',
+      noFavouritesHelp: 'المس رمز القلب بجانب أي ذكر أو حديث أو فتوى لتجده هنا.',
       removed: 'أُزيل من المفضلة',
     },
   };

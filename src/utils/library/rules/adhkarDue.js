@@ -1,12 +1,15 @@
 import { dateOf } from '../../core/rules/dayKeys.js';
 
 /** @typedef {'morning' | 'evening'} AdhkarTime */
+/** @typedef {AdhkarTime | 'afterPrayer' | 'sleep'} Recitation */
 /** @typedef {Record<'fajr' | 'dhuhr' | 'asr' | 'maghrib' | 'isha', number>} DayTimes In epoch milliseconds. */
 
-/** @type {Record<AdhkarTime, string[]>} The adhkar's own chapter, and the Fortress's. Finishing either is enough. */
+/** @type {Record<Recitation, string[]>} The adhkar's own chapter, and the Fortress's. Finishing either is enough. */
 export const ADHKAR_CHAPTERS = {
   morning: ['dhikr:morning', 'fortress:chapter:75'],
   evening: ['dhikr:evening', 'fortress:chapter:75:evening'],
+  afterPrayer: ['dhikr:after-prayer', 'fortress:chapter:66'],
+  sleep: ['dhikr:sleep', 'fortress:chapter:99'],
 };
 
 /**

@@ -1,4 +1,4 @@
-// The app knows no prayer times, so these hours stand for dawn and noon.
+// No one's evening adhkar are under way at either of these hours.
 const MORNING = { from: 3, until: 12 };
 
 const MINUTE_MS = 60_000;
@@ -6,6 +6,8 @@ const MINUTE_MS = 60_000;
 const PAUSE_MINUTES = 30;
 /** Shorter than the time from one prayer's adhkar to the next one's. */
 const SITTING_MINUTES = 45;
+/** Lets a recitation run past the next prayer's time, and is over before that prayer is. */
+const PRAYER_PAUSE_MINUTES = 10;
 const BEDTIME_MINUTES = 180;
 /** The texts prescribe these counts once a day. */
 const DAILY_TARGET = 100;
@@ -34,10 +36,6 @@ const OCCASIONS = {
   'fortress:chapter:99': BEDTIME,
 };
 
-/** @param {Date} moment */
-export const adhkarTimeAt = (moment) =>
-  moment.getHours() >= MORNING.from && moment.getHours() < MORNING.until ? 'morning' : 'evening';
-
 /** @type {(hour: number, after: Date) => number} */
 function nextStrikeOf(hour, after) {
   const day = after.getDate() + (after.getHours() < hour ? 0 : 1);
@@ -46,11 +44,12 @@ function nextStrikeOf(hour, after) {
 
 /**
  * When a chapter's counts start afresh, if this tap is the last. It is a whole minute, as the screens' clock is.
- * @type {(counted: { chapterId: string, target: number }, tapped: Date) => number}
+ * @type {(counted: { chapterId: string, target: number, nextPrayerAt?: number }, tapped: Date) => number}
  */
-export function occasionEnd({ chapterId, target }, tapped) {
+export function occasionEnd({ chapterId, target, nextPrayerAt }, tapped) {
   const occasion = OCCASIONS[chapterId] ?? (target >= DAILY_TARGET ? DAY : SITTING);
   const after = (/** @type {number} */ minutes) => (Math.ceil(tapped.getTime() / MINUTE_MS) + minutes) * MINUTE_MS;
+  if (nextPrayerAt) return Math.max(nextPrayerAt, after(PRAYER_PAUSE_MINUTES));
   if ('minutes' in occasion) return after(occasion.minutes);
   return Math.max(after(PAUSE_MINUTES), Math.min(...occasion.hours.map((hour) => nextStrikeOf(hour, tapped))));
 }

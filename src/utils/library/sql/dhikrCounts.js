@@ -7,28 +7,38 @@ export const DHIKR_COUNTS = 'dhikrCounts';
 
 /** @typedef {[id: string, count: number, endsAt: number][]} DhikrCounts An item keeps only its latest occasion's. */
 
-const ALL_COUNTS = 'SELECT json_group_array(json_array(item_id, count, ends_at)) FROM dhikr_count';
-
 /** The ends that a count has if its occasion is under way. */
 const runningAt = (/** @type {Date} */ now) => [now.getTime() + 1, now.getTime() + LONGEST_OCCASION_MS];
 
 /** @type {(db: Database) => Promise<DhikrCounts>} */
-export const readCounts = (db) => selectJson(db, ALL_COUNTS);
+export const readCounts = (db) =>
+  selectJson(db, 'SELECT json_group_array(json_array(item_id, count, ends_at)) FROM dhikr_count');
 
-/** @type {(db: Database, chapterId: string, now: Date) => Promise<DhikrCounts>} Those of the occasion under way. */
-export const readChapterCounts = (db, chapterId, now) =>
-  selectJson(db, `${ALL_COUNTS} WHERE chapter_id = ? AND ends_at BETWEEN ? AND ?`, [chapterId, ...runningAt(now)]);
+/**
+ * Some chapters' counts, of the occasions under way.
+ * @type {(db: Database, chapters: string[], now: Date) => Promise<[...DhikrCounts[number], chapterId: string][]>}
+ */
+export const readChapterCounts = (db, chapters, now) =>
+  selectJson(
+    db,
+    `SELECT json_group_array(json_array(item_id, count, ends_at, chapter_id)) FROM dhikr_count
+    WHERE chapter_id IN (SELECT value FROM json_each(?)) AND ends_at BETWEEN ? AND ?`,
+    [JSON.stringify(chapters), ...runningAt(now)],
+  );
 
 /**
  * Adds to an item's count, up to its target. The whole chapter's counts then last as long as it does.
  * @param {Database} db
- * @param {{ id: string, chapterId: string, taps: number, target: number }} counted
+ * @param {{ id: string, chapterId: string, taps: number, target: number, nextPrayerAt?: number }} counted The last is for
+ *   adhkar that follow a prayer.
  * @param {Date} now
  * @returns {Promise<boolean>} Whether these taps reached the target.
  */
 export async function addTaps(db, counted, now) {
   const { id, chapterId, taps, target } = counted;
-  const endsAt = occasionEnd(counted, now);
+  // A recitation that is under way stays its own prayer's, even once the next one's time has come.
+  const [begun] = counted.nextPrayerAt ? await readChapterCounts(db, [chapterId], now) : [];
+  const endsAt = occasionEnd({ ...counted, nextPrayerAt: begun?.[2] ?? counted.nextPrayerAt }, now);
   const running = runningAt(now);
   await db.runAsync(
     'UPDATE dhikr_count SET ends_at = max(ends_at, ?) WHERE (chapter_id = ? OR item_id = ?) AND ends_at BETWEEN ? AND ?',
