@@ -10,12 +10,11 @@ import { arabicNameOf } from './arabicName';
 import { CITIES, parseCities, readKnownNames } from './index';
 
 const FILE = 'content/cities.db';
-let cities, keys;
+let cities;
 
 beforeAll(async () => {
   const db = new Database(FILE, { readonly: true });
   cities = await readCities({ getAllAsync: async (sql) => db.prepare(sql).all() });
-  keys = keysOf(cities);
 });
 
 referenceTest('the list holds every city of its source, in 0.6 MB', () => {
@@ -25,7 +24,7 @@ referenceTest('the list holds every city of its source, in 0.6 MB', () => {
     Math.abs(100 * latitude - cities.latitudes[index]) > 0.51 ||
     Math.abs(100 * longitude - cities.longitudes[index]) > 0.51;
   expect(rows.filter(isMoved)).toEqual([]);
-  expect(keys).toHaveLength(rows.length);
+  expect(keysOf(cities)).toHaveLength(rows.length);
   expect(cities.regionList.filter(([, zone]) => !isKnownZone(zone))).toEqual([]);
   expect(gzipSync(readFileSync(FILE)).length).toBeLessThanOrEqual(600_000);
 
@@ -52,15 +51,15 @@ referenceTest.each([
   ['Tromsø', 'ترومسو', 'NO'],
   ['new york', 'نيويورك', 'US'],
 ])('%s finds %s first', (text, name, country) => {
-  expect(findCities(cities, keys, text)[0].city).toMatchObject({ name, country });
+  expect(findCities(cities, text)[0].city).toMatchObject({ name, country });
 });
 
 test.each(['', ' ', '|', ';', '.*', 'zzzzqq'])('%j finds nothing', (text) => {
-  expect(findCities(cities, keys, text)).toEqual([]);
+  expect(findCities(cities, text)).toEqual([]);
 });
 
 referenceTest('namesakes in one country are told apart by a large city near each', () => {
-  const namesakes = findCities(cities, keys, 'Springfield').filter(({ city }) => city.country === 'US');
+  const namesakes = findCities(cities, 'Springfield').filter(({ city }) => city.country === 'US');
   const labels = namesakes.map(({ city, latinName, landmark }) => JSON.stringify([city.name, latinName, landmark]));
   expect(labels.length).toBeGreaterThan(5);
   expect(new Set(labels).size).toBe(labels.length);

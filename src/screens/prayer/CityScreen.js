@@ -16,7 +16,7 @@ import { logged } from '../../utils/core/log';
 import { scrollerProps } from '../../utils/platform/access';
 import { locate } from '../../utils/platform/location';
 import { useChangePrayer, useCities, useNearestCity } from '../../utils/prayer/hooks';
-import { findCities, largestIn, NEAR_KM } from '../../utils/prayer/rules/cities';
+import { findCities, keysOf, largestIn, NEAR_KM } from '../../utils/prayer/rules/cities';
 import { parsePair } from '../../utils/prayer/rules/coordinates';
 import { isKnownZone } from '../../utils/prayer/rules/zones';
 import { prayerScreenStrings } from '../../utils/prayer/strings/screens';
@@ -81,6 +81,8 @@ export function CityScreen() {
           label={t.search}
           value={text}
           maxLength={LONGEST_NAME}
+          // Readies the search while the keyboard opens.
+          onFocus={() => query.data && keysOf(query.data)}
           onChange={(typed) => {
             setText(typed);
             setProblem(null);
@@ -101,10 +103,8 @@ export function CityScreen() {
         )}
         {problem && <ErrorText>{problem.message}</ErrorText>}
         <Loaded inline query={query}>
-          {({ cities, keys }) => {
-            const listed = searched
-              ? findCities(cities, keys, searched)
-              : largestIn(cities, chosen?.country || country);
+          {(cities) => {
+            const listed = searched ? findCities(cities, searched) : largestIn(cities, chosen?.country || country);
             const found = problem?.offered ? [problem.offered] : listed;
             return found.length === 0 && searched ? (
               <Message
@@ -131,7 +131,7 @@ export function CityScreen() {
       </ScrollView>
       {isTypingCoordinates && query.data && (
         <CoordinatesSheet
-          cities={query.data.cities}
+          cities={query.data}
           typed={coordinates}
           onType={setCoordinates}
           onChoose={choose}

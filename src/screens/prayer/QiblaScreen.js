@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
@@ -40,22 +41,28 @@ function Compass({ bearing }) {
   const t = useStringsOf(prayerScreenStrings).qibla;
   const { width, height } = useWindowDimensions();
   const reading = useHeading();
+  const [hasAsked, setAsked] = useState(false);
+  const mayAsk = reading === null && allowCompass !== undefined && !hasAsked;
   // The sensors give the heading of the device's top, which is then not the screen's.
   const heading = reading !== null && width > height ? 'sideways' : reading;
   const state = typeof heading === 'number' ? guidanceFor(heading, bearing) : (heading ?? 'none');
   const isLive = typeof heading === 'number';
+
+  async function ask() {
+    await allowCompass?.().catch(logged('allow the compass'));
+    setAsked(true);
+  }
+
   return (
     <>
       <View style={heading !== null && !isLive && styles.stopped}>
         <QiblaDial bearing={bearing} heading={isLive ? heading : 0} isFacing={state === 'facing'} north={t.north} />
       </View>
       <LiveText testID="qibla-guidance" variant={isLive ? 'title' : 'body'} center>
-        {t.states[state]}
+        {mayAsk ? t.notAllowedYet : t.states[state]}
       </LiveText>
       {reading !== null && <Note icon="information-outline">{t.caution}</Note>}
-      {reading === null && allowCompass && (
-        <Button kind="outlined" label={t.allow} onPress={() => allowCompass?.().catch(logged('allow the compass'))} />
-      )}
+      {mayAsk && <Button kind="outlined" label={t.allow} onPress={ask} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useServices, useSetting } from '../core/hooks/services';
 import { useIsWatched } from '../core/hooks/useIsWatched';
 import { usePeriod } from '../core/hooks/useToday';
 import { watchHeading } from '../platform/compass';
-import { cityWithId, keysOf, nearestCity } from './rules/cities';
+import { cityWithId, nearestCity } from './rules/cities';
 import { turnBetween } from './rules/qibla';
 import { restorePrayerSettings } from './rules/settings';
 import { MINUTE } from './rules/zones';
@@ -21,17 +21,8 @@ const minuteOf = (moment) => String(Math.floor(moment.getTime() / MINUTE));
 /** The start of the current minute, in epoch milliseconds. */
 export const useMinute = () => Number(usePeriod(minuteOf).name) * MINUTE;
 
-/** Every city, and the keys to search them by. */
 export const useCities = () =>
-  useData(
-    ['cities'],
-    ['cities'],
-    async ({ content }) => {
-      const cities = await content.read('cities', readCities);
-      return { cities, keys: keysOf(cities) };
-    },
-    { structuralSharing: false },
-  );
+  useData(['cities'], ['cities'], ({ content }) => content.read('cities', readCities), { structuralSharing: false });
 
 /** @returns {(point: import('./rules/cities').Point) => Promise<ReturnType<typeof nearestCity>>} The point is kept nowhere. */
 export function useNearestCity() {

@@ -27,7 +27,7 @@ const MOST_FOUND = 20;
 const EARTH_RADIUS_KM = 6371;
 const RADIANS = Math.PI / 180;
 /** What a match adds to a city's size: a whole name outranks a city four times as large that only starts so. */
-const MATCHES = { whole: 44, start: 40, inside: 0 };
+const MATCHES = { whole: 44, start: 40 };
 
 /** @type {(population: number) => number} */
 export const sizeOf = (population) => Math.round(2 * Math.log2(Math.max(population, 15_000) / 15_000));
@@ -39,8 +39,15 @@ export const cityKey = (text) =>
     .toLowerCase()
     .replace(/[\u0300-\u036f'‘’ʻ`.,()-]/g, '');
 
-/** @type {(cities: Cities) => string[]} Folding all names at once is far quicker than one by one. */
-export const keysOf = ({ names }) => cityKey(`|${names.join('|;|')}|`).split(';');
+/** @type {WeakMap<Cities, string[]>} */
+const keyLists = new WeakMap();
+
+/** @type {(cities: Cities) => string[]} Made at the first use. Folding all names at once is far quicker than one by one. */
+export function keysOf(cities) {
+  const keys = keyLists.get(cities) ?? cityKey(`|${cities.names.join('|;|')}|`).split(';');
+  keyLists.set(cities, keys);
+  return keys;
+}
 
 /** @type {(cities: Cities, index: number) => Found} */
 function foundAt({ ids, names, latitudes, longitudes, regions, regionList }, index) {
@@ -90,40 +97,40 @@ function withLandmarks(cities, found) {
   });
 }
 
-/** @type {(cities: Cities, scores: [index: number, score: number][]) => Found[]} */
-function best(cities, scores) {
-  const first = scores.sort((a, b) => b[1] - a[1] || a[0] - b[0]).slice(0, MOST_FOUND);
+/** @type {(cities: Cities, scoreOf: (index: number) => number) => Found[]} The highest scores. -1 leaves a city out. */
+function best(cities, scoreOf) {
+  // One letter matches most of the list, and sorting that would be slow on a phone.
+  /** @type {number[][]} */
+  const byScore = [];
+  for (let index = 0; index < cities.ids.length; index += 1) {
+    const score = scoreOf(index);
+    if (score >= 0) (byScore[score] ??= []).push(index);
+  }
+  const first = byScore.reverse().flatMap((indexes) => indexes.slice(0, MOST_FOUND));
   return withLandmarks(
     cities,
-    first.map(([index]) => foundAt(cities, index)),
+    first.slice(0, MOST_FOUND).map((index) => foundAt(cities, index)),
   );
 }
 
 /** @type {(cities: Cities, country: string) => Found[]} */
-export function largestIn(cities, country) {
-  /** @type {[number, number][]} */
-  const scores = [];
-  cities.regions.forEach((region, index) => {
-    if (cities.regionList[region][0] === country) scores.push([index, cities.sizes[index]]);
-  });
-  return best(cities, scores);
-}
+export const largestIn = (cities, country) =>
+  best(cities, (index) => (cities.regionList[cities.regions[index]][0] === country ? cities.sizes[index] : -1));
 
-/** @type {(cities: Cities, keys: string[], text: string) => Found[]} The article may be typed or left out. */
-export function findCities(cities, keys, text) {
+/** @type {(cities: Cities, text: string) => Found[]} The article may be typed or left out. */
+export function findCities(cities, text) {
   const typed = cityKey(text).replace(/[|;]/g, '');
   if (typed === '') return [];
   const stem = typed.replace(/^ال(?=...)/, '');
+  const [whole, wholeWithArticle] = [`|${stem}|`, `|ال${stem}|`];
   // «المدينة» is not the start of «مدينة هو تشي منه», so a typed article is dropped only from a whole name.
-  const starts = [`|${typed}`, `|ال${stem}`];
-  const wholes = [`|${stem}|`, `|ال${stem}|`];
-  /** @type {[number, number][]} */
-  const scores = [];
-  keys.forEach((key, index) => {
-    if (!key.includes(stem)) return;
-    const has = (/** @type {string} */ part) => key.includes(part);
-    const match = wholes.some(has) ? 'whole' : starts.some(has) ? 'start' : 'inside';
-    if (match !== 'inside' || has(typed)) scores.push([index, cities.sizes[index] + MATCHES[match]]);
+  const [start, startWithArticle] = [`|${typed}`, `|ال${stem}`];
+  const keys = keysOf(cities);
+  return best(cities, (index) => {
+    const key = keys[index];
+    if (!key.includes(stem)) return -1;
+    if (key.includes(whole) || key.includes(wholeWithArticle)) return cities.sizes[index] + MATCHES.whole;
+    if (key.includes(start) || key.includes(startWithArticle)) return cities.sizes[index] + MATCHES.start;
+    return key.includes(typed) ? cities.sizes[index] : -1;
   });
-  return best(cities, scores);
 }

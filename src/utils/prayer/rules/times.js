@@ -122,6 +122,7 @@ export function prayersAround(now, settings) {
 /** @type {(day: string, settings: Settings) => Estimate | null} The rule that gave some of a day's times in place of the sun. */
 export function estimateOn(day, settings) {
   const { latitude } = /** @type {City} */ (settings.prayer.city);
+  if (Math.abs(latitude) <= STAND_IN_LATITUDE) return null;
   const { times, isPolar } = unadjusted(day, settings);
   if (isPolar) return 'polar';
   const isHigh = Math.abs(latitude) > HIGH_LATITUDE;
