@@ -158,6 +158,7 @@ test('the sequence after prayer moves through its steps by itself, and is one se
   await expect(words).toHaveText(AFTER_PRAYER.at(-1));
   await expectAccessible(page);
   await area(page).click();
+  await expect(count(page)).toHaveText('١٠٠');
   await expect(area(page)).toContainText('أتممت المئة');
   await button(page, 'سجّلها في جنتك').click();
   await expect(button(page, 'سُجّلت، افتح جنتك')).toBeVisible();

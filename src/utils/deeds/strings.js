@@ -61,7 +61,7 @@ export const deedsStrings = defineStrings((n, digits) => {
     daysDone: (/** @type {number} */ done, /** @type {number} */ total) => `الأيام المكتملة: ${n(done)} من ${n(total)}`,
 
     empty: 'لا توجد أعمال بعد',
-    emptyHelp: 'اختر ما تحب أن تداوم عليه، ثم حاسب نفسك كل يوم.',
+    emptyHelp: 'اختر ما تحب أن تداوم عليه.',
     suggestions: 'أعمال مقترحة',
     noSuggestions: 'أضفت كل الأعمال المقترحة.',
     offer,

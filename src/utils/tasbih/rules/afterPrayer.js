@@ -23,11 +23,13 @@ const startOf = (index) => STEPS.slice(0, index).reduce((sum, { target }) => sum
 export const AFTER_PRAYER = { phrase: AFTER_PRAYER_TITLE, target: startOf(STEPS.length), sequence: 'afterPrayer' };
 
 /**
- * What is being said now, and its own count. A session that is no sequence is its only step.
+ * What is being said now, and its own count. A session that is no sequence is its only step, and a complete sequence
+ * gives its whole count.
  * @param {import('./session.js').Session} session
  */
 export function stepOf({ phrase, target, count, sequence }) {
   if (!sequence) return { phrase, target, count, index: 0 };
   const index = STEPS.filter((_, each) => startOf(each) <= count).length - 1;
+  if (count >= target) return { ...STEPS[index], target, count, index };
   return { ...STEPS[index], count: count - startOf(index), index };
 }
