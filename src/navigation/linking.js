@@ -8,18 +8,35 @@ const linksOf = (routes) => Object.fromEntries(Object.entries(routes).map(([name
 
 const SCHEME = 'qurancompanion://';
 
+/** Android may never give the launch's link, so React Navigation's own default waits only this long too. */
+const LAUNCH_LINK_MS = 150;
+
+/** The navigators drop a link that comes before they start, so such a tap is left for `firstLink`. */
+let isStarting = false;
+
 function tappedReminder() {
   const link = takeTappedLink();
   return link && SCHEME + link;
+}
+
+async function firstLink() {
+  isStarting = true;
+  const link = await Promise.race([getLaunchLink(), new Promise((resolve) => setTimeout(resolve, LAUNCH_LINK_MS))]);
+  isStarting = false;
+  return tappedReminder() ?? link;
 }
 
 /** @type {import('@react-navigation/native').LinkingOptions<import('./routes').Routes>} */
 export const linking = {
   prefixes: [SCHEME],
   // A browser calls neither of these, and follows its address bar.
-  getInitialURL: () => getLaunchLink().then((link) => tappedReminder() ?? link),
+  getInitialURL: firstLink,
   subscribe(open) {
-    const stops = [watchLinks(open), watchTaps(() => open(tappedReminder() ?? ''))];
+    function openTapped() {
+      const link = !isStarting && tappedReminder();
+      if (link) open(link);
+    }
+    const stops = [watchLinks(open), watchTaps(openTapped)];
     return () => stops.forEach((stop) => stop());
   },
   config: {

@@ -69,34 +69,37 @@ function triggerOf({ at, byClock, channel }) {
     : { type: SchedulableTriggerInputTypes.DATE, date, channelId: channel };
 }
 
-/**
- * Android drops an app's alarms when it is force-stopped, though the library still lists them, and an alarm that was
- * set as inexact stays so. So there they are all set again once in each process, and when that permission changes.
- * @type {boolean | undefined}
- */
-let wereSetExactly;
+/** Gives the function that makes the phone's waiting notifications equal to a list. */
+export function createScheduler() {
+  /**
+   * Android drops an app's alarms when it is force-stopped, though the library still lists them, and an alarm that was
+   * set as inexact stays so. So there they are all set again once in each launch, and when that permission changes.
+   * @type {boolean | undefined}
+   */
+  let wereSetExactly;
 
-/** @param {Reminder[]} reminders Only those that differ from what waits are written. */
-export async function setWaiting(reminders) {
-  const waiting = new Map(
-    (await getAllScheduledNotificationsAsync()).map(({ identifier, content }) => [identifier, content.data?.source]),
-  );
-  const isExact = (await getExactAlarmPermissionsAsync()).granted;
-  const areSet = Platform.OS === 'ios' || wereSetExactly === isExact;
-  // These go first, so that the count never passes iOS's limit.
-  const unwanted = [...waiting.keys()].filter((id) => !reminders.some((reminder) => reminder.id === id));
-  await Promise.all(unwanted.map((id) => cancelScheduledNotificationAsync(id)));
-  const writes = reminders.flatMap((reminder) => {
-    const { id, title, body, link } = reminder;
-    const source = JSON.stringify(reminder);
-    if (areSet && waiting.get(id) === source) return [];
-    const content = { title, body, sound: true, data: { link, source } };
-    return scheduleNotificationAsync({ identifier: id, content, trigger: triggerOf(reminder) });
-  });
-  // All must end before the next caller reads what waits, even if one fails.
-  await Promise.allSettled(writes);
-  await Promise.all(writes);
-  wereSetExactly = isExact;
+  /** @param {Reminder[]} reminders Only those that differ from what waits are written. */
+  return async function setWaiting(reminders) {
+    const waiting = new Map(
+      (await getAllScheduledNotificationsAsync()).map(({ identifier, content }) => [identifier, content.data?.source]),
+    );
+    const isExact = (await getExactAlarmPermissionsAsync()).granted;
+    const areSet = Platform.OS === 'ios' || wereSetExactly === isExact;
+    // These go first, so that the count never passes iOS's limit.
+    const unwanted = [...waiting.keys()].filter((id) => !reminders.some((reminder) => reminder.id === id));
+    await Promise.all(unwanted.map((id) => cancelScheduledNotificationAsync(id)));
+    const writes = reminders.flatMap((reminder) => {
+      const { id, title, body, link } = reminder;
+      const source = JSON.stringify(reminder);
+      if (areSet && waiting.get(id) === source) return [];
+      const content = { title, body, sound: true, data: { link, source } };
+      return scheduleNotificationAsync({ identifier: id, content, trigger: triggerOf(reminder) });
+    });
+    // All must end before the next caller reads what waits, even if one fails.
+    await Promise.allSettled(writes);
+    await Promise.all(writes);
+    wereSetExactly = isExact;
+  };
 }
 
 /** @returns {string | undefined} The link of a reminder that was tapped, once. */

@@ -64,7 +64,7 @@ export function routeTo(view, ref, isVisit) {
 }
 
 /** @param {import('../services').Services} services Until one is chosen, flowing text is for those who know or need it. */
-const chosenView = ({ settings, place }) =>
+export const chosenView = ({ settings, place }) =>
   settings.get().view ?? (place.get() || needsFlowingText() ? 'flow' : 'page');
 
 export function useChosenView() {

@@ -17,6 +17,9 @@ import { deviceClock } from './rules/schedule';
  * @property {(services: Services) => Promise<number>} doneUntil It needs no reminder before that moment.
  */
 
+/** Friday's night begins on Thursday evening, so a reading from six o'clock counts for the next day. */
+const EVE_MS = 6 * 3_600_000;
+
 const endOf = (/** @type {string} */ day) => deviceClock(addDays(day, 1), 0);
 
 /** @type {Partial<Record<import('./rules/settings').Kind, Task>>} The kinds whose task the app can see done. */
@@ -36,8 +39,7 @@ export const TASKS = {
     async doneUntil({ place }) {
       const lastPage = pageOf({ surah: KAHF, ayah: getSurah(KAHF).ayahCount });
       const read = recentPlaces(place.get()).find((at) => !at.brief && [0, 1].includes(pageOf(at) - lastPage));
-      // A reading on Thursday counts, as Friday's night begins then.
-      return read ? endOf(addDays(dayKey(new Date(read.updatedAt)), 1)) : 0;
+      return read ? endOf(dayKey(new Date(read.updatedAt + EVE_MS))) : 0;
     },
   },
   accounting: {

@@ -5,12 +5,13 @@ import {
   askExactAlarms,
   askPermission,
   createChannels,
+  createScheduler,
   findObstacle,
   openSettings,
-  setWaiting,
   showInFront,
 } from '../platform/notifications';
 import { watchForeground } from '../platform/system';
+import { chosenView } from '../quran/hooks';
 import { TASKS } from './done';
 import { deviceClock, schedule } from './rules/schedule';
 import { reminderStrings } from './strings';
@@ -25,6 +26,7 @@ import { reminderStrings } from './strings';
 export function createReminders(services) {
   const { settings, user, place, now } = services;
   const inTurn = createQueue();
+  const setWaiting = createScheduler();
   const problem = createStore(/** @type {Problem | null} */ (null));
   /** @type {Partial<Record<Kind, number>>} */
   const doneUntil = {};
@@ -40,12 +42,13 @@ export function createReminders(services) {
   async function write() {
     const { on } = settings.get().reminders;
     if (on.length === 0) return setWaiting([]).then(() => null);
+    for (const kind of on) doneUntil[kind] = await readDone(kind);
     const obstacle = await findObstacle();
     // iOS refuses to schedule without permission.
     if (obstacle && obstacle !== 'inexact') return setWaiting([]).then(() => obstacle);
     await nameChannels();
-    for (const kind of on) doneUntil[kind] = await readDone(kind);
-    await setWaiting(schedule({ now: now().getTime(), settings: settings.get(), doneUntil, clock: deviceClock }));
+    const chosen = { ...settings.get(), view: chosenView(services) };
+    await setWaiting(schedule({ now: now().getTime(), settings: chosen, doneUntil, clock: deviceClock }));
     return obstacle;
   }
 
