@@ -37,7 +37,9 @@ export function RemindersScreen() {
   );
   return (
     <Screen title={useStringsOf(meStrings).me.reminders} scrolls footer={footer}>
-      <Text color="muted">{hasNotifications ? t.onPhone : t.inBrowser}</Text>
+      <Text color="muted" style={styles.intro}>
+        {hasNotifications ? t.onPhone : t.inBrowser}
+      </Text>
       <Heading style={styles.group}>{t.groups.prayers}</Heading>
       <ListRow
         to="City"
@@ -133,6 +135,7 @@ function Footer({ children }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+  intro: { marginTop: space.md },
   group: { marginTop: space.xl },
   footer: {
     ...layout.gutters,

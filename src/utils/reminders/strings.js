@@ -25,6 +25,7 @@ export const reminderStrings = defineStrings((n, digits) => {
   const prayer = prayerStrings(digits);
   /** @type {(occurrence: Pick<Occurrence, 'kind' | 'day'>) => string} */
   const event = ({ kind, day }) => (isPrayer(kind) ? `صلاة ${prayer.name(kind, day)}` : PRACTICES[kind].name);
+  const by = (/** @type {number} */ minutes) => (minutes < 60 ? 'بـ\u00a0' : 'ب') + prayer.duration(minutes);
   const halfOfDay = (/** @type {number} */ hour) => `\u00a0${hour < 12 ? 'ص' : 'م'}`;
   const minute = (/** @type {number} */ minutes) => n(String(minutes % 60).padStart(2, '0'));
 
@@ -55,12 +56,10 @@ export const reminderStrings = defineStrings((n, digits) => {
       label: 'موعد التذكير بالصلاة',
       less: 'قرّبه من وقت الصلاة',
       more: 'قدّمه على وقت الصلاة',
-      shown: (/** @type {number} */ minutes) =>
-        minutes === 0 ? 'في وقتها' : `قبلها ب${minutes < 60 ? 'ـ' : ''}${prayer.duration(minutes)}`,
+      shown: (/** @type {number} */ minutes) => (minutes === 0 ? 'في وقتها' : `قبلها ${by(minutes)}`),
     },
     /** @type {(adhkar: import('../library/rules/adhkarDue.js').AdhkarTime, minutes: number) => string} */
-    after: (adhkar, minutes) =>
-      `بعد ${prayer.name(adhkar === 'morning' ? 'fajr' : 'asr')} بـ${prayer.duration(minutes)}`,
+    after: (adhkar, minutes) => `بعد ${prayer.name(adhkar === 'morning' ? 'fajr' : 'asr')} ${by(minutes)}`,
     time: {
       label: 'وقت التذكير',
       of: (/** @type {string} */ name) => `وقت التذكير: ${name}`,
@@ -72,7 +71,12 @@ export const reminderStrings = defineStrings((n, digits) => {
         more: 'زد ساعة',
         shown: (/** @type {number} */ hour) => n(hour % 12 || 12) + halfOfDay(hour),
       },
-      minute: { label: 'الدقيقة', less: 'أنقص خمس دقائق', more: 'زد خمس دقائق', shown: minute },
+      minute: {
+        label: 'الدقيقة',
+        less: 'أنقص خمس دقائق',
+        more: 'زد خمس دقائق',
+        shown: (/** @type {number} */ minutes) => (minutes === 0 ? 'تمامًا' : `و${prayer.duration(minutes)}`),
+      },
       done: 'تم',
     },
     problems: {
@@ -90,6 +94,7 @@ export const reminderStrings = defineStrings((n, digits) => {
     file: {
       save: 'نزّل ملف التقويم',
       saved: 'نُزّل الملف. افتحه في تطبيق التقويم.',
+      last: 'هذا آخر تذكير في الملف. نزّل ملفًا جديدًا لتستمر التذكيرات.',
       empty: 'اختر تذكيرًا واحدًا على الأقل.',
     },
   };

@@ -1,6 +1,7 @@
 // iCalendar, as in RFC 5545.
 import { MINUTE } from '../../prayer/rules/zones.js';
 import { reminderStrings } from '../strings.js';
+import { isPrayer } from './kinds.js';
 
 const LINE_BYTES = 75;
 
@@ -8,7 +9,11 @@ const LINE_BYTES = 75;
 const instant = (at) => new Date(at).toISOString().replace(/[-:]|\.\d+/g, '');
 
 /** @type {(text: string) => string} */
-const escaped = (text) => text.replace(/[\\;,]/g, '\\$&').replace(/[^ -~\u0080-\uffff]+/g, ' ');
+const escaped = (text) =>
+  text
+    .replace(/[\\;,]/g, '\\$&')
+    .replace(/\n/g, '\\n')
+    .replace(/[^ -~\u0080-\uffff]+/g, ' ');
 
 /** @type {(line: string) => string} Breaks between letters, never inside one. */
 function folded(line) {
@@ -25,15 +30,18 @@ function folded(line) {
 
 /**
  * An event's id is its kind and day, and a later file's has a higher sequence, so importing again replaces it.
+ * The last says that it is the last.
  * @param {import('./schedule.js').Occurrence[]} occurrences
  * @param {import('./kinds.js').Settings} settings
  * @param {number} now
  */
 export function calendarFile(occurrences, settings, now) {
   const t = reminderStrings(settings.digits);
+  const lastAt = Math.max(...occurrences.map(({ at }) => at));
   const events = occurrences.flatMap((occurrence) => {
     const { kind, day, at, startsAt } = occurrence;
     const { title, body } = t.notice(occurrence, settings);
+    const ending = at === lastAt ? t.file.last : '';
     return [
       'BEGIN:VEVENT',
       `UID:${kind}-${day}@muslim-quran-companion`,
@@ -41,8 +49,8 @@ export function calendarFile(occurrences, settings, now) {
       `SEQUENCE:${Math.floor(now / MINUTE)}`,
       `DTSTART:${instant(startsAt)}`,
       `DTEND:${instant(startsAt + 15 * MINUTE)}`,
-      `SUMMARY:${escaped(t.event(occurrence))}`,
-      `DESCRIPTION:${escaped(body)}`,
+      `SUMMARY:${escaped(isPrayer(kind) ? t.event(occurrence) : title)}`,
+      `DESCRIPTION:${escaped([body, ending].filter(Boolean).join('\n'))}`,
       'TRANSP:TRANSPARENT',
       'BEGIN:VALARM',
       'ACTION:DISPLAY',
