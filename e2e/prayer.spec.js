@@ -126,7 +126,8 @@ test('the qibla has a bearing with no compass, and follows one that there is', a
   await expect(page.getByTestId('qibla-guidance')).toContainText('نحو الشمال');
   for (const [heading, beta, guidance] of [
     [60, 0, 'استدر يمينًا'],
-    [136, 0, 'القبلة أمامك'],
+    // In Cairo, a needle points 5° east of north.
+    [131, 0, 'القبلة أمامك'],
     [136, 85, 'أمسك الجهاز أفقيًا'],
   ]) {
     await expect(async () => {

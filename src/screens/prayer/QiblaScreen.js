@@ -31,16 +31,16 @@ function Qibla({ city }) {
         </Text>
         <Text variant="caption" center>{`${t.measured}. ${t.distance(km)}.`}</Text>
       </View>
-      <Compass bearing={bearing} />
+      <Compass {...{ bearing, city }} />
     </View>
   );
 }
 
-/** @param {{ bearing: number }} props */
-function Compass({ bearing }) {
+/** @param {{ bearing: number, city: import('../../utils/prayer/rules/settings').City }} props */
+function Compass({ bearing, city }) {
   const t = useStringsOf(prayerScreenStrings).qibla;
   const { width, height } = useWindowDimensions();
-  const reading = useHeading();
+  const reading = useHeading(city);
   const [hasAsked, setAsked] = useState(false);
   const mayAsk = reading === null && allowCompass !== undefined && !hasAsked;
   // The sensors give the heading of the device's top, which is then not the screen's.

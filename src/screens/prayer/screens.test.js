@@ -53,11 +53,19 @@ referenceTest('a refused location says what to do, and a typed city is kept', as
   expect((await launch()).settings.get().prayer.city).toEqual(CITIES.london);
 });
 
-test("the phone's compass finds the qibla, and stops with its screen", async () => {
-  await openIn(CITIES.cairo, 'qibla');
+test("the phone's compass finds the qibla from true north, and stops with its screen", async () => {
+  const capeTown = {
+    name: 'Cape Town',
+    latitude: -33.93,
+    longitude: 18.42,
+    country: 'ZA',
+    zone: 'Africa/Johannesburg',
+  };
+  await openIn(capeTown, 'qibla');
   const send = (sensor, reading) => act(() => sensor.addListener.mock.lastCall[0](reading));
   send(Accelerometer, { x: 0, y: 0, z: Platform.OS === 'ios' ? -1 : 1 });
-  const turn = (136 * Math.PI) / 180;
+  // The qibla is at 23°, and a needle there points 27° west of north.
+  const turn = ((23 + 27) * Math.PI) / 180;
   send(Magnetometer, { x: -30 * Math.sin(turn), y: 30 * Math.cos(turn), z: -30 });
   expect(screen.getByTestId('qibla-guidance')).toHaveTextContent(/^القبلة أمامك/);
   await press('رجوع');

@@ -5,7 +5,7 @@ import { useIsWatched } from '../core/hooks/useIsWatched';
 import { usePeriod } from '../core/hooks/useToday';
 import { watchHeading } from '../platform/compass';
 import { cityWithId, nearestCity } from './rules/cities';
-import { turnBetween } from './rules/qibla';
+import { declinationAt, turnBetween } from './rules/qibla';
 import { restorePrayerSettings } from './rules/settings';
 import { MINUTE } from './rules/zones';
 import { readCities } from './sql';
@@ -53,8 +53,13 @@ export function usePrayerSettings(linkedId) {
   return linkedId === undefined ? { ...linked, data: own } : linked;
 }
 
-/** @returns {import('./rules/qibla').Heading | null} null with no compass. It runs only while the screen is in front. */
-export function useHeading() {
+/**
+ * The device's heading from true north. The compass runs only while the screen is in front.
+ * @param {import('./rules/cities').Point} point
+ * @returns {import('./rules/qibla').Heading | null} null with no compass.
+ */
+export function useHeading(point) {
+  const declination = declinationAt(point);
   const isWatched = useIsWatched();
   const [heading, setHeading] = useState(/** @type {ReturnType<typeof useHeading>} */ (null));
   useEffect(() => {
@@ -64,8 +69,8 @@ export function useHeading() {
     return watchHeading((reading) => {
       if (typeof reading !== 'number') return setHeading(reading);
       smooth = smooth === undefined ? reading : smooth + SMOOTHING * turnBetween(smooth, reading);
-      setHeading(Math.round(smooth));
+      setHeading(Math.round(smooth + declination));
     });
-  }, [isWatched]);
+  }, [isWatched, declination]);
   return heading;
 }

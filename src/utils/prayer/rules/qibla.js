@@ -1,4 +1,6 @@
 import { Coordinates, Qibla } from 'adhan';
+// @ts-expect-error The library has no types.
+import { magvar } from 'magvar';
 import { kmBetween } from './cities.js';
 
 /** @typedef {{ x: number, y: number, z: number }} Vector On the device's axes: to its right, to its top, out of its screen. */
@@ -12,6 +14,8 @@ const EARTHS_FIELD = { min: 15, max: 80 };
 /** The cosine of 60 degrees. Tilted further, the device's top points more at the sky than along the ground. */
 const LEAST_FLATNESS = 0.5;
 const FACING_DEGREES = 4;
+/** The middle of the World Magnetic Model's five years. In most places north drifts by under a degree in that time. */
+const MAGNETIC_YEAR = 2027.5;
 
 /** @type {(city: import('./settings.js').City) => { bearing: number | null, km: number }} Clockwise from true north. */
 export function qiblaFrom(city) {
@@ -19,6 +23,9 @@ export function qiblaFrom(city) {
   const bearing = Qibla(new Coordinates(city.latitude, city.longitude));
   return { bearing: km < AT_THE_KAABA_KM && city.id !== null ? null : bearing, km: Math.round(km) };
 }
+
+/** @type {(point: import('./cities.js').Point) => number} Degrees to add to a compass's heading, to count from true north. */
+export const declinationAt = ({ latitude, longitude }) => magvar(latitude, longitude, 0, MAGNETIC_YEAR);
 
 /** @type {(from: number, to: number) => number} The shorter turn, from -180 to 180 degrees. Clockwise is positive. */
 export const turnBetween = (from, to) => ((((to - from) % 360) + 540) % 360) - 180;
