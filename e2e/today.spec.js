@@ -37,7 +37,7 @@ test('with no city Home goes by the clock, and never offers a fast on an Eid or 
   await expect(card(page)).toContainText(METHOD);
   await expectAccessible(page);
   await button(page, 'اختر مدينتك').click();
-  await expect(page).toHaveURL(/\/prayer/);
+  await expect(page).toHaveURL('/prayer/city');
 });
 
 test("a busy Friday fits the screen with a row to spare, and al-Kahf's row opens it", async ({ page }) => {

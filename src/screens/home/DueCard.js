@@ -23,7 +23,7 @@ export function DueCard() {
       {city && time.prayers ? (
         <NextPrayer {...time.prayers.next} now={time.now} day={time.day} city={city} />
       ) : (
-        <Touchable to="Prayer" style={styles.prayer}>
+        <Touchable to="City" style={styles.prayer}>
           <Icon name="map-marker-outline" color="gold" size={20} />
           <Text style={[styles.title, layout.fill]}>{t.chooseCity}</Text>
         </Touchable>

@@ -11,6 +11,7 @@ import { Screen } from '../../components/ui/Screen';
 import { LiveText } from '../../components/ui/Text';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
 import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
+import { useTodayKey } from '../../utils/core/hooks/useToday';
 import { useAdhkar, useChapter, useCounts, usePrayerBefore, useSteps } from '../../utils/library/hooks/adhkar';
 import { useSavePlace } from '../../utils/library/hooks/useSavePlace';
 import { sessionProgress } from '../../utils/library/rules/dhikrSteps';
@@ -36,6 +37,7 @@ import { Missing } from './Missing';
 export function Session({ section, category }) {
   const t = useStringsOf(libraryStrings);
   const digits = useSetting('digits');
+  const today = useTodayKey();
   const query = useChapter(section, category);
   const counts = useCounts();
   const isBegun = Object.keys(counts ?? {}).some((id) => id.startsWith(category));
@@ -46,7 +48,7 @@ export function Session({ section, category }) {
   return (
     <Screen
       title={title}
-      subtitle={prayer && t.session.after(prayerStrings(digits).name(prayer))}
+      subtitle={prayer && t.session.after(prayerStrings(digits).name(prayer, today))}
       actions={<Actions />}
       query={{ ...query, data }}
     >

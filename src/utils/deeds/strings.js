@@ -97,7 +97,7 @@ export const deedsStrings = defineStrings((n, digits) => {
       target === null ? days(weekdays, weekStart) : `${days(weekdays, weekStart)}، الهدف: ${n(target)}`,
     editNamed: (/** @type {string} */ title, /** @type {string} */ schedule) => `عدّل: ${title}، ${schedule}`,
     fromToday: 'يسري التعديل من اليوم، وتبقى الأيام الماضية كما هي.',
-    discardQuestion: 'لم تُحفظ تعديلاتك. هل تتركها؟',
+    discardQuestion: 'لم تُحفظ تعديلاتك. هل تريد تجاهلها؟',
     order: 'رتّب',
     ordered: 'تم',
     orderHelp: 'تظهر أعمالك كل يوم بهذا الترتيب.',

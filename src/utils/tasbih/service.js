@@ -33,7 +33,7 @@ export function createTasbih({ user, content, now, newId, reportFailedSave }) {
   /** @type {Promise<void> | undefined} */
   let recovered;
   /** @type {Session | null} The sequence while one phrase is counted, or that phrase during the sequence. */
-  let setAside = null;
+  let otherSession = null;
 
   /** @type {(session: Session, sent: Entry) => Promise<void>} Taps that are taken back leave the garden too. */
   async function keepGardenInStep(session, sent) {
@@ -64,7 +64,7 @@ export function createTasbih({ user, content, now, newId, reportFailedSave }) {
   /** @param {Session} session */
   function change(session) {
     unsaved.save([...unsaved.get().filter(({ id }) => id !== session.id), session]);
-    if (Boolean(session.sequence) !== Boolean(current.get()?.sequence)) setAside = current.get();
+    if (Boolean(session.sequence) !== Boolean(current.get()?.sequence)) otherSession = current.get();
     current.set(session);
     if (!saving) flush().catch(reportFailedSave);
   }
@@ -86,7 +86,7 @@ export function createTasbih({ user, content, now, newId, reportFailedSave }) {
   const setCount = (/** @type {number} */ count) => change(withCount(session(), count, now().getTime()));
 
   user.watch(EVERYTHING, () => {
-    setAside = null;
+    otherSession = null;
     current.set(null);
   });
 
@@ -118,8 +118,8 @@ export function createTasbih({ user, content, now, newId, reportFailedSave }) {
     /** @param {boolean} isSequence Coming back to an unfinished count goes on with it. */
     chooseSequence(isSequence) {
       if (isSequence === Boolean(session().sequence)) return;
-      if (setAside && !isComplete(setAside)) change(setAside);
-      else start(isSequence ? AFTER_PRAYER : (setAside ?? FIRST_GOAL));
+      if (otherSession && !isComplete(otherSession)) change(otherSession);
+      else start(isSequence ? AFTER_PRAYER : (otherSession ?? FIRST_GOAL));
     },
     /** @param {Session} unfinished From the history. */
     async resume(unfinished) {
