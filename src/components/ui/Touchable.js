@@ -6,7 +6,11 @@ import { keyboardProps } from '../../utils/platform/access';
 import { TARGET } from '../theme';
 
 /** @typedef {import('../../navigation/routes').Routes} Routes */
-/** @typedef {{ [Name in keyof Routes]: undefined extends Routes[Name] ? Name : [Name, Routes[Name]] }[keyof Routes]} Destination */
+/**
+ * @typedef {{
+ *   [Name in keyof Routes]: [Name, Routes[Name]] | (undefined extends Routes[Name] ? Name : never)
+ * }[keyof Routes]} Destination
+ */
 
 /**
  * Whatever can be tapped: large enough for a thumb, visibly pressed, and acting once at a double tap.

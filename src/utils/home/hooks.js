@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useLazyPlayer } from '../audio/hooks/player';
 import { POSITIONS, readLatestPosition } from '../audio/sql/playback';
 import { readQueued } from '../audio/sql/queues';
@@ -18,6 +18,7 @@ import { recentPlaces } from '../quran/rules/readingPlace';
 import { adhkarDue, dueNow, timeOfDay } from './rules/due';
 
 const MOST_BOOKMARKS = 3;
+const ignoreChanges = () => () => {};
 
 /** @typedef {import('../audio/rules/track').Track} Track */
 /**
@@ -107,7 +108,9 @@ function useAdhkarDone(time) {
 export function useDueNow() {
   const moment = useMinute();
   const time = timeOfDay(moment, { prayer: useSetting('prayer'), hijriOffset: useSetting('hijriOffset') });
-  const places = recentPlaces(useStore(useServices().place));
+  const { place } = useServices();
+  // Or else each page that is turned, on the screen above, would draw the card again.
+  const places = recentPlaces(useSyncExternalStore(useIsFocused() ? place.subscribe : ignoreChanges, place.get));
   const khatmah = useRunningKhatmah();
   const portion = khatmah ? { ...portionOf(onDay(khatmah, dayKey(moment))), nextPage: khatmah.nextPage } : null;
   const adhkarDone = useAdhkarDone(time);

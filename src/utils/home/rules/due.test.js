@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fastOn, isFastForbidden } from '../../calendar/rules/fasting';
 import { toHijri } from '../../calendar/rules/hijri';
 import { hijriDayAt } from '../../calendar/rules/today';

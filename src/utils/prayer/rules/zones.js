@@ -10,6 +10,7 @@ const zones = new Map();
  */
 function askOffset(at, zone) {
   const known = zones.get(zone) ?? {
+    // eslint-disable-next-line no-restricted-properties -- Only the system knows the zones, and Hermes passes them on.
     format: new Intl.DateTimeFormat('en-US', {
       timeZone: zone,
       hour12: false,

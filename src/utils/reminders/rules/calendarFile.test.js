@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CITIES } from '../../../../scripts/lib/prayerCities';
 import { calendarFile } from './calendarFile';
 import { deviceClock, occurrencesOn } from './schedule';

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CITIES } from '../../../../scripts/lib/prayerCities';
 import { fastOn, isFastForbidden } from '../../calendar/rules/fasting';
 import { addDays } from '../../core/rules/dayKeys';
