@@ -22,6 +22,14 @@ jest.mock('expo-notifications/build/NotificationPermissionsModule', () => requir
 jest.mock('expo-notifications/build/NotificationChannelManager', () => require('./expoNotifications').channels);
 jest.mock('expo-notifications/build/NotificationsEmitterModule', () => require('./expoNotifications').emitter);
 jest.mock('expo-notifications/build/NotificationsHandlerModule', () => require('./expoNotifications').handler);
+jest.mock('expo-sensors', () => {
+  const sensor = () => ({
+    isAvailableAsync: jest.fn(async () => true),
+    setUpdateInterval: jest.fn(),
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
+  });
+  return { Accelerometer: sensor(), Magnetometer: sensor() };
+});
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),

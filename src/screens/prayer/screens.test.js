@@ -8,15 +8,6 @@ import { launch } from '../../../test/phone';
 import { referenceTest } from '../../../test/reference';
 import { openApp, press, settle } from '../../../test/screens';
 
-jest.mock('expo-sensors', () => {
-  const sensor = () => ({
-    isAvailableAsync: jest.fn(async () => true),
-    setUpdateInterval: jest.fn(),
-    addListener: jest.fn(() => ({ remove: jest.fn() })),
-  });
-  return { Accelerometer: sensor(), Magnetometer: sensor() };
-});
-
 const installed = () => importDatabaseFromAssetAsync.mock.calls.map(([name]) => name);
 
 async function openIn(city, link) {
