@@ -6,13 +6,12 @@ import { toArabicDigits } from '../rules/arabic.js';
 const inArabic = (/** @type {number | string} */ number) => (number === 0 ? 'صفر' : toArabicDigits(number));
 
 /**
- * Returns a function that gives a set of strings in the chosen digits.
- * @template T
- * @param {(n: (number: number | string) => string, digits: Digits) => T} create `n` writes a number in those digits.
- * @returns {(digits: Digits) => T}
+ * Returns a function that gives a set of strings in the chosen digits. `n` writes a number in those digits.
+ * It has one `type` tag because with `template` and `param` tags, TypeScript infers every set as `any`.
+ * @type {<T>(create: (n: (number: number | string) => string, digits: Digits) => T) => (digits: Digits) => T}
  */
-export function defineStrings(create) {
-  /** @type {Partial<Record<Digits, T>>} */
+export const defineStrings = (create) => {
+  /** @type {Partial<Record<Digits, ReturnType<typeof create>>>} */
   const made = {};
   return (digits) => (made[digits] ??= create(digits === 'arabic' ? inArabic : String, digits));
-}
+};
