@@ -181,6 +181,7 @@ test('suggestions are added in a tap each, and a fast counts only on its own day
   await save(page);
   await button(page, 'رجوع').click();
   await expect(percent(page)).toHaveText('٥٠٪');
+  await button(page, 'أعمال مقترحة').click();
   await button(page, 'الصلوات الخمس').click();
   await expect(deeds).toHaveCount(7);
   await button(page, 'اليوم السابق').click();

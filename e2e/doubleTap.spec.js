@@ -75,12 +75,12 @@ for (const gap of [120, 250]) {
       await page.goto('/deeds');
       await addDeed(page, 'ورد', true);
       for (const title of ['أ', 'ب', 'ج']) await addDeed(page, title);
-      await page.mouse.wheel(0, -2000);
-      await button(page, /^ورد/).click();
+      await page.reload();
+      await button(page, /^ورد،/).click();
       await page.getByRole('textbox').fill('5');
       const spot = centreOf(await boxOf(button(page, 'احفظ')));
       await tapAt(page, spot, gap);
-      await expect(button(page, /^ورد/)).toContainText('٥ من ١٠');
+      await expect(button(page, /^ورد،/)).toContainText('٥ من ١٠');
       await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
       await tapAt(page, spot, gap, 1);
       await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);

@@ -106,11 +106,11 @@ test("the settings move the times, and the month's table and file follow", async
   await page.getByRole('radio', { name: /^الكويت/ }).click();
   await expect(button(page, 'طريقة الحساب')).toContainText('الكويت');
   await page.goto('/prayer');
-  await expectTimes(page, ['٥:٤٠ ص', '٧:٠٠ ص', '١٢:٢٦ م', '٤:١٦ م', '٥:٥٤ م', '٧:١٠ م']);
+  await expectTimes(page, ['٥:٤١ ص', '٧:٠٠ ص', '١٢:٢٦ م', '٤:١٧ م', '٥:٥٤ م', '٧:٠٩ م']);
 
   await button(page, 'جدول الشهر').click();
   await expect(page.getByTestId('month-2016-01-05')).toBeInViewport();
-  await expect(page.getByTestId('month-2016-01-05')).toContainText('٤:١٦٥:٥٤');
+  await expect(page.getByTestId('month-2016-01-05')).toContainText('٤:١٧٥:٥٤');
   const days = await page.getByTestId(/^month-/).count();
   const download = page.waitForEvent('download');
   await button(page, 'ملف التقويم').click();

@@ -14,7 +14,7 @@ async function choose(page, control) {
 
 test('Home, the index, Me and the pages under them are accessible before any use', async ({ page }) => {
   await page.goto('/');
-  await expect(page.getByTestId('continue-reading')).toHaveAccessibleName(/صفحة ١ [ء-ي ]+ابدأ القراءة$/);
+  await expect(page.getByTestId('continue-reading')).toHaveAccessibleName(/صفحة ١ ابدأ القراءة [ء-ي ]+$/);
   await expectAccessible(page);
 
   await choose(page, tab(page, 'أنا'));

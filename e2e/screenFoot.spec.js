@@ -78,5 +78,6 @@ test('a message leaves a waiting undo, and covers no control', async ({ page }) 
 
   await button(page, 'رجوع').click();
   await button(page, 'تراجع').click();
+  await button(page, 'كل العلامات').click();
   await expect(shownText(page, 'ملاحظتي')).toBeVisible();
 });
