@@ -6,7 +6,6 @@ import { favourites } from '../utils/favourites/feature';
 import { garden } from '../utils/garden/feature';
 import { khatmah } from '../utils/khatmah/feature';
 import { library } from '../utils/library/feature';
-import { prayer } from '../utils/prayer/feature';
 import { quiz } from '../utils/quiz/feature';
 import { quran } from '../utils/quran/feature';
 import { reminders } from '../utils/reminders/feature';
@@ -128,7 +127,7 @@ export const SCREENS = {
   },
   KhatmahHistory: { link: 'khatmah/history', screen: () => require('../screens/khatmah/HistoryScreen').HistoryScreen },
   Calendar: { link: 'calendar', screen: () => require('../screens/calendar/CalendarScreen').CalendarScreen },
-  Prayer: { link: 'prayer', screen: () => require('../screens/prayer/PrayerScreen').PrayerScreen, feature: prayer },
+  Prayer: { link: 'prayer', screen: () => require('../screens/prayer/PrayerScreen').PrayerScreen },
   PrayerMonth: { link: 'prayer/month', screen: () => require('../screens/prayer/PrayerMonthScreen').PrayerMonthScreen },
   PrayerSettings: {
     link: 'prayer/settings',

@@ -2,6 +2,7 @@
 module.exports = {
   Platform: { OS: process.env.PHONE_OS },
   AppState: { addEventListener: () => ({ remove() {} }) },
+  AccessibilityInfo: { isScreenReaderEnabled: async () => false, addEventListener() {} },
   Vibration: { vibrate() {} },
   getCountry: () => 'EG',
   async loadFonts() {},

@@ -4,7 +4,7 @@ import { useData } from '../core/hooks/queries';
 import { useAppNavigation } from '../core/hooks/routes';
 import { useServices, useStore } from '../core/hooks/services';
 import { logged } from '../core/log';
-import { needsFlowingText } from '../platform/access';
+import { chosenView } from './chosenView';
 import { ayahId, isSameAyah, PAGE_STARTS, pageOf } from './rules/quran';
 import { readChosenAyahs } from './sql';
 
@@ -62,10 +62,6 @@ export function routeTo(view, ref, isVisit) {
   const visit = isVisit ? { visit: '1' } : {};
   return view === 'page' ? ['Page', { ...pageParams(ref), ...visit }] : ['Reader', { ...readerParams(ref), ...visit }];
 }
-
-/** @param {import('../services').Services} services Until one is chosen, flowing text is for those who know or need it. */
-export const chosenView = ({ settings, place }) =>
-  settings.get().view ?? (place.get() || needsFlowingText() ? 'flow' : 'page');
 
 export function useChosenView() {
   const services = useServices();

@@ -11,7 +11,7 @@ import {
   showInFront,
 } from '../platform/notifications';
 import { watchForeground } from '../platform/system';
-import { chosenView } from '../quran/hooks';
+import { chosenView } from '../quran/chosenView';
 import { TASKS } from './done';
 import { deviceClock, schedule } from './rules/schedule';
 import { reminderStrings } from './strings';

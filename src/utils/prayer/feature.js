@@ -1,2 +1,0 @@
-/** @type {import('../services').Feature} */
-export const prayer = {};
