@@ -122,7 +122,7 @@ function killDuring(kind, mustSee, prepare) {
     }
     const seen = {};
     async function killAndRecover(seed) {
-      const { original, job, judge, steps } = cases[seed % cases.length];
+      const { original, job, judge, steps } = cases[all.indexOf(seed) % cases.length];
       const phone = newPhone(original);
       const run = { ...job, kind, phone, os: fractionOf(`os ${seed}`) < 0.5 ? 'android' : 'ios' };
       // Each seed has its own stretch of the work, so that together they cover all of it.
