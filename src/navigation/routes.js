@@ -4,6 +4,7 @@ import { deeds } from '../utils/deeds/feature';
 import { downloads } from '../utils/downloads/feature';
 import { favourites } from '../utils/favourites/feature';
 import { garden } from '../utils/garden/feature';
+import { hifz } from '../utils/hifz/feature';
 import { khatmah } from '../utils/khatmah/feature';
 import { library } from '../utils/library/feature';
 import { quiz } from '../utils/quiz/feature';
@@ -140,6 +141,14 @@ export const SCREENS = {
     screen: () => require('../screens/reminders/RemindersScreen').RemindersScreen,
     feature: reminders,
   },
+  Hifz: { link: 'hifz', screen: () => require('../screens/hifz/HifzScreen').HifzScreen, feature: hifz },
+  HifzMap: { link: 'hifz/map', screen: () => require('../screens/hifz/HifzMapScreen').HifzMapScreen },
+  HifzSettings: {
+    link: 'hifz/settings',
+    screen: () => require('../screens/hifz/HifzSettingsScreen').HifzSettingsScreen,
+  },
+  Recite: { link: 'hifz/page/:page', screen: () => require('../screens/recite/ReciteScreen').ReciteScreen },
+  Similar: { link: 'similar/:surah/:ayah', screen: () => require('../screens/similar/SimilarScreen').SimilarScreen },
   Backup: { link: 'backup', screen: () => require('../screens/backup/BackupScreen').BackupScreen },
   Privacy: { link: 'privacy', screen: () => require('../screens/privacy/PrivacyScreen').PrivacyScreen },
   Sources: { link: 'sources', screen: () => require('../screens/me/SourcesScreen').SourcesScreen, feature: packs },
@@ -178,7 +187,7 @@ export const FEATURES = Object.values(SCREENS).flatMap(({ feature }) => feature 
  * @property {undefined} ManageDeeds
  * @property {undefined} Paradise
  * @property {undefined} ParadiseLog
- * @property {undefined} Quiz
+ * @property {{ pages?: string, scope?: string } | undefined} Quiz
  * @property {undefined} QuizHistory
  * @property {undefined} Khatmah
  * @property {undefined} KhatmahHistory
@@ -189,6 +198,11 @@ export const FEATURES = Object.values(SCREENS).flatMap(({ feature }) => feature 
  * @property {undefined} City
  * @property {{ city?: string } | undefined} Qibla
  * @property {undefined} Reminders
+ * @property {undefined} Hifz
+ * @property {undefined} HifzMap
+ * @property {undefined} HifzSettings
+ * @property {{ page: string, from?: string, to?: string, mode?: string }} Recite
+ * @property {{ surah: string, ayah: string }} Similar
  * @property {undefined} Backup
  * @property {undefined} Privacy
  * @property {undefined} Sources

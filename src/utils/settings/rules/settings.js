@@ -2,6 +2,8 @@ import { isInRange } from '../../core/rules/range.js';
 import { parseTafsir, TAFSIRS } from '../../library/rules/tafsirs.js';
 import { restorePrayerSettings } from '../../prayer/rules/settings.js';
 import { restoreReminders } from '../../reminders/rules/settings.js';
+import { restoreHifzSettings } from '../../hifz/rules/settings.js';
+import { restoreDrillSettings } from '../../audio/rules/drillSettings.js';
 import { digitsIn } from './region.js';
 
 export const FONT_SIZES = { min: 18, max: 40, step: 2 };
@@ -27,6 +29,8 @@ const DIGITS = /** @type {const} */ (['arabic', 'western']);
  * @property {import('../../library/rules/tafsirs.js').Tafsir} tafsir The one that was last chosen for reading.
  * @property {ReturnType<typeof restorePrayerSettings>} prayer
  * @property {ReturnType<typeof restoreReminders>} reminders
+ * @property {ReturnType<typeof restoreHifzSettings>} hifz
+ * @property {ReturnType<typeof restoreDrillSettings>} drill
  * @property {string | null} country From the user's location, if they asked for that.
  */
 
@@ -48,5 +52,7 @@ export const restoreSettings = (stored, deviceCountry) => ({
   tafsir: parseTafsir(stored?.tafsir) ?? TAFSIRS[0],
   prayer: restorePrayerSettings(stored?.prayer),
   reminders: restoreReminders(stored?.reminders),
+  hifz: restoreHifzSettings(stored?.hifz),
+  drill: restoreDrillSettings(stored?.drill),
   country: /^[A-Z]{2}$/.test(stored?.country) ? String(stored.country) : null,
 });

@@ -6,9 +6,10 @@ import practice from './4-practice.js';
 import occasions from './5-occasions.js';
 import khatmah from './6-khatmah.js';
 import dailyPractice from './7-dailyPractice.js';
+import hifz from './8-hifz/index.js';
 
 /** Step N takes the user's database to format N. A released step never changes. */
-export const MIGRATIONS = [bookmarks, library, listening, practice, occasions, khatmah, dailyPractice];
+export const MIGRATIONS = [bookmarks, library, listening, practice, occasions, khatmah, dailyPractice, hifz];
 
 export class NewerFormatError extends Error {}
 

@@ -1,0 +1,1 @@
+export { NotFound as HifzMapScreen } from '../../components/ui/NotFound';

@@ -1,0 +1,1 @@
+export { NotFound as HifzScreen } from '../../components/ui/NotFound';

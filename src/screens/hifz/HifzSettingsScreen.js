@@ -1,0 +1,1 @@
+export { NotFound as HifzSettingsScreen } from '../../components/ui/NotFound';

@@ -1,0 +1,1 @@
+export { NotFound as ReciteScreen } from '../../components/ui/NotFound';

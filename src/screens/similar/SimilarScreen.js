@@ -1,0 +1,1 @@
+export { NotFound as SimilarScreen } from '../../components/ui/NotFound';

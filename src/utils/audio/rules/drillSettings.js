@@ -1,0 +1,2 @@
+/** @param {any} stored */
+export const restoreDrillSettings = (stored) => ({ ...stored });

@@ -1,0 +1,2 @@
+/** @type {import('../services').Feature} */
+export const hifz = {};

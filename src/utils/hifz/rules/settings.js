@@ -1,0 +1,2 @@
+/** @param {any} stored */
+export const restoreHifzSettings = (stored) => ({ ...stored });
