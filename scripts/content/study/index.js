@@ -2,6 +2,7 @@
 import { packForms } from '../../../src/utils/study/rules/wordForms.js';
 import { buildDatabase } from '../database.js';
 import { readCorpus } from './corpus.js';
+import { importLookAlikes, SIMILAR } from './lookAlikes.js';
 import { GHARIB, importMeanings } from './meanings.js';
 import { quotingByAyah } from './quoting.js';
 import { numberForms, rootsBySpelling } from './roots.js';
@@ -14,6 +15,7 @@ const TABLES = `
   CREATE TABLE word_forms (numbers BLOB NOT NULL);
   CREATE TABLE spelling (start TEXT PRIMARY KEY, roots TEXT NOT NULL);
   CREATE TABLE meaning (surah INTEGER PRIMARY KEY, by_ayah TEXT NOT NULL);
+  CREATE TABLE look_alike (pairs TEXT NOT NULL);
   CREATE TABLE quoting (ayah TEXT PRIMARY KEY, items TEXT NOT NULL) WITHOUT ROWID`;
 
 /** @type {(db: import('better-sqlite3').Database, table: string, rows: Iterable<[string, unknown]>) => void} */
@@ -44,6 +46,14 @@ export const studyParts = (report) => [
     write(db, read) {
       const meanings = importMeanings(read(GHARIB), (reason, row) => report([GHARIB, reason, row].join('\t')));
       writeJson(db, 'meaning', Object.entries(meanings));
+    },
+  },
+  {
+    database: 'study',
+    sources: [SIMILAR],
+    write(db, read) {
+      const pairs = importLookAlikes(read(SIMILAR), (reason, row) => report([SIMILAR, reason, row].join('\t')));
+      db.prepare('INSERT INTO look_alike VALUES (?)').run(JSON.stringify(pairs));
     },
   },
 ];
