@@ -1,11 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ReciterPicker } from '../../components/audio/ReciterPicker';
+import { ReciterRow } from '../../components/audio/ReciterRow';
 import { space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { ErrorText } from '../../components/ui/Field';
-import { Icon } from '../../components/ui/Icon';
-import { ListRow } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
 import { useListeningChoices, useRecitation } from '../../utils/audio/hooks/ayah';
 import { useLazyPlayer } from '../../utils/audio/hooks/player';
@@ -18,12 +15,11 @@ import { AyahTafsir } from './AyahTafsir';
 
 /**
  * What can be heard from an ayah.
- * @param {{ ayah: AyahRef, onRepeat: (recitation: Queued) => void, onDone: () => void }} props
+ * @param {{ ayah: AyahRef, onRepeat: () => void, onDone: () => void }} props
  */
 export function AyahAudio({ ayah, onRepeat, onDone }) {
   const t = useStringsOf(playerStrings);
   const player = useLazyPlayer();
-  const [isChoosing, setChoosing] = useState(false);
   const { recordingId, tafsirId, prefer } = useListeningChoices();
   const { recitation, error, isUntimed, isStandIn } = useRecitation(recordingId, ayah.surah);
 
@@ -32,24 +28,11 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
     if (queued) player().play(queued.track, { queue: queued.queue, ...cue });
     onDone();
   }
-  /** @param {{ id: string }} recording */
-  function choose({ id }) {
-    setChoosing(false);
-    prefer('recording', id);
-  }
 
   if (error) return <ErrorText>{t.noCatalog}</ErrorText>;
-  const speaker = recitation?.track.speaker ?? '\u00a0';
   return (
     <>
-      <ListRow
-        testID="reciter"
-        title={speaker}
-        leading={<Icon name="account-voice" />}
-        detail={t.changeReciter}
-        trailing={<Icon name="chevron-left" color="muted" />}
-        onPress={() => setChoosing(true)}
-      />
+      <ReciterRow surah={ayah.surah} track={recitation?.track} onChoose={(id) => prefer('recording', id)} />
       {isStandIn && <Text variant="caption">{t.standIn}</Text>}
       <View style={styles.buttons}>
         <Button
@@ -60,14 +43,7 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
           onPress={() => play(recitation, isUntimed ? { seconds: 0, isIrreplaceable: true } : { ayah: ayah.ayah })}
         />
         {!isUntimed && (
-          <Button
-            grow
-            kind="outlined"
-            icon="repeat"
-            label={t.repeat.open}
-            disabled={!recitation}
-            onPress={() => recitation && onRepeat(recitation)}
-          />
+          <Button grow kind="outlined" icon="repeat" label={t.repeat.open} disabled={!recitation} onPress={onRepeat} />
         )}
       </View>
       {isUntimed && <Text variant="caption">{t.untimed}</Text>}
@@ -77,14 +53,6 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
         onChoose={(id) => prefer('tafsir', id)}
         onPlay={(queued) => play(queued, { isIrreplaceable: true })}
       />
-      {isChoosing && (
-        <ReciterPicker
-          surah={ayah.surah}
-          chosenId={recitation?.track.collectionId}
-          onChoose={choose}
-          onClose={() => setChoosing(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DrillForm } from '../../components/audio/DrillForm';
 import { space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { DiscardQuestion } from '../../components/ui/DiscardQuestion';
@@ -21,7 +22,6 @@ import { HeldWord } from '../study/HeldWord';
 import { StudyLinks } from '../study/StudyLinks';
 import { AyahAudio } from './AyahAudio';
 import { NoteForm } from './NoteForm';
-import { RepeatForm } from './RepeatForm';
 
 /** @typedef {import('../study/AyahStudy').StudyView} StudyView */
 
@@ -37,8 +37,7 @@ export function AyahSheet({ ayah, word, isOverTafsir, onClose }) {
   const text = useSurahText(ayah.surah).ayahs?.[ayah.ayah - 1];
   const bookmark = useBookmarkAt(ayah);
   const removeBookmark = useRemoveBookmark();
-  const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard'} */ ('actions'));
-  const [repeated, setRepeated] = useState(/** @type {import('../../utils/audio/sql/queues').Queued | null} */ (null));
+  const [step, setStep] = useState(/** @type {'actions' | 'note' | 'discard' | 'drill'} */ ('actions'));
   // What is being studied, after the views that led to it.
   const [views, setViews] = useState(/** @type {StudyView[]} */ ([]));
   const [draft, setDraft] = useState('');
@@ -77,7 +76,7 @@ export function AyahSheet({ ayah, word, isOverTafsir, onClose }) {
   }
 
   const hasUnsavedNote = (step === 'note' || step === 'discard') && cleanNote(draft) !== savedNote;
-  const isAtActions = step === 'actions' && !repeated && views.length === 0;
+  const isAtActions = step === 'actions' && views.length === 0;
   const study = (/** @type {StudyView} */ view) => setViews([view]);
   return (
     <Sheet title={t.reference(ayah)} onClose={hasUnsavedNote ? () => setStep('discard') : onClose}>
@@ -113,7 +112,7 @@ export function AyahSheet({ ayah, word, isOverTafsir, onClose }) {
               onPress={() => closeAfter(removeBookmark(bookmark), explainFailedSave)}
             />
           )}
-          <AyahAudio ayah={ayah} onRepeat={setRepeated} onDone={onClose} />
+          <AyahAudio ayah={ayah} onRepeat={() => setStep('drill')} onDone={onClose} />
         </>
       ) : (
         // The button that led here has gone.
@@ -121,7 +120,7 @@ export function AyahSheet({ ayah, word, isOverTafsir, onClose }) {
           {views.length > 0 && (
             <AyahStudy ayah={ayah} text={text} views={views} onChange={setViews} onLeave={onClose} />
           )}
-          {repeated && <RepeatForm ayah={ayah} recitation={repeated} onDone={onClose} />}
+          {step === 'drill' && <DrillForm from={ayah} to={ayah} onDone={onClose} />}
           {step === 'note' && <NoteForm note={draft} onChange={setDraft} onSave={save} />}
           {step === 'discard' && (
             <DiscardQuestion

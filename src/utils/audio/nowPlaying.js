@@ -14,6 +14,7 @@ import { createStore } from '../core/store';
  * @property {import('./rules/timings').Timings | null} timings Set once they are known to fit the file.
  * @property {number} ayah The one being recited, or 0.
  * @property {AyahRepeat & { round: number } | null} repeat
+ * @property {import('./rules/drill').Drill | null} [drill]
  * @property {import('./rules/juz').PlayedJuz | null} juz The juz that the queue holds.
  * @property {number} savedPlace The later saved position of a track that started by itself, or 0.
  */

@@ -4,41 +4,22 @@ import { logError, logged } from '../../core/log';
 import { createNetwork } from '../../core/network';
 import { isDiskFull } from '../../core/rules/diskFull';
 import { DISK_FULL } from '../../core/strings/diskFull';
-import { createDownloads } from '../../downloads/service';
+import { findRecitation } from '../findRecitation';
 import { createNowPlaying } from '../nowPlaying';
 import { createPlayer } from '../player';
-import { isCut } from '../rules/juz';
-import { DEFAULT_RECORDING_ID } from '../rules/track';
+import { isCut, surahsOfJuz } from '../rules/juz';
 import { readPreferences } from '../sql/playback';
-import { readJuz } from '../sql/queues';
 import { playerStrings } from '../strings/player';
-import { createTimings } from '../timings';
 
 /** @typedef {import('../rules/track').Track} Track */
 /** @typedef {{ number: number, queue: Track[] }} QueuedJuz */
 
-/**
- * A juz by the first reciter who has all of it: the one asked for, the default, or offline one who is downloaded.
- * @type {(services: import('../../services').Services, number: number, recordingId?: string) => Promise<{
- *   queue: Track[], isStandIn: boolean, isTimed: boolean,
- * } | null>}
- */
-async function findJuz({ get, user, content }, number, recordingId) {
-  const preferred = () => user.read(readPreferences).catch(logged('read the reciter', null));
-  const chosenId = recordingId ?? (await preferred())?.recording ?? DEFAULT_RECORDING_ID;
-  const { isOnline } = get(createNetwork).get();
-  const downloads = get(createDownloads);
-  if (!isOnline) await downloads.load();
-  const downloadedIds = isOnline ? [] : (downloads.get().value ?? []).map(({ track }) => track.collectionId);
-  for (const id of new Set([chosenId, DEFAULT_RECORDING_ID, ...downloadedIds])) {
-    const queue = await content.read('catalog', (db) => readJuz(db, id, number));
-    if (!queue || !(isOnline || queue.every((track) => downloads.has(track)))) continue;
-    // Both ends are checked now, so that nobody learns after half an hour that it cannot stop.
-    const cut = queue.filter((track) => isCut({ number }, track));
-    const timings = await Promise.all(cut.map((track) => get(createTimings).load(track)));
-    return { queue, isStandIn: id !== chosenId, isTimed: timings.every(Boolean) };
-  }
-  return null;
+/** @type {(services: import('../../services').Services, number: number, recordingId?: string) => ReturnType<typeof findRecitation>} */
+async function findJuz(services, number, recordingId) {
+  const preferred = () => services.user.read(readPreferences).catch(logged('read the reciter', null));
+  const chosenId = recordingId ?? (await preferred())?.recording;
+  // Both ends are checked now, so that nobody learns after half an hour that it cannot stop.
+  return findRecitation(services, chosenId, surahsOfJuz(number), (track) => isCut({ number }, track));
 }
 
 /** Plays a juz with the user's reciter. One whose timings are missing is not played, and becomes `untimed`. */

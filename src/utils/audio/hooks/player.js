@@ -29,6 +29,9 @@ export function usePlayback(select) {
 export const useIsRecited = ({ surah, ayah }) =>
   usePlayback((playback) => playback?.track.surah === surah && playback.ayah === ayah);
 
+/** Whether a drill stands in a silence, which is the listener's turn to recite. */
+export const useIsDrillSilent = () => usePlayback((playback) => Boolean(playback?.drill?.step.isSilent));
+
 /**
  * A track that failed is `paused`: playing it tries again.
  * @param {string} trackId

@@ -1,4 +1,5 @@
 import { JUZ_STARTS, SURAHS } from '../../quran/rules/quran.js';
+import { tracksOfSurahs } from './track.js';
 
 /** @typedef {import('./track.js').Track} Track */
 /** @typedef {{ number: number, isWhole?: boolean }} PlayedJuz `isWhole`: for want of timings, its surahs play uncut. */
@@ -29,11 +30,11 @@ export function spanOf({ juz, track, timings }) {
   return { start: timings?.[from - 1]?.start ?? 0, end: timings?.[to - 1]?.end ?? Infinity };
 }
 
-/** @type {(recording: Track[], number: number) => Track[] | null} null if the recording lacks one of the surahs. */
-export function tracksOfJuz(recording, number) {
-  const first = JUZ_STARTS[number - 1].surah;
+/** @type {(number: number) => import('./track.js').Surahs} */
+export function surahsOfJuz(number) {
   const next = JUZ_STARTS.at(number) ?? { surah: SURAHS.length + 1, ayah: 1 };
-  const last = next.ayah > 1 ? next.surah : next.surah - 1;
-  const tracks = recording.filter(({ surah = 0 }) => surah >= first && surah <= last);
-  return tracks.length === last - first + 1 ? tracks : null;
+  return { first: JUZ_STARTS[number - 1].surah, last: next.ayah > 1 ? next.surah : next.surah - 1 };
 }
+
+/** @type {(recording: Track[], number: number) => Track[] | null} null if the recording lacks one of the surahs. */
+export const tracksOfJuz = (recording, number) => tracksOfSurahs(recording, surahsOfJuz(number));

@@ -3,7 +3,6 @@
 export const SPEEDS = [0.75, 1, 1.25, 1.5];
 export const SLEEP_MINUTES = [15, 30, 60];
 export const SKIP_SEC = 10;
-export const REPEAT_TIMES = { min: 2, max: 30, step: 1 };
 
 const RESUME_MARGIN_SEC = 10;
 

@@ -59,6 +59,14 @@ export const isSameSound = (one, other) =>
   splitAddress(one.url).name === splitAddress(other.url).name &&
   (!one.sizeBytes || !other.sizeBytes || one.sizeBytes === other.sizeBytes);
 
+/** @typedef {{ first: number, last: number }} Surahs */
+
+/** @type {(recording: Track[], surahs: Surahs) => Track[] | null} null if the recording lacks one of them. */
+export function tracksOfSurahs(recording, { first, last }) {
+  const tracks = recording.filter(({ surah = 0 }) => surah >= first && surah <= last);
+  return tracks.length === last - first + 1 ? tracks : null;
+}
+
 /** Al-Husary's murattal: complete, in Hafs, and with sound timings for every surah. */
 export const DEFAULT_RECORDING_ID = 'recitation:118';
 

@@ -1,6 +1,5 @@
-import { tracksOfJuz } from '../rules/juz.js';
 import { DEFAULT_RECORDING_ID, recitationTrackId, starterIdOf } from '../rules/track.js';
-import { listTafsirsAt, readCollection, readCollectionOf } from './catalog.js';
+import { listTafsirsAt, readCollectionOf } from './catalog.js';
 
 /** @typedef {import('../../storage/sql/database.js').Database} Database */
 /** @typedef {import('../rules/track.js').Track} Track */
@@ -21,10 +20,6 @@ export async function readQueued(db, trackId) {
 export const readRecitation = async (db, recordingId, surah) =>
   (await readQueued(db, recitationTrackId(recordingId ?? DEFAULT_RECORDING_ID, surah))) ??
   readQueued(db, recitationTrackId(DEFAULT_RECORDING_ID, surah));
-
-/** @type {(db: Database, recordingId: string, number: number) => Promise<Track[] | null>} null unless it has all of it. */
-export const readJuz = async (db, recordingId, number) =>
-  tracksOfJuz((await readCollection(db, recordingId))?.tracks ?? [], number);
 
 /**
  * The audio tafsirs at an ayah, and the track to play: the chosen work's, or where that has a gap the first that has none.

@@ -104,12 +104,6 @@ export const playerStrings = defineStrings((n, digits) => {
     },
     repeat: {
       open: 'كرّر للحفظ',
-      from: 'من الآية',
-      to: 'إلى الآية',
-      count: 'عدد المرات',
-      less: (/** @type {string} */ label) => `أنقص: ${label}`,
-      more: (/** @type {string} */ label) => `زد: ${label}`,
-      start: 'ابدأ التكرار',
       end: 'أنهِ التكرار',
       round: (/** @type {AyahRepeat & { round: number }} */ repeat) =>
         `${ayahs(repeat)}، المرة ${n(repeat.round)} من ${n(repeat.times)}`,
