@@ -4,7 +4,7 @@ import { MAX_BACKUP_MB } from './rules/file.js';
 export const backupStrings = defineStrings((n) => ({
   exportTitle: 'احفظ نسخة',
   exportHelp:
-    'ملف واحد فيه علاماتك ومفضلتك ومواضعك وختماتك وتسبيحك وأعمالك وحديقتك واختباراتك وإعداداتك، دون الملفات الصوتية. الملف غير مشفّر، فاحفظه في مكان تثق به.',
+    'ملف واحد فيه علاماتك ومفضلتك ومواضعك وختماتك وتسبيحك وأعمالك وحديقتك وحفظك واختباراتك وإعداداتك، دون الملفات الصوتية. الملف غير مشفّر، فاحفظه في مكان تثق به.',
   export: 'صدّر بياناتي',
   exporting: 'جارٍ إنشاء الملف',
   exported: {
@@ -49,7 +49,8 @@ export const backupStrings = defineStrings((n) => ({
     deed_entry: 'ما سُجّل من الأعمال',
     paradise_entry: 'سجل جنتك',
     quiz_attempt: 'الاختبارات',
-    quiz_review: 'مواضع المراجعة',
+    hifz_page: 'الصفحات المحفوظة',
+    hifz_slip: 'مواضع الخطأ في الحفظ',
     book_place: 'مواضعك في الكتب',
     playback_position: 'مواضع الاستماع والمشاهدة',
   },

@@ -1,0 +1,44 @@
+import { useUserData } from '../core/hooks/queries';
+import { useService, useSetting } from '../core/hooks/services';
+import { useTodayKey } from '../core/hooks/useToday';
+import { knownAyahsOn } from './rules/known';
+import { planDay, progressOf } from './rules/plan';
+import { gradeToday } from './rules/record';
+import { createHifz } from './service';
+import { HIFZ, listPages, readProgress } from './sql/pages';
+import { isMadeOn, listSlipsOn } from './sql/slips';
+
+/** @typedef {import('./sql/pages').Database} Database */
+/** @typedef {import('./rules/settings').HifzSettings} HifzSettings */
+
+export const useHifzActions = () => useService(createHifz);
+
+/** Today's `{ left, done, next }`, or null until something is memorized. `next` holds the params of the route `Recite`. */
+export const useHifzProgress = () =>
+  useUserData('hifz progress', HIFZ, readProgress, useSetting('hifz'), useTodayKey());
+
+/**
+ * @param {Database} db
+ * @param {number} page
+ * @param {HifzSettings} settings
+ * @param {string} today
+ */
+async function readPage(db, page, settings, today) {
+  const records = await listPages(db);
+  const record = records.find((one) => one.page === page);
+  const slips = await listSlipsOn(db, page);
+  return {
+    memorized: knownAyahsOn(page, record?.known),
+    gradeToday: record ? gradeToday(record, today) : null,
+    slips: slips.map(({ surah, ayah, word, ...rest }) => ({
+      surah,
+      ayah,
+      word,
+      isToday: isMadeOn({ surah, ayah, word, ...rest }, today),
+    })),
+    progress: progressOf(planDay(records, settings, today).tasks, page),
+  };
+}
+
+/** @param {number} page Its memorized ayahs, its slips and today's grade, with what follows it in today's list. */
+export const useHifzPage = (page) => useUserData('hifz page', HIFZ, readPage, page, useSetting('hifz'), useTodayKey());

@@ -1,0 +1,129 @@
+import { daysBetween } from '../../core/rules/dayKeys.js';
+import { ayahId } from '../../quran/rules/quran.js';
+import { knownAyahsOn, knowsAll } from './known.js';
+import { nextPortion } from './portion.js';
+import { atDayStart, gradeToday } from './record.js';
+
+/** @typedef {import('./record.js').PageRecord} PageRecord */
+/** @typedef {import('./settings.js').HifzSettings} HifzSettings */
+/** @typedef {{ page: string, from?: string, to?: string, mode: 'learn' | 'revise' }} ReciteParams */
+/**
+ * One line of a day's list. `range` is there unless it means the whole page.
+ * @typedef {{ kind: 'new' | 'recent' | 'older', page: number, range?: import('./known.js').AyahRange, isDone: boolean }} Task
+ */
+/**
+ * @typedef {object} Plan
+ * @property {Task[]} tasks The new portion, the recent pages, then the older ones, each in the mushaf's order.
+ * @property {number} waiting Pages past the longest gap that today has no room for.
+ * @property {boolean} isPortionHeld There is more to learn, but revision has taken its room.
+ * @property {number} neededLimit The lowest daily limit that brings every page round within the longest gap.
+ */
+/** @typedef {{ page: number, daysLeft: number, lateness: number, isRecent: boolean }} Candidate */
+
+/** While there is a backlog, this share of the day is kept for recent pages, which fade first. */
+const RECENT_SHARE = 1 / 4;
+
+/** @type {(state: import('./record.js').PageState, longestGap: number, today: string) => Candidate} */
+export function candidateOf({ page, seenOn, interval, recentLeft, slippedOn }, longestGap, today) {
+  // A day in the future was set by a wrong clock, so the page's real wait is unknown.
+  const waited = seenOn > today ? longestGap : daysBetween(seenOn, today);
+  const isRecent = recentLeft > 0;
+  const wanted = isRecent || (slippedOn !== null && slippedOn !== today) ? 1 : interval;
+  return { page, daysLeft: longestGap - waited, lateness: waited / wanted, isRecent };
+}
+
+/**
+ * How many of the pages must be revised today: `least` if every later day is full, and `even` for days of equal length.
+ * @param {Candidate[]} queue By the days that are left.
+ * @param {number} limit
+ */
+function paceOf(queue, limit) {
+  let [least, even] = [0, 0];
+  queue.forEach(({ daysLeft }, index) => {
+    const laterDays = Math.max(daysLeft, 0);
+    least = Math.max(least, index + 1 - laterDays * limit);
+    even = Math.max(even, Math.ceil((index + 1) / (laterDays + 1)));
+  });
+  return { least, even };
+}
+
+/**
+ * A day's list. It is worked out from the pages as the day began, so doing it neither changes nor refills it.
+ * @type {(records: PageRecord[], settings: HifzSettings, today: string) => Plan}
+ */
+export function planDay(records, settings, today) {
+  const { dailyLimit, longestGap } = settings;
+  const current = new Map(records.map((record) => [record.page, record]));
+  const states = new Map(records.flatMap((record) => atDayStart(record, today) ?? []).map((one) => [one.page, one]));
+  const queue = [...states.values()]
+    .map((state) => candidateOf(state, longestGap, today))
+    .sort((a, b) => a.daysLeft - b.daysLeft || a.page - b.page);
+  const due = queue.filter(({ lateness }) => lateness >= 1).sort((a, b) => b.lateness - a.lateness);
+  const recent = due.filter(({ isRecent }) => isRecent);
+  const { least, even } = paceOf(queue, dailyLimit);
+
+  /** @type {Map<number, Candidate>} */
+  const chosen = new Map();
+  /** @type {(candidates: Candidate[], room: number) => void} */
+  const take = (candidates, room) => candidates.forEach((one) => chosen.size < room && chosen.set(one.page, one));
+  if (least > dailyLimit) take(recent, Math.floor(dailyLimit * RECENT_SHARE));
+  take(queue.slice(0, least), dailyLimit);
+
+  const portion = nextPortion(states, settings);
+  const hasRoomToGrow = new Set([...states.keys(), ...portion.map(({ page }) => page)]).size <= dailyLimit * longestGap;
+  const pieces = hasRoomToGrow ? portion.slice(0, dailyLimit - chosen.size) : [];
+  const room = dailyLimit - pieces.length;
+  take([...recent, ...due, ...queue.slice(0, even)], room);
+  // A page between two of today's is recited with them, which also brings it back into their round.
+  const between = queue.filter(({ page }) => chosen.has(page - 1) && chosen.has(page + 1));
+  take(between, room);
+
+  /** @type {(candidate: Candidate) => Task} */
+  const toRevision = ({ page, isRecent }) => ({
+    kind: isRecent ? 'recent' : 'older',
+    page,
+    range: knownPart(page, states.get(page)?.known),
+    isDone: gradeToday(/** @type {PageRecord} */ (current.get(page)), today) !== null,
+  });
+  /** @type {(piece: import('./portion.js').Piece) => Task} */
+  const toLesson = ({ page, ...range }) => ({
+    kind: 'new',
+    page,
+    range,
+    isDone: knowsAll(page, current.get(page)?.known, range),
+  });
+  const revisions = [...chosen.values()].sort((a, b) => Number(b.isRecent) - Number(a.isRecent) || a.page - b.page);
+  return {
+    tasks: [...pieces.map(toLesson), ...revisions.map(toRevision)],
+    waiting: queue.filter(({ page, daysLeft }) => daysLeft <= 0 && !chosen.has(page)).length,
+    isPortionHeld: portion.length > 0 && pieces.length === 0,
+    neededLimit: Math.ceil(records.length / longestGap),
+  };
+}
+
+/** @type {(page: number, known?: string) => import('./known.js').AyahRange | undefined} Of a page that is partly known. */
+export function knownPart(page, known) {
+  const ayahs = known?.includes('0') ? knownAyahsOn(page, known) : [];
+  return ayahs.length > 0 ? { from: ayahs[0], to: ayahs[ayahs.length - 1] } : undefined;
+}
+
+/** @type {(task: Omit<Task, 'isDone'>) => ReciteParams} */
+export const reciteParams = ({ kind, page, range }) => ({
+  page: String(page),
+  ...(range && { from: ayahId(range.from), to: ayahId(range.to) }),
+  mode: kind === 'new' ? 'learn' : 'revise',
+});
+
+/** @typedef {{ left: number, done: number, next: ReciteParams | null }} Progress */
+
+/**
+ * @param {Task[]} tasks
+ * @param {number} [openPage] The page on screen. What follows it comes next, and never the page itself.
+ * @returns {Progress}
+ */
+export function progressOf(tasks, openPage) {
+  const left = tasks.filter(({ isDone }) => !isDone);
+  const at = tasks.findIndex(({ page }) => page === openPage) + 1;
+  const next = [...tasks.slice(at), ...tasks.slice(0, at)].find(({ page, isDone }) => !isDone && page !== openPage);
+  return { left: left.length, done: tasks.length - left.length, next: next ? reciteParams(next) : null };
+}
