@@ -3,6 +3,7 @@ import { compareAyahs, getSurah, JUZ_STARTS, nextAyah, PAGE_STARTS, pageOf, SURA
 /** @typedef {import('../../quran/rules/quran.js').AyahRef} AyahRef */
 /** @typedef {{ from: AyahRef, to: AyahRef }} AyahRange Both ends are in it. */
 /** @typedef {string} Known A digit for each ayah of a page, in order: 1 if it is memorized, or else 0. */
+/** @typedef {Map<number, Known>} KnownPages */
 
 export const LAST_PAGE = PAGE_STARTS.length;
 const END = { surah: SURAHS.length + 1, ayah: 1 };
@@ -50,3 +51,25 @@ export const knownAyahsOn = (page, known) => ayahsOn(page).filter((_, index) => 
 
 /** @type {(page: number, known: Known | undefined, range: AyahRange) => boolean} Of the range's part on this page. */
 export const knowsAll = (page, known, range) => withRange(page, known, range, true) === known;
+
+/** @param {{ page: number, known: Known }[]} records */
+export const knownPagesOf = (records) => new Map(records.map(({ page, known }) => [page, known]));
+
+/** @type {(pages: KnownPages, range: AyahRange, isKnown: boolean) => KnownPages} */
+export function withMark(pages, range, isKnown) {
+  const next = new Map(pages);
+  for (const page of pagesOf(range)) next.set(page, withRange(page, pages.get(page), range, isKnown));
+  return next;
+}
+
+/** @type {(pages: KnownPages, range: AyahRange) => boolean | 'mixed'} As a checkbox says it. */
+export function knows(pages, range) {
+  const digits = pagesOf(range).flatMap((page) =>
+    ayahsOn(page).flatMap((ayah, index) => (holds(range, ayah) ? (pages.get(page)?.[index] ?? '0') : [])),
+  );
+  return digits.includes('1') && (digits.includes('0') ? 'mixed' : true);
+}
+
+/** @param {{ known: Known }[]} records In whole pages, with each part of a page counted by its ayahs. */
+export const pagesKnown = (records) =>
+  Math.floor(records.reduce((sum, { known }) => sum + known.replaceAll('0', '').length / known.length, 0));

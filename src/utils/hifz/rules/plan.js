@@ -1,8 +1,8 @@
 import { daysBetween } from '../../core/rules/dayKeys.js';
 import { ayahId } from '../../quran/rules/quran.js';
-import { knownAyahsOn, knowsAll } from './known.js';
+import { knownAyahsOn, knownPagesOf, knowsAll } from './known.js';
 import { nextPortion } from './portion.js';
-import { atDayStart, gradeToday } from './record.js';
+import { atDayStart, GRADES, gradeToday } from './record.js';
 
 /** @typedef {import('./record.js').PageRecord} PageRecord */
 /** @typedef {import('./settings.js').HifzSettings} HifzSettings */
@@ -18,65 +18,80 @@ import { atDayStart, gradeToday } from './record.js';
  * @property {boolean} isPortionHeld There is more to learn, but revision has taken its room.
  * @property {number} neededLimit The lowest daily limit that brings every page round within the longest gap.
  */
-/** @typedef {{ page: number, daysLeft: number, lateness: number, isRecent: boolean }} Candidate */
+/** @typedef {{ page: number, daysLeft: number, lateness: number, isRecent: boolean, wasForgotten: boolean }} Candidate */
 
 /** While there is a backlog, this share of the day is kept for recent pages, which fade first. */
 const RECENT_SHARE = 1 / 4;
 
 /** @type {(state: import('./record.js').PageState, longestGap: number, today: string) => Candidate} */
-export function candidateOf({ page, seenOn, interval, recentLeft, slippedOn }, longestGap, today) {
+export function candidateOf({ page, seenOn, interval, grade, recentLeft, slippedOn }, longestGap, today) {
   // A day in the future was set by a wrong clock, so the page's real wait is unknown.
   const waited = seenOn > today ? longestGap : daysBetween(seenOn, today);
   const isRecent = recentLeft > 0;
   const wanted = isRecent || (slippedOn !== null && slippedOn !== today) ? 1 : interval;
-  return { page, daysLeft: longestGap - waited, lateness: waited / wanted, isRecent };
+  return {
+    page,
+    daysLeft: longestGap - waited,
+    lateness: waited / wanted,
+    isRecent,
+    wasForgotten: grade === GRADES.again,
+  };
 }
 
 /**
- * How many of the pages must be revised today: `least` if every later day is full, and `even` for days of equal length.
- * @param {Candidate[]} queue By the days that are left.
- * @param {number} limit
+ * The fewest pages that must be revised today for none to pass the longest gap, if every later day is full.
+ * @type {(queue: Candidate[], limit: number) => number} The queue is by the days that are left.
  */
-function paceOf(queue, limit) {
-  let [least, even] = [0, 0];
-  queue.forEach(({ daysLeft }, index) => {
-    const laterDays = Math.max(daysLeft, 0);
-    least = Math.max(least, index + 1 - laterDays * limit);
-    even = Math.max(even, Math.ceil((index + 1) / (laterDays + 1)));
+const leastToday = (queue, limit) =>
+  Math.max(0, ...queue.map(({ daysLeft }, index) => index + 1 - Math.max(daysLeft, 0) * limit));
+
+/**
+ * Today's part of the round, which goes through all that is known in the mushaf's order once in the longest gap. It
+ * goes on where pages that were just revised give way to those that have waited longest, so no place is stored.
+ * @type {(pages: Candidate[], longestGap: number) => Candidate[]}
+ */
+function roundToday(pages, longestGap) {
+  const length = Math.ceil(pages.length / longestGap);
+  const at = (/** @type {number} */ index) => pages[(index + pages.length) % pages.length];
+  const rises = pages.map((_, start) => {
+    let rise = 0;
+    for (let step = 0; step < length; step += 1) rise += at(start - 1 - step).daysLeft - at(start + step).daysLeft;
+    return rise;
   });
-  return { least, even };
+  const start = rises.indexOf(Math.max(...rises));
+  return Array.from({ length }, (_, step) => at(start + step));
 }
 
 /**
- * A day's list. It is worked out from the pages as the day began, so doing it neither changes nor refills it.
+ * A day's list. It is worked out from the pages as the day began, so doing it neither changes nor refills it. The limit's
+ * room goes first to pages that would pass the longest gap, then to forgotten ones, the round, the recent pages, the new
+ * portion, and whatever else FSRS or a slip has made due.
  * @type {(records: PageRecord[], settings: HifzSettings, today: string) => Plan}
  */
 export function planDay(records, settings, today) {
   const { dailyLimit, longestGap } = settings;
   const current = new Map(records.map((record) => [record.page, record]));
   const states = new Map(records.flatMap((record) => atDayStart(record, today) ?? []).map((one) => [one.page, one]));
-  const queue = [...states.values()]
+  const pages = [...states.values()]
     .map((state) => candidateOf(state, longestGap, today))
-    .sort((a, b) => a.daysLeft - b.daysLeft || a.page - b.page);
+    .sort((a, b) => a.page - b.page);
+  const queue = [...pages].sort((a, b) => a.daysLeft - b.daysLeft || a.page - b.page);
   const due = queue.filter(({ lateness }) => lateness >= 1).sort((a, b) => b.lateness - a.lateness);
   const recent = due.filter(({ isRecent }) => isRecent);
-  const { least, even } = paceOf(queue, dailyLimit);
+  const least = leastToday(queue, dailyLimit);
 
   /** @type {Map<number, Candidate>} */
   const chosen = new Map();
   /** @type {(candidates: Candidate[], room: number) => void} */
   const take = (candidates, room) => candidates.forEach((one) => chosen.size < room && chosen.set(one.page, one));
   if (least > dailyLimit) take(recent, Math.floor(dailyLimit * RECENT_SHARE));
-  take(queue.slice(0, least), dailyLimit);
+  const forgotten = due.filter(({ wasForgotten }) => wasForgotten);
+  take([...queue.slice(0, least), ...forgotten, ...roundToday(pages, longestGap), ...recent], dailyLimit);
 
-  const portion = nextPortion(states, settings);
+  const portion = nextPortion(knownPagesOf([...states.values()]), settings);
   const hasRoomToGrow = new Set([...states.keys(), ...portion.map(({ page }) => page)]).size <= dailyLimit * longestGap;
   const pieces = hasRoomToGrow ? portion.slice(0, dailyLimit - chosen.size) : [];
-  const room = dailyLimit - pieces.length;
-  take([...recent, ...due, ...queue.slice(0, even)], room);
-  // A page between two of today's is recited with them, which also brings it back into their round.
-  const between = queue.filter(({ page }) => chosen.has(page - 1) && chosen.has(page + 1));
-  take(between, room);
+  take(due, dailyLimit - pieces.length);
 
   /** @type {(candidate: Candidate) => Task} */
   const toRevision = ({ page, isRecent }) => ({

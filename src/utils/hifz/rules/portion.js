@@ -2,7 +2,7 @@ import { compareAyahs, isSameAyah, nextAyah, SURAHS } from '../../quran/rules/qu
 import { ayahsOn, pagesOf, surahRange } from './known.js';
 
 /** @typedef {import('./known.js').AyahRange & { page: number }} Piece Ayahs in a row, on one page. */
-/** @typedef {Map<number, { known: import('./known.js').Known }>} KnownPages */
+/** @typedef {import('./known.js').KnownPages} KnownPages */
 
 /**
  * The ayahs that are left, in the order of learning. Going back, each surah is still learned from its first ayah.
@@ -14,7 +14,7 @@ function* ayahsToLearn(pages, direction) {
   const [first, ...rest] = SURAHS;
   for (const { number } of [first, ...(direction === 'forward' ? rest : rest.reverse())]) {
     for (const page of pagesOf(surahRange(number))) {
-      const known = pages.get(page)?.known;
+      const known = pages.get(page);
       if (known && !known.includes('0')) continue;
       const ayahs = ayahsOn(page);
       for (const [index, ayah] of ayahs.entries()) {

@@ -28,7 +28,8 @@ export const RECENT_REVISIONS = 5;
 /** A page that was known before the app is taken to last a month. One that was just learned lasts about two days. */
 const SETTLED = { stability: 30, difficulty: 5, interval: 30, recentLeft: 0 };
 const JUST_LEARNED = { stability: 2, difficulty: 5, interval: 1, recentLeft: RECENT_REVISIONS };
-const UNREVISED = { grade: null, revisions: 0, slippedOn: null, changedOn: null, earlier: null };
+const UNREVISED = { grade: null, revisions: 0, slippedOn: null };
+const UNCHANGED = { changedOn: null, earlier: null };
 
 /** @type {(day: string | null, today: string) => boolean} Flying west can make today's work bear tomorrow's date. */
 export const isToday = (day, today) => day !== null && day >= today && daysBetween(today, day) <= 1;
@@ -45,18 +46,18 @@ export const gradeToday = ({ grade, seenOn }, today) => (isToday(seenOn, today) 
 export const isWeak = ({ grade, slippedOn }) => slippedOn !== null || (grade !== null && grade < GRADES.good);
 
 /**
- * Says that a range was known all along, or is not known. Null is a page of which nothing is known.
- * @type {(page: number, record: PageRecord | undefined, range: AyahRange, isKnown: boolean, today: string) => PageRecord | null}
+ * Corrects what is known of a page, as if it had been so when the day began. Null is a page of which nothing is known.
+ * @type {(page: number, record: PageRecord | undefined, known: import('./known.js').Known, today: string) => PageRecord | null}
  */
-export function marked(page, record, range, isKnown, today) {
-  /** @type {<State extends PageState>(state: State | null | undefined) => State | PageRecord | null} */
-  function mark(state) {
-    const known = withRange(page, state?.known, range, isKnown);
-    if (!known.includes('1')) return null;
-    return { ...(state ?? { page, ...SETTLED, ...UNREVISED, seenOn: addDays(today, -1) }), known };
-  }
-  const next = mark(record);
-  return next && isToday(next.changedOn, today) ? { ...next, earlier: mark(next.earlier) } : next;
+export function marked(page, record, known, today) {
+  if (!known.includes('1')) return null;
+  const settled = { page, ...SETTLED, ...UNREVISED, seenOn: addDays(today, -1) };
+  if (!record || !isToday(record.changedOn, today)) return { ...settled, ...UNCHANGED, ...record, known };
+  // What was learned today stays today's work.
+  const before = [...known]
+    .map((digit, at) => (digit === record.known[at] ? (record.earlier?.known[at] ?? '0') : digit))
+    .join('');
+  return { ...record, known, earlier: before.includes('1') ? { ...settled, ...record.earlier, known: before } : null };
 }
 
 /** @type {(page: number, record: PageRecord | undefined, range: AyahRange, today: string) => PageRecord} */

@@ -1,7 +1,7 @@
 import { isInRange } from '../../core/rules/range.js';
 
-export const DAILY_LIMITS = { min: 1, max: 120 };
-export const LONGEST_GAPS = { min: 5, max: 90 };
+export const DAILY_LIMITS = { min: 1, max: 120, step: 1 };
+export const LONGEST_GAPS = { min: 7, max: 90, step: 1 };
 /** In pages. */
 export const PORTIONS = [0, 0.25, 0.5, 1, 2];
 

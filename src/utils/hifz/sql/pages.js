@@ -1,6 +1,6 @@
 import { TOUCH } from '../../storage/sql/database.js';
 import { selectJson } from '../../storage/sql/select.js';
-import { knownAyahsOn, LAST_PAGE, pagesOf } from '../rules/known.js';
+import { knownAyahsOn, LAST_PAGE } from '../rules/known.js';
 import { planDay, progressOf } from '../rules/plan.js';
 
 /** @typedef {import('../../storage/sql/database.js').Database} Database */
@@ -26,6 +26,11 @@ const COLUMNS = Object.entries({
 });
 const FIELDS = COLUMNS.map(([name, column]) => `'${name}', ${name === 'earlier' ? 'json(earlier)' : column}`);
 
+/** It takes the time, and records as JSON. */
+export const PUT_PAGES = `
+  INSERT INTO hifz_page SELECT ${COLUMNS.map(([name]) => `value ->> '${name}'`)}, ? FROM json_each(?) WHERE true
+  ON CONFLICT DO UPDATE SET ${COLUMNS.map(([, column]) => `${column} = excluded.${column}`)}, ${TOUCH}`;
+
 /** @type {(db: Database, first?: number, last?: number) => Promise<PageRecord[]>} The pages of which something is known. */
 export const listPages = (db, first = 1, last = LAST_PAGE) =>
   selectJson(
@@ -42,23 +47,18 @@ export async function putPages(db, pages, records, now) {
       JSON.stringify(forgotten),
     ]);
   }
-  await db.runAsync(
-    `INSERT INTO hifz_page SELECT ${COLUMNS.map(([name]) => `value ->> '${name}'`)}, ? FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET ${COLUMNS.map(([, column]) => `${column} = excluded.${column}`)}, ${TOUCH}`,
-    [now.getTime(), JSON.stringify(records)],
-  );
+  await db.runAsync(PUT_PAGES, [now.getTime(), JSON.stringify(records)]);
 }
 
 /**
- * Edits each page of a range. It gives the pages that changed as they were, which `putPages` can put back.
+ * Edits what is known of some pages. It gives those that changed as they were, which `putPages` can put back.
  * @param {Database} db
- * @param {import('../rules/known.js').AyahRange} range
+ * @param {number[]} all
  * @param {(page: number, record: PageRecord | undefined) => PageRecord | null} edit
  * @param {Date} now
  */
-export async function changePages(db, range, edit, now) {
-  const all = pagesOf(range);
-  const stored = new Map((await listPages(db, all[0], all.at(-1))).map((record) => [record.page, record]));
+export async function changePages(db, all, edit, now) {
+  const stored = new Map((await listPages(db)).map((record) => [record.page, record]));
   const changes = all
     .map((page) => ({ page, before: stored.get(page), after: edit(page, stored.get(page)) }))
     .filter(({ before, after }) => before?.known !== after?.known);
