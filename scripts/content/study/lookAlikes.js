@@ -1,7 +1,6 @@
 // Waqar144's list of look-alike ayahs. It gives only places, counted from 0 through the mushaf, and each is checked
 // against our own text.
 import { diffArrays } from 'diff';
-import { ayahId } from '../../../src/utils/quran/rules/quran.js';
 import { wordsOf } from '../../../src/utils/quran/rules/words.js';
 import { getMushaf } from '../texts/quotations/mushaf.js';
 
@@ -23,7 +22,7 @@ export function importLookAlikes(list, drop) {
   const shared = (a, b) =>
     diffArrays(stems[a], stems[b]).reduce((sum, { added, removed, count }) => sum + (added || removed ? 0 : count), 0);
   /** @param {number[]} places */
-  const named = (places) => places.map((place) => ayahId(ayahs[place])).join(',');
+  const named = (places) => places.map((place) => `${ayahs[place].surah}:${ayahs[place].ayah}`).join(',');
 
   /** @type {{ src: Passage, muts: Passage[] }[]} */
   const entries = Object.values(JSON.parse(list)).flat();
