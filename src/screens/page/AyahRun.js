@@ -4,9 +4,12 @@ import { row, themedStyles, useColors } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { useIsRecited } from '../../utils/audio/hooks/player';
 import { useBookmarkAt } from '../../utils/bookmarks/hooks';
+import { holds } from '../../utils/hifz/rules/known';
 import { touchProps, Words } from '../../utils/platform/words';
 import { ayahId } from '../../utils/quran/rules/quran';
-import { useHiddenAyah } from '../reader/hiddenAyahs';
+import { shownIn, wordId } from '../../utils/recite/rules/reveal';
+import { useReveal } from '../reader/hiddenAyahs';
+import { Blank, Memorizing, WordMark } from './memorizing';
 import { TouchedWord } from './useWordPress';
 
 /** The id of the ayah that is open, was asked for, or has the keyboard. */
@@ -14,27 +17,45 @@ export const ChosenAyah = createContext(/** @type {string | null} */ (null));
 export const useChosenAyah = () => use(ChosenAyah);
 
 /**
- * One ayah's words on one line. `before` and `after` are its share of the gaps beside it, in ems.
- * @param {{ words: import('../../utils/quran/rules/page').Word[], em: number, before: number, after: number }} props
+ * One ayah's words on one line. `before` and `after` are its share of the gaps beside it, in ems as `gap` is.
+ * @param {{ words: import('../../utils/quran/rules/page').Word[], em: number, gap: number, before: number, after: number }} props
  */
-export function AyahRun({ words, em, before, after }) {
+export function AyahRun({ words, em, gap, before, after }) {
   const styles = useStyles();
   const colors = useColors();
-  const { ayah } = words[0];
+  const { ayah, index } = words[0];
   const onTouch = use(TouchedWord);
   const isChosen = useChosenAyah() === ayahId(ayah);
   const isMarked = useBookmarkAt(ayah) !== undefined;
   const isRecited = useIsRecited(ayah);
-  const isHidden = useHiddenAyah(ayah)?.isHidden;
-
-  const ink = isRecited ? colors.accent : colors.ink;
-  const type = { fontFamily: 'Hafs', fontSize: em, color: isHidden ? 'transparent' : ink };
-  const shown = words.map((word) => ({
-    text: word.text,
-    color: word.isNumber ? colors.accent : undefined,
-    onTouch: () => onTouch(word),
-  }));
+  const memorizing = use(Memorizing);
   const hasNumber = words[words.length - 1].isNumber;
+  const count = words.length - Number(hasNumber);
+  const shownCount = useReveal((reveal) => Math.min(Math.max(shownIn(reveal, ayah) - index, 0), count)) ?? count;
+  const isHidden = shownCount === 0 && count > 0;
+
+  const isOutside = memorizing && !holds(memorizing.portion.range, ayah);
+  const ink = isRecited ? colors.accent : isOutside ? colors.muted : colors.ink;
+  const type = { fontFamily: 'Hafs', fontSize: em, color: isHidden ? 'transparent' : ink };
+  const shown = words.map((word, at) => {
+    const marks = memorizing?.marks[wordId(word)];
+    // A run that is wholly hidden has one blank. Otherwise each hidden word's own reaches over the gap to the next.
+    const isBlank = !isHidden && at >= shownCount && at < count;
+    const slipColor = marks?.includes('slip') && !isHidden ? colors.danger : undefined;
+    return {
+      text: word.text,
+      color: word.isNumber ? colors.accent : isBlank ? 'transparent' : slipColor,
+      onTouch: () => onTouch(word),
+      behind: (isBlank || marks) && (
+        <>
+          {isBlank && <Blank em={em} start={0} end={at < count - 1 ? -gap - 0.05 : 0} />}
+          {marks?.map((mark) => (
+            <WordMark key={mark} mark={mark} em={em} />
+          ))}
+        </>
+      ),
+    };
+  });
   const isTinted = isChosen || isMarked || isRecited;
   const room = { flexGrow: words.length - 1, paddingStart: before * em, paddingEnd: after * em };
   return (
@@ -43,7 +64,7 @@ export function AyahRun({ words, em, before, after }) {
       {...touchProps(() => onTouch({ ayah }))}
       style={[styles.run, room, isTinted && styles.tinted]}
     >
-      {isHidden && <View style={[styles.blank, { start: before * em, end: (hasNumber ? after + 1 : 0) * em }]} />}
+      {isHidden && <Blank em={em} start={before} end={hasNumber ? after + 0.9 + gap : 0} />}
       <Words words={shown} type={type} />
       {isMarked && hasNumber && (
         <View style={[styles.ribbon, { end: (after + 0.1) * em }]}>
@@ -57,6 +78,5 @@ export function AyahRun({ words, em, before, after }) {
 const useStyles = themedStyles((colors) => ({
   run: { ...row, justifyContent: 'space-between' },
   tinted: { backgroundColor: colors.highlight },
-  blank: { position: 'absolute', top: '62%', height: 1, backgroundColor: colors.ornament },
   ribbon: { position: 'absolute', top: -1, pointerEvents: 'none' },
 }));

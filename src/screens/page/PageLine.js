@@ -25,6 +25,7 @@ export function PageLine({ line, em, measure }) {
           key={at}
           words={words}
           em={em}
+          gap={gap}
           before={at > 0 ? gap / 2 : 0}
           after={at < runs.length - 1 ? gap / 2 : 0}
         />

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { Failure, Loading } from '../../components/ui/Message';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
@@ -12,7 +11,7 @@ import { moveFocus } from '../../utils/platform/focus';
 import { keepScreenAwake } from '../../utils/platform/keepAwake';
 import { pageParams, useMushaf } from '../../utils/quran/hooks';
 import { parsePageLink } from '../../utils/quran/rules/page';
-import { fitPages, pagesIn, spreadOf } from '../../utils/quran/rules/pageFit';
+import { pagesIn, spreadOf } from '../../utils/quran/rules/pageFit';
 import { ayahId, PAGE_STARTS, pageOf } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
 import { AyahSheet } from '../reader/AyahSheet';
@@ -25,6 +24,7 @@ import { FollowPages } from './FollowPages';
 import { BARS_HEIGHT, PageBar, ShowBars } from './PageBar';
 import { Pager } from './Pager';
 import { Spread } from './Spread';
+import { useFit } from './useFit';
 import { useTurning } from './useTurning';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
@@ -37,28 +37,11 @@ export function PageScreen({ route: { params } }) {
   return <Mushaf address={address} isVisit={Boolean(params.visit)} isAyahNamed={Boolean(params.ayah)} />;
 }
 
-/** How the pages fit. Until their room is measured, it is what the usual bars leave, so most open in one pass. */
-function useFit() {
-  const window = useWindowDimensions();
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const [measured, setMeasured] = useState(/** @type {number | null} */ (null));
-  const width = window.width - 2 * Math.max(left, right);
-  const { pagesAcross, scrolls, em } = fitPages(window, {
-    width,
-    height: measured ?? window.height - top - bottom - BARS_HEIGHT,
-  });
-  /** @param {import('react-native').LayoutChangeEvent} event */
-  function onLayout({ nativeEvent: { layout } }) {
-    if (layout.height > 0 && fitPages(window, { width, height: layout.height }).em !== em) setMeasured(layout.height);
-  }
-  return { width, pagesAcross, scrolls, em, onLayout };
-}
-
 /** @param {{ address: AyahRef, isVisit: boolean, isAyahNamed: boolean }} props */
 function Mushaf({ address, isVisit, isAyahNamed }) {
   const t = useStringsOf(quranStrings);
   const { mushaf, failed, reload } = useMushaf();
-  const { width, pagesAcross, scrolls, em, onLayout } = useFit();
+  const { width, pagesAcross, scrolls, em, onLayout } = useFit(BARS_HEIGHT);
   const { top, onJump, onScrollTo } = useReaderPosition(address, isVisit, pageParams);
   const [opened, setOpened] = useState(/** @type {{ ayah: AyahRef, word?: number } | null} */ (null));
   // The ayah that was asked for, or that the keyboard is at.

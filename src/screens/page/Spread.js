@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { usePlayback } from '../../utils/audio/hooks/player';
 import { scrollerProps } from '../../utils/platform/access';
@@ -6,7 +6,10 @@ import { skippedByTab } from '../../utils/platform/focus';
 import { pageAt } from '../../utils/quran/rules/page';
 import { pagesIn, PITCH } from '../../utils/quran/rules/pageFit';
 import { ayahId } from '../../utils/quran/rules/quran';
+import { wordId } from '../../utils/recite/rules/reveal';
+import { useReveal } from '../reader/hiddenAyahs';
 import { useChosenAyah } from './AyahRun';
+import { Memorizing } from './memorizing';
 import { PrintedPage } from './PrintedPage';
 import { TouchedWord, useWordPress } from './useWordPress';
 
@@ -41,22 +44,34 @@ export function Spread({ mushaf, index, pagesAcross, scrolls, onTap, ...props })
 }
 
 /**
- * For a phone on its side. It brings the recited or chosen ayah into view.
+ * For a phone on its side. It brings the recited or chosen ayah, or the word just revealed, into view.
  * @param {import('react').PropsWithChildren<{ page: import('../../utils/quran/rules/page').Page, em: number, isOpen: boolean }>} props
  */
 function Scroller({ page, em, isOpen, children }) {
   const scroller = useRef(/** @type {import('react-native').ScrollViewInstance | null} */ (null));
   const recited = usePlayback((playback) => playback && `${playback.track.surah}:${playback.ayah}`);
   const wanted = [useChosenAyah(), recited];
+  const first = use(Memorizing)?.portion.words[0];
+  const wordLine = useReveal(({ last = first }) => last && lineOf(page, last));
   const line = wanted.map((id) => page.ayahs.find(({ ayah }) => ayahId(ayah) === id)).find(Boolean)?.from;
-  useEffect(() => {
-    if (line !== undefined) scroller.current?.scrollTo({ y: Math.floor(line) * PITCH.usual * em, animated: false });
-  }, [line, em]);
+  useScrollTo(scroller, wordLine, em);
+  useScrollTo(scroller, line, em);
   return (
     <ScrollView ref={scroller} {...(isOpen ? scrollerProps : skippedByTab)} aria-hidden={!isOpen}>
       {children}
     </ScrollView>
   );
+}
+
+/** @type {(page: import('../../utils/quran/rules/page').Page, word: import('../../utils/recite/rules/reveal').WordRef) => number} */
+const lineOf = ({ lines }, word) =>
+  lines.findIndex((line) => line.kind === 'text' && line.words.some((each) => wordId(each) === wordId(word)));
+
+/** @type {(scroller: import('react').RefObject<import('react-native').ScrollViewInstance | null>, line: number | undefined, em: number) => void} */
+function useScrollTo(scroller, line, em) {
+  useEffect(() => {
+    if (line !== undefined) scroller.current?.scrollTo({ y: Math.floor(line) * PITCH.usual * em, animated: false });
+  }, [scroller, line, em]);
 }
 
 const styles = StyleSheet.create({

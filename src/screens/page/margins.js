@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PortionEnd } from '../../components/quran/PortionEnd';
 import { row } from '../../components/theme';
@@ -6,6 +7,7 @@ import { useStringsOf } from '../../utils/core/hooks/services';
 import { MARGIN } from '../../utils/quran/rules/pageFit';
 import { juzOf } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
+import { Memorizing } from './memorizing';
 
 /** @typedef {{ page: import('../../utils/quran/rules/page').Page, em: number }} Props */
 
@@ -45,12 +47,13 @@ export function PageHead({ page, em }) {
 /** @param {Props & { isOpen: boolean }} props */
 export function PageFoot({ page, em, isOpen }) {
   const t = useStringsOf(quranStrings);
+  const isRead = use(Memorizing) === null && isOpen;
   const marks = page.marks.map(({ quarter }) => (quarter ? t.quarter(quarter) : t.mushaf.sajda));
   return (
     <Margin em={em}>
       <View style={styles.side}>{marks.length > 0 && <Note em={em}>{marks.join(' · ')}</Note>}</View>
       <Note em={em}>{t.number(page.number)}</Note>
-      <View style={[styles.side, styles.end]}>{isOpen && <PortionEnd page={page.number} />}</View>
+      <View style={[styles.side, styles.end]}>{isRead && <PortionEnd page={page.number} />}</View>
     </Margin>
   );
 }

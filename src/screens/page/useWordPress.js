@@ -1,8 +1,10 @@
 import { createContext, use, useRef } from 'react';
 import { SLOP } from '../../components/ui/useSwipe';
+import { DOUBLE_TAP } from '../../utils/core/rules/doubleTap';
 import { takeTap } from '../../utils/core/taps';
-import { ayahId } from '../../utils/quran/rules/quran';
+import { wordId } from '../../utils/recite/rules/reveal';
 import { HidingContext } from '../reader/hiddenAyahs';
+import { Memorizing } from './memorizing';
 
 /** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
 /** @typedef {{ ayah: AyahRef, index?: number, isNumber?: boolean }} Touched A word, or the gap between two. */
@@ -16,14 +18,24 @@ const xOf = ({ nativeEvent }) => (nativeEvent.changedTouches?.[0] ?? nativeEvent
 
 /**
  * One control takes every press on a page, since a control for each word would be slow to draw. A long press on an ayah
- * opens it, and so does a tap on its number. A tap on its words shows or hides them while ayahs are hidden.
+ * opens it, and so does a tap on its number. While hiding is on, that takes a tap on its words.
  * @param {(ref: AyahRef, word?: number) => void} onOpenAyah
  * @param {() => void} onTap Any other tap.
  */
 export function useWordPress(onOpenAyah, onTap) {
   const hiding = use(HidingContext);
+  const isMemorizing = use(Memorizing) !== null;
   const touched = useRef(/** @type {Touched | null} */ (null));
   const press = useRef({ at: /** @type {Touched | null} */ (null), x: 0, wasHeld: false });
+  const lastWord = useRef({ id: '', time: 0 });
+
+  /** @type {(at: Touched, time: number) => boolean} Words lie close together, so only the same word can be tapped twice. */
+  function isFreshTap({ ayah, index }, time) {
+    const before = lastWord.current;
+    const id = index === undefined ? '' : wordId({ ayah, index });
+    lastWord.current = { id, time };
+    return id === '' || id !== before.id || time - before.time >= DOUBLE_TAP.ms;
+  }
 
   /** @type {import('react-native').PressableProps} */
   const pressProps = {
@@ -33,10 +45,11 @@ export function useWordPress(onOpenAyah, onTap) {
     },
     onPress(event) {
       const { at, x } = press.current;
+      const repeats = isMemorizing && at !== null && !at.isNumber && isFreshTap(at, event.timeStamp);
       // A mouse that has dragged the page clicks as well.
-      if (Math.abs(xOf(event) - x) > SLOP || !takeTap(event)) return;
+      if (Math.abs(xOf(event) - x) > SLOP || !takeTap(event, repeats)) return;
       if (at?.isNumber) onOpenAyah(at.ayah);
-      else if (at && hiding) hiding.toggle(ayahId(at.ayah));
+      else if (at && hiding) hiding.tap(at);
       else onTap();
     },
     onLongPress() {

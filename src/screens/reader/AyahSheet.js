@@ -21,6 +21,7 @@ import { AyahStudy } from '../study/AyahStudy';
 import { HeldWord } from '../study/HeldWord';
 import { StudyLinks } from '../study/StudyLinks';
 import { AyahAudio } from './AyahAudio';
+import { HifzLinks } from './HifzLinks';
 import { NoteForm } from './NoteForm';
 
 /** @typedef {import('../study/AyahStudy').StudyView} StudyView */
@@ -104,6 +105,7 @@ export function AyahSheet({ ayah, word, isOverTafsir, onClose }) {
             <Button grow kind="outlined" icon="content-copy" label={t.copy} onPress={copy} />
             <Button grow kind="outlined" icon="share-variant-outline" label={t.share} onPress={share} />
           </View>
+          <HifzLinks ayah={ayah} onLeave={onClose} />
           {bookmark && (
             <Button
               kind="danger"

@@ -1,34 +1,49 @@
-import { createContext, use, useState } from 'react';
+import { createContext, use, useState, useSyncExternalStore } from 'react';
 import { IconButton } from '../../components/ui/Button';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
-import { ayahId } from '../../utils/quran/rules/quran';
+import { createStore } from '../../utils/core/store';
 import { quranStrings } from '../../utils/quran/strings';
+import { hideAll, shownIn, toggleAyah } from '../../utils/recite/rules/reveal';
 
+/** @typedef {import('../../utils/quran/rules/quran').AyahRef} AyahRef */
+/** @typedef {import('../../utils/recite/rules/reveal').Reveal} Reveal */
 /**
- * For reciting from memory: while it is on, an ayah's words are hidden until it is tapped.
- * @typedef {{ revealed: string[], toggle: (id: string) => void }} Hiding
+ * For reciting from memory: which words show, and what a tap on a word or between two does. It is a store, so that a
+ * step draws only the words that it changes.
+ * @typedef {import('../../utils/core/store').Readable<Reveal> & { tap: (at: { ayah: AyahRef, index?: number }) => void }} Hiding
  */
 
 export const HidingContext = createContext(/** @type {Hiding | null} */ (null));
 
+/** @returns {Hiding} Each ayah is hidden until it is tapped. */
+function hideUntilTapped() {
+  const store = createStore(hideAll());
+  return { ...store, tap: ({ ayah }) => store.set(toggleAyah(store.get(), ayah)) };
+}
+
 /** @returns {[Hiding | null, () => void]} The second turns hiding on or off. */
 export function useHiding() {
   const [hiding, setHiding] = useState(/** @type {Hiding | null} */ (null));
-  /** @param {string} id */
-  const toggle = (id) =>
-    setHiding((old) => {
-      if (!old) return old;
-      const others = old.revealed.filter((each) => each !== id);
-      return { ...old, revealed: others.length < old.revealed.length ? others : [...others, id] };
-    });
-  return [hiding, () => setHiding(hiding ? null : { revealed: [], toggle })];
+  return [hiding, () => setHiding(hiding ? null : hideUntilTapped())];
 }
 
-/** @param {import('../../utils/quran/rules/quran').AyahRef} ref */
-export function useHiddenAyah(ref) {
+const watchNothing = () => () => {};
+
+/**
+ * Draws again only when the selected value changes. There is none while hiding is off.
+ * @template T
+ * @param {(reveal: Reveal) => T} select
+ */
+export function useReveal(select) {
   const hiding = use(HidingContext);
-  const id = ayahId(ref);
-  return hiding && { isHidden: !hiding.revealed.includes(id), toggle: () => hiding.toggle(id) };
+  return useSyncExternalStore(hiding?.subscribe ?? watchNothing, () => (hiding ? select(hiding.get()) : undefined));
+}
+
+/** @param {AyahRef} ayah */
+export function useHiddenAyah(ayah) {
+  const hiding = use(HidingContext);
+  const isHidden = useReveal((reveal) => shownIn(reveal, ayah) === 0);
+  return hiding && { isHidden, toggle: () => hiding.tap({ ayah }) };
 }
 
 /** @param {{ isOn: boolean, onToggle: () => void }} props */

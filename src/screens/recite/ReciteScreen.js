@@ -1,1 +1,36 @@
-export { NotFound as ReciteScreen } from '../../components/ui/NotFound';
+import { useFocusEffect } from '@react-navigation/native';
+import { NotFound } from '../../components/ui/NotFound';
+import { Screen } from '../../components/ui/Screen';
+import { useStringsOf } from '../../utils/core/hooks/services';
+import { keepScreenAwake } from '../../utils/platform/keepAwake';
+import { useMushaf } from '../../utils/quran/hooks';
+import { pageOf, parsePage } from '../../utils/quran/rules/quran';
+import { useStoredPage } from '../../utils/recite/hooks';
+import { reciteStrings } from '../../utils/recite/strings';
+import { RecitedPage } from './RecitedPage';
+
+/** @typedef {import('../../navigation/routes').Routes['Recite']} Link */
+
+/** @param {{ route: { params: Link } }} props */
+export function ReciteScreen({ route: { params } }) {
+  const t = useStringsOf(reciteStrings);
+  const first = parsePage(params.page);
+  useFocusEffect(keepScreenAwake);
+  if (!first) return <NotFound title={t.mushaf.noSuchPage} help={t.goTo.noSuchPage} />;
+  const { page, from, to, mode } = params;
+  return <Opening key={[page, from, to, mode].join()} number={pageOf(first)} link={params} />;
+}
+
+/** @param {{ number: number, link: Link }} props */
+function Opening({ number, link }) {
+  const t = useStringsOf(reciteStrings);
+  const { mushaf, failed, reload } = useMushaf();
+  const { data, error, refetch } = useStoredPage(number);
+  if (mushaf && data) return <RecitedPage mushaf={mushaf} number={number} link={link} stored={data} />;
+  const query = { data: undefined, error: error || failed, refetch: failed ? reload : refetch };
+  return (
+    <Screen title={t.page(number)} query={query}>
+      {() => null}
+    </Screen>
+  );
+}

@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 
 /** The width of a space in the King Fahd font, in ems. */
 const SPACE = 0.22;
@@ -16,17 +16,26 @@ export const touchProps = (listener) => ({
  * Words of a printed line, each a child of the row around them, at a size that the system's text size does not change.
  * A phone cuts a text off at its edges, past which tails and marks can reach, so each has spare room on every side.
  * @param {{
- *   words: { text: string, color?: string, onTouch?: () => void }[],
+ *   words: { text: string, color?: string, onTouch?: () => void, behind?: import('react').ReactNode }[],
  *   type: { fontFamily: string, fontSize: number, color: string },
- * }} props
+ * }} props What is `behind` a word is placed by the word's own width, and by the middle of its height.
  * @returns {import('react').ReactNode}
  */
 export function Words({ words, type }) {
   const height = HEIGHT * type.fontSize;
   const room = { height, lineHeight: height, marginHorizontal: -SPACE * type.fontSize };
-  return words.map(({ text, color = type.color, onTouch }, at) => (
-    <Text key={at} allowFontScaling={false} {...(onTouch && touchProps(onTouch))} style={[type, room, { color }]}>
-      {`\u00a0${text}\u00a0`}
-    </Text>
-  ));
+  return words.map(({ text, color = type.color, onTouch, behind }, at) => {
+    const word = (
+      <Text key={at} allowFontScaling={false} {...(onTouch && touchProps(onTouch))} style={[type, room, { color }]}>
+        {`\u00a0${text}\u00a0`}
+      </Text>
+    );
+    if (!behind) return word;
+    return (
+      <View key={at}>
+        {behind}
+        {word}
+      </View>
+    );
+  });
 }

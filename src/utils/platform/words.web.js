@@ -14,9 +14,13 @@ const SHARED = /** @type {const} */ ({
 /** @type {typeof import('./words').Words} The library's text costs several times a span, and a page has up to 180. */
 export const Words = ({ words, type }) => (
   <div style={{ ...SHARED, ...type }}>
-    {words.map(({ text, color, onTouch }, at) => (
+    {words.map(({ text, color, onTouch, behind }, at) => (
       <Fragment key={at}>
-        <span onPointerDown={onTouch} style={color ? { color } : undefined}>
+        <span
+          onPointerDown={onTouch}
+          style={behind ? { color, position: 'relative', zIndex: 0 } : color ? { color } : undefined}
+        >
+          {behind}
           {text}
         </span>{' '}
       </Fragment>
