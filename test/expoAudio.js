@@ -34,6 +34,7 @@ class SharedObject {
 
 class AudioPlaylist extends SharedObject {
   playbackRate = 1;
+  muted = false;
   wantsSound = false;
   isWaiting = false;
   resumesAfterCall = false;
@@ -58,7 +59,7 @@ class AudioPlaylist extends SharedObject {
   }
   /** The first source is the app's silence. */
   get isSounding() {
-    return this.isPlaying && this.uri !== this.sources[0].uri;
+    return this.isPlaying && !this.muted && this.uri !== this.sources[0].uri;
   }
   get currentStatus() {
     const { currentIndex, position: currentTime, duration, isWaiting } = this;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useListeningChoices } from '../../utils/audio/hooks/ayah';
 import { useDrillRecitation } from '../../utils/audio/hooks/drill';
 import { usePlayer } from '../../utils/audio/hooks/player';
-import { ayahAtPlace, LAST_PLACE, placeOf, wholePages, wholeSurahs } from '../../utils/audio/rules/drill';
+import { ayahAtPlace, beginDrill, LAST_PLACE, placeOf, wholePages, wholeSurahs } from '../../utils/audio/rules/drill';
 import { DRILL_COUNTS } from '../../utils/audio/rules/drillSettings';
 import { DEFAULT_RECORDING_ID } from '../../utils/audio/rules/track';
 import { drillStrings } from '../../utils/audio/strings/drill';
@@ -37,12 +37,8 @@ export function DrillForm({ from, to, onDone }) {
   const change = (/** @type {Partial<typeof settings>} */ part) => setSettings({ ...settings, ...part });
 
   function start() {
-    const repeat = {
-      from: range.from.ayah,
-      to: range.to.surah > range.from.surah ? range.from.ayah : range.to.ayah,
-      times: settings.times,
-    };
-    if (found) player.play(found.queue[0], { queue: found.recording, repeat });
+    const drill = beginDrill({ ...range, ...settings });
+    if (found) player.play(found.queue[0], { queue: found.recording, drill });
     onDone();
   }
 
@@ -73,7 +69,7 @@ export function DrillForm({ from, to, onDone }) {
             onChange={(hasRoundSilence) => change({ hasRoundSilence })}
           />
         )}
-        <ReciterRow surah={range.from.surah} track={track} onChoose={(id) => prefer('recording', id)} />
+        <ReciterRow forDrill surah={range.from.surah} track={track} onChoose={(id) => prefer('recording', id)} />
       </View>
       {found?.isStandIn && <Text variant="caption">{t.standIn}</Text>}
       {(error || found === null) && <ErrorText>{error || isOnline ? noCatalog : t.offline}</ErrorText>}

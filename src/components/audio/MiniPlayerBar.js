@@ -13,14 +13,17 @@ import { Touchable } from '../ui/Touchable';
 import { PlayPause } from './PlayPause';
 
 /** @param {{ playback: import('../../utils/audio/nowPlaying').Playback }} props */
-export function MiniPlayerBar({ playback: { track, status, repeat, juz } }) {
+export function MiniPlayerBar({ playback: { track, status, drill, juz } }) {
   const styles = useStyles();
   const t = useStringsOf(playerStrings);
   const player = useLazyPlayer();
   const { bottom } = useSafeAreaInsets();
   const isAtFoot = useRoute().name !== 'Tabs';
   const source = juz ? `${t.juz.playing(juz)}، ${track.speaker}` : track.speaker;
-  const detail = hasFailed(status) ? t[status] : repeat ? t.repeat.round(repeat) : source;
+  const isTurn = drill?.step.isSilent;
+  const counts = drill && [...(isTurn ? [t.drill.yourTurn] : []), ...t.drill.counts(drill)].join('، ');
+  const detail = hasFailed(status) ? t[status] : counts || source;
+  const title = drill ? `${t.titleOf(track)}، ${t.drill.ayah(drill)}` : t.titleOf(track);
 
   function close() {
     player().pause();
@@ -31,14 +34,14 @@ export function MiniPlayerBar({ playback: { track, status, repeat, juz } }) {
     <View testID="mini-player" style={[styles.bar, isAtFoot && { paddingBottom: bottom }]}>
       <ProgressLine />
       <View style={styles.content}>
-        <Touchable aria-label={t.open(track, detail)} to="Player" style={styles.titles}>
+        <Touchable aria-label={t.open(title, detail)} to="Player" style={styles.titles}>
           <Text variant="strong" numberOfLines={1}>
-            {t.titleOf(track)}
+            {title}
           </Text>
           {hasFailed(status) ? (
             <ErrorText>{detail}</ErrorText>
           ) : (
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant={isTurn ? 'overline' : 'caption'} numberOfLines={1}>
               {detail}
             </Text>
           )}

@@ -21,7 +21,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 /** @typedef {import('../../utils/audio/rules/track').Collection} Collection */
-/** @typedef {{ surah: number, chosenId?: string, onChoose: (recording: Collection) => void }} Choice */
+/** @typedef {{ surah: number, chosenId?: string, forDrill?: boolean, onChoose: (recording: Collection) => void }} Choice */
 /** @typedef {Collection & { group?: import('../../utils/audio/rules/reciters').ReciterGroup }} Option */
 
 /** A sheet draws every row that it is given, so it opens with a screenful. */
@@ -30,12 +30,13 @@ const PAGE = 30;
 
 /**
  * A sheet to choose among the recordings that have a surah. The caller closes it after a choice.
+ * For a drill it lists only those with timings, the checked ones first.
  * @param {Choice & { onClose: () => void }} props
  */
 export function ReciterPicker({ onClose, ...choice }) {
-  const { surah, chosenId } = choice;
+  const { surah, chosenId, forDrill = false } = choice;
   const t = useStringsOf(listenStrings);
-  const recordings = useRecordingsOf(surah);
+  const recordings = useRecordingsOf(surah, forDrill);
   const own = useOwnReciters();
   const playable = useOfflineRecordings(surah);
   const [filter, setFilter] = useState('');
@@ -47,7 +48,8 @@ export function ReciterPicker({ onClose, ...choice }) {
       groupReciters(all, reciters, (recording) => [recording]),
       filter,
     );
-    const leads = (/** @type {Option} */ { id }) => id === chosenId || Boolean(playable?.includes(id));
+    const leads = (/** @type {Option} */ { id }) =>
+      id === chosenId || (playable?.includes(id) ?? (forDrill && hasCheckedTimings(id, surah)));
     return putFirst(putFirst(found, leads), ({ id }) => id === chosenId).map((option) =>
       filter === '' && !leads(option) ? option : { ...option, group: undefined },
     );
@@ -56,6 +58,7 @@ export function ReciterPicker({ onClose, ...choice }) {
   return (
     <Sheet title={t.chooseReciter} onClose={onClose}>
       <FilterBox label={t.reciterFilter} value={filter} onChange={setFilter} />
+      {forDrill && <Text variant="caption">{t.timedOnly}</Text>}
       {/* Full height, so that the field stays put while the list shrinks. */}
       <View style={{ minHeight: height }}>
         <Loaded inline query={recordings}>
@@ -91,7 +94,7 @@ function Choices({ recordings, playable, ...choice }) {
 }
 
 /** @param {Choice & { recording: Collection, isUnavailable: boolean }} props */
-function Recording({ recording, isUnavailable, surah, chosenId, onChoose }) {
+function Recording({ recording, isUnavailable, surah, chosenId, forDrill, onChoose }) {
   const t = useStringsOf(listenStrings);
   const { offline } = useStringsOf(playerStrings);
   const { id, speaker } = recording;
@@ -100,7 +103,12 @@ function Recording({ recording, isUnavailable, surah, chosenId, onChoose }) {
   const title = id === chosenId ? t.chosen(recording) : recording.title;
   const marks = (isFollowed || isDownloaded) && (
     <View style={styles.marks}>
-      {isFollowed && <Mark icon="book-open-page-variant-outline" text={t.followed} />}
+      {isFollowed && (
+        <Mark
+          icon={forDrill ? 'repeat' : 'book-open-page-variant-outline'}
+          text={forDrill ? t.repeatable : t.followed}
+        />
+      )}
       {isDownloaded && <Mark icon="check-circle" text={t.downloaded} />}
     </View>
   );

@@ -7,9 +7,9 @@ import { ReciterPicker } from './ReciterPicker';
 
 /**
  * Names who would recite a surah, and offers the others.
- * @param {{ surah: number, track?: import('../../utils/audio/rules/track').Track, onChoose: (id: string) => void }} props
+ * @param {{ surah: number, track?: import('../../utils/audio/rules/track').Track, forDrill?: boolean, onChoose: (id: string) => void }} props
  */
-export function ReciterRow({ surah, track, onChoose }) {
+export function ReciterRow({ surah, track, forDrill, onChoose }) {
   const t = useStringsOf(playerStrings);
   const [isChoosing, setChoosing] = useState(false);
 
@@ -31,6 +31,7 @@ export function ReciterRow({ surah, track, onChoose }) {
       />
       {isChoosing && (
         <ReciterPicker
+          forDrill={forDrill}
           surah={surah}
           chosenId={track?.collectionId}
           onChoose={choose}

@@ -9,7 +9,7 @@ import { useStringsOf } from '../../utils/core/hooks/services';
  * Goes on from the same ayah in another voice.
  * @param {{ playback: import('../../utils/audio/nowPlaying').Playback, surah: number }} props
  */
-export function ChangeReciter({ playback: { track, ayah, repeat, juz }, surah }) {
+export function ChangeReciter({ playback: { track, ayah, drill, juz }, surah }) {
   const t = useStringsOf(playerStrings);
   const changeReciter = useChangeReciter();
   const [isChoosing, setChoosing] = useState(false);
@@ -17,7 +17,7 @@ export function ChangeReciter({ playback: { track, ayah, repeat, juz }, surah })
   /** @param {{ id: string }} recording */
   function choose({ id }) {
     setChoosing(false);
-    changeReciter(id, surah, { ayah, repeat: repeat ?? undefined, juz: juz ? { number: juz.number } : undefined });
+    changeReciter(id, surah, { ayah, drill, juz: juz ? { number: juz.number } : undefined });
   }
 
   return (
@@ -26,6 +26,7 @@ export function ChangeReciter({ playback: { track, ayah, repeat, juz }, surah })
       {isChoosing && (
         <ReciterPicker
           surah={surah}
+          forDrill={Boolean(drill)}
           chosenId={track.collectionId}
           onChoose={choose}
           onClose={() => setChoosing(false)}

@@ -19,6 +19,7 @@ import { useOpenReader } from '../../utils/quran/hooks';
 import { ContinueListening } from '../home/ContinueListening';
 import { ChangeReciter } from './ChangeReciter';
 import { Cover } from './Cover';
+import { DrillPlace } from './DrillPlace';
 import { Options } from './Options';
 import { SeekBar } from './SeekBar';
 import { Transport } from './Transport';
@@ -50,7 +51,7 @@ function Player({ playback }) {
   const player = useLazyPlayer();
   const openReader = useOpenReader();
   const { bottom } = useSafeAreaInsets();
-  const { track, status, ayah, repeat, juz, savedPlace } = playback;
+  const { track, status, ayah, drill, juz, savedPlace } = playback;
   const { surah } = track;
   const isLarge = useFontScale() > LARGE_TEXT_SCALE;
 
@@ -67,14 +68,7 @@ function Player({ playback }) {
         <Cover playback={playback} />
         {!isLarge && <About playback={playback} />}
         {hasFailed(status) && <ErrorText>{t[status]}</ErrorText>}
-        {repeat && (
-          <View style={row}>
-            <Text variant="overline" style={layout.fill}>
-              {t.repeat.round(repeat)}
-            </Text>
-            <Button kind="plain" label={t.repeat.end} onPress={() => player().endRepeat()} />
-          </View>
-        )}
+        {drill && <DrillPlace drill={drill} />}
         {juz && (
           <View>
             <View style={row}>
@@ -86,7 +80,7 @@ function Player({ playback }) {
             {juz.isWhole && <Text variant="caption">{t.juz.wholeHelp}</Text>}
           </View>
         )}
-        {savedPlace > 0 && !juz && (
+        {savedPlace > 0 && !juz && !drill && (
           <Button
             kind="outlined"
             icon="history"

@@ -17,17 +17,23 @@ import { useStringsOf } from '../../utils/core/hooks/services';
 export function Transport({ playback }) {
   const t = useStringsOf(playerStrings);
   const player = usePlayer();
+  const { drill } = playback;
   return (
     <View style={styles.transport}>
-      <IconButton repeats icon="skip-next" label={t.previous} onPress={player.previous} />
+      <IconButton
+        repeats
+        icon="skip-next"
+        label={drill ? t.drill.previous(drill) : t.previous}
+        onPress={player.previous}
+      />
       <Skip seconds={-SKIP_SEC} label={t.back(SKIP_SEC)} />
       <PlayPause large status={playback.status} />
       <Skip seconds={SKIP_SEC} label={t.forward(SKIP_SEC)} />
       <IconButton
         repeats
         icon="skip-previous"
-        label={t.next}
-        disabled={!neighbour(playback, 1)}
+        label={drill ? t.drill.next(drill) : t.next}
+        disabled={!drill && !neighbour(playback, 1)}
         onPress={player.next}
       />
     </View>

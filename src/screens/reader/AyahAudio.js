@@ -43,7 +43,7 @@ export function AyahAudio({ ayah, onRepeat, onDone }) {
           onPress={() => play(recitation, isUntimed ? { seconds: 0, isIrreplaceable: true } : { ayah: ayah.ayah })}
         />
         {!isUntimed && (
-          <Button grow kind="outlined" icon="repeat" label={t.repeat.open} disabled={!recitation} onPress={onRepeat} />
+          <Button grow kind="outlined" icon="repeat" label={t.drill.open} disabled={!recitation} onPress={onRepeat} />
         )}
       </View>
       {isUntimed && <Text variant="caption">{t.untimed}</Text>}

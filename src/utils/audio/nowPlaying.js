@@ -1,7 +1,6 @@
 import { createStore } from '../core/store';
 
 /** @typedef {import('./rules/track').Track} Track */
-/** @typedef {{ from: number, to: number, times: number }} AyahRepeat */
 
 /**
  * @typedef {object} Playback
@@ -13,10 +12,9 @@ import { createStore } from '../core/store';
  * @property {number | 'trackEnd' | null} sleepAt
  * @property {import('./rules/timings').Timings | null} timings Set once they are known to fit the file.
  * @property {number} ayah The one being recited, or 0.
- * @property {AyahRepeat & { round: number } | null} repeat
- * @property {import('./rules/drill').Drill | null} [drill]
+ * @property {import('./rules/drill').Drill | null} drill
  * @property {import('./rules/juz').PlayedJuz | null} juz The juz that the queue holds.
- * @property {number} savedPlace The later saved position of a track that started by itself, or 0.
+ * @property {number} savedPlace The later saved position of a track that started by itself or for a drill, or 0.
  */
 
 // A short wait is not drawn: a spinner would only flash, and drawing it would hold up the sound.

@@ -1,17 +1,15 @@
 import { createNowPlaying, hasFailed, wantsSound } from './nowPlaying';
+import { createDrilling } from './playerDrill';
 import { createPlayerMemory } from './playerMemory';
 import { createOutput } from './playerOutput';
 import { cutsOf, spanOf } from './rules/juz';
-import { isAtEnd, neighbour } from './rules/playback';
-import { ayahAt } from './rules/timings';
+import { isAtEnd, isPast, neighbour } from './rules/playback';
 import { isSameSound } from './rules/track';
 import { playerStrings } from './strings/player';
 
 /** @typedef {import('./rules/track').Track} Track */
 /** @typedef {import('./nowPlaying').Playback} Playback */
 
-// Half the time between reports, so that a repeat or a juz ends at the report nearest to its last ayah's end.
-const END_EARLY_SEC = 0.12;
 // Later than this, "previous" first returns to the start of the track.
 const JUST_BEGUN_SEC = 5;
 // A seek stops this short of the end, so that every platform then ends the track in its usual way.
@@ -20,7 +18,7 @@ const LAST_MOMENT_SEC = 0.3;
 const MOST_DEAD_IN_A_ROW = 3;
 
 /**
- * The listener's commands, and what plays next: the queue, a juz, repeats and the sleep timer. Whatever must happen under a
+ * The listener's commands, and what plays next: the queue, a juz, a drill and the sleep timer. Whatever must happen under a
  * locked screen is driven by reports, never by a timer.
  * @param {import('../services').Services} services
  */
@@ -30,40 +28,30 @@ export function createPlayer(services) {
   const output = createOutput(services, {
     onReport,
     skipDeadAddress,
-    onUntimedJuz,
+    onUntimed,
     onButton: (button) => buttons[button](),
   });
-  const buttons = { play: resume, next: () => step(1), previous };
+  const { replayFrom } = output;
+  const drilling = createDrilling(services, output);
+  const buttons = { play: resume, next: goNext, previous };
 
   /** @param {import('../platform/audio').Report} report */
-  function onReport({ state, position }) {
+  function onReport(report) {
+    const { state, position } = report;
     const last = /** @type {Playback} */ (playback.get());
-    const { repeat, timings } = last;
     const isActive = wantsSound(last.status);
     const isSleepDue = endSleepIfDue() && isActive;
     const hasEnded = state === 'ended' && isActive;
-    const isPastRange = repeat && timings && position >= timings[repeat.to - 1].end - END_EARLY_SEC;
-    const isPastJuz = isActive && position >= spanOf(last).end - END_EARLY_SEC;
+    const isPastJuz = isActive && isPast(position, spanOf(last).end, last.speed);
     const sleepsAtEnd = isSleepDue || last.sleepAt === 'trackEnd';
 
     if (isPastJuz) endJuz(last, sleepsAtEnd);
-    else if (hasEnded && !repeat) endTrack(last, sleepsAtEnd);
+    else if (hasEnded && !last.drill) endTrack(last, sleepsAtEnd);
     else if (isSleepDue) output.pause();
     else if (state === 'paused') output.showPause();
-    else if (repeat && timings && (hasEnded || (isPastRange && isActive))) endRound(repeat, timings);
     else if (state === 'playing') update({ status: 'playing' });
     else if (state === 'waiting' && isActive) update({ status: 'loading' });
-  }
-
-  /** @type {(repeat: NonNullable<Playback['repeat']>, timings: import('./rules/timings').Timings) => void} */
-  function endRound(repeat, timings) {
-    if (repeat.round >= repeat.times) {
-      output.pause();
-      update({ repeat: null });
-    } else {
-      update({ repeat: { ...repeat, round: repeat.round + 1 }, ayah: repeat.from });
-      replayFrom(timings[repeat.from - 1].start);
-    }
+    if (last.drill) drilling.follow(last.drill, report, isOn());
   }
 
   /** @type {(last: Playback, isSleepDue: boolean) => void} It stands where it stopped, so "play" goes on from there. */
@@ -76,12 +64,13 @@ export function createPlayer(services) {
     else update({ juz: null });
   }
 
-  /** @param {import('./rules/juz').PlayedJuz} juz Whether timings fit a file shows only once it has loaded. */
-  function onUntimedJuz(juz) {
+  /** Whether timings fit a file shows only once it has loaded. */
+  function onUntimed() {
     const t = playerStrings(settings.get().digits);
+    const juz = playback.get()?.juz;
     output.pause();
-    update({ juz: { ...juz, isWhole: true } });
-    notice.set({ message: t.juz.unfitting, action: { label: t.playSurah, run: resume } });
+    update({ juz: juz ? { ...juz, isWhole: true } : null, drill: null });
+    notice.set({ message: juz ? t.juz.unfitting : t.drill.unfitting, action: { label: t.playSurah, run: resume } });
   }
 
   /** @type {(last: Playback, isSleepDue: boolean) => void} If the sleep timer is due, the next track waits paused. */
@@ -107,20 +96,13 @@ export function createPlayer(services) {
 
   function skipDeadAddress() {
     const last = /** @type {Playback} */ (playback.get());
-    const { ayah, repeat, isIrreplaceable, deadBefore = 0 } = output.attempt().options;
+    const { ayah, isIrreplaceable, deadBefore = 0 } = output.attempt().options;
     const next = neighbour(last, 1);
-    if (!next || ayah || repeat || isIrreplaceable || last.juz || deadBefore + 1 >= MOST_DEAD_IN_A_ROW) return false;
+    if (!next || ayah || last.drill || isIrreplaceable || last.juz || deadBefore + 1 >= MOST_DEAD_IN_A_ROW)
+      return false;
     notice.set({ message: playerStrings(settings.get().digits).passedOver(last.track) });
     output.start(next, last.queue, { seconds: 0, keepsPlace: true, deadBefore: deadBefore + 1 });
     return true;
-  }
-
-  /** @param {number} seconds */
-  async function replayFrom(seconds) {
-    const attempt = output.attempt();
-    await output.moveTo(seconds);
-    // A player that reached the end of its file has stopped.
-    if (output.attempt() === attempt && isOn()) output.play();
   }
 
   function endSleepIfDue() {
@@ -132,12 +114,15 @@ export function createPlayer(services) {
 
   /** Goes on after a pause, or tries again after a failure. */
   async function resume() {
-    const status = playback.get()?.status;
+    const { status, drill } = playback.get() ?? {};
     if (!status || wantsSound(status)) return;
     endSleepIfDue();
     const { isReady, isOver } = output.attempt();
     if (status !== 'paused') {
       await output.retry();
+    } else if (drill && (isOver || (isReady && isAtEnd(progress.get())))) {
+      update({ status: 'loading' });
+      await drilling.restartStep(drill);
     } else if (isOver) {
       await step(1);
     } else {
@@ -153,6 +138,7 @@ export function createPlayer(services) {
    */
   async function play(track, { queue = [track], ...options } = {}) {
     endSleepIfDue();
+    if (options.drill) return output.start(track, queue, options);
     if (options.juz) {
       // Repeating one track would keep it from reaching its end.
       update({ repeatsTrack: false });
@@ -160,17 +146,16 @@ export function createPlayer(services) {
     }
     const last = playback.get();
     const { isReady, isOver } = output.attempt();
-    const ayah = options.repeat?.from ?? options.ayah;
+    const { ayah } = options;
     const isInPlayer = last && isSameSound(last.track, track) && !isOver;
     const isRetry = hasFailed(last?.status) && !ayah && options.seconds === undefined;
     if (!isInPlayer || !(isReady || isRetry) || (ayah && !last.timings)) return output.start(track, queue, options);
 
     output.cancelStart();
-    // A tap that only resumes, as on Home, leaves a juz playing.
-    if (!last.juz || ayah || options.seconds !== undefined) update({ queue, juz: null });
+    // A tap that only resumes, as on Home, leaves a juz or a drill playing.
+    if (!(last.juz || last.drill) || ayah || options.seconds !== undefined) update({ queue, juz: null });
     if (ayah && last.timings) {
-      update({ repeat: options.repeat ? { round: 1, ...options.repeat } : null });
-      output.moveTo(last.timings[ayah - 1].start);
+      output.moveTo(last.timings[ayah - 1].start, null);
     } else if (options.seconds !== undefined) {
       seek(options.seconds);
     }
@@ -190,9 +175,7 @@ export function createPlayer(services) {
     if (!last || !output.attempt().isReady || duration === 0) return;
     const { start, end } = spanOf(last);
     const position = Math.min(Math.max(seconds, start), Math.min(end, duration) - LAST_MOMENT_SEC);
-    const ayah = last.timings ? ayahAt(last.timings, position) : 0;
-    if (last.repeat && (ayah < last.repeat.from || ayah > last.repeat.to)) update({ repeat: null });
-    output.moveTo(position);
+    output.moveTo(position, last.drill && drilling.afterSeek(last.drill, position));
   }
 
   /** @param {1 | -1} direction */
@@ -204,10 +187,16 @@ export function createPlayer(services) {
     await (last.juz ? startInJuz(track, last.queue, { juz: last.juz }) : play(track, { queue: last.queue }));
   }
 
+  function goNext() {
+    const drill = playback.get()?.drill;
+    return drill ? drilling.next(drill) : step(1);
+  }
+
   async function previous() {
     const last = playback.get();
     const hasJustBegun = !output.attempt().isReady || progress.get().position < JUST_BEGUN_SEC;
-    if (last && neighbour(last, -1) && hasJustBegun) await step(-1);
+    if (last?.drill) await drilling.previous(last.drill);
+    else if (last && neighbour(last, -1) && hasJustBegun) await step(-1);
     else seek(0);
   }
 
@@ -219,13 +208,13 @@ export function createPlayer(services) {
     seek,
     /** @param {number} seconds Negative to go back. */
     skip: (seconds) => seek(progress.get().position + seconds),
-    next: buttons.next,
+    next: goNext,
     previous,
     setSpeed: output.setSpeed,
     /** @param {boolean} repeatsTrack */
     setRepeatsTrack: (repeatsTrack) => update({ repeatsTrack }),
     endJuz: () => update({ juz: null }),
-    endRepeat: () => update({ repeat: null }),
+    endDrill: drilling.end,
     /** @param {number | 'trackEnd' | null} minutes */
     setSleep: (minutes) =>
       update({ sleepAt: typeof minutes === 'number' ? now().getTime() + minutes * 60_000 : minutes }),

@@ -8,6 +8,7 @@ import { createDownloads } from '../downloads/service';
 import { createNowPlaying } from './nowPlaying';
 import { createPlayer } from './player';
 import { createPlayerMemory } from './playerMemory';
+import { beginDrill } from './rules/drill';
 import {
   listRecentRecordings,
   POSITIONS,
@@ -30,6 +31,9 @@ const recitation = (surah) => ({
 });
 const queue = [108, 109, 110].map(recitation);
 const [first, second, third] = queue;
+const repeat = (from, to, rounds) => ({
+  drill: beginDrill({ from: { surah: 108, ayah: from }, to: { surah: 108, ayah: to }, times: 1, rounds }),
+});
 const TIMINGS = [
   { ayah: 1, start_time: 2000, end_time: 20_000 },
   { ayah: 2, start_time: 20_000, end_time: 24_000 },
@@ -504,7 +508,7 @@ describe('failures', () => {
 
   test('a repeat that always breaks at one place does not loop', async () => {
     const app = await open();
-    await breakOff(app, 'wifi', { repeat: { from: 3, to: 3, times: 3 } });
+    await breakOff(app, 'wifi', repeat(3, 3, 3));
     expect(speaker.player).toMatchObject({ position: 24, isSounding: true });
     await listen(4);
     await breakStream();
@@ -513,10 +517,10 @@ describe('failures', () => {
 
   test('a repeat that breaks keeps its round', async () => {
     const app = await open();
-    await breakOff(app, 'none', { repeat: { from: 2, to: 2, times: 3 } });
+    await breakOff(app, 'none', repeat(2, 2, 3));
     connectTo('wifi');
     await settle();
-    expect([app.state().repeat.round, speaker.player.position]).toEqual([2, 20]);
+    expect([app.state().drill.step.round, speaker.player.position]).toEqual([2, 20]);
   });
 
   test('a stream that stops arriving is shown to be waiting', async () => {
@@ -701,9 +705,9 @@ describe('ayahs', () => {
   function record({ services, state }) {
     const heard = [];
     services.get(createNowPlaying).playback.subscribe(() => {
-      const { ayah, repeat, status } = state();
-      const entry = `${ayah}/${repeat?.round}`;
-      if (repeat && status === 'playing' && heard.at(-1) !== entry) heard.push(entry);
+      const { ayah, drill, status } = state();
+      const entry = `${ayah}/${drill?.step.round}`;
+      if (drill && status === 'playing' && heard.at(-1) !== entry) heard.push(entry);
     });
     return heard;
   }
@@ -767,17 +771,17 @@ describe('ayahs', () => {
   test('one ayah is repeated three times, and then it pauses', async () => {
     const app = await open();
     const heard = record(app);
-    await app.play(first, { repeat: { from: 2, to: 2, times: 3 } });
+    await app.play(first, repeat(2, 2, 3));
     await listen(20);
     expect(heard).toEqual(['2/1', '2/2', '2/3']);
-    expect(app.state()).toMatchObject({ status: 'paused', repeat: null });
+    expect(app.state()).toMatchObject({ status: 'paused', drill: null });
     expect(speaker.player.position).toBe(24);
   });
 
   test('a range that ends with the file is repeated too', async () => {
     const app = await open();
     const heard = record(app);
-    await app.play(first, { repeat: { from: 2, to: 3, times: 2 } });
+    await app.play(first, repeat(2, 3, 2));
     await listen(90);
     expect(heard).toEqual(['2/1', '3/1', '2/2', '3/2']);
     expect(app.state()).toMatchObject({ track: first, status: 'paused' });
@@ -788,12 +792,12 @@ describe('ayahs', () => {
 
   test('a seek out of the range ends the repeat', async () => {
     const { play, player, state } = await open();
-    await play(first, { repeat: { from: 2, to: 2, times: 3 } });
+    await play(first, repeat(2, 2, 3));
     player.seek(22);
-    expect(state().repeat).not.toBeNull();
+    expect(state().drill).not.toBeNull();
     player.skip(10);
     await listen(1);
-    expect(state()).toMatchObject({ repeat: null, ayah: 3, status: 'playing' });
+    expect(state()).toMatchObject({ drill: null, ayah: 3, status: 'playing' });
   });
 });
 
@@ -804,8 +808,9 @@ test('whatever is pressed, and however fast, what is shown is what sounds', asyn
   const actions = [
     ...queue.map((track) => () => player.play(track, { queue })),
     () => player.play(first, { queue, ayah: 3 }),
-    () => player.play(first, { queue, repeat: { from: 3, to: 3, times: 2 } }),
-    ...['pause', 'resume', 'stop', 'next', 'previous'].map((name) => player[name]),
+    () => player.play(first, { queue, ...repeat(3, 3, 2) }),
+    () => player.play(first, { queue, drill: beginDrill({ ...repeat(2, 3, 2).drill, hasSilence: true }) }),
+    ...['pause', 'resume', 'stop', 'next', 'previous', 'endDrill'].map((name) => player[name]),
     () => player.play(second, { queue, keepsPause: true }),
     () => player.setSleep('trackEnd'),
     () => player.seek(59.7),
@@ -826,7 +831,7 @@ test('whatever is pressed, and however fast, what is shown is what sounds', asyn
       await settle();
       expect(state()?.status).not.toBe('loading');
       expect(speaker.player?.isSounding ? speaker.player.uri : null).toBe(
-        state()?.status === 'playing' ? state().track.url : null,
+        state()?.status === 'playing' && !state().drill?.step.isSilent ? state().track.url : null,
       );
     }),
     { numRuns: 1000 },

@@ -6,19 +6,21 @@ import { createAudio } from '../platform/audio';
 import { createNowPlaying, hasFailed } from './nowPlaying';
 import { createPlayerMemory } from './playerMemory';
 import { createRecovery } from './playerRecovery';
+import { spanOfStep } from './rules/drill';
 import { isCut } from './rules/juz';
 import { ayahAt } from './rules/timings';
 import { playerStrings } from './strings/player';
 import { createTimings } from './timings';
 
 /** @typedef {import('./rules/track').Track} Track */
+/** @typedef {import('./rules/drill').Drill} Drill */
 /** @typedef {import('../platform/audio').Report} Report */
 /**
- * With no `seconds`, `ayah` or `repeat`, a track starts at its saved position.
+ * With no `seconds`, `ayah` or `drill`, a track starts at its saved position.
  * @typedef {object} StartOptions
  * @property {number} [seconds]
  * @property {number} [ayah]
- * @property {import('./nowPlaying').AyahRepeat & { round?: number }} [repeat]
+ * @property {Drill | null} [drill] Its step is in the track, and the queue holds its other surahs.
  * @property {import('./rules/juz').PlayedJuz} [juz] The juz that the queue holds. It lasts as long as that queue does.
  * @property {boolean} [keepsPause] A paused player stays paused.
  * @property {boolean} [keepsPlace] The listener did not choose where it starts, so a later saved position is kept.
@@ -54,9 +56,9 @@ const newAttempt = (options, isDownload = false, isReconnecting = false) => ({
  * @param {(report: Report) => void} player.onReport Called only for a file that is ready and has not failed.
  * @param {Parameters<typeof createAudio>[1]} player.onButton
  * @param {() => boolean} player.skipDeadAddress Returns false if it stays on this track.
- * @param {(juz: import('./rules/juz').PlayedJuz) => void} player.onUntimedJuz Called before the file makes any sound.
+ * @param {() => void} player.onUntimed For a juz or a drill. Called before the file makes any sound.
  */
-export function createOutput(services, { onReport, onButton, skipDeadAddress, onUntimedJuz }) {
+export function createOutput(services, { onReport, onButton, skipDeadAddress, onUntimed }) {
   const { get, notice, settings, now } = services;
   const { playback, progress, update, isOn } = get(createNowPlaying);
   const downloads = get(createDownloads);
@@ -72,6 +74,9 @@ export function createOutput(services, { onReport, onButton, skipDeadAddress, on
     retry,
     skipDeadAddress,
   });
+
+  // Nothing else mutes or unmutes, so the player cannot stay muted once a silence is over, however it ends.
+  playback.subscribe(() => audio.setMuted(Boolean(playback.get()?.drill?.step.isSilent)));
 
   const strings = () => playerStrings(settings.get().digits);
   const metadataOf = (/** @type {Track} */ track) => ({ title: strings().titleOf(track), artist: track.speaker });
@@ -104,8 +109,9 @@ export function createOutput(services, { onReport, onButton, skipDeadAddress, on
     // A retry leaves the seek bar where it is.
     if (track !== kept.track || !options.seconds) progress.set({ position: 0, duration: 0 });
     const status = options.keepsPause && kept.status === 'paused' ? 'paused' : 'loading';
-    const juz = queue === kept.queue ? (kept.juz ?? null) : (options.juz ?? null);
-    playback.set({ ...kept, track, queue, juz, status, timings: null, ayah: 0, repeat: null, savedPlace: 0 });
+    const { drill = null } = options;
+    const juz = (queue === kept.queue && !drill ? kept.juz : options.juz) ?? null;
+    playback.set({ ...kept, track, queue, juz, drill, status, timings: null, ayah: 0, savedPlace: 0 });
     if (loaded) await prepare(track, loaded);
     else recovery.fail();
   }
@@ -116,24 +122,22 @@ export function createOutput(services, { onReport, onButton, skipDeadAddress, on
     const { options } = attempt;
     recovery.watchForStall();
     if (memory.reading()) await memory.reading();
-    const ayah = options.repeat?.from ?? options.ayah;
+    const { step } = options.drill ?? {};
+    const ayah = step?.ayah ?? options.ayah;
     const juz = playback.get()?.juz;
     const timings = ayah || isCut(juz, track) ? await findTimings(track, await loaded, mine) : null;
     const saved = memory.resumePoint(track);
-    const asked = ayah ? (timings?.[ayah - 1].start ?? 0) : options.seconds;
+    const span = ayah && timings && (step ? spanOfStep(step, timings) : timings[ayah - 1]);
+    const asked = span ? span.start : ayah ? 0 : options.seconds;
     const duration = (asked ?? saved) > 0 ? await loaded : 0;
     if (attempt !== mine) return;
     // The file may have been replaced by a shorter one.
     const seconds = asked ?? (saved < duration ? saved : 0);
 
     const lacksTimings = Boolean(ayah) && !timings;
-    if (juz && isCut(juz, track) && !timings) onUntimedJuz(juz);
+    if ((step || isCut(juz, track)) && !timings) onUntimed();
     else if (lacksTimings) notice.set({ message: strings().noTimings });
-    update({
-      speed: memory.speed(),
-      repeat: timings && options.repeat ? { round: 1, ...options.repeat } : null,
-      savedPlace: options.keepsPlace || lacksTimings ? saved : 0,
-    });
+    update({ speed: memory.speed(), savedPlace: options.keepsPlace || step || lacksTimings ? saved : 0 });
     audio.setSpeed(memory.speed());
     if (seconds > 0) {
       progress.set({ position: seconds, duration });
@@ -155,7 +159,7 @@ export function createOutput(services, { onReport, onButton, skipDeadAddress, on
 
   function play() {
     recovery.watchForStall();
-    if (!attempt.isReady) return;
+    if (!attempt.isReady || attempt.isOver) return;
     audio.play().catch((error) => {
       logError('start the sound', error);
       pause();
@@ -177,18 +181,23 @@ export function createOutput(services, { onReport, onButton, skipDeadAddress, on
     audio.pause();
   }
 
-  /** @param {number} position */
-  function moveTo(position) {
-    showProgress({ ...progress.get(), position });
+  /** @type {(position: number, drill?: Drill | null) => Promise<void>} `drill` is where the drill then stands. */
+  function moveTo(position, drill) {
+    // The seek comes first, or the end of a silence would sound the place that is being left.
+    const moved = audio.seek(position);
+    showProgress({ ...progress.get(), position }, drill);
     savePosition({ isChosen: true });
-    return audio.seek(position);
+    return moved;
   }
 
   /** @param {import('./rules/playback').Progress} next */
-  function showProgress(next) {
+  function showProgress(next, drill = playback.get()?.drill ?? null) {
     progress.set(next);
-    const { timings, repeat } = playback.get() ?? {};
-    if (timings) update({ ayah: Math.min(ayahAt(timings, next.position), repeat?.to ?? Infinity) });
+    const timings = playback.get()?.timings;
+    if (!timings) return;
+    const ayah = ayahAt(timings, next.position);
+    // A drill turns just before or after an ayah's end, and its neighbour must not be marked for that moment.
+    update({ drill, ayah: drill && !(drill.step.hasOpening && ayah === 0) ? drill.step.ayah : ayah });
   }
 
   /** @param {Report} report */
@@ -214,22 +223,24 @@ export function createOutput(services, { onReport, onButton, skipDeadAddress, on
     savePosition();
     attempt = newAttempt(options, attempt.isDownload, isReconnecting);
     audio.pause();
-    if (!isReconnecting) audio.offerRetry(metadataOf(track));
+    if (!isReconnecting) audio.close(metadataOf(track));
   }
 
   async function retry() {
     const last = playback.get();
-    if (last) await start(last.track, last.queue, { ...attempt.options, keepsPause: true, deadBefore: 0 });
+    if (last)
+      await start(last.track, last.queue, { ...attempt.options, drill: last.drill, keepsPause: true, deadBefore: 0 });
   }
 
   /** @param {{ isChosen?: boolean }} [how] `isChosen` is for a pause or a seek. */
   function savePosition({ isChosen } = {}) {
-    const { track, savedPlace = 0 } = playback.get() ?? {};
+    const { track, drill, savedPlace = 0 } = playback.get() ?? {};
     const { position, duration } = progress.get();
     if (!track || !attempt.isReady || attempt.isOver || duration === 0) return;
     const isFirst = attempt.savedAt === 0;
     attempt.savedAt = now().getTime();
     if (isFirst && track.kind === 'recitation') memory.saveRecording(track);
+    if (drill) return;
     if (position >= savedPlace || (isChosen && position >= REPLACES_KEPT_PLACE_SEC)) {
       update({ savedPlace: 0 });
       memory.savePosition(track, { position, duration });
@@ -246,6 +257,18 @@ export function createOutput(services, { onReport, onButton, skipDeadAddress, on
     pause,
     showPause,
     moveTo,
+    /** @type {typeof moveTo} A player that reached the end of its file has stopped, so this starts it again. */
+    async replayFrom(position, drill) {
+      const mine = attempt;
+      await moveTo(position, drill);
+      if (attempt === mine && isOn()) play();
+    },
+    /** Closes the file before its end, for another that is on its way. */
+    leave() {
+      const last = playback.get();
+      attempt.isOver = true;
+      if (last) audio.close(metadataOf(last.track));
+    },
     /** Drops a start that is still looking for its file. */
     cancelStart: () => void (requests += 1),
     /** @param {number} speed */

@@ -52,7 +52,7 @@ export function createRecovery({ get, now }, { attempt, requests, abandon, retry
   });
 
   function fail() {
-    const { track, repeat, sleepAt, savedPlace } = /** @type {import('./nowPlaying').Playback} */ (playback.get());
+    const { track, sleepAt, savedPlace } = /** @type {import('./nowPlaying').Playback} */ (playback.get());
     const { position, duration } = progress.get();
     const { isOnline } = network.get();
     const isMidway = attempt().isReady && duration > 0;
@@ -60,7 +60,7 @@ export function createRecovery({ get, now }, { attempt, requests, abandon, retry
     const isReconnecting = canSwitchToFile() || (isOn() && isOnline && isMidway && isNewPlace);
     if (isMidway) lastBreak = { track, position };
     if (isOn()) resumeBy = Math.min(now().getTime() + RESUME_WITHIN_MS, Number(sleepAt) || Infinity);
-    const fromHere = { ...(repeat ? { repeat } : { seconds: position }), keepsPlace: Boolean(savedPlace) };
+    const fromHere = { seconds: position, keepsPlace: Boolean(savedPlace) };
     abandon(track, isMidway ? fromHere : attempt().options, isReconnecting);
     if (isReconnecting) retry();
     else update({ status: isOnline || downloads.has(track) ? 'failed' : 'offline' });

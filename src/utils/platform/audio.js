@@ -50,11 +50,19 @@ export function createAudio(onReport, onButton) {
   const modeIsSet = setMode();
   const playlist = createPlaylist(onStatus, fail);
   let file = newFile();
+  let isMuted = false;
+
+  /** Until a seek ends, the place before it may still be playing, so the sound does not return before then. */
+  function applyMute() {
+    const native = playlist.native();
+    if (native && (isMuted || file.pendingSeeks === 0)) native.muted = isMuted;
+  }
 
   /** @param {'closed' | 'loading'} stage Puts the file in the playlist, or takes it out. */
   function setStage(stage) {
     Object.assign(file, { stage, isStarting: true });
     playlist.setTrack(stage === 'loading' ? file.uri : null, file.metadata);
+    applyMute();
   }
 
   /** @param {string} error */
@@ -145,6 +153,7 @@ export function createAudio(onReport, onButton) {
     else if (file.stage === 'loading') await new Promise((resolve) => file.onLoad.push(resolve));
     if (sought === file) await playlist.native()?.seekTo(seconds).catch(logged('seek'));
     sought.pendingSeeks -= 1;
+    applyMute();
     if (sought === file) startAndReport();
   }
 
@@ -154,8 +163,8 @@ export function createAudio(onReport, onButton) {
       file = newFile(uri, metadata);
       return open();
     },
-    /** @param {Metadata} metadata After a failure, keeps the lock screen's buttons working with no file loaded. */
-    offerRetry(metadata) {
+    /** @param {Metadata} metadata Drops the file, and keeps the lock screen's buttons working. */
+    close(metadata) {
       file = newFile('', metadata);
       setStage('closed');
     },
@@ -174,6 +183,12 @@ export function createAudio(onReport, onButton) {
     setSpeed(speed) {
       const native = playlist.native();
       if (native) native.playbackRate = speed;
+    },
+    /** @param {boolean} muted It outlasts the file. The player runs on, so the phone does not suspend the app. */
+    setMuted(muted) {
+      if (muted === isMuted) return;
+      isMuted = muted;
+      applyMute();
     },
     unload() {
       playlist.release();

@@ -45,6 +45,29 @@ test('a wait for bytes is no pause', async () => {
   expect(state).toBe('waiting');
 });
 
+test('the sound returns only once the seek that ends a silence has landed', async () => {
+  let land;
+  speaker.player.seekTo = () => new Promise((resolve) => (land = resolve));
+  audio.setMuted(true);
+  audio.seek(30);
+  audio.setMuted(false);
+  await flush();
+  expect([speaker.player.isPlaying, speaker.player.isSounding]).toEqual([true, false]);
+  land();
+  await flush();
+  expect(speaker.player.isSounding).toBe(true);
+});
+
+test('a seek that never lands does not keep the next file muted', async () => {
+  speaker.player.seekTo = () => new Promise(() => {});
+  audio.setMuted(true);
+  audio.seek(30);
+  audio.setMuted(false);
+  await audio.load('file:///b.mp3', { title: 'b', artist: 'b' });
+  await speaker.player.press('play');
+  expect(speaker.player.isSounding).toBe(true);
+});
+
 if (Platform.OS === 'ios') {
   test('the lock screen gets its controls back after a video has made the session mix', async () => {
     audio.pause();

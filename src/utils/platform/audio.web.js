@@ -2,6 +2,9 @@ import { createAudioPlayer } from 'expo-audio';
 import { isAtEnd } from '../audio/rules/playback';
 import { logError } from '../core/log';
 
+// Measured in the file's time. It is short enough to pass on every one of the browser's reports at the slowest speed.
+const REPORT_MS = 100;
+
 const BUTTONS = /** @type {const} */ ([
   ['play', 'play'],
   ['nexttrack', 'next'],
@@ -16,6 +19,7 @@ export function createAudio(onReport, onButton) {
   let onLoad;
   /** It has yet to be told to play, so its silence is not a pause. */
   let isStarting = false;
+  let isMuted = false;
 
   /** @param {import('expo-audio').AudioStatus} status */
   function report({ error, currentTime: position, duration, playing, didJustFinish }) {
@@ -38,12 +42,17 @@ export function createAudio(onReport, onButton) {
       isStarting = true;
       pause();
       if (player) player.replace({ uri });
-      else (player = createAudioPlayer({ uri }, { updateInterval: 200 })).addListener('playbackStatusUpdate', report);
+      else
+        (player = createAudioPlayer({ uri }, { updateInterval: REPORT_MS })).addListener(
+          'playbackStatusUpdate',
+          report,
+        );
+      player.muted = isMuted;
       player.setActiveForLockScreen(true, metadata, { showSeekBackward: true, showSeekForward: true });
       BUTTONS.forEach(([action, button]) => navigator.mediaSession?.setActionHandler(action, () => onButton(button)));
       return new Promise((resolve) => (onLoad = resolve));
     },
-    offerRetry: pause,
+    close: pause,
     /** Rejects if the browser allows no sound yet. expo-audio's own `play` would report that as a broken file. */
     async play() {
       /** @type {HTMLAudioElement | undefined} */
@@ -55,6 +64,10 @@ export function createAudio(onReport, onButton) {
     seek: async (seconds) => player?.seekTo(seconds),
     // A browser keeps the voice's pitch only at the `high` quality.
     setSpeed: (speed) => player?.setPlaybackRate(speed, 'high'),
+    setMuted(muted) {
+      isMuted = muted;
+      if (player) player.muted = muted;
+    },
     unload() {
       player?.removeAllListeners('playbackStatusUpdate');
       player?.release();

@@ -4,6 +4,8 @@ import { logError } from '../../core/log';
 import { isDiskFull } from '../../core/rules/diskFull';
 import { DISK_FULL } from '../../core/strings/diskFull';
 import { useOfflineRecordings } from '../../downloads/hooks';
+import { findRecitation } from '../findRecitation';
+import { createNowPlaying } from '../nowPlaying';
 import { tracksOfJuz } from '../rules/juz';
 import { DEFAULT_RECORDING_ID } from '../rules/track';
 import { PLAYER_PREFERENCES, putPreference, readPreferences } from '../sql/playback';
@@ -63,9 +65,19 @@ export const useAudioTafsir = ({ surah, ayah }, chosenId) =>
 
 /** Returns a function that goes on from the same ayah in another voice. */
 export function useChangeReciter() {
-  const { content, notice } = useServices();
+  const services = useServices();
+  const { content, notice } = services;
   const t = useStringsOf(playerStrings);
   const player = usePlayer();
+  /** @type {(recordingId: string, drill: import('../rules/drill').Drill) => Promise<void>} One who cannot recite it does not end it. */
+  async function changeInDrill(recordingId, { from, to }) {
+    const found = await findRecitation(services, recordingId, { first: from.surah, last: to.surah }, () => true);
+    // It has moved on meanwhile.
+    const drill = services.get(createNowPlaying).playback.get()?.drill;
+    const track = found?.queue.find(({ surah }) => surah === drill?.step.surah);
+    if (!found?.isTimed || found.isStandIn) notice.set({ message: t.drill.keepsReciter });
+    else if (track) player.play(track, { queue: found.recording, drill, keepsPause: true });
+  }
   /** @type {(recordingId: string, surah: number, cue: import('../playerOutput').StartOptions) => Promise<void>} */
   async function change(recordingId, surah, cue) {
     const chosen = await content.read('catalog', (db) => readRecitation(db, recordingId, surah));
@@ -79,8 +91,9 @@ export function useChangeReciter() {
       keepsPause: true,
     });
   }
-  return (/** @type {Parameters<typeof change>} */ ...args) =>
-    change(...args).catch((error) => {
+  /** @type {typeof change} */
+  return (recordingId, surah, cue) =>
+    (cue.drill ? changeInDrill(recordingId, cue.drill) : change(recordingId, surah, cue)).catch((error) => {
       logError('change the reciter', error);
       notice.set({ message: isDiskFull(error) ? DISK_FULL.open : t.noCatalog });
     });

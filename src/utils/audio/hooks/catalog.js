@@ -20,8 +20,11 @@ export const useCollections = (ids) => useContent('collections', 'catalog', read
 export const useSpeaker = (id) =>
   useContent('speaker', 'catalog', async (db, speakerId) => (await readSpeakers(db, [speakerId])).at(0) ?? null, id);
 
-/** @param {number} surah */
-export const useRecordingsOf = (surah) => useContent('recordings', 'catalog', listRecordings, surah);
+/**
+ * @param {number} surah
+ * @param {boolean} isTimed
+ */
+export const useRecordingsOf = (surah, isTimed) => useContent('recordings', 'catalog', listRecordings, surah, isTimed);
 
 /** Undefined while they load. Listening goes on without them if they cannot be read. */
 export const useOwnReciters = () =>

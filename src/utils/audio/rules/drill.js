@@ -4,9 +4,18 @@ import { firstAyahOf, getSurah, PAGE_STARTS, pageOf, SURAHS } from '../../quran/
 /** @typedef {{ from: AyahRef, to: AyahRef }} AyahRange */
 /** @typedef {AyahRange & import('./drillSettings.js').DrillSettings} DrillPlan */
 /**
- * One ayah, heard or silent.
- * @typedef {AyahRef & { index: number, round: number, play: number, isSilent: boolean }} DrillStep
- * `play` counts the plays of its stage from 1, and is 0 between two rounds.
+ * One ayah of a drill, heard or silent.
+ * @typedef {object} DrillStep
+ * @property {number} index
+ * @property {number} surah
+ * @property {number} ayah
+ * @property {boolean} isSilent
+ * @property {boolean} hasOpening It leads into another surah, so it begins with the basmala.
+ * @property {number} round From 1.
+ * @property {number} stage From 0.
+ * @property {number} play Of its stage, from 1. It is 0 between two rounds.
+ * @property {number} stageStart The index of its stage's first step.
+ * @property {number} skipsTo The index after its silence or, if it is heard, after its stage.
  */
 /** @typedef {DrillPlan & { step: DrillStep }} Drill */
 
@@ -34,29 +43,72 @@ export const wholeSurahs = ({ from, to }) => ({
   to: { surah: to.surah, ayah: getSurah(to.surah).ayahCount },
 });
 
-/**
- * Steps are worked out and never listed, since a cumulative juz has millions.
- * @type {(plan: DrillPlan, index: number) => DrillStep | null} null outside the drill.
- */
-export function stepAt({ from, to, times, rounds, isCumulative, hasSilence, hasRoundSilence }, index) {
+/** @param {DrillPlan} plan Lengths are in steps. A pass goes through a stage once, heard or silent. */
+function measure({ from, to, times, isCumulative, hasSilence, hasRoundSilence }) {
   const first = placeOf(from);
   const ayahs = placeOf(to) - first + 1;
   const passesInPlay = hasSilence ? 2 : 1;
   const passes = times * passesInPlay;
-  const stepsBefore = (/** @type {number} */ stage) => passes * (isCumulative ? (stage * (stage + 1)) / 2 : stage);
+  const before = (/** @type {number} */ stage) => passes * (isCumulative ? (stage * (stage + 1)) / 2 : stage);
   const gap = hasRoundSilence ? ayahs : 0;
-  const roundLength = stepsBefore(ayahs) + gap;
+  return { first, ayahs, passesInPlay, passes, before, gap, roundLength: before(ayahs) + gap };
+}
+
+/**
+ * Steps are worked out and never listed, since a cumulative juz may have millions.
+ * @type {(plan: DrillPlan, index: number) => DrillStep | null} null outside the drill.
+ */
+export function stepAt(plan, index) {
+  const { from, rounds, isCumulative } = plan;
+  const { first, ayahs, passesInPlay, passes, before, gap, roundLength } = measure(plan);
   if (index < 0 || index >= rounds * roundLength - gap) return null;
 
-  const round = Math.floor(index / roundLength) + 1;
   const inRound = index % roundLength;
-  /** @type {(offset: number, play: number, isSilent: boolean) => DrillStep} */
-  const step = (offset, play, isSilent) => ({ ...ayahAtPlace(first + offset), index, round, play, isSilent });
-  if (inRound >= stepsBefore(ayahs)) return step(inRound - stepsBefore(ayahs), 0, true);
+  const reached = Math.floor(isCumulative ? (Math.sqrt((8 * inRound) / passes + 1) - 1) / 2 : inRound / passes);
+  const isGap = reached >= ayahs;
+  const stage = Math.min(reached, ayahs - 1);
+  const stageStart = index - inRound + before(stage);
+  const passLength = isGap ? ayahs : isCumulative ? stage + 1 : 1;
+  const inStage = isGap ? inRound - before(ayahs) : index - stageStart;
+  const [pass, inPass] = [Math.floor(inStage / passLength), inStage % passLength];
 
-  const stage = Math.floor(isCumulative ? (Math.sqrt((8 * inRound) / passes + 1) - 1) / 2 : inRound / passes);
-  const length = isCumulative ? stage + 1 : 1;
-  const inStage = inRound - stepsBefore(stage);
-  const pass = Math.floor(inStage / length);
-  return step(isCumulative ? inStage % length : stage, Math.floor(pass / passesInPlay) + 1, pass % passesInPlay === 1);
+  const { surah, ayah } = ayahAtPlace(first + (isGap || isCumulative ? inPass : stage));
+  const isSilent = isGap || pass % passesInPlay === 1;
+  const play = isGap ? 0 : Math.floor(pass / passesInPlay) + 1;
+  return {
+    index,
+    surah,
+    ayah,
+    isSilent,
+    hasOpening: ayah === 1 && surah > from.surah && (isCumulative || play <= 1),
+    round: Math.floor(index / roundLength) + 1,
+    stage,
+    play,
+    stageStart,
+    skipsTo: isSilent ? index - inPass + passLength : index - inRound + before(stage + 1),
+  };
 }
+
+/** @type {(plan: DrillPlan) => Drill} */
+export const beginDrill = (plan) => ({ ...plan, step: /** @type {DrillStep} */ (stepAt(plan, 0)) });
+
+/**
+ * Where an ayah is heard in this round: in this play if that has it, or else for the first time.
+ * @type {(drill: Drill, ref: AyahRef) => DrillStep | null} null outside the range. An opening counts with its first ayah.
+ */
+export function stepOn(drill, { surah, ayah }) {
+  const { from, step, isCumulative } = drill;
+  const { first, ayahs, passesInPlay, before, roundLength } = measure(drill);
+  const offset = placeOf({ surah, ayah: surah > from.surah ? Math.max(ayah, 1) : ayah }) - first;
+  if (offset < 0 || offset >= ayahs) return null;
+  const isInPlay = step.play > 0 && (isCumulative ? offset <= step.stage : offset === step.stage);
+  const [stage, pass] = isInPlay ? [step.stage, (step.play - 1) * passesInPlay] : [offset, 0];
+  const inStage = isCumulative ? pass * (stage + 1) + offset : pass;
+  return stepAt(drill, (step.round - 1) * roundLength + before(stage) + inStage);
+}
+
+/** @type {(step: DrillStep, timings: import('./timings.js').Timings) => { start: number, end: number }} */
+export const spanOfStep = ({ ayah, hasOpening }, timings) => ({
+  ...timings[ayah - 1],
+  ...(hasOpening && { start: 0 }),
+});

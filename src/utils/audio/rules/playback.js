@@ -5,6 +5,11 @@ export const SLEEP_MINUTES = [15, 30, 60];
 export const SKIP_SEC = 10;
 
 const RESUME_MARGIN_SEC = 10;
+// Half the time between reports.
+const END_EARLY_SEC = 0.12;
+
+/** @type {(position: number, end: number, speed: number) => boolean} True from the report that is nearest to the end. */
+export const isPast = (position, end, speed) => position >= end - END_EARLY_SEC * speed;
 
 /** @param {Progress} progress */
 export const isAtEnd = ({ position, duration }) => duration > 0 && duration - position < 0.05;

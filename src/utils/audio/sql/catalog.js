@@ -87,9 +87,11 @@ export async function readSpeakers(db, ids) {
   return groupBySpeaker(collections).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }
 
-/** @type {(db: Database, surah: number) => Promise<Collection[]>} Those that have it, complete Hafs ones first. */
-export const listRecordings = (db, surah) =>
-  selectCollections(db, '? IN (SELECT value FROM json_each(c.surahs))', [surah]);
+/** @type {(db: Database, surah: number, isTimed?: boolean) => Promise<Collection[]>} Those that have it, complete Hafs ones first. */
+export const listRecordings = (db, surah, isTimed) =>
+  selectCollections(db, `? IN (SELECT value FROM json_each(c.surahs))${isTimed ? ' AND c.timings_url NOT NULL' : ''}`, [
+    surah,
+  ]);
 
 /** @type {(db: Database, id: string, params: SqlValue[]) => Promise<FullCollection | null>} `id` is SQL. */
 async function selectFullCollection(db, id, params) {

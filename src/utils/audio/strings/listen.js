@@ -57,6 +57,8 @@ export const listenStrings = defineStrings((n) => {
       other: 'بقية القرّاء',
     },
     followed: 'مع تظليل الآيات',
+    repeatable: 'تصلح للتكرار',
+    timedOnly: 'هذه التلاوات لآياتها توقيت. وما ليس عليه «تصلح للتكرار» نفحص توقيته عند اختياره.',
     downloaded: 'السورة منزَّلة',
     moreReciters: 'اعرض مزيدًا من القرّاء',
     favouriteKinds: { texts: 'النصوص', audio: 'الصوتيات' },

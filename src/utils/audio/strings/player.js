@@ -1,10 +1,11 @@
 import { defineStrings } from '../../core/strings/defineStrings.js';
 import { countingIn } from '../../core/strings/plural.js';
+import { getSurah } from '../../quran/rules/quran.js';
 import { formatClock } from '../rules/playback.js';
 
 /** @typedef {import('../rules/track.js').Track} Track */
 /** @typedef {import('../rules/juz.js').PlayedJuz} PlayedJuz */
-/** @typedef {import('../nowPlaying.js').AyahRepeat} AyahRepeat */
+/** @typedef {import('../rules/drill.js').Drill} Drill */
 
 export const playerStrings = defineStrings((n, digits) => {
   const counting = countingIn(n);
@@ -21,8 +22,6 @@ export const playerStrings = defineStrings((n, digits) => {
   const decimal = (speed) => n(speed).replace('.', digits === 'arabic' ? '٫' : '.');
   /** @param {number} time */
   const clock = (time) => n(formatClock(time));
-  /** @param {Pick<AyahRepeat, 'from' | 'to'>} range */
-  const ayahs = ({ from, to }) => (from === to ? `الآية ${n(from)}` : `الآيات من ${n(from)} إلى ${n(to)}`);
 
   return {
     title: 'المشغّل',
@@ -35,8 +34,8 @@ export const playerStrings = defineStrings((n, digits) => {
     forward: (/** @type {number} */ count) => `تقدّم ${seconds(count)}`,
     number: n,
     titleOf: (/** @type {Track} */ track) => n(track.title),
-    /** @type {(track: Track, detail: string) => string} */
-    open: (track, detail) => `افتح المشغّل: ${n(track.title)}، ${detail}`,
+    /** @type {(title: string, detail: string) => string} */
+    open: (title, detail) => `افتح المشغّل: ${title}، ${detail}`,
     close: 'أغلق المشغّل',
     offline: 'غير متاح دون اتصال',
     failed: 'تعذّر تشغيل هذا المقطع',
@@ -102,11 +101,30 @@ export const playerStrings = defineStrings((n, digits) => {
       incomplete: 'هذه التلاوة لا تشمل الجزء كله، فلن تتوقف عند نهايته.',
       offline: 'هذا الجزء غير متاح دون اتصال. نزّل سوره لتسمعه في أي وقت.',
     },
-    repeat: {
+    drill: {
       open: 'كرّر للحفظ',
       end: 'أنهِ التكرار',
-      round: (/** @type {AyahRepeat & { round: number }} */ repeat) =>
-        `${ayahs(repeat)}، المرة ${n(repeat.round)} من ${n(repeat.times)}`,
+      yourTurn: 'دورك',
+      /** @param {Drill} drill */
+      range({ from, to }) {
+        if (from.surah !== to.surah) {
+          return `من ${getSurah(from.surah).name} ${n(from.ayah)} إلى ${getSurah(to.surah).name} ${n(to.ayah)}`;
+        }
+        return from.ayah === to.ayah ? `الآية ${n(from.ayah)} وحدها` : `الآيات من ${n(from.ayah)} إلى ${n(to.ayah)}`;
+      },
+      ayah: (/** @type {Drill} */ { step }) => `الآية ${n(step.ayah)}`,
+      /** A count of one is left out. @param {Drill} drill */
+      counts: ({ step: { play, round }, times, rounds }) =>
+        [
+          play > 0 && times > 1 && `المرة ${n(play)} من ${n(times)}`,
+          rounds > 1 && `${play > 0 ? '' : 'بعد '}الجولة ${n(round)} من ${n(rounds)}`,
+        ].filter(Boolean),
+      /** @param {Drill} drill */
+      next: ({ step, isCumulative }) =>
+        step.isSilent ? 'تخطَّ المهلة' : isCumulative ? 'المرحلة التالية' : 'الآية التالية',
+      previous: (/** @type {Drill} */ { isCumulative }) => (isCumulative ? 'ارجع مرحلة' : 'ارجع آية'),
+      unfitting: 'لا يتوفر الآن توقيت يطابق هذه التلاوة، فلا يمكن تكرار آياتها.',
+      keepsReciter: 'لا يمكن الآن تكرار هذه الآيات بذلك الصوت، فبقي القارئ كما هو.',
     },
   };
 });
