@@ -3,17 +3,21 @@
 import { diffArrays } from 'diff';
 import { wordsOf } from '../../../src/utils/quran/rules/words.js';
 import { getMushaf } from '../texts/quotations/mushaf.js';
+import { compared, differences, gapsBetween } from './wordings.js';
 
 /** @typedef {{ ayah: number | number[] }} Passage */
 
 export const SIMILAR = 'similar/mutashabiha_data.json';
 
+/** Model-labelled: it stands for 4:124, which the list also has, and the two long ayahs share only particles. */
+const MISTYPED = '3:195,4:12';
+
 /** @param {string} word Its letters alone, without a conjunction, since look-alikes often differ in just that. */
 const stemOf = (word) => word.replace(/[^\u0628-\u063a\u0641-\u064a]/g, '').replace(/^[وف](?=..)/, '');
 
 /**
- * @type {(list: string, drop: import('../texts/tables.js').Drop) => number[][]} Each pair once, as two surahs and
- *   ayahs, in the mushaf's order.
+ * @type {(list: string, drop: import('../texts/tables.js').Drop) =>
+ *   import('../../../src/utils/similar/sql.js').StoredPair[]} Each pair once, in the mushaf's order.
  */
 export function importLookAlikes(list, drop) {
   const { ayahs } = getMushaf();
@@ -36,7 +40,7 @@ export function importLookAlikes(list, drop) {
       const [likest] = [...shorter].sort((a, b) => shared(place, b) - shared(place, a));
       const row = `${named([place])} ${named(shorter)}`;
       const pair = [place, likest].sort((a, b) => a - b);
-      if (place === likest) drop('paired with itself', row);
+      if (named(pair) === MISTYPED) drop('a mistyped number', row);
       else if (isPassage && shared(place, likest) < 2) drop('in a passage, but like none of the other', row);
       else if (shared(place, likest) === 0) drop('no word in common', row);
       else pairs.set(String(pair), pair);
@@ -44,5 +48,9 @@ export function importLookAlikes(list, drop) {
   }
   return [...pairs.values()]
     .sort((a, b) => a[0] - b[0] || a[1] - b[1])
-    .map((pair) => pair.flatMap((place) => [ayahs[place].surah, ayahs[place].ayah]));
+    .map((pair) => {
+      const [one, other] = pair.map((place) => ayahs[place]);
+      const [ours, theirs] = [compared(one.shown), compared(other.shown)];
+      return [one.surah, one.ayah, other.surah, other.ayah, differences(ours, theirs), gapsBetween(ours, theirs)];
+    });
 }
