@@ -56,9 +56,7 @@ export function differences(ours, theirs) {
 
 /** @param {Word[]} words What is left once spellings of one wording, and wordings that sound alike, are made equal. */
 const consonantsOf = (words) =>
-  words
-    .map(({ text }) => text.replace(/ة/g, 'ت').replace(/[^\u0628-\u063a\u0641-\u0648]/g, ''))
-    .join('');
+  words.map(({ text }) => text.replace(/ة/g, 'ت').replace(/[^\u0628-\u063a\u0641-\u0648]/g, '')).join('');
 
 /**
  * The differences that make a fair question: short, and in the midst of shared words. Neither side is empty.
