@@ -100,7 +100,7 @@ for (const gap of [120, 250]) {
       await tapAt(page, overlapOf(start, nearest), gap);
       await expect(button(page, 'السؤال التالي')).toBeDisabled();
       await page.goto('/backup');
-      expect((await exportedData(page)).tables.quiz_review).toEqual([]);
+      expect((await exportedData(page)).tables.hifz_slip).toEqual([]);
     });
 
     test('on a download arrow download', async ({ page }) => {

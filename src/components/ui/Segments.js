@@ -8,10 +8,10 @@ import { Touchable } from './Touchable';
  * @template {string} Value
  * @param {{
  *   label: string, options: Record<Value, string>, spoken?: Record<Value, string>,
- *   value: Value, onChange: (value: Value) => void,
- * }} props `spoken` names options that a screen reader could not tell apart.
+ *   value: Value, onChange: (value: Value) => void, inPairs?: boolean,
+ * }} props `spoken` names options that a screen reader could not tell apart. `inPairs` sets two to a row.
  */
-export function Segments({ label, options, spoken, value, onChange }) {
+export function Segments({ label, options, spoken, value, onChange, inPairs }) {
   const styles = useStyles();
   const values = /** @type {Value[]} */ (Object.keys(options));
   return (
@@ -23,7 +23,7 @@ export function Segments({ label, options, spoken, value, onChange }) {
           aria-label={spoken?.[option]}
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.chosen]}
+          style={[styles.segment, inPairs && styles.half, option === value && styles.chosen]}
         >
           <Text variant={option === value ? 'strong' : 'body'} color={option === value ? 'onAccent' : 'ink'} center>
             {options[option]}
@@ -37,5 +37,6 @@ export function Segments({ label, options, spoken, value, onChange }) {
 const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', ...filled(colors.tint) },
   segment: { ...centered, flexGrow: 1, paddingVertical: space.xs, paddingHorizontal: space.sm, borderRadius: RADIUS },
+  half: { minWidth: '50%' },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -5,17 +5,15 @@ import { useDateAndTime } from '../../utils/calendar/hooks';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useAttempt } from '../../utils/quiz/hooks';
 import { quizStrings } from '../../utils/quiz/strings';
-import { quranStrings } from '../../utils/quran/strings';
 import { Result } from './Result';
 
 /** @param {{ route: { params: { id: string } } }} props */
 export function AttemptScreen({ route }) {
-  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const dateAndTime = useDateAndTime();
   const query = useAttempt(route.params.id);
   if (query.data === null) return <NotFound />;
-  const subtitle = query.data && shared.surahTitle(query.data.attempt.surah);
+  const subtitle = query.data && t.scopeTitle(query.data.attempt);
   return (
     <Screen title={t.result} subtitle={subtitle} scrolls query={query}>
       {(found) =>

@@ -1,53 +1,50 @@
 import { View } from 'react-native';
-import { QURAN_LINE_HEIGHT, QuranText } from '../../components/quran/QuranText';
+import { QURAN_LINE_HEIGHT } from '../../components/quran/QuranText';
 import { framed, layout, row, space, themedStyles } from '../../components/theme';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useSetting, useStringsOf } from '../../utils/core/hooks/services';
-import { CUT, isCut } from '../../utils/quiz/rules/questions';
 import { quizStrings } from '../../utils/quiz/strings';
 import { usePlainText } from '../../utils/quran/hooks';
+import { Excerpt } from './Excerpt';
 
-const OPENING_SCALE = 0.8;
+const PHRASE_SCALE = 0.8;
 
 /**
+ * A wrong one gives up its words, so that they are not remembered in this place.
  * @param {{
  *   text: string, origin: import('../../utils/quiz/rules/questions').Origin, isWord: boolean,
- *   state: 'open' | 'right' | 'wrong' | 'passed', onPress: () => void,
+ *   verdict?: 'right' | 'wrong', onPress: () => void,
  * }} props
  */
-export function Choice({ text, origin, isWord, state, onPress }) {
+export function Choice({ text, origin, isWord, verdict, onPress }) {
   const styles = useStyles();
   const t = useStringsOf(quizStrings);
-  const size = Math.round(useSetting('fontSize') * (isWord ? 1 : OPENING_SCALE));
-  const spoken = t.spokenChoice(text, origin, usePlainText());
-  const verdict = (state === 'right' || state === 'wrong') && state;
-  const line = { lineHeight: size * QURAN_LINE_HEIGHT };
+  const size = Math.round(useSetting('fontSize') * (isWord ? 1 : PHRASE_SCALE));
+  const plainText = usePlainText();
+  const note = verdict === 'wrong' && (isWord ? t.wrongWord : t.wrongPlace(origin));
+  const spoken = note || t.spokenChoice(text, origin, plainText);
   return (
     <Touchable
       testID="quiz-choice"
       aria-label={verdict ? `${t[verdict]}: ${spoken}` : spoken}
       // Not `disabled`, which would fade the ayah and drop the keyboard's focus.
-      onPress={() => state === 'open' && onPress()}
+      onPress={() => verdict || onPress()}
       style={[styles.choice, isWord && styles.cell, verdict && styles[verdict]]}
     >
-      <Text center={isWord} style={[line, layout.stretch]}>
-        <QuranText
-          text={text.replace(CUT, '')}
-          size={size}
-          color={state === 'open' || state === 'right' ? 'ink' : 'muted'}
-        />
-        {/* The Qur'an's font has no ellipsis, and the sign is no part of the ayah. */}
-        {isCut(text) && (
-          <Text variant="strong" color="gold" style={[line, { fontSize: size }]}>
-            {CUT}
-          </Text>
-        )}
-      </Text>
+      {note ? (
+        <Text variant="caption" color="danger" center={isWord} style={layout.stretch}>
+          {note}
+        </Text>
+      ) : (
+        <Text center={isWord} style={[{ lineHeight: size * QURAN_LINE_HEIGHT }, layout.stretch]}>
+          <Excerpt text={text} size={size} />
+        </Text>
+      )}
       <View style={styles.mark}>
-        {state === 'right' && <Icon name="check-circle" size={20} />}
-        {state === 'wrong' && <Icon name="close-circle" size={20} color="danger" />}
+        {verdict === 'right' && <Icon name="check-circle" size={20} />}
+        {verdict === 'wrong' && <Icon name="close-circle" size={20} color="danger" />}
       </View>
     </Touchable>
   );

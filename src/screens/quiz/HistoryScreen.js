@@ -5,7 +5,6 @@ import { useDateAndTime } from '../../utils/calendar/hooks';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { useAttempts } from '../../utils/quiz/hooks';
 import { quizStrings } from '../../utils/quiz/strings';
-import { quranStrings } from '../../utils/quran/strings';
 
 export function HistoryScreen() {
   const t = useStringsOf(quizStrings);
@@ -23,13 +22,12 @@ export function HistoryScreen() {
 
 /** @param {{ item: NonNullable<ReturnType<typeof useAttempts>['data']>[number] }} props */
 function AttemptRow({ item: attempt }) {
-  const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const dateAndTime = useDateAndTime();
   return (
     <RecordRow
       testID="quiz-attempt"
-      title={shared.surahTitle(attempt.surah)}
+      title={t.scopeTitle(attempt)}
       detail={t.attemptFacts(attempt, dateAndTime(attempt.createdAt))}
       amount={t.score(attempt.correct, attempt.total)}
       to={['QuizAttempt', { id: attempt.id }]}

@@ -9,6 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { LiveText, Text } from '../../components/ui/Text';
 import { useFootInset } from '../../utils/audio/hooks/useFootInset';
 import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { toSlipWord } from '../../utils/hifz/rules/slips';
 import { useSaveAnswers } from '../../utils/quiz/hooks';
 import { quizStrings } from '../../utils/quiz/strings';
 import { quranStrings } from '../../utils/quran/strings';
@@ -21,7 +22,6 @@ import { Result } from './Result';
  * @typedef {object} Run
  * @property {import('../../utils/quiz/rules/quiz').Item[]} items
  * @property {import('../../utils/quiz/rules/quiz').Scope} [scope] A review has none, and stays out of the history.
- * @property {Record<number, string[]>} texts
  * @property {(item: Run['items'][number]) => Question} ask
  * @property {Question} first
  */
@@ -30,7 +30,7 @@ import { Result } from './Result';
  * Each answer is stored as it is given, so leaving or a kill loses no mistake.
  * @param {{ run: Run, onEnd: () => void }} props
  */
-export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
+export function QuizRun({ run: { items, scope, ask, first }, onEnd }) {
   const styles = useStyles();
   const bottom = useFootInset();
   const { now, newId } = useServices();
@@ -53,13 +53,14 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
   function answer(choice) {
     const moment = now();
     const isRight = choice === question.answer;
-    const asked = { surah: question.surah, ayah: question.ayah, word: items[index].word ?? question.word };
-    const all = isRight ? mistakes : [...mistakes, asked];
+    const { surah, ayah, word, text } = question;
+    const slip = { surah, ayah, word: items[index].slip ?? toSlipWord(text, word) };
+    const all = isRight ? mistakes : [...mistakes, { surah, ayah, word }];
     setChosen(choice);
     setMistakes(all);
     const score = { total, correct: total - all.length, createdAt: moment.getTime() };
     const finished = isLast && scope ? { attempt: { ...scope, ...score, id: newId() }, mistakes: all } : undefined;
-    save({ asked, isRight, moment, finished });
+    save({ slip, isRight, moment, finished });
   }
 
   function next() {
@@ -67,10 +68,9 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
     setChosen(null);
   }
 
-  const title = scope ? shared.surahTitle(scope.surah) : t.review;
   if (stage === 'result') {
     return (
-      <Screen title={t.result} subtitle={title} onBack={onEnd} scrolls>
+      <Screen title={t.result} subtitle={scope ? t.scopeTitle(scope) : t.review} onBack={onEnd} scrolls>
         <Result isFresh correct={total - mistakes.length} total={total} mistakes={mistakes}>
           {mistakes.length > 0 && (
             <Text color="muted" center>
@@ -95,11 +95,16 @@ export function QuizRun({ run: { items, scope, texts, ask, first }, onEnd }) {
     </View>
   );
   return (
-    <Screen title={title} subtitle={t.progress(index + 1, total)} onBack={leave} footer={footer}>
+    <Screen
+      title={shared.surahTitle(question.surah)}
+      subtitle={t.progress(index + 1, total)}
+      onBack={leave}
+      footer={footer}
+    >
       <View style={column}>
         <ProgressBar fraction={answered / total} label={t.progress(index + 1, total)} />
       </View>
-      <QuestionView key={index} question={question} ayahs={texts[question.surah]} chosen={chosen} onChoose={answer} />
+      <QuestionView key={index} question={question} chosen={chosen} onChoose={answer} />
       {stage === 'leaving' && (
         <ConfirmSheet
           question={t.leaveQuestion}

@@ -3,24 +3,32 @@ import { useServices } from '../../utils/core/hooks/services';
 import { createExaminer, surahsNeededFor } from '../../utils/quiz/rules/questions';
 import { QuizRun } from './QuizRun';
 import { Setup } from './Setup';
+import { usePromptRoom } from './usePromptRoom';
 
-/** The setup, or the test that it started. A test is no route, since no link could bring it back. */
-export function QuizScreen() {
+/**
+ * The setup, or the test that it started. A test is no route, since no link could bring it back.
+ * @param {{ route: { params?: import('../../navigation/routes').Routes['Quiz'] } }} props
+ */
+export function QuizScreen({ route: { params = {} } }) {
   const { quran, random } = useServices();
-  const [draft, setDraft] = useState(/** @type {import('./SetupForm').Draft | null} */ (null));
+  const { room } = usePromptRoom();
+  // By link, so that a new one is not hidden by what was typed before it.
+  const [drafts, setDrafts] = useState(/** @type {Record<string, import('./Setup').Draft>} */ ({}));
   const [run, setRun] = useState(/** @type {import('./QuizRun').Run | null} */ (null));
+  const link = JSON.stringify(params);
 
   /** @type {import('./Setup').Start} */
   async function start(items, scope) {
-    const surahs = [...new Set(items.flatMap(({ surah }) => surahsNeededFor(surah)))];
+    const surahs = new Set(items.flatMap(({ surah, twin }) => [...surahsNeededFor(surah), twin?.surah ?? surah]));
     const load = async (/** @type {number} */ surah) => [surah, await quran.load(surah)];
-    const texts = Object.fromEntries(await Promise.all(surahs.map(load)));
-    const ask = createExaminer(texts, random);
+    const ask = createExaminer(Object.fromEntries(await Promise.all([...surahs].map(load))), random, room);
     const first = ask(items[0]);
     // A second tap on "start" must not swap the test under its first question.
-    setRun((running) => running ?? { items, scope, texts, ask, first });
+    setRun((running) => running ?? { items, scope, ask, first });
   }
 
   if (run) return <QuizRun run={run} onEnd={() => setRun(null)} />;
-  return <Setup draft={draft} onChange={setDraft} onStart={start} />;
+  return (
+    <Setup link={params} draft={drafts[link]} onChange={(draft) => setDrafts({ [link]: draft })} onStart={start} />
+  );
 }

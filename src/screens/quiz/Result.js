@@ -7,7 +7,7 @@ import { useStringsOf } from '../../utils/core/hooks/services';
 import { moveFocus } from '../../utils/platform/focus';
 import { quizStrings } from '../../utils/quiz/strings';
 import { useSurahText } from '../../utils/quran/hooks';
-import { ayahId } from '../../utils/quran/rules/quran';
+import { ayahId, compareAyahs } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
 import { AskedAyah } from './AskedAyah';
 import { ReaderLink } from './ReaderLink';
@@ -40,7 +40,7 @@ export function Result({ correct, total, mistakes, isFresh, children }) {
         {children}
       </View>
       {mistakes.length > 0 && <Heading>{t.mistakes}</Heading>}
-      {mistakes.map((asked) => (
+      {[...mistakes].sort(compareAyahs).map((asked) => (
         <Mistake key={ayahId(asked)} asked={asked} />
       ))}
     </>

@@ -7,8 +7,8 @@ import { useStringsOf } from '../../utils/core/hooks/services';
 import { daysBetween } from '../../utils/core/rules/dayKeys';
 import { quizStrings } from '../../utils/quiz/strings';
 
-/** @param {{ due: number, nextDay: string | null, today: string, onStart: () => void }} props */
-export function ReviewCard({ due, nextDay, today, onStart }) {
+/** @param {{ due: number, nextDay: string | null, today: string, onStart: () => void, isFirst: boolean }} props */
+export function ReviewCard({ due, nextDay, today, onStart, isFirst }) {
   const styles = useStyles();
   const t = useStringsOf(quizStrings);
   const whenNext = nextDay ? t.nextReview(daysBetween(today, nextDay)) : t.nothingToReview;
@@ -23,12 +23,12 @@ export function ReviewCard({ due, nextDay, today, onStart }) {
           </Text>
         </View>
       </View>
-      {due > 0 && <Button kind="outlined" label={t.startReview} onPress={onStart} />}
+      {due > 0 && <Button kind={isFirst ? 'filled' : 'outlined'} label={t.startReview} onPress={onStart} />}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { gap: space.md, marginTop: space.xl, padding: space.lg, ...card(colors) },
+  card: { gap: space.md, marginVertical: space.lg, padding: space.lg, ...card(colors) },
   summary: { ...row, gap: space.lg },
 }));

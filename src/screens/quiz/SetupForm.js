@@ -1,60 +1,48 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, row, space } from '../../components/theme';
+import { layout, space } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
-import { ListRow } from '../../components/ui/ListRow';
+import { ErrorText } from '../../components/ui/Field';
+import { Loaded } from '../../components/ui/Loaded';
 import { NumberField, numberIn } from '../../components/ui/NumberField';
 import { Segments } from '../../components/ui/Segments';
-import { NumberStar } from '../../components/ui/Star';
 import { Text } from '../../components/ui/Text';
-import { useStringsOf } from '../../utils/core/hooks/services';
-import { mostQuestions, QUESTION_COUNTS, rangeProblem } from '../../utils/quiz/rules/quiz';
+import { useServices, useStringsOf } from '../../utils/core/hooks/services';
+import { LAST_PAGE } from '../../utils/hifz/rules/known';
+import { useLists } from '../../utils/quiz/hooks';
+import { wholeSurah } from '../../utils/quiz/rules/draft';
+import { askableAyahs, drawItems, QUESTION_COUNTS } from '../../utils/quiz/rules/quiz';
 import { quizStrings } from '../../utils/quiz/strings';
-import { usePlainText, useSurahText } from '../../utils/quran/hooks';
-import { getSurah } from '../../utils/quran/rules/quran';
+import { getSurah, JUZ_STARTS } from '../../utils/quran/rules/quran';
 import { quranStrings } from '../../utils/quran/strings';
-import { SurahSheet } from './SurahSheet';
+import { SurahRow } from './SurahRow';
 
-/** @typedef {import('../../utils/quiz/rules/quiz').Scope} Scope */
-/** @typedef {Pick<Scope, 'surah' | 'mode'> & Record<'from' | 'to' | 'count', string>} Draft */
-/** @typedef {(number: number) => string} WriteNumber */
+/** @typedef {import('../../utils/quiz/rules/draft').Draft} Draft */
+/** @typedef {import('../../utils/quiz/rules/draft').FieldName} FieldName */
 
-const USUAL_COUNT = 10;
+/** @type {Record<Draft['kind'], FieldName[]>} */
+const RANGE_FIELDS = { surah: ['from', 'to'], pages: ['fromPage', 'toPage'], juz: ['juz'], memorized: [] };
 
-/** @type {(surah: number, n: WriteNumber) => Pick<Draft, 'surah' | 'from' | 'to'>} */
-const wholeSurah = (surah, n) => ({ surah, from: n(1), to: n(getSurah(surah).ayahCount) });
-
-/**
- * The last test again, or else the surah being read.
- * @type {(last: import('../../utils/quiz/rules/quiz').Attempt | undefined, reading: number | undefined, n: WriteNumber) => Draft}
- */
-export function firstDraft(last, reading, n) {
-  if (!last) return { ...wholeSurah(reading ?? 1, n), mode: 'nextAyah', count: n(USUAL_COUNT) };
-  const { surah, mode, from, to, total } = last;
-  const wasCapped = total === mostQuestions(last);
-  return { surah, mode, from: n(from), to: n(to), count: n(wasCapped ? Math.max(total, USUAL_COUNT) : total) };
-}
-
-/** @param {{ draft: Draft, onChange: (draft: Draft) => void, onStart: (scope: Scope, count: number) => void }} props */
+/** @param {{ draft: Draft, onChange: (draft: Draft) => void, onStart: import('./Setup').Start }} props */
 export function SetupForm({ draft, onChange, onStart }) {
+  const { random } = useServices();
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
-  const [isChoosing, setChoosing] = useState(false);
-  const { surah, mode } = draft;
-  // The text loads while the form is filled in, so that "start" need not wait for it.
-  usePlainText(Boolean(useSurahText(surah).ayahs));
+  const { kind, mode } = draft;
+  const query = useLists(kind, mode);
+  const lists = query.data;
 
-  const ayahs = { min: 1, max: getSurah(surah).ayahCount };
-  const from = numberIn(draft.from, ayahs);
-  const to = numberIn(draft.to, ayahs);
+  const surah = kind === 'surah' ? draft.surah : null;
+  const range = { min: 1, max: surah ? getSurah(surah).ayahCount : kind === 'juz' ? JUZ_STARTS.length : LAST_PAGE };
+  const fields = RANGE_FIELDS[kind];
+  const [from, to = from] = kind === 'memorized' ? [1, LAST_PAGE] : fields.map((name) => numberIn(draft[name], range));
   const count = numberIn(draft.count, QUESTION_COUNTS);
-  const scope = from && to ? { surah, from, to, mode } : null;
-  const problem = scope && rangeProblem(scope);
-  const start = scope && count && !problem ? () => onStart(scope, count) : undefined;
-  const isCapped = scope && count && !problem && count > mostQuestions(scope);
+  const scope = from && to && from <= to ? { kind, surah, from, to, mode } : null;
+  const most = scope && lists ? askableAyahs(scope, lists).length : null;
+  const start = scope && count && most ? () => onStart(drawItems(scope, count, random, lists), scope) : undefined;
+  const memorized = kind === 'memorized' ? lists?.memorized?.length : undefined;
+  const whyEmpty = mode === 'lookAlike' ? t.noLookAlikes : surah ? t.tooShort : t.noNeighbours;
 
-  /** @param {'from' | 'to' | 'count'} name */
+  /** @param {FieldName} name */
   const bind = (name) => ({
     label: t[name],
     value: draft[name],
@@ -64,56 +52,58 @@ export function SetupForm({ draft, onChange, onStart }) {
 
   return (
     <View style={styles.form}>
-      <ListRow
-        testID="quiz-surah"
-        aria-label={t.changeNamed(shared.surahTitle(surah))}
-        variant="title"
-        title={shared.surahTitle(surah)}
-        detail={shared.surahFacts(getSurah(surah))}
-        leading={<NumberStar number={surah} />}
-        trailing={
-          <View style={row}>
-            <Text variant="label" color="accent">
-              {t.changeSurah}
-            </Text>
-            <Icon name="chevron-down" />
-          </View>
-        }
-        onPress={() => setChoosing(true)}
-      />
+      <Segments label={t.kind} options={t.kinds} value={kind} onChange={(kind) => onChange({ ...draft, kind })} />
+      {surah && (
+        <SurahRow surah={surah} onChoose={(chosen) => onChange({ ...draft, ...wholeSurah(chosen, shared.number) })} />
+      )}
+      {memorized !== undefined && <Text center>{t.memorized(memorized)}</Text>}
+      {memorized === 0 && <Button kind="outlined" label={t.markMemorized} to="Hifz" />}
       <View>
         <View style={styles.pair}>
-          <View style={layout.fill}>
-            <NumberField {...bind('from')} range={ayahs} />
-          </View>
-          <View style={layout.fill}>
-            <NumberField {...bind('to')} range={ayahs} error={problem ? t.rangeProblems[problem] : undefined} />
-          </View>
+          {fields.map((name, at) => (
+            <View key={name} style={layout.fill}>
+              <NumberField
+                {...bind(name)}
+                range={range}
+                error={at > 0 && from && !scope ? t.reversed[surah ? 'to' : 'toPage'] : undefined}
+              />
+            </View>
+          ))}
         </View>
         <NumberField
           {...bind('count')}
           range={QUESTION_COUNTS}
-          hint={isCapped ? t.capped(mostQuestions(scope)) : t.countHint}
+          hint={count && most && count > most ? t.capped(most) : t.countHint}
         />
       </View>
       <View style={styles.mode}>
         <Text variant="label">{t.mode}</Text>
-        <Segments label={t.mode} options={t.modes} value={mode} onChange={(mode) => onChange({ ...draft, mode })} />
-        <Text variant="caption">{t.modeHelp[mode]}</Text>
-      </View>
-      <Button label={t.start} disabled={!start} onPress={() => start?.()} />
-      {isChoosing && (
-        <SurahSheet
-          onChoose={(chosen) => onChange({ ...draft, ...wholeSurah(chosen, shared.number) })}
-          onClose={() => setChoosing(false)}
+        <Segments
+          inPairs
+          label={t.mode}
+          options={t.modes}
+          value={mode}
+          onChange={(mode) => onChange({ ...draft, mode })}
         />
+        {most === 0 && memorized !== 0 ? (
+          <ErrorText>{whyEmpty}</ErrorText>
+        ) : (
+          <Text variant="caption">{t.modeHelp[mode]}</Text>
+        )}
+      </View>
+      {query.error ? (
+        <Loaded inline query={query}>
+          {() => null}
+        </Loaded>
+      ) : (
+        <Button label={t.start} disabled={!start} onPress={() => start?.()} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: space.lg, paddingTop: space.sm },
+  form: { gap: space.md, paddingTop: space.lg },
   pair: { flexDirection: 'row', gap: space.md },
   mode: { gap: space.xs },
 });

@@ -1,12 +1,11 @@
-import { keepDevice, keepLater } from '../storage/backup/rules/choices';
+import { keepDevice } from '../storage/backup/rules/choices';
 
 /** @type {import('../services').Feature} */
 export const quiz = {
   backup: {
     tables: {
       quiz_attempt: [['id'], keepDevice],
-      quiz_mistake: [['attempt_id', 'ayah'], keepDevice],
-      quiz_review: [['surah', 'ayah', 'word'], keepLater],
+      quiz_mistake: [['attempt_id', 'surah', 'ayah'], keepDevice],
     },
   },
 };

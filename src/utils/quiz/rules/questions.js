@@ -1,6 +1,7 @@
 import { openingWords } from '../../core/rules/arabic.js';
+import { toSpacedWord, WHOLE_AYAH } from '../../hifz/rules/slips.js';
 import { getSurah } from '../../quran/rules/quran.js';
-import { shuffled, WHOLE_AYAH } from './quiz.js';
+import { shuffled } from './quiz.js';
 
 /** @typedef {import('./quiz.js').Item} Item */
 /** @typedef {import('../../quran/rules/quran.js').AyahRef & { from: number }} Origin Where a choice is printed. `from` counts words from 0. */
@@ -8,18 +9,28 @@ import { shuffled, WHOLE_AYAH } from './quiz.js';
 /** @typedef {{ ayahs: string[], keys: string[], keyWords: string[][] }} Source A surah as printed, and as compared. */
 /** @typedef {Source & { surah: number }} NumberedSource */
 /**
- * The prompt runs from ayah `shownFrom` up to the one asked. `answer` is a place in `choices` and `origins`.
- * @typedef {import('./quiz.js').Asked & { shownFrom: number, choices: string[], origins: Origin[], answer: number }} Question
+ * `prompt` holds the neighbours that are shown, and `text` the ayah that is asked, with a gap of `span` words from
+ * `word` on. A long one of either is cut. `answer` is a place in `choices` and `origins`.
+ * @typedef {import('./quiz.js').Asked & {
+ *   mode: Item['mode'], prompt: { ayah: number, text: string }[], text: string, span: number,
+ *   choices: string[], origins: Origin[], answer: number,
+ * }} Question
  */
+/** @typedef {Pick<Question, 'word' | 'span' | 'text' | 'prompt'> & { answer: string, distractors: Omit<Choice, 'key'>[] }} Draft */
 
 const DISTRACTORS = 3;
 const SHORTEST_WORTHY_WORD = 3;
+/** In characters: about three words, and more than the longest one. */
+const LEAST_ROOM = 32;
 
 /** What `openingWords` puts where it has cut an ayah. */
 export const CUT = '\u00a0…';
 
 /** @param {string} choice */
 export const isCut = (choice) => choice.endsWith(CUT);
+
+/** @param {string} text */
+export const withoutCut = (text) => text.replace(CUT, '');
 
 /** Pause marks, the hizb and sajda signs, and the space of two words that are printed as one. */
 const SIGNS = /[\u06d6-\u06dc\u06de\u06e4\u06e9\u00a0]/;
@@ -85,39 +96,58 @@ function pickLikest(candidates, toChoice, count, answer, random) {
   return [...picked.values(), ...spare.values()].slice(0, count);
 }
 
+/** @type {(whole: string, key: string, isOpening: boolean) => boolean} Whether an ayah could be the text of a key. */
+const fits = (whole, key, isOpening) => whole === key || (isOpening && whole.startsWith(`${key} `));
+
+/** @type {(ayah: string, others: string[], room: number) => string} An opening, made longer while it opens another ayah's key too. */
+function distinctOpening(ayah, others, room) {
+  const text = openingWords(ayah, room);
+  if (!isCut(text)) return text;
+  const [key, whole] = [keyOf(text), keyOf(ayah)];
+  const isShared = others.some((other) => other !== whole && fits(other, key, true));
+  return isShared ? distinctOpening(ayah, others, room + LEAST_ROOM / 2) : text;
+}
+
 /**
- * How many ayahs before the one asked must be shown, until none of its rivals fits as well.
- * @param {string[]} keys
+ * The ayahs on one side of the one asked that must be shown, until none of its rivals fits as well.
+ * @param {Source} source
  * @param {number} index
  * @param {number[]} rivals Other places in the surah, with another answer.
- * @param {number} least
+ * @param {{ least: number, side?: number, room?: number }} shown They come before it, unless `side` is 1.
  */
-function contextDepth(keys, index, rivals, least) {
-  let depth = 0;
+function promptFor({ ayahs, keys }, index, rivals, { least, side = -1, room = Infinity }) {
+  /** @type {Question['prompt']} */
+  const prompt = [];
   let fitting = rivals;
-  while (depth < index && (depth < least || fitting.length > 0)) {
-    depth += 1;
-    fitting = fitting.filter((rival) => keys[rival - depth] === keys[index - depth]);
+  for (let step = side; ayahs[index + step] && (prompt.length < least || fitting.length > 0); step += side) {
+    const text = distinctOpening(ayahs[index + step], keys, room);
+    const key = keyOf(text);
+    prompt.push({ ayah: index + step + 1, text });
+    fitting = fitting.filter((rival) => fits(keys[rival + step] ?? '', key, isCut(text)));
   }
-  return depth;
+  return side < 0 ? prompt.reverse() : prompt;
 }
 
 /**
  * Choices are the openings of ayahs, all cut to about a line.
  * @param {NumberedSource[]} sources The surah, then any that it borrows from.
  * @param {number} index
+ * @param {{ side: number, room?: number }} shown
  * @param {() => number} random
+ * @returns {Draft}
  */
-function askAyah([own, ...neighbours], index, random) {
+function askAyah([own, ...neighbours], index, shown, random) {
+  const { side } = shown;
   const answer = openingWords(own.ayahs[index]);
   const answerKey = keyOf(answer);
-  const [prompt, whole] = own.keys.slice(index - 1);
+  const [beside, whole] = [own.keys[index + side], own.keys[index]];
+  const sharedEdge = side < 0 ? sharedEnd : sharedStart;
   /** @param {NumberedSource} source */
   const candidatesIn = ({ surah, ayahs, keys }) =>
     keys.flatMap((key, place) => {
-      if (key === prompt) return [];
-      // People confuse an ayah with one that starts alike, follows a similar ending, or lies close by.
-      const alike = sharedStart(key, answerKey) + sharedEnd(keys[place - 1] ?? '', prompt);
+      if (key === beside) return [];
+      // People confuse an ayah with one that starts alike, has a similar neighbour, or lies close by.
+      const alike = sharedStart(key, answerKey) + sharedEdge(keys[place + side] ?? '', beside);
       const likeness = Math.sqrt(alike) + 2 / (1 + Math.abs(place - index)) + random();
       return { surah, place, ayah: ayahs[place], likeness };
     });
@@ -126,19 +156,42 @@ function askAyah([own, ...neighbours], index, random) {
     const text = openingWords(ayah);
     const key = keyOf(text);
     // An opening that the right ayah shares would be right too.
-    if (`${whole} `.startsWith(`${key} `) || key.startsWith(`${answerKey} `)) return null;
+    if (fits(whole, key, true) || fits(key, answerKey, true)) return null;
     return { text, key, origin: { surah, ayah: place + 1, from: 0 } };
   }
   const distractors = pickLikest(candidatesIn(own), toChoice, DISTRACTORS, answer, random);
   const missing = DISTRACTORS - distractors.length;
-  const borrowed = pickLikest(neighbours.flatMap(candidatesIn), toChoice, missing, answer, random);
+  distractors.push(...pickLikest(neighbours.flatMap(candidatesIn), toChoice, missing, answer, random));
   const rivals = own.keys.flatMap((key, place) => (key === whole ? [] : place));
-  const depth = contextDepth(own.keys, index, rivals, 1);
-  return { word: WHOLE_AYAH, depth, answer, distractors: [...distractors, ...borrowed] };
+  const prompt = promptFor(own, index, rivals, { ...shown, least: 1 });
+  return { word: WHOLE_AYAH, span: 0, text: own.ayahs[index], prompt, answer, distractors };
 }
 
 /**
- * A word with a sign is neither asked nor offered: the sign would give it away, and removing it would alter the text.
+ * Hides some words, and cuts what follows them to the room that the choices leave.
+ * @param {Source} source
+ * @param {number} index
+ * @param {{ from: number, to: number, distractors: Draft['distractors'], least: number }} gap
+ * @param {number} room
+ * @returns {Draft}
+ */
+function askGap(source, index, { from, to, distractors, least }, room) {
+  const words = source.ayahs[index].split(' ');
+  const after = to < words.length ? [openingWords(words.slice(to).join(' '), room)] : [];
+  const filledWith = (/** @type {string} */ choice) => [...words.slice(0, from), choice, ...after].join(' ');
+  const answer = words.slice(from, to).join(' ');
+  const text = filledWith(answer);
+  const wrongKeys = distractors.map((wrong) => keyOf(filledWith(wrong.text)));
+  const isOpening = isCut(text);
+  const rivals = source.keys.flatMap((whole, place) =>
+    wrongKeys.some((key) => fits(whole, key, isOpening)) ? place : [],
+  );
+  const prompt = promptFor(source, index, rivals, { least });
+  return { word: from + 1, span: to - from, text, prompt, answer, distractors };
+}
+
+/**
+ * A word with a sign is not chosen: the sign would give it away, and removing it would alter the text.
  * @param {string[]} words
  * @param {string[]} wordKeys
  * @param {() => number} random
@@ -154,23 +207,18 @@ function chooseGap(words, wordKeys, random) {
 /**
  * @param {NumberedSource} source
  * @param {number} index
- * @param {number | null} word
+ * @param {number | undefined} slip
  * @param {() => number} random
  */
-function askWord({ surah, ayahs, keys, keyWords }, index, word, random) {
+function wordGap({ surah, ayahs, keyWords }, index, slip, random) {
   const words = ayahs[index].split(' ');
   const wordKeys = keyWords[index];
-  const gap = word !== null && word <= words.length ? word - 1 : chooseGap(words, wordKeys, random);
+  const gap = slip ? toSpacedWord(ayahs[index], slip) - 1 : chooseGap(words, wordKeys, random);
   const answerKey = wordKeys[gap];
   const shown = new Set(wordKeys);
   /** @type {Map<string, { key: string, likeness: number, place: number, at: number }>} */
   const candidates = new Map();
-  /** @type {number[]} */
-  const rivals = [];
   keyWords.forEach((others, place) => {
-    if (others.length === words.length && others.every((key, at) => (key === wordKeys[at]) === (at !== gap))) {
-      rivals.push(place);
-    }
     others.forEach((key, at) => {
       // People confuse a word with one that looks alike, or that elsewhere has the same neighbours.
       const neighbours = Number(others[at - 1] === wordKeys[gap - 1]) + Number(others[at + 1] === wordKeys[gap + 1]);
@@ -181,14 +229,25 @@ function askWord({ surah, ayahs, keys, keyWords }, index, word, random) {
       if (!known || likeness > known.likeness) candidates.set(key, { key, likeness, place, at });
     });
   });
-  /** @param {{ key: string, place: number, at: number }} candidate */
-  function toChoice({ key, place, at }) {
-    const text = ayahs[place].split(' ')[at];
-    return SIGNS.test(text) ? null : { text, key, origin: { surah, ayah: place + 1, from: at } };
+  /** @type {(hasSign: boolean, count: number) => Choice[]} */
+  function pick(hasSign, count) {
+    /** @param {{ key: string, place: number, at: number }} candidate */
+    function toChoice({ key, place, at }) {
+      const text = ayahs[place].split(' ')[at];
+      return SIGNS.test(text) === hasSign ? { text, key, origin: { surah, ayah: place + 1, from: at } } : null;
+    }
+    return pickLikest([...candidates.values()], toChoice, count, words[gap], random);
   }
-  const distractors = pickLikest([...candidates.values()], toChoice, DISTRACTORS, words[gap], random);
-  const depth = contextDepth(keys, index, rivals, words.length === 1 ? 1 : 0);
-  return { word: gap + 1, depth, answer: words[gap], distractors };
+  // A slip can be on a word with a sign, which then hides among others that have one.
+  const signed = SIGNS.test(words[gap]) ? pick(true, DISTRACTORS) : [];
+  const distractors = [...signed, ...pick(false, DISTRACTORS - signed.length)];
+  return { from: gap, to: gap + 1, distractors, least: words.length === 1 ? 1 : 0 };
+}
+
+/** @type {(twin: NonNullable<Item['twin']>, text: string) => Parameters<typeof askGap>[2]} */
+function twinGap({ surah, ayah, gap: [from, to, otherFrom, otherTo] }, text) {
+  const wrong = { text: text.split(' ').slice(otherFrom, otherTo).join(' '), origin: { surah, ayah, from: otherFrom } };
+  return { from, to, distractors: [wrong], least: 1 };
 }
 
 /** @type {WeakMap<string[], Source>} */
@@ -210,25 +269,35 @@ function prepareSurah(ayahs) {
 
 /**
  * Returns a function that makes the question for an item.
- * @param {Record<number, string[]>} texts The ayahs of each surah that `surahsNeededFor` names.
+ * @param {Record<number, string[]>} texts The ayahs of each surah that `surahsNeededFor` names, and of each twin's.
  * @param {() => number} random
+ * @param {number} [room] How many characters fit on the screen between a gap and its choices.
  * @returns {(item: Item) => Question}
  */
-export function createExaminer(texts, random) {
+export function createExaminer(texts, random, room = Infinity) {
   /** @param {number} surah */
   const sourceOf = (surah) => ({ ...prepareSurah(texts[surah]), surah });
-  return ({ surah, ayah, word }) => {
-    const asked =
-      word === WHOLE_AYAH
-        ? askAyah(surahsNeededFor(surah).map(sourceOf), ayah - 1, random)
-        : askWord(sourceOf(surah), ayah - 1, word, random);
-    const right = { text: asked.answer, origin: { surah, ayah, from: Math.max(asked.word - 1, 0) } };
-    const offered = shuffled([right, ...asked.distractors], random);
+  /** @param {Item} item */
+  function draft({ surah, ayah, mode, slip, twin }) {
+    if (mode === 'nextAyah' || mode === 'previousAyah') {
+      // What matters of a prompt is the end that touches the answer, and four openings leave it less room.
+      const shown = mode === 'nextAyah' ? { side: -1 } : { side: 1, room: Math.max(room / 2, LEAST_ROOM) };
+      return askAyah(surahsNeededFor(surah).map(sourceOf), ayah - 1, shown, random);
+    }
+    const source = sourceOf(surah);
+    const gap = twin ? twinGap(twin, texts[twin.surah][twin.ayah - 1]) : wordGap(source, ayah - 1, slip, random);
+    return askGap(source, ayah - 1, gap, Math.max(room, LEAST_ROOM));
+  }
+  return (item) => {
+    const { surah, ayah, mode } = item;
+    const { answer, distractors, ...shown } = draft(item);
+    const right = { text: answer, origin: { surah, ayah, from: Math.max(shown.word - 1, 0) } };
+    const offered = shuffled([right, ...distractors], random);
     return {
+      ...shown,
       surah,
       ayah,
-      word: asked.word,
-      shownFrom: ayah - asked.depth,
+      mode,
       choices: offered.map(({ text }) => text),
       origins: offered.map(({ origin }) => origin),
       answer: offered.indexOf(right),

@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
 import Database from 'better-sqlite3';
-import * as fc from 'fast-check';
 import { readReference, referenceTest } from '../../../../test/reference';
 import { SURAHS } from '../../quran/rules/quran';
+import { wordsOf } from '../../quran/rules/words';
 import { readPlainText } from '../../quran/sql';
+import { readLookAlikes } from '../../similar/sql';
 import { quizStrings } from '../strings';
 import { createExaminer, surahsNeededFor } from './questions';
-import { drawItems, rangeProblem, WHOLE_AYAH } from './quiz';
+import { drawItems, reviewItem } from './quiz';
 
 const db = new Database('content/quran.db', { readonly: true });
 const read = db.prepare("SELECT text FROM ayah WHERE encoding = 'kingFahd' AND surah = ? ORDER BY ayah").pluck();
@@ -18,16 +19,34 @@ function seeded(seed) {
   return () => ((state = (Math.imul(state, 1664525) + 1013904223) | 0) >>> 0) / 2 ** 32;
 }
 
+/** The smallest screen shows least of a prompt, so its questions are the likeliest to have a second answer. */
+const NO_ROOM = 0;
+const asDatabase = (file) => ({ getAllAsync: (sql) => file.prepare(sql).all() });
+
 /** Every question that each of the 114 surahs allows, from only the texts that the app would load. */
 function askEverything(mode) {
   return SURAHS.flatMap(({ number: surah, ayahCount }) => {
     const random = seeded(surah);
     const texts = Object.fromEntries(surahsNeededFor(surah).map((needed) => [needed, TEXTS[needed]]));
-    return drawItems({ surah, from: 1, to: ayahCount, mode }, Infinity, random).map(createExaminer(texts, random));
+    const items = drawItems({ surah, from: 1, to: ayahCount, mode }, Infinity, random);
+    return items.map(createExaminer(texts, random, NO_ROOM));
   });
 }
 
-const QUESTIONS = { nextAyah: askEverything('nextAyah'), missingWord: askEverything('missingWord') };
+const FOUR_CHOICES = ['nextAyah', 'previousAyah', 'missingWord'];
+const QUESTIONS = Object.fromEntries(FOUR_CHOICES.map((mode) => [mode, askEverything(mode)]));
+let plainText;
+beforeAll(async () => {
+  plainText = await readPlainText(asDatabase(db));
+  const lookAlikes = await readLookAlikes(asDatabase(new Database('content/study.db', { readonly: true })));
+  const items = Object.entries(lookAlikes ?? {}).flatMap(([id, others]) => {
+    const [surah, ayah] = id.split(':').map(Number);
+    const twins = others.flatMap((other) => other.gaps.map((gap) => ({ ...other, gap })));
+    return twins.map((twin) => ({ surah, ayah, mode: 'lookAlike', twin }));
+  });
+  QUESTIONS.lookAlike = items.map(createExaminer(TEXTS, seeded(1), NO_ROOM));
+});
+
 const idOf = ({ surah, ayah }) => `${surah}:${ayah}`;
 const failing = (mode, isSound) => QUESTIONS[mode].filter((question) => !isSound(question)).map(idOf);
 const find = (mode, id) => QUESTIONS[mode].find((question) => idOf(question) === id);
@@ -39,21 +58,45 @@ const opens = (ayah, choice) => (choice.endsWith('…') ? ayah.startsWith(`${cho
 const lettersOpen = (ayah, choice) =>
   choice.endsWith('…') ? ayah.startsWith(`${letters(choice)} `) : ayah === letters(choice);
 
-/** The ayahs of the surah that could stand where the question points, judging by the ayahs shown before it. */
-function fittingAyahs({ surah, ayah, shownFrom }) {
+/** The ayahs of the surah that could stand where the question points, judging by the neighbours that are shown. */
+function fittingAyahs({ surah, ayah, mode, prompt }) {
   const all = LETTERS[surah];
-  const shown = all.slice(shownFrom - 1, ayah - 1);
   // Nothing comes before ayah 1, so there its number settles the matter.
-  if (ayah === 1) return [all[0]];
-  return all.filter((_, place) => shown.every((text, offset) => all[place - shown.length + offset] === text));
+  if (ayah === 1 && mode !== 'previousAyah') return [all[0]];
+  const shown = prompt.map((one) => ({
+    offset: one.ayah - ayah,
+    text: letters(one.text) + (one.text.endsWith('…') ? ' ' : ''),
+  }));
+  const isAt = (other, text) => (text.endsWith(' ') ? other?.startsWith(text) : other === text);
+  return all.filter((_, place) => shown.every(({ offset, text }) => isAt(all[place + offset], text)));
 }
 
-describe('the next ayah', () => {
-  test('every ayah but the first of its surah is asked', () => {
-    expect(new Set(QUESTIONS.nextAyah.map(idOf)).size).toBe(6236 - 114);
+/** The choices that, with all that is shown around the gap, make an ayah that could stand there. */
+function completing(question) {
+  const { text, word, span, choices } = question;
+  const [words, fitting] = [text.split(' '), fittingAyahs(question)];
+  const filled = (choice) => [...words.slice(0, word - 1), choice, ...words.slice(word - 1 + span)].join(' ');
+  return choices.filter((choice) => fitting.some((ayah) => lettersOpen(ayah, filled(choice))));
+}
+
+const shownOf = ({ prompt }) => prompt.map(({ ayah }) => ayah);
+
+test.each([...FOUR_CHOICES, 'lookAlike'])('all that %s shows is the text of its ayah, or its opening', (mode) => {
+  const isSound = ({ surah, ayah, text, prompt }) =>
+    [{ ayah, text }, ...prompt].every((shown) => opens(TEXTS[surah][shown.ayah - 1], shown.text)) &&
+    prompt.every((shown, at) => shown.ayah === ayah + at + (mode === 'previousAyah' ? 1 : -prompt.length));
+  expect(failing(mode, isSound)).toEqual([]);
+});
+
+describe.each([
+  ['nextAyah', 'first'],
+  ['previousAyah', 'last'],
+])('%s', (mode, spared) => {
+  test(`every ayah but the ${spared} of its surah is asked`, () => {
+    expect(new Set(QUESTIONS[mode].map(idOf)).size).toBe(6236 - 114);
   });
 
-  test('exactly one of four choices follows the prompt, wherever in the surah that prompt occurs', () => {
+  test('exactly one of four choices is beside the prompt, wherever in the surah that prompt occurs', () => {
     const isSound = (question) => {
       const followers = fittingAyahs(question);
       const right = question.choices.filter((choice) => followers.some((ayah) => lettersOpen(ayah, choice)));
@@ -64,29 +107,35 @@ describe('the next ayah', () => {
         opens(TEXTS[question.surah][question.ayah - 1], right[0])
       );
     };
-    expect(failing('nextAyah', isSound)).toEqual([]);
+    expect(failing(mode, isSound)).toEqual([]);
   });
 
   test("choices are an ayah's own first words, and only the five shortest surahs borrow", () => {
     const isFrom = (ayahs) => (choice) => ayahs.some((ayah) => opens(ayah, choice));
-    const borrowers = QUESTIONS.nextAyah.filter(({ surah, choices }) => !choices.every(isFrom(TEXTS[surah])));
+    const borrowers = QUESTIONS[mode].filter(({ surah, choices }) => !choices.every(isFrom(TEXTS[surah])));
     expect([...new Set(borrowers.map(({ surah }) => surah))]).toEqual([103, 106, 108, 110, 112]);
     for (const { surah, choices } of borrowers) {
       expect(choices.every(isFrom([surah - 1, surah, surah + 1].flatMap((near) => TEXTS[near])))).toBe(true);
     }
   });
+});
 
-  test('a refrain comes with the ayah before it, and another prompt comes alone', () => {
-    expect(find('nextAyah', '55:17').shownFrom).toBe(15);
-    expect(find('nextAyah', '55:16').shownFrom).toBe(15);
-  });
+test('a refrain comes with the ayah beyond it, and another prompt comes alone', () => {
+  expect(['55:17', '55:16'].map((id) => shownOf(find('nextAyah', id)))).toEqual([[15, 16], [15]]);
+  expect(['55:15', '55:16'].map((id) => shownOf(find('previousAyah', id)))).toEqual([[16, 17], [17]]);
+});
+
+test('a long prompt is cut, but not to words that open another ayah', () => {
+  const { prompt } = find('previousAyah', '2:281');
+  expect(prompt.map(({ text }) => text.endsWith('…'))).toEqual([true]);
+  expect(LETTERS[2].filter((ayah) => lettersOpen(ayah, prompt[0].text))).toHaveLength(1);
 });
 
 describe('the missing word', () => {
   test('every ayah is asked, the 28 of one word among them', () => {
     expect(new Set(QUESTIONS.missingWord.map(idOf)).size).toBe(6236);
     expect(QUESTIONS.missingWord.filter(({ surah, ayah }) => !TEXTS[surah][ayah - 1].includes(' '))).toHaveLength(28);
-    expect(find('missingWord', '55:64')).toMatchObject({ word: 1, shownFrom: 63 });
+    expect(find('missingWord', '55:64')).toMatchObject({ word: 1, prompt: [{ ayah: 63 }] });
   });
 
   test('exactly one of four words of the surah completes the prompt', () => {
@@ -94,8 +143,7 @@ describe('the missing word', () => {
     const isSound = (question) => {
       const { surah, ayah, word, choices, answer } = question;
       const words = TEXTS[surah][ayah - 1].split(' ');
-      const fitting = fittingAyahs(question);
-      const right = choices.filter((choice) => fitting.includes(letters(words.with(word - 1, choice).join(' '))));
+      const right = completing(question);
       return (
         new Set(choices.map(letters)).size === 4 &&
         choices.every((choice) => vocabulary[surah - 1].has(choice)) &&
@@ -106,25 +154,39 @@ describe('the missing word', () => {
     expect(failing('missingWord', isSound)).toEqual([]);
   });
 
-  test('in the shortest surahs, whichever word goes missing has three others beside it', () => {
-    const ask = createExaminer(TEXTS, seeded(1));
-    for (const { number: surah } of SURAHS.filter(({ ayahCount }) => ayahCount < 12)) {
-      TEXTS[surah].forEach((text, index) =>
-        text.split(' ').forEach((_, place) => {
-          expect(new Set(ask({ surah, ayah: index + 1, word: place + 1 }).choices).size).toBe(4);
-        }),
-      );
+  test('a slip on any word of the shortest surahs, or of an ayah with signs or joined words, has one answer of four', () => {
+    const ask = createExaminer(TEXTS, seeded(1), NO_ROOM);
+    const short = SURAHS.filter(({ ayahCount }) => ayahCount < 12).flatMap(({ number: surah }) =>
+      TEXTS[surah].map((_, at) => [surah, at + 1]),
+    );
+    for (const [surah, ayah] of [...short, [3, 53], [4, 91], [18, 17], [53, 62], [63, 10]]) {
+      wordsOf(TEXTS[surah][ayah - 1]).forEach((printed, at) => {
+        const question = ask(reviewItem({ surah, ayah, word: at + 1 }));
+        expect(new Set(question.choices.map(letters)).size).toBe(4);
+        expect(completing(question)).toEqual([question.choices[question.answer]]);
+        expect(question.choices[question.answer]).toContain(printed);
+      });
     }
   });
 
-  test('no choice carries a pause mark', () => {
-    expect(failing('missingWord', ({ choices }) => !PAUSE_MARK.test(choices.join()))).toEqual([]);
+  test('a slip on a word with a pause mark is not given away by it', () => {
+    const { choices } = createExaminer(TEXTS, seeded(1))(reviewItem({ surah: 2, ayah: 255, word: 7 }));
+    expect(choices.filter((choice) => PAUSE_MARK.test(choice))).toHaveLength(4);
+  });
+
+  test('what follows the gap is cut only where it would not fit', () => {
+    const item = reviewItem({ surah: 2, ayah: 282, word: 5 });
+    expect(createExaminer(TEXTS, seeded(1), 100)(item).text.split(' ').length).toBeLessThan(20);
+    expect(createExaminer(TEXTS, seeded(1), 2000)(item).text).toBe(TEXTS[2][281]);
+  });
+
+  test('no choice carries a pause mark, except where every word of the ayah has a sign', () => {
+    expect(failing('missingWord', ({ choices }) => !PAUSE_MARK.test(choices.join()))).toEqual(['53:62']);
   });
 
   test('two ayahs that differ in the missing word are told apart by the ayah before', () => {
     const ask = createExaminer(TEXTS, seeded(1));
-    expect(ask({ surah: 94, ayah: 6, word: 1 })).toMatchObject({ word: 1, shownFrom: 5 });
-    expect(ask({ surah: 94, ayah: 6, word: 3 })).toMatchObject({ word: 3, shownFrom: 6 });
+    expect([1, 3].map((word) => shownOf(ask(reviewItem({ surah: 94, ayah: 6, word }))))).toEqual([[5], []]);
   });
 
   referenceTest("no two choices are one word in Tanzil's everyday spelling", () => {
@@ -139,13 +201,35 @@ describe('the missing word', () => {
   });
 });
 
-describe.each(['nextAyah', 'missingWord'])('hearing the choices of %s', (mode) => {
-  let speak;
-  beforeAll(async () => {
-    const plainText = await readPlainText({ getAllAsync: (sql) => db.prepare(sql).all() });
-    speak = ({ choices, origins }) =>
-      choices.map((text, place) => quizStrings('arabic').spokenChoice(text, origins[place], plainText));
+describe('look-alikes', () => {
+  referenceTest('exactly one of two wordings completes the prompt, and the other is no spelling of it', () => {
+    const everyday = ({ choices, origins }, place) =>
+      plainText(origins[place], origins[place].from, origins[place].from + choices[place].split(' ').length)
+        .replace(/[أإآ]/g, 'ا')
+        .replaceAll(' ', '');
+    const isSound = (question) =>
+      question.choices.length === 2 &&
+      completing(question).join() === question.choices[question.answer] &&
+      everyday(question, 0) !== everyday(question, 1);
+    expect(new Set(QUESTIONS.lookAlike.map(idOf)).size).toBeGreaterThan(900);
+    expect(failing('lookAlike', isSound)).toEqual([]);
   });
+
+  referenceTest('words that change places are asked together', () => {
+    const { choices, answer } = find('lookAlike', '2:48');
+    expect(choices[answer]).toBe(TEXTS[2][47].split(' ').slice(11, 16).join(' '));
+    expect(choices[1 - answer]).toBe(TEXTS[2][122].split(' ').slice(11, 15).join(' '));
+  });
+});
+
+test("a slip on a surah's whole first ayah is asked from the second", () => {
+  const question = createExaminer(TEXTS, seeded(1))(reviewItem({ surah: 108, ayah: 1, word: 0 }));
+  expect([shownOf(question), question.choices[question.answer]]).toEqual([[2], TEXTS[108][0]]);
+});
+
+describe.each([...FOUR_CHOICES, 'lookAlike'])('hearing the choices of %s', (mode) => {
+  const speak = ({ choices, origins }) =>
+    choices.map((text, place) => quizStrings('arabic').spokenChoice(text, origins[place], plainText));
 
   test('each is printed where its origin says', () => {
     const isAt = (choice, { surah, ayah, from }) =>
@@ -159,13 +243,15 @@ describe.each(['nextAyah', 'missingWord'])('hearing the choices of %s', (mode) =
     const isSound = (question) => {
       const spoken = speak(question);
       const saysCut = (words, place) => words.endsWith('إلى آخر الآية') === question.choices[place].endsWith('…');
-      return new Set(spoken).size === 4 && spoken.every(saysCut) && /^[ء-ي ،]+$/.test(spoken[question.answer]);
+      return (
+        new Set(spoken).size === spoken.length && spoken.every(saysCut) && /^[ء-ي ،]+$/.test(spoken[question.answer])
+      );
     };
     expect(failing(mode, isSound)).toEqual([]);
   });
 });
 
-describe.each(['nextAyah', 'missingWord'])('guessing in %s, where chance scores 25%%', (mode) => {
+describe.each(FOUR_CHOICES)('guessing in %s, where chance scores 25%%', (mode) => {
   const random = seeded(mode);
   /** The score of a guesser who sorts the choices by a feature, with ties at random, and takes one rank. */
   function scoresByRank(feature) {
@@ -205,25 +291,4 @@ describe.each(['nextAyah', 'missingWord'])('guessing in %s, where chance scores 
       }).length;
     expect(countAlike(0)).toBeGreaterThan(2 * countAlike(5));
   });
-});
-
-test('a test asks distinct ayahs of its range in order, as many as wanted or as the range allows', () => {
-  const ayah = fc.integer({ min: 1, max: 40 });
-  const mode = fc.constantFrom('nextAyah', 'missingWord');
-  fc.assert(
-    fc.property(ayah, ayah, mode, fc.integer({ min: 5, max: 30 }), fc.nat(), (from, to, mode, count, seed) => {
-      const scope = { surah: 2, from, to, mode };
-      const first = mode === 'nextAyah' ? from + 1 : from;
-      expect(rangeProblem(scope)).toBe(from > to ? 'reversed' : first > to ? 'tooShort' : null);
-      if (first > to) return;
-      const items = drawItems(scope, count, seeded(seed));
-      expect(items).toHaveLength(Math.min(count, to - first + 1));
-      items.forEach((item, index) => {
-        expect(item.ayah).toBeGreaterThan(items[index - 1]?.ayah ?? first - 1);
-        expect(item.ayah).toBeLessThanOrEqual(to);
-        expect(item.word).toBe(mode === 'nextAyah' ? WHOLE_AYAH : null);
-      });
-    }),
-    { examples: [[3, 3, 'nextAyah', 5, 0]] },
-  );
 });

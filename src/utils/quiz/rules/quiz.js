@@ -1,31 +1,53 @@
-import { addDays } from '../../core/rules/dayKeys.js';
+import { ayahsOn, holds, juzRange, pageRange, pagesOf } from '../../hifz/rules/known.js';
+import { WHOLE_AYAH } from '../../hifz/rules/slips.js';
+import { ayahId } from '../../quran/rules/quran.js';
 
-/** @typedef {'nextAyah' | 'missingWord'} Mode */
-/** @typedef {{ surah: number, from: number, to: number, mode: Mode }} Scope */
-/** @typedef {import('../../quran/rules/quran.js').AyahRef & { word: number }} Asked `word` counts from 1, or is WHOLE_AYAH. */
-/** @typedef {import('../../quran/rules/quran.js').AyahRef & { word: number | null }} Item With null, any word may go missing. */
+/** @typedef {import('../../quran/rules/quran.js').AyahRef} AyahRef */
+/** @typedef {'nextAyah' | 'previousAyah' | 'missingWord' | 'lookAlike'} Mode */
+/** @typedef {'surah' | 'pages' | 'juz' | 'memorized'} Kind */
+/**
+ * `from` and `to` count a surah's ayahs, which is the usual kind, or else pages or juzs. What is memorized spans pages.
+ * @typedef {{ kind?: Kind, surah: number | null, from: number, to: number, mode: Mode }} Scope
+ */
+/** @typedef {AyahRef & { word: number }} Asked `word` counts from 1 in `text.split(' ')`, or is WHOLE_AYAH. */
+/**
+ * What to ask. A review asks the word of a `slip` again, and a look-alike offers the words that its `twin` has in a gap.
+ * @typedef {AyahRef & {
+ *   mode: Mode, slip?: number, twin?: AyahRef & { gap: import('../../similar/sql.js').Difference },
+ * }} Item
+ */
 /** @typedef {Scope & { id: string, total: number, correct: number, createdAt: number }} Attempt */
+/** @typedef {{ memorized?: AyahRef[], lookAlikes?: import('../../similar/sql.js').LookAlikes | null }} Lists */
 
-export const WHOLE_AYAH = 0;
 export const QUESTION_COUNTS = { min: 5, max: 30 };
 
-/** The days until a mistake returns, after each right answer in a row. One more right answer retires it. */
-const REVIEW_INTERVALS = [1, 3, 7, 14, 30];
-export const LONGEST_REVIEW_INTERVAL = Math.max(...REVIEW_INTERVALS);
+/** @type {(scope: Scope, lists: Lists) => AyahRef[]} */
+function ayahsIn({ kind = 'surah', surah, from, to }, { memorized = [] }) {
+  if (from > to) return [];
+  if (kind === 'memorized') return memorized;
+  if (surah) return Array.from({ length: to - from + 1 }, (_, at) => ({ surah, ayah: from + at }));
+  const range = (kind === 'juz' ? juzRange : pageRange)(from, to);
+  return pagesOf(range)
+    .flatMap(ayahsOn)
+    .filter((ayah) => holds(range, ayah));
+}
+
+/** @type {(ref: AyahRef, lists: Lists) => NonNullable<Item['twin']>[]} */
+const twinsOf = (ref, { lookAlikes }) =>
+  (lookAlikes?.[ayahId(ref)] ?? []).flatMap(({ surah, ayah, gaps }) => gaps.map((gap) => ({ surah, ayah, gap })));
 
 /**
- * An ayah is asked once, since a second question would show the first one's answer.
- * @param {Scope} scope
+ * The ayahs of a scope that its mode can ask. The neighbour that is shown must be in the scope too, and in the surah.
+ * @type {(scope: Scope, lists?: Lists) => AyahRef[]}
  */
-export const mostQuestions = ({ from, to, mode }) => to - from + (mode === 'nextAyah' ? 0 : 1);
-
-/**
- * @param {Scope} scope
- * @returns {'reversed' | 'tooShort' | null}
- */
-export function rangeProblem(scope) {
-  if (scope.from > scope.to) return 'reversed';
-  return mostQuestions(scope) === 0 ? 'tooShort' : null;
+export function askableAyahs(scope, lists = {}) {
+  const { mode } = scope;
+  const side = mode === 'nextAyah' ? -1 : 1;
+  return ayahsIn(scope, lists).filter((ref, at, all) => {
+    if (mode === 'missingWord') return true;
+    if (mode === 'lookAlike') return twinsOf(ref, lists).length > 0;
+    return all[at + side]?.surah === ref.surah && all[at + side].ayah === ref.ayah + side;
+  });
 }
 
 /**
@@ -40,24 +62,25 @@ export const shuffled = (items, random) =>
     .map(({ item }) => item);
 
 /**
- * Draws the ayahs to ask. They come in the mushaf's order, so that no prompt shows a later answer.
- * @param {Scope} scope
- * @param {number} count
- * @param {() => number} random
- * @returns {Item[]}
+ * Draws the ayahs to ask, each once. They come in the order in which no prompt shows a later answer.
+ * @type {(scope: Scope, count: number, random: () => number, lists?: Lists) => Item[]}
  */
-export function drawItems(scope, count, random) {
-  const ayahs = Array.from({ length: mostQuestions(scope) }, (_, index) => scope.to - index);
-  return shuffled(ayahs, random)
-    .slice(0, count)
-    .sort((a, b) => a - b)
-    .map((ayah) => ({ surah: scope.surah, ayah, word: scope.mode === 'nextAyah' ? WHOLE_AYAH : null }));
+export function drawItems(scope, count, random, lists = {}) {
+  const { mode } = scope;
+  const askable = askableAyahs(scope, lists);
+  const items = askable.flatMap((ref, at) => {
+    // Taking each with the chance that is left needs no sort of the whole mushaf.
+    if (random() * (askable.length - at) >= count) return [];
+    count -= 1;
+    return { ...ref, mode, twin: mode === 'lookAlike' ? shuffled(twinsOf(ref, lists), random)[0] : undefined };
+  });
+  return mode === 'previousAyah' ? items.reverse() : items;
 }
 
-/**
- * @param {number} streak Right answers in a row, before this one.
- * @param {string} today
- * @returns {string | null} The day of the next review after a right answer, or null if none is needed.
- */
-export const nextReviewDay = (streak, today) =>
-  streak < REVIEW_INTERVALS.length ? addDays(today, REVIEW_INTERVALS[streak]) : null;
+/** @type {(slip: import('../../hifz/rules/slips.js').Slip) => Item} A surah's first ayah follows no other. */
+export const reviewItem = ({ surah, ayah, word }) => ({
+  surah,
+  ayah,
+  slip: word,
+  mode: word !== WHOLE_AYAH ? 'missingWord' : ayah > 1 ? 'nextAyah' : 'previousAyah',
+});
