@@ -93,6 +93,12 @@ async function openWithShuraim(page, id, more, drill) {
 
 const start = (page) => button(page, 'ابدأ التكرار').click();
 
+/** As the lock screen's button does. */
+const pauseAtFirstSilence = (page) =>
+  page.evaluate(() => {
+    const timer = setInterval(() => window.sound?.muted && (window.sound.pause(), clearInterval(timer)), 20);
+  });
+
 /** As under a locked screen, from the next tap on. */
 const freezeTimersAtTap = (page) =>
   page.evaluate(() => {
@@ -154,10 +160,7 @@ test('the form is remembered, and the page and the players say where the drill i
   await openForm(page, '112:2', 1);
   await expect(toggle(page, 'مهلة بعد كل آية')).toBeChecked();
   await expect(page.getByTestId('reciter')).toContainText('الشريم');
-  // The lock screen's pause, at the first report of a silence.
-  await page.evaluate(() => {
-    const timer = setInterval(() => window.sound?.muted && (window.sound.pause(), clearInterval(timer)), 20);
-  });
+  await pauseAtFirstSilence(page);
   await start(page);
   await expect(button(miniPlayer(page), /^شغّل$/)).toBeVisible();
   await expect(miniPlayer(page)).toContainText('سورة الإخلاص، الآية ٢دورك، المرة ١ من ٣، الجولة ١ من ٢');
@@ -179,6 +182,37 @@ test('the form is remembered, and the page and the players say where the drill i
   await expect(page.getByRole('alert')).toContainText('فبقي القارئ كما هو');
   await button(place, 'أنهِ التكرار').click();
   await expect(place).toHaveCount(0);
+});
+
+test('a page is chosen in one tap, and the next in another', async ({ page }) => {
+  await openForm(page, '112:2', 0);
+  const form = page.getByRole('dialog');
+  await button(page, 'الصفحة كلها').click();
+  await expect(form).toContainText(/من الآيةالإخلاص، صفحة ٦٠٤.*١.*إلى الآيةالناس، صفحة ٦٠٤.*٦/);
+  await openForm(page, '1:3', 0);
+  await button(page, 'الصفحة كلها').click();
+  await button(page, 'أضف صفحة').press('Enter');
+  await expect(form).toContainText(/من الآيةالفاتحة، صفحة ١.*إلى الآيةالبقرة، صفحة ٢.*٥/);
+});
+
+test('after a restart it is offered again, and goes on from the same play', async ({ page }) => {
+  await openWithShuraim(page, '112:2', 1, { times: 2, hasSilence: true });
+  await pauseAtFirstSilence(page);
+  await start(page);
+  await expect(button(miniPlayer(page), /^شغّل$/)).toBeVisible();
+  await pressMediaButton(page, 'nexttrack');
+  await pressMediaButton(page, 'nexttrack');
+  await button(page, 'أغلق المشغّل').click();
+  // The form reads it from the database, so by now it is stored.
+  await tapAyah(page, '112:1');
+  await button(page, 'كرّر للحفظ').click();
+  const offer = page.getByTestId('unfinished-drill');
+  await expect(offer).toContainText('سورة الإخلاص، الآية ٣، المرة ١ من ٢');
+  await expectAccessible(page);
+
+  await page.goto('/player');
+  await offer.click();
+  await expectPlayed(page, '112:3 (112:3) 112:3 (112:3)');
 });
 
 test('it says which reciters have timings, and will not start with one whose timings are wrong', async ({ page }) => {

@@ -3,7 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { useListeningChoices } from '../../utils/audio/hooks/ayah';
 import { useDrillRecitation } from '../../utils/audio/hooks/drill';
 import { usePlayer } from '../../utils/audio/hooks/player';
-import { ayahAtPlace, beginDrill, LAST_PLACE, placeOf, wholePages, wholeSurahs } from '../../utils/audio/rules/drill';
+import {
+  ayahAtPlace,
+  beginDrill,
+  placeOf,
+  PLACES,
+  wholePages,
+  wholeSurahs,
+  withNextPage,
+} from '../../utils/audio/rules/drill';
 import { DRILL_COUNTS } from '../../utils/audio/rules/drillSettings';
 import { DEFAULT_RECORDING_ID } from '../../utils/audio/rules/track';
 import { drillStrings } from '../../utils/audio/strings/drill';
@@ -18,10 +26,9 @@ import { Stepper } from '../ui/Stepper';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 import { ReciterRow } from './ReciterRow';
+import { UnfinishedDrill } from './UnfinishedDrill';
 
 /** @typedef {import('../../utils/audio/rules/drill').AyahRange} AyahRange */
-
-const PLACES = { min: 0, max: LAST_PLACE, step: 1 };
 
 /** @param {AyahRange & { onDone: () => void }} props The range that it opens with. */
 export function DrillForm({ from, to, onDone }) {
@@ -44,6 +51,7 @@ export function DrillForm({ from, to, onDone }) {
 
   return (
     <>
+      <UnfinishedDrill onResume={onDone} />
       <Range range={range} onChange={setRange} />
       <Segments
         label={t.mode}
@@ -86,13 +94,14 @@ export function DrillForm({ from, to, onDone }) {
 function Range({ range, onChange }) {
   const t = useStringsOf(drillStrings);
   const [first, last] = [range.from, range.to].map(placeOf);
+  const longer = withNextPage(range);
   /** @type {(from: number, to: number) => void} */
   const move = (from, to) => onChange({ from: ayahAtPlace(from), to: ayahAtPlace(to) });
   return (
     <>
       <Count
         label={t.from}
-        detail={t.surahOf(range.from)}
+        detail={t.whereIs(range.from)}
         value={first}
         shown={range.from.ayah}
         range={PLACES}
@@ -100,14 +109,19 @@ function Range({ range, onChange }) {
       />
       <Count
         label={t.to}
-        detail={t.surahOf(range.to)}
+        detail={t.whereIs(range.to)}
         value={last}
         shown={range.to.ayah}
         range={PLACES}
         onChange={(place) => move(Math.min(first, place), place)}
       />
       <View style={layout.buttons}>
-        <Button grow kind="outlined" label={t.wholePage} onPress={() => onChange(wholePages(range))} />
+        <Button
+          grow
+          kind="outlined"
+          label={longer ? t.nextPage : t.wholePage}
+          onPress={() => onChange(longer ?? wholePages(range))}
+        />
         <Button grow kind="outlined" label={t.wholeSurah} onPress={() => onChange(wholeSurahs(range))} />
       </View>
     </>

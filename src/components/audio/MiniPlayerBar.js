@@ -23,7 +23,7 @@ export function MiniPlayerBar({ playback: { track, status, drill, juz } }) {
   const isTurn = drill?.step.isSilent;
   const counts = drill && [...(isTurn ? [t.drill.yourTurn] : []), ...t.drill.counts(drill)].join('، ');
   const detail = hasFailed(status) ? t[status] : counts || source;
-  const title = drill ? `${t.titleOf(track)}، ${t.drill.ayah(drill)}` : t.titleOf(track);
+  const title = drill ? t.drill.place(drill) : t.titleOf(track);
 
   function close() {
     player().pause();

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DownloadButton } from '../../components/audio/DownloadButton';
+import { UnfinishedDrill } from '../../components/audio/UnfinishedDrill';
 import { column, layout, row, space } from '../../components/theme';
 import { Button, IconButton } from '../../components/ui/Button';
 import { FavouriteButton } from '../../components/ui/FavouriteButton';
@@ -40,6 +41,7 @@ export function PlayerScreen() {
   return (
     <Screen scrolls title={t.title}>
       <Message inline icon="headphones" title={t.empty} help={t.emptyHelp} action={browse} />
+      <UnfinishedDrill />
       <ContinueListening />
     </Screen>
   );

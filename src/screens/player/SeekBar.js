@@ -37,12 +37,13 @@ export function SeekBar() {
   const spoken = Math.min(held ?? played, duration);
   const { progress } = useNowPlaying();
 
-  /** @param {number} seconds */
-  function seek(seconds) {
-    player.seek(seconds);
+  /** @type {(move: (seconds: number) => void) => (seconds: number) => void} */
+  const spokenAfter = (move) => (seconds) => {
+    move(seconds);
     if (held !== null) setHeld(Math.floor(progress.get().position));
-  }
-  const skip = (/** @type {number} */ seconds) => seek(progress.get().position + seconds);
+  };
+  const seek = spokenAfter(player.seek);
+  const skip = spokenAfter(player.skip);
 
   /** @param {Touch} touch */
   function secondsAt({ nativeEvent: { pageX } }) {

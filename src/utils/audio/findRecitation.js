@@ -1,7 +1,11 @@
+import { logError } from '../core/log';
 import { createNetwork } from '../core/network';
+import { isDiskFull } from '../core/rules/diskFull';
+import { DISK_FULL } from '../core/strings/diskFull';
 import { createDownloads } from '../downloads/service';
 import { DEFAULT_RECORDING_ID, tracksOfSurahs } from './rules/track';
 import { readCollection } from './sql/catalog';
+import { playerStrings } from './strings/player';
 import { createTimings } from './timings';
 
 /** @typedef {import('./rules/track').Track} Track */
@@ -29,3 +33,11 @@ export async function findRecitation({ get, content }, chosenId, surahs, needsTi
   }
   return null;
 }
+
+/** @type {(services: import('../services').Services, task: string) => (error: unknown) => void} For an unreadable catalog. */
+export const reportUnfound =
+  ({ notice, settings }, task) =>
+  (error) => {
+    logError(task, error);
+    notice.set({ message: isDiskFull(error) ? DISK_FULL.open : playerStrings(settings.get().digits).noCatalog });
+  };

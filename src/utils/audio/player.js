@@ -2,8 +2,9 @@ import { createNowPlaying, hasFailed, wantsSound } from './nowPlaying';
 import { createDrilling } from './playerDrill';
 import { createPlayerMemory } from './playerMemory';
 import { createOutput } from './playerOutput';
+import { spanOfStep } from './rules/drill';
 import { cutsOf, spanOf } from './rules/juz';
-import { isAtEnd, isPast, neighbour } from './rules/playback';
+import { isAtEnd, isPast, neighbour, within } from './rules/playback';
 import { isSameSound } from './rules/track';
 import { playerStrings } from './strings/player';
 
@@ -12,8 +13,6 @@ import { playerStrings } from './strings/player';
 
 // Later than this, "previous" first returns to the start of the track.
 const JUST_BEGUN_SEC = 5;
-// A seek stops this short of the end, so that every platform then ends the track in its usual way.
-const LAST_MOMENT_SEC = 0.3;
 // After this many, the rest of the list is probably dead too.
 const MOST_DEAD_IN_A_ROW = 3;
 
@@ -168,14 +167,15 @@ export function createPlayer(services) {
     return output.start(track, queue, { ...options, ayah, seconds: 0, keepsPlace: true });
   }
 
-  /** @param {number} seconds */
-  function seek(seconds) {
+  /** @type {(seconds: number, staysInStep?: boolean) => void} */
+  function seek(seconds, staysInStep) {
     const last = playback.get();
     const { duration } = progress.get();
     if (!last || !output.attempt().isReady || duration === 0) return;
-    const { start, end } = spanOf(last);
-    const position = Math.min(Math.max(seconds, start), Math.min(end, duration) - LAST_MOMENT_SEC);
-    output.moveTo(position, last.drill && drilling.afterSeek(last.drill, position));
+    const { drill, timings } = last;
+    const { start, end } = staysInStep && drill && timings ? spanOfStep(drill.step, timings) : spanOf(last);
+    const position = within(seconds, { start, end: Math.min(end, duration) });
+    output.moveTo(position, drill && !staysInStep ? drilling.afterSeek(drill, position) : drill);
   }
 
   /** @param {1 | -1} direction */
@@ -205,9 +205,9 @@ export function createPlayer(services) {
     pause: output.pause,
     resume,
     stop: output.stop,
-    seek,
-    /** @param {number} seconds Negative to go back. */
-    skip: (seconds) => seek(progress.get().position + seconds),
+    seek: (/** @type {number} */ seconds) => seek(seconds),
+    /** @param {number} seconds Negative to go back. Most ayahs are shorter than a skip, so a drill keeps its step. */
+    skip: (seconds) => seek(progress.get().position + seconds, true),
     next: goNext,
     previous,
     setSpeed: output.setSpeed,

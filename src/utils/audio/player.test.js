@@ -795,7 +795,7 @@ describe('ayahs', () => {
     await play(first, repeat(2, 2, 3));
     player.seek(22);
     expect(state().drill).not.toBeNull();
-    player.skip(10);
+    player.seek(32);
     await listen(1);
     expect(state()).toMatchObject({ drill: null, ayah: 3, status: 'playing' });
   });

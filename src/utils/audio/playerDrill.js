@@ -1,4 +1,5 @@
 import { createNowPlaying } from './nowPlaying';
+import { createPlayerMemory } from './playerMemory';
 import { spanOfStep, stepAt, stepOn } from './rules/drill';
 import { isPast } from './rules/playback';
 import { ayahAt } from './rules/timings';
@@ -19,15 +20,28 @@ const STRAY_SEC = 2;
 export function createDrilling({ get }, output) {
   const { playback, update } = get(createNowPlaying);
   const current = () => /** @type {Playback} */ (playback.get());
+  const memory = get(createPlayerMemory);
+  /** @type {DrillStep | undefined} */
+  let savedStep;
+  /** @type {number | undefined} The index of a step that was sought again, until the player is seen inside it. */
+  let returningTo;
+
+  // It stays saved when something else takes the player, so that only its end or the listener forgets it.
+  playback.subscribe(() => {
+    const { track, drill } = playback.get() ?? {};
+    if (track && drill && drill.step !== savedStep) memory.saveDrill(track, drill);
+    savedStep = drill?.step;
+  });
 
   /** @type {(drill: Drill, step: DrillStep | null) => Promise<void>} A paused player stays paused. */
   async function goTo(drill, step) {
-    const { track, queue, timings } = current();
+    const { track, queue, timings, sleepAt } = current();
     const { isReady, isOver } = output.attempt();
     const next = step && queue.find(({ surah }) => surah === step.surah);
     if (!step || !next) {
       output.pause();
-      update({ drill: null });
+      update({ drill: null, sleepAt: sleepAt === 'trackEnd' ? null : sleepAt });
+      memory.saveDrill(track, null);
     } else if (next.id === track.id && isReady && !isOver && timings) {
       output.replayFrom(spanOfStep(step, timings).start, { ...drill, step });
     } else {
@@ -51,7 +65,11 @@ export function createDrilling({ get }, output) {
         const flowsOn = isAdjacent && state !== 'ended' && position < end + STRAY_SEC;
         if (flowsOn) update({ drill: { ...drill, step: next }, ayah: next.ayah });
         else goTo(drill, next);
-      } else if (position < start - STRAY_SEC || position > end + STRAY_SEC) {
+      } else if (position >= start - STRAY_SEC && position <= end + STRAY_SEC) {
+        returningTo = undefined;
+      } else if (returningTo !== step.index) {
+        // Only once, since a player whose seeks land wide would otherwise seek for ever.
+        returningTo = step.index;
         goTo(drill, step);
       }
     },
@@ -70,7 +88,8 @@ export function createDrilling({ get }, output) {
     },
     /** The recitation goes on, but not from the middle of an ayah that was silent. */
     end() {
-      const { drill, timings } = playback.get() ?? {};
+      const { track, drill, timings } = playback.get() ?? {};
+      if (track && drill) memory.saveDrill(track, null);
       const isInFile = timings && output.attempt().isReady && !output.attempt().isOver;
       if (drill?.step.isSilent && isInFile) output.moveTo(spanOfStep(drill.step, timings).start, null);
       else update({ drill: null });

@@ -3,11 +3,14 @@ import { connectTo } from '../../../test/netInfo';
 import { launch } from '../../../test/phone';
 import { createDownloads } from '../downloads/service';
 import { getSurah } from '../quran/rules/quran';
+import { changeDrillReciter, resumeDrill } from './continueDrill';
 import { createNowPlaying } from './nowPlaying';
 import { createPlayer } from './player';
 import { createPlayerMemory } from './playerMemory';
 import { beginDrill } from './rules/drill';
-import { readLatestPosition } from './sql/playback';
+import { restoreDrillSettings } from './rules/drillSettings';
+import { readLatestPosition, readUnfinishedDrill } from './sql/playback';
+import { readRecitation } from './sql/queues';
 
 const recitation = (surah) => ({
   id: `recitation:1:${surah}`,
@@ -67,7 +70,7 @@ async function open() {
   await services.get(createDownloads).load();
   const refOf = (id) => ({ surah: Number(id.split(':')[0]), ayah: Number(id.split(':')[1]) });
   function drill(from, to, settings) {
-    const begun = beginDrill({ from: refOf(from), to: refOf(to), times: 1, rounds: 1, ...settings });
+    const begun = beginDrill({ from: refOf(from), to: refOf(to), ...restoreDrillSettings({ times: 1, ...settings }) });
     player.play(recitation(begun.from.surah), { queue, drill: begun });
     return settle();
   }
@@ -162,6 +165,8 @@ describe('in a silence', () => {
     ['a seek out of the range ends the drill', ({ player }) => player.seek(12.5), '112:4', false],
     ['the lock screen’s seek forwards ends only the silence', () => speaker.player.seekTo(14), '112:2', true],
     ['the lock screen’s seek backwards starts it again', () => speaker.player.seekTo(0), '(112:2)', true],
+    ['a skip back stays in it', ({ player }) => player.skip(-10), '(112:2)', true],
+    ['a skip forwards only cuts it short', ({ player }) => player.skip(10), '(112:2) 112:2', true],
     ['ending the drill goes on from the ayah’s start', ({ player }) => player.endDrill(), '112:2', false],
     ['"play from here" is heard', ({ player }) => player.play(ikhlas, { queue, ayah: 1 }), '112:1', false],
     ['another track is heard', ({ player }) => player.play(falaq), '113:0', false],
@@ -182,6 +187,24 @@ describe('in a silence', () => {
     expect((await listen(1)).order).toBe('');
     await resume(app);
     expect(await listen(3)).toEqual({ order: '(112:2) 112:2', seconds: [2, 1] });
+  });
+
+  test('a call keeps the rest of it, and the drill goes on once the call ends', async () => {
+    const { state } = await openInSilence();
+    const hangUp = await speaker.player.receiveCall();
+    await settle();
+    expect([state().status, (await listen(1)).order]).toEqual(['paused', '']);
+    await hangUp();
+    expect(await listen()).toEqual({
+      order: '(112:2) 112:2 (112:2) 112:3 (112:3) 112:3 (112:3)',
+      seconds: [2, 3, 3, 3, 3, 3, 3],
+    });
+  });
+
+  test('a change of speed holds for its rest, and for what follows', async () => {
+    const { player } = await openInSilence();
+    player.setSpeed(1.25);
+    expect(await listen(6.4)).toEqual({ order: '(112:2) 112:2 (112:2)', seconds: [1.6, 2.4, 2.4] });
   });
 
   test('a broken stream takes the drill up at the same step', async () => {
@@ -246,4 +269,109 @@ test('offline, a surah that is not downloaded holds the drill until the network 
   expect(state().status).toBe('offline');
   connectTo('wifi');
   expect((await listen()).order).toBe('113:0 113:1');
+});
+
+test('a player whose seeks land early plays on into the step', async () => {
+  const { drill, state } = await open();
+  await drill('112:3', '112:3', { times: 2 });
+  const seekTo = speaker.player.seekTo.bind(speaker.player);
+  let seeks = 0;
+  // The tenth lands, so that a loop fails the test and does not hang it.
+  speaker.player.seekTo = (seconds) => seekTo(++seeks < 10 ? seconds - AYAH_SEC : seconds);
+  expect((await listen()).order).toBe('112:3 112:2 112:3');
+  expect(state().drill).toBeNull();
+});
+
+test('the sleep timer pauses a drill where it is, and "at the end" is spent by its end', async () => {
+  const { drill, player, state } = await open();
+  await drill('112:1', '112:2', { times: 2 });
+  player.setSleep(15);
+  await listen(AYAH_SEC + 1);
+  jest.setSystemTime(Date.now() + 15 * 60_000);
+  await listen();
+  expect(state()).toMatchObject({ status: 'paused', drill: { step: { ayah: 1, play: 2 } } });
+  player.setSleep('trackEnd');
+  await player.resume();
+  expect((await listen()).order).toBe('112:1 112:2 112:2');
+  expect(state().sleepAt).toBeNull();
+});
+
+test.each([
+  ['a kill', () => {}, true],
+  ['closing the player', ({ player }) => player.stop(), true],
+  ['another track', ({ player }) => player.play(falaq), true],
+  ['a seek out of the range', ({ player }) => player.seek(0), true],
+  ['its end', () => listen(), false],
+  ['ending it', ({ player }) => player.endDrill(), false],
+  ['"clear all"', ({ services }) => services.clearAllData(), false],
+])('after %s, the next launch knows whether a drill is unfinished', async (_, act, isKept) => {
+  const app = await openInSilence();
+  const { drill } = app.state();
+  await act(app);
+  await settle();
+  expect(await (await launch()).user.read(readUnfinishedDrill)).toEqual(isKept ? drill : null);
+});
+
+describe('with the catalog’s reciters', () => {
+  const [HUSARY, SHURAIM] = ['recitation:118', 'recitation:31'];
+  const untimed = { ok: false, status: 404 };
+  beforeEach(() => {
+    speaker.files = new Proxy({}, { get: (_, url) => (url.endsWith?.('112.mp3') ? 5 * AYAH_SEC : undefined) });
+    fetch.mockImplementation(async () => ({ ok: true, json: async () => timingsOf(112) }));
+  });
+
+  /** In the silence after the second play of 112:2. */
+  async function openWithShuraim() {
+    const app = await open();
+    const { track, queue: all } = await app.services.content.read('catalog', (db) => readRecitation(db, SHURAIM, 112));
+    const [from, to] = [2, 3].map((ayah) => ({ surah: 112, ayah }));
+    await app.player.play(track, {
+      queue: all,
+      drill: beginDrill({ from, to, times: 2, rounds: 1, hasSilence: true }),
+    });
+    await listen(3 * AYAH_SEC + 1);
+    return app;
+  }
+  const REST = '112:2 (112:2) 112:3 (112:3) 112:3 (112:3)';
+
+  test('another reciter takes over at the same play, aloud', async () => {
+    const { services, state } = await openWithShuraim();
+    await changeDrillReciter(services, HUSARY, state().drill);
+    expect([state().track.collectionId, (await listen()).order]).toEqual([HUSARY, REST]);
+  });
+
+  test('another reciter leaves a paused drill paused', async () => {
+    const { services, player, state } = await openWithShuraim();
+    player.pause();
+    await changeDrillReciter(services, HUSARY, state().drill);
+    expect([state().track.collectionId, state().status, (await listen()).order]).toEqual([HUSARY, 'paused', '']);
+  });
+
+  test('a reciter without timings is refused, and the drill goes on', async () => {
+    const { services, state } = await openWithShuraim();
+    fetch.mockResolvedValue(untimed);
+    await changeDrillReciter(services, HUSARY, state().drill);
+    expect(services.notice.get().message).toContain('بقي القارئ');
+    expect([state().track.collectionId, (await listen()).order]).toEqual([SHURAIM, REST.replace('112:2 ', '')]);
+  });
+
+  test('after a restart it goes on at the same play, in the same voice', async () => {
+    await openWithShuraim();
+    const { services, state } = await open();
+    await resumeDrill(services, await services.user.read(readUnfinishedDrill));
+    expect([state().track.collectionId, (await listen()).order]).toEqual([SHURAIM, REST]);
+  });
+
+  test.each([
+    ['offline', () => connectTo('none'), 'دون اتصال'],
+    ['without timings', () => fetch.mockResolvedValue(untimed), 'توقيت'],
+  ])('after a restart %s it says why it cannot go on, and is kept', async (_, happen, reason) => {
+    await openWithShuraim();
+    const { services, state } = await open();
+    happen();
+    const drill = await services.user.read(readUnfinishedDrill);
+    await resumeDrill(services, drill);
+    expect([state(), services.notice.get().message]).toEqual([null, expect.stringContaining(reason)]);
+    expect(await services.user.read(readUnfinishedDrill)).toEqual(drill);
+  });
 });

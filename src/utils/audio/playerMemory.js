@@ -2,7 +2,16 @@ import { logged } from '../core/log';
 import { EVERYTHING } from '../core/queryClient';
 import { createEvents } from '../core/store';
 import { resumePoint } from './rules/playback';
-import { markLatest, PLAYER_PREFERENCES, POSITIONS, putPosition, putPreference, readRemembered } from './sql/playback';
+import {
+  markLatest,
+  PLAYER_PREFERENCES,
+  POSITIONS,
+  putPosition,
+  putPreference,
+  putUnfinishedDrill,
+  readRemembered,
+  UNFINISHED_DRILL,
+} from './sql/playback';
 
 /** @typedef {import('./rules/playback').Progress} Progress */
 /** @typedef {{ id: string }} Played A track or a video. */
@@ -87,6 +96,8 @@ export function createPlayerMemory({ user, now, reportFailedSave }) {
     },
     saveRecording: (/** @type {import('./rules/track').Track} */ track) =>
       write(track, PLAYER_PREFERENCES, (db) => putPreference(db, 'recording', track.collectionId)),
+    /** @type {(track: Played, drill: import('./rules/drill').Drill | null) => void} null forgets it. */
+    saveDrill: (track, drill) => write(track, UNFINISHED_DRILL, (db) => putUnfinishedDrill(db, drill)),
     /** @type {(chosen: number, name?: keyof typeof speeds) => void} */
     saveSpeed(chosen, name = 'speed') {
       speeds = { ...speeds, [name]: chosen };

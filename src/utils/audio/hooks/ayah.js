@@ -1,11 +1,8 @@
 import { useData, useUserData } from '../../core/hooks/queries';
 import { useServices, useStringsOf } from '../../core/hooks/services';
-import { logError } from '../../core/log';
-import { isDiskFull } from '../../core/rules/diskFull';
-import { DISK_FULL } from '../../core/strings/diskFull';
 import { useOfflineRecordings } from '../../downloads/hooks';
-import { findRecitation } from '../findRecitation';
-import { createNowPlaying } from '../nowPlaying';
+import { changeDrillReciter } from '../continueDrill';
+import { reportUnfound } from '../findRecitation';
 import { tracksOfJuz } from '../rules/juz';
 import { DEFAULT_RECORDING_ID } from '../rules/track';
 import { PLAYER_PREFERENCES, putPreference, readPreferences } from '../sql/playback';
@@ -69,15 +66,6 @@ export function useChangeReciter() {
   const { content, notice } = services;
   const t = useStringsOf(playerStrings);
   const player = usePlayer();
-  /** @type {(recordingId: string, drill: import('../rules/drill').Drill) => Promise<void>} One who cannot recite it does not end it. */
-  async function changeInDrill(recordingId, { from, to }) {
-    const found = await findRecitation(services, recordingId, { first: from.surah, last: to.surah }, () => true);
-    // It has moved on meanwhile.
-    const drill = services.get(createNowPlaying).playback.get()?.drill;
-    const track = found?.queue.find(({ surah }) => surah === drill?.step.surah);
-    if (!found?.isTimed || found.isStandIn) notice.set({ message: t.drill.keepsReciter });
-    else if (track) player.play(track, { queue: found.recording, drill, keepsPause: true });
-  }
   /** @type {(recordingId: string, surah: number, cue: import('../playerOutput').StartOptions) => Promise<void>} */
   async function change(recordingId, surah, cue) {
     const chosen = await content.read('catalog', (db) => readRecitation(db, recordingId, surah));
@@ -93,8 +81,7 @@ export function useChangeReciter() {
   }
   /** @type {typeof change} */
   return (recordingId, surah, cue) =>
-    (cue.drill ? changeInDrill(recordingId, cue.drill) : change(recordingId, surah, cue)).catch((error) => {
-      logError('change the reciter', error);
-      notice.set({ message: isDiskFull(error) ? DISK_FULL.open : t.noCatalog });
-    });
+    (cue.drill ? changeDrillReciter(services, recordingId, cue.drill) : change(recordingId, surah, cue)).catch(
+      reportUnfound(services, 'change the reciter'),
+    );
 }

@@ -1,6 +1,10 @@
-import { useData } from '../../core/hooks/queries';
-import { useNetwork, useStore } from '../../core/hooks/services';
-import { findRecitation } from '../findRecitation';
+import { useData, useUserData } from '../../core/hooks/queries';
+import { useNetwork, useServices, useStore } from '../../core/hooks/services';
+import { resumeDrill } from '../continueDrill';
+import { findRecitation, reportUnfound } from '../findRecitation';
+import { takeUp } from '../rules/drill';
+import { readUnfinishedDrill, UNFINISHED_DRILL } from '../sql/playback';
+import { usePlayback } from './player';
 
 /**
  * Who would recite a drill. Its data is null if nobody can.
@@ -19,4 +23,16 @@ export function useDrillRecitation(chosenId, { from, to }) {
     { gcTime: 0 },
   );
   return { found: chosenId === undefined ? undefined : query.data, error: query.error, isOnline };
+}
+
+/** The drill that was cut off by a restart or by other listening, and a way to go on with it. */
+export function useUnfinishedDrill() {
+  const services = useServices();
+  const isDrilling = usePlayback((playback) => Boolean(playback?.drill));
+  const drill = useUserData('unfinished drill', UNFINISHED_DRILL, readUnfinishedDrill).data;
+  if (!drill || isDrilling) return null;
+  return {
+    drill: takeUp(drill),
+    resume: () => resumeDrill(services, drill).catch(reportUnfound(services, 'resume a drill')),
+  };
 }

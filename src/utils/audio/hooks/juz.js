@@ -1,10 +1,8 @@
 import { useRef, useState } from 'react';
 import { useServices, useStringsOf } from '../../core/hooks/services';
-import { logError, logged } from '../../core/log';
+import { logged } from '../../core/log';
 import { createNetwork } from '../../core/network';
-import { isDiskFull } from '../../core/rules/diskFull';
-import { DISK_FULL } from '../../core/strings/diskFull';
-import { findRecitation } from '../findRecitation';
+import { findRecitation, reportUnfound } from '../findRecitation';
 import { createNowPlaying } from '../nowPlaying';
 import { createPlayer } from '../player';
 import { isCut, surahsOfJuz } from '../rules/juz';
@@ -45,10 +43,7 @@ export function useJuzPlayer() {
     const before = playback.get()?.queue;
     setUntimed(null);
     setWaitingFor(number);
-    const found = await findJuz(services, number, recordingId).catch((error) => {
-      logError('play a juz', error);
-      notice.set({ message: isDiskFull(error) ? DISK_FULL.open : t.noCatalog });
-    });
+    const found = await findJuz(services, number, recordingId).catch(reportUnfound(services, 'play a juz'));
     if (request !== requests.current) return;
     setWaitingFor(0);
     // Whatever the listener has started meanwhile is their later wish.

@@ -1,4 +1,6 @@
+import { isInRange } from '../../core/rules/range.js';
 import { firstAyahOf, getSurah, PAGE_STARTS, pageOf, SURAHS } from '../../quran/rules/quran.js';
+import { restoreDrillSettings } from './drillSettings.js';
 
 /** @typedef {import('../../quran/rules/quran.js').AyahRef} AyahRef */
 /** @typedef {{ from: AyahRef, to: AyahRef }} AyahRange */
@@ -30,11 +32,19 @@ export function ayahAtPlace(place) {
 }
 
 export const LAST_PLACE = firstAyahOf(SURAHS.length + 1) - 1;
+export const PLACES = { min: 0, max: LAST_PLACE, step: 1 };
 
 /** @type {(range: AyahRange) => AyahRange} */
 export function wholePages({ from, to }) {
   const next = PAGE_STARTS.at(pageOf(to));
   return { from: PAGE_STARTS[pageOf(from) - 1], to: ayahAtPlace(next ? placeOf(next) - 1 : LAST_PLACE) };
+}
+
+/** @type {(range: AyahRange) => AyahRange | null} Whole pages with one more. null for any other range, and at the end. */
+export function withNextPage({ from, to }) {
+  const whole = wholePages({ from, to });
+  const isWhole = placeOf(whole.from) === placeOf(from) && placeOf(whole.to) === placeOf(to);
+  return isWhole && placeOf(to) < LAST_PLACE ? wholePages({ from, to: ayahAtPlace(placeOf(to) + 1) }) : null;
 }
 
 /** @type {(range: AyahRange) => AyahRange} */
@@ -105,6 +115,32 @@ export function stepOn(drill, { surah, ayah }) {
   const [stage, pass] = isInPlay ? [step.stage, (step.play - 1) * passesInPlay] : [offset, 0];
   const inStage = isCumulative ? pass * (stage + 1) + offset : pass;
   return stepAt(drill, (step.round - 1) * roundLength + before(stage) + inStage);
+}
+
+/** @type {(drill: Drill) => Drill} After a break it goes on with the voice, since a silence would seem a fault. */
+export function takeUp(drill) {
+  const { step } = drill;
+  const heard = step.play > 0 ? stepOn(drill, step) : stepAt(drill, step.skipsTo);
+  return { ...drill, step: /** @type {DrillStep} */ (heard) };
+}
+
+/** @param {Drill} drill */
+export const storeDrill = ({ from, to, step, ...settings }) =>
+  JSON.stringify({ ...settings, first: placeOf(from), last: placeOf(to), index: step.index });
+
+/** @type {(json: string | undefined) => Drill | null} null unless it is a step of a drill, since a backup may bring anything. */
+export function restoreDrill(json) {
+  let stored;
+  try {
+    stored = JSON.parse(json ?? 'null');
+  } catch {
+    return null;
+  }
+  const { first, last, index } = stored ?? {};
+  if (!isInRange(first, PLACES) || !isInRange(last, { ...PLACES, min: first }) || !Number.isInteger(index)) return null;
+  const plan = { ...restoreDrillSettings(stored), from: ayahAtPlace(first), to: ayahAtPlace(last) };
+  const step = stepAt(plan, index);
+  return step && { ...plan, step };
 }
 
 /** @type {(step: DrillStep, timings: import('./timings.js').Timings) => { start: number, end: number }} */

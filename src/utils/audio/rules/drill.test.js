@@ -1,6 +1,18 @@
 import * as fc from 'fast-check';
 import { ayahId, nextAyah, PAGE_STARTS, pageOf } from '../../quran/rules/quran';
-import { ayahAtPlace, beginDrill, LAST_PLACE, placeOf, stepAt, stepOn, wholePages } from './drill';
+import {
+  ayahAtPlace,
+  beginDrill,
+  LAST_PLACE,
+  placeOf,
+  restoreDrill,
+  stepAt,
+  stepOn,
+  storeDrill,
+  takeUp,
+  wholePages,
+  withNextPage,
+} from './drill';
 import { restoreDrillSettings } from './drillSettings';
 
 const count = fc.integer({ min: 1, max: 3 });
@@ -71,6 +83,36 @@ test('from any step, any ayah of the range is heard in the same round, and no ot
       expect(stepOn(drill, { ...plan.to, ayah: plan.to.ayah + 1 })).toBeNull();
     }),
   );
+});
+
+test('any step is stored whole, and is taken up aloud, at most one play back', () => {
+  fc.assert(
+    fc.property(plans, fc.nat(), (plan, at) => {
+      const drill = { ...plan, step: stepAt(plan, at % spellOut(plan).length) };
+      expect(restoreDrill(storeDrill(drill))).toEqual(drill);
+      const { surah, ayah, round, stage, play } = drill.step;
+      const expected = play > 0 ? { surah, ayah, round, stage, play } : { ...plan.from, round: round + 1, play: 1 };
+      expect(takeUp(drill).step).toMatchObject({ ...expected, isSilent: false });
+    }),
+  );
+});
+
+test.each([
+  undefined,
+  '{',
+  '7',
+  '{"first":5,"last":4,"index":0}',
+  '{"first":0,"last":6236,"index":0}',
+  '{"first":0,"last":0,"index":3}',
+  '{"first":0,"last":0,"index":0.5}',
+  '{"first":"0","last":0,"index":0}',
+])('%s is no stored drill', (json) => expect(restoreDrill(json)).toBeNull());
+
+test('only whole pages take another, up to the last', () => {
+  const page = (number) => wholePages({ from: PAGE_STARTS[number - 1], to: PAGE_STARTS[number - 1] });
+  expect(withNextPage(page(1))).toEqual({ from: { surah: 1, ayah: 1 }, to: { surah: 2, ayah: 5 } });
+  expect(withNextPage({ ...page(1), from: { surah: 1, ayah: 2 } })).toBeNull();
+  expect(withNextPage(page(604))).toBeNull();
 });
 
 test('the longest drill of all ends on the last ayah', () => {

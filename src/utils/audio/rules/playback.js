@@ -7,6 +7,11 @@ export const SKIP_SEC = 10;
 const RESUME_MARGIN_SEC = 10;
 // Half the time between reports.
 const END_EARLY_SEC = 0.12;
+// A seek stops this short of an end, so that every platform then reaches it in its usual way.
+const LAST_MOMENT_SEC = 0.3;
+
+/** @type {(seconds: number, span: { start: number, end: number }) => number} Where a seek lands. */
+export const within = (seconds, { start, end }) => Math.min(Math.max(seconds, start), end - LAST_MOMENT_SEC);
 
 /** @type {(position: number, end: number, speed: number) => boolean} True from the report that is nearest to the end. */
 export const isPast = (position, end, speed) => position >= end - END_EARLY_SEC * speed;

@@ -1,14 +1,17 @@
 import { timeAfterAll } from '../../storage/sql/database.js';
 import { selectJson, selectRow } from '../../storage/sql/select.js';
+import { restoreDrill, storeDrill } from '../rules/drill.js';
 import { SPEEDS } from '../rules/playback.js';
 import { MOST_RECENT } from '../rules/reciters.js';
 
 /** @typedef {import('../../storage/sql/database.js').Database} Database */
 /** @typedef {import('../rules/playback.js').Progress} Progress */
-/** @typedef {'speed' | 'videoSpeed' | 'recording' | 'tafsir'} Preference */
+/** @typedef {'speed' | 'videoSpeed' | 'recording' | 'tafsir' | 'drill'} Preference */
+/** @typedef {import('../rules/drill.js').Drill} Drill */
 
 export const POSITIONS = 'playbackPositions';
 export const PLAYER_PREFERENCES = 'playerPreferences';
+export const UNFINISHED_DRILL = 'unfinishedDrill';
 
 /** @type {(db: Database, trackId: string, progress: Progress, time: number) => Promise<unknown>} */
 export const putPosition = (db, trackId, { position, duration }, time) =>
@@ -74,3 +77,12 @@ export const putPreference = (db, name, value) =>
 
 /** @type {(db: Database) => Promise<Partial<Record<Preference, string>>>} */
 export const readPreferences = (db) => selectJson(db, 'SELECT json_group_object(name, value) FROM player_preference');
+
+/** @type {(db: Database, drill: Drill | null) => Promise<unknown>} */
+export const putUnfinishedDrill = (db, drill) =>
+  drill
+    ? putPreference(db, 'drill', storeDrill(drill))
+    : db.runAsync("DELETE FROM player_preference WHERE name = 'drill'", []);
+
+/** @type {(db: Database) => Promise<Drill | null>} */
+export const readUnfinishedDrill = async (db) => restoreDrill((await readPreferences(db)).drill);

@@ -1,5 +1,5 @@
 import { defineStrings } from '../../core/strings/defineStrings.js';
-import { getSurah } from '../../quran/rules/quran.js';
+import { getSurah, pageOf } from '../../quran/rules/quran.js';
 
 /** @typedef {import('../../quran/rules/quran.js').AyahRef} AyahRef */
 
@@ -7,8 +7,9 @@ export const drillStrings = defineStrings((n) => ({
   title: 'التكرار للحفظ',
   from: 'من الآية',
   to: 'إلى الآية',
-  surahOf: (/** @type {AyahRef} */ { surah }) => `سورة ${getSurah(surah).name}`,
+  whereIs: (/** @type {AyahRef} */ ref) => `${getSurah(ref.surah).name}، صفحة ${n(pageOf(ref))}`,
   wholePage: 'الصفحة كلها',
+  nextPage: 'أضف صفحة',
   wholeSurah: 'السورة كلها',
   mode: 'طريقة التكرار',
   modes: { single: 'آية آية', cumulative: 'تراكمي' },

@@ -104,6 +104,8 @@ export const playerStrings = defineStrings((n, digits) => {
     drill: {
       open: 'كرّر للحفظ',
       end: 'أنهِ التكرار',
+      resume: 'تابع التكرار السابق',
+      place: (/** @type {Drill} */ { step }) => `سورة ${getSurah(step.surah).name}، الآية ${n(step.ayah)}`,
       yourTurn: 'دورك',
       /** @param {Drill} drill */
       range({ from, to }) {
