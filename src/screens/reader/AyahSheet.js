@@ -105,7 +105,6 @@ export function AyahSheet({ ayah, word, isOverTafsir, onClose }) {
             <Button grow kind="outlined" icon="content-copy" label={t.copy} onPress={copy} />
             <Button grow kind="outlined" icon="share-variant-outline" label={t.share} onPress={share} />
           </View>
-          <HifzLinks ayah={ayah} onLeave={onClose} />
           {bookmark && (
             <Button
               kind="danger"
@@ -115,6 +114,7 @@ export function AyahSheet({ ayah, word, isOverTafsir, onClose }) {
             />
           )}
           <AyahAudio ayah={ayah} onRepeat={() => setStep('drill')} onDone={onClose} />
+          <HifzLinks ayah={ayah} onLeave={onClose} />
         </>
       ) : (
         // The button that led here has gone.

@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useState } from 'react';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
 import { useStringsOf } from '../../utils/core/hooks/services';
@@ -15,18 +16,21 @@ import { RecitedPage } from './RecitedPage';
 export function ReciteScreen({ route: { params } }) {
   const t = useStringsOf(reciteStrings);
   const first = parsePage(params.page);
+  // The choice holds from page to page.
+  const firstWords = useState(false);
   useFocusEffect(keepScreenAwake);
   if (!first) return <NotFound title={t.mushaf.noSuchPage} help={t.goTo.noSuchPage} />;
   const { page, from, to, mode } = params;
-  return <Opening key={[page, from, to, mode].join()} number={pageOf(first)} link={params} />;
+  return <Opening key={[page, from, to, mode].join()} number={pageOf(first)} link={params} firstWords={firstWords} />;
 }
 
-/** @param {{ number: number, link: Link }} props */
-function Opening({ number, link }) {
+/** @param {Omit<Parameters<typeof RecitedPage>[0], 'mushaf' | 'stored'>} props */
+function Opening(props) {
+  const { number } = props;
   const t = useStringsOf(reciteStrings);
   const { mushaf, failed, reload } = useMushaf();
   const { data, error, refetch } = useStoredPage(number);
-  if (mushaf && data) return <RecitedPage mushaf={mushaf} number={number} link={link} stored={data} />;
+  if (mushaf && data) return <RecitedPage {...props} mushaf={mushaf} stored={data} />;
   const query = { data: undefined, error: error || failed, refetch: failed ? reload : refetch };
   return (
     <Screen title={t.page(number)} query={query}>

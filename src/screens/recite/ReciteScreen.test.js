@@ -4,6 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { StyleSheet } from 'react-native';
 import { openApp, press, settle } from '../../../test/screens';
 import { pageRange } from '../../utils/hifz/rules/known';
+import { WHOLE_AYAH } from '../../utils/hifz/rules/slips';
 import { createHifz } from '../../utils/hifz/service';
 
 const UNSEEN_TOO = { includeHiddenElements: true };
@@ -89,6 +90,7 @@ test('a rating can be taken back, and leads to the next page that is due', async
   const hifz = services.get(createHifz);
   await act(() => hifz.learn(pageRange(603, 604)));
   await act(() => hifz.setSlip({ surah: 112, ayah: 1, word: 2 }, true));
+  await act(() => hifz.setSlip({ surah: 113, ayah: 3, word: WHOLE_AYAH }, true));
   await press('اكشف كلمة');
   const hidden = hiddenCount();
   // Past midnight, the recital stands where it was.
@@ -106,7 +108,7 @@ test('a rating can be taken back, and leads to the next page that is due', async
   expect(await grades()).toEqual([[4], [null]]);
 
   await press(/^إلى صفحة\s٦٠٤/);
-  expect([hiddenCount(), marks('earlierSlip')]).toEqual([58, 1]);
+  expect([hiddenCount(), marks('earlierSlip'), marks('wrongAnswer')]).toEqual([58, 1, 1]);
   expect(button('الآية ١، خطأ سابق في التسميع أو الاختبار: مخفية')).toBeOnTheScreen();
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   expect(deactivateKeepAwake).not.toHaveBeenCalled();
@@ -118,9 +120,15 @@ test('a new range starts shown, hides only itself, and runs on to its next page'
   expect(hiddenCount()).toBe(0);
   await press(/^سمِّع/);
   expect(hiddenCount()).toBe(5);
+  expect(said()).toContain('اقرأ من حفظك، ثم اكشف');
+  await press(/^الأوائل/, 'switch');
   await press('أنهيت');
   await press('حفظتها');
   await press(/^إلى صفحة\s٦٠٤/);
+  await press(/^سمِّع/);
+  // The first words still show.
+  expect(hiddenCount()).toBe(6 - 2);
+  await press('أنهيت');
   await press('حفظتها');
   expect(await rows(services, 'SELECT known FROM hifz_page ORDER BY page')).toEqual([
     { known: '00000000000001' },

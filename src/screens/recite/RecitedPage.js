@@ -30,15 +30,15 @@ import { useStages } from './useStages';
 /**
  * @param {{
  *   mushaf: import('../../utils/quran/rules/page').Mushaf, number: number, link: Link,
- *   stored: import('../../utils/recite/hooks').Stored,
+ *   stored: import('../../utils/recite/hooks').Stored, firstWords: import('./useStages').Choice,
  * }} props Another link starts it afresh.
  */
-export function RecitedPage({ mushaf, number, link, stored }) {
+export function RecitedPage({ mushaf, number, link, stored, firstWords }) {
   const t = useStringsOf(reciteStrings);
   const navigation = useAppNavigation();
   const [page] = useState(() => pageAt(mushaf, number));
   const [portion] = useState(() => portionOf(page, link));
-  const stages = useStages(number, portion, link.mode, stored.memorized);
+  const stages = useStages(number, portion, link.mode, stored.memorized, firstWords);
   const { recital, stage, mode } = stages;
   const { marks, lookAlikes, toggleSlip } = useMarks(page, stored.slips);
   const [sheet, setSheet] = useState(/** @type {AyahRef | 'drill' | 'options' | null} */ (null));
@@ -57,11 +57,13 @@ export function RecitedPage({ mushaf, number, link, stored }) {
       stage === 'study' ? holds(portion.range, ayah) : next && isSameAyah(ayah, next.ayah),
     );
   });
+  // Only this is spoken, so that a screen reader never talks over a drill or a revealed word.
+  const stageHint = stage === 'done' ? t.hints.done(stored.progress.left) : t.hints[stage];
   function hint() {
-    if (stage === 'done') return t.hints.done(stored.progress.left);
-    if (isSilent && stage !== 'rate') return t.hints.yourTurn;
+    if (stage === 'done' || stage === 'rate') return stageHint;
+    if (isSilent) return t.hints.yourTurn;
     if (lookAlike) return t.hints.lookAlike(lookAlike.ayah);
-    return t.hints[stage === 'recite' && hasBegun ? 'slips' : stage];
+    return stage === 'recite' && hasBegun ? t.hints.slips : stageHint;
   }
 
   /** @param {Partial<Link>} changes */
@@ -97,7 +99,7 @@ export function RecitedPage({ mushaf, number, link, stored }) {
         </Memorizing>
       </HidingContext>
       <Announcer recital={recital} page={page} lookAlikes={lookAlikes} />
-      <UnseenStatus>{stage === 'recite' || isSilent ? '' : hint()}</UnseenStatus>
+      <UnseenStatus>{stageHint}</UnseenStatus>
       {sheet === 'drill' && <DrillSheet {...portion.range} onClose={closeSheet} />}
       {sheet === 'options' && (
         <OptionsSheet mode={mode} link={link} isPart={portion.others.length > 0} onOpen={open} onClose={closeSheet} />

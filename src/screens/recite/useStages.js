@@ -7,6 +7,7 @@ import { FIRST_WORDS } from '../../utils/recite/rules/reveal';
 
 /** @typedef {'study' | 'recite' | 'rate' | 'done'} Stage The words are hidden only while reciting. */
 /** @typedef {import('../../utils/hifz/service').Undo} Undo */
+/** @typedef {[boolean, (isOn: boolean) => void]} Choice */
 /** @typedef {ReturnType<typeof useStages>} Stages */
 
 /**
@@ -15,19 +16,19 @@ import { FIRST_WORDS } from '../../utils/recite/rules/reveal';
  * @param {import('../../utils/recite/rules/portion').Portion} portion
  * @param {string | undefined} askedMode Without a known one, what is memorized is revised.
  * @param {import('../../utils/quran/rules/quran').AyahRef[]} memorized
+ * @param {Choice} firstWords Whether each ayah's first word shows unasked.
  */
-export function useStages(page, portion, askedMode, memorized) {
+export function useStages(page, portion, askedMode, memorized, [hasFirstWords, setFirstWords]) {
   const { reportFailedSave } = useServices();
   const hifz = useHifzActions();
   const { range, ayahs } = portion;
   const knownCount = memorized.filter((ayah) => holds(range, ayah)).length;
   const [isLearning] = useState(askedMode === 'learn' || (askedMode !== 'revise' && knownCount < ayahs.length));
   const [stage, setStage] = useState(/** @type {Stage} */ (isLearning ? 'study' : 'recite'));
-  const [recital] = useState(() => createRecital(portion, isLearning ? Infinity : 0));
-  const [hasFirstWords, setFirstWords] = useState(false);
+  const least = hasFirstWords ? FIRST_WORDS : 0;
+  const [recital] = useState(() => createRecital(portion, isLearning ? Infinity : least));
   const undos = useRef(/** @type {Undo[]} */ ([]));
   const isSaving = useRef(false);
-  const least = hasFirstWords ? FIRST_WORDS : 0;
 
   /** @param {Stage} next */
   function go(next) {
