@@ -1,5 +1,4 @@
-import { addDays } from '../../src/utils/core/rules/dayKeys.js';
-import { ayahsOn, numbersFrom } from '../../src/utils/hifz/rules/known.js';
+import { ayahsOn, LAST_PAGE, numbersFrom } from '../../src/utils/hifz/rules/known.js';
 import { planDay } from '../../src/utils/hifz/rules/plan.js';
 import { rated } from '../../src/utils/hifz/rules/rating.js';
 import { GRADES, learned, marked } from '../../src/utils/hifz/rules/record.js';
@@ -23,38 +22,35 @@ export const markedPages = (first, last, day) =>
 
 /**
  * Does some of a day's tasks. One recital in twenty fails, two are hard, and one in eight has a slip.
- * @type {(pages: Map<number, PageRecord>, tasks: Plan['tasks'], day: string, random: () => number) => number[]} Gives the pages that had a slip.
+ * @type {(pages: Map<number, PageRecord>, tasks: Plan['tasks'], day: string, random: () => number) => void}
  */
 export function doTasks(pages, tasks, day, random) {
-  return tasks.flatMap(({ kind, page, range }) => {
+  for (const { kind, page, range } of tasks) {
     if (kind === 'new' && range) {
       pages.set(page, learned(page, pages.get(page), range, day));
-      return [];
+      continue;
     }
     const [luck, hasSlipped] = [random(), random() < 1 / 8];
     const grade = luck < 0.05 ? GRADES.again : luck < 0.15 ? GRADES.hard : luck < 0.8 ? GRADES.good : GRADES.easy;
     pages.set(page, rated(/** @type {PageRecord} */ (pages.get(page)), grade, hasSlipped, day));
-    return hasSlipped ? [page] : [];
-  });
+  }
 }
+
+/** Enough for every page to be revised a few times. A page's row is no larger after more. */
+const LIVED_DAYS = 90;
 
 /**
  * Stores the memorization of someone who began with five juz, then learned half a page and revised up to two juz on
- * each day but the last. No slip was ever retired, which is more than real use leaves.
+ * each day but the last.
  * @type {(db: import('better-sqlite3').Database, days: string[]) => void}
  */
 export function addHifz(db, days) {
   if (days.length === 0) return;
   const settings = restoreHifzSettings({ dailyLimit: 40 });
   const random = seededRandom(1);
-  const pages = markedPages(502, 604, days[0]);
-  const addSlip = db.prepare('INSERT OR REPLACE INTO hifz_slip VALUES (?, ?, 1, 1, ?, ?)');
-  for (const day of days.slice(0, -1)) {
-    for (const page of doTasks(pages, planDay([...pages.values()], settings, day).tasks, day, random)) {
-      const ayahs = ayahsOn(page);
-      const { surah, ayah } = ayahs[Math.floor(random() * ayahs.length)];
-      addSlip.run(surah, ayah, addDays(day, 1), Date.parse(day));
-    }
-  }
+  const lived = days.slice(-LIVED_DAYS);
+  const first = Math.max(502 - Math.floor((days.length - lived.length) * settings.portion), 1);
+  const pages = markedPages(first, LAST_PAGE, lived[0]);
+  for (const day of lived.slice(0, -1)) doTasks(pages, planDay([...pages.values()], settings, day).tasks, day, random);
   db.prepare(PUT_PAGES).run(Date.parse(days[days.length - 1]), JSON.stringify([...pages.values()]));
 }

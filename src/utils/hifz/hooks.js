@@ -13,7 +13,7 @@ import { countDueSlips, isMadeOn, listSlipsOn } from './sql/slips';
 
 export const useHifzActions = () => useService(createHifz);
 
-/** Today's `{ left, done, next }`, or null until something is memorized. `next` holds the params of the route `Recite`. */
+/** Today's `{ left, done, isDone, next }`, or null until something is memorized. `next` holds the params of the route `Recite`. */
 export const useHifzProgress = () =>
   useUserData('hifz progress', HIFZ, readProgress, useSetting('hifz'), useTodayKey());
 

@@ -74,7 +74,7 @@ describe('a backup', () => {
     const services = await launchAfresh(on('2027-03-01'));
     await importInto(services, file);
     expect(await heldBy(services)).toEqual(exported);
-    await services.user.clear();
+    await services.clearAllData();
     expect(await heldBy(services)).toEqual([[], []]);
   });
 

@@ -18,7 +18,11 @@ import { atDayStart, GRADES, gradeToday } from './record.js';
  * @property {boolean} isPortionHeld There is more to learn, but revision has taken its room.
  * @property {number} neededLimit The lowest daily limit that brings every page round within the longest gap.
  */
-/** @typedef {{ page: number, daysLeft: number, lateness: number, isRecent: boolean, wasForgotten: boolean }} Candidate */
+/**
+ * @typedef {{
+ *   page: number, daysLeft: number, lateness: number, isRecent: boolean, wasForgotten: boolean, isShaky: boolean,
+ * }} Candidate `lateness` is 1 on the day that it is due.
+ */
 
 /** While there is a backlog, this share of the day is kept for recent pages, which fade first. */
 const RECENT_SHARE = 1 / 4;
@@ -28,13 +32,15 @@ export function candidateOf({ page, seenOn, interval, grade, recentLeft, slipped
   // A day in the future was set by a wrong clock, so the page's real wait is unknown.
   const waited = seenOn > today ? longestGap : daysBetween(seenOn, today);
   const isRecent = recentLeft > 0;
-  const wanted = isRecent || (slippedOn !== null && slippedOn !== today) ? 1 : interval;
+  const hasSlipped = slippedOn !== null && slippedOn !== today;
+  const wanted = isRecent || hasSlipped ? 1 : interval;
   return {
     page,
     daysLeft: longestGap - waited,
     lateness: waited / wanted,
     isRecent,
     wasForgotten: grade === GRADES.again,
+    isShaky: hasSlipped || grade === GRADES.hard,
   };
 }
 
@@ -64,8 +70,8 @@ function roundToday(pages, longestGap) {
 
 /**
  * A day's list. It is worked out from the pages as the day began, so doing it neither changes nor refills it. The limit's
- * room goes first to pages that would pass the longest gap, then to forgotten ones, the round, the recent pages, the new
- * portion, and whatever else FSRS or a slip has made due.
+ * room goes first to pages that would pass the longest gap, then to forgotten ones, the round, the recent pages, those
+ * with a slip or a hard recital, the new portion, and whatever else FSRS has made due.
  * @type {(records: PageRecord[], settings: HifzSettings, today: string) => Plan}
  */
 export function planDay(records, settings, today) {
@@ -86,7 +92,8 @@ export function planDay(records, settings, today) {
   const take = (candidates, room) => candidates.forEach((one) => chosen.size < room && chosen.set(one.page, one));
   if (least > dailyLimit) take(recent, Math.floor(dailyLimit * RECENT_SHARE));
   const forgotten = due.filter(({ wasForgotten }) => wasForgotten);
-  take([...queue.slice(0, least), ...forgotten, ...roundToday(pages, longestGap), ...recent], dailyLimit);
+  const shaky = due.filter(({ isShaky }) => isShaky);
+  take([...queue.slice(0, least), ...forgotten, ...roundToday(pages, longestGap), ...recent, ...shaky], dailyLimit);
 
   const portion = nextPortion(knownPagesOf([...states.values()]), settings);
   const hasRoomToGrow = new Set([...states.keys(), ...portion.map(({ page }) => page)]).size <= dailyLimit * longestGap;
@@ -129,7 +136,7 @@ export const reciteParams = ({ kind, page, range }) => ({
   mode: kind === 'new' ? 'learn' : 'revise',
 });
 
-/** @typedef {{ left: number, done: number, next: ReciteParams | null }} Progress */
+/** @typedef {{ left: number, done: number, isDone: boolean, next: ReciteParams | null }} Progress It counts pages. */
 
 /**
  * @param {Task[]} tasks
@@ -137,8 +144,8 @@ export const reciteParams = ({ kind, page, range }) => ({
  * @returns {Progress}
  */
 export function progressOf(tasks, openPage) {
-  const left = tasks.filter(({ isDone }) => !isDone);
+  const left = tasks.filter(({ isDone }) => !isDone).length;
   const at = tasks.findIndex(({ page }) => page === openPage) + 1;
   const next = [...tasks.slice(at), ...tasks.slice(0, at)].find(({ page, isDone }) => !isDone && page !== openPage);
-  return { left: left.length, done: tasks.length - left.length, next: next ? reciteParams(next) : null };
+  return { left, done: tasks.length - left, isDone: left === 0, next: next ? reciteParams(next) : null };
 }

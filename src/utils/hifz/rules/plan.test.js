@@ -63,11 +63,17 @@ describe.each([
   });
 });
 
-test('a limit that is too low is named, and every page still comes round', () => {
-  const days = live(knowing(30), settingsWith({ dailyLimit: 10 }), 730);
-  expect(new Set(days.map(({ neededLimit }) => neededLimit))).toEqual(new Set([21]));
-  expect(new Set(days.map(({ tasks }) => tasks.length))).toEqual(new Set([10]));
-  expect(Math.max(...days.map(({ wait }) => wait))).toBeLessThanOrEqual(61);
+test.each([
+  [5, 2, 4],
+  [15, 5, 11],
+  [30, 10, 21],
+])('with %i juz a limit of %i is named as under %i, and every page still comes round', (juzs, dailyLimit, needed) => {
+  const pages = knowing(juzs);
+  const days = live(pages, settingsWith({ dailyLimit, portion: 1 }), 730, (index) => index % 365 >= 351);
+  expect(new Set(days.map(({ neededLimit }) => neededLimit))).toEqual(new Set([needed]));
+  expect(new Set(days.map(({ tasks }) => tasks.length))).toEqual(new Set([dailyLimit]));
+  // One round at that pace, and the two weeks that were missed.
+  expect(Math.max(...days.map(({ wait }) => wait))).toBeLessThanOrEqual(Math.ceil(pages.size / dailyLimit) + 14);
 });
 
 test('any limit that is enough keeps any gap', () =>
@@ -113,7 +119,8 @@ test('a list neither changes nor refills as it is done', () => {
 test('the next task follows the open page, and is never that page', () => {
   const tasks = [3, 4, 5].map((page) => ({ kind: 'older', page, isDone: page === 5 }));
   expect([undefined, 3, 4].map((page) => progressOf(tasks, page).next.page)).toEqual(['3', '4', '3']);
-  expect(progressOf(tasks.slice(1), 4)).toEqual({ left: 1, done: 1, next: null });
+  expect(progressOf(tasks.slice(1), 4)).toEqual({ left: 1, done: 1, isDone: false, next: null });
+  expect(progressOf(tasks.slice(2))).toEqual({ left: 0, done: 1, isDone: true, next: null });
 });
 
 test('a new page comes back on five days in a row', () => {
@@ -144,6 +151,13 @@ test('a forgotten page comes back the next day, and a hard one within a week', (
 test('the new portion waits while revision fills the limit', () => {
   const { tasks, isPortionHeld } = plan(knowing(15), settingsWith({ dailyLimit: 10, portion: 1 }), START);
   expect([isPortionHeld, tasks.some(({ kind }) => kind === 'new')]).toEqual([true, false]);
+});
+
+test('a page with a slip has the last room of a day before the new portion has', () => {
+  const [pages, settings] = [knowing(5), settingsWith({ dailyLimit: 5, portion: 1 })];
+  expect(pagesIn(plan(pages, settings, START))).toEqual([1, 502, 503, 504, 505]);
+  pages.set(590, { ...pages.get(590), slippedOn: addDays(START, -1) });
+  expect(pagesIn(plan(pages, settings, START))).toEqual([502, 503, 504, 505, 590]);
 });
 
 test.each(['2037-06-01', '2001-01-01'])('a day with the clock at %s does no lasting harm', (wrongDay) => {

@@ -1,6 +1,6 @@
 import { FSRS6_DEFAULT_WEIGHTS, FSRS6_MODEL_BOUNDS, FSRS6Algorithm } from 'ts-fsrs/models/fsrs-6';
 import { daysBetween } from '../../core/rules/dayKeys.js';
-import { atDayStart, GRADES, RECENT_REVISIONS } from './record.js';
+import { earlierOf, GRADES, RECENT_REVISIONS } from './record.js';
 import { LONGEST_GAPS } from './settings.js';
 
 /** @typedef {import('./record.js').PageRecord} PageRecord */
@@ -16,7 +16,7 @@ const fsrs = new FSRS6Algorithm([...FSRS6_DEFAULT_WEIGHTS], false, FSRS6_MODEL_B
  * @type {(record: PageRecord, grade: import('./record.js').Grade, hasSlipped: boolean, today: string) => PageRecord}
  */
 export function rated(record, grade, hasSlipped, today) {
-  const earlier = atDayStart(record, today);
+  const earlier = earlierOf(record, today);
   // A page that gained ayahs today starts again as a new one.
   const memory = earlier?.known === record.known ? earlier : null;
   // Bounded, so that a wrong clock cannot pass for years of remembering.

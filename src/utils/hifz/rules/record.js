@@ -35,7 +35,10 @@ const UNCHANGED = { changedOn: null, earlier: null };
 export const isToday = (day, today) => day !== null && day >= today && daysBetween(today, day) <= 1;
 
 /** @type {(record: PageRecord, today: string) => PageState | null} The page as the day began. */
-export function atDayStart({ changedOn, earlier, ...state }, today) {
+export const atDayStart = (record, today) => (isToday(record.changedOn, today) ? record.earlier : record);
+
+/** @type {(record: PageRecord, today: string) => PageState | null} The same, to be stored as `earlier`. */
+export function earlierOf({ changedOn, earlier, ...state }, today) {
   return isToday(changedOn, today) ? earlier : state;
 }
 
@@ -64,6 +67,6 @@ export function marked(page, record, known, today) {
 export function learned(page, record, range, today) {
   const known = withRange(page, record?.known, range, true);
   if (known === record?.known) return record;
-  const earlier = record ? atDayStart(record, today) : null;
+  const earlier = record ? earlierOf(record, today) : null;
   return { page, ...UNREVISED, seenOn: today, ...record, ...JUST_LEARNED, known, changedOn: today, earlier };
 }
