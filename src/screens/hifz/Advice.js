@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSettingState } from '../../components/settings/useSettingState';
 import { filled, space, themedStyles } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
-import { Text } from '../../components/ui/Text';
+import { LiveText } from '../../components/ui/Text';
 import { useStringsOf } from '../../utils/core/hooks/services';
 import { hifzStrings } from '../../utils/hifz/strings';
 
@@ -19,7 +19,7 @@ export function Advice({ plan: { neededLimit, waiting, isPortionHeld } }) {
   if (sentences.length === 0) return null;
   return (
     <View testID="hifz-advice" style={styles.advice}>
-      <Text>{sentences.join(' ')}</Text>
+      <LiveText>{sentences.join(' ')}</LiveText>
       {isTooLow && (
         <Button
           kind="outlined"

@@ -37,7 +37,8 @@ function PlanForm({ records }) {
       <GroupLabel>{t.portion}</GroupLabel>
       <Segments
         label={t.portion}
-        options={t.portions}
+        options={t.shortPortions}
+        spoken={t.portions}
         value={String(PORTIONS.indexOf(settings.portion))}
         onChange={(index) => change({ portion: PORTIONS[Number(index)] })}
       />

@@ -51,53 +51,55 @@ export function JuzSheet({ juz, pages, known, onClose }) {
   }
 
   return (
-    // A new sheet for each step, so that the focus starts again at its top.
-    <Sheet key={opened} title={chosen ? t.page(opened) : t.juz(juz)} onClose={onClose}>
-      <Text color="muted">{t.ayahSpan(range)}</Text>
-      {chosen ? (
-        <>
-          <PageState chosen={chosen} />
-          {isKnown && <Button icon="eye-off-outline" label={t.map.revise} onPress={() => recite('older')} />}
+    <Sheet title={chosen ? t.page(opened) : t.juz(juz)} onClose={onClose}>
+      {/* Each step replaces the whole body, so that the focus starts again at its top. */}
+      <View key={opened} style={{ gap: space.md }}>
+        <Text color="muted">{t.ayahSpan(range)}</Text>
+        {chosen ? (
+          <>
+            <PageState chosen={chosen} />
+            {isKnown && <Button icon="eye-off-outline" label={t.map.revise} onPress={() => recite('older')} />}
+            {isKnown !== true && (
+              <Button kind={isKnown ? 'outlined' : 'filled'} label={t.map.learn} onPress={() => recite('new')} />
+            )}
+          </>
+        ) : (
+          <Tiles columns={columns}>
+            {pages.map((one) => (
+              <Tile
+                key={one.page}
+                testID={`hifz-page-${one.page}`}
+                aria-label={`${t.page(one.page)}، ${statesOf(t, one)}`}
+                onPress={() => setOpened(one.page)}
+              >
+                <Text variant="strong">{t.number(one.page)}</Text>
+                <PageMarks states={[one.state]} width={18} />
+              </Tile>
+            ))}
+          </Tiles>
+        )}
+        {failure !== '' && <ErrorText>{failure}</ErrorText>}
+        <View style={layout.buttons}>
           {isKnown !== true && (
-            <Button kind={isKnown ? 'outlined' : 'filled'} label={t.map.learn} onPress={() => recite('new')} />
+            <Button
+              grow
+              kind="outlined"
+              label={t.marking.add}
+              onPress={() => finish(mark(range, true), t.marking.added)}
+            />
           )}
-        </>
-      ) : (
-        <Tiles columns={columns}>
-          {pages.map((one) => (
-            <Tile
-              key={one.page}
-              testID={`hifz-page-${one.page}`}
-              aria-label={`${t.page(one.page)}، ${statesOf(t, one)}`}
-              onPress={() => setOpened(one.page)}
-            >
-              <Text variant="strong">{t.number(one.page)}</Text>
-              <PageMarks states={[one.state]} width={18} />
-            </Tile>
-          ))}
-        </Tiles>
-      )}
-      {failure !== '' && <ErrorText>{failure}</ErrorText>}
-      <View style={layout.buttons}>
-        {isKnown !== true && (
-          <Button
-            grow
-            kind="outlined"
-            label={t.marking.add}
-            onPress={() => finish(mark(range, true), t.marking.added)}
-          />
-        )}
-        <Button grow kind="outlined" label={chosen ? t.map.testPage : t.map.testJuz} onPress={test} />
-        {isKnown && (
-          <Button
-            grow
-            kind="danger"
-            label={t.marking.remove}
-            onPress={() => finish(mark(range, false), t.marking.removed)}
-          />
-        )}
+          <Button grow kind="outlined" label={chosen ? t.map.testPage : t.map.testJuz} onPress={test} />
+          {isKnown && (
+            <Button
+              grow
+              kind="danger"
+              label={t.marking.remove}
+              onPress={() => finish(mark(range, false), t.marking.removed)}
+            />
+          )}
+        </View>
+        {chosen && <Button kind="plain" icon="arrow-right" label={t.map.backTo(juz)} onPress={() => setOpened(0)} />}
       </View>
-      {chosen && <Button kind="plain" icon="arrow-right" label={t.map.backTo(juz)} onPress={() => setOpened(0)} />}
     </Sheet>
   );
 }

@@ -7,21 +7,22 @@ import { quranStrings } from '../quran/strings.js';
 /** @template T @typedef {(value: T) => string} Of */
 
 export const hifzStrings = defineStrings((n, digits) => {
+  const quran = quranStrings(digits);
   const counting = countingIn(n);
   const pages = counting('صفحة واحدة', 'صفحتان', 'صفحات', 'صفحة', 'صفحة');
   const ofPages = counting('صفحة واحدة', 'صفحتين', 'صفحات', 'صفحة', 'صفحة');
   const days = counting('يوم واحد', 'يومين', 'أيام', 'يومًا', 'يوم');
   /** @type {Of<import('../quran/rules/quran.js').AyahRef>} */
   const ayah = (ref) => `${getSurah(ref.surah).name}\u00a0${n(ref.ayah)}`;
-  const grades = ['', 'نسيتها', 'بصعوبة', 'جيدة', 'متقنة'];
+  const grades = ['', 'ضعيف', 'متعثّر', 'جيد', 'متقن'];
 
   return {
-    ...quranStrings(digits),
+    ...quran,
     title: 'الحفظ',
     pages,
     /** @type {Of<import('./rules/known.js').AyahRange>} */
     ayahSpan({ from, to }) {
-      if (isSameAyah(from, to)) return ayah(from);
+      if (isSameAyah(from, to)) return quran.reference(from);
       if (from.surah !== to.surah) return `من ${ayah(from)} إلى ${ayah(to)}`;
       const { name, ayahCount } = getSurah(from.surah);
       return `سورة ${name}${from.ayah === 1 && to.ayah === ayahCount ? '' : `، من ${n(from.ayah)} إلى ${n(to.ayah)}`}`;
@@ -96,7 +97,7 @@ export const hifzStrings = defineStrings((n, digits) => {
       lastRevision({ seenOn, grade }, today) {
         if (grade === null) return 'لم تُراجَع بعد.';
         const ago = Math.max(daysBetween(seenOn, today), 0);
-        return `آخر مراجعة ${['اليوم', 'أمس'][ago] ?? `قبل ${days(ago)}`}: ${grades[grade]}.`;
+        return `آخر مراجعة ${['اليوم', 'أمس'][ago] ?? `قبل ${days(ago)}`}، والتقدير: ${grades[grade]}.`;
       },
     },
 
@@ -106,6 +107,8 @@ export const hifzStrings = defineStrings((n, digits) => {
       portion: 'الحفظ الجديد كل يوم',
       /** @type {Record<string, string>} By their places in PORTIONS. */
       portions: { 0: 'لا جديد', 1: 'ربع صفحة', 2: 'نصف صفحة', 3: 'صفحة', 4: 'صفحتان' },
+      /** @type {Record<string, string>} They fit one line of a narrow screen. */
+      shortPortions: { 0: 'لا جديد', 1: 'ربع', 2: 'نصف', 3: 'صفحة', 4: 'صفحتان' },
       direction: 'ترتيب الحفظ',
       directions: { backward: 'من الناس إلى البقرة', forward: 'من البقرة إلى الناس' },
       next: (/** @type {string[]} */ spans) => `التالي: ${spans.join('، و')}.`,
