@@ -17,26 +17,26 @@ function* ayahsToLearn(pages, direction) {
       const known = pages.get(page);
       if (known && !known.includes('0')) continue;
       const ayahs = ayahsOn(page);
-      for (const [index, ayah] of ayahs.entries()) {
-        if (ayah.surah === number && known?.[index] !== '1') yield { page, ayah, share: 1 / ayahs.length };
-      }
+      const run = ayahs.filter((ayah, index) => ayah.surah === number && known?.[index] !== '1');
+      for (const ayah of run) yield { page, ayah, share: 1 / ayahs.length, runLength: run.length };
     }
   }
 }
 
 /**
  * The next portion to learn. A page's ayahs count as equal parts of it, and a portion that is nearly full ends with
- * its page or its surah.
+ * its page or its surah, unless all of the next surah's part of a page fits too.
  * @type {(pages: KnownPages, settings: import('./settings.js').HifzSettings) => Piece[]}
  */
 export function nextPortion(pages, { portion, direction }) {
   /** @type {Piece[]} */
   const pieces = [];
   let left = portion;
-  for (const { page, ayah, share } of portion > 0 ? ayahsToLearn(pages, direction) : []) {
+  for (const { page, ayah, share, runLength } of portion > 0 ? ayahsToLearn(pages, direction) : []) {
     const last = pieces.at(-1);
     const goesOn = last?.page === page && last.to.surah === ayah.surah && last.to.ayah + 1 === ayah.ayah;
-    if (last && left < (goesOn ? share : Math.min(portion, 1)) / 2) break;
+    const needed = goesOn ? share / 2 : Math.min(portion / 2, 1 / 2, share * (runLength - 1 / 2));
+    if (last && left < needed) break;
     if (goesOn) last.to = ayah;
     else pieces.push({ page, from: ayah, to: ayah });
     left -= share;

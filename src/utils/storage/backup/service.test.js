@@ -62,9 +62,24 @@ const ROWS = {
     created_at: time,
   },
   quiz_mistake: { attempt_id: id, surah: int(1, 114), ayah: int(1, 3), word: int(0, 3) },
-  quiz_review: {
+  hifz_page: {
+    page: int(1, 604),
+    known: fc.stringMatching(/^[01]{0,7}1[01]{0,7}$/),
+    stability: int(1, 1e9).map((whole) => 1 + whole / 7919),
+    difficulty: int(7919, 79_190).map((whole) => whole / 7919),
+    seen_on: day,
+    interval_days: int(1, 90),
+    grade: fc.option(int(1, 4)),
+    revisions: int(0, 999),
+    recent_left: int(0, 5),
+    slipped_on: fc.option(day),
+    changed_on: fc.option(day),
+    earlier: fc.option(day.map((seenOn) => JSON.stringify({ seenOn }))),
+    updated_at: time,
+  },
+  hifz_slip: {
     surah: int(1, 114),
-    ayah: int(2, 3),
+    ayah: int(1, 3),
     word: int(0, 3),
     streak: int(0, 5),
     due_on: day,
@@ -189,7 +204,7 @@ test.each(
 test('one row that breaks a rule undoes the whole import', async () => {
   const services = await launchWith({});
   const before = await stateOf(services);
-  const tables = { ...SAMPLE, quiz_review: [{ ...SAMPLE.quiz_review[0], surah: 115 }] };
+  const tables = { ...SAMPLE, hifz_slip: [{ ...SAMPLE.hifz_slip[0], surah: 115 }] };
   const file = await writeBackup(
     { format: MIGRATIONS.length, exportedAt: 0, settings: {}, readingPlace: null, tables },
     sha256,
