@@ -22,11 +22,21 @@ const DEFAULTS = {
   tafsir: 'muyassar',
   prayer: expect.objectContaining({ city: null, method: null }),
   reminders: expect.objectContaining({ on: [] }),
+  hifz: { dailyLimit: 10, longestGap: 30, portion: 0.5, direction: 'backward' },
+  drill: expect.objectContaining({ isCumulative: false }),
   country: null,
 };
 
-/** Before format 5, a dhikr's count named its day. It now ends at that day's midnight. */
-const withEnd = ({ day, ...row }) => (day ? { ...row, ends_at: new Date(`${day}T24:00`).getTime() } : row);
+/** Where a table's rows now are, and in what form. */
+const MOVED = {
+  // Before format 5, a dhikr's count named its day. It now ends at that day's midnight.
+  dhikr_count: { toRow: ({ day, ...row }) => (day ? { ...row, ends_at: new Date(`${day}T24:00`).getTime() } : row) },
+  quiz_attempt: {
+    toRow: ({ from_ayah: from, to_ayah: to, ...row }) =>
+      from ? { ...row, kind: 'surah', range_start: from, range_end: to } : row,
+  },
+  quiz_review: { table: 'hifz_slip' },
+};
 
 test('every format has a fixture', () => {
   expect(readdirSync('test/fixtures')).toEqual(MIGRATIONS.map((_, index) => `format-${index + 1}`));
@@ -46,8 +56,10 @@ test.each(readdirSync('test/fixtures'))(
     const { user, settings, place } = await launch();
     const select = (sql) => user.read((db) => db.getAllAsync(sql, []));
     expect(await select('PRAGMA user_version')).toEqual([{ user_version: MIGRATIONS.length }]);
-    const expected = rows.map((list, index) => list.map(tables[index] === 'dhikr_count' ? withEnd : (row) => row));
-    expect(await Promise.all(tables.map((table) => select(`SELECT * FROM ${table}`)))).toMatchObject(expected);
+    const expected = rows.map((list, index) => list.map(MOVED[tables[index]]?.toRow ?? ((row) => row)));
+    expect(
+      await Promise.all(tables.map((table) => select(`SELECT * FROM ${MOVED[table]?.table ?? table}`))),
+    ).toMatchObject(expected);
     expect(settings.get()).toMatchObject(JSON.parse(values.settings));
     expect(place.get()).toEqual(JSON.parse(values.readingPlace));
   },

@@ -12,7 +12,7 @@ export function useMarking(onClose) {
   const [failure, setFailure] = useState('');
   /** @type {(change: Promise<import('../../utils/hifz/service').Undo>, message: string) => void} */
   const finish = (change, message) =>
-    change.then(
+    void change.then(
       (undo) => {
         onClose();
         offerUndo(message, undo);

@@ -20,6 +20,7 @@ const PRACTICES = /** @type {const} */ ([
   ['Prayer', 'mosque-outline'],
   ['Qibla', 'compass-outline'],
   ['Khatmah', 'book-check-outline'],
+  ['Hifz', 'brain'],
   ['Tasbih', 'dots-circle'],
   ['Deeds', 'clipboard-check-outline'],
   ['Paradise', 'palm-tree'],

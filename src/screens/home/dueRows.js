@@ -1,4 +1,5 @@
 import { calendarStrings } from '../../utils/calendar/strings/calendar';
+import { hifzStrings } from '../../utils/hifz/strings';
 import { homeStrings } from '../../utils/home/strings';
 import { khatmahStrings } from '../../utils/khatmah/strings';
 import { ADHKAR_CHAPTERS } from '../../utils/library/rules/adhkarDue';
@@ -57,6 +58,14 @@ const ROWS = {
     icon: 'calendar-check-outline',
     title: khatmahStrings(digits).catchUpOffer,
     to: 'Khatmah',
+  }),
+  revision: ({ left }, digits) => ({
+    icon: 'brain',
+    title: hifzStrings(digits).dailyWork,
+    detail: left === undefined ? undefined : hifzStrings(digits).left(left),
+    isDone: left === 0,
+    isWide: true,
+    to: 'Hifz',
   }),
   afterPrayer: adhkar('dots-circle'),
   morning: adhkar('weather-sunset-up'),

@@ -6,6 +6,9 @@ import { launch } from '../../../test/phone';
 import { CITIES } from '../../../scripts/lib/prayerCities';
 import { layOutLists, openApp, press, settle } from '../../../test/screens';
 import { addSuggested, DEEDS, listDeeds, setEntry } from '../../utils/deeds/sql';
+import { pageRange } from '../../utils/hifz/rules/known';
+import { GRADES } from '../../utils/hifz/rules/record';
+import { createHifz } from '../../utils/hifz/service';
 import { moveTo, newKhatmah } from '../../utils/khatmah/rules/plan';
 import { changeRunning, KHATMAH, putKhatmah } from '../../utils/khatmah/sql';
 import { stepsOf } from '../../utils/library/rules/dhikrSteps';
@@ -190,6 +193,22 @@ describe("a task that is done loses today's reminder, and keeps tomorrow's:", ()
     expect(ids()[0]).toBe(`portion-${TOMORROW}`);
     await readTo(605);
     expect(ids()).toEqual([]);
+  });
+
+  test("the revision, which has none until a page is memorized, and which Home's card follows", async () => {
+    const { get, settings, changeSettings } = await openWith(['revision']);
+    const setPortion = (portion) => change(() => changeSettings({ hifz: { ...settings.get().hifz, portion } }));
+    const row = () => screen.queryByTestId('due-revision');
+    expect([ids(), row()]).toEqual([[], null]);
+    await change(() => get(createHifz).mark(pageRange(604), true));
+    expect(row()).toHaveTextContent(/بقيت صفحتان/);
+    await change(() => get(createHifz).rate(604, GRADES.good));
+    expect(ids()[0]).toBe(`revision-${TODAY}`);
+    await setPortion(0);
+    expect(ids()[0]).toBe(`revision-${TOMORROW}`);
+    expect(row()).toHaveTextContent(/تمّ/);
+    await change(() => tap(firstOf('revision')));
+    expect(screen.getByRole('heading', { name: 'الحفظ' })).toBeOnTheScreen();
   });
 
   test('the accounting', async () => {

@@ -13,9 +13,8 @@ import { countDueSlips, isMadeOn, listSlipsOn } from './sql/slips';
 
 export const useHifzActions = () => useService(createHifz);
 
-/** Today's `{ left, done, isDone, next }`, or null until something is memorized. `next` holds the params of the route `Recite`. */
-export const useHifzProgress = () =>
-  useUserData('hifz progress', HIFZ, readProgress, useSetting('hifz'), useTodayKey());
+/** @param {string} day What is left of its list, or null until something is memorized. */
+export const useHifzProgress = (day) => useUserData('hifz progress', HIFZ, readProgress, useSetting('hifz'), day);
 
 /**
  * @param {Database} db

@@ -38,7 +38,8 @@ export const hifzStrings = defineStrings((n, digits) => {
     beginWith: (/** @type {number} */ surah) => `ابدأ بسورة ${getSurah(surah).name}`,
 
     today: 'ورد اليوم',
-    left: (/** @type {number} */ count) => `بقيت ${pages(count)}`,
+    dailyWork: 'ورد الحفظ والمراجعة',
+    left: (/** @type {number} */ count) => (count === 0 ? 'تمّ' : `بقيت ${pages(count)}`),
     done: 'أتممت ورد اليوم',
     nothingToday: 'لا مراجعة اليوم',
     comeBack: 'تجد وردك التالي هنا غدًا.',
@@ -77,7 +78,7 @@ export const hifzStrings = defineStrings((n, digits) => {
       add: 'أضف إلى محفوظي',
       remove: 'أزل من محفوظي',
       save: 'سجّل',
-      discardQuestion: 'لم تُسجَّل اختياراتك. هل تتركها؟',
+      discardQuestion: 'لم تُسجَّل اختياراتك. هل تريد تجاهلها؟',
       added: 'أُضيف إلى محفوظك',
       removed: 'أُزيل من محفوظك',
       changed: 'حُدّث محفوظك',

@@ -8,6 +8,7 @@ import { useServices, useSetting, useStore } from '../core/hooks/services';
 import { useMinute } from '../core/hooks/useToday';
 import { logged } from '../core/log';
 import { dayKey } from '../core/rules/dayKeys';
+import { useHifzProgress } from '../hifz/hooks';
 import { useLatestKhatmah } from '../khatmah/hooks';
 import { onDay, portionOf } from '../khatmah/rules/plan';
 import { adhkarDoneUntil } from '../library/adhkarDone';
@@ -27,6 +28,7 @@ const ignoreChanges = () => () => {};
  * @property {{ id: string, text: string } | null} [ayah]
  * @property {{ saved: import('../audio/rules/playback').Progress, track: Track } | null} [unfinished]
  * @property {import('../khatmah/rules/plan').Khatmah | null} [khatmah]
+ * @property {{ day: string, left: number } | null} [revision]
  * @property {Record<string, number> | null} [adhkarDone]
  * @property {import('../quran/rules/quran').AyahRef[] | null} [bookmarks]
  */
@@ -88,6 +90,13 @@ function useRunningKhatmah() {
   return useSnapshot('khatmah', error || data?.closedOn ? null : data);
 }
 
+/** The pages left of a day's memorization. At a new day's first launch they are unknown for a moment. @param {string} day */
+function useRevision(day) {
+  const { data, error } = useHifzProgress(day);
+  const shown = useSnapshot('revision', error ? null : data && { day, left: data.left });
+  return shown ? { left: shown.day === day ? shown.left : undefined } : null;
+}
+
 /** Until when each of the adhkar that are due is done. @param {import('./rules/due').TimeOfDay} time */
 function useAdhkarDone(time) {
   const names = adhkarDue(time);
@@ -113,6 +122,7 @@ export function useDueNow() {
   const places = recentPlaces(useSyncExternalStore(useIsFocused() ? place.subscribe : ignoreChanges, place.get));
   const khatmah = useRunningKhatmah();
   const portion = khatmah ? { ...portionOf(onDay(khatmah, dayKey(moment))), nextPage: khatmah.nextPage } : null;
+  const revision = useRevision(dayKey(moment));
   const adhkarDone = useAdhkarDone(time);
-  return { time, due: dueNow(time, { adhkarDone, places, portion }) };
+  return { time, due: dueNow(time, { adhkarDone, places, portion, revision }) };
 }

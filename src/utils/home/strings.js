@@ -14,6 +14,7 @@ export const homeStrings = defineStrings((_n, digits) => ({
       Prayer: 'الصلاة',
       Qibla: 'القبلة',
       Khatmah: 'الختمة',
+      Hifz: 'الحفظ',
       Tasbih: 'المسبحة',
       Deeds: 'محاسبة النفس',
       Paradise: 'ابنِ جنتك',

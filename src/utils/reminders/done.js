@@ -1,6 +1,7 @@
 import { addDays, dayKey } from '../core/rules/dayKeys';
 import { deedsOn, isDone } from '../deeds/rules/deeds';
 import { DEEDS, readDeedRecords } from '../deeds/sql';
+import { HIFZ, readProgress } from '../hifz/sql/pages';
 import { onDay, portionOf } from '../khatmah/rules/plan';
 import { KHATMAH, readLatest } from '../khatmah/sql';
 import { adhkarDoneUntil } from '../library/adhkarDone';
@@ -33,6 +34,15 @@ export const TASKS = {
       if (!khatmah || khatmah.closedOn) return Infinity;
       const { left, day } = portionOf(onDay(khatmah, dayKey(now())));
       return left === 0 ? endOf(day) : 0;
+    },
+  },
+  revision: {
+    topic: HIFZ,
+    async doneUntil({ user, now, settings }) {
+      const today = dayKey(now());
+      const progress = await user.read((db) => readProgress(db, settings.get().hifz, today));
+      if (!progress) return Infinity;
+      return progress.isDone ? endOf(today) : 0;
     },
   },
   kahf: {

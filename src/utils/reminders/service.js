@@ -71,8 +71,8 @@ export function createReminders(services) {
   }
 
   function describeSettings() {
-    const { reminders, prayer, hijriOffset, digits, view } = settings.get();
-    return reminders.on.length > 0 ? JSON.stringify([reminders, prayer, hijriOffset, digits, view]) : '';
+    const { reminders, prayer, hijriOffset, digits, view, hifz } = settings.get();
+    return reminders.on.length > 0 ? JSON.stringify([reminders, prayer, hijriOffset, digits, view, hifz]) : '';
   }
   let described = describeSettings();
   settings.subscribe(() => described !== (described = describeSettings()) && refresh());

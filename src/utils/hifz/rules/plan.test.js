@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { doTasks, markedPages, seededRandom } from '../../../../scripts/lib/hifzData';
 import { addDays, daysBetween } from '../../core/rules/dayKeys';
 import { ayahId } from '../../quran/rules/quran';

@@ -70,9 +70,10 @@ function comingFast({ now, day, times, hijriOffset }) {
  * @param {{
  *   adhkarDone: Partial<Record<Recitation, number>>, places: Place[],
  *   portion: (import('../../khatmah/rules/plan.js').Portion & { nextPage: number }) | null,
+ *   revision: { left?: number } | null,
  * }} progress `adhkarDone` says until when each is done.
  */
-export function dueNow(time, { adhkarDone, places, portion }) {
+export function dueNow(time, { adhkarDone, places, portion, revision }) {
   const { now, day, hijriDay, times, isNight, hijriOffset } = time;
   const due = adhkarDue(time);
   const adhkar = (/** @type {Recitation} */ name) =>
@@ -84,6 +85,7 @@ export function dueNow(time, { adhkarDone, places, portion }) {
   return {
     portion,
     catchUp: portion && portion.behind > 0 ? portion : null,
+    revision,
     afterPrayer: adhkar('afterPrayer'),
     morning: adhkar('morning'),
     evening: adhkar('evening'),

@@ -15,7 +15,7 @@ const CITIES = [
   city('لندن', 51.51, -0.13, 'GB', 'Europe/London'),
   city('ترومسو', 69.65, 18.96, 'NO', 'Europe/Oslo'),
 ];
-const NOTHING_DONE = { adhkarDone: {}, places: [], portion: null };
+const NOTHING_DONE = { adhkarDone: {}, places: [], portion: null, revision: null };
 const RUNS = { seed: 17, numRuns: 1500 };
 
 const settingsOf = (prayer, hijriOffset = 0) => ({ prayer: restorePrayerSettings(prayer), hijriOffset });

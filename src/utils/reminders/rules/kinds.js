@@ -19,6 +19,7 @@ export const PRACTICE_RULES = {
   morning: { link: () => 'library/dhikr?category=dhikr:morning', follows: 'morning' },
   evening: { link: () => 'library/dhikr?category=dhikr:evening', follows: 'evening' },
   portion: { link: () => 'khatmah' },
+  revision: { link: () => 'hifz' },
   kahf: {
     link: ({ view }) =>
       view === 'page' ? `page/${pageOf({ surah: KAHF, ayah: 1 })}?ayah=${KAHF}:1` : `quran/${KAHF}/1`,

@@ -9,6 +9,7 @@ const USUAL_TIMES = {
   morning: 7 * HOUR,
   evening: 17 * HOUR,
   portion: 20 * HOUR,
+  revision: 18 * HOUR,
   kahf: 9 * HOUR,
   accounting: 22 * HOUR,
   fast: 19 * HOUR,

@@ -242,7 +242,8 @@ describe.each(readdirSync('test/fixtures').slice(3))('the file that %s exports',
     await migrate(stored, MIGRATIONS.slice(0, data.format));
     await putRows(stored, data.tables);
     const upgraded = await (await launch()).user.read(readTables);
-    for (const [name, rows] of Object.entries(data.tables)) expect(upgraded[name]).toHaveLength(rows.length);
+    for (const [name, rows] of Object.entries(data.tables))
+      expect(upgraded[name === 'quiz_review' ? 'hifz_slip' : name]).toHaveLength(rows.length);
 
     const services = await launchAfresh();
     await importInto(services, file);
