@@ -124,7 +124,7 @@ test('the map says each state in words and shapes, and works by keyboard', async
   await mark(page, 'الجزء ٣٠');
   await expect(page.getByTestId(/^hifz-juz-/)).toHaveCount(30);
   await expect(juz(page, 30)).toHaveAccessibleName('الجزء ٣٠، محفوظة: ٢٢، للمراجعة: ١');
-  await expect(legend(page)).toContainText('غير محفوظة ٥٨١');
+  await expect(legend(page)).toContainText('غير محفوظة: ٥٨١');
   const shapes = await legend(page)
     .locator('path')
     .evaluateAll((paths) => paths.map((path) => path.getAttribute('d')));

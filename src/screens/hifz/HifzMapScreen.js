@@ -48,7 +48,7 @@ function PageMap({ records }) {
         {STATES.map((state) => (
           <View key={state} accessible style={styles.key}>
             <PageMarks states={[state]} width={16} />
-            <Text variant="caption" color="ink">{`${t.map.states[state]} ${t.number(countOf(all, state))}`}</Text>
+            <Text variant="caption" color="ink">{`${t.map.states[state]}: ${t.number(countOf(all, state))}`}</Text>
           </View>
         ))}
       </View>

@@ -1,4 +1,5 @@
-import { FIRST_AYAH, getSurah, juzOf, pageOf } from '../../quran/rules/quran.js';
+import { ayahsOn } from '../../hifz/rules/known.js';
+import { FIRST_AYAH, getSurah, juzOf, pageOf, parsePage } from '../../quran/rules/quran.js';
 import { askableAyahs, QUESTION_COUNTS } from './quiz.js';
 
 /** @typedef {import('./quiz.js').Attempt} Attempt */
@@ -34,7 +35,10 @@ function again(last, n) {
 function linked({ pages, scope }, n) {
   if (!pages) return scope === 'memorized' ? { kind: 'memorized' } : {};
   const [fromPage, toPage = fromPage] = pages.replace(/\d+/g, (digits) => n(Number(digits))).split(/[-–](.*)/);
-  return { kind: 'pages', fromPage, toPage };
+  const first = fromPage === toPage && parsePage(fromPage);
+  // Page 48 is a single ayah, which has no neighbour to be asked from.
+  const isOneAyah = first && ayahsOn(pageOf(first)).length === 1;
+  return { kind: 'pages', fromPage, toPage, ...(isOneAyah && { mode: 'missingWord' }) };
 }
 
 /**

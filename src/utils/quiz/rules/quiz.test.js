@@ -75,6 +75,7 @@ describe('the setup opens on', () => {
   test.each([
     [{ pages: '3-5' }, { kind: 'pages', fromPage: '3', toPage: '5' }],
     [{ pages: '٤٢' }, { kind: 'pages', fromPage: '٤٢', toPage: '٤٢' }],
+    [{ pages: '48' }, { kind: 'pages', mode: 'missingWord' }],
     [{ pages: '3-5-7' }, { kind: 'pages', fromPage: '3', toPage: '5-7' }],
     [{ scope: 'memorized' }, { kind: 'memorized' }],
     [{ scope: 'other' }, { kind: 'juz' }],
