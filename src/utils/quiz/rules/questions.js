@@ -109,7 +109,8 @@ function distinctOpening(ayah, others, room) {
 }
 
 /**
- * The ayahs on one side of the one asked that must be shown, until none of its rivals fits as well.
+ * The ayahs on one side of the one asked that must be shown, until none of its rivals fits as well. `fitting` holds
+ * those that still do where the surah runs out.
  * @param {Source} source
  * @param {number} index
  * @param {number[]} rivals Other places in the surah, with another answer.
@@ -125,7 +126,7 @@ function promptFor({ ayahs, keys }, index, rivals, { least, side = -1, room = In
     prompt.push({ ayah: index + step + 1, text });
     fitting = fitting.filter((rival) => fits(keys[rival + step] ?? '', key, isCut(text)));
   }
-  return side < 0 ? prompt.reverse() : prompt;
+  return { prompt: side < 0 ? prompt.reverse() : prompt, fitting };
 }
 
 /**
@@ -141,11 +142,14 @@ function askAyah([own, ...neighbours], index, shown, random) {
   const answer = openingWords(own.ayahs[index]);
   const answerKey = keyOf(answer);
   const [beside, whole] = [own.keys[index + side], own.keys[index]];
+  const rivals = own.keys.flatMap((key, place) => (key === whole ? [] : place));
+  const { prompt, fitting } = promptFor(own, index, rivals, { ...shown, least: 1 });
+  const alsoRight = fitting.map((place) => own.keys[place]);
   const sharedEdge = side < 0 ? sharedEnd : sharedStart;
   /** @param {NumberedSource} source */
   const candidatesIn = ({ surah, ayahs, keys }) =>
     keys.flatMap((key, place) => {
-      if (key === beside) return [];
+      if (key === beside || alsoRight.includes(key)) return [];
       // People confuse an ayah with one that starts alike, has a similar neighbour, or lies close by.
       const alike = sharedStart(key, answerKey) + sharedEdge(keys[place + side] ?? '', beside);
       const likeness = Math.sqrt(alike) + 2 / (1 + Math.abs(place - index)) + random();
@@ -162,8 +166,6 @@ function askAyah([own, ...neighbours], index, shown, random) {
   const distractors = pickLikest(candidatesIn(own), toChoice, DISTRACTORS, answer, random);
   const missing = DISTRACTORS - distractors.length;
   distractors.push(...pickLikest(neighbours.flatMap(candidatesIn), toChoice, missing, answer, random));
-  const rivals = own.keys.flatMap((key, place) => (key === whole ? [] : place));
-  const prompt = promptFor(own, index, rivals, { ...shown, least: 1 });
   return { word: WHOLE_AYAH, span: 0, text: own.ayahs[index], prompt, answer, distractors };
 }
 
@@ -186,7 +188,7 @@ function askGap(source, index, { from, to, distractors, least }, room) {
   const rivals = source.keys.flatMap((whole, place) =>
     wrongKeys.some((key) => fits(whole, key, isOpening)) ? place : [],
   );
-  const prompt = promptFor(source, index, rivals, { least });
+  const { prompt } = promptFor(source, index, rivals, { least });
   return { word: from + 1, span: to - from, text, prompt, answer, distractors };
 }
 

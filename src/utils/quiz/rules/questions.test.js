@@ -102,7 +102,8 @@ describe.each([
       const right = question.choices.filter((choice) => followers.some((ayah) => lettersOpen(ayah, choice)));
       return (
         new Set(question.choices.map(letters)).size === 4 &&
-        new Set(followers).size === 1 &&
+        // 56:96 repeats 56:74 and ends the surah, so only its number says which ayah is before it.
+        new Set(followers).size === (idOf(question) === '56:95' && mode === 'previousAyah' ? 2 : 1) &&
         right.join() === question.choices[question.answer] &&
         opens(TEXTS[question.surah][question.ayah - 1], right[0])
       );
@@ -123,6 +124,13 @@ describe.each([
 test('a refrain comes with the ayah beyond it, and another prompt comes alone', () => {
   expect(['55:17', '55:16'].map((id) => shownOf(find('nextAyah', id)))).toEqual([[15, 16], [15]]);
   expect(['55:15', '55:16'].map((id) => shownOf(find('previousAyah', id)))).toEqual([[16, 17], [17]]);
+});
+
+test('the ayah before 56:74 is never offered as wrong before 56:96, which has the same words', () => {
+  const offered = Array.from({ length: 50 }, (_, seed) =>
+    createExaminer(TEXTS, seeded(seed))({ surah: 56, ayah: 95, mode: 'previousAyah' }).origins.map(idOf),
+  );
+  expect(offered.flat()).not.toContain('56:73');
 });
 
 test('a long prompt is cut, but not to words that open another ayah', () => {
