@@ -134,6 +134,7 @@ for (const [name, id, more, drill, expected] of MODES) {
 test('offline it plays from a download', async ({ page, context }) => {
   await storeSettings(page, { drill: { times: 2, hasSilence: true } });
   await page.goto('/listen/recitation:31');
+  await page.getByRole('textbox').fill('112');
   const row = page.getByTestId('recitation:31:112');
   await button(row, /^نزّل/).click();
   await expect(button(row, /^احذف/)).toBeVisible();

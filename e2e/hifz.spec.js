@@ -113,9 +113,10 @@ test('the mistakes of an earlier release are offered with nothing memorized', as
   await page.clock.setFixedTime(new Date('2027-06-01T12:00Z'));
   await page.goto('/backup');
   await importFile(page, readFileSync('test/fixtures/format-6/backup.json', 'utf8'));
-  await expect(shownText(page, 'مواضع الخطأ في الحفظ')).toBeVisible();
+  await expect(shownText(page, 'استُعيدت نسخة')).toBeVisible();
   await page.goto('/hifz');
   await button(page, 'اختبار في أخطائك').click();
+  await button(page, 'راجع أخطائي').click();
   await expect(page.getByTestId('quiz-choice').first()).toBeVisible();
 });
 
@@ -194,7 +195,7 @@ test('"clear all" forgets the pages and the plan, and a backup brings both back'
 
   await page.goto('/backup');
   await importFile(page, file);
-  await expect(shownText(page, 'الصفحات المحفوظة')).toBeVisible();
+  await expect(shownText(page, 'استُعيدت نسخة')).toBeVisible();
   await page.goto('/hifz');
   await expect(shownText(page, 'تحفظ ٦٣ صفحة')).toBeVisible();
   await expect(advice(page)).toContainText('حدّك اليومي لا يكفي');

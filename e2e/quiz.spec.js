@@ -159,7 +159,7 @@ test('a test of pages crosses surahs, asks what comes before, and names each mis
   await button(page, /^تم$/).click();
   await expect(review(page)).toHaveText('للمراجعة اليوم: ٣ أسئلة');
   await button(page, 'الاختبارات السابقة').click();
-  await expect(page.getByTestId('quiz-attempt')).toHaveText([/صفحة ٦٠٤.*الآية السابقة.*٩ من ١٢/s]);
+  await expect(page.getByTestId('quiz-attempt')).toHaveText([/صفحة\s٦٠٤.*٩ من ١٢.*الآية السابقة/s]);
   await page.getByTestId('quiz-attempt').click();
   await expect(page.getByTestId('asked-ayah')).toHaveText([112, 113, 114].map((surah) => `${readAyahs(surah)[0]} ١`));
 });
@@ -192,7 +192,7 @@ test('a look-alike offers two wordings, tells where the wrong one belongs, and o
   await expect(page.getByTestId('similar-2-123')).toBeVisible();
   await button(page, 'رجوع').click();
   await button(page, 'اعرض النتيجة').click();
-  await expect(page.getByTestId('quiz-score')).toHaveText('٠ من ١');
+  await expect(page.getByTestId('quiz-score')).toHaveText('صفر من ١');
 });
 
 test('a test of what is memorized asks only that, and a mistake makes its page due', async ({ page }) => {
@@ -206,7 +206,7 @@ test('a test of what is memorized asks only that, and a mistake makes its page d
   const surah112 = { page: 604, known: '1111'.padEnd(15, '0'), ...schedule, recent_left: 0, updated_at: 1 };
   await page.goto('/backup');
   await importFile(page, await writeBackup({ format: 8, exportedAt: 0, tables: { hifz_page: [surah112] } }, sha256));
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(shownText(page, 'استُعيدت نسخة')).toBeVisible();
   await page.goto('/quiz?scope=memorized');
   await expect(shownText(page, 'الحد الأقصى ٣ أسئلة.')).toBeVisible();
   await button(page, 'ابدأ الاختبار').click();

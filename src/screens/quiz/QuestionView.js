@@ -26,7 +26,7 @@ export function QuestionView({ question, chosen, onChoose }) {
   const shared = useStringsOf(quranStrings);
   const t = useStringsOf(quizStrings);
   const size = useSetting('fontSize');
-  const { perLine, lineHeight } = usePromptRoom();
+  const { room, perLine, lineHeight } = usePromptRoom();
   const scroller = useRef(/** @type {import('react-native').ScrollViewInstance | null} */ (null));
   const { surah, ayah, mode, word, span, text, prompt, choices, origins, answer } = question;
   const hasGap = word !== WHOLE_AYAH;
@@ -45,7 +45,9 @@ export function QuestionView({ question, chosen, onChoose }) {
           .slice(word - 1 + span)
           .join(' ').length
       : 0;
-    const y = layout.y + layout.height - space.md - (Math.ceil(after / perLine) + 2) * lineHeight;
+    // The gap's own line, and the one before it where the screen has room.
+    const lines = Math.ceil(after / perLine) + (room > 0 ? 2 : 1);
+    const y = layout.y + layout.height - space.md - lines * lineHeight;
     if (y > lineHeight) scroller.current?.scrollTo({ y, animated: false });
   }
 
